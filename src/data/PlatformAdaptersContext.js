@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+/** Holds the adapters that the entry point hands to App: native ones, stand-ins or fakes. */
+export const PlatformAdaptersContext = createContext(null);
+
+export function usePlatformAdapters() {
+  return useContext(PlatformAdaptersContext);
+}
