@@ -1,11 +1,15 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const NON_APP_DIRECTORIES = ['dist', 'screenshots', 'server', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: NON_APP_DIRECTORIES.map(createDirectoryPattern) },
+  // The default is an absolute path and part of the cache key, so each checkout would start cold.
+  transformer: { asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire' },
+});

@@ -1,0 +1,13 @@
+import Metro from 'metro';
+import previewConfig from './metro.config.js';
+import { startPreviewServer } from './previewServer.js';
+
+const { PORT = 3000, PREVIEW_PORT = 8080 } = process.env;
+
+const { middleware } = await Metro.createConnectMiddleware(previewConfig);
+const preview = await startPreviewServer({
+  port: Number(PREVIEW_PORT),
+  apiUrl: `http://localhost:${PORT}`,
+  serveBundle: middleware,
+});
+console.log(`Browser preview: ${preview.url}`);
