@@ -1,0 +1,35 @@
+import { version } from '../../package.json';
+import { createBrowserNotifications } from './createBrowserNotifications';
+import {
+  geolocation,
+  haptics,
+  locale,
+  networkStatus,
+  secureStorage,
+  storage,
+} from './deviceAdapters';
+import { documentPicker, fileSystem, share } from './fileAdapters';
+import { socialSignIn } from './socialSignIn';
+
+export function createBrowserAdapters({ apiUrl }) {
+  return {
+    configuration: {
+      apiUrl,
+      appVersion: version,
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+      contactUrl: 'mailto:support@example.com',
+    },
+    storage,
+    secureStorage,
+    networkStatus,
+    locale,
+    haptics,
+    geolocation,
+    documentPicker,
+    fileSystem,
+    share,
+    socialSignIn,
+    notifications: createBrowserNotifications(),
+  };
+}
