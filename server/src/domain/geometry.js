@@ -1,0 +1,69 @@
+import polyline from '@mapbox/polyline';
+import { chunk } from 'es-toolkit';
+import simplify from 'simplify-js';
+
+/** @typedef {{lat: number, lon: number}} Coordinate Degrees, WGS 84. */
+
+const EARTH_RADIUS_M = 6371008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+// Douglas-Peucker is quadratic and deeply recursive on laps of a circuit; chunks bound both.
+const SIMPLIFICATION_CHUNK_POINT_COUNT = 2000;
+const INITIAL_TOLERANCE_M = 2;
+const THUMBNAIL_POINT_COUNT = 60;
+
+/** Great-circle distance between two coordinates, by the haversine formula. */
+export function computeDistanceM(from, to) {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** Google's encoded polyline format, with 5 decimals. */
+export function encodePolyline(points) {
+  return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
+}
+
+export function decodePolyline(encodedPolyline) {
+  return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
+}
+
+/** Metres east (`x`) and north (`y`) of `origin`, in an equirectangular projection. */
+export function projectPoint(point, origin) {
+  const wrappedLonDelta = ((point.lon - origin.lon + 540) % 360) - 180;
+  return {
+    x: wrappedLonDelta * METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    y: (point.lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+/** The subset of `points`, both ends included, that stays within about `toleranceM` of the line. */
+export function simplifyLine(points, toleranceM) {
+  return chunk(points, SIMPLIFICATION_CHUNK_POINT_COUNT).flatMap(chunkPoints => {
+    const projectedPoints = chunkPoints.map(point => {
+      const { x, y } = projectPoint(point, chunkPoints[0]);
+      return { x, y, point };
+    });
+    return simplify(projectedPoints, toleranceM).map(({ point }) => point);
+  });
+}
+
+/** Simplifies with a doubling tolerance until at most `maxPointCount` (3 or more) points remain. */
+export function limitPointCount(points, maxPointCount) {
+  let remainingPoints = points;
+  let toleranceM = INITIAL_TOLERANCE_M;
+  while (remainingPoints.length > maxPointCount) {
+    remainingPoints = simplifyLine(remainingPoints, toleranceM);
+    toleranceM *= 2;
+  }
+  return remainingPoints;
+}
+
+/** An encoded polyline small enough to send with every row of a list. */
+export function createThumbnailPolyline(points) {
+  return encodePolyline(limitPointCount(points, THUMBNAIL_POINT_COUNT));
+}

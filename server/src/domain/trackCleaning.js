@@ -1,0 +1,73 @@
+import { median, pairs } from 'd3-array';
+import { computeDistanceM } from './geometry.js';
+import { computeSpeedKmh, METRES_PER_KM, MS_PER_SECOND } from './units.js';
+
+// A device without a clock fix counts from 1970 or from the FIT epoch, 1989-12-31.
+const EARLIEST_TIME_MS = Date.UTC(1990, 0, 1);
+const GAP_MIN_DURATION_S = 300;
+const GAP_MIN_MEDIAN_MULTIPLE = 20;
+const JUMP_MIN_DISTANCE_M = 200;
+const JUMP_MIN_SPEED_KMH = 120;
+
+export function hasValidCoordinates({ lat, lon }) {
+  return (
+    Number.isFinite(lat) &&
+    Number.isFinite(lon) &&
+    Math.abs(lat) <= 90 &&
+    Math.abs(lon) <= 180 &&
+    (lat !== 0 || lon !== 0)
+  );
+}
+
+/** Measures a pair of timed points. Equal or backward timestamps give a `durationS` of 0. */
+export function measureStep(from, to) {
+  const distanceM = computeDistanceM(from, to);
+  const durationS = computeIntervalS(from, to);
+  return { distanceM, durationS, speedKmh: computeSpeedKmh(distanceM / METRES_PER_KM, durationS) };
+}
+
+/** Keeps the points that have valid coordinates and a time, and do not repeat an earlier point. */
+export function selectTimedPoints(segments) {
+  const seenKeys = new Set();
+  const isFirstOccurrence = ({ timeMs, lat, lon }) => {
+    const key = `${timeMs},${lat},${lon}`;
+    const isFirst = !seenKeys.has(key);
+    seenKeys.add(key);
+    return isFirst;
+  };
+  return segments
+    .map(points =>
+      points
+        .filter(point => hasValidCoordinates(point) && point.timeMs >= EARLIEST_TIME_MS)
+        .filter(isFirstOccurrence),
+    )
+    .filter(points => points.length > 0);
+}
+
+/** Splits segments of timed points at every gap and jump, giving the lines that were ridden. */
+export function splitAtDiscontinuities(segments) {
+  const medianIntervalS = median(
+    segments.flatMap(points => pairs(points, computeIntervalS)).filter(intervalS => intervalS > 0),
+  );
+  const gapDurationS = Math.max(
+    GAP_MIN_DURATION_S,
+    GAP_MIN_MEDIAN_MULTIPLE * (medianIntervalS ?? 0),
+  );
+  const isDiscontinuity = ({ distanceM, durationS, speedKmh }) =>
+    durationS > gapDurationS || (distanceM > JUMP_MIN_DISTANCE_M && speedKmh > JUMP_MIN_SPEED_KMH);
+
+  const lines = [];
+  for (const points of segments) {
+    points.forEach((point, index) => {
+      if (index === 0 || isDiscontinuity(measureStep(points[index - 1], point))) {
+        lines.push([]);
+      }
+      lines.at(-1).push(point);
+    });
+  }
+  return lines;
+}
+
+function computeIntervalS(from, to) {
+  return Math.max(0, (to.timeMs - from.timeMs) / MS_PER_SECOND);
+}

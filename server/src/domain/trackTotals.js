@@ -1,0 +1,79 @@
+import { pairs, sum } from 'd3-array';
+import { round } from 'es-toolkit';
+import { computeDistanceM } from './geometry.js';
+import {
+  hasValidCoordinates,
+  measureStep,
+  selectTimedPoints,
+  splitAtDiscontinuities,
+} from './trackCleaning.js';
+import { computeElevationGainM, computeElevationProfile } from './trackElevation.js';
+import { METRES_PER_KM } from './units.js';
+
+/**
+ * @typedef {object} Trackpoint
+ * @property {number} lat
+ * @property {number} lon
+ * @property {?number} [elevationM]
+ * @property {?number} [timeMs] Milliseconds since the Unix epoch.
+ */
+
+const MOVING_SPEED_THRESHOLD_KMH = 3;
+
+/**
+ * Totals of a recording, from its timed points only.
+ * @param {Trackpoint[][]} segments In file order.
+ * @returns `{errorCode}` when the recording is not a ride. Otherwise the totals, and `lines`:
+ *   the continuous parts of the track, without gaps and jumps.
+ */
+export function computeActivityTotals(segments) {
+  const timedSegments = selectTimedPoints(segments);
+  if (sum(timedSegments, points => points.length) < 2) {
+    return { errorCode: 'TOO_FEW_TIMED_POINTS' };
+  }
+  const lines = splitAtDiscontinuities(timedSegments).filter(points => points.length >= 2);
+  const movingTimeS = Math.round(sum(lines, computeMovingTimeS));
+  const totals = computeLineTotals(lines);
+  if (movingTimeS === 0 || totals.distanceKm === 0) {
+    return { errorCode: 'NO_MOVEMENT' };
+  }
+  return {
+    ...totals,
+    movingTimeS,
+    startedAt: new Date(timedSegments[0][0].timeMs),
+    endedAt: new Date(lines.at(-1).at(-1).timeMs),
+    lines,
+  };
+}
+
+/**
+ * Totals of a route, which needs no timestamps.
+ * @param {Trackpoint[]} routePoints
+ * @returns The totals, and the `points` with valid coordinates. `elevationGainM` and
+ *   `elevationProfile` are null when fewer than two points have an elevation.
+ */
+export function computeRouteTotals(routePoints) {
+  const points = routePoints.filter(hasValidCoordinates);
+  const totals = computeLineTotals([points]);
+  return {
+    ...totals,
+    elevationGainM: totals.elevationProfile ? totals.elevationGainM : null,
+    points,
+  };
+}
+
+function computeLineTotals(lines) {
+  const distanceM = sum(lines, points => sum(pairs(points, computeDistanceM)));
+  return {
+    distanceKm: round(distanceM / METRES_PER_KM, 3),
+    elevationGainM: round(sum(lines, computeElevationGainM), 1),
+    elevationProfile: computeElevationProfile(lines),
+  };
+}
+
+function computeMovingTimeS(points) {
+  const movingSteps = pairs(points, measureStep).filter(
+    step => step.speedKmh > MOVING_SPEED_THRESHOLD_KMH,
+  );
+  return sum(movingSteps, step => step.durationS);
+}
