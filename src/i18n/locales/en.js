@@ -1,0 +1,35 @@
+import account from './en/account.json';
+import activities from './en/activities.json';
+import battles from './en/battles.json';
+import challenges from './en/challenges.json';
+import chat from './en/chat.json';
+import common from './en/common.json';
+import friends from './en/friends.json';
+import home from './en/home.json';
+import locations from './en/locations.json';
+import moderation from './en/moderation.json';
+import notifications from './en/notifications.json';
+import offline from './en/offline.json';
+import rides from './en/rides.json';
+import routeEditor from './en/routeEditor.json';
+import routes from './en/routes.json';
+import wizard from './en/wizard.json';
+
+export const en = {
+  account,
+  activities,
+  battles,
+  challenges,
+  chat,
+  common,
+  friends,
+  home,
+  locations,
+  moderation,
+  notifications,
+  offline,
+  rides,
+  routeEditor,
+  routes,
+  wizard,
+};

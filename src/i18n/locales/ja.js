@@ -1,0 +1,35 @@
+import account from './ja/account.json';
+import activities from './ja/activities.json';
+import battles from './ja/battles.json';
+import challenges from './ja/challenges.json';
+import chat from './ja/chat.json';
+import common from './ja/common.json';
+import friends from './ja/friends.json';
+import home from './ja/home.json';
+import locations from './ja/locations.json';
+import moderation from './ja/moderation.json';
+import notifications from './ja/notifications.json';
+import offline from './ja/offline.json';
+import rides from './ja/rides.json';
+import routeEditor from './ja/routeEditor.json';
+import routes from './ja/routes.json';
+import wizard from './ja/wizard.json';
+
+export const ja = {
+  account,
+  activities,
+  battles,
+  challenges,
+  chat,
+  common,
+  friends,
+  home,
+  locations,
+  moderation,
+  notifications,
+  offline,
+  rides,
+  routeEditor,
+  routes,
+  wizard,
+};

@@ -1,0 +1,86 @@
+import { formatNumber, formatTrimmedNumber, roundDown, roundUp } from './numbers';
+import { getDisplayUnit } from './units';
+
+const FRACTION_DIGITS = { distance: 1, speed: 1, elevation: 0, time: 1, rides: 0 };
+
+function splitDuration(durationS) {
+  const totalMinutes = Math.round(durationS / 60);
+  return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
+}
+
+/** Every formatter takes values in the API's units, and shows them in the rider's `units`. */
+export function createMeasurementFormatters({ units, t }) {
+  function getUnitLabel(quantity) {
+    return t(`units.${getDisplayUnit(quantity, units).name}`);
+  }
+
+  function convertToDisplay(quantity, apiValue) {
+    return apiValue / getDisplayUnit(quantity, units).apiUnitCount;
+  }
+
+  function convertFromDisplay(quantity, displayValue) {
+    return displayValue * getDisplayUnit(quantity, units).apiUnitCount;
+  }
+
+  function appendUnit(quantity, text) {
+    const isSingleRide = quantity === 'rides' && text === '1';
+    return `${text} ${isSingleRide ? t('units.ride') : getUnitLabel(quantity)}`;
+  }
+
+  function formatValue(quantity, apiValue, fractionDigits = FRACTION_DIGITS[quantity]) {
+    return formatNumber(convertToDisplay(quantity, apiValue), fractionDigits);
+  }
+
+  function formatMeasurement(quantity, apiValue, fractionDigits) {
+    return appendUnit(quantity, formatValue(quantity, apiValue, fractionDigits));
+  }
+
+  // Targets round up and progress rounds down, so an unfinished challenge never looks finished.
+  function formatTargetValue(quantity, apiValue) {
+    const displayValue = convertToDisplay(quantity, apiValue);
+    return formatTrimmedNumber(roundUp(displayValue, FRACTION_DIGITS[quantity]));
+  }
+
+  function formatProgressValue(quantity, apiValue) {
+    const displayValue = convertToDisplay(quantity, apiValue);
+    return formatTrimmedNumber(roundDown(displayValue, FRACTION_DIGITS[quantity]));
+  }
+
+  function formatPaceBandValue(minKmh, maxKmh) {
+    return `${formatValue('speed', minKmh, 0)}–${formatValue('speed', maxKmh, 0)}`;
+  }
+
+  function formatDuration(durationS) {
+    const { hours, minutes } = splitDuration(durationS);
+    if (hours === 0) {
+      return t('duration.minutes', { minutes });
+    }
+    return t(minutes === 0 ? 'duration.hours' : 'duration.hoursAndMinutes', { hours, minutes });
+  }
+
+  function formatDurationValue(durationS) {
+    const { hours, minutes } = splitDuration(durationS);
+    return `${hours}:${String(minutes).padStart(2, '0')}`;
+  }
+
+  return {
+    getUnitLabel,
+    convertToDisplay,
+    convertFromDisplay,
+    formatNumber,
+    formatValue,
+    formatMeasurement,
+    formatTargetValue,
+    formatProgressValue,
+    formatPaceBandValue,
+    formatDuration,
+    formatDurationValue,
+    formatDistance: (distanceKm, digits) => formatMeasurement('distance', distanceKm, digits),
+    formatSpeed: (speedKmh, digits) => formatMeasurement('speed', speedKmh, digits),
+    formatElevation: elevationM => formatMeasurement('elevation', elevationM),
+    formatPaceBand: (minKmh, maxKmh) => appendUnit('speed', formatPaceBandValue(minKmh, maxKmh)),
+    formatTarget: (quantity, value) => appendUnit(quantity, formatTargetValue(quantity, value)),
+    formatPoints: points => t('points', { count: Math.abs(points), value: formatNumber(points) }),
+    formatLabel: (label, quantity) => t('labelWithUnit', { label, unit: getUnitLabel(quantity) }),
+  };
+}

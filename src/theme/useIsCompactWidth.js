@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 350;
+
+/** True on a narrow phone, and on a wider one whose text size leaves as little room. */
+export function useIsCompactWidth() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
