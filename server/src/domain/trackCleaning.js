@@ -29,18 +29,8 @@ export function measureStep(from, to) {
 /** Keeps the points that have valid coordinates and a time, and do not repeat an earlier point. */
 export function selectTimedPoints(segments) {
   const seenKeys = new Set();
-  const isFirstOccurrence = ({ timeMs, lat, lon }) => {
-    const key = `${timeMs},${lat},${lon}`;
-    const isFirst = !seenKeys.has(key);
-    seenKeys.add(key);
-    return isFirst;
-  };
   return segments
-    .map(points =>
-      points
-        .filter(point => hasValidCoordinates(point) && point.timeMs >= EARLIEST_TIME_MS)
-        .filter(isFirstOccurrence),
-    )
+    .map(points => removeRepeats(points.filter(isTimedPoint), seenKeys))
     .filter(points => points.length > 0);
 }
 
@@ -66,6 +56,29 @@ export function splitAtDiscontinuities(segments) {
     });
   }
   return lines;
+}
+
+function isTimedPoint(point) {
+  return hasValidCoordinates(point) && point.timeMs >= EARLIEST_TIME_MS;
+}
+
+// Some apps begin each segment by repeating the ride so far. A repeat stays only where it starts
+// the step to a new point and reaching it adds no distance.
+function removeRepeats(points, seenKeys) {
+  const isNew = points.map(({ timeMs, lat, lon }) => {
+    const key = `${timeMs},${lat},${lon}`;
+    const wasSeen = seenKeys.has(key);
+    seenKeys.add(key);
+    return !wasSeen;
+  });
+  const keptPoints = [];
+  points.forEach((point, index) => {
+    const previousPoint = keptPoints.at(-1) ?? point;
+    if (isNew[index] || (isNew[index + 1] && computeDistanceM(previousPoint, point) === 0)) {
+      keptPoints.push(point);
+    }
+  });
+  return keptPoints;
 }
 
 function computeIntervalS(from, to) {

@@ -1,4 +1,4 @@
-import { pairs, sum } from 'd3-array';
+import { max, pairs, sum } from 'd3-array';
 import { round } from 'es-toolkit';
 import { computeDistanceM } from './geometry.js';
 import {
@@ -41,7 +41,7 @@ export function computeActivityTotals(segments) {
     ...totals,
     movingTimeS,
     startedAt: new Date(timedSegments[0][0].timeMs),
-    endedAt: new Date(lines.at(-1).at(-1).timeMs),
+    endedAt: new Date(max(lines, points => points.at(-1).timeMs)),
     lines,
   };
 }

@@ -1,0 +1,42 @@
+import { createTrackBuilder } from './trackBuilder.js';
+import { findText, getText, parseNumber, parseTimeMs } from './xmlNodes.js';
+import { hasRootElement, parseXmlSlices } from './xmlSlices.js';
+
+const GPX_LAYOUT = {
+  rootName: 'gpx',
+  containerNames: ['gpx', 'trk', 'trkseg', 'rte'],
+  pointNames: ['trkpt', 'rtept', 'wpt'],
+};
+
+export function isGpx(bytes) {
+  return hasRootElement(bytes, GPX_LAYOUT.rootName);
+}
+
+/** Gives the `segments` of every `<trk>`, and the `routePoints` of every `<rte>`. */
+export async function decodeGpx(bytes, options) {
+  const track = createTrackBuilder();
+  const routePoints = [];
+  await parseXmlSlices(bytes, { ...GPX_LAYOUT, ...options }, (name, children, attributes) => {
+    if (name === 'trk') {
+      track.startTrack();
+    } else if (name === 'trkseg') {
+      track.startSegment();
+    } else if (name === 'type') {
+      track.setSportName(getText(children));
+    } else if (name === 'trkpt') {
+      track.addPoint(readPoint(children, attributes));
+    } else if (name === 'rtept') {
+      routePoints.push(readPoint(children, attributes));
+    }
+  });
+  return { segments: track.getSegments(), routePoints };
+}
+
+function readPoint(children, attributes = {}) {
+  return {
+    lat: parseNumber(attributes.lat),
+    lon: parseNumber(attributes.lon),
+    elevationM: parseNumber(findText(children, 'ele')),
+    timeMs: parseTimeMs(findText(children, 'time')),
+  };
+}

@@ -1,0 +1,47 @@
+// In fast-xml-parser's `preserveOrder` form an element is `{[name]: children, ':@': attributes}`.
+
+const TIMESTAMP_PATTERN =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/;
+
+/**
+ * Calls `handleElement(name, children, attributes)` for each element, in document order, descending
+ * only into the elements that `containerNames` lists.
+ */
+export function visitElements(nodes, containerNames, handleElement) {
+  for (const node of nodes) {
+    const [name] = Object.keys(node);
+    handleElement(name, node[name], node[':@']);
+    if (containerNames.includes(name)) {
+      visitElements(node[name], containerNames, handleElement);
+    }
+  }
+}
+
+export function findChildren(nodes, name) {
+  return nodes.find(node => name in node)?.[name] ?? [];
+}
+
+export function getText(children) {
+  return children[0]?.['#text'];
+}
+
+export function findText(nodes, name) {
+  return getText(findChildren(nodes, name));
+}
+
+/** Null for missing, blank or non-numeric text. Some exporters write their locale's decimal comma. */
+export function parseNumber(text) {
+  const value = text?.trim() ? Number(text.replace(',', '.')) : NaN;
+  return Number.isFinite(value) ? value : null;
+}
+
+/** Milliseconds since the Unix epoch, or null. A timestamp without an offset is UTC. */
+export function parseTimeMs(text = '') {
+  const match = TIMESTAMP_PATTERN.exec(text);
+  if (!match) {
+    return null;
+  }
+  const [, date, time, offsetHours = '+00', offsetMinutes = '00'] = match;
+  const timeMs = Date.parse(`${date}T${time}${offsetHours}:${offsetMinutes}`);
+  return Number.isNaN(timeMs) ? null : timeMs;
+}
