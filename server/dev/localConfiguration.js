@@ -1,0 +1,15 @@
+import { parseConfiguration } from '../src/configuration.js';
+import { getLocalDatabaseUrl } from './localDatabases.js';
+
+/** The configuration of a server on this machine, whose entry point hands in its own mailer. */
+export function createLocalConfiguration(environment) {
+  return parseConfiguration({
+    DATABASE_URL: getLocalDatabaseUrl(),
+    SMTP_URL: 'smtp://localhost',
+    MAIL_FROM: 'Ashinami <hello@ashinami.example>',
+    // Test logins need no secret, so other machines reach this server only when HOST says so.
+    HOST: '127.0.0.1',
+    LOG_LEVEL: 'warn',
+    ...environment,
+  });
+}

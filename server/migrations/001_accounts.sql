@@ -1,0 +1,62 @@
+-- Up Migration
+
+CREATE TABLE profiles (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- "<provider>:<subject>". Null once the account is deleted.
+  auth_subject text UNIQUE,
+  email text,
+  display_name text NOT NULL,
+  country_code text NOT NULL,
+  area text,
+  home_town_name text,
+  -- The home town's position, or else the area's centre.
+  home_lat double precision,
+  home_lon double precision,
+  -- Null means any distance.
+  travel_radius_km integer,
+  is_travel_radius_chosen boolean NOT NULL DEFAULT false,
+  units text NOT NULL CHECK (units IN ('metric', 'imperial')),
+  language text NOT NULL CHECK (language IN ('en', 'ja')),
+  time_zone text NOT NULL,
+  role text NOT NULL DEFAULT 'rider' CHECK (role IN ('rider', 'curator')),
+  points_balance integer NOT NULL DEFAULT 0 CHECK (points_balance >= 0),
+  points_earned_total integer NOT NULL DEFAULT 0 CHECK (points_earned_total >= 0),
+  push_token text,
+  is_discoverable boolean NOT NULL DEFAULT true,
+  is_onboarded boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL,
+  suspended_at timestamptz,
+  deleted_at timestamptz
+);
+
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  token_hash bytea NOT NULL UNIQUE,
+  user_id uuid NOT NULL REFERENCES profiles,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX sessions_user_id_index ON sessions (user_id);
+
+CREATE TABLE email_codes (
+  email text PRIMARY KEY,
+  salt bytea NOT NULL,
+  code_hash bytea NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE idempotency_keys (
+  user_id uuid NOT NULL REFERENCES profiles,
+  key text NOT NULL,
+  request_hash bytea NOT NULL,
+  response_body json,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, key)
+);
+
+-- The columns are those that rate-limiter-flexible expects. Unlogged: a crash only resets counters.
+CREATE UNLOGGED TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

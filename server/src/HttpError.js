@@ -1,0 +1,15 @@
+/** A refusal. `code` also selects the translated message, under the key `errors.<code>`. */
+export class HttpError extends Error {
+  /**
+   * @param {number} status
+   * @param {string} code
+   * @param {object} [options]
+   * @param {object} [options.values] Interpolated into the message.
+   * @param {string} [options.field] The request field at fault.
+   * @param {{path: string, message: string}[]} [options.details] Several fields at fault.
+   */
+  constructor(status, code, { values, field, details } = {}) {
+    super(code);
+    Object.assign(this, { status, code, values, field, details });
+  }
+}

@@ -1,0 +1,12 @@
+/** A failure that the operator can fix. Its message is one sentence that says how. */
+export class StartupError extends Error {}
+
+/** Runs an entry point, and reports a StartupError without a stack trace. */
+export async function runEntryPoint(main) {
+  try {
+    await main();
+  } catch (error) {
+    console.error(error instanceof StartupError ? error.message : error);
+    process.exit(1);
+  }
+}

@@ -1,0 +1,71 @@
+import dotenv from 'dotenv';
+import { z } from 'zod';
+import { StartupError } from './StartupError.js';
+
+const clientIdsSchema = z
+  .string()
+  .default('')
+  .transform(list => list.split(/[\s,]+/).filter(Boolean));
+
+const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z
+    .string("PostgreSQL's address, such as postgres://user:password@host:5432/ashinami")
+    .regex(/^postgres(ql)?:\/\//),
+});
+
+const environmentSchema = databaseEnvironmentSchema.extend({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: "the mail server's address, such as smtps://user:password@host",
+  }),
+  MAIL_FROM: z.string('the sender address, such as "Ashinami <hello@example.com>"').includes('@'),
+  HOST: z.string().optional(),
+  PORT: z.coerce.number('a port from 0 to 65535').int().min(0).max(65535).default(3000),
+  TRUSTED_PROXY_COUNT: z.coerce.number('the number of reverse proxies').int().min(0).default(0),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
+    .default('info'),
+  APPLE_CLIENT_IDS: clientIdsSchema,
+  GOOGLE_CLIENT_IDS: clientIdsSchema,
+});
+
+function parseEnvironment(schema, environment) {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    throw new StartupError(
+      `Set ${issue.path[0]}, in the environment or in server/.env, to ${issue.message}.`,
+    );
+  }
+  return result.data;
+}
+
+/** Returns the process environment, over the values in server/.env. */
+export function readEnvironment() {
+  const environment = { ...process.env };
+  dotenv.config({
+    path: new URL('../.env', import.meta.url),
+    processEnv: environment,
+    quiet: true,
+  });
+  return environment;
+}
+
+export function parseDatabaseUrl(environment) {
+  return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+export function parseConfiguration(environment) {
+  const variables = parseEnvironment(environmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    host: variables.HOST,
+    port: variables.PORT,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    logLevel: variables.LOG_LEVEL,
+    appleClientIds: variables.APPLE_CLIENT_IDS,
+    googleClientIds: variables.GOOGLE_CLIENT_IDS,
+  };
+}

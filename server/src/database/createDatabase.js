@@ -1,0 +1,92 @@
+import pg from 'pg';
+import { StartupError } from '../StartupError.js';
+
+const MAX_CONNECTION_COUNT = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Counts and sums stay far below 2^53, so they are read as numbers and not as strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function convertToCamelCase(columnName) {
+  return columnName.replace(/_(.)/g, (_match, character) => character.toUpperCase());
+}
+
+function buildRows({ fields, rows }) {
+  const keys = fields.map(field => convertToCamelCase(field.name));
+  return rows.map(values => {
+    const row = {};
+    keys.forEach((key, index) => {
+      row[key] = values[index];
+    });
+    return row;
+  });
+}
+
+/** Each method takes a statement made with the `sql` template tag. */
+function createQueryMethods(client) {
+  async function queryRows({ text, values }) {
+    return buildRows(await client.query({ text, values, rowMode: 'array' }));
+  }
+
+  async function queryRow(statement) {
+    const [row] = await queryRows(statement);
+    return row ?? null;
+  }
+
+  /** Resolves to the number of affected rows. */
+  async function executeStatement({ text, values }) {
+    const { rowCount } = await client.query({ text, values });
+    return rowCount;
+  }
+
+  return { queryRows, queryRow, executeStatement };
+}
+
+export function createDatabase({ databaseUrl, logger }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a plan takes longer than any query of a request runs.
+    options: '-c jit=off',
+    types,
+  });
+
+  // Without listeners, a dropped connection would end the process. The pool replaces it.
+  const logConnectionError = error => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+
+  /** Commits when `callback(transaction)` resolves, and rolls back when it rejects. */
+  async function runTransaction(callback) {
+    const client = await pool.connect();
+    try {
+      await client.query('BEGIN');
+      const result = await callback(createQueryMethods(client));
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(logConnectionError);
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+
+  return { ...createQueryMethods(pool), runTransaction, pool, close: () => pool.end() };
+}
+
+/** Creates the database object, and throws a StartupError unless PostgreSQL answers. */
+export async function connectDatabase({ databaseUrl, logger }) {
+  const database = createDatabase({ databaseUrl, logger });
+  try {
+    await database.pool.query('SELECT 1');
+  } catch (error) {
+    throw new StartupError(
+      `Cannot connect to PostgreSQL (${error.message || error.code}): start it, or correct DATABASE_URL.`,
+    );
+  }
+  return database;
+}

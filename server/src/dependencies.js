@@ -1,0 +1,27 @@
+import { connectDatabase } from './database/createDatabase.js';
+import { createMailer } from './gateways/createMailer.js';
+import { createSocialVerifier } from './gateways/createSocialVerifier.js';
+import { createLogger } from './logger.js';
+import { createRateLimiter } from './services/createRateLimiter.js';
+
+/** Builds what operations and jobs receive. An entry point may hand in its own gateways. */
+export async function createDependencies({
+  configuration,
+  logger = createLogger(configuration.logLevel),
+  mailer = createMailer(configuration),
+  socialVerifier = createSocialVerifier(configuration),
+}) {
+  const database = await connectDatabase({ databaseUrl: configuration.databaseUrl, logger });
+  return {
+    configuration,
+    logger,
+    mailer,
+    socialVerifier,
+    database,
+    rateLimiter: createRateLimiter(database),
+  };
+}
+
+export async function closeDependencies({ database }) {
+  await database.close();
+}

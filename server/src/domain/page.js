@@ -1,0 +1,22 @@
+/**
+ * Builds `{items, nextCursor}` from rows that were queried with a LIMIT of `limit + 1`.
+ * `getCursor(row)` returns the row's sort key, in the shape of the operation's cursor schema.
+ */
+export function buildPage(rows, { limit, getCursor }) {
+  const items = rows.slice(0, limit);
+  const nextCursor = rows.length > limit ? encodeCursor(getCursor(items.at(-1))) : null;
+  return { items, nextCursor };
+}
+
+function encodeCursor(sortKey) {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
+/** Returns the sort key inside `cursor`, or null when it is not one of ours. */
+export function decodeCursor(cursor) {
+  try {
+    return JSON.parse(Buffer.from(cursor, 'base64url'));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,72 @@
+import { getCountries, getStatesOfCountry } from '@countrystatecity/countries';
+import { deburr, memoize, uniqBy } from 'es-toolkit';
+import { PREFECTURES } from './prefectures.js';
+
+const countriesByCode = new Map((await getCountries()).map(country => [country.iso2, country]));
+
+const getRegionNames = memoize(language => new Intl.DisplayNames(language, { type: 'region' }));
+
+function readCentre({ latitude, longitude }) {
+  return { lat: Number(latitude), lon: Number(longitude) };
+}
+
+function normalizeAreaName(name) {
+  return deburr(name.normalize('NFKC')).toLowerCase();
+}
+
+const loadAreas = memoize(async countryCode => {
+  if (countryCode === 'JP') {
+    return PREFECTURES;
+  }
+  const states = await getStatesOfCountry(countryCode);
+  const locatedStates = states.filter(state => Number(state.latitude) && Number(state.longitude));
+  return uniqBy(locatedStates, state => state.name).map(state => ({
+    area: state.name,
+    ...readCentre(state),
+  }));
+});
+
+export function isCountryCode(countryCode) {
+  return countriesByCode.has(countryCode);
+}
+
+export function getCountryName(countryCode, language) {
+  return getRegionNames(language).of(countryCode);
+}
+
+export function getCountryCentre(countryCode) {
+  return readCentre(countriesByCode.get(countryCode));
+}
+
+export const listCountries = memoize(language =>
+  [...countriesByCode.keys()]
+    .map(countryCode => ({ countryCode, name: getCountryName(countryCode, language) }))
+    .sort((first, second) => first.name.localeCompare(second.name, language)),
+);
+
+/** Returns the name of a profile's area in `language`, or null when the profile has no area. */
+export function getAreaName({ countryCode, area }, language) {
+  if (countryCode !== 'JP' || language !== 'ja') {
+    return area;
+  }
+  return PREFECTURES.find(prefecture => prefecture.area === area)?.japaneseName ?? area;
+}
+
+export async function listAreas(countryCode, language) {
+  const areas = await loadAreas(countryCode);
+  return areas.map(({ area, lat, lon }) => ({
+    area,
+    name: getAreaName({ countryCode, area }, language),
+    lat,
+    lon,
+  }));
+}
+
+/** Finds `{area, lat, lon}` by its English or Japanese name, ignoring case, width and accents. */
+export async function findArea(countryCode, name) {
+  const areas = await loadAreas(countryCode);
+  return areas.find(
+    ({ area, japaneseName }) =>
+      japaneseName === name || normalizeAreaName(area) === normalizeAreaName(name),
+  );
+}

@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { StartupError } from './StartupError.js';
+
+// Longer than the usual 60 s of a reverse proxy, which would otherwise reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+/** Resolves to `{port, stop}`. `stop` lets running requests finish. */
+export async function startHttpServer(app, dependencies) {
+  const { host, port } = dependencies.configuration;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    throw new StartupError(`Cannot listen on port ${port} (${error.code}): free it, or set PORT.`);
+  }
+
+  async function stopHttpServer() {
+    const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await once(server.close(), 'close');
+    clearTimeout(timeout);
+  }
+
+  return { port: server.address().port, stop: stopHttpServer };
+}

@@ -1,0 +1,25 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import i18next from 'i18next';
+
+export const LANGUAGES = ['en', 'ja'];
+
+const translator = i18next.createInstance();
+await translator.init({
+  fallbackLng: 'en',
+  resources: {},
+  // Every output is plain text.
+  interpolation: { escapeValue: false },
+});
+
+// A language's directory holds one file for each feature; their keys are merged.
+for (const language of LANGUAGES) {
+  const directory = new URL(`./locales/${language}/`, import.meta.url);
+  for (const fileName of readdirSync(directory).filter(name => name.endsWith('.json'))) {
+    const messages = JSON.parse(readFileSync(new URL(fileName, directory), 'utf8'));
+    translator.addResourceBundle(language, 'translation', messages, true);
+  }
+}
+
+export function translateText(language, key, values = {}) {
+  return translator.t(key, { lng: language, count: values.count, replace: values });
+}

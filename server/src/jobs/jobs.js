@@ -1,0 +1,10 @@
+import { accountJobs } from './accountJobs.js';
+
+/**
+ * Every job, as `{name, schedule?, run}`. `schedule` is a cron pattern in UTC; a job without one
+ * runs when `enqueueJob` queues it. `run` receives the server's dependencies, `payload` and `now`.
+ */
+export const jobs = [
+  // A job can run twice after a crash, so each must be safe to repeat.
+  ...accountJobs,
+];

@@ -1,0 +1,12 @@
+import { authOperations } from './authRoutes.js';
+import { healthOperations } from './healthRoutes.js';
+import { profileOperations } from './profileRoutes.js';
+import { regionOperations } from './regionRoutes.js';
+
+export const operations = [
+  // Express matches in this order, so a fixed path precedes a parameter at the same position.
+  ...healthOperations,
+  ...authOperations,
+  ...profileOperations,
+  ...regionOperations,
+];

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { decodeCursor } from '../domain/page.js';
+
+const DEFAULT_PAGE_SIZE = 20;
+const MAX_PAGE_SIZE = 100;
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const positionSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
+
+/** An instant in a response. */
+export const timestampSchema = z.iso.datetime();
+
+/** An instant in a request, parsed to a Date. */
+export const dateTimeSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text => new Date(text))
+  .pipe(z.date().min(new Date('1970-01-01')).max(new Date('2200-01-01')));
+
+/** Wraps a number schema for a query parameter, which arrives as a string. */
+export function createQueryNumberSchema(numberSchema) {
+  return z.preprocess(text => (text === '' ? text : Number(text)), numberSchema);
+}
+
+/** Text that a rider types. It is trimmed, and its length is counted in Unicode code points. */
+export function createTextSchema({ minLength = 0, maxLength, isMultiline = false }) {
+  const forbiddenPattern = isMultiline ? /(?![\t\n\r])[\p{Cc}\p{Cs}]/u : /[\p{Cc}\p{Cs}]/u;
+  return z
+    .string()
+    .trim()
+    .refine(
+      text => !forbiddenPattern.test(text),
+      'Must hold no control character or lone surrogate',
+    )
+    .refine(text => [...text].length >= minLength, `Must have at least ${minLength} characters`)
+    .refine(text => [...text].length <= maxLength, `Must have at most ${maxLength} characters`)
+    .meta({ minLength, maxLength });
+}
+
+/** The `cursor` and `limit` parameters. `cursor` is parsed to the sort key in `sortKeySchema`. */
+export function createPageQuerySchema(sortKeySchema) {
+  return z.object({
+    cursor: z.string().max(500).transform(decodeCursor).pipe(sortKeySchema).optional(),
+    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  });
+}
+
+export function createPageSchema(itemSchema) {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const idempotencyHeadersSchema = z.object({
+  'idempotency-key': z
+    .string('Send an Idempotency-Key header of 1 to 128 characters with every write')
+    .min(1)
+    .max(128),
+});
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    details: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+  })
+  .meta({ id: 'ApiError' });

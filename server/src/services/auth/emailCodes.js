@@ -1,0 +1,70 @@
+import { randomBytes, randomInt, scrypt } from 'node:crypto';
+import { promisify } from 'node:util';
+import moment from 'moment-timezone';
+import { HttpError } from '../../HttpError.js';
+import { translateText } from '../../i18n/translate.js';
+import {
+  deleteEmailCode,
+  recordEmailCodeAttempt,
+  upsertEmailCode,
+} from '../../repositories/emailCodeRepository.js';
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPT_COUNT = 5;
+const ADDRESS_BURST_LIMIT = { name: 'emailCodeBurst', maxCount: 5, windowS: 15 * 60 };
+const ADDRESS_DAILY_LIMIT = { name: 'emailCodeDaily', maxCount: 20, windowS: 24 * 60 * 60 };
+
+// There are only a million codes, so a fast hash of one could be reversed at once.
+function hashCode(code, salt) {
+  return promisify(scrypt)(code, salt, 32);
+}
+
+/** Never reads profiles, so its result cannot reveal whether the address has an account. */
+export async function sendEmailCode(
+  { database, mailer, rateLimiter, logger },
+  { email, language, now },
+) {
+  await rateLimiter.enforceLimit(ADDRESS_BURST_LIMIT, email);
+  await rateLimiter.enforceLimit(ADDRESS_DAILY_LIMIT, email);
+
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const salt = randomBytes(16);
+  await upsertEmailCode(database, {
+    email,
+    salt,
+    codeHash: await hashCode(code, salt),
+    expiresAt: moment(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate(),
+  });
+
+  try {
+    await mailer.sendMail({
+      to: email,
+      subject: translateText(language, 'mail.signInCode.subject'),
+      text: translateText(language, 'mail.signInCode.text', {
+        code,
+        minutes: CODE_LIFETIME_MINUTES,
+      }),
+    });
+  } catch (error) {
+    // An SMTP error's message may quote the recipient.
+    logger.error({ code: error.code, responseCode: error.responseCode }, 'Sign-in mail failed');
+    throw new HttpError(503, 'MAIL_UNAVAILABLE');
+  }
+}
+
+/** Uses up the code. Call it outside any transaction, so that a wrong attempt stays counted. */
+export async function consumeEmailCode(database, { email, code, now }) {
+  const attempt = await recordEmailCodeAttempt(database, {
+    email,
+    maxAttemptCount: MAX_ATTEMPT_COUNT,
+    now,
+  });
+  if (!attempt) {
+    throw new HttpError(401, 'INVALID_CODE', { field: 'code' });
+  }
+  const codeHash = await hashCode(code, attempt.salt);
+  const deletedCount = await deleteEmailCode(database, { email, codeHash });
+  if (deletedCount === 0) {
+    throw new HttpError(401, 'INVALID_CODE', { field: 'code' });
+  }
+}

@@ -1,0 +1,29 @@
+import { createProfileIfMissing } from '../profile/createProfileIfMissing.js';
+import { presentProfile } from '../profile/presentProfile.js';
+import { consumeEmailCode } from './emailCodes.js';
+import { createSession } from './sessions.js';
+
+async function verifyCredentials({ database, socialVerifier }, { credentials, now }) {
+  if (credentials.provider !== 'email') {
+    return socialVerifier.verifyIdToken(credentials);
+  }
+  const { email, code } = credentials;
+  await consumeEmailCode(database, { email, code, now });
+  return { subject: email, email };
+}
+
+/** An account is keyed by provider and subject: an equal email never merges two accounts. */
+export async function signIn(dependencies, { credentials, language, now }) {
+  const { subject, email } = await verifyCredentials(dependencies, { credentials, now });
+  return dependencies.database.runTransaction(async transaction => {
+    const user = await createProfileIfMissing(transaction, {
+      authSubject: `${credentials.provider}:${subject}`,
+      email,
+      locale: credentials.locale,
+      language,
+      now,
+    });
+    const token = await createSession(transaction, { userId: user.id, now });
+    return { token, profile: presentProfile(user) };
+  });
+}

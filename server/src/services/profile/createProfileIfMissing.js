@@ -1,0 +1,21 @@
+import { randomInt } from 'node:crypto';
+import { translateText } from '../../i18n/translate.js';
+import { upsertProfile } from '../../repositories/profileRepository.js';
+
+/** A new profile has a neutral name, since one made from the email would publish the address. */
+export function createProfileIfMissing(
+  database,
+  { authSubject, email, locale = {}, language, now },
+) {
+  const { countryCode = 'JP', units = 'metric', timeZone = 'Asia/Tokyo' } = locale;
+  return upsertProfile(database, {
+    authSubject,
+    email,
+    displayName: translateText(language, 'defaultDisplayName', { number: randomInt(1000, 10000) }),
+    countryCode,
+    units,
+    language,
+    timeZone,
+    createdAt: now,
+  });
+}
