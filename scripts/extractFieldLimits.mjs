@@ -1,0 +1,42 @@
+const LIMIT_KEYWORDS = [
+  'minimum',
+  'exclusiveMinimum',
+  'maximum',
+  'minLength',
+  'maxLength',
+  'minItems',
+  'maxItems',
+  'enum',
+];
+
+/** Resolves references and flattens unions and intersections into a list of plain schemas. */
+function listVariants(schema, document) {
+  if (schema.$ref) {
+    return listVariants(document.components.schemas[schema.$ref.split('/').at(-1)], document);
+  }
+  const members = schema.anyOf ?? schema.oneOf ?? schema.allOf ?? [];
+  return [schema, ...members.flatMap(member => listVariants(member, document))];
+}
+
+function createObjectUnlessEmpty(entries) {
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+function extractLimits(schema, document) {
+  const entries = listVariants(schema, document).flatMap(Object.entries);
+  return createObjectUnlessEmpty(entries.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
+}
+
+/** The limits of an OpenAPI operation's body fields and parameters, by name; undefined if none. */
+export function extractFieldLimits({ requestBody, parameters = [] }, document) {
+  const bodyVariants = listVariants(
+    requestBody?.content['application/json'].schema ?? {},
+    document,
+  );
+  const fields = [
+    ...bodyVariants.flatMap(variant => Object.entries(variant.properties ?? {})),
+    ...parameters.map(({ name, schema }) => [name, schema]),
+  ];
+  const entries = fields.map(([name, schema]) => [name, extractLimits(schema, document)]);
+  return createObjectUnlessEmpty(entries.filter(([, limits]) => limits));
+}

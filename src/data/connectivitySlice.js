@@ -1,0 +1,31 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState: { hasNetwork: true, serverStatus: 'reachable' },
+  reducers: {
+    networkChanged(state, { payload: hasNetwork }) {
+      state.hasNetwork = hasNetwork;
+    },
+    serverResponded(state) {
+      state.serverStatus = 'reachable';
+    },
+    // One slow or lost request does not make the app offline; the health check decides.
+    requestUnanswered(state) {
+      if (state.serverStatus === 'reachable') {
+        state.serverStatus = 'unconfirmed';
+      }
+    },
+    healthCheckUnanswered(state) {
+      state.serverStatus = 'unreachable';
+    },
+  },
+  selectors: {
+    selectIsOffline: state => !state.hasNetwork || state.serverStatus === 'unreachable',
+    selectNeedsHealthCheck: state => state.hasNetwork && state.serverStatus !== 'reachable',
+  },
+});
+
+export const { networkChanged, serverResponded, requestUnanswered, healthCheckUnanswered } =
+  connectivitySlice.actions;
+export const { selectIsOffline, selectNeedsHealthCheck } = connectivitySlice.selectors;

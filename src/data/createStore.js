@@ -1,0 +1,90 @@
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { accountDataSlice } from './accountDataSlice';
+import { api } from './api';
+import { connectivitySlice } from './connectivitySlice';
+import { API_CHECKSUM } from './generated/operations';
+import { createIdempotencyKeyRegistry } from './idempotencyKeys';
+import { offlineCacheSlice, selectSavedResponses } from './offlineCacheSlice';
+import { createHttpClient } from './sendRequest';
+import { profileReceived, sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
+
+const CACHE_WRITE_THROTTLE_MS = 100;
+
+async function discardOtherVersions(storedState, currentVersion) {
+  return storedState?._persist.version === currentVersion ? storedState : undefined;
+}
+
+function createReducers({ storage, locale }) {
+  const deviceLocale = locale.getDeviceLocale();
+  // With a timeout, a slow read would start from empty state and overwrite what is stored.
+  const persistSlice = (slice, options) =>
+    persistReducer({ key: slice.name, storage, timeout: 0, ...options }, slice.reducer);
+
+  return {
+    [api.reducerPath]: api.reducer,
+    connectivity: connectivitySlice.reducer,
+    deviceLocale: () => deviceLocale,
+    session: persistSlice(sessionSlice, { version: 1, whitelist: ['profile'] }),
+    accountData: persistSlice(accountDataSlice, { version: 1 }),
+    // Responses saved under another API contract may lack fields that the screens now read.
+    offlineCache: persistSlice(offlineCacheSlice, {
+      version: API_CHECKSUM,
+      migrate: discardOtherVersions,
+      throttle: CACHE_WRITE_THROTTLE_MS,
+    }),
+  };
+}
+
+function createSessionMiddleware() {
+  const { middleware, startListening } = createListenerMiddleware();
+  startListening({
+    matcher: isAnyOf(
+      api.endpoints.getProfile.matchFulfilled,
+      api.endpoints.updateProfile.matchFulfilled,
+    ),
+    effect: ({ payload: profile }, { dispatch }) => dispatch(profileReceived(profile)),
+  });
+  startListening({
+    actionCreator: sessionEnded,
+    effect: (_action, { dispatch }) => dispatch(api.util.resetApiState()),
+  });
+  return middleware;
+}
+
+function restoreSession(store, token) {
+  store.dispatch(token ? sessionStarted(token) : sessionEnded(null));
+  const cacheEntries = selectSavedResponses(store.getState()).map(
+    ({ endpointName, args, data }) => ({ endpointName, arg: args, value: data }),
+  );
+  store.dispatch(api.util.upsertQueryEntries(cacheEntries));
+}
+
+/** Resolves to the store once the session and the offline cache have been restored. */
+export async function createStore({ configuration, locale, secureStorage, storage }) {
+  const extraArgument = {
+    httpClient: createHttpClient(configuration.apiUrl),
+    idempotencyKeys: createIdempotencyKeyRegistry(),
+    secureStorage,
+  };
+  const store = configureStore({
+    reducer: createReducers({ storage, locale }),
+    // Both development checks traverse every cached response on every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createSessionMiddleware())
+        .concat(api.middleware),
+  });
+
+  const [token] = await Promise.all([
+    // A keychain entry becomes unreadable after a restore from backup; the rider signs in again.
+    secureStorage.getToken().catch(() => null),
+    new Promise(resolve => persistStore(store, null, resolve)),
+  ]);
+  restoreSession(store, token);
+  return store;
+}

@@ -1,0 +1,59 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = ["Health", "Auth", "Profile", "Regions"];
+const injectedRtkApi = api
+    .enhanceEndpoints({
+    addTagTypes,
+})
+    .injectEndpoints({
+    endpoints: (build) => ({
+        getHealth: build.query({
+            query: () => ({ url: `/health` }),
+            providesTags: ["Health"],
+        }),
+        createEmailCode: build.mutation({
+            query: (queryArg) => ({
+                url: `/v1/auth/email-codes`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["Auth"],
+        }),
+        createSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/v1/auth/sessions`,
+                method: "POST",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["Auth"],
+        }),
+        deleteSession: build.mutation({
+            query: () => ({ url: `/v1/auth/sessions/current`, method: "DELETE" }),
+            invalidatesTags: ["Auth"],
+        }),
+        getProfile: build.query({
+            query: () => ({ url: `/v1/me` }),
+            providesTags: ["Profile"],
+        }),
+        updateProfile: build.mutation({
+            query: (queryArg) => ({
+                url: `/v1/me`,
+                method: "PATCH",
+                body: queryArg.body,
+            }),
+            invalidatesTags: ["Profile"],
+        }),
+        listCountries: build.query({
+            query: () => ({ url: `/v1/countries` }),
+            providesTags: ["Regions"],
+        }),
+        listAreas: build.query({
+            query: (queryArg) => ({
+                url: `/v1/countries/${encodeURIComponent(String(queryArg.countryCode))}/areas`,
+            }),
+            providesTags: ["Regions"],
+        }),
+    }),
+    overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };

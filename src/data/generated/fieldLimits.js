@@ -1,0 +1,61 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export const FIELD_LIMITS = {
+  "createEmailCode": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "createSession": {
+    "email": {
+      "maxLength": 254
+    },
+    "idToken": {
+      "minLength": 1,
+      "maxLength": 8192
+    },
+    "nonce": {
+      "minLength": 1,
+      "maxLength": 256
+    }
+  },
+  "updateProfile": {
+    "displayName": {
+      "minLength": 2,
+      "maxLength": 30
+    },
+    "countryCode": {
+      "minLength": 2,
+      "maxLength": 2
+    },
+    "area": {
+      "minLength": 0,
+      "maxLength": 80
+    },
+    "travelRadiusKm": {
+      "minimum": 5,
+      "maximum": 1000
+    },
+    "units": {
+      "enum": [
+        "metric",
+        "imperial"
+      ]
+    },
+    "language": {
+      "enum": [
+        "en",
+        "ja"
+      ]
+    },
+    "pushToken": {
+      "minLength": 1,
+      "maxLength": 255
+    }
+  },
+  "listAreas": {
+    "countryCode": {
+      "minLength": 2,
+      "maxLength": 2
+    }
+  }
+};

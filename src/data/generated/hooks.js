@@ -1,0 +1,43 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { useScreenQuery } from '../useScreenQuery';
+import { generatedApi } from './endpoints';
+
+/**
+ * Check that the server and its database answer
+ * @param {import('./apiTypes').GetHealthApiArg} [args]
+ * @returns {{data?: import('./apiTypes').GetHealthApiResponse} & Record<string, any>}
+ */
+export const useGetHealthQuery = (args, options) => useScreenQuery(generatedApi.endpoints.getHealth, args, options);
+
+/** Mail a sign-in code */
+export const useCreateEmailCodeMutation = options => generatedApi.endpoints.createEmailCode.useMutation(options);
+
+/** Sign in, creating the profile the first time */
+export const useCreateSessionMutation = options => generatedApi.endpoints.createSession.useMutation(options);
+
+/** Sign out, revoking the token */
+export const useDeleteSessionMutation = options => generatedApi.endpoints.deleteSession.useMutation(options);
+
+/**
+ * Read the rider's own profile
+ * @param {import('./apiTypes').GetProfileApiArg} [args]
+ * @returns {{data?: import('./apiTypes').GetProfileApiResponse} & Record<string, any>}
+ */
+export const useGetProfileQuery = (args, options) => useScreenQuery(generatedApi.endpoints.getProfile, args, options);
+
+/** Change the rider's own profile */
+export const useUpdateProfileMutation = options => generatedApi.endpoints.updateProfile.useMutation(options);
+
+/**
+ * List every country, in one page
+ * @param {import('./apiTypes').ListCountriesApiArg} [args]
+ * @returns {{data?: import('./apiTypes').ListCountriesApiResponse} & Record<string, any>}
+ */
+export const useListCountriesQuery = (args, options) => useScreenQuery(generatedApi.endpoints.listCountries, args, options);
+
+/**
+ * List a country's prefectures or states with their centres, in one page
+ * @param {import('./apiTypes').ListAreasApiArg} [args]
+ * @returns {{data?: import('./apiTypes').ListAreasApiResponse} & Record<string, any>}
+ */
+export const useListAreasQuery = (args, options) => useScreenQuery(generatedApi.endpoints.listAreas, args, options);

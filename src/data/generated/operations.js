@@ -1,0 +1,36 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export const API_CHECKSUM = 2804117735;
+export const OPERATIONS = {
+  "getHealth": {
+    "method": "get",
+    "tag": "Health"
+  },
+  "createEmailCode": {
+    "method": "post",
+    "tag": "Auth"
+  },
+  "createSession": {
+    "method": "post",
+    "tag": "Auth"
+  },
+  "deleteSession": {
+    "method": "delete",
+    "tag": "Auth"
+  },
+  "getProfile": {
+    "method": "get",
+    "tag": "Profile"
+  },
+  "updateProfile": {
+    "method": "patch",
+    "tag": "Profile"
+  },
+  "listCountries": {
+    "method": "get",
+    "tag": "Regions"
+  },
+  "listAreas": {
+    "method": "get",
+    "tag": "Regions"
+  }
+};

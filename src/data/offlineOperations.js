@@ -1,0 +1,14 @@
+/**
+ * The reads that stay available offline, by operation id, each with the number of distinct
+ * responses to keep. Of a paged list, only the first page is kept.
+ */
+export const OFFLINE_RESPONSE_LIMITS = {
+  getFitnessProfile: 1,
+  listActivities: 3,
+
+  getRide: 80,
+  listRecommendations: 2,
+  listRides: 6,
+
+  listChallenges: 6,
+};

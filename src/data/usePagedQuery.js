@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { api } from './api';
+import { OPERATIONS } from './generated/operations';
+import { useRefetch } from './useRefetch';
+import { useSavedAt } from './useSavedAt';
+
+/** Goes through the list's own endpoint, so that its first page is saved for offline use. */
+async function fetchPage({ queryArg: { operationId, args }, pageParam }, { dispatch }) {
+  const subscription = dispatch(
+    api.endpoints[operationId].initiate({ ...args, ...pageParam }, { forceRefetch: true }),
+  );
+  const { data, error } = await subscription;
+  subscription.unsubscribe();
+  // Both are undefined when a sign-out resets the cache during the request.
+  return error ? { error } : { data: data ?? { items: [], nextCursor: null } };
+}
+
+const { useListPagesInfiniteQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    listPages: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: {},
+        getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
+      },
+      queryFn: fetchPage,
+      providesTags: (_result, _error, { operationId }) => [OPERATIONS[operationId].tag],
+    }),
+  }),
+});
+
+/**
+ * Reads an `{items, nextCursor}` list page by page. A refetch reloads every loaded page.
+ *
+ * @param {object} endpoint A member of `api.endpoints`.
+ * @param {object} [args] Its parameters, `limit` included, without `cursor`.
+ * @param {{skip?: boolean}} [options]
+ */
+export function usePagedQuery(endpoint, args = {}, { skip = false } = {}) {
+  const query = useListPagesInfiniteQuery({ operationId: endpoint.name, args }, { skip });
+  const { currentData: cachedFirstPage } = endpoint.useQueryState(args, { skip });
+  const { refetch, isRefreshing } = useRefetch(query);
+  const savedAt = useSavedAt(endpoint, args);
+
+  const pages = query.currentData?.pages;
+  const firstPage = pages?.[0] ?? cachedFirstPage;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? firstPage?.items ?? [],
+    [pages, firstPage],
+  );
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return {
+    items,
+    firstPage,
+    isLoading: !firstPage && query.isFetching,
+    error: query.isFetching ? undefined : query.error,
+    refetch,
+    isRefreshing,
+    fetchNextPage,
+    hasNextPage: query.hasNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
+    updatedAt: savedAt ?? query.fulfilledTimeStamp,
+  };
+}
