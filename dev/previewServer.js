@@ -1,6 +1,7 @@
 const { once } = require('node:events');
 const path = require('node:path');
 const express = require('express');
+const { serveTile } = require('./map/serveTile');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const STATIC_DIRECTORIES = {
@@ -20,6 +21,7 @@ const STATIC_DIRECTORIES = {
 async function startPreviewServer({ port, apiUrl, serveBundle }) {
   const app = express();
   app.get('/configuration.json', (_request, response) => response.json({ apiUrl }));
+  app.get('/tiles/:zoom/:x/:y', serveTile);
   for (const [urlPath, directory] of Object.entries(STATIC_DIRECTORIES)) {
     app.use(urlPath, express.static(path.join(ROOT_DIRECTORY, directory)));
   }

@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { MapLibreMapView } from '../map/MapLibreMapView';
 import { createBrowserNotifications } from './createBrowserNotifications';
 import {
   geolocation,
@@ -31,5 +32,6 @@ export function createBrowserAdapters({ apiUrl }) {
     share,
     socialSignIn,
     notifications: createBrowserNotifications(),
+    MapView: MapLibreMapView,
   };
 }

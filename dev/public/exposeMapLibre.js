@@ -1,0 +1,3 @@
+import * as maplibre from '/maplibre/maplibre-gl.mjs';
+
+window.maplibre = maplibre;

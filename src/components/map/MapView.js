@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useTheme } from '../../theme/useTheme';
+
+const EMPTY_LIST = [];
+
+/**
+ * The app's map. A coordinate is `{lat, lon}`, and bounds are `{south, west, north, east}`.
+ *
+ * @param {object} props
+ * @param {object} props.camera `{bounds}` or `{center, zoom}`, with optional `padding` (a number or
+ *   `{top, right, bottom, left}`). The map moves when any value changes, so a new `revision` value
+ *   returns it to an unchanged target.
+ * @param {'dark' | 'light'} [props.colorScheme] Defaults to that of the theme.
+ * @param {boolean} [props.isInteractive] When false, touches reach the parent.
+ * @param {{coordinates: object[], isDashed?: boolean}[]} [props.lines]
+ * @param {object[]} [props.markers] `{id, coordinate, kind: 'start' | 'pin' | 'numbered'}`, with
+ *   optional `label`, `isSelected`, `isDraggable` and `accessibilityLabel`.
+ * @param {{id: string, coordinate: object, label?: string}[]} [props.points] Drawn in clusters.
+ * @param {string} [props.selectedPointId]
+ * @param {number} [props.attributionInset] Height of whatever covers the map's bottom edge.
+ * @param {(coordinate: object) => void} [props.onPress]
+ * @param {(id: string) => void} [props.onMarkerPress]
+ * @param {(id: string, coordinate: object) => void} [props.onMarkerDragEnd]
+ * @param {(id: string) => void} [props.onPointPress]
+ * @param {Function} [props.onRegionChange] Receives `{center, bounds, zoom, isUserInteraction}`.
+ * @param {() => void} [props.onLoadError]
+ */
+export function MapView({
+  colorScheme,
+  isInteractive = true,
+  lines = EMPTY_LIST,
+  markers = EMPTY_LIST,
+  points = EMPTY_LIST,
+  attributionInset = 0,
+  ...props
+}) {
+  const { MapView: PlatformMapView } = usePlatformAdapters();
+  const { isDark } = useTheme();
+  const { i18n } = useTranslation();
+
+  return (
+    <PlatformMapView
+      {...props}
+      colorScheme={colorScheme ?? (isDark ? 'dark' : 'light')}
+      languageCode={i18n.language}
+      isInteractive={isInteractive}
+      lines={lines}
+      markers={markers}
+      points={points}
+      attributionInset={attributionInset}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { createCameraTarget } from './mapCamera';
+import { computeBounds, computeSpanDeg, convertToCoordinate } from './mapGeometry';
+
+// About 200 m. Points closer than this stay clustered when the camera is fitted to them.
+const MIN_SEPARABLE_SPAN_DEG = 0.002;
+
+/**
+ * Selects a pressed point, or fits the camera to a pressed cluster. Rides often share a meeting
+ * point, so each press on a cluster that zooming cannot separate selects its next point.
+ *
+ * @param {object} feature A GeoJSON feature of the points source.
+ * @param {(cluster: object) => Promise<object[]>} options.getClusterLeaves
+ */
+export async function handleFeaturePress(
+  feature,
+  { selectedPointId, padding, getClusterLeaves, moveCamera, onPointPress },
+) {
+  if (!feature.properties.cluster) {
+    onPointPress?.(feature.properties.pointId);
+    return;
+  }
+
+  const leaves = await getClusterLeaves(feature);
+  const bounds = computeBounds(leaves.map(leaf => convertToCoordinate(leaf.geometry.coordinates)));
+  if (computeSpanDeg(bounds) >= MIN_SEPARABLE_SPAN_DEG) {
+    moveCamera(createCameraTarget({ bounds, padding }));
+    return;
+  }
+
+  const pointIds = leaves.map(leaf => leaf.properties.pointId);
+  onPointPress?.(pointIds[(pointIds.indexOf(selectedPointId) + 1) % pointIds.length]);
+}

@@ -1,0 +1,36 @@
+import polyline from '@mapbox/polyline';
+
+export function decodeCoordinates(encodedPolyline) {
+  return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
+}
+
+/** @param {{lat: number, lon: number}[]} coordinates At least one. */
+export function computeBounds(coordinates) {
+  return coordinates.reduce(
+    (bounds, { lat, lon }) => ({
+      south: Math.min(bounds.south, lat),
+      west: Math.min(bounds.west, lon),
+      north: Math.max(bounds.north, lat),
+      east: Math.max(bounds.east, lon),
+    }),
+    { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity },
+  );
+}
+
+export function computeSpanDeg({ south, west, north, east }) {
+  return Math.max(north - south, east - west);
+}
+
+/** A position is GeoJSON's `[lon, lat]`, which the map libraries use. */
+export function convertToPosition({ lat, lon }) {
+  return [lon, lat];
+}
+
+export function convertToCoordinate([lon, lat]) {
+  return { lat, lon };
+}
+
+/** A map zoomed far out reports longitudes beyond 180 degrees, which the API refuses. */
+export function convertToBounds([west, south], [east, north]) {
+  return { south, west: Math.max(west, -180), north, east: Math.min(east, 180) };
+}
