@@ -1,0 +1,35 @@
+import { byteLength, toByteArray } from 'base64-js';
+import { CachesDirectoryPath, readFile, writeFile } from 'react-native-fs';
+
+// A multiple of 4, so that each slice is valid base64.
+const BASE64_SLICE_LENGTH = 256 * 1024;
+// react-native-fs parses a path as a URI on Android, so # and % are unsafe too.
+const UNSAFE_FILE_NAME_PATTERN = /[/\\:*?"<>|#%]/g;
+
+/** react-native-fs opens a content:// URI as it stands, but does not decode a file:// URI. */
+function convertToPath(uri) {
+  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+}
+
+async function decodeBase64InSlices(base64) {
+  const bytes = new Uint8Array(byteLength(base64));
+  for (let offset = 0; offset < base64.length; offset += BASE64_SLICE_LENGTH) {
+    bytes.set(toByteArray(base64.slice(offset, offset + BASE64_SLICE_LENGTH)), (offset / 4) * 3);
+    await new Promise(resolve => setTimeout(resolve, 0));
+  }
+  return bytes;
+}
+
+export const fileSystem = {
+  async readBytes({ uri }) {
+    // The library's ranged `read` declares NSInteger pointers, which the New Architecture cannot
+    // pass on iOS. `readFile` runs on a native thread, so only the decoding needs slicing.
+    return decodeBase64InSlices(await readFile(convertToPath(uri), 'base64'));
+  },
+  /** Writes to the cache directory, which react-native-share's Android file provider exposes. */
+  async writeTemporaryFile({ fileName, text }) {
+    const path = `${CachesDirectoryPath}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;
+    await writeFile(path, text, 'utf8');
+    return `file://${encodeURI(path)}`;
+  },
+};

@@ -1,0 +1,6 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+export const haptics = {
+  triggerSuccess: () => trigger('notificationSuccess'),
+  triggerSelection: () => trigger('selection'),
+};
