@@ -1,4 +1,5 @@
 import polyline from '@mapbox/polyline';
+import { pairs, sum } from 'd3-array';
 import { chunk } from 'es-toolkit';
 import simplify from 'simplify-js';
 
@@ -21,6 +22,30 @@ export function computeDistanceM(from, to) {
       Math.cos(to.lat * RADIANS_PER_DEGREE) *
       Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+export function computeLineLengthM(points) {
+  return sum(pairs(points, computeDistanceM));
+}
+
+/** A box, in degrees, around the circle of `radiusM`. It does not wrap at the antimeridian. */
+export function computeBoundingBox({ lat, lon }, radiusM) {
+  const latRadius = radiusM / METRES_PER_DEGREE;
+  const lonRadius = Math.min(180, latRadius / Math.cos(lat * RADIANS_PER_DEGREE));
+  return {
+    south: lat - latRadius,
+    west: lon - lonRadius,
+    north: lat + latRadius,
+    east: lon + lonRadius,
+  };
+}
+
+/** The point at `ratio` (0 to 1) of a short segment. */
+export function interpolatePoint(from, to, ratio) {
+  return {
+    lat: from.lat + ratio * (to.lat - from.lat),
+    lon: from.lon + ratio * (to.lon - from.lon),
+  };
 }
 
 /** Google's encoded polyline format, with 5 decimals. */

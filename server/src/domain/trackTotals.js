@@ -1,6 +1,6 @@
 import { max, pairs, sum } from 'd3-array';
 import { round } from 'es-toolkit';
-import { computeDistanceM } from './geometry.js';
+import { computeLineLengthM } from './geometry.js';
 import {
   hasValidCoordinates,
   measureStep,
@@ -63,7 +63,7 @@ export function computeRouteTotals(routePoints) {
 }
 
 function computeLineTotals(lines) {
-  const distanceM = sum(lines, points => sum(pairs(points, computeDistanceM)));
+  const distanceM = sum(lines, computeLineLengthM);
   return {
     distanceKm: round(distanceM / METRES_PER_KM, 3),
     elevationGainM: round(sum(lines, computeElevationGainM), 1),
