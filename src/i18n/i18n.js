@@ -2,8 +2,10 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { z } from 'zod';
 import { en } from './locales/en';
 import { ja } from './locales/ja';
+import { translateZodIssue } from './translateZodIssue';
 
 export const i18n = createInstance();
 
@@ -17,3 +19,5 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would only corrupt riders' names.
   interpolation: { escapeValue: false },
 });
+
+z.config({ customError: issue => translateZodIssue(issue, i18n.t) });

@@ -27,6 +27,7 @@ export const typography = {
   statisticLarge: { ...numerals, fontSize: 36, lineHeight: 43, letterSpacing: -1.4 },
   statistic: { ...numerals, fontSize: 30, lineHeight: 36, letterSpacing: -1.2 },
   statisticSmall: { ...numerals, fontSize: 26, lineHeight: 32, letterSpacing: -1 },
+  statisticCompact: { ...numerals, fontSize: 23, lineHeight: 29, letterSpacing: -0.9 },
   cardTitle: { ...fonts.bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
   body: { ...fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { ...fonts.semiBold, fontSize: 14, lineHeight: 19 },

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function DetailRow({ label, value }) {
+  return (
+    <Row accessible gap="lg" align="flex-start">
+      <Text variant="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="label" weight="bold" align="right" style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { maxWidth: '60%' },
+  value: { flex: 1 },
+});

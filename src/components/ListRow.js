@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/dimensions';
+import { Column } from './Column';
+import { HexagonBadge } from './HexagonBadge';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `trailing` lies outside the row's own touch target, so it may hold controls. */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  isDestructive = false,
+  hasChevron = Boolean(onPress) && !trailing && !isDestructive,
+  style,
+  ...contentProps
+}) {
+  const Content = onPress ? Touchable : View;
+
+  return (
+    <Row style={[styles.row, style]}>
+      <Content onPress={onPress} style={styles.content} {...contentProps}>
+        {icon && <HexagonBadge icon={icon} size={38} tone={isDestructive ? 'danger' : 'accent'} />}
+        {leading}
+        <Column gap="none" isFlexible>
+          <Text weight="semiBold" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        </Column>
+        {value !== undefined && (
+          <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+      </Content>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { RouteSvg } from './RouteSvg';
+import { useLayoutSize } from './useLayoutSize';
+
+/** Draws an encoded polyline to fit the space that the view is given. */
+export function RouteLine({
+  polyline,
+  color = 'text',
+  strokeWidth = 3,
+  padding = 24,
+  isDashed = false,
+  style,
+}) {
+  const { width, height, onLayout } = useLayoutSize();
+
+  return (
+    <View testID="route-line" onLayout={onLayout} style={[styles.container, style]}>
+      {width > 0 && Boolean(polyline) && (
+        <View style={StyleSheet.absoluteFill}>
+          <RouteSvg
+            polyline={polyline}
+            width={width}
+            height={height}
+            padding={padding}
+            color={color}
+            strokeWidth={strokeWidth}
+            isDashed={isDashed}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+});

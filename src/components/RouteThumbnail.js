@@ -1,0 +1,38 @@
+import Bike from 'lucide-react-native/icons/bike';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { sizes } from '../theme/dimensions';
+import { Icon } from './Icon';
+import { RouteSvg } from './RouteSvg';
+
+/** Shows `icon` when there is no `polyline`, as for a manual activity. */
+export function RouteThumbnail({ polyline, size = sizes.thumbnail, icon = Bike, isDashed }) {
+  const styles = useStyles();
+
+  return (
+    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
+      {polyline ? (
+        <RouteSvg
+          polyline={polyline}
+          width={size}
+          height={size}
+          padding={size * 0.14}
+          color="onFill"
+          strokeWidth={2}
+          isDashed={isDashed}
+        />
+      ) : (
+        <Icon icon={icon} size={size * 0.4} color="onFill" strokeWidth={1.6} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, isDark }) => ({
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    backgroundColor: isDark ? colors.control : colors.heroSurface,
+  },
+}));

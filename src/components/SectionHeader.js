@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/dimensions';
+import { Row } from './Row';
+import { Text } from './Text';
+import { TextAction } from './TextAction';
+
+export function SectionHeader({ title, action }) {
+  return (
+    <Row style={styles.header}>
+      <Text variant="overline" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {action && <TextAction {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+  title: { flex: 1 },
+});

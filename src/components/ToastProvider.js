@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { getErrorMessage } from '../i18n/getErrorMessage';
+import { isRefusal } from './states/isRefusal';
+import { Toast } from './Toast';
+import { ToastContext } from './useToast';
+
+const TOAST_DURATION_MS = 3500;
+const ERROR_TOAST_DURATION_MS = 7000;
+
+/** Shows one toast at a time; a new one replaces the last. */
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+
+  const toastActions = useMemo(
+    () => ({
+      showToast: message => setToast({ message, isError: false }),
+      showErrorToast: (error, onRetry) =>
+        setToast({
+          message: getErrorMessage(error),
+          isError: true,
+          onRetry: isRefusal(error) ? undefined : onRetry,
+        }),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  function handleRetry() {
+    setToast(null);
+    toast.onRetry();
+  }
+
+  return (
+    <ToastContext value={toastActions}>
+      {children}
+      {toast && <Toast key={toast.message} {...toast} onRetry={toast.onRetry && handleRetry} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,55 @@
+import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
+import { useTheme } from '../../theme/useTheme';
+import { ChartAxes } from './ChartAxes';
+import { BARE_PLOT_PROPS, computeAxisMaximum } from './plotLayout';
+
+/**
+ * Lines that end in a dot. A series with fewer values than `labels` stops early.
+ *
+ * @param {{series: {values: number[], color?: string}[], labels: string[]}} props
+ */
+export function LineChart({ series, labels, height = 140, hasValueAxis = false, label }) {
+  const { colors } = useTheme();
+
+  const maxValue = computeAxisMaximum(series.flatMap(({ values }) => values));
+  const dataSet = series
+    .filter(({ values }) => values.length > 0)
+    .map(({ values, color = 'accent' }) => ({
+      data: values.map((value, index) => ({ value, hideDataPoint: index < values.length - 1 })),
+      color: colors[color],
+      thickness: 3,
+      dataPointsColor: colors[color],
+      dataPointsRadius: 5,
+    }));
+
+  function renderPlot(plotWidth) {
+    if (dataSet.length === 0) {
+      return null;
+    }
+    const columnWidth = plotWidth / labels.length;
+    return (
+      <GiftedLineChart
+        {...BARE_PLOT_PROPS}
+        dataSet={dataSet}
+        maxValue={maxValue}
+        width={plotWidth}
+        height={height}
+        spacing={columnWidth}
+        initialSpacing={columnWidth / 2}
+      />
+    );
+  }
+
+  return (
+    <ChartAxes
+      label={label}
+      labels={labels}
+      height={height}
+      maxValue={maxValue}
+      hasRules
+      hasValueAxis={hasValueAxis}
+    >
+      {renderPlot}
+    </ChartAxes>
+  );
+}

@@ -1,0 +1,18 @@
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+/** The box that text inputs and pickers share. */
+export const useFieldStyles = createThemedStyles(({ colors, sizes, spacing, isDark }) => ({
+  box: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1.5,
+    borderRadius: sizes.button / 2,
+    borderColor: isDark ? colors.border : colors.muted,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { HeroScope } from '../../theme/ThemeProvider';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenScrollView } from './ScreenScrollView';
+import { StackHeader } from './StackHeader';
+
+/** A fixed dark header that continues into `hero`, which scrolls with the content. */
+export function HeroDetailScreen({ title, hero, actions, footer, onRefresh, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScreenFrame footer={footer} hasDarkTop>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <HeroScope>
+          <StackHeader title={title} actions={actions} />
+        </HeroScope>
+      </View>
+      <ScreenScrollView onRefresh={onRefresh} contentStyle={styles.content}>
+        <View style={styles.hero}>
+          <HeroScope>{hero}</HeroScope>
+        </View>
+        <OfflineBanner />
+        {children}
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  header: { backgroundColor: colors.heroSurface },
+  content: { paddingTop: 0 },
+  hero: {
+    gap: spacing.md,
+    marginHorizontal: -spacing.gutter,
+    marginBottom: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xxl,
+    borderBottomLeftRadius: radii.hero,
+    borderBottomRightRadius: radii.hero,
+    backgroundColor: colors.heroSurface,
+  },
+}));

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenScrollView } from './ScreenScrollView';
+import { StackHeader } from './StackHeader';
+
+const MAP_HEIGHT = 250;
+// The scroll offset at which the content's top edge reaches the header.
+const COLLAPSE_OFFSET = 162;
+
+/** Content that overlaps a map. The header gains a background and `title` once the map is gone. */
+export function MapDetailScreen({ map, title, actions, footer, onRefresh, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  function handleScroll({ nativeEvent }) {
+    setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
+  }
+
+  return (
+    <ScreenFrame footer={footer} hasDarkTop={!isCollapsed}>
+      <View style={[styles.header, isCollapsed && styles.opaqueHeader, { paddingTop: insets.top }]}>
+        <StackHeader title={isCollapsed ? title : undefined} actions={actions} />
+      </View>
+      <ScreenScrollView
+        onRefresh={onRefresh}
+        onScroll={handleScroll}
+        scrollEventThrottle={32}
+        contentStyle={styles.content}
+      >
+        <View style={[styles.map, { height: MAP_HEIGHT + insets.top }]}>
+          {map}
+          <View style={styles.contentEdge} />
+        </View>
+        <OfflineBanner />
+        {children}
+      </ScreenScrollView>
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  header: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
+  opaqueHeader: { backgroundColor: colors.background, ...shadows.raised },
+  content: { paddingTop: 0 },
+  map: {
+    marginHorizontal: -spacing.gutter,
+    marginBottom: -spacing.xl,
+    backgroundColor: colors.heroMapWater,
+  },
+  contentEdge: {
+    position: 'absolute',
+    right: 0,
+    bottom: -1,
+    left: 0,
+    height: radii.sheet + 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));

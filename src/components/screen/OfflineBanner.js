@@ -1,0 +1,36 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../data/useIsOffline';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+/** Renders nothing while the server is reachable. */
+export function OfflineBanner({ style }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <Row testID="offline-banner" aria-live="polite" justify="center" style={[styles.banner, style]}>
+      <Icon icon={WifiOff} size={15} color="warning" />
+      <Text variant="caption" weight="semiBold" color="warning" style={styles.message}>
+        {t('offlineBanner')}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  banner: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.warningSubtle,
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme/dimensions';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenScrollView } from './ScreenScrollView';
+
+/**
+ * `header`, `toolbar` and `footer` stay fixed. Content that scrolls or pans by itself, such as a
+ * list or a map, sets `isScrollable` to false and gets the remaining space without padding.
+ */
+export function Screen({
+  header,
+  toolbar,
+  footer,
+  hasTabBar,
+  isScrollable = true,
+  onRefresh,
+  contentStyle,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScreenFrame footer={footer} hasTabBar={hasTabBar}>
+      <View style={{ paddingTop: insets.top }}>{header}</View>
+      <OfflineBanner style={styles.fixedRow} />
+      {toolbar && <View style={[styles.fixedRow, styles.toolbar]}>{toolbar}</View>}
+      {isScrollable ? (
+        <ScreenScrollView onRefresh={onRefresh} contentStyle={contentStyle}>
+          {children}
+        </ScreenScrollView>
+      ) : (
+        <View style={styles.content}>{children}</View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixedRow: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  toolbar: { gap: spacing.md },
+  content: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { useBottomInset } from '../useBottomInset';
+import { BottomClearanceContext } from './useBottomClearance';
+
+/**
+ * What every screen layout shares: background, status bar, keyboard avoidance and sticky footer.
+ * It leaves the top inset to its children.
+ */
+export function ScreenFrame({ footer, hasDarkTop = false, hasTabBar = false, children }) {
+  const styles = useStyles();
+  const { isDark, sizes, spacing } = useTheme();
+  const isFocused = useIsFocused();
+  const bottomInset = useBottomInset() + (hasTabBar ? sizes.tabBar : 0);
+
+  // An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding.
+  // The keyboard covers the bottom inset, which the offset therefore takes back.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
+      style={styles.screen}
+    >
+      {isFocused && (
+        <StatusBar barStyle={isDark || hasDarkTop ? 'light-content' : 'dark-content'} />
+      )}
+      <BottomClearanceContext value={spacing.lg + (footer ? 0 : bottomInset)}>
+        <View style={styles.content}>{children}</View>
+      </BottomClearanceContext>
+      {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, isHero }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: isHero ? 0 : 1,
+    borderTopColor: colors.border,
+    backgroundColor: isHero ? colors.background : colors.surface,
+  },
+}));

@@ -1,0 +1,11 @@
+import { Screen } from './Screen';
+import { StackHeader } from './StackHeader';
+
+export function StackScreen({ title, subtitle, actions, onBack, ...screenProps }) {
+  return (
+    <Screen
+      header={<StackHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack} />}
+      {...screenProps}
+    />
+  );
+}

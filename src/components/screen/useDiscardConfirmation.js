@@ -1,0 +1,46 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+
+/**
+ * Asks before the screen closes while `hasChanges` is true. Render `discardSheet`, and call
+ * `allowLeaving` before navigating away after a save.
+ */
+export function useDiscardConfirmation(hasChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+    }
+  });
+
+  function allowLeaving() {
+    isLeavingAllowed.current = true;
+  }
+
+  function handleDiscard() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  const discardSheet = (
+    <ConfirmSheet
+      isVisible={blockedAction !== null}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      isDestructive
+      onConfirm={handleDiscard}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+  return { discardSheet, allowLeaving };
+}

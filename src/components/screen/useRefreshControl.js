@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useTheme } from '../../theme/useTheme';
+
+/**
+ * The `refreshControl` of a scroll view. It spins until the promise from `onRefresh` settles, and
+ * never for a refetch that the rider did not ask for.
+ */
+export function useRefreshControl(onRefresh) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  if (!onRefresh) {
+    return undefined;
+  }
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textSecondary}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.raisedSurface}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
+
+const ENTRANCE_DURATION_MS = 220;
+const PULSE_DURATION_MS = 1400;
+
+/** Animates a value from 0 to 1 on mount. With reduced motion, the value jumps to 1. */
+function useAnimatedProgress(createAnimation) {
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const animation = createAnimation(progress);
+    animation.start();
+    AccessibilityInfo.isReduceMotionEnabled().then(isMotionReduced => {
+      if (isMotionReduced) {
+        animation.stop();
+        progress.setValue(1);
+      }
+    });
+    return () => animation.stop();
+  }, [createAnimation, progress]);
+
+  return progress;
+}
+
+function createTiming(progress, duration, easing) {
+  return Animated.timing(progress, { toValue: 1, duration, easing, useNativeDriver: true });
+}
+
+function createEntrance(progress) {
+  return createTiming(progress, ENTRANCE_DURATION_MS, Easing.out(Easing.cubic));
+}
+
+function createPulse(progress) {
+  return Animated.loop(createTiming(progress, PULSE_DURATION_MS, Easing.linear));
+}
+
+/** The style of an Animated.View that slides into position from `offsetY` points below it. */
+export function useSlideInStyle(offsetY) {
+  const progress = useAnimatedProgress(createEntrance);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0] });
+  return { transform: [{ translateY }] };
+}
+
+export function usePulseStyle() {
+  const progress = useAnimatedProgress(createPulse);
+  return { opacity: progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] }) };
+}
