@@ -1,0 +1,49 @@
+import { MS_PER_SECOND, SECONDS_PER_HOUR } from './units.js';
+
+export const RIDE_DURATION_MS = 6 * SECONDS_PER_HOUR * MS_PER_SECOND;
+export const MAX_INVITATION_COUNT = 20;
+export const RIDE_STATUSES = ['open', 'full', 'cancelled', 'done'];
+export const JOIN_REFUSAL_CODES = [
+  'RIDE_CANCELLED',
+  'RIDE_STARTED',
+  'ALREADY_JOINED',
+  'REMOVED_FROM_RIDE',
+  'RIDE_FULL',
+];
+
+export function getRideEndAt({ startAt }) {
+  return new Date(startAt.getTime() + RIDE_DURATION_MS);
+}
+
+export function getRideStatus(ride, now) {
+  if (ride.cancelledAt) {
+    return 'cancelled';
+  }
+  if (getRideEndAt(ride) <= now) {
+    return 'done';
+  }
+  return ride.joinedCount >= ride.capacity ? 'full' : 'open';
+}
+
+/** Returns why the ride and its participants can no longer change, or null while they can. */
+export function getChangeRefusalCode(ride, now) {
+  if (ride.cancelledAt) {
+    return 'RIDE_CANCELLED';
+  }
+  return ride.startAt <= now ? 'RIDE_STARTED' : null;
+}
+
+/** Returns why the viewer of `ride` cannot join it, or null when they can. */
+export function getJoinRefusalCode(ride, now) {
+  const changeRefusalCode = getChangeRefusalCode(ride, now);
+  if (changeRefusalCode) {
+    return changeRefusalCode;
+  }
+  if (ride.viewerState === 'joined') {
+    return 'ALREADY_JOINED';
+  }
+  if (ride.viewerRemovedAt) {
+    return 'REMOVED_FROM_RIDE';
+  }
+  return getRideStatus(ride, now) === 'full' ? 'RIDE_FULL' : null;
+}
