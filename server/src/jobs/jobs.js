@@ -1,4 +1,5 @@
 import { accountJobs } from './accountJobs.js';
+import { notificationJobs } from './notificationJobs.js';
 
 /**
  * Every job, as `{name, schedule?, run}`. `schedule` is a cron pattern in UTC; a job without one
@@ -7,4 +8,5 @@ import { accountJobs } from './accountJobs.js';
 export const jobs = [
   // A job can run twice after a crash, so each must be safe to repeat.
   ...accountJobs,
+  ...notificationJobs,
 ];

@@ -1,5 +1,6 @@
 import { authOperations } from './authRoutes.js';
 import { healthOperations } from './healthRoutes.js';
+import { notificationOperations } from './notificationRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
 
@@ -9,4 +10,5 @@ export const operations = [
   ...authOperations,
   ...profileOperations,
   ...regionOperations,
+  ...notificationOperations,
 ];

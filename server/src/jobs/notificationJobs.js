@@ -1,0 +1,7 @@
+import { deleteExpiredNotifications } from '../services/notifications/inbox.js';
+import { mailNotification } from '../services/notifications/mailNotification.js';
+
+export const notificationJobs = [
+  { name: 'mailNotification', run: mailNotification },
+  { name: 'deleteExpiredNotifications', schedule: '50 18 * * *', run: deleteExpiredNotifications },
+];

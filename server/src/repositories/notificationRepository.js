@@ -1,0 +1,121 @@
+import sql, { empty } from 'sql-template-tag';
+import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
+import { buildNotBlockedPredicate } from './relationshipPredicates.js';
+
+// Names, ride titles and message texts are joined at read time, so erasing one leaves no copy.
+const SELECT_NOTIFICATIONS = sql`
+  SELECT notifications.id, notifications.sequence_number, notifications.user_id,
+         notifications.kind, notifications.category, notifications.subject_type,
+         notifications.subject_id, notifications.text_values, notifications.created_at,
+         notifications.read_at, actors.id AS actor_id, actors.display_name AS actor_name,
+         rides.title AS ride_title, rides.start_at AS ride_start_at,
+         rides.time_zone AS ride_time_zone, chat_messages.text AS message_text
+  FROM notifications
+  LEFT JOIN profiles AS actors ON actors.id = notifications.actor_id AND actors.deleted_at IS NULL
+  LEFT JOIN rides ON rides.id = notifications.subject_id
+  LEFT JOIN chat_messages ON chat_messages.id = (notifications.text_values ->> 'messageId')::uuid
+`;
+
+/** A block also hides what the other rider caused before it. */
+function buildInboxPredicate(userId) {
+  return sql`(
+    notifications.user_id = ${userId}
+    AND (
+      notifications.actor_id IS NULL
+      OR ${buildNotBlockedPredicate(userId, sql`notifications.actor_id`)}
+    )
+  )`;
+}
+
+/** Inserts a row for each of `userIds` who accepts it. Resolves to rows of `{id, userId}`. */
+export function insertNotifications(
+  transaction,
+  { userIds, kind, subjectId, actorId, values, now },
+) {
+  return transaction.queryRows(sql`
+    INSERT INTO notifications (
+      user_id, kind, category, subject_type, subject_id, actor_id, text_values, created_at
+    )
+    SELECT profiles.id, ${kind.name}, ${kind.category}, ${kind.subjectType}, ${subjectId},
+           ${actorId}, ${JSON.stringify(values)}, ${now}
+    FROM profiles
+    WHERE profiles.id = ANY(${userIds})
+      AND profiles.deleted_at IS NULL
+      AND profiles.suspended_at IS NULL
+      AND ${buildCategoryEnabledPredicate(sql`profiles.id`, kind.category)}
+      AND ${buildNotBlockedPredicate(actorId, sql`profiles.id`)}
+    RETURNING id, user_id
+  `);
+}
+
+export function findNotification(database, notificationId) {
+  return database.queryRow(sql`
+    ${SELECT_NOTIFICATIONS}
+    WHERE notifications.id = ${notificationId}
+  `);
+}
+
+export function listInboxNotifications(database, { userId, cursor, limit }) {
+  const cursorCondition = cursor
+    ? sql`AND (notifications.created_at, sequence_number) < (${cursor.createdAt}, ${cursor.sequenceNumber})`
+    : empty;
+  return database.queryRows(sql`
+    ${SELECT_NOTIFICATIONS}
+    WHERE ${buildInboxPredicate(userId)} ${cursorCondition}
+    ORDER BY notifications.created_at DESC, sequence_number DESC
+    LIMIT ${limit}
+  `);
+}
+
+export function countUnreadByCategory(database, userId) {
+  return database.queryRows(sql`
+    SELECT category, count(*) AS unread_count
+    FROM notifications
+    WHERE ${buildInboxPredicate(userId)} AND read_at IS NULL
+    GROUP BY category
+  `);
+}
+
+/** Each of `ids`, `subjectType` and `subjectId` that is given narrows the update. */
+export function updateNotificationsRead(transaction, { userId, ids, subjectType, subjectId, now }) {
+  return transaction.executeStatement(sql`
+    UPDATE notifications
+    SET read_at = ${now}
+    WHERE user_id = ${userId}
+      AND read_at IS NULL
+      ${ids ? sql`AND id = ANY(${ids})` : empty}
+      ${subjectType ? sql`AND subject_type = ${subjectType}` : empty}
+      ${subjectId ? sql`AND subject_id = ${subjectId}` : empty}
+  `);
+}
+
+/** Deletes the notifications about a subject, narrowed to `kind` and `userIds` when given. */
+export function deleteNotifications(transaction, { subjectId, kind, userIds }) {
+  return transaction.executeStatement(sql`
+    DELETE FROM notifications
+    WHERE subject_id = ${subjectId}
+      ${kind ? sql`AND kind = ${kind.name}` : empty}
+      ${userIds ? sql`AND user_id = ANY(${userIds})` : empty}
+  `);
+}
+
+export function deleteNotificationsOfRider(transaction, userId) {
+  return transaction.executeStatement(sql`DELETE FROM notifications WHERE user_id = ${userId}`);
+}
+
+export function deleteNotificationsBefore(database, cutoff) {
+  return database.executeStatement(sql`DELETE FROM notifications WHERE created_at < ${cutoff}`);
+}
+
+/** Deletes the earlier rows that share a rider, kind and subject with one of `notificationIds`. */
+export function deleteSupersededNotifications(transaction, notificationIds) {
+  return transaction.executeStatement(sql`
+    DELETE FROM notifications AS earlier
+    USING notifications AS latest
+    WHERE latest.id = ANY(${notificationIds})
+      AND earlier.subject_id = latest.subject_id
+      AND earlier.user_id = latest.user_id
+      AND earlier.kind = latest.kind
+      AND earlier.sequence_number < latest.sequence_number
+  `);
+}

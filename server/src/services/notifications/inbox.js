@@ -1,0 +1,41 @@
+import { sumBy } from 'es-toolkit';
+import moment from 'moment-timezone';
+import { TAB_BY_CATEGORY } from '../../domain/notificationKinds.js';
+import { buildPage } from '../../domain/page.js';
+import {
+  countUnreadByCategory,
+  deleteNotificationsBefore,
+  listInboxNotifications,
+  updateNotificationsRead,
+} from '../../repositories/notificationRepository.js';
+import { presentNotification } from './presentNotification.js';
+
+const RETENTION_DAYS = 90;
+
+export async function listNotifications(database, { userId, cursor, limit, language }) {
+  const rows = await listInboxNotifications(database, { userId, cursor, limit: limit + 1 });
+  const page = buildPage(rows, {
+    limit,
+    getCursor: ({ createdAt, sequenceNumber }) => ({ createdAt, sequenceNumber }),
+  });
+  return { ...page, items: page.items.map(row => presentNotification(row, language)) };
+}
+
+export async function getUnreadCounts(database, userId) {
+  const rows = await countUnreadByCategory(database, userId);
+  const tabs = { home: 0, discover: 0, compete: 0, you: 0 };
+  for (const { category, unreadCount } of rows) {
+    tabs[TAB_BY_CATEGORY[category]] += unreadCount;
+  }
+  return { total: sumBy(rows, row => row.unreadCount), tabs };
+}
+
+export async function markNotificationsRead(transaction, { userId, filter, now }) {
+  await updateNotificationsRead(transaction, { ...filter, userId, now });
+  return getUnreadCounts(transaction, userId);
+}
+
+export function deleteExpiredNotifications({ database, now }) {
+  const cutoff = moment.utc(now).subtract(RETENTION_DAYS, 'days').toDate();
+  return deleteNotificationsBefore(database, cutoff);
+}

@@ -1,0 +1,53 @@
+import { mapValues, memoize } from 'es-toolkit';
+import { translateText } from '../../i18n/translate.js';
+
+const getRideTimeFormat = memoize(
+  ({ language, timeZone }) =>
+    new Intl.DateTimeFormat(language, {
+      weekday: 'short',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone,
+    }),
+  { getCacheKey: ({ language, timeZone }) => `${language} ${timeZone}` },
+);
+
+/** An array under `name` holds keys of `notifications.<kind>.<name>`, and becomes "a, b and c". */
+function translateStoredValues({ kind, textValues }, language) {
+  return mapValues(textValues, (value, name) => {
+    if (!Array.isArray(value)) {
+      return value;
+    }
+    const terms = value.map(key => translateText(language, `notifications.${kind}.${name}.${key}`));
+    return new Intl.ListFormat(language).format(terms);
+  });
+}
+
+function buildTextValues(row, language) {
+  const { rideStartAt, rideTimeZone: timeZone } = row;
+  return {
+    ...translateStoredValues(row, language),
+    actorName: row.actorName ?? translateText(language, 'notifications.deletedRider'),
+    rideTitle: row.rideTitle,
+    rideTime: rideStartAt && getRideTimeFormat({ language, timeZone }).format(rideStartAt),
+    messageText: row.messageText ?? translateText(language, 'notifications.removedMessage'),
+  };
+}
+
+export function presentNotification(row, language) {
+  const values = buildTextValues(row, language);
+  return {
+    id: row.id,
+    kind: row.kind,
+    category: row.category,
+    subjectType: row.subjectType,
+    subjectId: row.subjectId,
+    actor: row.actorId && { id: row.actorId, displayName: row.actorName },
+    title: translateText(language, `notifications.${row.kind}.title`, values),
+    body: translateText(language, `notifications.${row.kind}.body`, values),
+    createdAt: row.createdAt,
+    readAt: row.readAt,
+  };
+}
