@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { getErrorMessage } from '../i18n/getErrorMessage';
-import { isRefusal } from './states/isRefusal';
+import { isRefusal } from '../data/sendRequest';
 import { Toast } from './Toast';
 import { ToastContext } from './useToast';
 

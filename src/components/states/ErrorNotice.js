@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { Notice } from '../Notice';
-import { isRefusal } from './isRefusal';
+import { isRefusal } from '../../data/sendRequest';
 
 /** Shows a failed request beside content that stays on screen. Renders nothing without `error`. */
 export function ErrorNotice({ error, onRetry }) {

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
-import { isRefusal } from './isRefusal';
+import { isUnavailable } from './isUnavailable';
 
 function describeError(error) {
   if (error.code === 'NETWORK_UNREACHABLE') {
@@ -10,7 +10,7 @@ function describeError(error) {
   }
   return {
     illustration: 'error',
-    titleKey: isRefusal(error) ? 'errors.unavailableTitle' : 'errors.title',
+    titleKey: isUnavailable(error) ? 'errors.unavailableTitle' : 'errors.title',
   };
 }
 

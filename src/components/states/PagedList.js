@@ -7,7 +7,7 @@ import { SectionHeader } from '../SectionHeader';
 import { CardSkeleton } from './CardSkeleton';
 import { ErrorNotice } from './ErrorNotice';
 import { ErrorState } from './ErrorState';
-import { isRefusal } from './isRefusal';
+import { isUnavailable } from './isUnavailable';
 
 function ListPlaceholder({ query, skeleton, empty }) {
   if (query.isLoading) {
@@ -48,7 +48,7 @@ export function PagedList({
   ...flatListProps
 }) {
   const scrollViewProps = useScrollViewProps({ onRefresh, contentStyle: contentContainerStyle });
-  const items = query.error && isRefusal(query.error) ? [] : query.items;
+  const items = isUnavailable(query.error) ? [] : query.items;
 
   function renderSectionedItem({ item, index }) {
     const title = getSectionTitle(item);

@@ -1,6 +1,6 @@
 import { CardSkeleton } from './CardSkeleton';
 import { ErrorState } from './ErrorState';
-import { isRefusal } from './isRefusal';
+import { isUnavailable } from './isUnavailable';
 
 /**
  * Chooses between the loading, error, empty and loaded states of an RTK Query result.
@@ -12,7 +12,7 @@ import { isRefusal } from './isRefusal';
  */
 export function QueryContent({ query, skeleton = <CardSkeleton />, isEmpty, empty, children }) {
   const { currentData, error, isFetching, refetch } = query;
-  const hasContent = currentData !== undefined && !(error && isRefusal(error));
+  const hasContent = currentData !== undefined && !isUnavailable(error);
 
   if (hasContent) {
     return isEmpty?.(currentData) ? empty : children(currentData);
