@@ -1,5 +1,5 @@
-import { max, median, mode, quantile, rollups, sort, sum } from 'd3-array';
-import { computeAgeDays } from './units.js';
+import { max, median, min, mode, quantile, rollups, sort, sum } from 'd3-array';
+import { computeAgeDays, MS_PER_DAY } from './units.js';
 
 export const FITNESS_WINDOW_DAYS = 90;
 export const RECENT_WINDOW_DAYS = 28;
@@ -31,8 +31,24 @@ export function computeFitnessProfile({ activities, now }) {
   };
 }
 
+/** The speed proxy before it was eased, or null when it was not. */
+export function getSpeedBeforeBreakKmh({ ftpProxySpeedKmh, ridesLast28d }) {
+  return ridesLast28d === 0 ? ftpProxySpeedKmh / BREAK_SPEED_FACTOR : null;
+}
+
+/** When the profile next changes without a new activity; null when it never will. */
+export function computeNextChangeAt({ activities, now }) {
+  const windowExitTimesMs = activities.flatMap(({ startedAt }) =>
+    [RECENT_WINDOW_DAYS, FITNESS_WINDOW_DAYS].map(
+      dayCount => startedAt.getTime() + dayCount * MS_PER_DAY,
+    ),
+  );
+  const nextTimeMs = min(windowExitTimesMs.filter(timeMs => timeMs > now.getTime()));
+  return nextTimeMs ? new Date(nextTimeMs) : null;
+}
+
 /** The last 90 days or, when those are empty, the 90 days that end at the latest activity. */
-export function selectWindowActivities({ activities, now }) {
+function selectWindowActivities({ activities, now }) {
   const currentActivities = selectWithinDays(activities, now, FITNESS_WINDOW_DAYS);
   if (currentActivities.length > 0) {
     return currentActivities;

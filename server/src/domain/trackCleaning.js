@@ -4,6 +4,8 @@ import { computeSpeedKmh, METRES_PER_KM, MS_PER_SECOND } from './units.js';
 
 // A device without a clock fix counts from 1970 or from the FIT epoch, 1989-12-31.
 const EARLIEST_TIME_MS = Date.UTC(1990, 0, 1);
+// A later time is corrupt, and may not fit in a Date.
+const LATEST_TIME_MS = Date.UTC(2200, 0, 1);
 const GAP_MIN_DURATION_S = 300;
 const GAP_MIN_MEDIAN_MULTIPLE = 20;
 const JUMP_MIN_DISTANCE_M = 200;
@@ -59,7 +61,9 @@ export function splitAtDiscontinuities(segments) {
 }
 
 function isTimedPoint(point) {
-  return hasValidCoordinates(point) && point.timeMs >= EARLIEST_TIME_MS;
+  return (
+    hasValidCoordinates(point) && point.timeMs >= EARLIEST_TIME_MS && point.timeMs < LATEST_TIME_MS
+  );
 }
 
 // Some apps begin each segment by repeating the ride so far. A repeat stays only where it starts

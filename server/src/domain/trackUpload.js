@@ -1,6 +1,6 @@
 import { cumsum } from 'd3-array';
 
-const COORDINATE_UNITS_PER_DEGREE = 1e7;
+export const COORDINATE_UNITS_PER_DEGREE = 1e7;
 
 /** Turns the delta-encoded columns of an uploaded segment back into trackpoints. */
 export function decodeUploadedSegment({ latDeltas, lonDeltas, timeDeltasMs, elevationsM }) {

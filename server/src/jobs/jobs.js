@@ -1,4 +1,5 @@
 import { accountJobs } from './accountJobs.js';
+import { activityJobs } from './activityJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 
 /**
@@ -8,5 +9,6 @@ import { notificationJobs } from './notificationJobs.js';
 export const jobs = [
   // A job can run twice after a crash, so each must be safe to repeat.
   ...accountJobs,
+  ...activityJobs,
   ...notificationJobs,
 ];

@@ -1,3 +1,4 @@
+import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
 import { healthOperations } from './healthRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
@@ -10,5 +11,6 @@ export const operations = [
   ...authOperations,
   ...profileOperations,
   ...regionOperations,
+  ...activityOperations,
   ...notificationOperations,
 ];

@@ -1,0 +1,113 @@
+import { sum } from 'd3-array';
+import { z } from 'zod';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  dateTimeSchema,
+  idSchema,
+  timestampSchema,
+} from './commonSchemas.js';
+
+// 83 hours at one point a second, and more than a 20 MB GPX file can hold.
+const MAX_POINT_COUNT = 300_000;
+const MAX_SEGMENT_COUNT = 5000;
+const MAX_ABSOLUTE_ELEVATION_M = 9000;
+export const MAX_ACTIVITY_BODY_BYTES = 10 * 1024 * 1024;
+
+const recordingSourceSchema = z.enum(['gpx', 'fit', 'tcx']);
+const rideTypeSchema = z.enum(['standard', 'virtual', 'ebike']);
+
+const uploadedSegmentSchema = z
+  .object({
+    latDeltas: z.array(z.int()).describe('In units of 1e-7 degrees'),
+    lonDeltas: z.array(z.int()).describe('In units of 1e-7 degrees'),
+    timeDeltasMs: z.array(z.int()).describe('From the Unix epoch'),
+    elevationsM: z.array(
+      z.number().min(-MAX_ABSOLUTE_ELEVATION_M).max(MAX_ABSOLUTE_ELEVATION_M).nullable(),
+    ),
+  })
+  .refine(
+    segment => Object.values(segment).every(column => column.length === segment.latDeltas.length),
+    'Every column must have the same length',
+  )
+  .meta({
+    id: 'UploadedSegment',
+    description:
+      'Trackpoints as columns. The first value of a delta column is absolute; each later one is the difference from the previous point.',
+  });
+
+const manualActivitySchema = z
+  .object({
+    source: z.literal('manual'),
+    startedAt: dateTimeSchema,
+    distanceKm: z.number().min(0.1).max(500),
+    movingTimeS: z.int().min(60).max(86_400),
+    elevationGainM: z.number().min(0).max(10_000),
+  })
+  .meta({ id: 'NewManualActivity' });
+
+const recordedActivitySchema = z
+  .object({
+    source: recordingSourceSchema,
+    rideType: rideTypeSchema.default('standard'),
+    segments: z
+      .array(uploadedSegmentSchema)
+      .max(MAX_SEGMENT_COUNT)
+      .refine(
+        segments => sum(segments, segment => segment.latDeltas.length) <= MAX_POINT_COUNT,
+        `Must hold at most ${MAX_POINT_COUNT} points in total`,
+      ),
+  })
+  .meta({ id: 'NewRecordedActivity' });
+
+export const newActivitySchema = z.discriminatedUnion('source', [
+  manualActivitySchema,
+  recordedActivitySchema,
+]);
+
+export const activityChangesSchema = z.object({ isExcludedFromMatching: z.boolean() });
+
+export const activityPageQuerySchema = createPageQuerySchema(
+  z.object({ startedAt: dateTimeSchema, id: idSchema }),
+);
+
+const activitySchema = z
+  .object({
+    id: idSchema,
+    ownerId: idSchema,
+    source: z.enum([...recordingSourceSchema.options, 'manual']),
+    rideType: rideTypeSchema,
+    startedAt: timestampSchema,
+    timeZone: z.string(),
+    dayOfWeek: z.int().describe('In timeZone; 0 is Sunday'),
+    startHour: z.int().describe('In timeZone'),
+    distanceKm: z.number(),
+    movingTimeS: z.int(),
+    elevationGainM: z.number(),
+    avgSpeedKmh: z.number(),
+    thumbnailPolyline: z.string().nullable(),
+    isExcludedFromMatching: z.boolean(),
+  })
+  .meta({ id: 'Activity' });
+
+export const activityPageSchema = createPageSchema(activitySchema);
+
+export const activityDetailSchema = activitySchema
+  .extend({
+    trackPolyline: z.string().nullable(),
+    elevationProfile: z.array(z.int()).nullable().describe('Metres, evenly spaced along the track'),
+  })
+  .meta({ id: 'ActivityDetail' });
+
+const riderProgressSchema = z
+  .object({
+    fitness: z.object({
+      previousSpeedKmh: z.number().nullable(),
+      speedKmh: z.number().nullable(),
+    }),
+  })
+  .meta({ id: 'RiderProgress', description: 'What saving the activity changed' });
+
+export const createdActivitySchema = activitySchema
+  .extend({ progress: riderProgressSchema })
+  .meta({ id: 'CreatedActivity' });

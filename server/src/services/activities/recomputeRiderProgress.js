@@ -1,0 +1,30 @@
+import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
+import { lockProfile } from '../../repositories/profileRepository.js';
+import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
+
+/**
+ * Brings everything that is derived from a rider's activities up to date, and resolves to what
+ * changed. Every addition, change and deletion of an activity ends here.
+ * @param {object} transaction
+ * @param {object} change
+ * @param {string} change.userId
+ * @param {object} change.activity The activity that was added, changed or deleted.
+ * @param {Date} change.now
+ */
+export async function recomputeRiderProgress(transaction, change) {
+  // Without the lock, two concurrent imports would each recompute without the other's activity.
+  await lockProfile(transaction, change.userId);
+  return {
+    fitness: await recomputeFitness(transaction, change),
+  };
+}
+
+async function recomputeFitness(transaction, { userId, now }) {
+  const previousProfile = await findFitnessProfile(transaction, userId);
+  await refreshFitnessProfiles(transaction, { userIds: [userId], now });
+  const profile = await findFitnessProfile(transaction, userId);
+  return {
+    previousSpeedKmh: previousProfile?.ftpProxySpeedKmh ?? null,
+    speedKmh: profile?.ftpProxySpeedKmh ?? null,
+  };
+}
