@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import { MapLibreMapView } from '../map/MapLibreMapView';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserNotifications } from './createBrowserNotifications';
 import {
   geolocation,
@@ -32,6 +33,7 @@ export function createBrowserAdapters({ apiUrl }) {
     share,
     socialSignIn,
     notifications: createBrowserNotifications(),
+    DatePicker: BrowserDatePicker,
     MapView: MapLibreMapView,
   };
 }

@@ -1,11 +1,14 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { Platform } from 'react-native';
+import { AndroidDatePicker } from './AndroidDatePicker';
 import { createNotifications } from './createNotifications';
 import { createSocialSignIn } from './createSocialSignIn';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { geolocation } from './geolocation';
 import { haptics } from './haptics';
+import { IosDatePicker } from './IosDatePicker';
 import { locale } from './locale';
 import { MapboxMapView } from './MapboxMapView';
 import { networkStatus } from './networkStatus';
@@ -30,6 +33,7 @@ export function createNativeAdapters() {
     share,
     socialSignIn: createSocialSignIn(configuration),
     notifications: createNotifications(),
+    DatePicker: Platform.select({ android: AndroidDatePicker, ios: IosDatePicker }),
     MapView: MapboxMapView,
   };
 }

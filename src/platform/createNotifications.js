@@ -4,7 +4,7 @@ import notifee, {
   AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { displayName } from '../../app.json';
 import { lightColors } from '../theme/colors';
 import { createNotificationPresses } from './createNotificationPresses';
@@ -24,11 +24,19 @@ function convertToPermissionStatus({ authorizationStatus }) {
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
+/** On Android, Notifee reads a title or body as HTML, and these hold riders' own text. */
+function escapeText(text) {
+  if (Platform.OS !== 'android') {
+    return text;
+  }
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+}
+
 /** Call this while index.js loads: Android delivers a background press without mounting App. */
 export function createNotifications() {
   const presses = createNotificationPresses();
 
-  async function prepareNotification({ id, title, body, data = {} }) {
+  async function prepareNotification({ id, title, body = '', data = {} }) {
     presses.resetPress(id);
     const android = {
       channelId: await notifee.createChannel(ANDROID_CHANNEL),
@@ -37,7 +45,14 @@ export function createNotifications() {
       // Without a press action, a press does not open the app.
       pressAction: { id: 'default' },
     };
-    return { id, title, body, data, android, ios: { sound: 'default' } };
+    return {
+      id,
+      title: escapeText(title),
+      body: escapeText(body),
+      data,
+      android,
+      ios: { sound: 'default' },
+    };
   }
 
   return {

@@ -7,7 +7,7 @@ const DEFAULT_PADDING = 32;
 // About 500 m, so that the bounds of a single point show its neighbourhood.
 const MIN_SPAN_DEG = 0.005;
 
-function expandPadding(padding = DEFAULT_PADDING) {
+export function expandPadding(padding = DEFAULT_PADDING) {
   if (typeof padding === 'number') {
     return { top: padding, right: padding, bottom: padding, left: padding };
   }
