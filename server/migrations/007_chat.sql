@@ -1,6 +1,6 @@
 -- Up Migration
 
--- Locked by every send. last_sent_at outlasts a deleted message, so sent_at never repeats.
+-- last_sent_at outlasts a deleted message, so sent_at never repeats.
 CREATE TABLE chats (
   ride_id uuid PRIMARY KEY REFERENCES rides ON DELETE CASCADE,
   last_sent_at timestamptz NOT NULL

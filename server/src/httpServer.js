@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { startSocketServer } from './realtime/socketServer.js';
 import { StartupError } from './StartupError.js';
 
 // Longer than the usual 60 s of a reverse proxy, which would otherwise reuse a closing connection.
@@ -15,10 +16,11 @@ export async function startHttpServer(app, dependencies) {
   } catch (error) {
     throw new StartupError(`Cannot listen on port ${port} (${error.code}): free it, or set PORT.`);
   }
+  const socketServer = await startSocketServer(server, dependencies);
 
   async function stopHttpServer() {
     const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await once(server.close(), 'close');
+    await Promise.all([once(server.close(), 'close'), socketServer.stop()]);
     clearTimeout(timeout);
   }
 

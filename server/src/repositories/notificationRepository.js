@@ -119,3 +119,12 @@ export function deleteSupersededNotifications(transaction, notificationIds) {
       AND earlier.sequence_number < latest.sequence_number
   `);
 }
+
+export function listPushTargets(database, sessionIds) {
+  return database.queryRows(sql`
+    SELECT sessions.id AS session_id, profiles.push_token, profiles.language
+    FROM sessions
+    JOIN profiles ON profiles.id = sessions.user_id
+    WHERE sessions.id = ANY(${sessionIds})
+  `);
+}

@@ -1,5 +1,6 @@
 import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
+import { chatOperations } from './chatRoutes.js';
 import { healthOperations } from './healthRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
 import { profileOperations } from './profileRoutes.js';
@@ -12,5 +13,6 @@ export const operations = [
   ...profileOperations,
   ...regionOperations,
   ...activityOperations,
+  ...chatOperations,
   ...notificationOperations,
 ];

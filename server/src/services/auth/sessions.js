@@ -8,6 +8,7 @@ import {
   insertSession,
   updateSessionExpiry,
 } from '../../repositories/sessionRepository.js';
+import { closeSessionSockets } from '../socketEvents.js';
 
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
@@ -45,4 +46,5 @@ export async function authenticateSession(database, { authorization = '', now })
 
 export async function revokeSession(transaction, sessionId) {
   await deleteSession(transaction, sessionId);
+  await closeSessionSockets(transaction, sessionId);
 }

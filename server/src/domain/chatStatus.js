@@ -1,0 +1,14 @@
+import { getRideEndAt } from './rideStatus.js';
+import { MS_PER_DAY } from './units.js';
+
+const OPEN_AFTER_END_MS = 7 * MS_PER_DAY;
+
+export const READ_ONLY_CODES = ['CHAT_CANCELLED', 'CHAT_EXPIRED'];
+
+/** Returns why the ride's chat takes no more messages, or null while it does. */
+export function getReadOnlyCode(ride, now) {
+  if (ride.cancelledAt) {
+    return 'CHAT_CANCELLED';
+  }
+  return now - getRideEndAt(ride) >= OPEN_AFTER_END_MS ? 'CHAT_EXPIRED' : null;
+}

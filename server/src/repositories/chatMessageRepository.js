@@ -1,0 +1,127 @@
+import sql, { empty } from 'sql-template-tag';
+import { buildJoinedPredicate } from './chatRepository.js';
+import { buildNotBlockedPredicate } from './relationshipPredicates.js';
+import { buildRideVisiblePredicate } from './rideVisibility.js';
+
+const SELECT_MESSAGES = sql`
+  SELECT chat_messages.id, chat_messages.ride_id, chat_messages.sender_id,
+         senders.display_name AS sender_name, chat_messages.text, chat_messages.sent_at
+  FROM chat_messages
+  JOIN profiles AS senders ON senders.id = chat_messages.sender_id
+`;
+
+function buildSenderNotBlockedPredicate(userId) {
+  return buildNotBlockedPredicate(userId, sql`chat_messages.sender_id`);
+}
+
+/** True for a row of `chat_messages`, joined to its row of `rides`, that the rider may read. */
+function buildMessageVisiblePredicate(userId) {
+  return sql`(
+    ${buildJoinedPredicate(userId)}
+    AND ${buildRideVisiblePredicate(userId)}
+    AND ${buildSenderNotBlockedPredicate(userId)}
+  )`;
+}
+
+/**
+ * Stores a message at `now`, or 1 ms after the ride's previous one if that is later.
+ * Resolves to false when `id` is taken.
+ */
+export async function insertMessage(transaction, { id, rideId, senderId, text, now }) {
+  const insertedCount = await transaction.executeStatement(sql`
+    WITH chat AS (
+      INSERT INTO chats (ride_id, last_sent_at)
+      VALUES (${rideId}, ${now})
+      ON CONFLICT (ride_id) DO UPDATE
+      SET last_sent_at = GREATEST(excluded.last_sent_at, chats.last_sent_at + interval '1 ms')
+      RETURNING ride_id, last_sent_at
+    )
+    INSERT INTO chat_messages (id, ride_id, sender_id, text, sent_at)
+    SELECT ${id}, ride_id, ${senderId}, ${text}, last_sent_at
+    FROM chat
+    ON CONFLICT (id) DO NOTHING
+  `);
+  return insertedCount === 1;
+}
+
+export function findMessage(database, messageId) {
+  return database.queryRow(sql`
+    ${SELECT_MESSAGES}
+    WHERE chat_messages.id = ${messageId}
+  `);
+}
+
+export function findVisibleMessage(database, { messageId, userId }) {
+  return database.queryRow(sql`
+    ${SELECT_MESSAGES}
+    JOIN rides ON rides.id = chat_messages.ride_id
+    WHERE chat_messages.id = ${messageId} AND ${buildMessageVisiblePredicate(userId)}
+  `);
+}
+
+/** Resolves to those of `sessionIds` that still exist and whose rider may read the message. */
+export async function filterReaderSessionIds(database, { messageId, sessionIds }) {
+  const rows = await database.queryRows(sql`
+    SELECT sessions.id
+    FROM chat_messages
+    JOIN rides ON rides.id = chat_messages.ride_id
+    JOIN sessions ON sessions.id = ANY(${sessionIds})
+    WHERE chat_messages.id = ${messageId} AND ${buildMessageVisiblePredicate(sql`sessions.user_id`)}
+  `);
+  return rows.map(row => row.id);
+}
+
+/** Newest first. Without `sentAt`, it starts at the latest message. */
+export function listMessagesBefore(database, { rideId, userId, sentAt, limit }) {
+  return database.queryRows(sql`
+    ${SELECT_MESSAGES}
+    WHERE ride_id = ${rideId}
+      AND ${buildSenderNotBlockedPredicate(userId)}
+      ${sentAt ? sql`AND sent_at < ${sentAt}` : empty}
+    ORDER BY sent_at DESC
+    LIMIT ${limit}
+  `);
+}
+
+/** Oldest first. */
+export function listMessagesAfter(database, { rideId, userId, sentAt, limit }) {
+  return database.queryRows(sql`
+    ${SELECT_MESSAGES}
+    WHERE ride_id = ${rideId} AND sent_at > ${sentAt} AND ${buildSenderNotBlockedPredicate(userId)}
+    ORDER BY sent_at
+    LIMIT ${limit}
+  `);
+}
+
+export async function countUnreadMessages(database, { rideId, userId }) {
+  const { unreadCount } = await database.queryRow(sql`
+    SELECT count(*) AS unread_count
+    FROM chat_messages
+    WHERE ride_id = ${rideId}
+      AND sender_id <> ${userId}
+      AND ${buildSenderNotBlockedPredicate(userId)}
+      AND sent_at > COALESCE(
+        (SELECT last_read_sent_at FROM chat_read_markers WHERE user_id = ${userId} AND ride_id = ${rideId}),
+        '-infinity'
+      )
+  `);
+  return unreadCount;
+}
+
+/** Resolves to the deleted rows, as `{id, rideId}`. */
+export function deleteMessage(transaction, messageId) {
+  return transaction.queryRows(sql`
+    DELETE FROM chat_messages
+    WHERE id = ${messageId}
+    RETURNING id, ride_id
+  `);
+}
+
+/** Resolves to the deleted rows, as `{id, rideId}`. */
+export function deleteMessagesOfSender(transaction, senderId) {
+  return transaction.queryRows(sql`
+    DELETE FROM chat_messages
+    WHERE sender_id = ${senderId}
+    RETURNING id, ride_id
+  `);
+}

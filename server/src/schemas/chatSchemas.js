@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { READ_ONLY_CODES } from '../domain/chatStatus.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  createTextSchema,
+  dateTimeSchema,
+  idSchema,
+  timestampSchema,
+} from './commonSchemas.js';
+
+export const messageTextSchema = createTextSchema({
+  minLength: 1,
+  maxLength: 1000,
+  isMultiline: true,
+});
+
+/** The client's only frame. `id` becomes the message's id, so a resent frame is stored once. */
+export const sendFrameSchema = z.object({
+  type: z.literal('send'),
+  id: idSchema.optional(),
+  rideId: idSchema,
+  text: z.string(),
+});
+
+const chatMessageSchema = z
+  .object({
+    id: idSchema,
+    rideId: idSchema,
+    senderId: idSchema,
+    senderName: z.string(),
+    text: messageTextSchema,
+    sentAt: timestampSchema,
+  })
+  .meta({ id: 'ChatMessage' });
+
+export const chatMessageQuerySchema = createPageQuerySchema(dateTimeSchema).extend({
+  since: dateTimeSchema.optional(),
+});
+
+export const chatMessagePageSchema = createPageSchema(chatMessageSchema).meta({
+  id: 'ChatMessagePage',
+});
+
+export const chatSchema = z
+  .object({
+    rideId: idSchema,
+    title: z.string(),
+    startAt: timestampSchema,
+    timeZone: z.string(),
+    meetLabel: z.string(),
+    joinedCount: z.int(),
+    readOnlyCode: z.enum(READ_ONLY_CODES).nullable(),
+    unreadCount: z.int(),
+  })
+  .meta({ id: 'Chat' });
+
+export const readMarkerSchema = z.object({ sentAt: dateTimeSchema }).meta({ id: 'ChatReadMarker' });
+
+export const chatUnreadCountSchema = z
+  .object({ unreadCount: z.int() })
+  .meta({ id: 'ChatUnreadCount' });

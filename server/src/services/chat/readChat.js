@@ -1,0 +1,52 @@
+import { getReadOnlyCode } from '../../domain/chatStatus.js';
+import { buildPage } from '../../domain/page.js';
+import {
+  countUnreadMessages,
+  listMessagesAfter,
+  listMessagesBefore,
+} from '../../repositories/chatMessageRepository.js';
+import { upsertReadMarker } from '../../repositories/chatRepository.js';
+import { updateNotificationsRead } from '../../repositories/notificationRepository.js';
+import { loadJoinedRide } from './chatAccess.js';
+
+export async function getChat(database, { rideId, userId, now }) {
+  const ride = await loadJoinedRide(database, { rideId, userId });
+  return {
+    rideId,
+    title: ride.title,
+    startAt: ride.startAt,
+    timeZone: ride.timeZone,
+    meetLabel: ride.meetLabel,
+    joinedCount: ride.joinedCount,
+    readOnlyCode: getReadOnlyCode(ride, now),
+    unreadCount: await countUnreadMessages(database, { rideId, userId }),
+  };
+}
+
+/** Pages backward from the latest message or, given `since`, forward from that instant. */
+export async function listMessages(database, { rideId, userId, since, cursor, limit }) {
+  await loadJoinedRide(database, { rideId, userId });
+  const listRows = since ? listMessagesAfter : listMessagesBefore;
+  const rows = await listRows(database, {
+    rideId,
+    userId,
+    sentAt: cursor ?? since,
+    limit: limit + 1,
+  });
+  return buildPage(rows, { limit, getCursor: message => message.sentAt });
+}
+
+export async function markChatRead(transaction, { rideId, userId, sentAt, now }) {
+  await loadJoinedRide(transaction, { rideId, userId });
+  await upsertReadMarker(transaction, { rideId, userId, sentAt });
+  const unreadCount = await countUnreadMessages(transaction, { rideId, userId });
+  if (unreadCount === 0) {
+    await updateNotificationsRead(transaction, {
+      userId,
+      subjectType: 'chat',
+      subjectId: rideId,
+      now,
+    });
+  }
+  return { unreadCount };
+}
