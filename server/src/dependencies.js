@@ -1,6 +1,7 @@
 import { connectDatabase } from './database/createDatabase.js';
 import { createMailer } from './gateways/createMailer.js';
 import { createSocialVerifier } from './gateways/createSocialVerifier.js';
+import { createRoadRouter } from './geodata/roads/createRoadRouter.js';
 import { createLogger } from './logger.js';
 import { createRateLimiter } from './services/createRateLimiter.js';
 
@@ -19,9 +20,11 @@ export async function createDependencies({
     socialVerifier,
     database,
     rateLimiter: createRateLimiter(database),
+    roadRouter: createRoadRouter({ databaseUrl: configuration.databaseUrl, logger }),
   };
 }
 
-export async function closeDependencies({ database }) {
+export async function closeDependencies({ database, roadRouter }) {
+  await roadRouter.close();
   await database.close();
 }

@@ -54,7 +54,8 @@ export function computeElevationProfile(lines) {
   );
 }
 
-function interpolateElevationM(samples, distanceM) {
+/** @param {Array<{distanceM: number, elevationM: number}>} samples In order of distance. */
+export function interpolateElevationM(samples, distanceM) {
   const nextIndex = distanceBisector.left(samples, distanceM);
   const previous = samples[nextIndex - 1];
   const next = samples[nextIndex];

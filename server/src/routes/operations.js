@@ -2,9 +2,11 @@ import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
 import { chatOperations } from './chatRoutes.js';
 import { healthOperations } from './healthRoutes.js';
+import { locationOperations } from './locationRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
+import { routePreviewOperations } from './routePreviewRoutes.js';
 
 export const operations = [
   // Express matches in this order, so a fixed path precedes a parameter at the same position.
@@ -12,6 +14,8 @@ export const operations = [
   ...authOperations,
   ...profileOperations,
   ...regionOperations,
+  ...locationOperations,
+  ...routePreviewOperations,
   ...activityOperations,
   ...chatOperations,
   ...notificationOperations,

@@ -1,0 +1,71 @@
+import { pairs } from 'd3-array';
+import { LRUCache } from 'lru-cache';
+import { Piscina } from 'piscina';
+import { createDatabase } from '../../database/createDatabase.js';
+import { HttpError } from '../../HttpError.js';
+import { getRoadDataVersion } from '../../repositories/roadRepository.js';
+
+const WORKER_COUNT = 1;
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 8 };
+const MAX_QUEUED_LEG_COUNT = 50;
+const ROUTE_TIMEOUT_MS = 10_000;
+const CACHED_POINT_COUNT = 50_000;
+
+/** Routes in worker threads, so that a long search does not delay other requests. */
+export function createRoadRouter({ databaseUrl, logger }) {
+  // Callers may hold a connection of the server's pool, so waiting for another could deadlock.
+  const database = createDatabase({ databaseUrl, logger });
+  const workers = new Piscina({
+    filename: new URL('routingWorker.js', import.meta.url).href,
+    workerData: { databaseUrl },
+    minThreads: 0,
+    maxThreads: WORKER_COUNT,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    resourceLimits: WORKER_RESOURCE_LIMITS,
+    // An idle worker must keep its event loop running to service its database connection.
+    atomics: 'disabled',
+  });
+  // The route editor sends every waypoint after each edit, which changes at most two legs.
+  const legCache = new LRUCache({
+    maxSize: CACHED_POINT_COUNT,
+    sizeCalculation: leg => leg.points?.length ?? 1,
+  });
+
+  async function findLeg(task) {
+    const key = JSON.stringify(task);
+    if (legCache.has(key)) {
+      return legCache.get(key);
+    }
+    if (workers.queueSize >= MAX_QUEUED_LEG_COUNT) {
+      throw new HttpError(503, 'ROUTING_BUSY');
+    }
+    const leg = await workers.run(task);
+    legCache.set(key, leg);
+    return leg;
+  }
+
+  /** Resolves to `{points}` or `{straightReason}` for each pair of consecutive waypoints. */
+  async function findLegs(waypoints) {
+    const dataVersion = await getRoadDataVersion(database);
+    if (dataVersion === null) {
+      return pairs(waypoints, () => ({ straightReason: 'no_road_data' }));
+    }
+    const timeoutSignal = AbortSignal.timeout(ROUTE_TIMEOUT_MS);
+    const legs = [];
+    for (const [from, to] of pairs(waypoints)) {
+      if (timeoutSignal.aborted) {
+        throw new HttpError(503, 'ROUTING_BUSY');
+      }
+      legs.push(await findLeg({ from, to, dataVersion }));
+    }
+    return legs;
+  }
+
+  async function close() {
+    await workers.destroy();
+    await database.close();
+  }
+
+  return { findLegs, close };
+}

@@ -1,0 +1,29 @@
+import { LRUCache } from 'lru-cache';
+import { workerData } from 'piscina';
+import { createDatabase } from '../../database/createDatabase.js';
+import { findRoadTileBytes } from '../../repositories/roadRepository.js';
+import { findRoadLeg } from './findRoadLeg.js';
+import { RoadGraph } from './RoadGraph.js';
+
+const TILE_CACHE_BYTE_COUNT = 12 * 1024 * 1024;
+
+// A lost connection fails the leg that needed it, and the request handler logs that error.
+const database = createDatabase({ databaseUrl: workerData.databaseUrl, logger: { warn() {} } });
+const tileCache = new LRUCache({
+  maxSize: TILE_CACHE_BYTE_COUNT,
+  sizeCalculation: bytes => bytes.length,
+});
+
+async function loadTileBytes(tileId, dataVersion) {
+  const key = `${dataVersion}:${tileId}`;
+  const bytes = tileCache.get(key) ?? (await findRoadTileBytes(database, tileId));
+  if (bytes) {
+    tileCache.set(key, bytes);
+  }
+  return bytes;
+}
+
+export default function routeLeg({ from, to, dataVersion }) {
+  const graph = new RoadGraph(tileId => loadTileBytes(tileId, dataVersion));
+  return findRoadLeg(graph, from, to);
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { LOCATION_KINDS } from '../domain/locationKinds.js';
+import {
+  createQueryNumberSchema,
+  createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+  positionSchema,
+} from './commonSchemas.js';
+import { countryCodeSchema } from './regionSchemas.js';
+
+export const positionQuerySchema = z.object({
+  lat: createQueryNumberSchema(latitudeSchema),
+  lon: createQueryNumberSchema(longitudeSchema),
+});
+
+export const locationSearchQuerySchema = positionQuerySchema
+  .partial()
+  .extend({
+    query: createTextSchema({ minLength: 1, maxLength: 100, isMultiline: true }),
+    kind: z.enum(['town']).optional(),
+    countryCode: countryCodeSchema.optional(),
+  })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    path: ['lat'],
+    message: 'Give both lat and lon, or neither',
+  });
+
+export const locationSchema = positionSchema
+  .extend({
+    id: z.string(),
+    kind: z.enum(LOCATION_KINDS),
+    name: z.string(),
+    description: z.string().nullable().describe('Where the location is'),
+    label: z.string().describe('One line to store as a meeting point or home town'),
+    countryCode: z.string().nullable(),
+    timeZone: z.string(),
+    distanceKm: z.number().nullable().describe('From lat and lon, when they were given'),
+  })
+  .meta({ id: 'Location' });
+
+export const locationLabelSchema = z
+  .object({ label: z.string(), timeZone: z.string() })
+  .meta({ id: 'LocationLabel' });
