@@ -2,12 +2,15 @@ import Bike from 'lucide-react-native/icons/bike';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { sizes } from '../theme/dimensions';
+import { useIsCompactWidth } from '../theme/useIsCompactWidth';
 import { Icon } from './Icon';
 import { RouteSvg } from './RouteSvg';
 
 /** Shows `icon` when there is no `polyline`, as for a manual activity. */
-export function RouteThumbnail({ polyline, size = sizes.thumbnail, icon = Bike, isDashed }) {
+export function RouteThumbnail({ polyline, size: requestedSize, icon = Bike, isDashed }) {
   const styles = useStyles();
+  const defaultSize = useIsCompactWidth() ? sizes.compactThumbnail : sizes.thumbnail;
+  const size = requestedSize ?? defaultSize;
 
   return (
     <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>

@@ -2,6 +2,7 @@ import { Switch } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { ListRow } from './ListRow';
 
+/** The whole row toggles the switch, which alone is smaller than a touch target. */
 export function SwitchRow({ title, subtitle, icon, value, onChange, isDisabled = false }) {
   const { colors } = useTheme();
 
@@ -10,6 +11,10 @@ export function SwitchRow({ title, subtitle, icon, value, onChange, isDisabled =
       title={title}
       subtitle={subtitle}
       icon={icon}
+      role="none"
+      accessible={false}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
       trailing={
         <Switch
           aria-label={title}

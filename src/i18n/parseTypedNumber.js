@@ -16,6 +16,7 @@ function normalizeText(text) {
     .replace(/[ー−]/g, '-');
 }
 
+/** The interpretation without a thousands separator comes first. */
 function listInterpretations(text) {
   return NOTATIONS.filter(({ pattern }) => pattern.test(text))
     .map(({ thousandsSeparator }) => text.split(thousandsSeparator).join('').replace(',', '.'))
@@ -24,25 +25,27 @@ function listInterpretations(text) {
 }
 
 /**
- * Parses a number as people type it. "1,200" and "1.200" each mean either 1200 or 1.2, so such
- * text is ambiguous unless `isPlausible` rejects one of the two.
+ * Parses a number as people type it. One separator before exactly three digits could mark decimals
+ * or thousands. It marks thousands when `expectsInteger` is set. Otherwise a point marks decimals,
+ * as it does everywhere in the app, and a comma is ambiguous.
  *
  * @param {string} text
- * @param {(value: number) => boolean} [isPlausible] Whether the field could hold `value`.
  * @returns {{value: number} | {error: 'empty'|'invalid'|'ambiguous', candidates?: number[]}}
  */
-export function parseTypedNumber(text, isPlausible = () => true) {
+export function parseTypedNumber(text, { expectsInteger = false } = {}) {
   const normalizedText = normalizeText(text);
   if (normalizedText === '') {
     return { error: 'empty' };
   }
-  const interpretations = listInterpretations(normalizedText);
-  if (interpretations.length === 0) {
+  const candidates = listInterpretations(normalizedText);
+  if (candidates.length === 0) {
     return { error: 'invalid' };
   }
-  const candidates = interpretations.filter(isPlausible);
-  if (candidates.length > 1) {
+  if (expectsInteger) {
+    return { value: candidates.at(-1) };
+  }
+  if (candidates.length > 1 && normalizedText.includes(',')) {
     return { error: 'ambiguous', candidates };
   }
-  return { value: candidates[0] ?? interpretations.at(-1) };
+  return { value: candidates[0] };
 }

@@ -12,4 +12,10 @@ export const spacing = {
 
 export const radii = { hero: 32, sheet: 28, card: 20, thumbnail: 14, pill: 999 };
 
-export const sizes = { touchTarget: 44, button: 54, thumbnail: 76, tabBar: 66 };
+export const sizes = {
+  touchTarget: 44,
+  button: 54,
+  thumbnail: 76,
+  compactThumbnail: 56,
+  tabBar: 66,
+};

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
 import { useTheme } from '../../theme/useTheme';
 import { ChartAxes } from './ChartAxes';
@@ -20,18 +21,19 @@ export function BarChart({ bars, height = 120, hasValueAxis = false, label }) {
     const columnWidth = plotWidth / bars.length;
     const gap = columnWidth * GAP_FRACTION;
     return (
-      <GiftedBarChart
-        {...BARE_PLOT_PROPS}
-        data={data}
-        maxValue={maxValue}
-        width={plotWidth}
-        height={height}
-        barWidth={columnWidth - gap}
-        spacing={gap}
-        initialSpacing={gap / 2}
-        minHeight={2}
-        barBorderRadius={4}
-      />
+      <View style={{ marginLeft: gap / 2 }}>
+        <GiftedBarChart
+          {...BARE_PLOT_PROPS}
+          data={data}
+          maxValue={maxValue}
+          width={plotWidth}
+          height={height}
+          barWidth={columnWidth - gap}
+          spacing={gap}
+          minHeight={2}
+          barBorderRadius={4}
+        />
+      </View>
     );
   }
 

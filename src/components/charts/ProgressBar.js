@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { roundDown } from '../../i18n/numbers';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { ChartFrame } from './ChartFrame';
 import { BARE_PLOT_PROPS, PLOT_TOP_PADDING } from './plotLayout';
-import { roundDown } from '../../i18n/numbers';
 
 const BAR_HEIGHT = 8;
 

@@ -1,4 +1,4 @@
-/** gifted-charts always leaves this many points above its plot. */
+/** Room above the plot for a data point at the maximum value. */
 export const PLOT_TOP_PADDING = 10;
 
 /** gifted-charts props that draw the data alone, exactly as wide as `width`. */
@@ -7,6 +7,7 @@ export const BARE_PLOT_PROPS = {
   disableScroll: true,
   hideAxesAndRules: true,
   hideYAxisText: true,
+  yAxisExtraHeight: PLOT_TOP_PADDING,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisThickness: 0,

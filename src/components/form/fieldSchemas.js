@@ -52,18 +52,24 @@ export function createTextSchema({ minLength = 0, maxLength }) {
  * @param {number} [options.minimum]
  * @param {number} [options.maximum]
  * @param {boolean} [options.isInteger]
+ * @param {boolean} [options.expectsInteger] Reads "1,200" as 1200 while still accepting "12.5".
  * @param {string} [options.unit] Follows a limit in a message.
  * @param {number|null} [options.emptyValue] The result for blank text, which is otherwise refused.
  */
-export function createNumberSchema({ emptyValue, ...constraints }) {
+export function createNumberSchema({
+  isInteger,
+  expectsInteger = isInteger,
+  emptyValue,
+  ...limits
+}) {
   return z.string().transform((text, context) => {
-    const result = parseTypedNumber(text, value => !findValueError(value, constraints));
+    const result = parseTypedNumber(text, { expectsInteger });
     if (result.error === 'empty' && emptyValue !== undefined) {
       return emptyValue;
     }
     const message = result.error
       ? describeParseError(result)
-      : findValueError(result.value, constraints);
+      : findValueError(result.value, { isInteger, ...limits });
     if (message) {
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
@@ -79,6 +85,7 @@ export function createMeasurementSchema({ quantity, formatters, minimum, maximum
     minimum: convertToDisplay(quantity, minimum),
     maximum: convertToDisplay(quantity, maximum),
     unit: getUnitLabel(quantity),
+    expectsInteger: quantity === 'elevation' || quantity === 'rides',
     emptyValue: emptyValue === undefined ? undefined : null,
   }).transform(value => (value === null ? emptyValue : convertFromDisplay(quantity, value)));
 }

@@ -8,7 +8,7 @@ import { ScreenScrollView } from './ScreenScrollView';
 import { StackHeader } from './StackHeader';
 
 /** A fixed dark header that continues into `hero`, which scrolls with the content. */
-export function HeroDetailScreen({ title, hero, actions, footer, onRefresh, children }) {
+export function HeroDetailScreen({ title, hero, actions, footer, updatedAt, onRefresh, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -23,7 +23,7 @@ export function HeroDetailScreen({ title, hero, actions, footer, onRefresh, chil
         <View style={styles.hero}>
           <HeroScope>{hero}</HeroScope>
         </View>
-        <OfflineBanner />
+        <OfflineBanner updatedAt={updatedAt} />
         {children}
       </ScreenScrollView>
     </ScreenFrame>

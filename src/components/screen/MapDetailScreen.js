@@ -12,7 +12,7 @@ const MAP_HEIGHT = 250;
 const COLLAPSE_OFFSET = 162;
 
 /** Content that overlaps a map. The header gains a background and `title` once the map is gone. */
-export function MapDetailScreen({ map, title, actions, footer, onRefresh, children }) {
+export function MapDetailScreen({ map, title, actions, footer, updatedAt, onRefresh, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -36,7 +36,7 @@ export function MapDetailScreen({ map, title, actions, footer, onRefresh, childr
           {map}
           <View style={styles.contentEdge} />
         </View>
-        <OfflineBanner />
+        <OfflineBanner updatedAt={updatedAt} />
         {children}
       </ScreenScrollView>
     </ScreenFrame>

@@ -15,6 +15,7 @@ export function Screen({
   footer,
   hasTabBar,
   isScrollable = true,
+  updatedAt,
   onRefresh,
   contentStyle,
   children,
@@ -24,7 +25,7 @@ export function Screen({
   return (
     <ScreenFrame footer={footer} hasTabBar={hasTabBar}>
       <View style={{ paddingTop: insets.top }}>{header}</View>
-      <OfflineBanner style={styles.fixedRow} />
+      <OfflineBanner updatedAt={updatedAt} style={styles.fixedRow} />
       {toolbar && <View style={[styles.fixedRow, styles.toolbar]}>{toolbar}</View>}
       {isScrollable ? (
         <ScreenScrollView onRefresh={onRefresh} contentStyle={contentStyle}>

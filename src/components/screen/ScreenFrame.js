@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { useBottomInset } from '../useBottomInset';
+import { ContentAgeProvider } from './ContentAgeProvider';
 import { BottomClearanceContext } from './useBottomClearance';
 
 /**
@@ -27,7 +28,9 @@ export function ScreenFrame({ footer, hasDarkTop = false, hasTabBar = false, chi
         <StatusBar barStyle={isDark || hasDarkTop ? 'light-content' : 'dark-content'} />
       )}
       <BottomClearanceContext value={spacing.lg + (footer ? 0 : bottomInset)}>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          <ContentAgeProvider>{children}</ContentAgeProvider>
+        </View>
       </BottomClearanceContext>
       {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
     </KeyboardAvoidingView>

@@ -1,14 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -27,7 +19,7 @@ function SheetPanel({ title, footer, isScrollable = true, isFullHeight, onClose,
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.panel, isFullHeight && styles.flexible, { paddingBottom }, slideInStyle]}
@@ -71,6 +63,7 @@ export function Sheet({ isVisible, onClose, ...panelProps }) {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  backdrop: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     marginTop: spacing.xxl,

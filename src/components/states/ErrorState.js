@@ -4,26 +4,15 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 import { isUnavailable } from './isUnavailable';
 
-function describeError(error) {
-  if (error.code === 'NETWORK_UNREACHABLE') {
-    return { illustration: 'offline', titleKey: 'errors.unreachableTitle' };
-  }
-  return {
-    illustration: 'error',
-    titleKey: isUnavailable(error) ? 'errors.unavailableTitle' : 'errors.title',
-  };
-}
-
 /** Takes the place of content that failed to load. */
 export function ErrorState({ error, onRetry, variant }) {
   const { t } = useTranslation();
-  const { illustration, titleKey } = describeError(error);
 
   return (
     <EmptyState
       variant={variant}
-      illustration={illustration}
-      title={t(titleKey)}
+      illustration={error.code === 'NETWORK_UNREACHABLE' ? 'offline' : 'error'}
+      title={t(isUnavailable(error) ? 'errors.unavailableTitle' : 'errors.title')}
       message={getErrorMessage(error)}
       action={onRetry && { label: t('actions.retry'), icon: RotateCw, onPress: () => onRetry() }}
     />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { Column } from '../Column';
+import { useReportUpdatedAt } from '../screen/ContentAgeProvider';
 import { useScrollViewProps } from '../screen/useScrollViewProps';
 import { SectionHeader } from '../SectionHeader';
 import { CardSkeleton } from './CardSkeleton';
@@ -48,6 +49,8 @@ export function PagedList({
   ...flatListProps
 }) {
   const scrollViewProps = useScrollViewProps({ onRefresh, contentStyle: contentContainerStyle });
+  useReportUpdatedAt(query.updatedAt);
+
   const items = isUnavailable(query.error) ? [] : query.items;
 
   function renderSectionedItem({ item, index }) {

@@ -1,3 +1,4 @@
+import { useReportUpdatedAt } from '../screen/ContentAgeProvider';
 import { CardSkeleton } from './CardSkeleton';
 import { ErrorState } from './ErrorState';
 import { isUnavailable } from './isUnavailable';
@@ -11,6 +12,8 @@ import { isUnavailable } from './isUnavailable';
  * @param {(data: any) => import('react').ReactNode} props.children
  */
 export function QueryContent({ query, skeleton = <CardSkeleton />, isEmpty, empty, children }) {
+  useReportUpdatedAt(query.updatedAt);
+
   const { currentData, error, isFetching, refetch } = query;
   const hasContent = currentData !== undefined && !isUnavailable(error);
 
