@@ -6,7 +6,7 @@ const path = require('node:path');
 const { promisify } = require('node:util');
 
 const BUILD_SCRIPT = 'buildTiles.mjs';
-const BUILD_SOURCES = [BUILD_SCRIPT, 'loadLand.mjs', 'loadTowns.mjs'];
+const BUILD_SOURCES = [BUILD_SCRIPT, 'loadShapes.mjs', 'loadTowns.mjs'];
 
 let tileDirectoryPromise;
 
@@ -53,4 +53,4 @@ async function serveTile(request, response) {
   response.sendFile(tilePath, { dotfiles: 'allow' });
 }
 
-module.exports = { serveTile };
+module.exports = { prepareTileDirectory, serveTile };
