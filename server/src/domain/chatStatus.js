@@ -3,6 +3,8 @@ import { MS_PER_DAY } from './units.js';
 
 const OPEN_AFTER_END_MS = 7 * MS_PER_DAY;
 
+/** In Unicode code points, after trimming. */
+export const MAX_MESSAGE_LENGTH = 1000;
 export const READ_ONLY_CODES = ['CHAT_CANCELLED', 'CHAT_EXPIRED'];
 
 /** Returns why the ride's chat takes no more messages, or null while it does. */

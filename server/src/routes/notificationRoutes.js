@@ -4,6 +4,7 @@ import {
   notificationPageSchema,
   notificationSettingsChangesSchema,
   notificationSettingsSchema,
+  rideReminderPageSchema,
   unreadCountsSchema,
 } from '../schemas/notificationSchemas.js';
 import {
@@ -15,6 +16,7 @@ import {
   getNotificationSettings,
   updateNotificationSettings,
 } from '../services/notifications/notificationSettings.js';
+import { listRideReminders } from '../services/notifications/listRideReminders.js';
 import { defineOperation } from './defineOperation.js';
 
 export const notificationOperations = [
@@ -68,5 +70,15 @@ export const notificationOperations = [
     response: notificationSettingsSchema,
     handle: ({ transaction, user, body }) =>
       updateNotificationSettings(transaction, { userId: user.id, changes: body }),
+  }),
+  defineOperation({
+    operationId: 'listRideReminders',
+    method: 'get',
+    path: '/v1/me/ride-reminders',
+    tag: 'Notifications',
+    summary: 'List the reminders that the phone should schedule, in one page',
+    response: rideReminderPageSchema,
+    handle: ({ database, user, language, now }) =>
+      listRideReminders(database, { userId: user.id, language, now }),
   }),
 ];

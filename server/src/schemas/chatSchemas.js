@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { READ_ONLY_CODES } from '../domain/chatStatus.js';
+import { MAX_MESSAGE_LENGTH, READ_ONLY_CODES } from '../domain/chatStatus.js';
 import {
   createPageQuerySchema,
   createPageSchema,
@@ -11,7 +11,7 @@ import {
 
 export const messageTextSchema = createTextSchema({
   minLength: 1,
-  maxLength: 1000,
+  maxLength: MAX_MESSAGE_LENGTH,
   isMultiline: true,
 });
 
@@ -50,6 +50,7 @@ export const chatSchema = z
     timeZone: z.string(),
     meetLabel: z.string(),
     joinedCount: z.int(),
+    maxMessageLength: z.int(),
     readOnlyCode: z.enum(READ_ONLY_CODES).nullable(),
     unreadCount: z.int(),
   })

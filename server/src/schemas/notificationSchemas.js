@@ -62,3 +62,17 @@ export const notificationSettingsSchema = z
 export const notificationSettingsChangesSchema = notificationSettingsSchema
   .partial()
   .meta({ id: 'NotificationSettingsChanges' });
+
+const rideReminderSchema = z
+  .object({
+    id: z.string(),
+    rideId: idSchema,
+    title: z.string(),
+    body: z.string(),
+    fireAt: timestampSchema,
+  })
+  .meta({ id: 'RideReminder' });
+
+export const rideReminderPageSchema = createPageSchema(rideReminderSchema).meta({
+  id: 'RideReminderPage',
+});

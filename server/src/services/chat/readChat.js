@@ -1,4 +1,4 @@
-import { getReadOnlyCode } from '../../domain/chatStatus.js';
+import { getReadOnlyCode, MAX_MESSAGE_LENGTH } from '../../domain/chatStatus.js';
 import { buildPage } from '../../domain/page.js';
 import {
   countUnreadMessages,
@@ -18,6 +18,7 @@ export async function getChat(database, { rideId, userId, now }) {
     timeZone: ride.timeZone,
     meetLabel: ride.meetLabel,
     joinedCount: ride.joinedCount,
+    maxMessageLength: MAX_MESSAGE_LENGTH,
     readOnlyCode: getReadOnlyCode(ride, now),
     unreadCount: await countUnreadMessages(database, { rideId, userId }),
   };

@@ -1,0 +1,18 @@
+import sql from 'sql-template-tag';
+import { buildJoinedPredicate } from './chatRepository.js';
+import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
+import { buildRideVisiblePredicate } from './rideVisibility.js';
+
+export function listRidesToRemind(database, { userId, now, limit }) {
+  return database.queryRows(sql`
+    SELECT id, title, start_at, time_zone, meet_label
+    FROM rides
+    WHERE start_at > ${now}
+      AND cancelled_at IS NULL
+      AND ${buildJoinedPredicate(userId)}
+      AND ${buildRideVisiblePredicate(userId)}
+      AND ${buildCategoryEnabledPredicate(userId, 'rideReminders')}
+    ORDER BY start_at
+    LIMIT ${limit}
+  `);
+}
