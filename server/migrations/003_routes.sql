@@ -7,15 +7,48 @@ CREATE TABLE routes (
   name text NOT NULL,
   polyline text NOT NULL,
   thumbnail_polyline text NOT NULL,
+  -- One element for each point of polyline, null where the elevation is unknown.
+  elevations_m real[] NOT NULL DEFAULT '{}',
+  -- Evenly spaced samples for the chart. Null when the line has no elevations.
+  elevation_profile integer[],
+  -- [{startIndex, endIndex}]: the runs of points that are joined without following a road.
+  straight_ranges jsonb NOT NULL DEFAULT '[]',
+  -- [{lat, lon}]: the points through which the line was drawn.
+  waypoints jsonb NOT NULL DEFAULT '[]',
+  -- An overview only joins its waypoints, so its totals are published and not measured.
+  is_overview boolean NOT NULL DEFAULT false,
   distance_km double precision NOT NULL,
   -- Null when the climbing is unknown.
   elevation_gain_m double precision,
   difficulty smallint NOT NULL CHECK (difficulty BETWEEN 1 AND 5),
   region_country text NOT NULL,
   notes text NOT NULL DEFAULT '',
-  -- Set on a ride's own copy of a route.
+  -- A ride has its own copy of a route, which outlives edits and the deletion of its source.
+  is_copy boolean NOT NULL DEFAULT false,
   source_route_id uuid REFERENCES routes ON DELETE SET NULL,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX routes_owner_id_index ON routes (owner_id);
+CREATE INDEX routes_owner_id_created_at_index ON routes (owner_id, created_at, id);
 CREATE INDEX routes_source_route_id_index ON routes (source_route_id);
+
+CREATE TABLE curated_routes (
+  route_id uuid PRIMARY KEY REFERENCES routes,
+  -- The file name of a starter catalogue route. Null for a route that a curator created.
+  slug text UNIQUE,
+  sort_index integer GENERATED ALWAYS AS IDENTITY,
+  is_published boolean NOT NULL,
+  -- {en, ja}, each {name, regionLabel, tagline, description, safetyNotes, trainAccess}.
+  texts jsonb NOT NULL,
+  -- [{distanceKm, en, ja}], each language being {name, description}.
+  highlights jsonb NOT NULL,
+  -- [{en, ja}]: one element for each waypoint of an overview.
+  waypoint_names jsonb NOT NULL,
+  areas text[] NOT NULL,
+  tags text[] NOT NULL,
+  -- 1 is January. Empty when no season is known.
+  best_months smallint[] NOT NULL,
+  start_lat double precision NOT NULL,
+  start_lon double precision NOT NULL,
+  -- The row outlives its deletion, so that importing the catalogue does not restore the route.
+  deleted_at timestamptz
+);

@@ -1,0 +1,85 @@
+import { pairs } from 'd3-array';
+import {
+  computeDistanceM,
+  createThumbnailPolyline,
+  decodePolyline,
+  encodePolyline,
+  limitPointCount,
+  simplifyLine,
+} from './geometry.js';
+import { computeRouteTotals } from './trackTotals.js';
+
+/**
+ * @typedef {object} RouteSection
+ * @property {import('./trackTotals.js').Trackpoint[]} points
+ * @property {boolean} isStraight Whether the points are joined without following a road.
+ */
+
+const SIMPLIFICATION_TOLERANCE_M = 1;
+const MAX_DROPPED_RUN_M = 100;
+const MAX_SECTION_POINT_COUNT = 30_000;
+
+// 100 m of climbing costs 2 flat km, as in the pace forecast.
+const FLAT_KM_PER_CLIMBED_METRE = 0.02;
+const DIFFICULTY_THRESHOLDS_FLAT_KM = [40, 75, 115, 160];
+
+/**
+ * Builds the stored form of a route's line. The distance is measured on the stored points, so an
+ * exported route has the same distance when it is imported again.
+ * @param {RouteSection[]} sections In riding order.
+ */
+export function buildRouteLine(sections) {
+  const storedPoints = [];
+  const straightRanges = [];
+  for (const { points, isStraight } of sections) {
+    const startIndex = storedPoints.length;
+    storedPoints.push(...selectStoredPoints(points));
+    if (isStraight) {
+      straightRanges.push({ startIndex, endIndex: storedPoints.length - 1 });
+    }
+  }
+  const polyline = encodePolyline(storedPoints);
+  const { elevationGainM, elevationProfile } = computeRouteTotals(
+    sections.flatMap(section => section.points),
+  );
+  return {
+    polyline,
+    thumbnailPolyline: createThumbnailPolyline(storedPoints),
+    elevationsM: storedPoints.map(point => point.elevationM ?? null),
+    elevationProfile,
+    straightRanges,
+    distanceKm: computeRouteTotals(decodePolyline(polyline)).distanceKm,
+    elevationGainM,
+  };
+}
+
+/** Joins the continuous parts of a recording with a straight section across each gap. */
+export function connectLines(lines) {
+  const laterSections = pairs(lines).flatMap(([previousPoints, points]) => [
+    { points: [previousPoints.at(-1), points[0]], isStraight: true },
+    { points, isStraight: false },
+  ]);
+  return [{ points: lines[0], isStraight: false }, ...laterSections];
+}
+
+/** Rates a rider's route from 1 to 5. A curator chooses the difficulty of a curated route. */
+export function estimateDifficulty({ distanceKm, elevationGainM }) {
+  const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_METRE * (elevationGainM ?? 0);
+  return 1 + DIFFICULTY_THRESHOLDS_FLAT_KM.filter(threshold => flatDistanceKm >= threshold).length;
+}
+
+// Simplification alone would erase a hill, or repeated laps, on a straight road.
+function selectStoredPoints(points) {
+  const shapePoints = new Set(simplifyLine(points, SIMPLIFICATION_TOLERANCE_M));
+  const storedPoints = [];
+  let runLengthM = 0;
+  points.forEach((point, index) => {
+    const nextStepM = computeDistanceM(point, points[index + 1] ?? point);
+    runLengthM += nextStepM;
+    if (shapePoints.has(point) || runLengthM > MAX_DROPPED_RUN_M) {
+      storedPoints.push(point);
+      runLengthM = nextStepM;
+    }
+  });
+  return limitPointCount(storedPoints, MAX_SECTION_POINT_COUNT);
+}
