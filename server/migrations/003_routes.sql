@@ -8,12 +8,12 @@ CREATE TABLE routes (
   polyline text NOT NULL,
   thumbnail_polyline text NOT NULL,
   -- One element for each point of polyline, null where the elevation is unknown.
-  elevations_m real[] NOT NULL DEFAULT '{}',
+  elevations_m numeric(7, 1)[] NOT NULL DEFAULT '{}',
   -- Evenly spaced samples for the chart. Null when the line has no elevations.
   elevation_profile integer[],
   -- [{startIndex, endIndex}]: the runs of points that are joined without following a road.
   straight_ranges jsonb NOT NULL DEFAULT '[]',
-  -- [{lat, lon}]: the points through which the line was drawn.
+  -- [{lat, lon, elevationM?, names?}]: the points through which the line was drawn.
   waypoints jsonb NOT NULL DEFAULT '[]',
   -- An overview only joins its waypoints, so its totals are published and not measured.
   is_overview boolean NOT NULL DEFAULT false,
@@ -41,14 +41,13 @@ CREATE TABLE curated_routes (
   texts jsonb NOT NULL,
   -- [{distanceKm, en, ja}], each language being {name, description}.
   highlights jsonb NOT NULL,
-  -- [{en, ja}]: one element for each waypoint of an overview.
-  waypoint_names jsonb NOT NULL,
   areas text[] NOT NULL,
   tags text[] NOT NULL,
   -- 1 is January. Empty when no season is known.
   best_months smallint[] NOT NULL,
   start_lat double precision NOT NULL,
   start_lon double precision NOT NULL,
-  -- The row outlives its deletion, so that importing the catalogue does not restore the route.
+  -- Importing the catalogue skips an edited route. A deleted one keeps its row for that reason.
+  is_edited boolean NOT NULL,
   deleted_at timestamptz
 );

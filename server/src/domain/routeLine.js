@@ -1,12 +1,15 @@
 import { pairs } from 'd3-array';
 import {
   computeDistanceM,
+  computeLineLengthM,
   createThumbnailPolyline,
   decodePolyline,
   encodePolyline,
+  interpolatePoint,
   limitPointCount,
   simplifyLine,
 } from './geometry.js';
+import { FLAT_KM_PER_CLIMBED_M } from './paceForecast.js';
 import { computeRouteTotals } from './trackTotals.js';
 
 /**
@@ -15,12 +18,12 @@ import { computeRouteTotals } from './trackTotals.js';
  * @property {boolean} isStraight Whether the points are joined without following a road.
  */
 
+export const MIN_ROUTE_DISTANCE_KM = 0.1;
+export const MAX_ROUTE_DISTANCE_KM = 2000;
+
 const SIMPLIFICATION_TOLERANCE_M = 1;
 const MAX_DROPPED_RUN_M = 100;
 const MAX_SECTION_POINT_COUNT = 30_000;
-
-// 100 m of climbing costs 2 flat km, as in the pace forecast.
-const FLAT_KM_PER_CLIMBED_METRE = 0.02;
 const DIFFICULTY_THRESHOLDS_FLAT_KM = [40, 75, 115, 160];
 
 /**
@@ -53,6 +56,12 @@ export function buildRouteLine(sections) {
   };
 }
 
+/** Builds the stored form of an overview, whose line only joins its waypoints. */
+export function buildOverviewLine(waypoints) {
+  const line = buildRouteLine([{ points: waypoints, isStraight: false }]);
+  return { ...line, waypoints, isOverview: true };
+}
+
 /** Joins the continuous parts of a recording with a straight section across each gap. */
 export function connectLines(lines) {
   const laterSections = pairs(lines).flatMap(([previousPoints, points]) => [
@@ -64,8 +73,21 @@ export function connectLines(lines) {
 
 /** Rates a rider's route from 1 to 5. A curator chooses the difficulty of a curated route. */
 export function estimateDifficulty({ distanceKm, elevationGainM }) {
-  const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_METRE * (elevationGainM ?? 0);
+  const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_M * (elevationGainM ?? 0);
   return 1 + DIFFICULTY_THRESHOLDS_FLAT_KM.filter(threshold => flatDistanceKm >= threshold).length;
+}
+
+/** The position at `ratio` (0 to 1) of the length of a line. */
+export function locateAlongLine(points, ratio) {
+  let remainingM = ratio * computeLineLengthM(points);
+  for (const [from, to] of pairs(points)) {
+    const stepM = computeDistanceM(from, to);
+    if (remainingM < stepM) {
+      return interpolatePoint(from, to, remainingM / stepM);
+    }
+    remainingM -= stepM;
+  }
+  return points.at(-1);
 }
 
 // Simplification alone would erase a hill, or repeated laps, on a straight road.

@@ -1,0 +1,42 @@
+import { XMLBuilder } from 'fast-xml-parser';
+
+const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, suppressEmptyNode: true });
+
+/**
+ * Writes GPX 1.1, whose schema fixes the order of the elements below.
+ * Every point is `{lat, lon, elevationM?, name?, description?}`.
+ * @param {object} route
+ * @param {string} route.name
+ * @param {boolean} route.isOverview Writes `<rte>`, which a device routes along roads, not `<trk>`.
+ * @param {object[]} route.points
+ * @param {object[]} route.highlights Written as `<wpt>`.
+ */
+export function writeGpxDocument({ name, isOverview, points, highlights }) {
+  const pointElements = points.map(buildPointElement);
+  const lineElement = isOverview
+    ? { rte: { name, rtept: pointElements } }
+    : { trk: { name, trkseg: { trkpt: pointElements } } };
+  const document = xmlBuilder.build({
+    '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+    gpx: {
+      '@_version': '1.1',
+      '@_creator': 'Ashinami',
+      '@_xmlns': 'http://www.topografix.com/GPX/1/1',
+      metadata: { name },
+      wpt: highlights.map(buildPointElement),
+      ...lineElement,
+    },
+  });
+  // XML 1.0 cannot represent these two noncharacters, even escaped.
+  return document.replace(/[\uFFFE\uFFFF]/g, '');
+}
+
+function buildPointElement({ lat, lon, elevationM, name, description }) {
+  return {
+    '@_lat': lat.toFixed(5),
+    '@_lon': lon.toFixed(5),
+    ele: elevationM?.toFixed(1),
+    name,
+    desc: description || undefined,
+  };
+}

@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { PREFECTURES } from '../geodata/prefectures.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  createQueryNumberSchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  positionSchema,
+} from './commonSchemas.js';
+import { expectedPaceSchema } from './fitnessSchemas.js';
+import {
+  difficultySchema,
+  routeClimbingSchema,
+  routeDetailSchema,
+  routeNameSchema,
+  routeSourceSchema,
+  routeSummarySchema,
+} from './routeSchemas.js';
+import { MAX_ROUTE_DISTANCE_KM, MIN_ROUTE_DISTANCE_KM } from '../domain/routeLine.js';
+
+const MAX_HIGHLIGHT_COUNT = 12;
+
+const areaSchema = z
+  .enum(PREFECTURES.map(prefecture => prefecture.area))
+  .meta({ id: 'Prefecture' });
+const tagSchema = z.enum(['climb', 'coast', 'lake', 'river', 'island']).meta({ id: 'RouteTag' });
+const paragraphSchema = createTextSchema({ maxLength: 1000, isMultiline: true }).default('');
+
+function createSetSchema(itemSchema) {
+  return z
+    .array(itemSchema)
+    .refine(items => new Set(items).size === items.length, 'Must not repeat an item');
+}
+
+const textsSchema = z
+  .object({
+    name: routeNameSchema,
+    regionLabel: createTextSchema({ maxLength: 40 }).default(''),
+    tagline: createTextSchema({ maxLength: 80 }).default(''),
+    description: paragraphSchema,
+    safetyNotes: paragraphSchema,
+    trainAccess: paragraphSchema,
+  })
+  .meta({ id: 'CuratedRouteTexts' });
+
+const highlightTextsSchema = z
+  .object({ name: routeNameSchema, description: createTextSchema({ maxLength: 200 }) })
+  .meta({ id: 'HighlightTexts' });
+
+const contentShape = {
+  isPublished: z.boolean(),
+  difficulty: difficultySchema,
+  texts: z.object({ en: textsSchema, ja: textsSchema }),
+  highlights: z
+    .array(
+      z.object({
+        distanceKm: z.number().min(0).max(MAX_ROUTE_DISTANCE_KM),
+        en: highlightTextsSchema,
+        ja: highlightTextsSchema,
+      }),
+    )
+    .max(MAX_HIGHLIGHT_COUNT),
+  areas: createSetSchema(areaSchema),
+  tags: createSetSchema(tagSchema),
+  bestMonths: createSetSchema(z.int().min(1).max(12)).describe('1 is January'),
+};
+
+export const curatedRouteChangesSchema = z
+  .object({
+    ...contentShape,
+    line: routeSourceSchema,
+    distanceKm: z
+      .number()
+      .min(MIN_ROUTE_DISTANCE_KM)
+      .max(MAX_ROUTE_DISTANCE_KM)
+      .describe('The published distance. Used for an overview only'),
+    elevationGainM: routeClimbingSchema
+      .nullable()
+      .describe('Used for an overview, and for a line without elevations'),
+  })
+  .partial()
+  .meta({ id: 'CuratedRouteChanges' });
+
+export const newCuratedRouteSchema = curatedRouteChangesSchema
+  .required({ texts: true, difficulty: true, line: true })
+  .meta({ id: 'NewCuratedRoute' });
+
+const cursorSchema = z.object({ sortValue: z.number(), id: idSchema });
+const distanceFilterSchema = createQueryNumberSchema(z.number().min(0)).optional();
+const difficultyFilterSchema = createQueryNumberSchema(difficultySchema).optional();
+
+export const adminRouteListQuerySchema = createPageQuerySchema(cursorSchema);
+
+export const curatedRouteListQuerySchema = createPageQuerySchema(cursorSchema)
+  .extend({
+    area: areaSchema.optional(),
+    tag: tagSchema.optional(),
+    minDistanceKm: distanceFilterSchema,
+    maxDistanceKm: distanceFilterSchema,
+    minDifficulty: difficultyFilterSchema,
+    maxDifficulty: difficultyFilterSchema,
+    sort: z
+      .enum(['featured', 'nearest'])
+      .default('featured')
+      .describe("nearest measures from lat and lon, or else from the rider's home"),
+    lat: createQueryNumberSchema(latitudeSchema).optional(),
+    lon: createQueryNumberSchema(longitudeSchema).optional(),
+  })
+  .refine(
+    query => (query.lat === undefined) === (query.lon === undefined),
+    'Must have both lat and lon, or neither',
+  );
+
+const listingShape = { regionLabel: z.string(), tagline: z.string(), start: positionSchema };
+
+export const curatedRoutePageSchema = createPageSchema(
+  routeSummarySchema
+    .extend({
+      ...listingShape,
+      expectedPace: expectedPaceSchema.nullable(),
+      distanceFromRiderKm: z.number().nullable().describe('To the start, when sorted by nearest'),
+    })
+    .meta({ id: 'CuratedRouteSummary' }),
+)
+  .extend({
+    areas: z
+      .array(z.object({ area: areaSchema, name: z.string() }))
+      .describe('Every area that has a published route, whatever the filters'),
+  })
+  .meta({ id: 'CuratedRoutePage' });
+
+export const curatedRouteSchema = routeDetailSchema
+  .extend({
+    ...listingShape,
+    description: z.string(),
+    trainAccess: z.string(),
+    tags: contentShape.tags,
+    bestMonths: contentShape.bestMonths,
+    highlights: z.array(
+      positionSchema.extend({ name: z.string(), description: z.string(), distanceKm: z.number() }),
+    ),
+    expectedPace: expectedPaceSchema.nullable(),
+  })
+  .meta({ id: 'CuratedRoute', description: 'In the language of the request. notes are on safety' });
+
+export const adminRoutePageSchema = createPageSchema(
+  routeSummarySchema
+    .extend({ ...listingShape, isPublished: z.boolean() })
+    .meta({ id: 'AdminRouteSummary' }),
+).meta({ id: 'AdminRoutePage' });
+
+export const adminRouteSchema = routeDetailSchema
+  .extend({ ...contentShape, start: positionSchema })
+  .meta({ id: 'AdminRoute' });

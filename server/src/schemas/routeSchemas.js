@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  createTextSchema,
+  dateTimeSchema,
+  idSchema,
+  positionSchema,
+} from './commonSchemas.js';
+import { expectedPaceSchema } from './fitnessSchemas.js';
+
+const MAX_COORDINATE_COUNT = 100_000;
+const MAX_WAYPOINT_COUNT = 100;
+/** Holds MAX_COORDINATE_COUNT coordinates at full precision. */
+export const MAX_ROUTE_BODY_BYTES = 10 * 1024 * 1024;
+
+export const routeNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
+export const routeClimbingSchema = z.number().min(0).max(30_000);
+export const difficultySchema = z.int().min(1).max(5);
+
+const routeSourceShape = {
+  coordinates: z
+    .array(positionSchema.extend({ elevationM: z.number().min(-1e5).max(1e5).nullish() }))
+    .min(2)
+    .max(MAX_COORDINATE_COUNT)
+    .optional(),
+  isRecording: z.boolean().optional().describe('Whether the file of coordinates had timestamps'),
+  waypoints: z.array(positionSchema).min(2).max(MAX_WAYPOINT_COUNT).optional(),
+  activityId: idSchema.optional(),
+  trimEnds: z.boolean().optional().describe('By default, true for a recording or an activity'),
+};
+
+function createRouteSourceSchema(otherShape) {
+  return z
+    .object({ ...otherShape, ...routeSourceShape })
+    .refine(
+      source =>
+        [source.coordinates, source.waypoints, source.activityId].filter(Boolean).length === 1,
+      'Must have exactly one of coordinates, waypoints and activityId',
+    );
+}
+
+export const routeSourceSchema = createRouteSourceSchema({}).meta({ id: 'RouteSource' });
+
+export const newRouteSchema = createRouteSourceSchema({
+  name: routeNameSchema,
+  elevationGainM: routeClimbingSchema.nullish().describe('Used when the line has no elevations'),
+}).meta({ id: 'NewRoute' });
+
+export const routeChangesSchema = z
+  .object({ name: routeNameSchema, elevationGainM: routeClimbingSchema.nullable() })
+  .partial()
+  .meta({ id: 'RouteChanges' });
+
+const totalsShape = { distanceKm: z.number(), elevationGainM: z.number().nullable() };
+
+const lineShape = {
+  polyline: z.string(),
+  elevationProfile: z.array(z.int()).nullable().describe('Metres, at evenly spaced distances'),
+  straightRanges: z
+    .array(z.object({ startIndex: z.int(), endIndex: z.int() }))
+    .describe('The runs of points in polyline that do not follow a road'),
+};
+
+export const routeLineSchema = z
+  .object({ ...totalsShape, ...lineShape, isTrimmed: z.boolean() })
+  .meta({ id: 'RouteLine' });
+
+export const routeSummarySchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    curated: z.boolean(),
+    ...totalsShape,
+    difficulty: difficultySchema,
+    thumbnailPolyline: z.string(),
+    isOverview: z.boolean().describe('Joins named waypoints, and has published totals'),
+    hasStraightLines: z.boolean(),
+  })
+  .meta({ id: 'RouteSummary' });
+
+export const routeDetailSchema = routeSummarySchema
+  .extend({
+    ownerId: idSchema.nullable(),
+    sourceRouteId: idSchema.nullable(),
+    regionCountry: z.string(),
+    notes: z.string(),
+    ...lineShape,
+    waypoints: z.array(
+      positionSchema.extend({
+        elevationM: z.number().optional(),
+        names: z.object({ en: z.string(), ja: z.string() }).optional(),
+      }),
+    ),
+  })
+  .meta({ id: 'RouteDetail' });
+
+export const viewedRouteSchema = routeDetailSchema
+  .extend({ expectedPace: expectedPaceSchema.nullable(), canEdit: z.boolean() })
+  .meta({ id: 'ViewedRoute' });
+
+export const routeListQuerySchema = createPageQuerySchema(
+  z.object({ createdAt: dateTimeSchema, id: idSchema }),
+);
+export const routePageSchema = createPageSchema(routeSummarySchema).meta({ id: 'RoutePage' });
+
+export const exportedFileSchema = z
+  .object({ fileName: z.string(), mimeType: z.string(), content: z.string() })
+  .meta({ id: 'ExportedFile' });

@@ -1,0 +1,35 @@
+import { decodePolyline } from '../../domain/geometry.js';
+import { writeGpxDocument } from '../../domain/gpxDocument.js';
+import { buildFileName } from '../../domain/fileName.js';
+import { findRouteElevations } from '../../repositories/routeRepository.js';
+import { loadVisibleRoute } from './routeAccess.js';
+
+export async function exportRouteGpx(database, { routeId, user, language }) {
+  return createGpxFile(database, await loadVisibleRoute(database, { routeId, user, language }));
+}
+
+/** Resolves to the ExportedFile of a RouteDetail, named after `route.name`. */
+export async function createGpxFile(database, route) {
+  const { name, isOverview, highlights = [] } = route;
+  const points = isOverview
+    ? route.waypoints.map(waypoint => ({ ...waypoint, name: formatWaypointName(waypoint) }))
+    : await loadTrackpoints(database, route);
+  return {
+    fileName: buildFileName(name, 'gpx'),
+    mimeType: 'application/gpx+xml',
+    content: writeGpxDocument({ name, isOverview, points, highlights }),
+  };
+}
+
+// Both languages, because road signs are in Japanese and many bike computers cannot display it.
+function formatWaypointName({ names }) {
+  return names && `${names.en} ${names.ja}`;
+}
+
+async function loadTrackpoints(database, route) {
+  const elevationsM = await findRouteElevations(database, route.id);
+  return decodePolyline(route.polyline).map((point, index) => ({
+    ...point,
+    elevationM: elevationsM[index],
+  }));
+}

@@ -1,0 +1,80 @@
+import { sum } from 'd3-array';
+import { computeLineLengthM, decodePolyline } from '../../domain/geometry.js';
+import { applyElevationProfile } from '../../domain/profileElevations.js';
+import {
+  buildRouteLine,
+  connectLines,
+  MAX_ROUTE_DISTANCE_KM,
+  MIN_ROUTE_DISTANCE_KM,
+} from '../../domain/routeLine.js';
+import { trimRecordingEnds } from '../../domain/routeTrimming.js';
+import { hasValidCoordinates } from '../../domain/trackCleaning.js';
+import { computeElevationGainM } from '../../domain/trackElevation.js';
+import { METRES_PER_KM } from '../../domain/units.js';
+import { HttpError } from '../../HttpError.js';
+import { findActivityTrack } from '../../repositories/routeRepository.js';
+import { traceWaypoints } from '../routing/traceWaypoints.js';
+
+/** Builds the line that a RouteSource describes, in its stored form, without storing it. */
+export async function resolveRouteSource({ database, roadRouter }, { userId, source }) {
+  const line = await buildSourceLine({ database, roadRouter }, { userId, source });
+  assertRouteDistance(line.distanceKm);
+  return { waypoints: [], isOverview: false, isTrimmed: false, ...line };
+}
+
+function buildSourceLine({ database, roadRouter }, { userId, source }) {
+  if (source.waypoints) {
+    return buildDrawnLine(roadRouter, source.waypoints);
+  }
+  if (source.activityId) {
+    return buildActivityLine(database, { ...source, userId });
+  }
+  const points = source.coordinates.filter(hasValidCoordinates);
+  return buildTrackLine([points], source.trimEnds ?? source.isRecording ?? false);
+}
+
+async function buildDrawnLine(roadRouter, waypoints) {
+  const { legs } = await traceWaypoints(roadRouter, waypoints);
+  const sections = legs.map(leg => ({ points: leg.coordinates, isStraight: !leg.followsRoads }));
+  return { ...buildRouteLine(sections), waypoints };
+}
+
+async function buildActivityLine(database, { activityId, userId, trimEnds = true }) {
+  const activity = await findActivityTrack(database, { activityId, userId });
+  if (!activity) {
+    throw new HttpError(404, 'NOT_FOUND');
+  }
+  if (!activity.riddenPolylines) {
+    throw new HttpError(422, 'ACTIVITY_HAS_NO_TRACK');
+  }
+  const flatLines = activity.riddenPolylines.map(decodePolyline);
+  if (!activity.elevationProfile) {
+    return buildTrackLine(flatLines, trimEnds);
+  }
+  const lines = applyElevationProfile(flatLines, activity.elevationProfile);
+  const line = buildTrackLine(lines, trimEnds);
+  // The profile is too coarse to show small climbs, so it only measures what trimming removed.
+  const trimmedGainM = Math.max(0, sum(lines, computeElevationGainM) - line.elevationGainM);
+  return {
+    ...line,
+    elevationGainM: Math.max(0, Math.round(activity.elevationGainM - trimmedGainM)),
+  };
+}
+
+function buildTrackLine(lines, isTrimmed) {
+  assertRouteDistance(computeLineLengthM(lines.flat()) / METRES_PER_KM);
+  const keptLines = isTrimmed ? trimRecordingEnds(lines) : lines;
+  if (keptLines.length === 0) {
+    throw new HttpError(422, 'ROUTE_TOO_SHORT_TO_TRIM');
+  }
+  return { ...buildRouteLine(connectLines(keptLines)), isTrimmed };
+}
+
+function assertRouteDistance(distanceKm) {
+  if (distanceKm < MIN_ROUTE_DISTANCE_KM) {
+    throw new HttpError(422, 'ROUTE_TOO_SHORT');
+  }
+  if (distanceKm > MAX_ROUTE_DISTANCE_KM) {
+    throw new HttpError(422, 'ROUTE_TOO_LONG');
+  }
+}

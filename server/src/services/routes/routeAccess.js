@@ -1,0 +1,56 @@
+import { omit } from 'es-toolkit';
+import { HttpError } from '../../HttpError.js';
+import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
+import { findRiderRoute, insertRouteCopy } from '../../repositories/routeRepository.js';
+import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { presentHighlights, presentRouteDetail } from './presentCuratedRoute.js';
+
+export const CURATED_COUNTRY_CODE = 'JP';
+
+export function isCuratedRegion(user) {
+  return user.countryCode === CURATED_COUNTRY_CODE;
+}
+
+export function assertCuratedRegion(user) {
+  if (!isCuratedRegion(user)) {
+    throw new HttpError(403, 'REGION_UNAVAILABLE');
+  }
+}
+
+export async function loadPublishedRoute(database, { routeId, user }) {
+  const route = await findCuratedRoute(database, routeId);
+  if (!route?.isPublished) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
+  assertCuratedRegion(user);
+  return route;
+}
+
+/**
+ * Loads a route that the rider may see, export and ride: their own, the copy of a ride that they
+ * may see, or a published curated one.
+ * @returns A RouteDetail with `canEdit` and `highlights`.
+ */
+export async function loadVisibleRoute(database, { routeId, user, language = user.language }) {
+  const riderRoute = await findRiderRoute(database, { routeId, userId: user.id });
+  if (riderRoute) {
+    return { ...riderRoute, highlights: [] };
+  }
+  const route = await loadPublishedRoute(database, { routeId, user });
+  return {
+    ...presentRouteDetail(route, language),
+    canEdit: false,
+    highlights: presentHighlights(route, language),
+  };
+}
+
+export async function getRoute(database, { routeId, user, language, now }) {
+  const route = await loadVisibleRoute(database, { routeId, user, language });
+  const estimatePace = await loadPaceEstimator(database, { userId: user.id, now });
+  return { ...omit(route, ['highlights']), expectedPace: estimatePace(route) };
+}
+
+export async function copyRouteForRide(transaction, { routeId, user, now }) {
+  const route = await loadVisibleRoute(transaction, { routeId, user });
+  return insertRouteCopy(transaction, { route, ownerId: user.id, now });
+}

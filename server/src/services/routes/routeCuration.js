@@ -1,0 +1,114 @@
+import { computeDistanceM, decodePolyline } from '../../domain/geometry.js';
+import { buildOverviewLine } from '../../domain/routeLine.js';
+import { HttpError } from '../../HttpError.js';
+import {
+  findCuratedRoute,
+  lockCuratedRoute,
+  markCuratedRouteDeleted,
+  upsertCuratedContent,
+} from '../../repositories/curatedRouteRepository.js';
+import {
+  insertRoute,
+  updateRouteFacts,
+  updateRouteLine,
+} from '../../repositories/routeRepository.js';
+import { resolveRouteSource } from './resolveRouteSource.js';
+import { CURATED_COUNTRY_CODE } from './routeAccess.js';
+
+const SAME_WAYPOINT_RADIUS_M = 1;
+const EMPTY_CONTENT = { isPublished: false, highlights: [], areas: [], tags: [], bestMonths: [] };
+
+export async function getAdminRoute(database, routeId) {
+  return assertFound(await findCuratedRoute(database, routeId));
+}
+
+export async function createCuratedRoute({ transaction, roadRouter }, { user, body, now }) {
+  const line = await resolveCuratedLine(
+    { database: transaction, roadRouter },
+    { userId: user.id, source: body.line, previousWaypoints: [] },
+  );
+  return insertCuratedRoute(transaction, { content: { ...body, isEdited: true }, line, now });
+}
+
+export async function editCuratedRoute({ transaction, roadRouter }, { routeId, user, changes }) {
+  const route = assertFound(await lockCuratedRoute(transaction, routeId));
+  const line =
+    changes.line &&
+    (await resolveCuratedLine(
+      { database: transaction, roadRouter },
+      { userId: user.id, source: changes.line, previousWaypoints: route.waypoints },
+    ));
+  return updateCuratedRoute(transaction, { route, changes: { ...changes, isEdited: true }, line });
+}
+
+export async function deleteCuratedRoute(transaction, { routeId, now }) {
+  assertFound(await markCuratedRouteDeleted(transaction, { routeId, now }));
+}
+
+export async function insertCuratedRoute(transaction, { content, line, now }) {
+  const { id } = await insertRoute(transaction, {
+    ...line,
+    ...selectTotals(line, content),
+    ownerId: null,
+    curated: true,
+    name: content.texts.en.name,
+    difficulty: content.difficulty,
+    regionCountry: CURATED_COUNTRY_CODE,
+    createdAt: now,
+  });
+  return storeContent(transaction, { ...EMPTY_CONTENT, ...content, id }, line);
+}
+
+/** Applies `changes` to the stored `route`, and replaces its line when `line` is given. */
+export async function updateCuratedRoute(transaction, { route, changes, line }) {
+  if (line) {
+    await updateRouteLine(transaction, { routeId: route.id, line });
+  }
+  const content = { ...route, ...changes };
+  // Published totals outlast a new line. Totals that were measured on the previous line do not.
+  const enteredTotals = line && !route.isOverview ? changes : content;
+  await updateRouteFacts(transaction, {
+    ...content,
+    ...selectTotals(line ?? route, enteredTotals),
+    name: content.texts.en.name,
+  });
+  return storeContent(transaction, content, line ?? route);
+}
+
+async function storeContent(transaction, content, line) {
+  const [start] = decodePolyline(line.polyline);
+  await upsertCuratedContent(transaction, { ...content, start });
+  return findCuratedRoute(transaction, content.id);
+}
+
+/** Each total is measured where the line allows it, and is otherwise the entered one. */
+function selectTotals(line, { distanceKm = line.distanceKm, elevationGainM = null }) {
+  const isClimbingMeasured = !line.isOverview && line.elevationProfile !== null;
+  return {
+    distanceKm: line.isOverview ? distanceKm : line.distanceKm,
+    elevationGainM: isClimbingMeasured ? line.elevationGainM : elevationGainM,
+  };
+}
+
+/** A drawn line is an exact track only when every leg follows roads. */
+async function resolveCuratedLine(dependencies, { userId, source, previousWaypoints }) {
+  const line = await resolveRouteSource(dependencies, { userId, source });
+  if (!source.waypoints || line.straightRanges.length === 0) {
+    return line;
+  }
+  // A waypoint that has not moved keeps its names and its elevation.
+  const findPreviousWaypoint = waypoint =>
+    previousWaypoints.find(
+      previous => computeDistanceM(previous, waypoint) < SAME_WAYPOINT_RADIUS_M,
+    );
+  return buildOverviewLine(
+    source.waypoints.map(waypoint => findPreviousWaypoint(waypoint) ?? waypoint),
+  );
+}
+
+function assertFound(result) {
+  if (!result) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
+  return result;
+}

@@ -1,0 +1,67 @@
+import { omit, pick } from 'es-toolkit';
+import { buildPage } from '../../domain/page.js';
+import { estimateDifficulty } from '../../domain/routeLine.js';
+import { HttpError } from '../../HttpError.js';
+import {
+  deleteRoute,
+  insertRoute,
+  listSavedRouteRows,
+  lockSavedRoute,
+  updateRouteFacts,
+} from '../../repositories/routeRepository.js';
+import { resolveRouteSource } from './resolveRouteSource.js';
+
+export async function previewRouteSource(dependencies, { userId, source }) {
+  const line = await resolveRouteSource(dependencies, { userId, source });
+  return omit(line, ['thumbnailPolyline', 'elevationsM', 'waypoints', 'isOverview']);
+}
+
+/** `roadRouter` is needed only when `body` has waypoints. */
+export async function saveRoute({ transaction, roadRouter }, { user, body, now }) {
+  const line = await resolveRouteSource(
+    { database: transaction, roadRouter },
+    { userId: user.id, source: body },
+  );
+  const elevationGainM = line.elevationGainM ?? body.elevationGainM ?? null;
+  return insertRoute(transaction, {
+    ...line,
+    ownerId: user.id,
+    curated: false,
+    name: body.name,
+    elevationGainM,
+    difficulty: estimateDifficulty({ distanceKm: line.distanceKm, elevationGainM }),
+    regionCountry: user.countryCode,
+    createdAt: now,
+  });
+}
+
+export async function listSavedRoutes(database, { userId, cursor, limit }) {
+  const rows = await listSavedRouteRows(database, { userId, cursor, rowCount: limit + 1 });
+  const page = buildPage(rows, { limit, getCursor: row => pick(row, ['createdAt', 'id']) });
+  return { ...page, items: page.items.map(row => omit(row, ['createdAt'])) };
+}
+
+export async function updateSavedRoute(transaction, { routeId, userId, changes }) {
+  const route = await lockOwnRoute(transaction, { routeId, userId });
+  if (changes.elevationGainM !== undefined && route.elevationProfile !== null) {
+    throw new HttpError(409, 'ROUTE_CLIMBING_IS_MEASURED', { field: 'elevationGainM' });
+  }
+  const changedRoute = { ...route, ...changes };
+  return updateRouteFacts(transaction, {
+    ...changedRoute,
+    difficulty: estimateDifficulty(changedRoute),
+  });
+}
+
+export async function deleteSavedRoute(transaction, { routeId, userId }) {
+  await lockOwnRoute(transaction, { routeId, userId });
+  await deleteRoute(transaction, routeId);
+}
+
+async function lockOwnRoute(transaction, { routeId, userId }) {
+  const route = await lockSavedRoute(transaction, { routeId, userId });
+  if (!route) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
+  return route;
+}
