@@ -10,7 +10,7 @@ import { computeAgeDays, computeSpeedKmh, SECONDS_PER_HOUR } from './units.js';
 export const FORECAST_ACTIVITY_COUNT = 200;
 
 // Fitted together on real ride histories: run `npm run backtest:forecast` after changing one.
-const FLAT_KM_PER_CLIMBED_M = 0.02;
+export const FLAT_KM_PER_CLIMBED_M = 0.02;
 const TERRAIN_WEIGHT_DECAY = 17;
 const DISTANCE_WEIGHT_DECAY = 3.4;
 const HALF_WEIGHT_AGE_DAYS = 5;

@@ -1,12 +1,14 @@
 import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
 import { chatOperations } from './chatRoutes.js';
+import { curatedRouteOperations } from './curatedRouteRoutes.js';
 import { healthOperations } from './healthRoutes.js';
 import { locationOperations } from './locationRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
 import { routePreviewOperations } from './routePreviewRoutes.js';
+import { routeOperations } from './routeRoutes.js';
 
 export const operations = [
   // Express matches in this order, so a fixed path precedes a parameter at the same position.
@@ -16,6 +18,8 @@ export const operations = [
   ...regionOperations,
   ...locationOperations,
   ...routePreviewOperations,
+  ...routeOperations,
+  ...curatedRouteOperations,
   ...activityOperations,
   ...chatOperations,
   ...notificationOperations,

@@ -8,9 +8,9 @@ import {
   positionSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema } from './fitnessSchemas.js';
+import { waypointsSchema } from './routePreviewSchemas.js';
 
 const MAX_COORDINATE_COUNT = 100_000;
-const MAX_WAYPOINT_COUNT = 100;
 /** Holds MAX_COORDINATE_COUNT coordinates at full precision. */
 export const MAX_ROUTE_BODY_BYTES = 10 * 1024 * 1024;
 
@@ -25,7 +25,7 @@ const routeSourceShape = {
     .max(MAX_COORDINATE_COUNT)
     .optional(),
   isRecording: z.boolean().optional().describe('Whether the file of coordinates had timestamps'),
-  waypoints: z.array(positionSchema).min(2).max(MAX_WAYPOINT_COUNT).optional(),
+  waypoints: waypointsSchema.optional(),
   activityId: idSchema.optional(),
   trimEnds: z.boolean().optional().describe('By default, true for a recording or an activity'),
 };

@@ -34,8 +34,14 @@ function buildSourceLine({ database, roadRouter }, { userId, source }) {
 }
 
 async function buildDrawnLine(roadRouter, waypoints) {
-  const { legs } = await traceWaypoints(roadRouter, waypoints);
-  const sections = legs.map(leg => ({ points: leg.coordinates, isStraight: !leg.followsRoads }));
+  const { coordinates, legs } = await traceWaypoints(roadRouter, waypoints);
+  // Only `coordinates` has elevations. Neighbouring legs share one of its points.
+  let endIndex = 0;
+  const sections = legs.map(leg => {
+    const startIndex = endIndex;
+    endIndex += leg.coordinates.length - 1;
+    return { points: coordinates.slice(startIndex, endIndex + 1), isStraight: !leg.followsRoads };
+  });
   return { ...buildRouteLine(sections), waypoints };
 }
 
