@@ -1,0 +1,38 @@
+import {
+  buildTrackpoints,
+  formatGpx,
+  formatGpxRide,
+  formatGpxSegment,
+} from '../../test/factories/activityFiles';
+import { decodeRouteFile } from './decodeRouteFile';
+
+const ROUTE =
+  '<rte><rtept lat="34" lon="135"/><rtept lat="34.1" lon="135"><ele>8</ele></rtept></rte>';
+
+it('reads an <rte> without timestamps', async () => {
+  expect(await decodeRouteFile(Buffer.from(formatGpx(ROUTE)))).toEqual({
+    coordinates: [
+      { lat: 34, lon: 135 },
+      { lat: 34.1, lon: 135, elevationM: 8 },
+    ],
+    isRecording: false,
+  });
+});
+
+it('marks a track with timestamps as a recording', async () => {
+  expect((await decodeRouteFile(Buffer.from(formatGpxRide()))).isRecording).toBe(true);
+});
+
+it('prefers the track of a file that also has an <rte>', async () => {
+  const content = formatGpx(`${ROUTE}<trk>${formatGpxSegment(buildTrackpoints(3))}</trk>`);
+
+  const { coordinates } = await decodeRouteFile(Buffer.from(content));
+
+  expect(coordinates.map(point => point.lat)).toEqual([35, 35.001, 35.002]);
+});
+
+it('rejects a file with a single point', async () => {
+  const bytes = Buffer.from(formatGpxRide(buildTrackpoints(1)));
+
+  await expect(decodeRouteFile(bytes)).rejects.toMatchObject({ code: 'TOO_FEW_POINTS' });
+});
