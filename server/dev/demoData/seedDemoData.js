@@ -2,12 +2,14 @@ import sql from 'sql-template-tag';
 import { seedActivities } from './activities.js';
 import { seedLocations } from './locations.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
+import { seedRoutes } from './routes.js';
 
 /** Each step is called as `step(transaction, {riders, now})`; see `loadDemoRiders`. */
 const STEPS = [
   // In order: a step may use the data of those above it.
   seedRiders,
   seedLocations,
+  seedRoutes,
   seedActivities,
 ];
 
