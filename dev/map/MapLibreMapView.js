@@ -157,7 +157,12 @@ export function MapLibreMapView(props) {
             onDragEnd={props.onMarkerDragEnd}
           />
         ))}
-      <Text style={[styles.attribution, { bottom: props.attributionInset, color: colors.label }]}>
+      <Text
+        style={[
+          styles.attribution,
+          { bottom: props.attributionInset, color: colors.label, backgroundColor: colors.land },
+        ]}
+      >
         © OpenStreetMap, GeoNames
       </Text>
     </View>
@@ -172,7 +177,9 @@ const styles = StyleSheet.create({
     right: 10,
     marginBottom: 4,
     fontSize: 8,
-    opacity: 0.6,
+    paddingHorizontal: 4,
+    borderRadius: 5,
+    opacity: 0.8,
     pointerEvents: 'none',
   },
 });

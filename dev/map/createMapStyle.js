@@ -36,7 +36,8 @@ function createObstacleSource(lines) {
   };
 }
 
-function createBaseLayers(colors, languageCode) {
+function createBaseLayers({ colorScheme, lines }, languageCode) {
+  const colors = mapColors[colorScheme];
   return [
     { id: 'water', type: 'background', paint: { 'background-color': colors.water } },
     {
@@ -64,7 +65,7 @@ function createBaseLayers(colors, languageCode) {
         'text-font': [fonts.medium.fontFamily],
         'text-size': 11,
         'text-padding': 9,
-        'text-variable-anchor-offset': LABEL_OFFSETS_EM,
+        ...(lines.length > 0 && { 'text-variable-anchor-offset': LABEL_OFFSETS_EM }),
         'symbol-sort-key': ['-', ['get', 'population']],
       },
       paint: { 'text-color': colors.label, 'text-opacity': 0.9 },
@@ -87,7 +88,7 @@ export function createMapStyle({ languageCode, ...content }) {
         maxzoom: MAX_TILE_ZOOM,
       },
     },
-    layers: createBaseLayers(mapColors[content.colorScheme], languageCode),
+    layers: createBaseLayers(content, languageCode),
   };
 
   for (const { id, layers, ...options } of sources) {

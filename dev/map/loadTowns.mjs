@@ -23,7 +23,13 @@ function findJapaneseName(alternateNames) {
   const names = alternateNames.filter(name =>
     [...name].every(character => isKanji(character) || KANA_PATTERN.test(character)),
   );
-  return names.find(name => [...name].some(isKanji)) ?? names[0];
+  // Shorter forms can have lost a 市 that belongs to the name, as in 原 for 市原市.
+  names.sort((first, second) => second.length - first.length);
+  return (
+    names.find(name => [...name].every(isKanji)) ??
+    names.find(name => [...name].some(isKanji)) ??
+    names[0]
+  );
 }
 
 function parseTown(row) {
