@@ -1,6 +1,7 @@
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from './units.js';
 
 export const RIDE_DURATION_MS = 6 * SECONDS_PER_HOUR * MS_PER_SECOND;
+export const MAX_CAPACITY = 50;
 export const MAX_INVITATION_COUNT = 20;
 export const RIDE_STATUSES = ['open', 'full', 'cancelled', 'done'];
 export const JOIN_REFUSAL_CODES = [

@@ -1,6 +1,7 @@
 import { accountJobs } from './accountJobs.js';
 import { activityJobs } from './activityJobs.js';
 import { notificationJobs } from './notificationJobs.js';
+import { rideJobs } from './rideJobs.js';
 
 /**
  * Every job, as `{name, schedule?, run}`. `schedule` is a cron pattern in UTC; a job without one
@@ -11,4 +12,5 @@ export const jobs = [
   ...accountJobs,
   ...activityJobs,
   ...notificationJobs,
+  ...rideJobs,
 ];

@@ -11,7 +11,9 @@ export function buildRideVisiblePredicate(userId) {
       OR rides.id IN (
         SELECT ride_id
         FROM ride_participants
-        WHERE user_id = ${userId} AND (state = 'joined' OR invited_at IS NOT NULL)
+        WHERE user_id = ${userId}
+          AND removed_at IS NULL
+          AND (state = 'joined' OR invited_at IS NOT NULL)
       )
     )
   )`;

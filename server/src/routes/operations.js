@@ -7,6 +7,9 @@ import { locationOperations } from './locationRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
+import { ridePlanOperations } from './ridePlanRoutes.js';
+import { rideOperations } from './rideRoutes.js';
+import { rideSearchOperations } from './rideSearchRoutes.js';
 import { routePreviewOperations } from './routePreviewRoutes.js';
 import { routeOperations } from './routeRoutes.js';
 
@@ -21,6 +24,9 @@ export const operations = [
   ...routeOperations,
   ...curatedRouteOperations,
   ...activityOperations,
+  ...rideOperations,
+  ...rideSearchOperations,
+  ...ridePlanOperations,
   ...chatOperations,
   ...notificationOperations,
 ];

@@ -1,0 +1,11 @@
+import { unlistStartedRides } from '../repositories/rideRepository.js';
+import { notifyMatchingRiders } from '../services/matching/notifyMatchingRiders.js';
+
+export const rideJobs = [
+  { name: 'notifyMatchingRiders', run: notifyMatchingRiders },
+  {
+    name: 'unlistStartedRides',
+    schedule: '20 * * * *',
+    run: ({ database, now }) => unlistStartedRides(database, now),
+  },
+];

@@ -1,0 +1,123 @@
+import sql, { join } from 'sql-template-tag';
+import { computeRideRanges } from '../domain/fitBounds.js';
+import { computeEnclosingBounds, listGridCells, wrapBounds } from '../domain/searchArea.js';
+import { buildRideVisiblePredicate } from './rideVisibility.js';
+
+/**
+ * @typedef {object} RideSearch
+ * @property {string} userId
+ * @property {?object} fitness The rider's fitness profile. Sorting by fit needs one.
+ * @property {{lat: number, lon: number}} origin Where distances are measured from.
+ * @property {object} filters Values for keys of FILTERS. A null or missing one is not applied.
+ * @property {'date'|'fit'|'nearest'} sort
+ * @property {{sortValue: number, startAt: Date, id: string}} [cursor] The row to continue after.
+ * @property {number} rowCount
+ * @property {Date} now
+ */
+
+const FILTERS = {
+  startFrom: instant => sql`rides.start_at >= ${instant}`,
+  startBefore: instant => sql`rides.start_at < ${instant}`,
+  minDistanceKm: distanceKm => sql`rides.distance_km >= ${distanceKm}`,
+  maxDistanceKm: distanceKm => sql`rides.distance_km <= ${distanceKm}`,
+  minPaceKmh: speedKmh => sql`rides.pace_max_kmh >= ${speedKmh}`,
+  maxPaceKmh: speedKmh => sql`rides.pace_min_kmh <= ${speedKmh}`,
+  routeId: routeId =>
+    sql`rides.route_id IN (SELECT id FROM routes WHERE source_route_id = ${routeId})`,
+  bounds: buildBoundsPredicate,
+  joinableByUserId: buildJoinablePredicate,
+  minScore: buildMinScorePredicate,
+  // Two forms of one condition: cells combine with the fit index, and bounds suit a small circle.
+  radiusKm: (radiusKm, { origin }) => sql`
+    rides.grid_cell = ANY(${listGridCells(origin, radiusKm)})
+    AND ${buildDistanceKm(origin)} <= ${radiusKm}
+  `,
+  nearRadiusKm: (radiusKm, { origin }) => sql`
+    ${buildBoundsPredicate(computeEnclosingBounds(origin, radiusKm))}
+    AND ${buildDistanceKm(origin)} <= ${radiusKm}
+  `,
+};
+
+function buildDistanceKm({ lat, lon }) {
+  return sql`compute_distance_km(${lat}, ${lon}, rides.meet_lat, rides.meet_lon)`;
+}
+
+function buildBoundsPredicate(bounds) {
+  const { south, west, north, east } = wrapBounds(bounds);
+  const operator = west <= east ? sql`AND` : sql`OR`;
+  return sql`
+    rides.meet_lat BETWEEN ${south} AND ${north}
+    AND (rides.meet_lon >= ${west} ${operator} rides.meet_lon <= ${east})
+  `;
+}
+
+function buildJoinablePredicate(userId) {
+  return sql`
+    rides.joined_count < rides.capacity
+    AND rides.id NOT IN (
+      SELECT ride_id
+      FROM ride_participants
+      WHERE user_id = ${userId} AND (state = 'joined' OR removed_at IS NOT NULL)
+    )
+  `;
+}
+
+function buildMinScorePredicate(minScore, { fitness }) {
+  const ranges = computeRideRanges(fitness, minScore);
+  return sql`
+    rides.pace_mid_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
+    AND rides.distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
+    AND fit.fit_score >= ${minScore}
+  `;
+}
+
+function buildFitSource(fitness) {
+  if (!fitness) {
+    return sql`(SELECT NULL::integer AS fit_score)`;
+  }
+  return sql`compute_fit(
+    ${fitness.ftpProxySpeedKmh}, ${fitness.typicalDistanceKm}, ${fitness.preferredDays},
+    rides.pace_mid_kmh, rides.distance_km, rides.day_of_week
+  )`;
+}
+
+/** The first part of the sort key. Every order ascends, so a score is negated. */
+function buildSortValue({ sort, origin }) {
+  return { date: sql`0`, fit: sql`-fit.fit_score`, nearest: buildDistanceKm(origin) }[sort];
+}
+
+function buildCursorPredicate(search) {
+  const { sortValue, startAt, id } = search.cursor;
+  if (search.sort === 'date') {
+    return sql`(rides.start_at, rides.id) > (${startAt}, ${id})`;
+  }
+  return sql`
+    (${buildSortValue(search)}, rides.start_at, rides.id) > (${sortValue}::float8, ${startAt}, ${id})
+  `;
+}
+
+/**
+ * The visible rides still to start, with only the columns that paging, forecasts and pins need.
+ * @param {object} database
+ * @param {RideSearch} search
+ */
+export function listUpcomingRides(database, search) {
+  const predicates = [
+    sql`rides.is_listed AND rides.start_at > ${search.now}`,
+    buildRideVisiblePredicate(search.userId),
+    ...Object.entries(search.filters)
+      .filter(([, value]) => value !== undefined && value !== null)
+      .map(([name, value]) => FILTERS[name](value, search)),
+    ...(search.cursor ? [buildCursorPredicate(search)] : []),
+  ];
+  return database.queryRows(sql`
+    SELECT rides.id, rides.start_at, rides.meet_lat, rides.meet_lon, rides.route_id,
+           rides.distance_km, rides.elevation_gain_m, rides.pace_min_kmh, rides.pace_max_kmh,
+           fit.fit_score, ${buildSortValue(search)} AS sort_value
+    FROM rides
+    CROSS JOIN ${buildFitSource(search.fitness)} AS fit
+    WHERE ${join(predicates, ' AND ')}
+    ORDER BY sort_value, rides.start_at, rides.id
+    LIMIT ${search.rowCount}
+  `);
+}

@@ -1,0 +1,162 @@
+import { idParamsSchema } from '../schemas/commonSchemas.js';
+import {
+  newRideSchema,
+  participantParamsSchema,
+  rideCancellationSchema,
+  rideChangesSchema,
+  rideDetailSchema,
+  rideInvitationsSchema,
+  rideParticipantPageSchema,
+} from '../schemas/rideSchemas.js';
+import { exportedFileSchema } from '../schemas/routeSchemas.js';
+import { cancelRide } from '../services/rides/cancelRide.js';
+import { editRide } from '../services/rides/editRide.js';
+import { exportRideCalendar, exportRideGpx } from '../services/rides/exportRide.js';
+import { inviteRiders } from '../services/rides/inviteRiders.js';
+import { listRideParticipants } from '../services/rides/listRideParticipants.js';
+import {
+  declineInvitation,
+  joinRide,
+  leaveRide,
+  removeParticipant,
+} from '../services/rides/participation.js';
+import { publishRide } from '../services/rides/publishRide.js';
+import { loadVisibleRide } from '../services/rides/rideAccess.js';
+import { loadRideDetail } from '../services/rides/rideDetail.js';
+import { defineOperation } from './defineOperation.js';
+
+/** A write to one ride, which answers with the ride as it then stands. */
+function defineRideWrite({ write, ...operation }) {
+  return defineOperation({
+    method: 'post',
+    tag: 'Rides',
+    params: idParamsSchema,
+    response: rideDetailSchema,
+    ...operation,
+    async handle({ transaction, user, params: { id: rideId }, body, now }) {
+      await write(transaction, { ...body, rideId, userId: user.id, now });
+      return loadRideDetail(transaction, { rideId, user, now });
+    },
+  });
+}
+
+export const rideOperations = [
+  defineOperation({
+    operationId: 'createRide',
+    method: 'post',
+    path: '/v1/rides',
+    tag: 'Rides',
+    summary: 'Publish a ride',
+    body: newRideSchema,
+    response: rideDetailSchema,
+    status: 201,
+    rateLimit: { name: 'createRide', maxCount: 300, windowS: 3600 },
+    async handle({ transaction, user, body, now }) {
+      const rideId = await publishRide(transaction, { user, body, now });
+      return loadRideDetail(transaction, { rideId, user, now });
+    },
+  }),
+  defineOperation({
+    operationId: 'getRide',
+    method: 'get',
+    path: '/v1/rides/{id}',
+    tag: 'Rides',
+    summary: 'Read a ride, with the forecasts of the rider and of the group',
+    params: idParamsSchema,
+    response: rideDetailSchema,
+    async handle({ database, user, params: { id: rideId }, now }) {
+      await loadVisibleRide(database, { rideId, userId: user.id });
+      return loadRideDetail(database, { rideId, user, now });
+    },
+  }),
+  defineOperation({
+    operationId: 'updateRide',
+    method: 'patch',
+    path: '/v1/rides/{id}',
+    tag: 'Rides',
+    summary: 'Edit a ride that has not started',
+    params: idParamsSchema,
+    body: rideChangesSchema,
+    response: rideDetailSchema,
+    rateLimit: { name: 'updateRide', maxCount: 60, windowS: 3600 },
+    async handle({ transaction, user, params: { id: rideId }, body, now }) {
+      await editRide(transaction, { rideId, user, changes: body, now });
+      return loadRideDetail(transaction, { rideId, user, now });
+    },
+  }),
+  defineRideWrite({
+    operationId: 'joinRide',
+    path: '/v1/rides/{id}/join',
+    summary: 'Join a ride',
+    write: joinRide,
+  }),
+  defineRideWrite({
+    operationId: 'leaveRide',
+    path: '/v1/rides/{id}/leave',
+    summary: 'Leave a ride',
+    write: leaveRide,
+  }),
+  defineRideWrite({
+    operationId: 'cancelRide',
+    path: '/v1/rides/{id}/cancel',
+    summary: 'Cancel a ride and notify its participants',
+    body: rideCancellationSchema,
+    write: cancelRide,
+  }),
+  defineRideWrite({
+    operationId: 'inviteRiders',
+    path: '/v1/rides/{id}/invite',
+    summary: 'Invite riders to a ride',
+    body: rideInvitationsSchema,
+    write: inviteRiders,
+  }),
+  defineRideWrite({
+    operationId: 'declineRideInvitation',
+    path: '/v1/rides/{id}/decline',
+    summary: 'Decline an invitation',
+    write: declineInvitation,
+  }),
+  defineOperation({
+    operationId: 'listRideParticipants',
+    method: 'get',
+    path: '/v1/rides/{id}/participants',
+    tag: 'Rides',
+    summary: "List a ride's joined riders and, for its organiser, the invited ones",
+    params: idParamsSchema,
+    response: rideParticipantPageSchema,
+    handle: ({ database, user, params, language, now }) =>
+      listRideParticipants(database, { rideId: params.id, userId: user.id, language, now }),
+  }),
+  defineOperation({
+    operationId: 'removeRideParticipant',
+    method: 'delete',
+    path: '/v1/rides/{id}/participants/{userId}',
+    tag: 'Rides',
+    summary: 'Remove a joined or invited rider, who cannot join again',
+    params: participantParamsSchema,
+    handle: ({ transaction, user, params: { id: rideId, userId: participantId }, now }) =>
+      removeParticipant(transaction, { rideId, userId: user.id, participantId, now }),
+  }),
+  defineOperation({
+    operationId: 'exportRideGpx',
+    method: 'get',
+    path: '/v1/rides/{id}/gpx',
+    tag: 'Rides',
+    summary: "Export a ride's route as a GPX file",
+    params: idParamsSchema,
+    response: exportedFileSchema,
+    handle: ({ database, user, params }) =>
+      exportRideGpx(database, { rideId: params.id, userId: user.id }),
+  }),
+  defineOperation({
+    operationId: 'exportRideCalendar',
+    method: 'get',
+    path: '/v1/rides/{id}/calendar',
+    tag: 'Rides',
+    summary: 'Export a ride as an iCalendar file',
+    params: idParamsSchema,
+    response: exportedFileSchema,
+    handle: ({ database, user, params, now }) =>
+      exportRideCalendar(database, { rideId: params.id, userId: user.id, now }),
+  }),
+];

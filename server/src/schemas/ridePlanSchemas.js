@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import {
+  createPageSchema,
+  createQueryNumberSchema,
+  dateTimeSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from './commonSchemas.js';
+import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { paceSchema } from './rideSchemas.js';
+
+export const paceSuggestionQuerySchema = z.object({ routeId: idSchema });
+
+export const ridePlanQuerySchema = paceSuggestionQuerySchema.extend({
+  startAt: dateTimeSchema,
+  meetLat: createQueryNumberSchema(latitudeSchema),
+  meetLon: createQueryNumberSchema(longitudeSchema),
+  paceMinKmh: createQueryNumberSchema(paceSchema),
+  paceMaxKmh: createQueryNumberSchema(paceSchema),
+});
+
+export const inviteeQuerySchema = ridePlanQuerySchema.extend({
+  rideId: idSchema
+    .optional()
+    .describe('Leaves out the riders who already have a part in this ride'),
+});
+
+export const paceSuggestionSchema = z
+  .object({ expectedPace: expectedPaceSchema.nullable(), paceMinKmh: z.int(), paceMaxKmh: z.int() })
+  .meta({ id: 'RidePaceSuggestion' });
+
+export const rideAudienceSchema = z
+  .object({
+    bins: z
+      .array(z.object({ minKmh: z.int(), maxKmh: z.int(), riderCount: z.int() }))
+      .describe('Nearby riders by expected speed on the route. Empty with fewer than five'),
+    matchCount: z.int().nullable().describe('Approximate. Null with fewer than three'),
+  })
+  .meta({ id: 'RideAudience' });
+
+export const inviteeCandidatePageSchema = createPageSchema(
+  z
+    .object({
+      userId: idSchema,
+      displayName: z.string(),
+      areaName: z.string().nullable(),
+      paceRange: paceRangeSchema.nullable(),
+      paceStatus: paceStatusSchema.nullable().describe('From paceRange, not from a forecast'),
+      isFriend: z.boolean(),
+    })
+    .meta({ id: 'InviteeCandidate' }),
+)
+  .extend({ remainingInvitationCount: z.int() })
+  .meta({ id: 'InviteeCandidatePage' });

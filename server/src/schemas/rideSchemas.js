@@ -1,0 +1,146 @@
+import { z } from 'zod';
+import {
+  JOIN_REFUSAL_CODES,
+  MAX_CAPACITY,
+  MAX_INVITATION_COUNT,
+  RIDE_STATUSES,
+} from '../domain/rideStatus.js';
+import { MAX_PACE_KMH, MIN_PACE_KMH } from '../domain/ridePlan.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  dateTimeSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from './commonSchemas.js';
+import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { routeDetailSchema } from './routeSchemas.js';
+
+export const paceSchema = z.number().min(MIN_PACE_KMH).max(MAX_PACE_KMH);
+const visibilitySchema = z.enum(['public', 'friends']);
+const inviteeIdsSchema = z.array(idSchema).max(MAX_INVITATION_COUNT);
+
+const rideFieldsSchema = z.object({
+  title: createTextSchema({ minLength: 3, maxLength: 60 }),
+  description: createTextSchema({ maxLength: 2000, isMultiline: true }),
+  startAt: dateTimeSchema,
+  meetLat: latitudeSchema,
+  meetLon: longitudeSchema,
+  meetLabel: createTextSchema({ minLength: 1, maxLength: 120 }),
+  routeId: idSchema,
+  paceMinKmh: paceSchema,
+  paceMaxKmh: paceSchema,
+  capacity: z.int().min(2).max(MAX_CAPACITY).describe('The organiser included'),
+  visibility: visibilitySchema,
+});
+
+export const newRideSchema = rideFieldsSchema
+  .extend({
+    description: rideFieldsSchema.shape.description.default(''),
+    inviteeIds: inviteeIdsSchema.default([]),
+  })
+  .meta({ id: 'NewRide' });
+
+export const rideChangesSchema = rideFieldsSchema.partial().meta({ id: 'RideChanges' });
+
+export const rideCancellationSchema = z
+  .object({ reason: createTextSchema({ maxLength: 200, isMultiline: true }).optional() })
+  .meta({ id: 'RideCancellation' });
+
+export const rideInvitationsSchema = z
+  .object({ inviteeIds: inviteeIdsSchema.min(1) })
+  .meta({ id: 'RideInvitations' });
+
+export const participantParamsSchema = z.object({ id: idSchema, userId: idSchema });
+
+const rideFitSchema = z
+  .object({
+    pacePenalty: z.number().describe('Up to 60'),
+    distancePenalty: z.number().describe('Up to 25'),
+    dayPenalty: z.int().describe('0 or 15'),
+    paceDifferencePercent: z.int().describe('Between riderSpeedKmh and the middle of the band'),
+    riderSpeedKmh: z.number(),
+    typicalDistanceKm: z.number(),
+    isPreferredDay: z.boolean(),
+    isSlowedByClimbing: z.boolean().describe('The route is steep and the forecast under the band'),
+  })
+  .meta({ id: 'RideFit' });
+
+const rideSummaryShape = {
+  id: idSchema,
+  organiserId: idSchema,
+  organiserName: z.string(),
+  title: z.string(),
+  startAt: timestampSchema,
+  timeZone: z.string(),
+  meetLat: z.number(),
+  meetLon: z.number(),
+  meetLabel: z.string(),
+  distanceFromRiderKm: z.number().nullable(),
+  routeId: idSchema,
+  distanceKm: z.number(),
+  elevationGainM: z.number().nullable(),
+  thumbnailPolyline: z.string(),
+  paceMinKmh: z.number(),
+  paceMaxKmh: z.number(),
+  capacity: z.int(),
+  joinedCount: z.int(),
+  participants: z
+    .array(z.object({ userId: idSchema, displayName: z.string() }))
+    .describe('Joined riders, the organiser first. A summary has the first four'),
+  visibility: visibilitySchema,
+  status: z.enum(RIDE_STATUSES),
+  fitScore: z.int().nullable(),
+  fit: rideFitSchema.nullable(),
+  expectedPace: expectedPaceSchema.nullable(),
+  paceStatus: paceStatusSchema.nullable(),
+  isOrganiser: z.boolean(),
+  participantState: z.enum(['invited', 'joined', 'left']).nullable(),
+  canJoin: z.boolean(),
+  joinRefusalCode: z.enum(JOIN_REFUSAL_CODES).nullable(),
+};
+
+export const rideSummarySchema = z.object(rideSummaryShape).meta({ id: 'RideSummary' });
+
+export const rideDetailSchema = z
+  .object({
+    ...rideSummaryShape,
+    description: z.string(),
+    route: routeDetailSchema,
+    cancellationReason: z.string().nullable(),
+    otherRiderSpeedsKmh: z
+      .array(z.number())
+      .describe('Forecasts of the other joined riders, ascending. Empty with fewer than three'),
+    recentRides: z
+      .object({
+        maxDistanceKm: z.number(),
+        maxElevationGainM: z.number(),
+        isDistanceWellBeyond: z.boolean(),
+        isClimbingWellBeyond: z.boolean(),
+      })
+      .nullable(),
+    canLeave: z.boolean(),
+    canChat: z.boolean(),
+    canManage: z.boolean().describe('Edit, invite, remove and cancel'),
+    notifiedCount: z.int().nullable().describe('For the organiser, once riders have been notified'),
+  })
+  .meta({ id: 'RideDetail' });
+
+export const ridePageSchema = createPageSchema(rideSummarySchema).meta({ id: 'RidePage' });
+
+export const rideParticipantPageSchema = createPageSchema(
+  z
+    .object({
+      userId: idSchema,
+      displayName: z.string(),
+      areaName: z.string().nullable(),
+      paceRange: paceRangeSchema.nullable(),
+      state: z.enum(['invited', 'joined']),
+      joinedAt: timestampSchema.nullable(),
+      isOrganiser: z.boolean(),
+      canRemove: z.boolean(),
+    })
+    .meta({ id: 'RideParticipant' }),
+).meta({ id: 'RideParticipantPage' });

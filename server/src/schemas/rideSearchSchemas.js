@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  createQueryNumberSchema,
+  dateTimeSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from './commonSchemas.js';
+import { rideSummarySchema } from './rideSchemas.js';
+
+const BOUNDS_KEYS = ['south', 'west', 'north', 'east'];
+const POSITION_KEYS = ['lat', 'lon'];
+
+const amountSchema = createQueryNumberSchema(z.number().min(0).max(10_000));
+const queryLatitudeSchema = createQueryNumberSchema(latitudeSchema);
+// A map that is panned across the antimeridian reports longitudes beyond 180.
+const mapLongitudeSchema = createQueryNumberSchema(z.number().min(-720).max(720));
+
+const startKeySchema = z.object({ startAt: dateTimeSchema, id: idSchema });
+const searchPageSchema = createPageQuerySchema(
+  startKeySchema.extend({ sortValue: z.number().min(-100).max(25_000) }),
+);
+
+const filtersSchema = z
+  .object({
+    startFrom: dateTimeSchema,
+    startBefore: dateTimeSchema,
+    minDistanceKm: amountSchema,
+    maxDistanceKm: amountSchema,
+    minPaceKmh: amountSchema.describe('Keeps rides whose band reaches this speed'),
+    maxPaceKmh: amountSchema.describe('Keeps rides whose band starts at or under this speed'),
+    paceStatus: z.enum(['in_band']).describe('"On my pace"'),
+    routeId: idSchema.describe('Keeps rides that were made from this route'),
+    lat: queryLatitudeSchema.describe('With lon, replaces the home centre'),
+    lon: createQueryNumberSchema(longitudeSchema),
+    radiusKm: createQueryNumberSchema(z.number().min(1).max(1000)),
+    south: queryLatitudeSchema,
+    west: mapLongitudeSchema,
+    north: queryLatitudeSchema,
+    east: mapLongitudeSchema,
+  })
+  .partial();
+
+function requireCompleteGroups(querySchema) {
+  return querySchema.superRefine((query, context) => {
+    for (const keys of [BOUNDS_KEYS, POSITION_KEYS]) {
+      const missingKeys = keys.filter(key => query[key] === undefined);
+      if (missingKeys.length > 0 && missingKeys.length < keys.length) {
+        const message = `Send all or none of ${keys.join(', ')}`;
+        context.addIssue({ code: 'custom', path: [missingKeys[0]], message });
+      }
+    }
+  });
+}
+
+export const ridePinQuerySchema = requireCompleteGroups(filtersSchema);
+
+export const rideQuerySchema = requireCompleteGroups(
+  searchPageSchema.extend({
+    ...filtersSchema.shape,
+    sort: z.enum(['date', 'fit', 'nearest']).default('date'),
+  }),
+);
+
+export const recommendationQuerySchema = searchPageSchema;
+
+export const myRideQuerySchema = createPageQuerySchema(startKeySchema).extend({
+  section: z.enum(['upcoming', 'invited', 'past']).default('upcoming'),
+});
+
+export const ridePinsSchema = z
+  .object({
+    items: z.array(
+      z.object({
+        id: idSchema,
+        meetLat: z.number(),
+        meetLon: z.number(),
+        fitScore: z.int().nullable(),
+      }),
+    ),
+    isTruncated: z.boolean().describe('Later rides match too, and are left out'),
+  })
+  .meta({ id: 'RidePins' });
+
+export const recommendationPageSchema = createPageSchema(rideSummarySchema)
+  .extend({
+    heroPolyline: z.string().nullable().describe("The full line of the first page's first ride"),
+    emptyReason: z.enum(['no_activities', 'outside_radius', 'no_matches']).nullable(),
+    isPaceEased: z.boolean().describe('The rider is back from a break'),
+  })
+  .meta({ id: 'RecommendationPage' });

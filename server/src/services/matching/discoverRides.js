@@ -1,0 +1,44 @@
+import { pick } from 'es-toolkit';
+import { getHomeCentre } from '../profile/presentProfile.js';
+import { presentRidePage } from '../rides/presentRide.js';
+import { loadMatchingInputs } from './loadMatchingInputs.js';
+import { buildSearchPage, searchRides, searchRidesOnPace } from './searchRides.js';
+
+const MAX_PIN_COUNT = 300;
+
+export async function listRides(database, { user, query: { limit, ...criteria }, now }) {
+  const { rides, viewer } = await runQuery(database, { user, criteria, rowCount: limit + 1, now });
+  return presentRidePage(database, buildSearchPage(rides, limit), viewer);
+}
+
+export async function listRidePins(database, { user, query, now }) {
+  const criteria = { ...query, sort: 'date' };
+  const { rides } = await runQuery(database, { user, criteria, rowCount: MAX_PIN_COUNT + 1, now });
+  return {
+    items: rides
+      .slice(0, MAX_PIN_COUNT)
+      .map(ride => pick(ride, ['id', 'meetLat', 'meetLon', 'fitScore'])),
+    isTruncated: rides.length > MAX_PIN_COUNT,
+  };
+}
+
+async function runQuery(database, { user, criteria, rowCount, now }) {
+  const { sort, cursor, paceStatus, lat, lon, south, west, north, east, ...filters } = criteria;
+  const { fitness, estimatePace } = await loadMatchingInputs(database, { userId: user.id, now });
+  const position = lat === undefined ? undefined : { lat, lon };
+  const search = {
+    userId: user.id,
+    fitness,
+    origin: position ?? getHomeCentre(user),
+    filters: { ...filters, bounds: south === undefined ? null : { south, west, north, east } },
+    // Without a score every ride ties, and ties go to the earlier start.
+    sort: sort === 'fit' && !fitness ? 'date' : sort,
+    cursor,
+    rowCount,
+    now,
+  };
+  const rides = paceStatus
+    ? await searchRidesOnPace(database, search, estimatePace)
+    : await searchRides(database, search);
+  return { rides, viewer: { user, estimatePace, position, now } };
+}

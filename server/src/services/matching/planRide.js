@@ -1,0 +1,82 @@
+import {
+  coarsenRide,
+  getPublicPaceStatus,
+  suggestPaceBand,
+  summariseAudience,
+} from '../../domain/ridePlan.js';
+import { getAreaName } from '../../geodata/regions.js';
+import {
+  listFriendCandidates,
+  listSuggestedCandidates,
+} from '../../repositories/inviteeRepository.js';
+import { sampleNearbyRiders } from '../../repositories/matchingRiderRepository.js';
+import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { buildRide } from '../rides/buildRide.js';
+import { countRemainingInvitations, listUninvitableIds } from '../rides/inviteRiders.js';
+import { assertOrganiser, loadVisibleRide } from '../rides/rideAccess.js';
+import { loadVisibleRoute } from '../routes/routeAccess.js';
+import { widenUntilFull } from './widenUntilFull.js';
+
+const SAMPLE_WEIGHTS = [1024, 256, 64, 16, 4, 1];
+const MIN_SAMPLE_RIDER_COUNT = 400;
+const MAX_FRIEND_COUNT = 100;
+const MAX_SUGGESTION_COUNT = 20;
+
+export async function getPaceSuggestion(database, { user, query: { routeId }, now }) {
+  const route = await loadVisibleRoute(database, { routeId, user });
+  const estimatePace = await loadPaceEstimator(database, { userId: user.id, now });
+  const expectedPace = estimatePace(route);
+  return { expectedPace, ...suggestPaceBand(expectedPace, route) };
+}
+
+export async function getAudience(database, { user, query }) {
+  const ride = coarsenRide(await loadPlannedRide(database, { user, query }));
+  const riders = await widenUntilFull({
+    steps: SAMPLE_WEIGHTS,
+    rowCount: MIN_SAMPLE_RIDER_COUNT,
+    listRows: weight => sampleNearbyRiders(database, { ride, weight }),
+  });
+  return summariseAudience(riders, ride);
+}
+
+export async function listInviteeCandidates(database, { user, query, language }) {
+  const participants = await loadParticipants(database, { rideId: query.rideId, userId: user.id });
+  const ride = await loadPlannedRide(database, { user, query });
+  const search = { ride: coarsenRide(ride), excludedIds: listUninvitableIds(participants) };
+  const candidates = await listFriendsAndSuggestions(database, search);
+  return {
+    items: candidates.map(candidate => ({
+      userId: candidate.userId,
+      displayName: candidate.displayName,
+      areaName: getAreaName(candidate, language),
+      paceRange: candidate.paceRange,
+      paceStatus: getPublicPaceStatus(candidate.paceRange, ride),
+      isFriend: candidate.isFriend,
+    })),
+    nextCursor: null,
+    remainingInvitationCount: countRemainingInvitations(participants),
+  };
+}
+
+async function listFriendsAndSuggestions(database, search) {
+  const lists = await Promise.all([
+    listFriendCandidates(database, { ...search, rowCount: MAX_FRIEND_COUNT }),
+    listSuggestedCandidates(database, { ...search, rowCount: MAX_SUGGESTION_COUNT }),
+  ]);
+  return lists.flat();
+}
+
+async function loadPlannedRide(database, { user, query }) {
+  const route = await loadVisibleRoute(database, { routeId: query.routeId, user });
+  return { ...buildRide(query, route), organiserId: user.id };
+}
+
+/** A ride that is not yet published has no `rideId` and no participants. */
+async function loadParticipants(database, { rideId, userId }) {
+  if (!rideId) {
+    return [];
+  }
+  assertOrganiser(await loadVisibleRide(database, { rideId, userId }), userId);
+  return listParticipantStates(database, rideId);
+}

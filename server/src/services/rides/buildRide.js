@@ -1,0 +1,26 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import moment from 'moment-timezone';
+import { HttpError } from '../../HttpError.js';
+
+/** Adds what follows from the route and the meeting point to the fields that an organiser enters. */
+export function buildRide(fields, route) {
+  const timeZone = lookUpTimeZone(fields.meetLat, fields.meetLon);
+  return {
+    ...fields,
+    timeZone,
+    dayOfWeek: moment.tz(fields.startAt, timeZone).day(),
+    paceMidKmh: (fields.paceMinKmh + fields.paceMaxKmh) / 2,
+    routeId: route.id,
+    distanceKm: route.distanceKm,
+    elevationGainM: route.elevationGainM,
+  };
+}
+
+export function assertValidRide({ startAt, paceMinKmh, paceMaxKmh }, now) {
+  if (startAt <= now) {
+    throw new HttpError(422, 'RIDE_START_IN_PAST', { field: 'startAt' });
+  }
+  if (paceMinKmh > paceMaxKmh) {
+    throw new HttpError(422, 'PACE_BAND_INVERTED', { field: 'paceMaxKmh' });
+  }
+}

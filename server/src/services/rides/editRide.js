@@ -1,0 +1,54 @@
+import { isEqual } from 'es-toolkit';
+import { HttpError } from '../../HttpError.js';
+import { updateRideDetails } from '../../repositories/rideRepository.js';
+import { deleteRoute, findRouteDetail } from '../../repositories/routeRepository.js';
+import { copyRouteForRide } from '../routes/routeAccess.js';
+import { assertValidRide, buildRide } from './buildRide.js';
+import { lockManagedRide } from './rideAccess.js';
+import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
+
+/** The changes that participants are told of, each with the fields that make it up. */
+const NOTIFIED_CHANGES = {
+  time: ['startAt'],
+  meetingPoint: ['meetLat', 'meetLon', 'meetLabel'],
+  route: ['polyline', 'distanceKm', 'elevationGainM'],
+  pace: ['paceMinKmh', 'paceMaxKmh'],
+};
+
+export async function editRide(transaction, { rideId, user, changes, now }) {
+  const ride = await lockManagedRide(transaction, { rideId, userId: user.id, now });
+  const fields = { ...ride, ...changes };
+  assertValidRide(fields, now);
+  if (fields.capacity < ride.joinedCount) {
+    throw new HttpError(422, 'CAPACITY_UNDER_JOINED_COUNT', {
+      field: 'capacity',
+      values: { joinedCount: ride.joinedCount },
+    });
+  }
+
+  const previousRoute = await findRouteDetail(transaction, ride.routeId);
+  const isRouteReplaced = fields.routeId !== ride.routeId;
+  const route = isRouteReplaced
+    ? await copyRouteForRide(transaction, { routeId: fields.routeId, user, now })
+    : previousRoute;
+  const editedRide = buildRide(fields, route);
+  await updateRideDetails(transaction, editedRide);
+  if (isRouteReplaced) {
+    await deleteRoute(transaction, previousRoute.id);
+  }
+
+  const changeNames = listChangeNames(
+    { ...ride, polyline: previousRoute.polyline },
+    { ...editedRide, polyline: route.polyline },
+  );
+  if (changeNames.length > 0) {
+    const values = { changes: changeNames };
+    await notifyParticipants(transaction, { ride, kind: RIDE_CHANGED, values, now });
+  }
+}
+
+function listChangeNames(previousRide, editedRide) {
+  return Object.keys(NOTIFIED_CHANGES).filter(name =>
+    NOTIFIED_CHANGES[name].some(field => !isEqual(previousRide[field], editedRide[field])),
+  );
+}

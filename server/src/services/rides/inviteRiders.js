@@ -1,0 +1,42 @@
+import { difference, uniq } from 'es-toolkit';
+import { MAX_INVITATION_COUNT } from '../../domain/rideStatus.js';
+import { HttpError } from '../../HttpError.js';
+import {
+  insertInvitations,
+  listParticipantStates,
+} from '../../repositories/rideParticipantRepository.js';
+import { lockManagedRide } from './rideAccess.js';
+import { notifyRiders, RIDE_INVITATION } from './rideNotifications.js';
+
+/** An invitation counts for good, whatever its rider does next. */
+export function countRemainingInvitations(participants) {
+  return MAX_INVITATION_COUNT - participants.filter(({ invitedAt }) => invitedAt).length;
+}
+
+/** The riders who were invited before, have joined or were removed. */
+export function listUninvitableIds(participants) {
+  return participants
+    .filter(({ state, invitedAt, removedAt }) => state === 'joined' || invitedAt || removedAt)
+    .map(({ userId }) => userId);
+}
+
+/** Invites all of `inviteeIds` or none. A rider who was invited before or has joined is skipped. */
+export async function inviteRiders(transaction, { rideId, userId, inviteeIds, now }) {
+  const ride = await lockManagedRide(transaction, { rideId, userId, now });
+  const participants = await listParticipantStates(transaction, rideId);
+  if (participants.some(row => row.removedAt && inviteeIds.includes(row.userId))) {
+    throw new HttpError(422, 'INVITEE_UNAVAILABLE', { field: 'inviteeIds' });
+  }
+  const userIds = difference(uniq(inviteeIds), listUninvitableIds(participants));
+  if (userIds.length > countRemainingInvitations(participants)) {
+    throw new HttpError(422, 'TOO_MANY_INVITATIONS', {
+      field: 'inviteeIds',
+      values: { maxCount: MAX_INVITATION_COUNT },
+    });
+  }
+  const invitedCount = await insertInvitations(transaction, { ride, userIds, now });
+  if (invitedCount < userIds.length) {
+    throw new HttpError(422, 'INVITEE_UNAVAILABLE', { field: 'inviteeIds' });
+  }
+  await notifyRiders(transaction, { ride, userIds, kind: RIDE_INVITATION, now });
+}

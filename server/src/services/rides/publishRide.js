@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { enqueueJob } from '../../database/jobQueue.js';
+import { computeUnpublishedFit } from '../../repositories/rideCardRepository.js';
+import { markParticipantJoined } from '../../repositories/rideParticipantRepository.js';
+import { insertRide } from '../../repositories/rideRepository.js';
+import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
+import { assertValidRide, buildRide } from './buildRide.js';
+import { inviteRiders } from './inviteRiders.js';
+import { presentRideDetail } from './rideDetail.js';
+
+/** Resolves to the new ride's id. Riders are matched in a job, so their number costs no time here. */
+export async function publishRide(
+  transaction,
+  { user, body: { inviteeIds = [], ...fields }, now },
+) {
+  assertValidRide(fields, now);
+  const route = await copyRouteForRide(transaction, { routeId: fields.routeId, user, now });
+  const rideId = await insertRide(transaction, {
+    ...buildRide(fields, route),
+    organiserId: user.id,
+    createdAt: now,
+  });
+  await markParticipantJoined(transaction, { rideId, userId: user.id, now });
+  if (inviteeIds.length > 0) {
+    await inviteRiders(transaction, { rideId, userId: user.id, inviteeIds, now });
+  }
+  await enqueueJob(transaction, { name: 'notifyMatchingRiders', payload: { rideId }, runAt: now });
+  return rideId;
+}
+
+/** The detail that publishing `body` would give, under an id that belongs to no ride. */
+export async function previewRide(database, { user, body, now }) {
+  assertValidRide(body, now);
+  const route = await loadVisibleRoute(database, { routeId: body.routeId, user });
+  const ride = buildRide(body, route);
+  const card = {
+    ...ride,
+    id: randomUUID(),
+    organiserId: user.id,
+    organiserName: user.displayName,
+    thumbnailPolyline: route.thumbnailPolyline,
+    fit: await computeUnpublishedFit(database, { ride, userId: user.id }),
+    joinedCount: 1,
+    participants: [{ userId: user.id, displayName: user.displayName }],
+    viewerState: 'joined',
+    cancellationReason: null,
+    notifiedCount: null,
+  };
+  return presentRideDetail(database, { card, user, now });
+}

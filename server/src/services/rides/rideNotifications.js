@@ -1,0 +1,38 @@
+import { defineNotificationKind } from '../../domain/notificationKinds.js';
+import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { createNotifications } from '../notifications/createNotification.js';
+
+function defineRideKind(name, options) {
+  return defineNotificationKind({ name, subjectType: 'ride', ...options });
+}
+
+const MAILED_UPDATE = { category: 'rideUpdates', isMailed: true };
+
+export const RIDE_CANCELLED = defineRideKind('ride_cancelled', MAILED_UPDATE);
+export const RIDE_CHANGED = defineRideKind('ride_changed', MAILED_UPDATE);
+export const RIDE_REMOVED = defineRideKind('ride_removed', MAILED_UPDATE);
+export const RIDE_MATCH = defineRideKind('ride_match', { category: 'rideMatches' });
+export const RIDE_INVITATION = defineRideKind('ride_invitation', {
+  category: 'rideInvitations',
+  isMailed: true,
+});
+export const RIDE_JOINED = defineRideKind('ride_joined', {
+  category: 'rideParticipants',
+  isCollapsible: true,
+});
+
+/** Notifies the ride's joined and invited riders on behalf of its organiser. */
+export async function notifyParticipants(transaction, { ride, kind, values, now }) {
+  const participants = await listParticipantStates(transaction, ride.id);
+  const userIds = participants.filter(({ state }) => state !== 'left').map(({ userId }) => userId);
+  await notifyRiders(transaction, { ride, userIds, kind, values, now });
+}
+
+/** Notifies `userIds` on behalf of the ride's organiser, and resolves to those who were reached. */
+export function notifyRiders(transaction, { ride, ...notification }) {
+  return createNotifications(transaction, {
+    ...notification,
+    subjectId: ride.id,
+    actorId: ride.organiserId,
+  });
+}
