@@ -1,0 +1,138 @@
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createRider } from '../factories/riders.js';
+import { createActiveRider, createRide, createRiders } from '../factories/rides.js';
+import { listTitles } from '../rides/listTitles.js';
+import { advanceTime, getTimeFromNow } from '../support/clock.js';
+import { runScheduledJob, setUpTestServer } from '../support/testServer.js';
+
+setUpTestServer();
+
+describe('GET /v1/rides', () => {
+  let osakaRide;
+
+  beforeEach(async () => {
+    await createRide({ title: 'Tokyo' });
+    osakaRide = await createRide({
+      title: 'Osaka',
+      startAt: new Date('2027-01-15T07:00:00+09:00'),
+      meetLat: 34.7,
+      meetLon: 135.5,
+      distanceKm: 100,
+      paceMinKmh: 28,
+      paceMaxKmh: 32,
+    });
+  });
+
+  it.each([
+    [{}, ['Osaka', 'Tokyo']],
+    [{ sort: 'fit' }, ['Tokyo', 'Osaka']],
+    [{ sort: 'nearest' }, ['Tokyo', 'Osaka']],
+    [{ sort: 'nearest', lat: 35, lon: 135.8 }, ['Osaka', 'Tokyo']],
+    [{ startFrom: '2027-01-16T00:00:00+09:00' }, ['Tokyo']],
+    [{ startBefore: '2027-01-16T00:00:00+09:00' }, ['Osaka']],
+    [{ minDistanceKm: 80 }, ['Osaka']],
+    [{ maxDistanceKm: 80 }, ['Tokyo']],
+    [{ minPaceKmh: 30 }, ['Osaka']],
+    [{ maxPaceKmh: 24 }, ['Tokyo']],
+    [{ paceStatus: 'in_band' }, ['Tokyo']],
+    [{ radiusKm: 100 }, ['Tokyo']],
+    [{ south: 34, west: 135, north: 36, east: 136 }, ['Osaka']],
+    [{ south: 30, west: 138, north: 40, east: 200 }, ['Tokyo']],
+  ])('with %o lists %j', async (query, expectedTitles) => {
+    const titles = await listTitles(await createActiveRider(), '/v1/rides', query);
+
+    expect(titles).toEqual(expectedTitles);
+  });
+
+  it('filters by the route that a ride was made from', async () => {
+    const query = { routeId: osakaRide.route.sourceRouteId };
+
+    expect(await listTitles(await createRider(), '/v1/rides', query)).toEqual(['Osaka']);
+  });
+
+  it('sorts by date when a rider without activities asks for fit', async () => {
+    const titles = await listTitles(await createRider(), '/v1/rides', { sort: 'fit' });
+
+    expect(titles).toEqual(['Osaka', 'Tokyo']);
+  });
+
+  it('drops a ride once it has started', async () => {
+    advanceTime({ days: 1 });
+
+    expect(await listTitles(await createRider(), '/v1/rides')).toEqual(['Tokyo']);
+  });
+
+  it('keeps future rides when the job unlists started ones', async () => {
+    advanceTime({ days: 1 });
+
+    await runScheduledJob('unlistStartedRides');
+
+    expect(await listTitles(await createRider(), '/v1/rides')).toEqual(['Tokyo']);
+  });
+
+  it('measures the distance from the given position', async () => {
+    const rider = await createRider();
+
+    const response = await rider.get('/v1/rides', { lat: 34.6, lon: 135.5 });
+
+    // A tenth of a degree of latitude.
+    expect(response.body.items[0].distanceFromRiderKm).toBe(11.1);
+  });
+
+  it.each([[{ lat: 35 }], [{ south: 34, north: 36 }], [{ cursor: 'x' }], [{ radiusKm: 'far' }]])(
+    'refuses %o',
+    async query => {
+      const rider = await createRider();
+
+      expect((await rider.get('/v1/rides', query)).status).toBe(422);
+    },
+  );
+});
+
+describe('"On my pace"', () => {
+  it('finds matches that follow many rides off the pace', async () => {
+    const organiser = await createRider();
+    for (const hours of range(1, 16)) {
+      const startAt = getTimeFromNow({ hours });
+      await createRide({ organiser, startAt, paceMinKmh: 30, paceMaxKmh: 34 });
+    }
+    await createRide({ organiser, title: 'On pace' });
+    const query = { paceStatus: 'in_band', limit: 1 };
+
+    expect(await listTitles(await createActiveRider(), '/v1/rides', query)).toEqual(['On pace']);
+  });
+});
+
+describe('a ride card', () => {
+  it('names the organiser and three more of the joined riders', async () => {
+    const { organiser } = await createRide({ participants: await createRiders(5) });
+
+    const [card] = (await organiser.get('/v1/rides')).body.items;
+
+    expect(card).toMatchObject({
+      joinedCount: 6,
+      participants: [{ userId: organiser.id }, {}, {}, {}],
+    });
+  });
+});
+
+describe('GET /v1/ride-pins', () => {
+  it('gives the position and score of each ride inside the bounds', async () => {
+    await createRide({ meetLat: 34.7, meetLon: 135.5 });
+    const { id } = await createRide({ distanceKm: 125 });
+    const rider = await createActiveRider();
+
+    const response = await rider.get('/v1/ride-pins', {
+      south: 35,
+      west: 139,
+      north: 36,
+      east: 140,
+    });
+
+    expect(response.body).toEqual({
+      items: [{ id, meetLat: 35.68, meetLon: 139.77, fitScore: 85 }],
+      isTruncated: false,
+    });
+  });
+});
