@@ -6,10 +6,9 @@ import {
   curatedRouteChangesSchema,
   curatedRouteListQuerySchema,
   curatedRoutePageSchema,
-  curatedRouteSchema,
   newCuratedRouteSchema,
 } from '../schemas/curatedRouteSchemas.js';
-import { MAX_ROUTE_BODY_BYTES } from '../schemas/routeSchemas.js';
+import { MAX_ROUTE_BODY_BYTES, viewedRouteSchema } from '../schemas/routeSchemas.js';
 import {
   getCuratedRoute,
   listAdminRoutes,
@@ -42,7 +41,7 @@ export const curatedRouteOperations = [
     tag: 'CuratedRoutes',
     summary: 'Read a published curated route. Answers 403 to a profile outside JP',
     params: idParamsSchema,
-    response: curatedRouteSchema,
+    response: viewedRouteSchema,
     handle: ({ database, user, language, params, now }) =>
       getCuratedRoute(database, { routeId: params.id, user, language, now }),
   }),

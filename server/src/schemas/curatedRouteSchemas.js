@@ -18,6 +18,7 @@ import {
   routeNameSchema,
   routeSourceSchema,
   routeSummarySchema,
+  routeTagSchema,
 } from './routeSchemas.js';
 import { MAX_ROUTE_DISTANCE_KM, MIN_ROUTE_DISTANCE_KM } from '../domain/routeLine.js';
 
@@ -26,7 +27,6 @@ const MAX_HIGHLIGHT_COUNT = 12;
 const areaSchema = z
   .enum(PREFECTURES.map(prefecture => prefecture.area))
   .meta({ id: 'Prefecture' });
-const tagSchema = z.enum(['climb', 'coast', 'lake', 'river', 'island']).meta({ id: 'RouteTag' });
 const paragraphSchema = createTextSchema({ maxLength: 1000, isMultiline: true }).default('');
 
 function createSetSchema(itemSchema) {
@@ -64,7 +64,7 @@ const contentShape = {
     )
     .max(MAX_HIGHLIGHT_COUNT),
   areas: createSetSchema(areaSchema),
-  tags: createSetSchema(tagSchema),
+  tags: createSetSchema(routeTagSchema),
   bestMonths: createSetSchema(z.int().min(1).max(12)).describe('1 is January'),
 };
 
@@ -97,7 +97,7 @@ export const adminRouteListQuerySchema = createPageQuerySchema(cursorSchema);
 export const curatedRouteListQuerySchema = createPageQuerySchema(cursorSchema)
   .extend({
     area: areaSchema.optional(),
-    tag: tagSchema.optional(),
+    tag: routeTagSchema.optional(),
     minDistanceKm: distanceFilterSchema,
     maxDistanceKm: distanceFilterSchema,
     minDifficulty: difficultyFilterSchema,
@@ -131,20 +131,6 @@ export const curatedRoutePageSchema = createPageSchema(
       .describe('Every area that has a published route, whatever the filters'),
   })
   .meta({ id: 'CuratedRoutePage' });
-
-export const curatedRouteSchema = routeDetailSchema
-  .extend({
-    ...listingShape,
-    description: z.string(),
-    trainAccess: z.string(),
-    tags: contentShape.tags,
-    bestMonths: contentShape.bestMonths,
-    highlights: z.array(
-      positionSchema.extend({ name: z.string(), description: z.string(), distanceKm: z.number() }),
-    ),
-    expectedPace: expectedPaceSchema.nullable(),
-  })
-  .meta({ id: 'CuratedRoute', description: 'In the language of the request. notes are on safety' });
 
 export const adminRoutePageSchema = createPageSchema(
   routeSummarySchema

@@ -17,6 +17,9 @@ export const MAX_ROUTE_BODY_BYTES = 10 * 1024 * 1024;
 export const routeNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
 export const routeClimbingSchema = z.number().min(0).max(30_000);
 export const difficultySchema = z.int().min(1).max(5);
+export const routeTagSchema = z
+  .enum(['climb', 'coast', 'lake', 'river', 'island'])
+  .meta({ id: 'RouteTag' });
 
 const routeSourceShape = {
   coordinates: z
@@ -84,7 +87,7 @@ export const routeDetailSchema = routeSummarySchema
     ownerId: idSchema.nullable(),
     sourceRouteId: idSchema.nullable(),
     regionCountry: z.string(),
-    notes: z.string(),
+    notes: z.string().describe('The safety notes of a curated route'),
     ...lineShape,
     waypoints: z.array(
       positionSchema.extend({
@@ -95,8 +98,26 @@ export const routeDetailSchema = routeSummarySchema
   })
   .meta({ id: 'RouteDetail' });
 
+const routeGuideSchema = z
+  .object({
+    regionLabel: z.string(),
+    tagline: z.string(),
+    description: z.string(),
+    trainAccess: z.string(),
+    tags: z.array(routeTagSchema),
+    bestMonths: z.array(z.int()).describe('1 is January'),
+    highlights: z.array(
+      positionSchema.extend({ name: z.string(), description: z.string(), distanceKm: z.number() }),
+    ),
+  })
+  .meta({ id: 'RouteGuide', description: 'Of a curated route, in the language of the request' });
+
 export const viewedRouteSchema = routeDetailSchema
-  .extend({ expectedPace: expectedPaceSchema.nullable(), canEdit: z.boolean() })
+  .extend({
+    guide: routeGuideSchema.nullable(),
+    expectedPace: expectedPaceSchema.nullable(),
+    canEdit: z.boolean(),
+  })
   .meta({ id: 'ViewedRoute' });
 
 export const routeListQuerySchema = createPageQuerySchema(

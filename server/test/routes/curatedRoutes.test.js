@@ -125,6 +125,6 @@ describe('GET /v1/curated-routes/{id}', () => {
 
     const { body } = await rider.get(`/v1/curated-routes/${route.id}`);
 
-    expect(body.highlights[0].lat).toBeCloseTo(35.1, 4);
+    expect(body.guide.highlights[0].lat).toBeCloseTo(35.1, 4);
   });
 });

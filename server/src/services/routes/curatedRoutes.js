@@ -1,14 +1,15 @@
 import { pick, round } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
 import { listAreas } from '../../geodata/regions.js';
+import { HttpError } from '../../HttpError.js';
 import {
   listCuratedRouteRows,
   listPublishedAreas,
 } from '../../repositories/curatedRouteRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
 import { getHomeCentre } from '../profile/presentProfile.js';
-import { presentCuratedRoute, presentListedRoute } from './presentCuratedRoute.js';
-import { assertCuratedRegion, CURATED_COUNTRY_CODE, loadPublishedRoute } from './routeAccess.js';
+import { presentListedRoute } from './presentCuratedRoute.js';
+import { assertCuratedRegion, CURATED_COUNTRY_CODE, getRoute } from './routeAccess.js';
 
 export async function listCuratedRoutes(database, { user, language, query, now }) {
   assertCuratedRegion(user);
@@ -29,9 +30,11 @@ export async function listCuratedRoutes(database, { user, language, query, now }
 
 export async function getCuratedRoute(database, { routeId, user, language, now }) {
   assertCuratedRegion(user);
-  const route = await loadPublishedRoute(database, { routeId, user });
-  const estimatePace = await loadPaceEstimator(database, { userId: user.id, now });
-  return { ...presentCuratedRoute(route, language), expectedPace: estimatePace(route) };
+  const route = await getRoute(database, { routeId, user, language, now });
+  if (!route.curated) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
+  return route;
 }
 
 /** Lists drafts too, and applies no region rule. */

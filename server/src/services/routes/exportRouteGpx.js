@@ -10,7 +10,8 @@ export async function exportRouteGpx(database, { routeId, user, language }) {
 
 /** Resolves to the ExportedFile of a RouteDetail, named after `route.name`. */
 export async function createGpxFile(database, route) {
-  const { name, isOverview, highlights = [] } = route;
+  const { name, isOverview } = route;
+  const highlights = route.guide?.highlights ?? [];
   const points = isOverview
     ? route.waypoints.map(waypoint => ({ ...waypoint, name: formatWaypointName(waypoint) }))
     : await loadTrackpoints(database, route);

@@ -20,27 +20,23 @@ export function presentListedRoute(row, language) {
   };
 }
 
-/** The fields that a curated route shares with every other route, in one language. */
-export function presentRouteDetail(route, language) {
-  const { name, safetyNotes } = route.texts[language];
-  return { ...omit(route, CURATED_FIELDS), name, notes: safetyNotes };
+/** A row of `findCuratedRoute` in one language: a RouteDetail with its `guide`. */
+export function presentCuratedRoute(route, language) {
+  const { name, safetyNotes, ...guideTexts } = route.texts[language];
+  const guide = {
+    ...guideTexts,
+    ...pick(route, ['tags', 'bestMonths']),
+    highlights: presentHighlights(route, language),
+  };
+  return { ...omit(route, CURATED_FIELDS), name, notes: safetyNotes, guide };
 }
 
 /** In riding order. A highlight beyond the end, as after a shorter line is uploaded, is at the end. */
-export function presentHighlights(route, language) {
+function presentHighlights(route, language) {
   const points = decodePolyline(route.polyline);
   return sortBy(route.highlights, ['distanceKm']).map(highlight => {
     const distanceKm = Math.min(highlight.distanceKm, route.distanceKm);
     const position = locateAlongLine(points, distanceKm / route.distanceKm);
     return { ...highlight[language], ...position, distanceKm };
   });
-}
-
-export function presentCuratedRoute(route, language) {
-  return {
-    ...presentRouteDetail(route, language),
-    ...pick(route.texts[language], ['regionLabel', 'tagline', 'description', 'trainAccess']),
-    ...pick(route, ['start', 'tags', 'bestMonths']),
-    highlights: presentHighlights(route, language),
-  };
 }

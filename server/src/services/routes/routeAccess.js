@@ -1,9 +1,8 @@
-import { omit } from 'es-toolkit';
 import { HttpError } from '../../HttpError.js';
 import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
 import { findRiderRoute, insertRouteCopy } from '../../repositories/routeRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
-import { presentHighlights, presentRouteDetail } from './presentCuratedRoute.js';
+import { presentCuratedRoute } from './presentCuratedRoute.js';
 
 export const CURATED_COUNTRY_CODE = 'JP';
 
@@ -17,37 +16,28 @@ export function assertCuratedRegion(user) {
   }
 }
 
-export async function loadPublishedRoute(database, { routeId, user }) {
-  const route = await findCuratedRoute(database, routeId);
-  if (!route?.isPublished) {
-    throw new HttpError(404, 'ROUTE_NOT_FOUND');
-  }
-  assertCuratedRegion(user);
-  return route;
-}
-
 /**
  * Loads a route that the rider may see, export and ride: their own, the copy of a ride that they
  * may see, or a published curated one.
- * @returns A RouteDetail with `canEdit` and `highlights`.
+ * @returns A RouteDetail with `canEdit` and `guide`.
  */
 export async function loadVisibleRoute(database, { routeId, user, language = user.language }) {
   const riderRoute = await findRiderRoute(database, { routeId, userId: user.id });
   if (riderRoute) {
-    return { ...riderRoute, highlights: [] };
+    return { ...riderRoute, guide: null };
   }
-  const route = await loadPublishedRoute(database, { routeId, user });
-  return {
-    ...presentRouteDetail(route, language),
-    canEdit: false,
-    highlights: presentHighlights(route, language),
-  };
+  const curatedRoute = await findCuratedRoute(database, routeId);
+  if (!curatedRoute?.isPublished) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
+  assertCuratedRegion(user);
+  return { ...presentCuratedRoute(curatedRoute, language), canEdit: false };
 }
 
 export async function getRoute(database, { routeId, user, language, now }) {
   const route = await loadVisibleRoute(database, { routeId, user, language });
   const estimatePace = await loadPaceEstimator(database, { userId: user.id, now });
-  return { ...omit(route, ['highlights']), expectedPace: estimatePace(route) };
+  return { ...route, expectedPace: estimatePace(route) };
 }
 
 export async function copyRouteForRide(transaction, { routeId, user, now }) {
