@@ -27,14 +27,21 @@ function extractLimits(schema, document) {
   return createObjectUnlessEmpty(entries.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
 }
 
-/** The limits of an OpenAPI operation's body fields and parameters, by name; undefined if none. */
+/** Lists `[path, schema]` for the fields at every depth. An array's items add nothing to a path. */
+function listFields(schema, document, pathPrefix = '') {
+  return listVariants(schema, document).flatMap(({ items, properties = {} }) => [
+    ...(items ? listFields(items, document, pathPrefix) : []),
+    ...Object.entries(properties).flatMap(([name, fieldSchema]) => [
+      [pathPrefix + name, fieldSchema],
+      ...listFields(fieldSchema, document, `${pathPrefix}${name}.`),
+    ]),
+  ]);
+}
+
+/** The limits of an OpenAPI operation's body fields and parameters, by path; undefined if none. */
 export function extractFieldLimits({ requestBody, parameters = [] }, document) {
-  const bodyVariants = listVariants(
-    requestBody?.content['application/json'].schema ?? {},
-    document,
-  );
   const fields = [
-    ...bodyVariants.flatMap(variant => Object.entries(variant.properties ?? {})),
+    ...listFields(requestBody?.content['application/json'].schema ?? {}, document),
     ...parameters.map(({ name, schema }) => [name, schema]),
   ];
   const entries = fields.map(([name, schema]) => [name, extractLimits(schema, document)]);

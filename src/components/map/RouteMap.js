@@ -12,13 +12,13 @@ import { MapView } from './MapView';
 // Room for the start dot, which overhangs the line's bounds.
 const LINE_PADDING = spacing.sm;
 
-function FallbackLine({ polyline, isDashed, colorScheme, padding }) {
+function FallbackLine({ polyline, straightRanges, colorScheme, padding }) {
   const { top, right, bottom, left } = expandPadding(padding);
 
   return (
     <RouteLine
       polyline={polyline}
-      isDashed={isDashed}
+      isDashed={straightRanges?.length > 0}
       color={colorScheme === 'dark' ? 'onFill' : 'accentFill'}
       padding={LINE_PADDING}
       style={[styles.fallbackLine, { top, right, bottom, left }]}
@@ -27,15 +27,15 @@ function FallbackLine({ polyline, isDashed, colorScheme, padding }) {
 }
 
 function OnlineMap(props) {
-  const { polyline, meetingPoint, markers = [], isDashed, padding, ...mapProps } = props;
+  const { polyline, meetingPoint, markers = [], straightRanges, padding, ...mapProps } = props;
   const { t } = useTranslation();
   const [hasLoadError, setHasLoadError] = useState(false);
+  const coordinates = useMemo(() => decodeCoordinates(polyline), [polyline]);
   const lines = useMemo(
-    () => [{ coordinates: decodeCoordinates(polyline), isDashed }],
-    [polyline, isDashed],
+    () => splitRouteLines(coordinates, straightRanges ?? []),
+    [coordinates, straightRanges],
   );
 
-  const [{ coordinates }] = lines;
   const start = meetingPoint ?? coordinates[0];
 
   if (hasLoadError) {
@@ -56,6 +56,7 @@ function OnlineMap(props) {
 
 /**
  * A map fitted to an encoded polyline, with a dot at `meetingPoint` or else at the line's start.
+ * A route's `straightRanges` are dashed.
  * Offline, or when tiles fail, the line is drawn alone. Other props are those of MapView.
  */
 export function RouteMap({ colorScheme = 'dark', isInteractive = false, style, ...props }) {

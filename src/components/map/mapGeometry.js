@@ -4,6 +4,21 @@ export function decodeCoordinates(encodedPolyline) {
   return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
 }
 
+/** Splits a route into MapView lines, dashing each of its `straightRanges`. */
+export function splitRouteLines(coordinates, straightRanges) {
+  const lines = [];
+  let roadStartIndex = 0;
+  for (const { startIndex, endIndex } of straightRanges) {
+    lines.push(
+      { coordinates: coordinates.slice(roadStartIndex, startIndex + 1), isDashed: false },
+      { coordinates: coordinates.slice(startIndex, endIndex + 1), isDashed: true },
+    );
+    roadStartIndex = endIndex;
+  }
+  lines.push({ coordinates: coordinates.slice(roadStartIndex), isDashed: false });
+  return lines.filter(line => line.coordinates.length > 1);
+}
+
 /** @param {{lat: number, lon: number}[]} coordinates At least one. */
 export function computeBounds(coordinates) {
   return coordinates.reduce(

@@ -1,0 +1,52 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/useFormatters';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { Icon } from '../Icon';
+import { RouteThumbnail } from '../RouteThumbnail';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { roundExpectedTimeS } from './roundExpectedTimeS';
+
+/**
+ * A saved or curated route in a list. `trailing` replaces the chevron, and `children` follow the
+ * totals. Other props are those of Card.
+ */
+export function RouteCard({ route, trailing, children, ...cardProps }) {
+  const { t } = useTranslation('routes');
+  const { formatDistance, formatDuration, formatElevation } = useFormatters();
+
+  const { expectedPace, elevationGainM, distanceFromRiderKm } = route;
+  const caption = joinFacts([
+    route.regionLabel,
+    Number.isFinite(distanceFromRiderKm)
+      ? t('distanceAway', { distance: formatDistance(distanceFromRiderKm, 0) })
+      : t(`difficultyLevels.${route.difficulty}`),
+  ]);
+  const totals = joinFacts([
+    formatDistance(route.distanceKm, route.distanceKm < 20 ? 1 : 0),
+    expectedPace
+      ? t('timeForYou', { duration: formatDuration(roundExpectedTimeS(expectedPace)) })
+      : elevationGainM !== null && t('climbing', { elevation: formatElevation(elevationGainM) }),
+  ]);
+
+  return (
+    <Card {...cardProps}>
+      <Row gap="md">
+        <RouteThumbnail polyline={route.thumbnailPolyline} isDashed={route.hasStraightLines} />
+        <Column gap="xs" isFlexible>
+          <Text variant="caption">{caption}</Text>
+          <Text variant="cardTitle">{route.name}</Text>
+          <Text variant="secondary">{totals}</Text>
+          {children}
+        </Column>
+        {trailing ?? <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+      </Row>
+    </Card>
+  );
+}
+
+function joinFacts(facts) {
+  return facts.filter(Boolean).join(' · ');
+}
