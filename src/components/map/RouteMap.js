@@ -6,7 +6,7 @@ import { spacing } from '../../theme/dimensions';
 import { mapColors } from '../../theme/mapColors';
 import { RouteLine } from '../RouteLine';
 import { expandPadding } from './mapCamera';
-import { computeBounds, decodeCoordinates } from './mapGeometry';
+import { computeBounds, decodeCoordinates, splitRouteLines } from './mapGeometry';
 import { MapView } from './MapView';
 
 // Room for the start dot, which overhangs the line's bounds.
