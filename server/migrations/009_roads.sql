@@ -10,6 +10,7 @@ CREATE TABLE road_pieces (
   forward_factor real,
   backward_factor real,
   is_cycle_route boolean NOT NULL DEFAULT false,
+  is_tunnel boolean NOT NULL,
   lats double precision[] NOT NULL,
   lons double precision[] NOT NULL,
   elevations_m real[]

@@ -50,4 +50,5 @@ await runDatabaseScript(async database => {
   console.log(
     `Imported ${roadPieceCount} road pieces in ${tileCount} tiles, and ${locationCount} locations.`,
   );
+  console.log(`Peak memory: ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`);
 });

@@ -33,13 +33,15 @@ export async function listRegionTileIds(transaction, regionName) {
 export function insertRoadPieces(transaction, { regionId, pieces }) {
   return transaction.executeStatement(sql`
     INSERT INTO road_pieces (
-      region_id, tile_id, way_id, forward_factor, backward_factor, lats, lons, elevations_m
+      region_id, tile_id, way_id, forward_factor, backward_factor, is_tunnel,
+      lats, lons, elevations_m
     )
     SELECT
-      ${regionId}, "tileId", "wayId", "forwardFactor", "backwardFactor", lats, lons, "elevationsM"
+      ${regionId}, "tileId", "wayId", "forwardFactor", "backwardFactor", "isTunnel",
+      lats, lons, "elevationsM"
     FROM json_to_recordset(${JSON.stringify(pieces)}) AS piece (
       "tileId" integer, "wayId" bigint, "forwardFactor" real, "backwardFactor" real,
-      lats float8[], lons float8[], "elevationsM" real[]
+      "isTunnel" boolean, lats float8[], lons float8[], "elevationsM" real[]
     )
   `);
 }
@@ -60,7 +62,7 @@ export function analyzeRoadPieces(transaction) {
 export async function listTilePieces(transaction, tileId) {
   const rows = await transaction.queryRows(sql`
     SELECT DISTINCT ON (way_id, lats, lons)
-      forward_factor, backward_factor, is_cycle_route, lats, lons, elevations_m
+      forward_factor, backward_factor, is_cycle_route, is_tunnel, lats, lons, elevations_m
     FROM road_pieces
     WHERE tile_id = ${tileId}
     ORDER BY way_id, lats, lons, elevations_m IS NULL, region_id DESC

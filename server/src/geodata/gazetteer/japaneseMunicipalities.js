@@ -7,6 +7,9 @@ import { loadJapaneseTownPositions } from './japaneseTownPositions.js';
 import { computeTownImportance, normalizeNames } from './locationRecord.js';
 import { getMunicipalityId } from './postalCodes.js';
 
+// The gazetteers know these names only as distant towns of the same prefecture.
+const AMBIGUOUS_NAMES = new Set(['江差町', '小山町']);
+const TYPICAL_CITY_POPULATION = 50_000;
 const SUFFIX_READING_PATTERN = /(シ|ク|チョウ|マチ|ムラ|ソン)$/;
 
 // Japan Post prefixes a ward with its city, and a town or village with its district or island.
@@ -70,11 +73,21 @@ function estimatePosition(municipality, municipalities) {
   };
 }
 
+/** A capital has the first code of its prefecture, except in Yamaguchi and Fukuoka. */
+function isPrefecturalCapital(municipality, municipalities) {
+  return ['山口県', '福岡県'].includes(municipality.pref.name)
+    ? ['山口市', '福岡市'].includes(municipality.name)
+    : municipality === municipalities.find(other => other.pref === municipality.pref);
+}
+
 function createLocationRecord(municipality, municipalities) {
   const { name, reading, romanName, pref, romanPrefecture, parent, isWard, position } =
     municipality;
   const { lat, lon, population } = position ?? estimatePosition(municipality, municipalities);
+  const isCapital = isPrefecturalCapital(municipality, municipalities);
+  const isCity = /[市区]$/.test(name);
   const nameJa = isWard ? parent.name + name : name;
+  const prefectureNames = [pref.name, pref.kana, romanize(pref.kana)];
   const parentNames = parent ? [parent.name, parent.reading, romanize(parent.reading)] : [];
   return {
     id: getMunicipalityId(municipality.code),
@@ -89,14 +102,16 @@ function createLocationRecord(municipality, municipalities) {
       reading.replace(SUFFIX_READING_PATTERN, ''),
       romanize(reading),
       romanName,
+      // A prefecture's name finds its capital.
+      ...(isCapital ? [...prefectureNames, romanPrefecture] : []),
     ]),
     areaEn: romanPrefecture,
     areaJa: pref.name,
-    areaSearchNames: normalizeNames([pref.name, pref.kana, romanize(pref.kana), ...parentNames]),
+    areaSearchNames: normalizeNames([...prefectureNames, ...parentNames]),
     countryCode: 'JP',
     lat,
     lon,
-    importance: computeTownImportance(population),
+    importance: computeTownImportance(population ?? (isCity ? TYPICAL_CITY_POPULATION : null)),
     isApproximate: !position,
   };
 }
@@ -111,8 +126,9 @@ export async function listJapaneseMunicipalities() {
   const municipalities = [TOKYO, ...listWardCities(entries), ...entries].map(entry => {
     const romanName = romanize(entry.reading.replace(SUFFIX_READING_PATTERN, ''));
     const romanPrefecture = PREFECTURES[entry.pref.code - 1].area;
-    // Ward names such as Kita and Naka recur, so a match by name would often be another place.
-    const position = entry.isWard ? undefined : takePosition(romanPrefecture, romanName);
+    // Ward names such as Kita and Naka recur, so a match by name would often be another town.
+    const isAmbiguous = entry.isWard || AMBIGUOUS_NAMES.has(entry.name);
+    const position = isAmbiguous ? undefined : takePosition(romanPrefecture, romanName);
     return { ...entry, romanName, romanPrefecture, position };
   });
   return municipalities.map(municipality => createLocationRecord(municipality, municipalities));

@@ -43,7 +43,7 @@ export function computeTownImportance(population) {
 }
 
 export function normalizeNames(names) {
-  return uniq(compact(compact(names).map(normalizeLocationName)));
+  return uniq(compact(uniq(names)).map(normalizeLocationName)).filter(Boolean);
 }
 
 /**

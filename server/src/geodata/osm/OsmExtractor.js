@@ -37,9 +37,8 @@ function findCenter(positionStore, ids) {
   return { lat: mean(points, point => point.lat), lon: mean(points, point => point.lon) };
 }
 
-// The terrain under a bridge or over a tunnel is not the road's elevation.
-function isOnGround(tags) {
-  return [tags.bridge, tags.tunnel].every(value => !value || value === 'no');
+function isTagSet(value) {
+  return value !== undefined && value !== 'no';
 }
 
 /** Turns the elements of an extract, in file order, into road pieces and location records. */
@@ -105,13 +104,16 @@ export class OsmExtractor {
     if (!factors) {
       return;
     }
-    const srtmTiles = isOnGround(tags) ? this.#srtmTiles : null;
+    const isTunnel = isTagSet(tags.tunnel);
+    // The terrain over a tunnel or under a bridge is not the road's elevation.
+    const srtmTiles = isTunnel || isTagSet(tags.bridge) ? null : this.#srtmTiles;
     const wayPoints = subdivideLongSegments(refs.map(ref => this.#nodePositions.findPosition(ref)));
     for (const { tileId, points } of splitLineByTile(wayPoints)) {
       this.#roadPieces.push({
         tileId,
         wayId: id,
         ...factors,
+        isTunnel,
         lats: points.map(point => point.lat),
         lons: points.map(point => point.lon),
         elevationsM: srtmTiles && points.map(srtmTiles.getElevationM),

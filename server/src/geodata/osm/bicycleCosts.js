@@ -22,7 +22,6 @@ const UNPAVED_MULTIPLIER = 2.5;
 const RESTRICTED_MULTIPLIER = 3;
 const CYCLE_ROUTE_MULTIPLIER = 0.75;
 
-const FOOT_HIGHWAYS = new Set(['footway', 'pedestrian']);
 const OPEN_ACCESS_VALUES = new Set(['yes', 'designated', 'official', 'permissive']);
 const RESTRICTED_ACCESS_VALUES = new Set(['destination', 'customers', 'dismount', 'discouraged']);
 const CLOSED_ACCESS_VALUES = new Set([
@@ -40,9 +39,10 @@ const PAVED_SURFACE_PATTERN = /^(paved|asphalt|chipseal|concrete|paving_stones|m
 const FORWARD_ONEWAY_VALUES = new Set(['yes', 'true', '1']);
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:left', 'cycleway:right'];
 
-/** The most specific access tag applies. */
+/** The most specific access tag applies. A bicycle may be wheeled through a pedestrian street. */
 function getBicycleAccess(tags) {
-  return (tags.bicycle ?? tags.vehicle ?? tags.access)?.split(';')[0];
+  const defaultAccess = tags.highway === 'pedestrian' ? 'dismount' : 'yes';
+  return (tags.bicycle ?? tags.vehicle ?? tags.access ?? defaultAccess).split(';')[0];
 }
 
 function isPaved(tags) {
@@ -60,8 +60,7 @@ function isRideable(tags) {
     return false;
   }
   // An unpaved path without a bicycle tag is usually a hiking trail.
-  const needsBicycleTag =
-    FOOT_HIGHWAYS.has(tags.highway) || (tags.highway === 'path' && !isPaved(tags));
+  const needsBicycleTag = tags.highway === 'footway' || (tags.highway === 'path' && !isPaved(tags));
   return !needsBicycleTag || OPEN_ACCESS_VALUES.has(tags.bicycle) || tags.bicycle === 'dismount';
 }
 

@@ -49,7 +49,7 @@ function computeArcCosts({ points, forwardFactor, backwardFactor, isCycleRoute }
 /**
  * Compiles the road pieces of one tile. Pieces connect wherever they share a coordinate, so those
  * of separately imported regions join up.
- * @param {Array<{points, forwardFactor, backwardFactor, isCycleRoute}>} pieces
+ * @param {Array<{points, forwardFactor, backwardFactor, isCycleRoute, isTunnel}>} pieces
  * @returns {import('./roadTile.js').RoadTile}
  */
 export function buildRoadTile(tileId, pieces) {
@@ -73,6 +73,7 @@ export function buildRoadTile(tileId, pieces) {
     pointLons: Int32Array.from(points, point => toCoordinateUnits(point.lon)),
     pointElevationsM: Float32Array.from(points, point => point.elevationM ?? NaN),
     edgePointOffsets: computeOffsets(edges.map(edge => edge.points)),
+    edgeTunnelFlags: Uint8Array.from(edges, edge => edge.isTunnel),
     arcCosts: Float32Array.from(edges.flatMap(computeArcCosts)),
     arcTargets,
     outgoingArcs: Uint32Array.from(vertices.flatMap(vertex => vertex.arcs)),

@@ -10,6 +10,7 @@ import { range } from 'd3-array';
  * @property {Int32Array} pointLons
  * @property {Float32Array} pointElevationsM NaN where unknown.
  * @property {Uint32Array} edgePointOffsets Index of each edge's first point, then the point count.
+ * @property {Uint8Array} edgeTunnelFlags
  * @property {Float32Array} arcCosts Infinity where riding is forbidden.
  * @property {Uint32Array} arcTargets The vertex that each arc leads to.
  * @property {Uint32Array} outgoingArcs Arcs grouped by the vertex that they leave.
@@ -27,7 +28,7 @@ export const toDegrees = coordinateUnits => coordinateUnits / COORDINATE_UNITS_P
 export const getForwardArc = edge => 2 * edge;
 export const getOppositeArc = arc => arc ^ 1;
 
-export function getPoint(tile, index) {
+function getPoint(tile, index) {
   const elevationM = tile.pointElevationsM[index];
   return {
     lat: toDegrees(tile.pointLats[index]),

@@ -1,4 +1,4 @@
-import { clamp, sortBy } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import {
   computeBoundingBox,
   computeLineLengthM,
@@ -8,7 +8,9 @@ import {
 import { getArcPoints, getForwardArc, getOppositeArc, toDegrees } from './roadTile.js';
 import { listTileIds } from './tileGrid.js';
 
-const SNAP_RADIUS_M = 500;
+const SNAP_RADIUS_M = 1000;
+// Towards a pole, the snap radius spans thousands of tiles.
+const MAX_LATITUDE = 80;
 const MAX_CANDIDATE_COUNT = 100;
 // A road from which less than this can be reached is a fragment, such as a fenced car park.
 const MIN_NETWORK_VERTEX_COUNT = 200;
@@ -48,10 +50,20 @@ function projectOntoEdge(tile, edge, waypoint) {
   return nearest;
 }
 
+// A waypoint above a tunnel means the surface.
 function listProjections(tile, waypoint) {
-  return Array.from({ length: tile.edgePointOffsets.length - 1 }, (_, edge) =>
-    projectOntoEdge(tile, edge, waypoint),
-  ).filter(projection => projection.distanceM <= SNAP_RADIUS_M);
+  return range(tile.edgeTunnelFlags.length)
+    .filter(edge => !tile.edgeTunnelFlags[edge])
+    .map(edge => projectOntoEdge(tile, edge, waypoint))
+    .filter(projection => projection.distanceM <= SNAP_RADIUS_M);
+}
+
+function interpolateRoadPoint(from, to, ratio) {
+  const hasElevation = from.elevationM !== null && to.elevationM !== null;
+  return {
+    ...interpolatePoint(from, to, ratio),
+    elevationM: hasElevation ? from.elevationM + ratio * (to.elevationM - from.elevationM) : null,
+  };
 }
 
 function createRoadPosition({ tile, edge, segmentIndex, ratio }) {
@@ -59,7 +71,7 @@ function createRoadPosition({ tile, edge, segmentIndex, ratio }) {
   const edgePoints = getArcPoints(tile, forwardArc);
   const pointsAhead = edgePoints.slice(segmentIndex + 1);
   const pointsBehind = edgePoints.slice(0, segmentIndex + 1).reverse();
-  const point = { ...interpolatePoint(pointsBehind[0], pointsAhead[0], ratio), elevationM: null };
+  const point = interpolateRoadPoint(pointsBehind[0], pointsAhead[0], ratio);
   const branches = [
     { arc: forwardArc, points: [point, ...pointsAhead] },
     { arc: getOppositeArc(forwardArc), points: [point, ...pointsBehind] },
@@ -103,6 +115,9 @@ async function isConnectedToNetwork(graph, position, { isReversed }) {
 }
 
 export async function loadNearbyTiles(graph, waypoint) {
+  if (Math.abs(waypoint.lat) > MAX_LATITUDE) {
+    return [];
+  }
   const tiles = [];
   for (const tileId of listTileIds(computeBoundingBox(waypoint, SNAP_RADIUS_M))) {
     tiles.push(await graph.getTile(tileId));
@@ -118,7 +133,9 @@ export async function loadNearbyTiles(graph, waypoint) {
 export async function snapToRoad(graph, waypoint) {
   const tiles = await loadNearbyTiles(graph, waypoint);
   const projections = tiles.flatMap(tile => listProjections(tile, waypoint));
-  const candidates = sortBy(projections, ['distanceM']).slice(0, MAX_CANDIDATE_COUNT);
+  const candidates = projections
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(0, MAX_CANDIDATE_COUNT);
 
   for (const candidate of candidates) {
     const position = createRoadPosition(candidate);

@@ -43,8 +43,8 @@ function describeLocation(row, language) {
 
 function createLabel(row, language) {
   const { name, town, area } = selectNames(row, language);
-  const qualifier = (row.isInTown && town) || area;
-  if (!qualifier || name.includes(qualifier)) {
+  const qualifier = row.isInTown && (town ?? area);
+  if (!qualifier || name.includes(qualifier) || qualifier.startsWith(name)) {
     return shortenLabelPart(name);
   }
   return translateText(language, 'locations.qualified', {
