@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { seedActivities } from './activities.js';
 import { seedLocations } from './locations.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
+import { seedRides } from './rides.js';
 import { seedRoutes } from './routes.js';
 
 /** Each step is called as `step(transaction, {riders, now})`; see `loadDemoRiders`. */
@@ -11,6 +12,7 @@ const STEPS = [
   seedLocations,
   seedRoutes,
   seedActivities,
+  seedRides,
 ];
 
 /** Runs each step that has not yet run on this database. */

@@ -21,11 +21,9 @@ async function publishAndRunJobs(fields) {
 }
 
 function runMatchingJob({ id: rideId }) {
-  return notifyMatchingRiders({
-    database: testServer.database,
-    payload: { rideId },
-    now: new Date(),
-  });
+  return testServer.database.runTransaction(transaction =>
+    notifyMatchingRiders(transaction, { rideId, now: new Date() }),
+  );
 }
 
 describe('publishing a ride', () => {

@@ -23,18 +23,16 @@ const SPEED_MARGIN = 0.25;
 const MARGIN_BATCH_COUNT = 4;
 
 /** Notifies the riders whom a newly published ride suits best. A second run does nothing. */
-export function notifyMatchingRiders({ database, payload: { rideId }, now }) {
-  return database.runTransaction(async transaction => {
-    await lockMatchNotifications(transaction);
-    const ride = await findRide(transaction, rideId);
-    if (ride.notifiedCount !== null) {
-      return;
-    }
-    const isJoinable = getJoinRefusalCode(ride, now) === null;
-    const userIds = isJoinable ? await findRidersToNotify(transaction, { ride, now }) : [];
-    const notifiedIds = await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
-    await updateNotifiedCount(transaction, { rideId, notifiedCount: notifiedIds.length });
-  });
+export async function notifyMatchingRiders(transaction, { rideId, now }) {
+  await lockMatchNotifications(transaction);
+  const ride = await findRide(transaction, rideId);
+  if (ride.notifiedCount !== null) {
+    return;
+  }
+  const isJoinable = getJoinRefusalCode(ride, now) === null;
+  const userIds = isJoinable ? await findRidersToNotify(transaction, { ride, now }) : [];
+  const notifiedIds = await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
+  await updateNotifiedCount(transaction, { rideId, notifiedCount: notifiedIds.length });
 }
 
 /** Resolves to the ids of the best-scoring riders whose forecast is inside the ride's band. */
