@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { createSocketPushGateway } from '../../src/data/notifications/createSocketPushGateway';
 import { MapLibreMapView } from '../map/MapLibreMapView';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserNotifications } from './createBrowserNotifications';
@@ -33,6 +34,7 @@ export function createBrowserAdapters({ apiUrl }) {
     share,
     socialSignIn,
     notifications: createBrowserNotifications(),
+    pushGateway: createSocketPushGateway({ apiUrl, storage, secureStorage }),
     DatePicker: BrowserDatePicker,
     MapView: MapLibreMapView,
   };

@@ -7,11 +7,13 @@ function convertPermission(permission) {
 /** Reminders are held in memory, so they fire only while the page stays open. */
 export function createBrowserNotifications() {
   const pressListeners = new Set();
+  const displayedNotifications = [];
   const remindersById = new Map();
 
   async function displayNotification({ id, title, body, data }) {
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => pressListeners.forEach(listener => listener(data));
+    displayedNotifications.push(notification);
   }
 
   function displayDueReminders() {
@@ -31,6 +33,9 @@ export function createBrowserNotifications() {
     // A page cannot open the browser's site settings.
     openSettings: async () => {},
     displayNotification,
+    async clearDisplayedNotifications() {
+      displayedNotifications.splice(0).forEach(notification => notification.close());
+    },
     async scheduleReminder(reminder) {
       remindersById.set(reminder.id, reminder);
     },

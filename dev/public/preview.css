@@ -54,6 +54,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .bundling-notice {
   margin: auto;
 }

@@ -36,6 +36,8 @@ const DEPENDENT_TAGS = {
 /** Writes that invalidate exactly these tags instead, by operation id. */
 const OPERATION_OVERRIDES = {
   createRoutePreview: [],
+  markChatRead: ['Notifications'],
+  updateNotificationSettings: ['Rides'],
 };
 
 export function listInvalidatedTags({ operationId, tag }) {

@@ -61,7 +61,7 @@ export const offlineCacheSlice = createSlice({
 export const { responseSaved, responseDiscarded } = offlineCacheSlice.actions;
 
 export function isSavedForOffline(operationId, args) {
-  return operationId in OFFLINE_RESPONSE_LIMITS && !args.cursor;
+  return operationId in OFFLINE_RESPONSE_LIMITS && !args.cursor && !args.since;
 }
 
 /** The session and the cache are stored separately, so their accounts can differ after a crash. */

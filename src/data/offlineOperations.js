@@ -11,4 +11,10 @@ export const OFFLINE_RESPONSE_LIMITS = {
   listRides: 6,
 
   listChallenges: 6,
+
+  getChat: 10,
+  listChatMessages: 10,
+  listNotifications: 1,
+  getUnreadCounts: 1,
+  getNotificationSettings: 1,
 };

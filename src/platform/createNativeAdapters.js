@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { Platform } from 'react-native';
+import { createSocketPushGateway } from '../data/notifications/createSocketPushGateway';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { createNotifications } from './createNotifications';
 import { createSocialSignIn } from './createSocialSignIn';
@@ -18,11 +19,12 @@ import { share } from './share';
 
 export function createNativeAdapters() {
   const configuration = readConfiguration();
+  const storage = createAsyncStorage('ashinami');
   setAccessToken(configuration.mapboxAccessToken).then(() => setTelemetryEnabled(false));
 
   return {
     configuration,
-    storage: createAsyncStorage('ashinami'),
+    storage,
     secureStorage,
     networkStatus,
     locale,
@@ -33,6 +35,7 @@ export function createNativeAdapters() {
     share,
     socialSignIn: createSocialSignIn(configuration),
     notifications: createNotifications(),
+    pushGateway: createSocketPushGateway({ apiUrl: configuration.apiUrl, storage, secureStorage }),
     DatePicker: Platform.select({ android: AndroidDatePicker, ios: IosDatePicker }),
     MapView: MapboxMapView,
   };

@@ -63,6 +63,7 @@ export function createNotifications() {
     async displayNotification(notification) {
       await notifee.displayNotification(await prepareNotification(notification));
     },
+    clearDisplayedNotifications: () => notifee.cancelDisplayedNotifications(),
     async scheduleReminder({ fireAt, ...notification }) {
       await notifee.createTriggerNotification(await prepareNotification(notification), {
         type: TriggerType.TIMESTAMP,

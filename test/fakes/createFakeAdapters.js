@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { createEmitter } from './createEmitter';
 import { createFakeFileAdapters } from './createFakeFileAdapters';
 import { createFakeNotifications } from './createFakeNotifications';
+import { createFakePushGateway } from './createFakePushGateway';
 import { FakeMapView } from './FakeMapView';
 
 const SOCIAL_CREDENTIALS = {
@@ -80,6 +81,7 @@ export function createFakeAdapters(overrides) {
       signIn: jest.fn(async provider => ({ provider, ...SOCIAL_CREDENTIALS[provider] })),
     },
     notifications: createFakeNotifications(),
+    pushGateway: createFakePushGateway(),
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
     ...overrides,

@@ -13,6 +13,7 @@ export function createFakeNotifications() {
     }),
     openSettings: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
+    clearDisplayedNotifications: jest.fn(async () => {}),
     scheduleReminder: jest.fn(async ({ id, fireAt }) => {
       remindersById.set(id, { id, fireAt });
     }),

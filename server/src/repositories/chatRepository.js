@@ -11,16 +11,6 @@ export function buildJoinedPredicate(userId) {
   )`;
 }
 
-/** Resolves to null unless the rider may see the ride. */
-export function findChatRide(database, { rideId, userId }) {
-  return database.queryRow(sql`
-    SELECT id, title, start_at, time_zone, meet_label, joined_count, cancelled_at,
-           ${buildJoinedPredicate(userId)} AS is_joined
-    FROM rides
-    WHERE id = ${rideId} AND ${buildRideVisiblePredicate(userId)}
-  `);
-}
-
 /** The marker only moves forward, and never past the latest message. */
 export function upsertReadMarker(transaction, { rideId, userId, sentAt }) {
   return transaction.executeStatement(sql`
@@ -35,13 +25,6 @@ export function upsertReadMarker(transaction, { rideId, userId, sentAt }) {
 
 export function deleteReadMarkers(transaction, userId) {
   return transaction.executeStatement(sql`DELETE FROM chat_read_markers WHERE user_id = ${userId}`);
-}
-
-/** Serialises a send with other sends, and with leaving and cancelling, which take the same lock. */
-export function lockChatRide(transaction, rideId) {
-  return transaction.executeStatement(
-    sql`SELECT FROM rides WHERE id = ${rideId} FOR NO KEY UPDATE`,
-  );
 }
 
 export async function listChatMemberIds(database, rideId) {

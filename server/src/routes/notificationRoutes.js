@@ -75,7 +75,7 @@ export const notificationOperations = [
     operationId: 'listRideReminders',
     method: 'get',
     path: '/v1/me/ride-reminders',
-    tag: 'Notifications',
+    tag: 'Rides',
     summary: 'List the reminders that the phone should schedule, in one page',
     response: rideReminderPageSchema,
     handle: ({ database, user, language, now }) =>

@@ -17,7 +17,7 @@ function ListPlaceholder({ query, skeleton, empty }) {
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : empty;
 }
 
-function ListFooter({ query }) {
+export function ListFooter({ query }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 

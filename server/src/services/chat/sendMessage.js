@@ -4,7 +4,8 @@ import { getReadOnlyCode } from '../../domain/chatStatus.js';
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
 import { HttpError } from '../../HttpError.js';
 import { findMessage, insertMessage } from '../../repositories/chatMessageRepository.js';
-import { listChatMemberIds, lockChatRide } from '../../repositories/chatRepository.js';
+import { listChatMemberIds } from '../../repositories/chatRepository.js';
+import { lockRide } from '../../repositories/rideRepository.js';
 import { createNotifications } from '../notifications/createNotification.js';
 import { loadJoinedRide } from './chatAccess.js';
 
@@ -29,7 +30,7 @@ async function loadOriginalMessage(transaction, { id, rideId, senderId, text }) 
  * When `id` was sent before, nothing is stored and `original` is the message from that time.
  */
 export async function sendMessage(transaction, { id = randomUUID(), rideId, senderId, text, now }) {
-  await lockChatRide(transaction, rideId);
+  await lockRide(transaction, rideId);
   const ride = await loadJoinedRide(transaction, { rideId, userId: senderId });
   const readOnlyCode = getReadOnlyCode(ride, now);
   if (readOnlyCode) {

@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { api, useMarkChatReadMutation } from '../api';
+import { useIsAppActive } from '../useIsAppActive';
+import { useIsOffline } from '../useIsOffline';
+
+/** Moves the rider's read marker to `sentAt` whenever the chat is on screen. */
+export function useMarkChatRead(rideId, sentAt) {
+  const dispatch = useDispatch();
+  const [markChatRead] = useMarkChatReadMutation();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const isOffline = useIsOffline();
+  const canMarkRead = isFocused && isAppActive && !isOffline;
+
+  useEffect(() => {
+    if (!canMarkRead || !sentAt) {
+      return;
+    }
+    markChatRead({ id: rideId, body: { sentAt } }).then(({ data }) =>
+      dispatch(api.util.updateQueryData('getChat', { id: rideId }, chat => ({ ...chat, ...data }))),
+    );
+  }, [canMarkRead, dispatch, markChatRead, rideId, sentAt]);
+}
