@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { seedActivities } from './activities.js';
+import { seedChats } from './chats.js';
 import { seedLocations } from './locations.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
 import { seedRides } from './rides.js';
@@ -13,6 +14,7 @@ const STEPS = [
   seedRoutes,
   seedActivities,
   seedRides,
+  seedChats,
 ];
 
 /** Runs each step that has not yet run on this database. */
