@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import { runStepOnce } from '../runStepOnce.js';
 import { seedActivities } from './activities.js';
 import { seedChats } from './chats.js';
 import { seedLocations } from './locations.js';
@@ -19,18 +19,10 @@ const STEPS = [
 
 /** Runs each step that has not yet run on this database. */
 export async function seedDemoData(database, now) {
-  await database.executeStatement(
-    sql`CREATE TABLE IF NOT EXISTS demo_data_steps (name text PRIMARY KEY)`,
-  );
   for (const step of STEPS) {
-    await database.runTransaction(async transaction => {
-      const insertedCount = await transaction.executeStatement(
-        sql`INSERT INTO demo_data_steps (name) VALUES (${step.name}) ON CONFLICT DO NOTHING`,
-      );
-      if (insertedCount === 1) {
-        console.log(`Demo data: ${step.name}`);
-        await step(transaction, { riders: await loadDemoRiders(transaction), now });
-      }
+    await runStepOnce(database, step.name, async transaction => {
+      console.log(`Demo data: ${step.name}`);
+      await step(transaction, { riders: await loadDemoRiders(transaction), now });
     });
   }
 }
