@@ -1,17 +1,21 @@
-import { range } from 'd3-array';
+import { range, sort } from 'd3-array';
 import { randomLcg, randomLogNormal } from 'd3-random';
 import { round } from 'es-toolkit';
 import moment from 'moment-timezone';
+import { computeFlatSpeedKmh } from '../../src/domain/paceForecast.js';
 import { SECONDS_PER_HOUR } from '../../src/domain/units.js';
 import { insertActivity } from '../../src/repositories/activityRepository.js';
 import { buildActivity } from '../../src/services/activities/buildActivity.js';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
+import { buildDemoRecording } from './demoRecordings.js';
+import { DEMO_ROUTES } from './demoRoutes.js';
 
 const HISTORY_DAYS = 112;
 const LONG_HISTORY_DAYS = 300;
 const BREAK_DAYS = 152;
-/** The regular test login's weekends in these last days are recordings; see recordedActivities.js. */
-export const RECORDED_WEEKEND_DAYS = 42;
+/** The regular test login's rides of these last days are recordings, with tracks. */
+const RECORDED_DAYS = 60;
+const ROUTE_CANDIDATE_COUNT = 3;
 
 /** For each kind of rider, the probability of a ride on each weekday, from Sunday. */
 const WEEKLY_PATTERNS = [
@@ -30,7 +34,7 @@ function listDayOffsets({ key }) {
 
 function createEntry({ rider, date, dayOffset, random }) {
   const drawFactor = spread => randomLogNormal.source(random)(0, spread)();
-  const isLongRide = isWeekend(date);
+  const isLongRide = date.isoWeekday() >= 6;
   const distanceKm = rider.typicalDistanceKm * (isLongRide ? 1.08 : 0.55) * drawFactor(0.2);
   const elevationGainM = distanceKm * (isLongRide ? 7 : 3) * drawFactor(0.5);
   // Riders improve by about 1% a month, and 100 m of climbing costs them 2 flat km.
@@ -46,8 +50,16 @@ function createEntry({ rider, date, dayOffset, random }) {
   };
 }
 
-function isWeekend(date) {
-  return date.isoWeekday() >= 6;
+function convertToRecording({ rider, entry, random }) {
+  const routes = sort(
+    DEMO_ROUTES.filter(route => route.region === rider.region),
+    route => Math.abs(route.distanceKm - entry.distanceKm),
+  );
+  return buildDemoRecording({
+    route: routes[Math.floor(random() * ROUTE_CANDIDATE_COUNT)],
+    startedAt: entry.startedAt,
+    flatSpeedKmh: computeFlatSpeedKmh(entry),
+  });
 }
 
 function createHistory({ rider, riderIndex, now }) {
@@ -55,10 +67,12 @@ function createHistory({ rider, riderIndex, now }) {
   const weeklyPattern = WEEKLY_PATTERNS[riderIndex % WEEKLY_PATTERNS.length];
   return listDayOffsets(rider).flatMap(dayOffset => {
     const date = moment.tz(now, rider.timeZone).subtract(dayOffset, 'days').startOf('day');
-    const isRecorded =
-      rider.key === 'regular' && dayOffset <= RECORDED_WEEKEND_DAYS && isWeekend(date);
-    const isRidden = random() < weeklyPattern[date.day()];
-    return isRidden && !isRecorded ? [createEntry({ rider, date, dayOffset, random })] : [];
+    if (random() >= weeklyPattern[date.day()]) {
+      return [];
+    }
+    const entry = createEntry({ rider, date, dayOffset, random });
+    const isRecorded = rider.key === 'regular' && dayOffset <= RECORDED_DAYS;
+    return isRecorded ? convertToRecording({ rider, entry, random }) : entry;
   });
 }
 
