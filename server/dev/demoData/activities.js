@@ -53,7 +53,9 @@ function createEntry({ rider, date, dayOffset, random }) {
 function convertToRecording({ rider, entry, random }) {
   const routes = sort(
     DEMO_ROUTES.filter(route => route.region === rider.region),
-    route => Math.abs(route.distanceKm - entry.distanceKm),
+    route =>
+      Math.abs(route.distanceKm - entry.distanceKm) +
+      Math.abs(route.elevationGainM - entry.elevationGainM) / 20,
   );
   return buildDemoRecording({
     route: routes[Math.floor(random() * ROUTE_CANDIDATE_COUNT)],

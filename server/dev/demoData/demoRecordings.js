@@ -9,10 +9,10 @@ export function buildDemoRecording({ route, startedAt, flatSpeedKmh }) {
   const points = route.coordinates.map((point, index) => {
     const previousPoint = route.coordinates[index - 1] ?? point;
     const distanceM = computeDistanceM(previousPoint, point);
-    // A metre of climbing costs 50 flat metres; a descent gives back at most a tenth of its length.
+    // A metre of climbing costs 20 flat metres; a descent gives back at most 5% of its length.
     const climbCostM = Math.max(
-      50 * (point.elevationM - previousPoint.elevationM),
-      -distanceM / 10,
+      20 * (point.elevationM - previousPoint.elevationM),
+      -distanceM / 20,
     );
     timeMs += ((distanceM + climbCostM) * MS_PER_M_AT_1_KMH) / flatSpeedKmh;
     return { ...point, timeMs };
