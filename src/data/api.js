@@ -9,7 +9,8 @@ function enhanceDefinition(definition, operationId) {
   const buildRequest = definition.query;
   definition.query = (args = {}) => ({ ...buildRequest(args), args, tag });
   if (method !== 'get') {
-    definition.invalidatesTags = listInvalidatedTags({ operationId, tag });
+    definition.invalidatesTags = (_result, _error, args) =>
+      args?.skipsInvalidation ? [] : listInvalidatedTags({ operationId, tag });
   }
 }
 
@@ -21,3 +22,8 @@ export const api = generatedApi.enhanceEndpoints({
     ]),
   ),
 });
+
+/** Dispatch this once after a batch of writes that each passed `skipsInvalidation`. */
+export function invalidateAfterWrite(operationId) {
+  return api.util.invalidateTags(listInvalidatedTags({ operationId, ...OPERATIONS[operationId] }));
+}

@@ -5,6 +5,7 @@
 export const OFFLINE_RESPONSE_LIMITS = {
   getFitnessProfile: 1,
   listActivities: 3,
+  getActivity: 10,
 
   getRide: 80,
   listRecommendations: 2,

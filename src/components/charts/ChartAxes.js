@@ -22,7 +22,16 @@ function AxisLabel(textProps) {
  * @param {object} props
  * @param {(plotWidth: number) => import('react').ReactNode} props.children
  */
-export function ChartAxes({ label, labels, height, maxValue, hasRules, hasValueAxis, children }) {
+export function ChartAxes({
+  label,
+  labels,
+  height,
+  minValue = 0,
+  maxValue,
+  hasRules,
+  hasValueAxis,
+  children,
+}) {
   const plotLeft = hasValueAxis ? VALUE_AXIS_WIDTH : 0;
   const frameHeight = PLOT_TOP_PADDING + height + (labels.some(Boolean) ? LABEL_HEIGHT : 0);
 
@@ -32,7 +41,7 @@ export function ChartAxes({ label, labels, height, maxValue, hasRules, hasValueA
       <Row key={fraction} gap="none" style={[styles.rule, { top }]}>
         {hasValueAxis && (
           <AxisLabel style={styles.valueLabel}>
-            {formatTrimmedNumber(maxValue * fraction)}
+            {formatTrimmedNumber(minValue + (maxValue - minValue) * fraction)}
           </AxisLabel>
         )}
         <Divider style={styles.ruleLine} />

@@ -8,14 +8,26 @@ import { BARE_PLOT_PROPS, computeAxisMaximum } from './plotLayout';
  *
  * @param {{series: {values: number[], color?: string}[], labels: string[]}} props
  */
-export function LineChart({ series, labels, height = 140, hasValueAxis = false, label }) {
+export function LineChart({
+  series,
+  labels,
+  minValue = 0,
+  height = 140,
+  hasValueAxis = false,
+  label,
+}) {
   const { colors } = useTheme();
 
-  const maxValue = computeAxisMaximum(series.flatMap(({ values }) => values));
+  const valueRange = computeAxisMaximum(
+    series.flatMap(({ values }) => values).map(value => value - minValue),
+  );
   const dataSet = series
     .filter(({ values }) => values.length > 0)
     .map(({ values, color = 'accent' }) => ({
-      data: values.map((value, index) => ({ value, hideDataPoint: index < values.length - 1 })),
+      data: values.map((value, index) => ({
+        value: value - minValue,
+        hideDataPoint: index < values.length - 1,
+      })),
       color: colors[color],
       thickness: 3,
       dataPointsColor: colors[color],
@@ -31,7 +43,7 @@ export function LineChart({ series, labels, height = 140, hasValueAxis = false, 
       <GiftedLineChart
         {...BARE_PLOT_PROPS}
         dataSet={dataSet}
-        maxValue={maxValue}
+        maxValue={valueRange}
         width={plotWidth}
         height={height}
         spacing={columnWidth}
@@ -45,7 +57,8 @@ export function LineChart({ series, labels, height = 140, hasValueAxis = false, 
       label={label}
       labels={labels}
       height={height}
-      maxValue={maxValue}
+      minValue={minValue}
+      maxValue={minValue + valueRange}
       hasRules
       hasValueAxis={hasValueAxis}
     >

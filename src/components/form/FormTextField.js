@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { TextField } from './TextField';
 
-export function FormTextField({ control, name, ...textFieldProps }) {
-  const { field, fieldState } = useController({ control, name });
+export function FormTextField({ control, name, rules, ...textFieldProps }) {
+  const { field, fieldState } = useController({ control, name, rules });
 
   return (
     <TextField

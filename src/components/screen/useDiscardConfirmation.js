@@ -5,9 +5,10 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /**
  * Asks before the screen closes while `hasChanges` is true. Render `discardSheet`, and call
- * `allowLeaving` before navigating away after a save.
+ * `allowLeaving` before navigating away after a save. `textKey` is the translation key that holds
+ * the sheet's title, message, confirm and cancel texts.
  */
-export function useDiscardConfirmation(hasChanges) {
+export function useDiscardConfirmation(hasChanges, textKey = 'discard') {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -33,10 +34,10 @@ export function useDiscardConfirmation(hasChanges) {
   const discardSheet = (
     <ConfirmSheet
       isVisible={blockedAction !== null}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+      confirmLabel={t(`${textKey}.confirm`)}
+      cancelLabel={t(`${textKey}.cancel`)}
       isDestructive
       onConfirm={handleDiscard}
       onClose={() => setBlockedAction(null)}
