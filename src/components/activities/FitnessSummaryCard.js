@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { useGetFitnessProfileQuery } from '../../data/api';
+import { Button } from '../Button';
+import { BarChart } from '../charts/BarChart';
+import { Column } from '../Column';
+import { HeroCard } from '../HeroCard';
+import { QueryContent } from '../states/QueryContent';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { FitnessHeadline } from './FitnessHeadline';
+import { FitnessHeroSkeleton } from './FitnessHeroSkeleton';
+
+function EmptySummary({ onImport }) {
+  const { t } = useTranslation('activities');
+
+  return (
+    <HeroCard>
+      <Column gap="sm">
+        <Text variant="subheading" role="heading">
+          {t('fitness.emptyTitle')}
+        </Text>
+        <Text color="textSecondary">{t('fitness.emptyMessage')}</Text>
+      </Column>
+      <Button label={t('actions.import')} icon={Upload} onPress={onImport} />
+    </HeroCard>
+  );
+}
+
+/** Loads the rider's fitness profile, and opens the Fitness screen when pressed. */
+export function FitnessSummaryCard() {
+  const { t } = useTranslation('activities');
+  const navigation = useNavigation();
+  const query = useGetFitnessProfileQuery();
+
+  return (
+    <QueryContent
+      query={query}
+      skeleton={<FitnessHeroSkeleton />}
+      isEmpty={profile => profile.ftpProxySpeedKmh === null}
+      empty={<EmptySummary onImport={() => navigation.navigate('Import')} />}
+    >
+      {profile => (
+        <Touchable
+          accessibilityHint={t('fitness.openHint')}
+          onPress={() => navigation.navigate('Fitness')}
+        >
+          <HeroCard>
+            <FitnessHeadline profile={profile} hasChevron />
+            {profile.ridesLast28d > 0 && (
+              <BarChart
+                label={t('fitness.weeklyDistance')}
+                bars={profile.weeklyDistances.map(week => ({ value: week.distanceKm }))}
+                height={36}
+              />
+            )}
+          </HeroCard>
+        </Touchable>
+      )}
+    </QueryContent>
+  );
+}
