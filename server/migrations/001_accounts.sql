@@ -6,6 +6,9 @@ CREATE TABLE profiles (
   auth_subject text UNIQUE,
   email text,
   display_name text NOT NULL,
+  -- Both follow from display_name: see riderNameSearch.js.
+  search_name text NOT NULL DEFAULT '',
+  search_name_terms text[] COLLATE "C" NOT NULL DEFAULT '{}',
   country_code text NOT NULL,
   area text,
   home_town_name text,
@@ -28,6 +31,7 @@ CREATE TABLE profiles (
   suspended_at timestamptz,
   deleted_at timestamptz
 );
+CREATE INDEX profiles_search_name_terms_index ON profiles USING gin (search_name_terms);
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

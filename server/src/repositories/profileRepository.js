@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildSearchName } from './riderNameSearch.js';
 
 export const PROFILE_COLUMNS = sql`
   profiles.id, profiles.auth_subject, profiles.email, profiles.display_name,
@@ -29,13 +30,16 @@ export function lockProfile(transaction, userId) {
 
 /** Creates the profile of `authSubject`. When it exists, only its email is brought up to date. */
 export function upsertProfile(database, profile) {
+  const searchName = buildSearchName(profile.displayName);
   return database.queryRow(sql`
     INSERT INTO profiles (
-      auth_subject, email, display_name, country_code, units, language, time_zone, created_at
+      auth_subject, email, display_name, search_name, search_name_terms, country_code, units,
+      language, time_zone, created_at
     )
     VALUES (
-      ${profile.authSubject}, ${profile.email}, ${profile.displayName}, ${profile.countryCode},
-      ${profile.units}, ${profile.language}, ${profile.timeZone}, ${profile.createdAt}
+      ${profile.authSubject}, ${profile.email}, ${profile.displayName}, ${searchName.text},
+      ${searchName.terms}, ${profile.countryCode}, ${profile.units}, ${profile.language},
+      ${profile.timeZone}, ${profile.createdAt}
     )
     ON CONFLICT (auth_subject) DO UPDATE SET email = COALESCE(excluded.email, profiles.email)
     RETURNING ${PROFILE_COLUMNS}
@@ -44,9 +48,12 @@ export function upsertProfile(database, profile) {
 
 /** Writes the columns that a rider may change. */
 export function updateProfileSettings(transaction, profile) {
+  const searchName = buildSearchName(profile.displayName);
   return transaction.queryRow(sql`
     UPDATE profiles
     SET display_name = ${profile.displayName},
+        search_name = ${searchName.text},
+        search_name_terms = ${searchName.terms},
         country_code = ${profile.countryCode},
         area = ${profile.area},
         home_town_name = ${profile.homeTownName},

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   createPageSchema,
   createQueryNumberSchema,
+  createTextSchema,
   dateTimeSchema,
   idSchema,
   latitudeSchema,
@@ -21,6 +22,7 @@ export const ridePlanQuerySchema = paceSuggestionQuerySchema.extend({
 });
 
 export const inviteeQuerySchema = ridePlanQuerySchema.extend({
+  query: createTextSchema({ maxLength: 30 }).optional().describe('Part of a display name'),
   rideId: idSchema
     .optional()
     .describe('Leaves out the riders who already have a part in this ride'),

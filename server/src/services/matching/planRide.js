@@ -7,6 +7,7 @@ import {
 import { getAreaName } from '../../geodata/regions.js';
 import {
   listFriendCandidates,
+  listNamedCandidates,
   listSuggestedCandidates,
 } from '../../repositories/inviteeRepository.js';
 import { sampleNearbyRiders } from '../../repositories/matchingRiderRepository.js';
@@ -21,7 +22,7 @@ import { widenUntilFull } from './widenUntilFull.js';
 const SAMPLE_WEIGHTS = [1024, 256, 64, 16, 4, 1];
 const MIN_SAMPLE_RIDER_COUNT = 400;
 const MAX_FRIEND_COUNT = 100;
-const MAX_SUGGESTION_COUNT = 20;
+const MAX_STRANGER_COUNT = 20;
 
 export async function getPaceSuggestion(database, { user, query: { routeId }, now }) {
   const route = await loadVisibleRoute(database, { routeId, user });
@@ -43,8 +44,11 @@ export async function getAudience(database, { user, query }) {
 export async function listInviteeCandidates(database, { user, query, language }) {
   const participants = await loadParticipants(database, { rideId: query.rideId, userId: user.id });
   const ride = await loadPlannedRide(database, { user, query });
-  const search = { ride: coarsenRide(ride), excludedIds: listUninvitableIds(participants) };
-  const candidates = await listFriendsAndSuggestions(database, search);
+  const candidates = await listCandidates(database, {
+    ride: coarsenRide(ride),
+    excludedIds: listUninvitableIds(participants),
+    name: query.query,
+  });
   return {
     items: candidates.map(candidate => ({
       userId: candidate.userId,
@@ -59,12 +63,16 @@ export async function listInviteeCandidates(database, { user, query, language })
   };
 }
 
-async function listFriendsAndSuggestions(database, search) {
-  const lists = await Promise.all([
+async function listCandidates(database, search) {
+  const listStrangers = search.name ? listNamedCandidates : listSuggestedCandidates;
+  const [friends, strangers] = await Promise.all([
     listFriendCandidates(database, { ...search, rowCount: MAX_FRIEND_COUNT }),
-    listSuggestedCandidates(database, { ...search, rowCount: MAX_SUGGESTION_COUNT }),
+    listStrangers(database, { ...search, rowCount: MAX_STRANGER_COUNT }),
   ]);
-  return lists.flat();
+  return [
+    ...friends.map(rider => ({ ...rider, isFriend: true })),
+    ...strangers.map(rider => ({ ...rider, isFriend: false })),
+  ];
 }
 
 async function loadPlannedRide(database, { user, query }) {
