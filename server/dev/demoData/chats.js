@@ -14,7 +14,7 @@ const CONVERSATIONS = {
       'The path is closed near Fuchu. We cross at Sekido Bridge and stay on the south bank.',
     ],
     [270, 1, 'Is there a coffee stop?'],
-    [262, 0, 'At the Hamura weir, about 20 minutes.'],
+    [262, 0, 'Yes, 20 minutes at the bakery in Fussa.'],
     [190, 'regular', "Perfect. I'll bring a spare tube and a pump."],
     [24, 2, '帰りは追い風の予報です。朝は冷えそうですね。'],
     [12, 1, 'Tailwind home! See you all there.'],

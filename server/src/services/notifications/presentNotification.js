@@ -1,9 +1,12 @@
 import { mapValues, memoize } from 'es-toolkit';
 import { translateText } from '../../i18n/translate.js';
 
+// British English matches the app's dates, such as "Sat 16 Jan, 7:30".
+const LOCALES = { en: 'en-GB', ja: 'ja-JP' };
+
 const getRideTimeFormat = memoize(
   ({ language, timeZone }) =>
-    new Intl.DateTimeFormat(language, {
+    new Intl.DateTimeFormat(LOCALES[language], {
       weekday: 'short',
       month: 'short',
       day: 'numeric',
@@ -21,7 +24,7 @@ function translateStoredValues({ kind, textValues }, language) {
       return value;
     }
     const terms = value.map(key => translateText(language, `notifications.${kind}.${name}.${key}`));
-    return new Intl.ListFormat(language).format(terms);
+    return new Intl.ListFormat(LOCALES[language]).format(terms);
   });
 }
 
