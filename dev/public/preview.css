@@ -39,6 +39,8 @@ body {
   background: light-dark(#f4f5f7, #0b0c10);
   font-family: Inter-Regular, sans-serif;
   -webkit-font-smoothing: antialiased;
+  /* Selects the bold face of the Japanese fallback font instead of a synthetic one. */
+  -webkit-locale: 'ja';
 }
 #root {
   display: flex;
@@ -57,6 +59,27 @@ textarea {
 /* A phone's multiline field grows with its text. */
 textarea {
   field-sizing: content;
+}
+
+/* Gives react-native-web's small teal switch the shape of a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > :nth-child(2) {
+    top: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background: #fff !important;
+  }
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
 }
 
 .bundling-notice {
