@@ -4,32 +4,42 @@ import { HeroScope } from '../theme/ThemeProvider';
 import { Touchable } from './Touchable';
 
 /** The dark card. `media` spans its top edge; a compact one has the shape of an ordinary Card. */
-export function HeroCard({ media, isCompact, onPress, 'aria-label': label, style, children }) {
+export function HeroCard({
+  media,
+  isCompact,
+  onPress,
+  'aria-label': label,
+  style,
+  children,
+  ...containerProps
+}) {
   const styles = useStyles();
 
-  const cardStyle = [styles.card, isCompact && styles.compactCard, style];
-  const body = <View style={[styles.body, isCompact && styles.compactBody]}>{children}</View>;
+  const Container = onPress ? Touchable : View;
+  // An accessible container would hide the buttons in `children` from screen readers, so `media`
+  // is announced as the card's button instead.
+  const hasMediaButton = Boolean(onPress && media);
+  const accessibilityProps = hasMediaButton
+    ? { role: 'none', accessible: false }
+    : { 'aria-label': label };
 
-  if (!onPress) {
-    return (
-      <HeroScope>
-        <View style={cardStyle}>
-          {media}
-          {body}
-        </View>
-      </HeroScope>
-    );
-  }
-  // An accessible container would hide the buttons in `children` from screen readers, so only
-  // `media` is announced as the card's button.
   return (
     <HeroScope>
-      <Touchable role="none" accessible={false} onPress={onPress} style={cardStyle}>
-        <Touchable aria-label={label} onPress={onPress}>
-          {media}
-        </Touchable>
-        {body}
-      </Touchable>
+      <Container
+        {...accessibilityProps}
+        onPress={onPress}
+        style={[styles.card, isCompact && styles.compactCard, style]}
+        {...containerProps}
+      >
+        {hasMediaButton ? (
+          <Touchable aria-label={label} onPress={onPress}>
+            {media}
+          </Touchable>
+        ) : (
+          media
+        )}
+        <View style={[styles.body, isCompact && styles.compactBody]}>{children}</View>
+      </Container>
     </HeroScope>
   );
 }

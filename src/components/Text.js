@@ -12,6 +12,7 @@ export function Text({ variant = 'body', color, weight, align, style, ...textPro
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       style={[
         typography[variant],
         fonts[weight],

@@ -72,7 +72,7 @@ export function createHeroColors(pageColors) {
     heroSurface: pageColors.heroSurface,
     accentFill: pageColors.accentFill,
     surface: darkColors.control,
-    track: 'rgba(255, 255, 255, 0.16)',
+    track: 'rgba(255, 255, 255, 0.14)',
   };
 }
 
