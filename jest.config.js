@@ -1,4 +1,27 @@
+const reactNativePreset = require('@react-native/jest-preset');
+
+/** Packages that are published as ES modules, Flow or TypeScript. */
+const UNCOMPILED_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'gifted-charts-core',
+  'immer',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
+  // React Native loads its modules lazily, so the first test of a run also compiles them.
+  testTimeout: 60_000,
 };

@@ -1,4 +1,4 @@
-const TOKEN_KEY = 'ashinami.sessionToken';
+export const TOKEN_KEY = 'ashinami.sessionToken';
 const POSITION_TIMEOUT_MS = 10_000;
 
 export const storage = {

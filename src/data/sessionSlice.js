@@ -24,13 +24,13 @@ export const sessionSlice = createSlice({
 export const { sessionStarted, profileReceived, sessionEnded } = sessionSlice.actions;
 export const { selectToken, selectProfile } = sessionSlice.selectors;
 
-/** The rider's settings, or the phone's until there is a profile. */
+/** Language and units follow the phone until there is a profile; the time zone always does. */
 export const selectLocale = createSelector(
   [selectProfile, state => state.deviceLocale],
   (profile, deviceLocale) => ({
     language: profile?.language ?? (deviceLocale.languageCode === 'ja' ? 'ja' : 'en'),
     units: profile?.units ?? (deviceLocale.usesMetricSystem ? 'metric' : 'imperial'),
-    timeZone: profile?.timeZone ?? deviceLocale.timeZone,
+    timeZone: deviceLocale.timeZone,
   }),
 );
 

@@ -1,0 +1,50 @@
+import { getOperation, matchOperation } from '../../test/standIn/contract';
+
+/** Opens a screen of the current stack by name, as `navigation.navigate` does. */
+export async function openScreen(page, name, params) {
+  await page.evaluate(
+    route => {
+      const { routeNames } = window.navigationRef.getRootState();
+      if (routeNames.includes(route.screen)) {
+        window.navigationRef.navigate(route.screen, route.params);
+      } else {
+        window.navigationRef.navigate('Tabs', route, { pop: true });
+      }
+    },
+    { screen: name, params },
+  );
+  await page.waitForFunction(
+    screenName => window.navigationRef.getCurrentRoute().name === screenName,
+    name,
+  );
+}
+
+export async function waitForApp(page) {
+  await page.waitForFunction(() => window.navigationRef?.isReady());
+}
+
+export async function restartApp(page) {
+  await page.reload();
+  await waitForApp(page);
+}
+
+/** Airplane mode. The app's own files stay available, as on a phone, so `restartApp` works. */
+export async function setOffline(page, isOffline) {
+  const appFiles = `${new URL(page.url()).origin}/{,configuration.json,preview.css,dev/**,fonts/**}`;
+  if (isOffline) {
+    await page.route(appFiles, async route => route.fulfill({ response: await route.fetch() }));
+  } else {
+    await page.unroute(appFiles);
+  }
+  await page.context().setOffline(isOffline);
+}
+
+/** Handles the page's requests to one API operation with a Playwright route handler. */
+export async function interceptOperation(page, operationId, handleRoute) {
+  const operation = getOperation(operationId);
+  await page.route(
+    url => matchOperation(operation.method, url.pathname) === operation,
+    route =>
+      route.request().method() === operation.method ? handleRoute(route) : route.fallback(),
+  );
+}

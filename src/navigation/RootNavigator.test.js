@@ -1,0 +1,51 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { apiServer } from '../../test/apiServer';
+import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
+import { buildProfile } from '../../test/factories/profiles';
+import { getCurrentRoute, renderApp } from '../../test/renderApp';
+
+it('opens on Sign-in without a session', async () => {
+  await renderApp({ profile: null });
+
+  expect(getCurrentRoute().name).toBe('SignIn');
+});
+
+it('opens on Onboarding while isOnboarded is false', async () => {
+  await renderApp({ profile: { isOnboarded: false } });
+
+  expect(getCurrentRoute().name).toBe('Onboarding');
+});
+
+it('opens on Home from the stored session when the server is unreachable', async () => {
+  apiServer.setReachable(false);
+
+  await renderApp();
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+it('fetches the profile when only the token survived a reinstall', async () => {
+  const adapters = createFakeAdapters();
+  await adapters.secureStorage.setToken('surviving-token');
+  apiServer.respond('getProfile', buildProfile());
+
+  await renderApp({ profile: null, adapters });
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+it('switches screens from the tab bar', async () => {
+  await renderApp();
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Routes' }));
+
+  expect(getCurrentRoute().name).toBe('Routes');
+});
+
+it('returns to Sign-in on a 401', async () => {
+  apiServer.refuse('getProfile', { status: 401, message: 'Please sign in again.' });
+
+  await renderApp();
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
+});

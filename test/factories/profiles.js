@@ -1,0 +1,20 @@
+import { buildResponseBody } from '../standIn/contract';
+
+export function buildProfile(overrides) {
+  return buildResponseBody('getProfile', {
+    displayName: 'Aiko Tanaka',
+    email: 'aiko@example.com',
+    countryCode: 'JP',
+    countryName: 'Japan',
+    area: 'Tokyo',
+    areaName: 'Tokyo',
+    homeCentre: { lat: 35.68, lon: 139.76 },
+    units: 'metric',
+    language: 'en',
+    timeZone: 'Asia/Tokyo',
+    role: 'rider',
+    isDiscoverable: true,
+    isOnboarded: true,
+    ...overrides,
+  });
+}
