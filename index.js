@@ -1,0 +1,14 @@
+// First, because other modules read these globals while they load.
+import './src/platform/polyfills';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeAdapters } from './src/platform/createNativeAdapters';
+
+const platformAdapters = createNativeAdapters();
+
+function PhoneApp() {
+  return <App platformAdapters={platformAdapters} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);
