@@ -9,3 +9,7 @@ beforeEach(() => {
   Linking.getInitialURL.mockResolvedValue(null);
   Linking.addEventListener.mockReturnValue({ remove() {} });
 });
+
+// RTK Query's cache expiry timers would keep Jest running for minutes after the last test.
+const setReferencedTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => setReferencedTimeout(...args).unref();
