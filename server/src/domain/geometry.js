@@ -10,7 +10,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 // Douglas-Peucker is quadratic and deeply recursive on laps of a circuit; chunks bound both.
-const SIMPLIFICATION_CHUNK_POINT_COUNT = 2000;
+const SIMPLIFICATION_CHUNK_POINT_COUNT = 200;
 const INITIAL_TOLERANCE_M = 2;
 const THUMBNAIL_POINT_COUNT = 60;
 

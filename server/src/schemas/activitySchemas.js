@@ -17,14 +17,28 @@ export const MAX_ACTIVITY_BODY_BYTES = 10 * 1024 * 1024;
 const recordingSourceSchema = z.enum(['gpx', 'fit', 'tcx']);
 const rideTypeSchema = z.enum(['standard', 'virtual', 'ebike']);
 
+// An array of `valueSchema` would report an issue for each of up to millions of invalid values.
+function createColumnSchema(valueSchema, type) {
+  return z
+    .array(z.unknown().meta({ type }))
+    .refine(
+      values => values.every(value => valueSchema.safeParse(value).success),
+      'Holds an invalid value',
+    );
+}
+
+const deltaColumnSchema = createColumnSchema(z.int(), 'integer');
+const elevationColumnSchema = createColumnSchema(
+  z.number().min(-MAX_ABSOLUTE_ELEVATION_M).max(MAX_ABSOLUTE_ELEVATION_M).nullable(),
+  ['number', 'null'],
+);
+
 const uploadedSegmentSchema = z
   .object({
-    latDeltas: z.array(z.int()).describe('In units of 1e-7 degrees'),
-    lonDeltas: z.array(z.int()).describe('In units of 1e-7 degrees'),
-    timeDeltasMs: z.array(z.int()).describe('From the Unix epoch'),
-    elevationsM: z.array(
-      z.number().min(-MAX_ABSOLUTE_ELEVATION_M).max(MAX_ABSOLUTE_ELEVATION_M).nullable(),
-    ),
+    latDeltas: deltaColumnSchema.describe('In units of 1e-7 degrees'),
+    lonDeltas: deltaColumnSchema.describe('In units of 1e-7 degrees'),
+    timeDeltasMs: deltaColumnSchema.describe('From the Unix epoch'),
+    elevationsM: elevationColumnSchema,
   })
   .refine(
     segment => Object.values(segment).every(column => column.length === segment.latDeltas.length),
@@ -35,6 +49,14 @@ const uploadedSegmentSchema = z
     description:
       'Trackpoints as columns. The first value of a delta column is absolute; each later one is the difference from the previous point.',
   });
+
+const uploadedSegmentsSchema = z
+  .array(uploadedSegmentSchema)
+  .max(MAX_SEGMENT_COUNT)
+  .refine(
+    segments => sum(segments, segment => segment.latDeltas.length) <= MAX_POINT_COUNT,
+    `Must hold at most ${MAX_POINT_COUNT} points in total`,
+  );
 
 const manualActivitySchema = z
   .object({
@@ -50,13 +72,11 @@ const recordedActivitySchema = z
   .object({
     source: recordingSourceSchema,
     rideType: rideTypeSchema.default('standard'),
-    segments: z
-      .array(uploadedSegmentSchema)
-      .max(MAX_SEGMENT_COUNT)
-      .refine(
-        segments => sum(segments, segment => segment.latDeltas.length) <= MAX_POINT_COUNT,
-        `Must hold at most ${MAX_POINT_COUNT} points in total`,
-      ),
+    // zod checks every item before the length, so an overlong array is first cut to one too many.
+    segments: z.preprocess(
+      value => (Array.isArray(value) ? value.slice(0, MAX_SEGMENT_COUNT + 1) : value),
+      uploadedSegmentsSchema,
+    ),
   })
   .meta({ id: 'NewRecordedActivity' });
 

@@ -177,6 +177,16 @@ describe('recordings', () => {
     expect(response.body.code).toBe('VALIDATION_FAILED');
   });
 
+  it('refuses a delta that is not a whole number', async () => {
+    const rider = await createRider();
+    const body = buildRecordingBody();
+    body.segments[0].latDeltas[1] = '10';
+
+    const response = await rider.post('/v1/activities', body);
+
+    expect(response.body.details).toMatchObject([{ path: 'segments.0.latDeltas' }]);
+  });
+
   it('gives the track and the elevation profile in the detail', async () => {
     const rider = await createRider();
     const points = [
