@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme/dimensions';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { RouteThumbnail } from '../RouteThumbnail';
+import { Row } from '../Row';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
+
+const THUMBNAIL_SIZE = 64;
+
+/** Opens the activity's detail. `fileName` names the file that it was just imported from. */
+export function ActivityCard({ activity, fileName, ...cardProps }) {
+  const { t } = useTranslation('activities');
+  const navigation = useNavigation();
+  const { formatDateTime, formatDistance, formatDuration, formatElevation, formatSpeed } =
+    useFormatters();
+
+  const details = [
+    formatDuration(activity.movingTimeS),
+    formatSpeed(activity.avgSpeedKmh),
+    formatElevation(activity.elevationGainM),
+  ];
+
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
+      {...cardProps}
+    >
+      <Row gap="md">
+        <RouteThumbnail
+          polyline={activity.thumbnailPolyline}
+          icon={PencilLine}
+          size={THUMBNAIL_SIZE}
+        />
+        <Column gap="none" isFlexible>
+          <Text variant="caption">{formatDateTime(activity.startedAt, activity.timeZone)}</Text>
+          <Text variant="subheading">{formatDistance(activity.distanceKm)}</Text>
+          <Text variant="secondary">{details.join(' · ')}</Text>
+        </Column>
+      </Row>
+      {Boolean(fileName) && (
+        <Row>
+          <StatusPill tone="success" icon={Check} label={t('import.counts.imported')} />
+          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
+            {fileName}
+          </Text>
+        </Row>
+      )}
+      {activity.isExcludedFromMatching && (
+        <Row>
+          <StatusPill tone="neutral" icon={EyeOff} label={t('list.leftOut')} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  fileName: { flex: 1 },
+});

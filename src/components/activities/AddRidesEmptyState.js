@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../states/EmptyState';
+
+/** An EmptyState whose actions lead to the import and to manual entry. */
+export function AddRidesEmptyState(emptyStateProps) {
+  const { t } = useTranslation('activities');
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      action={{
+        label: t('actions.import'),
+        icon: Upload,
+        onPress: () => navigation.navigate('Import'),
+      }}
+      secondaryAction={{
+        label: t('actions.enterManually'),
+        onPress: () => navigation.navigate('ManualActivity'),
+      }}
+      {...emptyStateProps}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { api, useGetActivityQuery } from './api';
+import { isUnanswered } from './sendRequest';
+import { useIsOffline } from './useIsOffline';
+import { usePagedQuery } from './usePagedQuery';
+
+// The first page is what stays readable offline.
+const LIST_ARGS = { limit: 100 };
+
+export function useActivityList() {
+  return usePagedQuery(api.endpoints.listActivities, LIST_ARGS);
+}
+
+/** Offline, an activity that was never opened is shown from its row in the list. */
+export function useActivityDetail(id) {
+  const query = useGetActivityQuery({ id });
+  const { currentData: firstPage } = api.endpoints.listActivities.useQueryState(LIST_ARGS);
+  const isUnreachable = useIsOffline() || isUnanswered(query.error);
+
+  const summary = firstPage?.items.find(activity => activity.id === id);
+  if (query.currentData || !summary || !isUnreachable) {
+    return query;
+  }
+  return {
+    ...query,
+    currentData: { ...summary, trackPolyline: summary.thumbnailPolyline, elevationProfile: null },
+  };
+}

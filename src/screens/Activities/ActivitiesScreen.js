@@ -1,0 +1,89 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { DeleteActivitySheet } from '../../components/activities/DeleteActivitySheet';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { PagedList } from '../../components/states/PagedList';
+import { useActivityList } from '../../data/activityQueries';
+import { useActivityQueue } from '../../data/activityQueue';
+import { useFormatters } from '../../i18n/useFormatters';
+import { QueuedActivityCard } from './QueuedActivityCard';
+import { SwipeableActivityCard } from './SwipeableActivityCard';
+
+// Each row holds a gesture handler and an SVG line, so only two screens each way stay mounted.
+const MOUNTED_SCREEN_COUNT = 5;
+
+export function ActivitiesScreen({ navigation }) {
+  const { t } = useTranslation('activities');
+  const { formatMonth, getMonthKey } = useFormatters();
+  const query = useActivityList();
+  const { entries: queuedEntries, removeEntry } = useActivityQueue();
+  const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
+  const [deletion, setDeletion] = useState(null);
+  const handleDelete = useCallback(activity => setDeletion({ activity, isVisible: true }), []);
+
+  const hasQueuedEntries = queuedEntries.length > 0;
+  const addOptions = [
+    { value: 'Import', label: t('actions.import'), icon: Upload },
+    { value: 'ManualActivity', label: t('actions.enterManually'), icon: PencilLine },
+  ];
+  const queueSection = (
+    <>
+      <SectionHeader title={t('queue.title')} />
+      {queuedEntries.map(entry => (
+        <QueuedActivityCard key={entry.id} entry={entry} onDiscard={removeEntry} />
+      ))}
+    </>
+  );
+  const emptyState = (
+    <AddRidesEmptyState title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+  );
+
+  return (
+    <StackScreen
+      title={t('list.title')}
+      isScrollable={false}
+      actions={
+        <IconButton
+          variant="inverse"
+          icon={Plus}
+          label={t('list.add')}
+          onPress={() => setIsAddMenuVisible(true)}
+        />
+      }
+    >
+      <PagedList
+        testID="activity-list"
+        query={query}
+        header={hasQueuedEntries ? queueSection : null}
+        empty={hasQueuedEntries ? null : emptyState}
+        skeleton={<CardSkeleton count={5} />}
+        getSectionTitle={activity =>
+          formatMonth(getMonthKey(activity.startedAt, activity.timeZone))
+        }
+        renderItem={({ item }) => <SwipeableActivityCard activity={item} onDelete={handleDelete} />}
+        windowSize={MOUNTED_SCREEN_COUNT}
+      />
+      <OptionSheet
+        isVisible={isAddMenuVisible}
+        title={t('list.add')}
+        options={addOptions}
+        onSelect={screenName => navigation.navigate(screenName)}
+        onClose={() => setIsAddMenuVisible(false)}
+      />
+      {deletion && (
+        <DeleteActivitySheet
+          {...deletion}
+          onClose={() => setDeletion({ ...deletion, isVisible: false })}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ActivityCard } from '../../components/activities/ActivityCard';
+import { Icon } from '../../components/Icon';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+/** Asks for deletion on a swipe to the left, a long press, or the screen reader's Delete action. */
+export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activity, onDelete }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeable = useRef(null);
+
+  function handleSwipe() {
+    swipeable.current.close();
+    onDelete(activity);
+  }
+
+  function renderDeleteAction() {
+    return (
+      <View aria-hidden style={styles.deleteAction}>
+        <Icon icon={Trash} size={22} color="onFill" />
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootFriction={8}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={handleSwipe}
+    >
+      <ActivityCard
+        activity={activity}
+        accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+        onAccessibilityAction={() => onDelete(activity)}
+        onLongPress={() => onDelete(activity)}
+      />
+    </Swipeable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  deleteAction: {
+    width: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.dangerFill,
+  },
+}));

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { RouteMap } from '../../components/map/RouteMap';
+import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
+import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { isUnavailable } from '../../components/states/isUnavailable';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useActivityDetail } from '../../data/activityQueries';
+import { useFormatters } from '../../i18n/useFormatters';
+import { ActivityHeadline } from './ActivityHeadline';
+import { ActivityOptions } from './ActivityOptions';
+import { getTitleKey } from './getTitleKey';
+
+const MAP_PADDING = { top: 64, right: 64, bottom: 52, left: 64 };
+
+export function ActivityDetailScreen({ route }) {
+  const { t } = useTranslation('activities');
+  const { formatDuration } = useFormatters();
+  const query = useActivityDetail(route.params.activityId);
+
+  const activity = query.currentData;
+  const screenProps = { updatedAt: query.updatedAt, onRefresh: query.refetch };
+
+  if (!activity || isUnavailable(query.error)) {
+    return (
+      <StackScreen title={t('detail.title')}>
+        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+      </StackScreen>
+    );
+  }
+
+  const headline = <ActivityHeadline activity={activity} />;
+  const details = (
+    <>
+      <Card>
+        <DetailRow label={t('manual.movingTime')} value={formatDuration(activity.movingTimeS)} />
+        <DetailRow label={t('detail.source')} value={t(`detail.sources.${activity.source}`)} />
+      </Card>
+      <ActivityOptions activity={activity} />
+    </>
+  );
+
+  if (!activity.trackPolyline) {
+    return (
+      <HeroDetailScreen title={t('detail.title')} hero={headline} {...screenProps}>
+        {details}
+      </HeroDetailScreen>
+    );
+  }
+  return (
+    <MapDetailScreen
+      title={t(getTitleKey(activity))}
+      map={<RouteMap polyline={activity.trackPolyline} padding={MAP_PADDING} style={styles.map} />}
+      {...screenProps}
+    >
+      {headline}
+      {details}
+    </MapDetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ElevationProfile } from '../../components/charts/ElevationProfile';
+import { Column } from '../../components/Column';
+import { StatisticRow } from '../../components/StatisticRow';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { getTitleKey } from './getTitleKey';
+
+export function ActivityHeadline({ activity }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+
+  const statistics = [
+    { label: t('statistics.distance'), quantity: 'distance', value: activity.distanceKm },
+    { label: t('statistics.pace'), quantity: 'speed', value: activity.avgSpeedKmh },
+    { label: t('statistics.climb'), quantity: 'elevation', value: activity.elevationGainM },
+  ];
+
+  return (
+    <Column>
+      <Column gap="none">
+        <Text variant="caption">{formatDateTime(activity.startedAt, activity.timeZone)}</Text>
+        <Text variant="heading" role="heading">
+          {t(getTitleKey(activity))}
+        </Text>
+      </Column>
+      <StatisticRow statistics={statistics} />
+      {activity.elevationProfile && (
+        <ElevationProfile elevationsM={activity.elevationProfile} height={64} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { DeleteActivitySheet } from '../../components/activities/DeleteActivitySheet';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { SwitchRow } from '../../components/SwitchRow';
+import { api } from '../../data/api';
+import { useWrite } from '../../data/useWrite';
+
+export function ActivityOptions({ activity }) {
+  const { t } = useTranslation('activities');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const offlineReason = useOfflineReason();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [updateActivity, update] = useWrite(api.endpoints.updateActivity, {
+    // The switch would otherwise flick back until the refetch arrives.
+    onSuccess: saved =>
+      dispatch(api.util.updateQueryData('getActivity', { id: saved.id }, () => saved)),
+  });
+
+  const { isExcludedFromMatching } = update.isLoading ? update.originalArgs.body : activity;
+
+  function handleExclusionChange(isExcluded) {
+    updateActivity({ id: activity.id, body: { isExcludedFromMatching: isExcluded } });
+  }
+
+  return (
+    <>
+      <RowGroup footnote={t('detail.privacy')}>
+        <SwitchRow
+          icon={EyeOff}
+          title={t('detail.leaveOut')}
+          subtitle={offlineReason ?? t('detail.leaveOutHint')}
+          value={isExcludedFromMatching}
+          isDisabled={Boolean(offlineReason) || update.isLoading}
+          onChange={handleExclusionChange}
+        />
+        <ListRow
+          icon={Trash}
+          title={t('detail.delete')}
+          isDestructive
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </RowGroup>
+      <DeleteActivitySheet
+        activity={activity}
+        isVisible={isConfirmingDeletion}
+        onClose={() => setIsConfirmingDeletion(false)}
+        onDeleted={() => navigation.goBack()}
+      />
+    </>
+  );
+}

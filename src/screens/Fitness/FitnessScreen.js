@@ -1,0 +1,98 @@
+import Eye from 'lucide-react-native/icons/eye';
+import List from 'lucide-react-native/icons/list';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
+import { FitnessHeroSkeleton } from '../../components/activities/FitnessHeroSkeleton';
+import { HeroCard } from '../../components/HeroCard';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { QueryContent } from '../../components/states/QueryContent';
+import { Text } from '../../components/Text';
+import { useGetFitnessProfileQuery } from '../../data/api';
+import { useFormatters } from '../../i18n/useFormatters';
+import { HabitsCard } from './HabitsCard';
+import { PaceTrendCard } from './PaceTrendCard';
+import { WeeklyDistanceCard } from './WeeklyDistanceCard';
+
+function FitnessContent({ profile, onOpenActivities }) {
+  const { t } = useTranslation('activities');
+  const { formatPaceBand, formatSpeed } = useFormatters();
+
+  const { speedBeforeBreakKmh, paceRange, paceTrend } = profile;
+
+  return (
+    <>
+      <HeroCard>
+        <FitnessHeadline profile={profile} />
+        <Text variant="secondary">{t('fitness.paceExplanation')}</Text>
+      </HeroCard>
+      {speedBeforeBreakKmh !== null && (
+        <Notice
+          tone="warning"
+          icon={Sprout}
+          title={t('fitness.easedTitle')}
+          message={t('fitness.easedMessage', {
+            previousSpeed: formatSpeed(speedBeforeBreakKmh),
+            speed: formatSpeed(profile.ftpProxySpeedKmh),
+          })}
+        />
+      )}
+      <WeeklyDistanceCard weeklyDistances={profile.weeklyDistances} />
+      {paceTrend.length > 0 && <PaceTrendCard paceTrend={paceTrend} />}
+      <HabitsCard
+        preferredDays={profile.preferredDays}
+        preferredStartHour={profile.preferredStartHour}
+      />
+      <RowGroup footnote={t('fitness.privacy')}>
+        <ListRow
+          icon={Eye}
+          title={t('fitness.publicRange')}
+          value={formatPaceBand(paceRange.minKmh, paceRange.maxKmh)}
+        />
+        <ListRow
+          icon={List}
+          title={t('list.title')}
+          subtitle={t('fitness.activitiesHint')}
+          onPress={onOpenActivities}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function FitnessScreen({ navigation }) {
+  const { t } = useTranslation('activities');
+  const query = useGetFitnessProfileQuery();
+
+  const skeleton = (
+    <>
+      <FitnessHeroSkeleton />
+      <CardSkeleton />
+    </>
+  );
+
+  return (
+    <StackScreen title={t('fitness.title')} onRefresh={query.refetch}>
+      <QueryContent
+        query={query}
+        skeleton={skeleton}
+        isEmpty={profile => profile.ftpProxySpeedKmh === null}
+        empty={
+          <AddRidesEmptyState title={t('fitness.emptyTitle')} message={t('fitness.emptyMessage')} />
+        }
+      >
+        {profile => (
+          <FitnessContent
+            profile={profile}
+            onOpenActivities={() => navigation.navigate('Activities')}
+          />
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Globe from 'lucide-react-native/icons/globe';
+import Watch from 'lucide-react-native/icons/watch';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { EmptyState } from '../../components/states/EmptyState';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+
+const EXPORT_GUIDES = [
+  { name: 'strava', icon: Globe },
+  { name: 'garmin', icon: Watch },
+  { name: 'other', icon: Gauge },
+];
+
+export function ImportIntro({ onChooseFiles, onEnterManually }) {
+  const { t } = useTranslation('activities');
+  const offlineReason = useOfflineReason();
+
+  return (
+    <>
+      <EmptyState
+        variant="hero"
+        illustration="upload"
+        title={t('import.introTitle')}
+        message={t('import.introMessage')}
+        action={{
+          label: t('import.chooseFiles'),
+          icon: FolderOpen,
+          disabledReason: offlineReason,
+          onPress: onChooseFiles,
+        }}
+        secondaryAction={{ label: t('actions.enterManually'), onPress: onEnterManually }}
+      />
+      <RowGroup title={t('import.guidesTitle')} footnote={t('import.privacy')}>
+        {EXPORT_GUIDES.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`import.guides.${name}.title`)}
+            subtitle={t(`import.guides.${name}.steps`)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

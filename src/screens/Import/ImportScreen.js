@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useToast } from '../../components/useToast';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { ImportIntro } from './ImportIntro';
+import { ImportResults } from './ImportResults';
+import { useActivityImport } from './useActivityImport';
+
+export function ImportScreen({ navigation }) {
+  const { t } = useTranslation('activities');
+  const { documentPicker } = usePlatformAdapters();
+  const { showErrorToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const { entries, pendingEntries, progress, importFiles, resumeImport, cancelImport } =
+    useActivityImport();
+  const { discardSheet } = useDiscardConfirmation(progress !== null, 'activities:import.leave');
+
+  async function handleChooseFiles() {
+    try {
+      const files = await documentPicker.pickFiles({ allowMultiple: true });
+      if (files.length > 0) {
+        await importFiles(files);
+      }
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  function renderFooter() {
+    if (progress) {
+      return <Button variant="secondary" label={t('import.cancel')} onPress={cancelImport} />;
+    }
+    return (
+      <>
+        {pendingEntries.length > 0 ? (
+          <Button
+            label={t('import.resume', { count: pendingEntries.length })}
+            disabledReason={offlineReason}
+            onPress={resumeImport}
+          />
+        ) : (
+          <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+        )}
+        <Button
+          variant="ghost"
+          label={t('import.chooseMore')}
+          isDisabled={Boolean(offlineReason)}
+          onPress={handleChooseFiles}
+        />
+      </>
+    );
+  }
+
+  if (entries.length === 0) {
+    return (
+      <StackScreen title={t('import.title')}>
+        <ImportIntro
+          onChooseFiles={handleChooseFiles}
+          onEnterManually={() => navigation.replace('ManualActivity')}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen title={t('import.title')} isScrollable={false} footer={renderFooter()}>
+      <ImportResults
+        entries={entries}
+        progress={progress}
+        interruptionError={pendingEntries[0]?.apiError}
+      />
+      {discardSheet}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '../../components/charts/ProgressBar';
+import { HeroCard } from '../../components/HeroCard';
+import { StatisticRow } from '../../components/StatisticRow';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+
+const COUNTED_STATUSES = ['imported', 'duplicate', 'failed'];
+
+export function ImportSummary({ entries, progress }) {
+  const { t } = useTranslation('activities');
+  const { formatNumber } = useFormatters();
+
+  const countEntries = status => entries.filter(entry => entry.status === status).length;
+  const statistics = COUNTED_STATUSES.map(status => ({
+    label: t(`import.counts.${status}`),
+    value: formatNumber(countEntries(status)),
+  }));
+
+  function formatHeading() {
+    if (progress) {
+      return t('import.running', { position: progress.index + 1, total: progress.fileCount });
+    }
+    if (countEntries('pending') > 0) {
+      return t('import.stopped');
+    }
+    const count = countEntries('imported');
+    return count > 0 ? t('import.finished', { count }) : t('import.nothingAdded');
+  }
+
+  return (
+    <HeroCard>
+      <Text variant="heading" role="heading" aria-live="polite">
+        {formatHeading()}
+      </Text>
+      {progress && (
+        <ProgressBar
+          label={t('import.title')}
+          fraction={(progress.index + progress.fileFraction) / progress.fileCount}
+        />
+      )}
+      <StatisticRow statistics={statistics} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,30 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Column';
+import { HeroCard } from '../../components/HeroCard';
+import { Row } from '../../components/Row';
+import { Statistic } from '../../components/Statistic';
+import { Text } from '../../components/Text';
+import { computeAverageSpeedKmh } from './manualActivityForm';
+
+/** Shows the pace that the typed values give, so that a slip is seen before it is saved. */
+export function AveragePacePreview({ control, schema }) {
+  const { t } = useTranslation('activities');
+  const { data: body } = schema.safeParse(useWatch({ control }));
+
+  return (
+    <HeroCard isCompact>
+      <Row gap="xl">
+        <Statistic
+          label={t('common:statistics.pace')}
+          quantity="speed"
+          value={body ? computeAverageSpeedKmh(body) : '–'}
+          size="medium"
+        />
+        <Column isFlexible>
+          <Text variant="secondary">{t('manual.paceHint')}</Text>
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}
