@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import '../i18n/i18n';
+import { RangeSlider } from './RangeSlider';
+
+/** The track is 200 points long, so each unit is 10 points. */
+function renderSlider(values) {
+  const onChange = jest.fn();
+  render(<RangeSlider label="Pace" min={15} max={35} values={values} onChange={onChange} />);
+  fireThumbEvent('Pace, minimum', 'layout', { layout: { width: 228, height: 44 } });
+  return onChange;
+}
+
+function fireThumbEvent(label, eventName, nativeEvent) {
+  fireEvent(screen.getByLabelText(label), eventName, { nativeEvent });
+}
+
+function dragThumb(label, offsetX) {
+  fireThumbEvent(label, 'responderGrant', { pageX: 100 });
+  fireThumbEvent(label, 'responderMove', { pageX: 100 + offsetX });
+}
+
+it('snaps a drag to the nearest step', () => {
+  const onChange = renderSlider([22, 26]);
+
+  dragThumb('Pace, maximum', 27);
+
+  expect(onChange).toHaveBeenCalledWith([22, 29]);
+});
+
+it('stops the lower thumb one step below the upper', () => {
+  const onChange = renderSlider([22, 26]);
+
+  dragThumb('Pace, minimum', 150);
+
+  expect(onChange).toHaveBeenCalledWith([25, 26]);
+});
+
+it("moves one step for a screen reader's decrement action", () => {
+  const onChange = renderSlider([22, 26]);
+
+  fireThumbEvent('Pace, minimum', 'accessibilityAction', { actionName: 'decrement' });
+
+  expect(onChange).toHaveBeenCalledWith([21, 26]);
+});
