@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { decodePolyline } from '../../src/domain/geometry.js';
 import { buildRoad, importRoads, parsePoints, previewMapRoute } from '../factories/osmExtracts.js';
@@ -88,6 +89,20 @@ describe('straight legs', () => {
 });
 
 describe('limits', () => {
+  it('refuses a route of over 60,000 road points', async () => {
+    await importRoads(
+      buildRoad(
+        range(1001)
+          .map(x => `${x},0`)
+          .join(' '),
+      ),
+    );
+
+    const error = await previewMapRoute(Array(31).fill('0,0 1000,0').join(' '));
+
+    expect(error.code).toBe('TOO_MANY_ROAD_POINTS');
+  });
+
   it.each([1, 101])('refuses %d waypoints', async waypointCount => {
     const rider = await createRider();
     const waypoints = Array(waypointCount).fill({ lat: 35, lon: 139 });

@@ -1,4 +1,5 @@
 import { deserialize } from 'node:v8';
+import { memoize } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 import { findVertex, getOppositeArc, getVertexPoint } from './roadTile.js';
 import { getTileId } from './tileGrid.js';
@@ -8,10 +9,32 @@ import { getTileId } from './tileGrid.js';
  * @typedef {object} Label
  * @property {import('./roadTile.js').RoadTile} tile
  * @property {number} vertex
+ * @property {{lat: number, lon: number}} point
  * @property {number} cost
+ * @property {number} [priority] The cost plus the estimate of what remains.
  * @property {Label} [previous]
  * @property {number} [arc] The arc of `previous.tile` that leads here.
  */
+
+// Lower than any cost, so that no later label replaces a settled vertex's.
+const SETTLED = -Infinity;
+
+/** Returns `getCosts(tile)`, which gives the lowest cost so far of each vertex of the tile. */
+function createCostTable() {
+  const createCosts = tile => new Float64Array(tile.vertexLats.length).fill(Infinity);
+  return memoize(createCosts, { getCacheKey: tile => tile.id });
+}
+
+function visitNeighbours(label, isReversed, visitLabel) {
+  const { tile } = label;
+  const endIndex = tile.vertexArcOffsets[label.vertex + 1];
+  for (let index = tile.vertexArcOffsets[label.vertex]; index < endIndex; index += 1) {
+    const arc = tile.outgoingArcs[index];
+    const vertex = tile.arcTargets[arc];
+    const cost = label.cost + tile.arcCosts[isReversed ? getOppositeArc(arc) : arc];
+    visitLabel({ tile, vertex, point: getVertexPoint(tile, vertex), cost, previous: label, arc });
+  }
+}
 
 /** The part of the road graph that one leg needs. A tile is loaded when it is first reached. */
 export class RoadGraph {
@@ -34,6 +57,11 @@ export class RoadGraph {
     return this.#tilesById.get(tileId);
   }
 
+  releaseTiles() {
+    this.#tilesById.clear();
+    this.loadedByteCount = 0;
+  }
+
   /**
    * Yields each reachable vertex once, as a label in the tile that contains it, in order of cost
    * plus `estimateCost(point)`: A*, or Dijkstra's algorithm without an estimate.
@@ -42,38 +70,29 @@ export class RoadGraph {
    */
   async *expandVertices(origins, { estimateCost = () => 0, isReversed = false }) {
     const queue = new FlatQueue();
-    const enqueueLabel = label =>
-      queue.push(label, label.cost + estimateCost(getVertexPoint(label.tile, label.vertex)));
-    const settledFlagsByTile = new Map();
+    const getCosts = createCostTable();
+    function enqueueLabel(label) {
+      const costs = getCosts(label.tile);
+      if (label.cost < costs[label.vertex]) {
+        costs[label.vertex] = label.cost;
+        label.priority = label.cost + estimateCost(label.point);
+        queue.push(label, label.priority);
+      }
+    }
     origins.forEach(enqueueLabel);
 
     while (queue.length > 0) {
       const label = queue.pop();
-      const point = getVertexPoint(label.tile, label.vertex);
-      if (getTileId(point) !== label.tile.id) {
-        label.tile = await this.getTile(getTileId(point));
-        label.vertex = findVertex(label.tile, point);
+      const tileId = getTileId(label.point);
+      if (tileId !== label.tile.id) {
+        label.tile = await this.getTile(tileId);
+        label.vertex = findVertex(label.tile, label.point);
       }
-
-      const { tile, vertex } = label;
-      if (!settledFlagsByTile.has(tile)) {
-        settledFlagsByTile.set(tile, new Uint8Array(tile.vertexLats.length));
-      }
-      const settledFlags = settledFlagsByTile.get(tile);
-      if (settledFlags[vertex]) {
-        continue;
-      }
-      settledFlags[vertex] = 1;
-      yield label;
-
-      const endIndex = tile.vertexArcOffsets[vertex + 1];
-      for (let index = tile.vertexArcOffsets[vertex]; index < endIndex; index += 1) {
-        const arc = tile.outgoingArcs[index];
-        const target = tile.arcTargets[arc];
-        const cost = label.cost + tile.arcCosts[isReversed ? getOppositeArc(arc) : arc];
-        if (cost < Infinity && !settledFlags[target]) {
-          enqueueLabel({ tile, vertex: target, cost, previous: label, arc });
-        }
+      const costs = getCosts(label.tile);
+      if (costs[label.vertex] !== SETTLED) {
+        costs[label.vertex] = SETTLED;
+        yield label;
+        visitNeighbours(label, isReversed, enqueueLabel);
       }
     }
   }

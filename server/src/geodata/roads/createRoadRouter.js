@@ -1,18 +1,22 @@
-import { pairs } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 import { LRUCache } from 'lru-cache';
 import { Piscina } from 'piscina';
 import { createDatabase } from '../../database/createDatabase.js';
 import { HttpError } from '../../HttpError.js';
 import { getRoadDataVersion } from '../../repositories/roadRepository.js';
 
+// A busy worker takes some 60 MB. Routing scales with the number of server processes.
 const WORKER_COUNT = 1;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
-const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 8 };
+const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 48, maxYoungGenerationSizeMb: 8 };
 const MAX_QUEUED_LEG_COUNT = 50;
 const ROUTE_TIMEOUT_MS = 10_000;
-const CACHED_POINT_COUNT = 50_000;
+const CACHED_POINT_COUNT = 30_000;
+const MAX_ROUTE_POINT_COUNT = 60_000;
 
-/** Routes in worker threads, so that a long search does not delay other requests. */
+const countPoints = leg => leg.points?.length ?? 1;
+
+/** Routes in a worker thread, so that a long search does not delay other requests. */
 export function createRoadRouter({ databaseUrl, logger }) {
   // Callers may hold a connection of the server's pool, so waiting for another could deadlock.
   const database = createDatabase({ databaseUrl, logger });
@@ -29,7 +33,7 @@ export function createRoadRouter({ databaseUrl, logger }) {
   // The route editor sends every waypoint after each edit, which changes at most two legs.
   const legCache = new LRUCache({
     maxSize: CACHED_POINT_COUNT,
-    sizeCalculation: leg => leg.points?.length ?? 1,
+    sizeCalculation: countPoints,
   });
 
   async function findLeg(task) {
@@ -58,6 +62,9 @@ export function createRoadRouter({ databaseUrl, logger }) {
         throw new HttpError(503, 'ROUTING_BUSY');
       }
       legs.push(await findLeg({ from, to, dataVersion }));
+      if (sum(legs, countPoints) > MAX_ROUTE_POINT_COUNT) {
+        throw new HttpError(422, 'TOO_MANY_ROAD_POINTS', { field: 'waypoints' });
+      }
     }
     return legs;
   }

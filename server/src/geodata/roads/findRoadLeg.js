@@ -1,5 +1,5 @@
 import { computeDistanceM } from '../../domain/geometry.js';
-import { getArcPoints, getVertexPoint } from './roadTile.js';
+import { getArcPoints } from './roadTile.js';
 import {
   computePartialArcCost,
   listAccessLabels,
@@ -8,13 +8,14 @@ import {
 } from './snapToRoad.js';
 
 const MAX_LEG_DISTANCE_M = 80_000;
-// Bounds the memory and time of a search for a destination that cannot be reached.
-const MAX_SEARCH_BYTE_COUNT = 24 * 1024 * 1024;
+// Bounds the memory and time of one search.
+const MAX_SEARCH_BYTE_COUNT = 20 * 1024 * 1024;
 
-// No road costs under 1 a metre, so a weight of 1 gives the cheapest path. A weight of w gives one
-// at most w times as costly, and keeps the search for a long leg in a corridor.
-const MAX_HEURISTIC_WEIGHT = 1.5;
-const HEURISTIC_WEIGHT_PER_M = 0.000_015;
+// No road costs under 1 a metre, so a heuristic weight of 1 gives the cheapest path. A weight of w
+// gives one at most w times as costly, and keeps the search for a long leg in a corridor.
+const MAX_INITIAL_WEIGHT = 1.5;
+const INITIAL_WEIGHT_PER_M = 0.000_015;
+const RETRY_WEIGHTS = [2, 4];
 
 /** Returns the path that stays on the edge of both positions, if they share one. */
 function findPathWithinEdge(origin, destination) {
@@ -40,32 +41,41 @@ function collectPathPoints(lastLabel, goal) {
   return [label.points, ...sections.reverse()].flat();
 }
 
-function isAtGoal(label, goal) {
-  const point = getVertexPoint(label.tile, label.vertex);
-  const goalPoint = goal.points.at(-1);
-  return point.lat === goalPoint.lat && point.lon === goalPoint.lon;
+function isAtGoal({ point }, goal) {
+  return point.lat === goal.point.lat && point.lon === goal.point.lon;
 }
 
-async function findPathPoints(graph, origin, destination) {
-  const distanceM = computeDistanceM(origin.point, destination.point);
-  const weight = Math.min(MAX_HEURISTIC_WEIGHT, 1 + HEURISTIC_WEIGHT_PER_M * distanceM);
-  const estimateCost = point => weight * computeDistanceM(point, destination.point);
+async function searchPath(graph, { origin, destination, heuristicWeight }) {
+  const estimateCost = point => heuristicWeight * computeDistanceM(point, destination.point);
   const origins = listAccessLabels(origin, { isReversed: false });
   const goals = listAccessLabels(destination, { isReversed: true });
 
   let bestPath = findPathWithinEdge(origin, destination) ?? { cost: Infinity };
   for await (const label of graph.expandVertices(origins, { estimateCost })) {
-    const estimatedCost = label.cost + estimateCost(getVertexPoint(label.tile, label.vertex));
-    if (estimatedCost >= bestPath.cost || graph.loadedByteCount > MAX_SEARCH_BYTE_COUNT) {
+    if (label.priority >= bestPath.cost || graph.loadedByteCount > MAX_SEARCH_BYTE_COUNT) {
       break;
     }
     for (const goal of goals) {
-      if (label.cost + goal.cost < bestPath.cost && isAtGoal(label, goal)) {
+      if (isAtGoal(label, goal) && label.cost + goal.cost < bestPath.cost) {
         bestPath = { cost: label.cost + goal.cost, points: collectPathPoints(label, goal) };
       }
     }
   }
   return bestPath.cost < Infinity ? bestPath.points : null;
+}
+
+/** A search that reaches the memory limit is repeated with a higher weight. */
+async function findPathPoints(graph, origin, destination) {
+  const distanceM = computeDistanceM(origin.point, destination.point);
+  const initialWeight = Math.min(MAX_INITIAL_WEIGHT, 1 + INITIAL_WEIGHT_PER_M * distanceM);
+  for (const heuristicWeight of [initialWeight, ...RETRY_WEIGHTS]) {
+    const points = await searchPath(graph, { origin, destination, heuristicWeight });
+    if (points || graph.loadedByteCount <= MAX_SEARCH_BYTE_COUNT) {
+      return points;
+    }
+    graph.releaseTiles();
+  }
+  return null;
 }
 
 /**

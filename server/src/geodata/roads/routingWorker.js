@@ -5,7 +5,7 @@ import { findRoadTileBytes } from '../../repositories/roadRepository.js';
 import { findRoadLeg } from './findRoadLeg.js';
 import { RoadGraph } from './RoadGraph.js';
 
-const TILE_CACHE_BYTE_COUNT = 12 * 1024 * 1024;
+const TILE_CACHE_BYTE_COUNT = 8 * 1024 * 1024;
 
 // A lost connection fails the leg that needed it, and the request handler logs that error.
 const database = createDatabase({ databaseUrl: workerData.databaseUrl, logger: { warn() {} } });

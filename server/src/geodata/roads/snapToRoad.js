@@ -96,6 +96,7 @@ export function listAccessLabels(position, { isReversed }) {
     .map(({ arc, points, lengthM }) => ({
       tile: position.tile,
       vertex: position.tile.arcTargets[arc],
+      point: points.at(-1),
       cost: computePartialArcCost(position, isReversed ? getOppositeArc(arc) : arc, lengthM),
       points,
     }))
