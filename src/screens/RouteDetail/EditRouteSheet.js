@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { createMeasurementSchema, createTextSchema } from '../../components/form/fieldSchemas';
+import { FormNumberField } from '../../components/form/FormNumberField';
+import { FormTextField } from '../../components/form/FormTextField';
+import { Sheet } from '../../components/sheets/Sheet';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useToast } from '../../components/useToast';
+import { api } from '../../data/api';
+import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
+import { useWrite } from '../../data/useWrite';
+import { useFormatters } from '../../i18n/useFormatters';
+
+const LIMITS = FIELD_LIMITS.updateRoute;
+
+function createFormSchema(formatters) {
+  return z.object({
+    name: createTextSchema(LIMITS.name),
+    elevationGainM: createMeasurementSchema({
+      ...LIMITS.elevationGainM,
+      quantity: 'elevation',
+      formatters,
+      emptyValue: null,
+    }),
+  });
+}
+
+/** Stays mounted while it is closed, so that dismissing it does not lose typed text. */
+export function EditRouteSheet({ route, isVisible, onClose }) {
+  const { t } = useTranslation('routes');
+  const formatters = useFormatters();
+  const { showToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createFormSchema(formatters)),
+    defaultValues: {
+      name: route.name,
+      elevationGainM: formatters.formatFieldText('elevation', route.elevationGainM),
+    },
+  });
+  const [updateRoute, { isLoading, error }] = useWrite(api.endpoints.updateRoute, {
+    showsErrorToast: false,
+    onSuccess: handleSaved,
+  });
+
+  const isClimbingEditable = route.elevationProfile === null;
+
+  const submitForm = handleSubmit(values =>
+    updateRoute({ id: route.id, body: isClimbingEditable ? values : { name: values.name } }),
+  );
+
+  function handleSaved() {
+    onClose();
+    showToast(t('edit.saved'));
+  }
+
+  const footer = (
+    <Button
+      label={t('common:actions.save')}
+      isBusy={isLoading}
+      disabledReason={offlineReason}
+      onPress={submitForm}
+    />
+  );
+  return (
+    <Sheet isVisible={isVisible} title={t('edit.title')} footer={footer} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('edit.name')}
+        maxCharacters={LIMITS.name.maxLength}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      {isClimbingEditable && (
+        <FormNumberField
+          control={control}
+          name="elevationGainM"
+          label={t('common:statistics.climb')}
+          hint={t('edit.climbHint')}
+          quantity="elevation"
+        />
+      )}
+      <ErrorNotice error={error} onRetry={submitForm} />
+    </Sheet>
+  );
+}

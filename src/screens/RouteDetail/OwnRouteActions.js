@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { DeleteRouteRow } from '../../components/routes/DeleteRouteRow';
+import { RowGroup } from '../../components/RowGroup';
+import { api } from '../../data/api';
+import { EditRouteSheet } from './EditRouteSheet';
+
+export function OwnRouteActions({ route }) {
+  const { t } = useTranslation('routes');
+  const navigation = useNavigation();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <>
+      <RowGroup title={t('detail.yourRoute')}>
+        <ListRow icon={Pencil} title={t('edit.title')} onPress={() => setIsEditing(true)} />
+        <DeleteRouteRow
+          endpoint={api.endpoints.deleteRoute}
+          routeId={route.id}
+          onDeleted={navigation.goBack}
+        />
+      </RowGroup>
+      <EditRouteSheet route={route} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+    </>
+  );
+}

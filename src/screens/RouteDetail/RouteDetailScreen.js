@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { RouteMap } from '../../components/map/RouteMap';
+import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
+import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { isUnavailable } from '../../components/states/isUnavailable';
+import { QueryContent } from '../../components/states/QueryContent';
+import { api, useGetRouteQuery } from '../../data/api';
+import { useFileExport } from '../../data/useFileExport';
+import { radii, sizes, spacing } from '../../theme/dimensions';
+import { OwnRouteActions } from './OwnRouteActions';
+import { RouteFacts } from './RouteFacts';
+import { RouteGuide } from './RouteGuide';
+import { RoutePaceCard } from './RoutePaceCard';
+import { UpcomingRides } from './UpcomingRides';
+
+function LoadedRoute({ route, query }) {
+  const { t } = useTranslation('routes');
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { exportFile, isExporting } = useFileExport(api.endpoints.exportRouteGpx);
+
+  const routeId = route.id;
+  const map = (
+    <RouteMap
+      polyline={route.polyline}
+      straightRanges={route.straightRanges}
+      markers={buildHighlightMarkers(route)}
+      padding={{ top: insets.top + sizes.touchTarget, bottom: radii.sheet + spacing.xl }}
+      attributionInset={radii.sheet}
+      style={styles.map}
+    />
+  );
+  const actions = (
+    <>
+      <IconButton
+        icon={Maximize2}
+        label={t('detail.openMap')}
+        onPress={() => navigation.navigate('RouteFullMap', { routeId })}
+      />
+      <IconButton
+        icon={Share}
+        label={t('detail.exportGpx')}
+        isBusy={isExporting}
+        onPress={() => exportFile({ id: routeId })}
+      />
+    </>
+  );
+  const footer = (
+    <Button
+      label={t('detail.useForRide')}
+      onPress={() => navigation.navigate('RideWizard', { routeId })}
+    />
+  );
+  return (
+    <MapDetailScreen
+      title={route.name}
+      map={map}
+      actions={actions}
+      footer={footer}
+      updatedAt={query.updatedAt}
+      onRefresh={query.refetch}
+    >
+      <RouteFacts route={route} />
+      <RoutePaceCard expectedPace={route.expectedPace} />
+      {route.guide && <RouteGuide guide={route.guide} safetyNotes={route.notes} />}
+      <UpcomingRides routeId={routeId} />
+      {route.canEdit && <OwnRouteActions route={route} />}
+    </MapDetailScreen>
+  );
+}
+
+export function RouteDetailScreen({ route: { params } }) {
+  const { t } = useTranslation('routes');
+  const query = useGetRouteQuery({ id: params.routeId });
+
+  if (query.currentData && !isUnavailable(query.error)) {
+    return <LoadedRoute route={query.currentData} query={query} />;
+  }
+  return (
+    <StackScreen title={t('detail.title')}>
+      <QueryContent query={query} skeleton={<DetailSkeleton />} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

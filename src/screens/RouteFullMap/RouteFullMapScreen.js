@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/Column';
+import { RouteMap } from '../../components/map/RouteMap';
+import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
+import { HighlightRow } from '../../components/routes/HighlightRow';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { useBottomClearance } from '../../components/screen/useBottomClearance';
+import { QueryContent } from '../../components/states/QueryContent';
+import { Skeleton } from '../../components/states/Skeleton';
+import { Text } from '../../components/Text';
+import { useGetRouteQuery } from '../../data/api';
+import { radii, spacing } from '../../theme/dimensions';
+
+function InteractiveRouteMap({ route }) {
+  const { t } = useTranslation('routes');
+  const bottomClearance = useBottomClearance();
+  const [selectedMarkerId, setSelectedMarkerId] = useState(null);
+
+  const markers = buildHighlightMarkers(route, selectedMarkerId);
+  const highlight = route.guide?.highlights[selectedMarkerId];
+
+  return (
+    <Column isFlexible style={[styles.content, { paddingBottom: bottomClearance }]}>
+      <RouteMap
+        polyline={route.polyline}
+        straightRanges={route.straightRanges}
+        markers={markers}
+        isInteractive
+        onMarkerPress={setSelectedMarkerId}
+        style={styles.map}
+      />
+      {highlight && (
+        <RowGroup>
+          <HighlightRow highlight={highlight} index={Number(selectedMarkerId)} />
+        </RowGroup>
+      )}
+      {!highlight && markers.length > 0 && (
+        <Text variant="secondary" align="center">
+          {t('detail.tapHighlight')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function RouteFullMapScreen({ route: { params } }) {
+  const query = useGetRouteQuery({ id: params.routeId });
+
+  return (
+    <StackScreen title={query.currentData?.name} isScrollable={false}>
+      <QueryContent query={query} skeleton={<Skeleton style={styles.map} />}>
+        {route => <InteractiveRouteMap route={route} />}
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.sm },
+  map: { flex: 1, borderRadius: radii.hero },
+});

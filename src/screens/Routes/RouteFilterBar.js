@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { MenuChip } from '../../components/MenuChip';
+import { useRouteOptions } from '../../components/routes/useRouteOptions';
+import { useToast } from '../../components/useToast';
+import { api } from '../../data/api';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { usePagedQuery } from '../../data/usePagedQuery';
+import { useFormatters } from '../../i18n/useFormatters';
+import { DISTANCE_RANGES, NO_FILTERS, hasActiveFilter } from './routeFilters';
+
+export function RouteFilterBar({ filters, onChange }) {
+  const { t } = useTranslation('routes');
+  const { units, getUnitLabel } = useFormatters();
+  const { geolocation } = usePlatformAdapters();
+  const { showToast } = useToast();
+  const { difficultyOptions, tagOptions } = useRouteOptions();
+  const { firstPage } = usePagedQuery(api.endpoints.listCuratedRoutes);
+
+  const areaOptions =
+    firstPage?.areas.map(({ area, name }) => ({ value: area, label: name })) ?? [];
+  const distanceOptions = DISTANCE_RANGES[units].map((range, index) => ({
+    value: index,
+    label: t(getDistanceLabelKey(range), { ...range, unit: getUnitLabel('distance') }),
+  }));
+
+  function changeFilters(changes) {
+    onChange(currentFilters => ({ ...currentFilters, ...changes }));
+  }
+
+  // A position can take seconds to arrive, so the list sorts by the rider's home until it does.
+  async function sortByNearest() {
+    changeFilters({ origin: {} });
+    const position = await geolocation.getCurrentPosition();
+    if (position) {
+      onChange(current => (current.origin ? { ...current, origin: position } : current));
+    } else {
+      showToast(t('filters.nearHome'));
+    }
+  }
+
+  return (
+    <ChipRow>
+      <Chip
+        label={t('filters.all')}
+        isSelected={!hasActiveFilter(filters)}
+        onPress={() => onChange(NO_FILTERS)}
+      />
+      <Chip
+        label={t('filters.nearMe')}
+        isSelected={filters.origin !== null}
+        onPress={filters.origin ? () => changeFilters({ origin: null }) : sortByNearest}
+      />
+      <Chip
+        label={t('filters.easy')}
+        isSelected={filters.isEasy}
+        onPress={() => changeFilters({ isEasy: !filters.isEasy, difficulty: null })}
+      />
+      <MenuChip
+        label={t('filters.area')}
+        anyLabel={t('filters.anyArea')}
+        options={areaOptions}
+        value={filters.area}
+        onChange={area => changeFilters({ area })}
+      />
+      <MenuChip
+        label={t('common:statistics.distance')}
+        anyLabel={t('filters.anyDistance')}
+        options={distanceOptions}
+        value={filters.distanceIndex}
+        onChange={distanceIndex => changeFilters({ distanceIndex })}
+      />
+      <MenuChip
+        label={t('difficulty')}
+        anyLabel={t('filters.anyDifficulty')}
+        options={difficultyOptions}
+        value={filters.difficulty}
+        onChange={difficulty => changeFilters({ difficulty, isEasy: false })}
+      />
+      {tagOptions.map(({ value, label }) => (
+        <Chip
+          key={value}
+          label={label}
+          isSelected={filters.tag === value}
+          onPress={() => changeFilters({ tag: filters.tag === value ? null : value })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+function getDistanceLabelKey({ min, max }) {
+  if (min && max) {
+    return 'filters.between';
+  }
+  return min ? 'filters.over' : 'filters.upTo';
+}
