@@ -1,0 +1,87 @@
+/** Returns the `params` of a scenario: the first route of a list that `isMatch` accepts. */
+function selectRoute(path, isMatch = () => true) {
+  return async ({ rider }) => {
+    const { items } = await rider.get(path, { limit: 100 });
+    return { routeId: items.find(isMatch).id };
+  };
+}
+
+function pressButtons(...labelKeys) {
+  return async ({ page, t }) => {
+    for (const labelKey of labelKeys) {
+      await page.getByRole('button', { name: t(labelKey), exact: true }).click();
+    }
+  };
+}
+
+async function saveStraightRoute({ rider }) {
+  const { id } = await rider.post('/v1/routes', {
+    name: 'Sunday coffee loop by the reservoir and back over the ridge',
+    waypoints: [
+      { lat: 35.78, lon: 139.44 },
+      { lat: 35.8, lon: 139.36 },
+      { lat: 35.74, lon: 139.33 },
+    ],
+  });
+  return { routeId: id };
+}
+
+const selectOverview = selectRoute('/v1/curated-routes');
+const selectExactTrack = selectRoute('/v1/curated-routes', route => !route.isOverview);
+const selectOwnRoute = selectRoute('/v1/routes');
+
+export const scenarios = [
+  { name: 'list', screen: 'Routes' },
+  {
+    name: 'list-full',
+    screen: 'Routes',
+    login: ({ createRider }) => createRider(),
+    isFullHeight: true,
+  },
+  { name: 'list-loading', screen: 'Routes', loading: ['listCuratedRoutes'] },
+  { name: 'list-error', screen: 'Routes', failing: ['listCuratedRoutes'] },
+  { name: 'list-offline', screen: 'Routes', isOffline: true },
+  { name: 'list-near-me', screen: 'Routes', steps: pressButtons('routes:filters.nearMe') },
+  {
+    name: 'list-no-matches',
+    screen: 'Routes',
+    steps: async context => {
+      await pressButtons('routes:tags.river', 'routes:difficulty')(context);
+      await context.page.getByRole('radio').last().click();
+    },
+  },
+  { name: 'area-filter', screen: 'Routes', steps: pressButtons('routes:filters.area') },
+  { name: 'map', screen: 'Routes', steps: pressButtons('routes:showMap') },
+  { name: 'unavailable', screen: 'Routes', login: 'us' },
+  { name: 'detail', screen: 'RouteDetail', params: selectOverview },
+  { name: 'detail-full', screen: 'RouteDetail', params: selectOverview, isFullHeight: true },
+  { name: 'detail-exact', screen: 'RouteDetail', params: selectExactTrack, isFullHeight: true },
+  { name: 'detail-loading', screen: 'RouteDetail', params: selectOverview, loading: ['getRoute'] },
+  { name: 'detail-error', screen: 'RouteDetail', params: selectOverview, failing: ['getRoute'] },
+  { name: 'detail-offline', screen: 'RouteDetail', params: selectOverview, isOffline: true },
+  {
+    name: 'full-map',
+    screen: 'RouteFullMap',
+    params: selectOverview,
+    steps: ({ page }) => page.getByTestId('map-marker-2').click(),
+  },
+  { name: 'own', screen: 'RouteDetail', params: selectOwnRoute, isFullHeight: true },
+  {
+    name: 'own-straight',
+    screen: 'RouteDetail',
+    login: ({ createRider }) => createRider(),
+    params: saveStraightRoute,
+  },
+  {
+    name: 'own-edit',
+    screen: 'RouteDetail',
+    params: selectOwnRoute,
+    steps: pressButtons('routes:edit.title'),
+  },
+  {
+    name: 'own-delete',
+    screen: 'RouteDetail',
+    params: selectOwnRoute,
+    steps: pressButtons('routes:delete.action'),
+  },
+];
