@@ -11,6 +11,10 @@ export const OFFLINE_RESPONSE_LIMITS = {
   listRecommendations: 2,
   listRides: 6,
 
+  getRoute: 20,
+  listCuratedRoutes: 6,
+  listRoutes: 1,
+
   listChallenges: 6,
 
   getChat: 10,

@@ -48,6 +48,7 @@ export function createDateFormatters({ language, phoneTimeZone, t }) {
       formatPatternWithZone('weekdayTime', instant, timeZone),
     formatDateTime: (instant, timeZone) => formatPatternWithZone('dateTime', instant, timeZone),
     formatMonth: monthKey => formatPattern('month', `${monthKey}-01`),
+    formatShortMonthName: month => moment.localeData(language).monthsShort()[month - 1],
     formatWeekday: dayOfWeek => moment.localeData(language).weekdays()[dayOfWeek % 7],
     formatShortWeekday: dayOfWeek => moment.localeData(language).weekdaysShort()[dayOfWeek % 7],
     formatRelativeTime,

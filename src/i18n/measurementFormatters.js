@@ -31,6 +31,11 @@ export function createMeasurementFormatters({ units, t }) {
     return formatNumber(convertToDisplay(quantity, apiValue), fractionDigits);
   }
 
+  /** The initial text of a number field, without digit grouping. It is empty for null. */
+  function formatFieldText(quantity, apiValue) {
+    return apiValue === null ? '' : formatValue(quantity, apiValue).replaceAll(',', '');
+  }
+
   function formatMeasurement(quantity, apiValue, fractionDigits) {
     return appendUnit(quantity, formatValue(quantity, apiValue, fractionDigits));
   }
@@ -69,6 +74,7 @@ export function createMeasurementFormatters({ units, t }) {
     convertFromDisplay,
     formatNumber,
     formatValue,
+    formatFieldText,
     formatMeasurement,
     formatTargetValue,
     formatProgressValue,

@@ -12,10 +12,10 @@ import { groupMonthRanges } from './groupMonthRanges';
 
 export function RouteGuide({ guide, safetyNotes }) {
   const { t } = useTranslation('routes');
-  const { formatMonthName } = useFormatters();
+  const { formatShortMonthName } = useFormatters();
 
   function formatMonthRange({ first, last }) {
-    const names = { first: formatMonthName(first), last: formatMonthName(last) };
+    const names = { first: formatShortMonthName(first), last: formatShortMonthName(last) };
     return first === last ? names.first : t('season.range', names);
   }
 
