@@ -1,10 +1,12 @@
 import { useActivitySync } from '../data/useActivitySync';
 import { useOpenPendingLink } from './useDeepLinks';
+import { useNotificationEffects } from './useNotificationEffects';
 
 /** Runs for as long as an onboarded rider is signed in, whichever screen is open. */
 export function SignedInEffects({ pendingLink }) {
   useOpenPendingLink(pendingLink);
   useActivitySync();
+  useNotificationEffects();
 
   return null;
 }

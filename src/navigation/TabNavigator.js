@@ -6,6 +6,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components/TabBar';
+import { useUnreadCounts } from '../data/notifications/useUnreadCounts';
 import { CompeteScreen } from '../screens/Compete/CompeteScreen';
 import { DiscoverScreen } from '../screens/Discover/DiscoverScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -24,8 +25,14 @@ const TABS = [
 
 function NavigatorTabBar({ state, navigation }) {
   const { t } = useTranslation();
+  const unreadCounts = useUnreadCounts();
 
-  const tabs = TABS.map(({ name, labelKey, icon }) => ({ key: name, label: t(labelKey), icon }));
+  const tabs = TABS.map(({ name, labelKey, icon }) => ({
+    key: name,
+    label: t(labelKey),
+    icon,
+    badgeCount: unreadCounts.tabs[name.toLowerCase()],
+  }));
 
   function selectTab(name) {
     const route = state.routes.find(candidate => candidate.name === name);

@@ -1,3 +1,4 @@
+import { FAKE_PUSH_TOKEN } from '../fakes/createFakePushGateway';
 import { buildResponseBody } from '../standIn/contract';
 
 export function buildProfile(overrides) {
@@ -13,6 +14,7 @@ export function buildProfile(overrides) {
     language: 'en',
     timeZone: 'Asia/Tokyo',
     role: 'rider',
+    pushToken: FAKE_PUSH_TOKEN,
     isDiscoverable: true,
     isOnboarded: true,
     ...overrides,

@@ -1,1 +1,3 @@
-export const chatScreens = [];
+import { RideChatScreen } from '../../screens/RideChat/RideChatScreen';
+
+export const chatScreens = [{ name: 'RideChat', component: RideChatScreen }];

@@ -1,1 +1,7 @@
-export const notificationScreens = [];
+import { InboxScreen } from '../../screens/Inbox/InboxScreen';
+import { NotificationSettingsScreen } from '../../screens/NotificationSettings/NotificationSettingsScreen';
+
+export const notificationScreens = [
+  { name: 'Inbox', component: InboxScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -1,0 +1,40 @@
+import { createJoinedRide } from '../support/chats';
+
+function findRideParams(title, section = 'upcoming') {
+  return async ({ rider }) => {
+    const { items } = await rider.get('/v1/me/rides', { section });
+    return { rideId: items.find(ride => ride.title === title).id };
+  };
+}
+
+const CHAT = { screen: 'RideChat', params: findRideParams('Tama River to Hamura') };
+
+async function sendText({ page, t }, text) {
+  await page.getByRole('textbox').fill(text);
+  await page.getByRole('button', { name: t('chat:composer.send'), exact: true }).click();
+}
+
+export const scenarios = [
+  { ...CHAT, name: 'conversation' },
+  {
+    ...CHAT,
+    name: 'empty',
+    login: ({ createRider }) => createRider(),
+    params: ({ rider }) => createJoinedRide(rider, []),
+  },
+  { ...CHAT, name: 'loading', loading: ['listChatMessages'] },
+  { ...CHAT, name: 'error', failing: ['getChat'] },
+  { ...CHAT, name: 'offline', isOffline: true },
+  { ...CHAT, name: 'cancelled', params: findRideParams('Okutama early start', 'past') },
+  { ...CHAT, name: 'refused', steps: context => sendText(context, 'On my way\u0007') },
+  {
+    ...CHAT,
+    name: 'too-long',
+    steps: ({ page }) => page.getByRole('textbox').fill('See you at the bridge. '.repeat(44)),
+  },
+  {
+    ...CHAT,
+    name: 'message-actions',
+    steps: ({ page }) => page.getByText('Is there a coffee stop?').click({ delay: 900 }),
+  },
+];

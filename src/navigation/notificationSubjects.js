@@ -1,0 +1,22 @@
+/** The screen that shows each type of subject, and the parameter that takes the subject's id. */
+const SUBJECT_SCREENS = [
+  { subjectType: 'ride', name: 'RideDetail', idParam: 'rideId' },
+  { subjectType: 'chat', name: 'RideChat', idParam: 'rideId' },
+  { subjectType: 'friendship', name: 'Friends' },
+  { subjectType: 'rider', name: 'Rider', idParam: 'userId' },
+  { subjectType: 'challenge', name: 'ChallengeDetail', idParam: 'challengeId' },
+  { subjectType: 'battle', name: 'BattleDetail', idParam: 'battleId' },
+];
+
+/** A type that only a newer server knows leads to the inbox. */
+export function getSubjectRoute({ subjectType, subjectId }) {
+  const { name = 'Inbox', idParam } =
+    SUBJECT_SCREENS.find(screen => screen.subjectType === subjectType) ?? {};
+  return { name, params: idParam && { [idParam]: subjectId } };
+}
+
+/** Returns null unless `route` shows a subject. */
+export function getRouteSubject(route) {
+  const { subjectType, idParam } = SUBJECT_SCREENS.find(({ name }) => name === route?.name) ?? {};
+  return subjectType ? { subjectType, subjectId: idParam && route.params[idParam] } : null;
+}

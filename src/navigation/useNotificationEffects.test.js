@@ -1,0 +1,121 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { apiServer } from '../../test/apiServer';
+import { buildNotification, CHAT_RIDE_ID } from '../../test/factories/messaging';
+import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
+import { FAKE_PUSH_TOKEN } from '../../test/fakes/createFakePushGateway';
+import { getCurrentRoute, renderApp } from '../../test/renderApp';
+
+const CHAT_SUBJECT = { subjectType: 'chat', subjectId: CHAT_RIDE_ID };
+
+function renderAppWithPermission(status) {
+  const adapters = createFakeAdapters();
+  adapters.notifications.getPermissionStatus.mockResolvedValue(status);
+  AppState.addEventListener.mockClear();
+  return renderApp({ adapters });
+}
+
+function emitPush({ pushGateway }, notification) {
+  return act(async () =>
+    pushGateway.emitMessage({ type: 'notification', ...buildNotification(notification) }),
+  );
+}
+
+function returnToForeground() {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+}
+
+describe('push', () => {
+  it("saves the gateway's token in the profile", async () => {
+    await renderApp({ profile: { pushToken: 'other-device' } });
+
+    await waitFor(() =>
+      expect(apiServer.listRequests('updateProfile')).toMatchObject([
+        { body: { pushToken: FAKE_PUSH_TOKEN } },
+      ]),
+    );
+  });
+
+  it('displays a notification with its subject', async () => {
+    const { adapters } = await renderAppWithPermission('granted');
+
+    await emitPush(adapters, { ...CHAT_SUBJECT, body: 'Kenji: Meet at 7' });
+
+    expect(adapters.notifications.displayNotification).toHaveBeenCalledWith(
+      expect.objectContaining({ body: 'Kenji: Meet at 7', data: CHAT_SUBJECT }),
+    );
+  });
+
+  it('only updates the tab badge when permission is denied', async () => {
+    const { adapters } = await renderAppWithPermission('denied');
+    await waitFor(() => expect(apiServer.listRequests('getUnreadCounts')).not.toHaveLength(0));
+    apiServer.respond('getUnreadCounts', { total: 3, tabs: { compete: 3 } });
+
+    await emitPush(adapters, { subjectType: 'battle' });
+
+    expect(await screen.findByLabelText(/^Compete.*3/)).toBeOnTheScreen();
+    expect(adapters.notifications.displayNotification).not.toHaveBeenCalled();
+  });
+
+  it('opens the subject of a pressed notification', async () => {
+    apiServer.stall('getChat');
+    const { adapters } = await renderAppWithPermission('granted');
+
+    act(() => adapters.notifications.emitPress(CHAT_SUBJECT));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'RideChat', params: { rideId: CHAT_RIDE_ID } });
+  });
+
+  it('displays nothing for the chat that is on screen', async () => {
+    apiServer.stall('getChat');
+    const { adapters } = await renderAppWithPermission('granted');
+    act(() => adapters.notifications.emitPress(CHAT_SUBJECT));
+
+    await emitPush(adapters, CHAT_SUBJECT);
+
+    expect(adapters.notifications.displayNotification).not.toHaveBeenCalled();
+  });
+});
+
+describe('ride reminders', () => {
+  const REMINDER = { id: 'first', fireAt: '2099-01-15T11:00:00.000Z' };
+
+  function expectReminders({ notifications }, reminders) {
+    const expected = reminders.map(({ id, fireAt }) => ({ id, fireAt: new Date(fireAt) }));
+    return waitFor(async () => expect(await notifications.listReminders()).toEqual(expected));
+  }
+
+  async function renderAppWithReminder() {
+    apiServer.respond('listRideReminders', { items: [REMINDER] });
+    const { adapters } = await renderAppWithPermission('granted');
+    await expectReminders(adapters, [REMINDER]);
+    return adapters;
+  }
+
+  it("are replaced by the server's list on returning to the foreground", async () => {
+    const adapters = await renderAppWithReminder();
+    const otherReminder = { id: 'second', fireAt: '2099-02-01T11:00:00.000Z' };
+    apiServer.respond('listRideReminders', { items: [otherReminder] });
+
+    returnToForeground();
+
+    await expectReminders(adapters, [otherReminder]);
+  });
+
+  it('are cleared when the session ends', async () => {
+    const adapters = await renderAppWithReminder();
+    apiServer.refuse('listRideReminders', { status: 401, message: 'Please sign in again.' });
+
+    returnToForeground();
+
+    await expectReminders(adapters, []);
+  });
+
+  it('stay when the app is unmounted while signed in', async () => {
+    const adapters = await renderAppWithReminder();
+
+    await act(async () => screen.unmount());
+
+    expect(adapters.notifications.cancelReminder).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { QueryContent } from '../../components/states/QueryContent';
+import { RowSkeleton } from '../../components/states/RowSkeleton';
+import { Text } from '../../components/Text';
+import { useGetNotificationSettingsQuery } from '../../data/api';
+import { CategorySwitch } from './CategorySwitch';
+import { PermissionNotice } from './PermissionNotice';
+
+const CATEGORY_GROUPS = {
+  rides: ['rideMatches', 'rideInvitations', 'rideUpdates', 'rideParticipants', 'rideReminders'],
+  riders: ['chat', 'friends'],
+  compete: ['challenges', 'battles'],
+};
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation('notifications');
+  const query = useGetNotificationSettingsQuery();
+
+  return (
+    <StackScreen title={t('settings.title')}>
+      <QueryContent query={query} skeleton={<RowSkeleton count={9} />}>
+        {settings => (
+          <>
+            <PermissionNotice />
+            {Object.entries(CATEGORY_GROUPS).map(([groupName, categories]) => (
+              <RowGroup key={groupName} title={t(`settings.groups.${groupName}`)}>
+                {categories.map(category => (
+                  <CategorySwitch
+                    key={category}
+                    category={category}
+                    isEnabled={settings[category]}
+                  />
+                ))}
+              </RowGroup>
+            ))}
+            <Text variant="secondary">{t('settings.closedAppNote')}</Text>
+          </>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

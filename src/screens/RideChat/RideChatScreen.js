@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { ErrorState } from '../../components/states/ErrorState';
+import { isUnavailable } from '../../components/states/isUnavailable';
+import { api, useGetChatQuery } from '../../data/api';
+import { usePagedQuery } from '../../data/usePagedQuery';
+import { ChatSkeleton } from './ChatSkeleton';
+import { Conversation } from './Conversation';
+
+const PAGE_SIZE = 40;
+
+export function RideChatScreen({ route }) {
+  const { rideId } = route.params;
+  const { t } = useTranslation('chat');
+  const chatQuery = useGetChatQuery({ id: rideId });
+  const historyQuery = usePagedQuery(api.endpoints.listChatMessages, {
+    id: rideId,
+    limit: PAGE_SIZE,
+  });
+
+  const chat = isUnavailable(chatQuery.error) ? undefined : chatQuery.currentData;
+  const error = chatQuery.isFetching ? undefined : (chatQuery.error ?? historyQuery.error);
+
+  function refetchQueries() {
+    chatQuery.refetch();
+    historyQuery.refetch();
+  }
+
+  if (chat && historyQuery.firstPage) {
+    return <Conversation key={rideId} chat={chat} historyQuery={historyQuery} />;
+  }
+  return (
+    <StackScreen title={chat?.title ?? t('title')}>
+      {error ? <ErrorState error={error} onRetry={refetchQueries} /> : <ChatSkeleton />}
+    </StackScreen>
+  );
+}
