@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -45,8 +46,4 @@ export function RouteCard({ route, trailing, children, ...cardProps }) {
       </Row>
     </Card>
   );
-}
-
-function joinFacts(facts) {
-  return facts.filter(Boolean).join(' · ');
 }

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { RouteMap } from '../../components/map/RouteMap';
 import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
+import { ExpectedPaceCard } from '../../components/routes/ExpectedPaceCard';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { DetailSkeleton } from '../../components/states/DetailSkeleton';
@@ -19,7 +20,6 @@ import { radii, sizes, spacing } from '../../theme/dimensions';
 import { OwnRouteActions } from './OwnRouteActions';
 import { RouteFacts } from './RouteFacts';
 import { RouteGuide } from './RouteGuide';
-import { RoutePaceCard } from './RoutePaceCard';
 import { UpcomingRides } from './UpcomingRides';
 
 function LoadedRoute({ route, query }) {
@@ -70,7 +70,7 @@ function LoadedRoute({ route, query }) {
       onRefresh={query.refetch}
     >
       <RouteFacts route={route} />
-      <RoutePaceCard expectedPace={route.expectedPace} />
+      <ExpectedPaceCard expectedPace={route.expectedPace} />
       {route.guide && <RouteGuide guide={route.guide} safetyNotes={route.notes} />}
       <UpcomingRides routeId={routeId} />
       {route.canEdit && <OwnRouteActions route={route} />}

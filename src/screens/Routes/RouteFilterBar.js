@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { MenuChip } from '../../components/MenuChip';
+import { RangeChip } from '../../components/RangeChip';
 import { useRouteOptions } from '../../components/routes/useRouteOptions';
 import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { usePagedQuery } from '../../data/usePagedQuery';
-import { useFormatters } from '../../i18n/useFormatters';
-import { DISTANCE_RANGES, NO_FILTERS, hasActiveFilter } from './routeFilters';
+import { NO_FILTERS, hasActiveFilter } from './routeFilters';
 
 export function RouteFilterBar({ filters, onChange }) {
   const { t } = useTranslation('routes');
-  const { units, getUnitLabel } = useFormatters();
   const { geolocation } = usePlatformAdapters();
   const { showToast } = useToast();
   const { difficultyOptions, tagOptions } = useRouteOptions();
@@ -20,10 +19,6 @@ export function RouteFilterBar({ filters, onChange }) {
 
   const areaOptions =
     firstPage?.areas.map(({ area, name }) => ({ value: area, label: name })) ?? [];
-  const distanceOptions = DISTANCE_RANGES[units].map((range, index) => ({
-    value: index,
-    label: t(getDistanceLabelKey(range), { ...range, unit: getUnitLabel('distance') }),
-  }));
 
   function changeFilters(changes) {
     onChange(currentFilters => ({ ...currentFilters, ...changes }));
@@ -64,10 +59,10 @@ export function RouteFilterBar({ filters, onChange }) {
         value={filters.area}
         onChange={area => changeFilters({ area })}
       />
-      <MenuChip
+      <RangeChip
+        quantity="distance"
         label={t('common:statistics.distance')}
         anyLabel={t('filters.anyDistance')}
-        options={distanceOptions}
         value={filters.distanceIndex}
         onChange={distanceIndex => changeFilters({ distanceIndex })}
       />
@@ -88,11 +83,4 @@ export function RouteFilterBar({ filters, onChange }) {
       ))}
     </ChipRow>
   );
-}
-
-function getDistanceLabelKey({ min, max }) {
-  if (min && max) {
-    return 'filters.between';
-  }
-  return min ? 'filters.over' : 'filters.upTo';
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Column } from '../../components/Column';
-import { roundExpectedTimeS } from '../../components/routes/roundExpectedTimeS';
-import { Row } from '../../components/Row';
-import { StatusPill } from '../../components/StatusPill';
-import { Text } from '../../components/Text';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { roundExpectedTimeS } from './roundExpectedTimeS';
+import { Row } from '../Row';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
 import { useFormatters } from '../../i18n/useFormatters';
 
 function PaceForecast({ expectedPace }) {
@@ -29,7 +29,8 @@ function PaceForecast({ expectedPace }) {
   );
 }
 
-export function RoutePaceCard({ expectedPace }) {
+/** `status` stands beside the title. `children` follow the forecast, when there is one. */
+export function ExpectedPaceCard({ expectedPace, status, children }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
 
@@ -39,10 +40,16 @@ export function RoutePaceCard({ expectedPace }) {
         <Text variant="overline" role="heading">
           {t('pace.title')}
         </Text>
-        {expectedPace?.isRoughEstimate && <StatusPill label={t('pace.rough')} />}
+        <Row style={styles.wrappingRow}>
+          {expectedPace?.isRoughEstimate && <StatusPill label={t('pace.rough')} />}
+          {status}
+        </Row>
       </Row>
       {expectedPace ? (
-        <PaceForecast expectedPace={expectedPace} />
+        <>
+          <PaceForecast expectedPace={expectedPace} />
+          {children}
+        </>
       ) : (
         <>
           <Text color="textSecondary">{t('pace.noActivities')}</Text>

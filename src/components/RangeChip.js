@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../i18n/useFormatters';
+import { MenuChip } from './MenuChip';
+import { FILTER_RANGES } from './rangeFilters';
+
+function getLabelKey({ min, max }) {
+  if (min && max) {
+    return 'filters.between';
+  }
+  return min ? 'filters.over' : 'filters.upTo';
+}
+
+/** A MenuChip whose `value` is the index of one of the ranges of `quantity`. */
+export function RangeChip({ quantity, ...chipProps }) {
+  const { t } = useTranslation('routes');
+  const { units, getUnitLabel } = useFormatters();
+
+  const options = FILTER_RANGES[quantity][units].map((range, index) => ({
+    value: index,
+    label: t(getLabelKey(range), { ...range, unit: getUnitLabel(quantity) }),
+  }));
+
+  return <MenuChip options={options} {...chipProps} />;
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme/dimensions';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { Icon } from '../Icon';
+import { RouteThumbnail } from '../RouteThumbnail';
+import { Row } from '../Row';
+import { ScoreRing } from '../ScoreRing';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { isRideOver } from './isRideOver';
+import { PaceStatusPill } from './PaceStatusPill';
+import { RideStatePill } from './RideStatePill';
+import { useRideFormatters } from './useRideFormatters';
+
+function RideCardFooter({ ride, showsFit }) {
+  const { t } = useTranslation('rides');
+  const { formatFitReason } = useRideFormatters();
+
+  const { joinedCount, capacity } = ride;
+
+  return (
+    <Row>
+      <Row style={styles.statuses}>
+        <RideStatePill ride={ride} />
+        {showsFit && <PaceStatusPill paceStatus={ride.paceStatus} />}
+        {showsFit && <Text variant="caption">{formatFitReason(ride)}</Text>}
+      </Row>
+      <Row gap="xs">
+        <Icon icon={ride.visibility === 'friends' ? Lock : Users} size={14} color="textSecondary" />
+        <Text variant="caption">
+          {ride.status === 'full' ? t('state.full') : t('seats', { joinedCount, capacity })}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+/**
+ * A ride summary that opens its detail. `children` lie outside the card's touch target, so they
+ * may hold buttons.
+ *
+ * @param {object} props
+ * @param {boolean} [props.showsDate] false under a heading that names the day.
+ * @param {boolean} [props.showsDistanceAway] Replaces the meeting point, where it is known.
+ */
+export function RideCard({ ride, showsDate = true, showsDistanceAway = false, children }) {
+  const { t } = useTranslation('routes');
+  const navigation = useNavigation();
+  const { formatDateTime, formatDistance, formatTime } = useFormatters();
+  const { formatTotals } = useRideFormatters();
+
+  const showsFit = ride.fit !== null && !isRideOver(ride);
+  const formatStart = showsDate ? formatDateTime : formatTime;
+  const location =
+    showsDistanceAway && ride.distanceFromRiderKm !== null
+      ? t('distanceAway', { distance: formatDistance(ride.distanceFromRiderKm, 0) })
+      : ride.meetLabel;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+        style={styles.summary}
+      >
+        <Row gap="md">
+          <RouteThumbnail polyline={ride.thumbnailPolyline} />
+          <Column gap="xs" isFlexible>
+            <Row>
+              <Column gap="none" isFlexible>
+                <Text variant="caption" numberOfLines={2}>
+                  {joinFacts([formatStart(ride.startAt, ride.timeZone), location])}
+                </Text>
+                <Text variant="cardTitle" numberOfLines={3}>
+                  {ride.title}
+                </Text>
+              </Column>
+              {showsFit && <ScoreRing score={ride.fitScore} />}
+            </Row>
+            <Text variant="secondary">{formatTotals(ride)}</Text>
+          </Column>
+        </Row>
+        <RideCardFooter ride={ride} showsFit={showsFit} />
+      </Touchable>
+      {children && <View style={styles.actions}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  summary: { gap: spacing.md, padding: 14 },
+  statuses: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
+  actions: { gap: spacing.sm, padding: 14, paddingTop: 0 },
+});

@@ -1,0 +1,13 @@
+import { RouteMap } from '../map/RouteMap';
+
+/** A ride detail's route and meeting point. Other props are those of RouteMap. */
+export function RideMap({ ride, ...mapProps }) {
+  return (
+    <RouteMap
+      polyline={ride.route.polyline}
+      straightRanges={ride.route.straightRanges}
+      meetingPoint={{ lat: ride.meetLat, lon: ride.meetLon }}
+      {...mapProps}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../Card';
+import { ElevationProfile } from '../charts/ElevationProfile';
+import { Column } from '../Column';
+import { AvatarStack } from '../AvatarStack';
+import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
+import { RowGroup } from '../RowGroup';
+import { Text } from '../Text';
+import { EffortNotice } from './EffortNotice';
+import { isRideOver } from './isRideOver';
+import { RideHeadline } from './RideHeadline';
+import { RideMeetingRows } from './RideMeetingRows';
+import { RidePaceCard } from './RidePaceCard';
+import { RideStatistics } from './RideStatistics';
+
+/**
+ * Everything below the map of a ride detail, published or previewed. It makes no request.
+ * `notice` follows the title, and `children` follow the elevation profile.
+ */
+export function RideOverview({ ride, notice, onOpenParticipants, children }) {
+  const { t } = useTranslation('rides');
+
+  const { route, joinedCount, capacity } = ride;
+
+  return (
+    <Column>
+      <RideHeadline ride={ride} />
+      {notice}
+      <RideStatistics ride={ride} />
+      {route.elevationProfile && <ElevationProfile elevationsM={route.elevationProfile} />}
+      {children}
+      {!isRideOver(ride) && (
+        <>
+          <RidePaceCard ride={ride} />
+          <EffortNotice recentRides={ride.recentRides} />
+        </>
+      )}
+      <RowGroup>
+        <ListRow
+          leading={<AvatarStack riders={ride.participants} />}
+          title={t('riderCount', { joinedCount, capacity })}
+          subtitle={t('ledBy', { name: ride.organiserName })}
+          onPress={onOpenParticipants}
+        />
+      </RowGroup>
+      {Boolean(ride.description) && (
+        <Card>
+          <Text variant="overline" role="heading">
+            {t('about')}
+          </Text>
+          <Text selectable>{ride.description}</Text>
+        </Card>
+      )}
+      <RideMeetingRows ride={ride} />
+      {route.isOverview && <Notice message={t('routes:line.overviewHint')} />}
+      {route.hasStraightLines && <Notice message={t('routes:line.straightHint')} tone="warning" />}
+    </Column>
+  );
+}

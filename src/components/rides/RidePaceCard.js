@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ExpectedPaceCard } from '../routes/ExpectedPaceCard';
+import { Text } from '../Text';
+import { PaceStatusPill } from './PaceStatusPill';
+import { PaceStrip } from './PaceStrip';
+
+function describeOtherRiders({ otherRiderSpeedsKmh, paceMinKmh, paceMaxKmh }, t) {
+  const riderCount = otherRiderSpeedsKmh.length;
+  if (riderCount === 0) {
+    return t('pace.othersHidden');
+  }
+  const count = otherRiderSpeedsKmh.filter(kmh => kmh >= paceMinKmh && kmh <= paceMaxKmh).length;
+  return t(count === riderCount ? 'pace.allInBand' : 'pace.someInBand', { count, riderCount });
+}
+
+export function RidePaceCard({ ride }) {
+  const { t } = useTranslation('rides');
+
+  return (
+    <ExpectedPaceCard
+      expectedPace={ride.expectedPace}
+      status={<PaceStatusPill paceStatus={ride.paceStatus} />}
+    >
+      <PaceStrip ride={ride} />
+      <Text variant="secondary">{describeOtherRiders(ride, t)}</Text>
+    </ExpectedPaceCard>
+  );
+}

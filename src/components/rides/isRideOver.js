@@ -1,0 +1,3 @@
+export function isRideOver({ status }) {
+  return status === 'cancelled' || status === 'done';
+}

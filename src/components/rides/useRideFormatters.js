@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+
+// Beyond this difference, "within" would present a poor match as a good one.
+const MAX_CLOSE_PACE_PERCENT = 20;
+const NO_BREAK_SPACE = '\u00A0';
+
+export function useRideFormatters() {
+  const { t } = useTranslation('rides');
+  const { formatDateTime, formatDistance, formatElevation, formatPaceBand } = useFormatters();
+
+  function formatMeeting({ startAt, timeZone, meetLabel }) {
+    return joinFacts([formatDateTime(startAt, timeZone), meetLabel]);
+  }
+
+  function formatTotals({ distanceKm, paceMinKmh, paceMaxKmh, elevationGainM }) {
+    const totals = [
+      formatDistance(distanceKm, 0),
+      formatPaceBand(paceMinKmh, paceMaxKmh),
+      elevationGainM === null ? '' : formatElevation(elevationGainM),
+    ];
+    return joinFacts(totals.map(total => total.replace(' ', NO_BREAK_SPACE)));
+  }
+
+  function formatFitReason({ fit }) {
+    if (fit.isSlowedByClimbing) {
+      return t('reason.steep');
+    }
+    const percent = fit.paceDifferencePercent;
+    return t(percent > MAX_CLOSE_PACE_PERCENT ? 'reason.paceDiffers' : 'reason.paceWithin', {
+      percent,
+    });
+  }
+
+  function formatTravelRadius(radiusKm) {
+    return radiusKm === null
+      ? t('travelRadius.any')
+      : t('travelRadius.within', { distance: formatDistance(radiusKm, 0) });
+  }
+
+  return { formatMeeting, formatTotals, formatFitReason, formatTravelRadius };
+}
