@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: spacing.md, padding: 14 },
   statuses: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
-  actions: { gap: spacing.sm, padding: 14, paddingTop: 0 },
+  actions: { gap: spacing.md, padding: 14, paddingTop: 0 },
 });

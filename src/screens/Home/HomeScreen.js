@@ -1,9 +1,72 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '../../components/notifications/InboxButton';
+import { CreateRideButton } from '../../components/rides/CreateRideButton';
+import { RideCard } from '../../components/rides/RideCard';
 import { TabScreen } from '../../components/screen/TabScreen';
+import { PagedList } from '../../components/states/PagedList';
+import { api } from '../../data/api';
+import { usePagedQuery } from '../../data/usePagedQuery';
+import { useRefetchAll } from '../../data/useRefetchAll';
+import { useFormatters } from '../../i18n/useFormatters';
+import { BestMatchSection } from './BestMatchSection';
+import { HomeSection } from './HomeSection';
+import { JoinedRideSheet } from './JoinedRideSheet';
+import { NextRideSection } from './NextRideSection';
+import { RideInvitationsSection } from './RideInvitationsSection';
+
+// The remaining recommendations follow the other sections, because that list has no fixed length.
+const LEADING_RIDE_COUNT = 3;
+
+function renderRide(ride) {
+  return <RideCard key={ride.id} ride={ride} showsDistanceAway />;
+}
+
+/** BestMatchSection shows the loading and error states of the first page. */
+function omitLeadingRides(query) {
+  const items = query.items.slice(LEADING_RIDE_COUNT);
+  return { ...query, items, isLoading: false, error: items.length > 0 ? query.error : undefined };
+}
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('home');
+  const { formatLongDate } = useFormatters();
+  const recommendations = usePagedQuery(api.endpoints.listRecommendations);
+  const refetchAll = useRefetchAll();
+  const [joinedRide, setJoinedRide] = useState(null);
 
-  return <TabScreen title={t('tabs.home')} actions={<InboxButton />} />;
+  const actions = (
+    <>
+      <InboxButton />
+      <CreateRideButton />
+    </>
+  );
+  const sections = (
+    <>
+      <NextRideSection />
+      <BestMatchSection query={recommendations} onJoined={setJoinedRide} />
+      <RideInvitationsSection onJoined={setJoinedRide} />
+      <HomeSection title={t('alsoForYou')}>
+        {recommendations.items.slice(1, LEADING_RIDE_COUNT).map(renderRide)}
+      </HomeSection>
+    </>
+  );
+  return (
+    <TabScreen
+      title={t('title')}
+      caption={formatLongDate(new Date())}
+      actions={actions}
+      isScrollable={false}
+    >
+      <PagedList
+        testID="home-list"
+        query={omitLeadingRides(recommendations)}
+        header={sections}
+        renderItem={({ item }) => renderRide(item)}
+        getSectionTitle={() => t('moreRides')}
+        onRefresh={refetchAll}
+      />
+      {joinedRide && <JoinedRideSheet ride={joinedRide} onClose={() => setJoinedRide(null)} />}
+    </TabScreen>
+  );
 }

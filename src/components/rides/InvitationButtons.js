@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { api } from '../../data/api';
+import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useIsOffline } from '../../data/useIsOffline';
+import { Button } from '../Button';
+import { Row } from '../Row';
+import { useToast } from '../useToast';
+import { JoinButton } from './JoinButton';
+
+export function InvitationButtons({ ride, size, onJoined }) {
+  const { t } = useTranslation('rides');
+  const { showToast } = useToast();
+  const isOffline = useIsOffline();
+  const [declineInvitation, { isLoading }] = useRideWrite(api.endpoints.declineRideInvitation, {
+    onSuccess: () => showToast(t('invitation.declined')),
+  });
+
+  return (
+    <Row align="flex-start">
+      <Button
+        label={t('invitation.decline')}
+        variant="secondary"
+        size={size}
+        isBusy={isLoading}
+        isDisabled={isOffline}
+        onPress={() => declineInvitation({ id: ride.id })}
+        style={styles.button}
+      />
+      <JoinButton ride={ride} size={size} onJoined={onJoined} style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

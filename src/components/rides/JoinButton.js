@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { api } from '../../data/api';
+import { useNotificationPermission } from '../../data/notifications/useNotificationPermission';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useRideWrite } from '../../data/rides/useRideWrite';
+import { Button } from '../Button';
+import { useOfflineReason } from '../states/useOfflineReason';
+import { useToast } from '../useToast';
+
+/** `onJoined` receives the ride's new detail, and replaces the confirming toast. */
+export function JoinButton({ ride, onJoined, ...buttonProps }) {
+  const { t } = useTranslation('rides');
+  const { haptics } = usePlatformAdapters();
+  const { showToast } = useToast();
+  const { requestPermissionOnce } = useNotificationPermission();
+  const offlineReason = useOfflineReason();
+  const [joinRide, { isLoading }] = useRideWrite(api.endpoints.joinRide, {
+    onSuccess: handleJoined,
+  });
+
+  const refusalReason = ride.joinRefusalCode && t(`join.refusals.${ride.joinRefusalCode}`);
+
+  function handleJoined(joinedRide) {
+    haptics.triggerSuccess();
+    if (onJoined) {
+      onJoined(joinedRide);
+    } else {
+      showToast(t('join.done'));
+    }
+    requestPermissionOnce();
+  }
+
+  return (
+    <Button
+      label={t('join.action')}
+      isBusy={isLoading}
+      disabledReason={offlineReason ?? refusalReason}
+      onPress={() => joinRide({ id: ride.id })}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { api } from '../api';
+import { computeCacheKey } from '../baseApi';
+import { selectSavedResponse } from '../offlineCacheSlice';
+import { useMyRides } from './useMyRides';
+
+const COMPARED_FIELDS = [
+  'title',
+  'startAt',
+  'meetLat',
+  'meetLon',
+  'meetLabel',
+  'routeId',
+  'paceMinKmh',
+  'paceMaxKmh',
+  'joinedCount',
+  'participantState',
+];
+
+function isDetailSaved(state, summary) {
+  const cacheKey = computeCacheKey({ endpointName: 'getRide', queryArgs: { id: summary.id } });
+  const savedRide = selectSavedResponse(state, cacheKey)?.data;
+  return COMPARED_FIELDS.every(field => savedRide?.[field] === summary[field]);
+}
+
+/** Keeps the detail of each joined upcoming ride in the offline cache, opened or not. */
+export function useJoinedRidePrefetch() {
+  const store = useStore();
+  const { firstPage } = useMyRides('upcoming');
+
+  useEffect(() => {
+    for (const summary of firstPage?.items ?? []) {
+      if (!isDetailSaved(store.getState(), summary)) {
+        store.dispatch(
+          api.endpoints.getRide.initiate(
+            { id: summary.id },
+            { subscribe: false, forceRefetch: true },
+          ),
+        );
+      }
+    }
+  }, [firstPage, store]);
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { RideCard } from '../../components/rides/RideCard';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/states/PagedList';
+import { api } from '../../data/api';
+import { usePagedQuery } from '../../data/usePagedQuery';
+import { useFormatters } from '../../i18n/useFormatters';
+
+function NoRides({ search, onChangeRadius }) {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+
+  const { radiusKm } = search.queryArgs;
+  const createRide = { label: t('createRide'), onPress: () => navigation.navigate('RideWizard') };
+
+  if (search.hasFilters) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('discover.noMatches.title')}
+        message={t(
+          search.filters.isOnMyPace
+            ? 'discover.noMatches.paceMessage'
+            : 'discover.noMatches.message',
+        )}
+        action={{ label: t('discover.noMatches.action'), onPress: search.clearFilters }}
+        secondaryAction={createRide}
+      />
+    );
+  }
+  if (radiusKm) {
+    return (
+      <EmptyState
+        illustration="map"
+        title={t('discover.noneNearby.title', { distance: formatDistance(radiusKm, 0) })}
+        message={t('discover.noneNearby.message')}
+        action={{ label: t('travelRadius.widen'), onPress: onChangeRadius }}
+        secondaryAction={createRide}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      title={t('discover.none.title')}
+      message={t('discover.none.message')}
+      action={createRide}
+    />
+  );
+}
+
+export function RideList({ search, onChangeRadius }) {
+  const { formatLongDate } = useFormatters();
+  const listArgs = { ...search.queryArgs, sort: search.sort };
+  const query = usePagedQuery(api.endpoints.listRides, listArgs);
+
+  const isByDate = search.sort === 'date';
+
+  // The key returns the list to its top when the search changes.
+  return (
+    <PagedList
+      key={JSON.stringify(listArgs)}
+      query={query}
+      getSectionTitle={isByDate ? ride => formatLongDate(ride.startAt, ride.timeZone) : undefined}
+      renderItem={({ item }) => (
+        <RideCard ride={item} showsDate={!isByDate} showsDistanceAway={search.sort === 'nearest'} />
+      )}
+      empty={<NoRides search={search} onChangeRadius={onChangeRadius} />}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import {
+  computeBounds,
+  decodeCoordinates,
+  splitRouteLines,
+} from '../../components/map/mapGeometry';
+import { MapView } from '../../components/map/MapView';
+import { useBottomClearance } from '../../components/screen/useBottomClearance';
+import { useLayoutSize } from '../../components/useLayoutSize';
+import { useGetRideQuery, useListRidePinsQuery } from '../../data/api';
+import { useProfile } from '../../data/useSession';
+import { radii, spacing } from '../../theme/dimensions';
+import { PinsNotice } from './PinsNotice';
+import { SelectedRideCard } from './SelectedRideCard';
+
+const HOME_ZOOM = 9;
+const CAMERA_PADDING = 56;
+
+function convertPinToPoint({ id, meetLat, meetLon, fitScore }) {
+  return { id, coordinate: { lat: meetLat, lon: meetLon }, label: fitScore?.toString() };
+}
+
+function buildCamera({ searchBounds, points, homeCentre, bottomClearance }) {
+  if (searchBounds) {
+    return { bounds: searchBounds, padding: 0 };
+  }
+  if (points.length === 0) {
+    return { center: homeCentre, zoom: HOME_ZOOM };
+  }
+  return {
+    bounds: computeBounds(points.map(point => point.coordinate)),
+    padding: { top: CAMERA_PADDING, bottom: bottomClearance + CAMERA_PADDING },
+  };
+}
+
+/** A pin for each matching ride. Selecting one shows its route and card. */
+export function RidePinMap({ search, onLoadError }) {
+  const { t } = useTranslation('rides');
+  const { homeCentre } = useProfile();
+  const bottomClearance = useBottomClearance();
+  const { height: overlayHeight, onLayout } = useLayoutSize();
+  const [pressedPinId, setPressedPinId] = useState(null);
+  const [unsearchedBounds, setUnsearchedBounds] = useState(null);
+  // `data` keeps the previous pins on the map until those of a new search arrive.
+  const pinsQuery = useListRidePinsQuery(search.queryArgs);
+  const points = useMemo(
+    () => pinsQuery.data?.items.map(convertPinToPoint) ?? [],
+    [pinsQuery.data],
+  );
+  const selectedId = points.find(point => point.id === pressedPinId)?.id;
+  const rideQuery = useGetRideQuery({ id: selectedId }, { skip: !selectedId });
+  const route = rideQuery.currentData?.route;
+  const lines = useMemo(
+    () => route && splitRouteLines(decodeCoordinates(route.polyline), route.straightRanges),
+    [route],
+  );
+
+  const isSearching = pinsQuery.isFetching && !pinsQuery.currentData;
+
+  function handleRegionChange({ bounds, isUserInteraction }) {
+    // Zooming into a cluster is not a gesture, but it does change the area on offer.
+    setUnsearchedBounds(current => (isUserInteraction || current ? bounds : null));
+  }
+
+  function searchVisibleArea() {
+    search.changeFilters({ bounds: unsearchedBounds });
+    setUnsearchedBounds(null);
+  }
+
+  return (
+    <View style={styles.frame}>
+      <MapView
+        accessibilityLabel={t('discover.mapLabel')}
+        camera={buildCamera({
+          searchBounds: search.filters.bounds,
+          points,
+          homeCentre,
+          bottomClearance,
+        })}
+        points={points}
+        lines={lines}
+        selectedPointId={selectedId}
+        attributionInset={bottomClearance + overlayHeight}
+        onPointPress={setPressedPinId}
+        onPress={() => setPressedPinId(null)}
+        onRegionChange={handleRegionChange}
+        onLoadError={onLoadError}
+        style={StyleSheet.absoluteFill}
+      />
+      {(unsearchedBounds || isSearching) && (
+        <Button
+          label={t(isSearching ? 'common:loading' : 'discover.searchArea')}
+          icon={Search}
+          variant="inverse"
+          size="small"
+          isBusy={isSearching}
+          onPress={searchVisibleArea}
+          style={styles.searchButton}
+        />
+      )}
+      <View onLayout={onLayout} style={[styles.overlay, { bottom: bottomClearance }]}>
+        {selectedId ? <SelectedRideCard query={rideQuery} /> : <PinsNotice query={pinsQuery} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  searchButton: { alignSelf: 'center', marginTop: spacing.md },
+  overlay: { position: 'absolute', right: spacing.gutter, left: spacing.gutter },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { getFilterRange } from '../../components/rangeFilters';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useProfile } from '../../data/useSession';
+import { useFormatters } from '../../i18n/useFormatters';
+import { computeDateRange } from './dateRanges';
+
+/** `bounds` is an area chosen on the map, which replaces the travel radius. */
+const NO_FILTERS = {
+  dateRange: null,
+  distanceIndex: null,
+  paceIndex: null,
+  isOnMyPace: false,
+  bounds: null,
+};
+
+function buildFilterArgs(filters, { travelRadiusKm, formatters }) {
+  const { dateRange, distanceIndex, paceIndex, isOnMyPace, bounds } = filters;
+  const distance = getFilterRange('distance', distanceIndex, formatters);
+  const pace = getFilterRange('speed', paceIndex, formatters);
+  return {
+    ...(dateRange &&
+      computeDateRange(dateRange, { now: Date.now(), timeZone: formatters.timeZone })),
+    ...(bounds ?? { radiusKm: travelRadiusKm ?? undefined }),
+    minDistanceKm: distance.min,
+    maxDistanceKm: distance.max,
+    minPaceKmh: pace.min,
+    maxPaceKmh: pace.max,
+    paceStatus: isOnMyPace ? 'in_band' : undefined,
+  };
+}
+
+/** The filters and order that the list and the map share. `queryArgs` leaves out `sort`. */
+export function useRideSearch() {
+  const { geolocation } = usePlatformAdapters();
+  const { travelRadiusKm } = useProfile();
+  const formatters = useFormatters();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [sort, setSort] = useState('date');
+  // Undefined until it has been requested, and null when it was denied or is unavailable.
+  const [position, setPosition] = useState();
+
+  const isNearest = sort === 'nearest';
+
+  async function changeSort(nextSort) {
+    setSort(nextSort);
+    if (nextSort === 'nearest') {
+      setPosition(await geolocation.getCurrentPosition());
+    }
+  }
+
+  return {
+    filters,
+    sort,
+    queryArgs: {
+      ...buildFilterArgs(filters, { travelRadiusKm, formatters }),
+      ...(isNearest && position),
+    },
+    hasFilters: Object.keys(NO_FILTERS).some(name => filters[name] !== NO_FILTERS[name]),
+    isPositionUnavailable: isNearest && position === null,
+    changeSort,
+    changeFilters: changes => setFilters(current => ({ ...current, ...changes })),
+    clearFilters: () => setFilters(NO_FILTERS),
+  };
+}

@@ -1,0 +1,40 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { ErrorState } from '../../components/states/ErrorState';
+import { HeroSkeleton } from '../../components/states/HeroSkeleton';
+import { NoRecommendations } from './NoRecommendations';
+import { RideHero } from './RideHero';
+
+/** The first recommendation of `query`, or the reason why there is none. */
+export function BestMatchSection({ query, onJoined }) {
+  const { t } = useTranslation('home');
+
+  if (!query.firstPage && query.error) {
+    return <ErrorState variant="card" error={query.error} onRetry={query.refetch} />;
+  }
+  if (!query.firstPage) {
+    return (
+      <>
+        <HeroSkeleton />
+        <CardSkeleton count={2} />
+      </>
+    );
+  }
+  const {
+    items: [ride],
+    heroPolyline,
+    emptyReason,
+    isPaceEased,
+  } = query.firstPage;
+  return (
+    <>
+      {isPaceEased && (
+        <Notice icon={Sprout} title={t('easedPace.title')} message={t('easedPace.message')} />
+      )}
+      {ride && <RideHero key={ride.id} ride={ride} polyline={heroPolyline} onJoined={onJoined} />}
+      {emptyReason && <NoRecommendations reason={emptyReason} />}
+    </>
+  );
+}

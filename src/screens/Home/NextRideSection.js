@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { RouteThumbnail } from '../../components/RouteThumbnail';
+import { RowGroup } from '../../components/RowGroup';
+import { useMyRides } from '../../data/rides/useMyRides';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+
+export function NextRideSection() {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
+  const [ride] = useMyRides('upcoming').items;
+
+  if (!ride) {
+    return null;
+  }
+  const myRidesButton = (
+    <IconButton
+      icon={CalendarDays}
+      label={t('rides:myRides.title')}
+      variant="control"
+      onPress={() => navigation.navigate('MyRides')}
+    />
+  );
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<RouteThumbnail polyline={ride.thumbnailPolyline} size={46} />}
+        title={ride.title}
+        subtitle={joinFacts([t('nextRide'), formatDateTime(ride.startAt, ride.timeZone)])}
+        trailing={myRidesButton}
+        onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AvatarStack } from '../../components/AvatarStack';
+import { HeroCard } from '../../components/HeroCard';
+import { RouteMap } from '../../components/map/RouteMap';
+import { JoinButton } from '../../components/rides/JoinButton';
+import { PaceStatusPill } from '../../components/rides/PaceStatusPill';
+import { RideHeadline } from '../../components/rides/RideHeadline';
+import { RideStatistics } from '../../components/rides/RideStatistics';
+import { useRideFormatters } from '../../components/rides/useRideFormatters';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { joinFacts } from '../../i18n/joinFacts';
+import { sizes, spacing } from '../../theme/dimensions';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+
+const MAP_PADDING = { top: spacing.xxxl, bottom: spacing.lg };
+
+export function RideHero({ ride, polyline, onJoined }) {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const { formatFitReason } = useRideFormatters();
+
+  const { joinedCount, capacity } = ride;
+  const reasons = [formatFitReason(ride), ride.fit.isPreferredDay && t('reason.usualDay')];
+
+  const map = (
+    <View>
+      <RouteMap
+        polyline={polyline}
+        meetingPoint={{ lat: ride.meetLat, lon: ride.meetLon }}
+        padding={MAP_PADDING}
+        style={styles.map}
+      />
+      <ThemeProvider>
+        <PaceStatusPill paceStatus={ride.paceStatus} style={styles.pill} />
+      </ThemeProvider>
+    </View>
+  );
+  return (
+    <HeroCard
+      media={map}
+      aria-label={joinFacts([ride.title, t(`paceStatus.${ride.paceStatus}`)])}
+      onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+    >
+      <RideHeadline ride={ride}>
+        <Text variant="secondary">{joinFacts(reasons)}</Text>
+      </RideHeadline>
+      <RideStatistics ride={ride} size="medium" />
+      <Row gap="xl" align="flex-start" justify="space-between">
+        <Row style={styles.riders}>
+          <AvatarStack riders={ride.participants} maxCount={3} />
+          <Text variant="caption">{t('seats', { joinedCount, capacity })}</Text>
+        </Row>
+        <JoinButton ride={ride} onJoined={onJoined} style={styles.joinButton} />
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 210 },
+  pill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
+  riders: { minHeight: sizes.button },
+  joinButton: { flex: 1, maxWidth: 172 },
+});

@@ -1,0 +1,69 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { HexagonBadge } from '../../components/HexagonBadge';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { api } from '../../data/api';
+import { CancelRideButton } from './CancelRideButton';
+
+const POLLING_INTERVAL_MS = 2000;
+
+function getNotifiedTextKey(notifiedCount) {
+  if (notifiedCount === null) {
+    return 'organiser.notifying';
+  }
+  return notifiedCount === 0 ? 'organiser.notifiedNone' : 'organiser.notified';
+}
+
+export function OrganiserCard({ ride }) {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  // A job sets `notifiedCount` shortly after publishing.
+  api.endpoints.getRide.useQuerySubscription(
+    { id: ride.id },
+    { pollingInterval: POLLING_INTERVAL_MS, skip: ride.notifiedCount !== null || !isFocused },
+  );
+
+  const buttonProps = { variant: 'secondary', size: 'small', style: styles.button };
+
+  return (
+    <Card>
+      <Row gap="md">
+        <HexagonBadge icon={Flag} size={44} />
+        <Column gap="none" isFlexible>
+          <Text variant="cardTitle">{t('organiser.title')}</Text>
+          <Text variant="secondary">
+            {t(getNotifiedTextKey(ride.notifiedCount), { count: ride.notifiedCount })}
+          </Text>
+        </Column>
+      </Row>
+      <Row>
+        <Button
+          {...buttonProps}
+          label={t('common:actions.edit')}
+          icon={Pencil}
+          onPress={() => navigation.navigate('RideWizard', { editRideId: ride.id })}
+        />
+        <Button
+          {...buttonProps}
+          label={t('organiser.invite')}
+          icon={UserPlus}
+          onPress={() => navigation.navigate('RideInvite', { rideId: ride.id })}
+        />
+      </Row>
+      <CancelRideButton ride={ride} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/IconButton';
+import { RideMap } from '../../components/rides/RideMap';
+import { RideOverview } from '../../components/rides/RideOverview';
+import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { EmptyState } from '../../components/states/EmptyState';
+import { isUnavailable } from '../../components/states/isUnavailable';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useRideDetail } from '../../data/rides/useRideDetail';
+import { useIsOffline } from '../../data/useIsOffline';
+import { radii, spacing } from '../../theme/dimensions';
+import { MissingDetail } from './MissingDetail';
+import { OrganiserCard } from './OrganiserCard';
+import { RideActionMenu } from './RideActionMenu';
+import { RideFooter } from './RideFooter';
+import { RideStateNotice } from './RideStateNotice';
+import { ShareRideButton } from './ShareRideButton';
+
+// The answer to a link whose ride id is malformed.
+const INVALID_REQUEST_STATUS = 422;
+
+function LoadedRide({ ride, query }) {
+  const { t } = useTranslation('routes');
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+
+  const mapPadding = { top: insets.top + spacing.lg, bottom: radii.sheet + spacing.lg };
+  const actions = (
+    <>
+      {!isOffline && (
+        <IconButton
+          icon={Maximize2}
+          label={t('detail.openMap')}
+          onPress={() => navigation.navigate('RouteFullMap', { routeId: ride.routeId })}
+        />
+      )}
+      <ShareRideButton ride={ride} />
+    </>
+  );
+  return (
+    <MapDetailScreen
+      title={ride.title}
+      map={
+        <RideMap
+          ride={ride}
+          padding={mapPadding}
+          attributionInset={radii.sheet}
+          style={styles.map}
+        />
+      }
+      actions={actions}
+      footer={<RideFooter ride={ride} />}
+      updatedAt={query.updatedAt}
+      onRefresh={query.refetch}
+    >
+      <RideOverview
+        ride={ride}
+        notice={<RideStateNotice ride={ride} />}
+        onOpenParticipants={() => navigation.navigate('RideParticipants', { rideId: ride.id })}
+      >
+        {ride.isSummary && <MissingDetail query={query} />}
+        {ride.canManage && <OrganiserCard ride={ride} />}
+      </RideOverview>
+      <RideActionMenu ride={ride} />
+    </MapDetailScreen>
+  );
+}
+
+export function RideDetailScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('rides');
+  const query = useRideDetail(params.rideId);
+
+  const isMissing = isUnavailable(query.error) || query.error?.status === INVALID_REQUEST_STATUS;
+
+  if (query.currentData && !isMissing) {
+    return <LoadedRide ride={query.currentData} query={query} />;
+  }
+  return (
+    <StackScreen title={t('title')}>
+      {isMissing ? (
+        <EmptyState
+          illustration="search"
+          title={t('detail.unavailableTitle')}
+          message={t('detail.unavailableMessage')}
+          action={{
+            label: t('myRides.find'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+          }}
+        />
+      ) : (
+        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

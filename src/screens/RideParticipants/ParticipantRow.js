@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { StatusPill } from '../../components/StatusPill';
+import { useProfile } from '../../data/useSession';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+
+export function ParticipantRow({ participant, onRemove }) {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const { formatPaceBand } = useFormatters();
+
+  const { userId, displayName, areaName, paceRange, isOrganiser, canRemove } = participant;
+  const isViewer = userId === profile.id;
+  const pace = paceRange
+    ? formatPaceBand(paceRange.minKmh, paceRange.maxKmh)
+    : t('participants.noPace');
+
+  const removeButton = canRemove && (
+    <IconButton
+      icon={UserMinus}
+      label={t('participants.removeLabel', { name: displayName })}
+      variant="control"
+      onPress={() => onRemove(participant)}
+    />
+  );
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} userId={userId} />}
+      title={isViewer ? t('you') : displayName}
+      subtitle={joinFacts([pace, areaName])}
+      trailing={
+        isOrganiser ? (
+          <StatusPill label={t('participants.organiser')} tone="accent" />
+        ) : (
+          removeButton
+        )
+      }
+      onPress={isViewer ? undefined : () => navigation.navigate('Rider', { userId })}
+    />
+  );
+}

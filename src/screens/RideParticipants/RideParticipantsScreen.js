@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { QueryContent } from '../../components/states/QueryContent';
+import { RowSkeleton } from '../../components/states/RowSkeleton';
+import { Text } from '../../components/Text';
+import { useListRideParticipantsQuery } from '../../data/api';
+import { joinFacts } from '../../i18n/joinFacts';
+import { ParticipantRow } from './ParticipantRow';
+import { RemoveParticipantSheet } from './RemoveParticipantSheet';
+
+function ParticipantGroup({ state, participants, onRemove }) {
+  const { t } = useTranslation('rides');
+  const members = participants.filter(participant => participant.state === state);
+
+  if (members.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup title={joinFacts([t(`participants.${state}`), members.length])}>
+      {members.map(member => (
+        <ParticipantRow key={member.userId} participant={member} onRemove={onRemove} />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function RideParticipantsScreen({ route: { params } }) {
+  const { t } = useTranslation('rides');
+  const query = useListRideParticipantsQuery({ id: params.rideId });
+  const [participantToRemove, setParticipantToRemove] = useState(null);
+
+  return (
+    <StackScreen title={t('participants.title')} onRefresh={query.refetch}>
+      <QueryContent query={query} skeleton={<RowSkeleton />}>
+        {({ items }) => (
+          <>
+            <ParticipantGroup
+              state="joined"
+              participants={items}
+              onRemove={setParticipantToRemove}
+            />
+            <ParticipantGroup
+              state="invited"
+              participants={items}
+              onRemove={setParticipantToRemove}
+            />
+            <Text variant="secondary">{t('participants.paceNote')}</Text>
+          </>
+        )}
+      </QueryContent>
+      {participantToRemove && (
+        <RemoveParticipantSheet
+          rideId={params.rideId}
+          participant={participantToRemove}
+          onClose={() => setParticipantToRemove(null)}
+        />
+      )}
+    </StackScreen>
+  );
+}
