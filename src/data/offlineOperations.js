@@ -9,7 +9,9 @@ export const OFFLINE_RESPONSE_LIMITS = {
 
   getRide: 80,
   listRecommendations: 2,
-  listRides: 6,
+  listRides: 12,
+  listMyRides: 3,
+  listRideParticipants: 10,
 
   getRoute: 20,
   listCuratedRoutes: 6,

@@ -1,3 +1,4 @@
+import { useJoinedRidePrefetch } from '../data/rides/useJoinedRidePrefetch';
 import { useActivitySync } from '../data/useActivitySync';
 import { useOpenPendingLink } from './useDeepLinks';
 import { useNotificationEffects } from './useNotificationEffects';
@@ -6,6 +7,7 @@ import { useNotificationEffects } from './useNotificationEffects';
 export function SignedInEffects({ pendingLink }) {
   useOpenPendingLink(pendingLink);
   useActivitySync();
+  useJoinedRidePrefetch();
   useNotificationEffects();
 
   return null;
