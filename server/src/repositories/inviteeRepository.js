@@ -6,6 +6,9 @@ import { buildNearbyRiderSource } from './matchingRiderRepository.js';
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { buildRiderNamePredicate } from './riderNameSearch.js';
 
+// Two letters can match a fifth of all riders, so only the first matches found are ranked.
+const MAX_RANKED_NAME_COUNT = 500;
+
 const CANDIDATE_COLUMNS = sql`
   profiles.id AS user_id, profiles.display_name, profiles.country_code, profiles.area,
   ${PUBLIC_PACE_RANGE} AS pace_range
@@ -17,7 +20,7 @@ function selectReachableRiders({ ride, excludedIds, name }) {
     FROM profiles
     LEFT JOIN fitness_profiles ON fitness_profiles.owner_id = profiles.id
     WHERE ${buildReachableProfilePredicate(ride.organiserId)}
-      AND profiles.id <> ALL(${excludedIds})
+      AND profiles.id <> ALL(${[ride.organiserId, ...excludedIds]})
       ${name ? sql`AND ${buildRiderNamePredicate(name)}` : empty}
   `;
 }
@@ -36,12 +39,16 @@ export function listFriendCandidates(database, search) {
   `);
 }
 
-/** Other riders whose name contains `search.name`, the closest to it in length first. */
+/** Other riders whose name contains `search.name`. A shorter name is a closer match. */
 export function listNamedCandidates(database, search) {
   return database.queryRows(sql`
-    ${selectReachableRiders(search)}
-      AND ${buildDiscoverableStrangerPredicate(search.ride.organiserId)}
-    ORDER BY length(profiles.search_name), profiles.id
+    SELECT user_id, display_name, country_code, area, pace_range
+    FROM (
+      ${selectReachableRiders(search)}
+        AND ${buildDiscoverableStrangerPredicate(search.ride.organiserId)}
+      LIMIT ${MAX_RANKED_NAME_COUNT}
+    ) AS matches
+    ORDER BY length(display_name), user_id
     LIMIT ${search.rowCount}
   `);
 }

@@ -40,7 +40,15 @@ function buildApproximateSpeedKmh({ distanceKm, elevationGainM }) {
   ))`;
 }
 
-export function buildRiderMinScorePredicate(ride, minScore) {
+function buildUnderQuotaPredicate({ kind, maxCount, since }) {
+  return sql`${maxCount} > (
+    SELECT count(*)
+    FROM notifications
+    WHERE user_id = profiles.id AND kind = ${kind.name} AND created_at > ${since}
+  )`;
+}
+
+function buildRiderMinScorePredicate(ride, minScore) {
   const ranges = computeRiderRanges(ride, minScore);
   return sql`
     ftp_proxy_speed_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
@@ -79,11 +87,7 @@ export function listNotifiableRiders(database, search) {
         BETWEEN ${ride.paceMinKmh * (1 - speedMargin)} AND ${ride.paceMaxKmh * (1 + speedMargin)}
       AND profiles.id NOT IN (SELECT user_id FROM ride_participants WHERE ride_id = ${ride.id})
       AND ${buildCategoryEnabledPredicate(sql`profiles.id`, quota.kind.category)}
-      AND ${quota.maxCount} > (
-        SELECT count(*)
-        FROM notifications
-        WHERE user_id = profiles.id AND kind = ${quota.kind.name} AND created_at > ${quota.since}
-      )
+      AND ${buildUnderQuotaPredicate(quota)}
       ${visibilityPredicate}
       ${cursorPredicate}
     ORDER BY fit.fit_score DESC, profiles.id DESC
@@ -91,7 +95,7 @@ export function listNotifiableRiders(database, search) {
   `);
 }
 
-/** The approximate speed and the score of one in `weight` nearby riders; a power of 2. */
+/** The approximate speed and the score of one in `weight` nearby riders, chosen by id. */
 export function sampleNearbyRiders(database, { ride, weight }) {
   const maxId = (2n ** 128n / BigInt(weight) - 1n).toString(16).padStart(32, '0');
   return database.queryRows(sql`
@@ -102,7 +106,15 @@ export function sampleNearbyRiders(database, { ride, weight }) {
   `);
 }
 
-/** Serialises the jobs that notify matching riders, so that two cannot both spend one quota. */
-export async function lockMatchNotifications(transaction) {
-  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext('ride_match'))`);
+/** Resolves to those of `userIds` who are under `quota`. Other callers wait for this transaction. */
+export async function lockRidersUnderQuota(transaction, userIds, quota) {
+  await transaction.executeStatement(
+    sql`SELECT pg_advisory_xact_lock(hashtext(${quota.kind.name}))`,
+  );
+  const rows = await transaction.queryRows(sql`
+    SELECT id
+    FROM profiles
+    WHERE id = ANY(${userIds}) AND ${buildUnderQuotaPredicate(quota)}
+  `);
+  return rows.map(row => row.id);
 }

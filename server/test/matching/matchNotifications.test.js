@@ -4,6 +4,7 @@ import { notifyMatchingRiders } from '../../src/services/matching/notifyMatching
 import { createBlock, createFriendship } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide, createRiders } from '../factories/rides.js';
+import { buildNorthboundCoordinates, createCuratedRoute } from '../factories/routes.js';
 import { advanceTime } from '../support/clock.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
@@ -115,6 +116,33 @@ describe('publishing a ride', () => {
 
     expect(await listMatchedRideIds(rider)).toHaveLength(1);
   });
+});
+
+describe('a ride at the suggested pace', () => {
+  const coordinates = buildNorthboundCoordinates({ distanceKm: 50 });
+  const saveRoute = async (organiser, source) =>
+    (await organiser.post('/v1/routes', { name: 'North', ...source })).body;
+
+  it.each([
+    ['drawn', rider => saveRoute(rider, { waypoints: [coordinates[0], coordinates.at(-1)] })],
+    ['uploaded', rider => saveRoute(rider, { coordinates })],
+    ['curated', () => createCuratedRoute({ distanceKm: 50 })],
+  ])(
+    'on a route that is %s reaches only the rider like its organiser',
+    async (_source, createRoute) => {
+      const [organiser, matchingRider] = await createRiders(2, () => createActiveRider());
+      const slowRider = await createActiveRider({ speedKmh: 16 });
+      const { id: routeId } = await createRoute(organiser);
+      const { paceMinKmh, paceMaxKmh } = (await organiser.get('/v1/ride-plans/pace', { routeId }))
+        .body;
+
+      const { id } = await publishAndRunJobs({ organiser, routeId, paceMinKmh, paceMaxKmh });
+
+      expect(await listMatchedRideIds(matchingRider)).toEqual([id]);
+      expect((await matchingRider.get('/v1/recommendations')).body.items).toMatchObject([{ id }]);
+      expect(await listMatchedRideIds(slowRider)).toEqual([]);
+    },
+  );
 });
 
 describe('the limit of 3 match notifications a day', () => {

@@ -148,6 +148,12 @@ describe('GET /v1/ride-plans/invitees', () => {
     expect(items).toMatchObject([{ userId: friend.id }]);
   });
 
+  it("does not find the organiser's own name", async () => {
+    const organiser = await createRider({ displayName: 'Kenji' });
+
+    expect((await getPlanResource(organiser, 'invitees', { query: 'kenji' })).items).toEqual([]);
+  });
+
   it('leaves out riders who have a part in the published ride', async () => {
     const [invitee, participant] = await createRidersAt([25, 25]);
     const ride = await createRide({ inviteeIds: [invitee.id], participants: [participant] });
