@@ -55,6 +55,9 @@ function interpolateElevationM(tile, { lat, lon }) {
 
 /** Opens the `.hgt` files in `directory`. `getElevationM(point)` is null where they have no data. */
 export function openSrtmTiles(directory) {
+  if (!statSync(directory).isDirectory()) {
+    throw new StartupError(`${directory} is a file: name the directory that holds the SRTM tiles.`);
+  }
   const descriptions = readdirSync(directory)
     .filter(fileName => FILE_NAME_PATTERN.test(fileName))
     .map(fileName => describeTile(directory, fileName));
