@@ -10,7 +10,7 @@ import { TextAction } from './TextAction';
 import { useSlideInStyle } from './useAnimation';
 
 /** Appears beneath the screen's header, where no keyboard, footer or tab bar can cover it. */
-export function Toast({ message, isError, onRetry }) {
+export function Toast({ message, icon = CircleCheck, isError, onRetry }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -24,7 +24,7 @@ export function Toast({ message, isError, onRetry }) {
       role="alert"
       style={[styles.toast, isError && styles.errorToast, placement, slideInStyle]}
     >
-      <Icon icon={isError ? CircleAlert : CircleCheck} color={color} />
+      <Icon icon={isError ? CircleAlert : icon} color={color} />
       <Text variant="label" weight="medium" color={color} style={styles.message}>
         {message}
       </Text>

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { getErrorMessage } from '../i18n/getErrorMessage';
@@ -15,6 +16,7 @@ export function ToastProvider({ children }) {
   const toastActions = useMemo(
     () => ({
       showToast: message => setToast({ message, isError: false }),
+      showInfoToast: message => setToast({ message, isError: false, icon: Info }),
       showErrorToast: (error, onRetry) =>
         setToast({
           message: getErrorMessage(error),

@@ -7,6 +7,7 @@ import { DEMO_ROUTE_OUTLINES } from './demoRouteOutlines.js';
 const MAX_STEP_M = 70;
 // Longer steps are displaced no further than this one, which keeps coast roads out of the sea.
 const MAX_DISPLACED_STEP_M = 1100;
+const MIN_BENT_STEP_M = 250;
 const MIN_ELEVATION_M = 1;
 
 /** The largest sideways and vertical displacement of a step's midpoint, relative to its length. */
@@ -24,7 +25,8 @@ function generateRoad(from, to, { terrain, drawOffset }) {
     return [to];
   }
   const scaleM = Math.min(stepM, MAX_DISPLACED_STEP_M);
-  const bend = (drawOffset() * terrain.bendRatio * scaleM) / stepM;
+  const bendRatio = stepM < MIN_BENT_STEP_M ? 0 : terrain.bendRatio;
+  const bend = (drawOffset() * bendRatio * scaleM) / stepM;
   const centre = interpolatePoint(from, to, 0.5);
   const elevationM =
     (from.elevationM + to.elevationM) / 2 + drawOffset() * terrain.slopeRatio * scaleM;

@@ -13,7 +13,7 @@ import { NO_FILTERS, hasActiveFilter } from './routeFilters';
 export function RouteFilterBar({ filters, onChange }) {
   const { t } = useTranslation('routes');
   const { geolocation } = usePlatformAdapters();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const { difficultyOptions, tagOptions } = useRouteOptions();
   const { firstPage } = usePagedQuery(api.endpoints.listCuratedRoutes);
 
@@ -31,7 +31,7 @@ export function RouteFilterBar({ filters, onChange }) {
     if (position) {
       onChange(current => (current.origin ? { ...current, origin: position } : current));
     } else {
-      showToast(t('filters.nearHome'));
+      showInfoToast(t('filters.nearHome'));
     }
   }
 

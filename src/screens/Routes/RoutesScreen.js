@@ -19,7 +19,7 @@ import { NO_FILTERS, buildQueryArgs, hasActiveFilter } from './routeFilters';
 function RouteCatalogue({ onOpenMyRoutes }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const isOffline = useIsOffline();
   const [isMapRequested, setIsMapRequested] = useState(false);
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -47,7 +47,7 @@ function RouteCatalogue({ onOpenMyRoutes }) {
 
   function handleMapError() {
     setIsMapRequested(false);
-    showToast(t('mapFailed'));
+    showInfoToast(t('mapFailed'));
   }
 
   const actions = (
