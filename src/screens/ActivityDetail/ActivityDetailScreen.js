@@ -11,6 +11,7 @@ import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useActivityDetail } from '../../data/activityQueries';
 import { useFormatters } from '../../i18n/useFormatters';
+import { radii } from '../../theme/dimensions';
 import { ActivityHeadline } from './ActivityHeadline';
 import { ActivityOptions } from './ActivityOptions';
 import { getTitleKey } from './getTitleKey';
@@ -54,7 +55,14 @@ export function ActivityDetailScreen({ route }) {
   return (
     <MapDetailScreen
       title={t(getTitleKey(activity))}
-      map={<RouteMap polyline={activity.trackPolyline} padding={MAP_PADDING} style={styles.map} />}
+      map={
+        <RouteMap
+          polyline={activity.trackPolyline}
+          padding={MAP_PADDING}
+          attributionInset={radii.sheet}
+          style={styles.map}
+        />
+      }
       {...screenProps}
     >
       {headline}
