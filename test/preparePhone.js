@@ -53,3 +53,8 @@ export async function preparePhone({ profile: profileFields, adapters = createFa
 export function waitForNavigator() {
   return waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
+
+/** Waits until redux-persist has written `text` into the entry of the slice `sliceName`. */
+export function waitUntilStored({ storage }, sliceName, text) {
+  return waitFor(async () => expect(await storage.getItem(`persist:${sliceName}`)).toContain(text));
+}

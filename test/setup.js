@@ -7,9 +7,14 @@ configure({ asyncUtilTimeout: 10_000 });
 // React Native's own mocks of these functions return undefined.
 beforeEach(() => {
   Linking.getInitialURL.mockResolvedValue(null);
-  Linking.addEventListener.mockReturnValue({ remove() {} });
+  Linking.addEventListener.mockClear().mockReturnValue({ remove() {} });
 });
 
-// RTK Query's cache expiry timers would keep Jest running for minutes after the last test.
-const setReferencedTimeout = globalThis.setTimeout;
-globalThis.setTimeout = (...args) => setReferencedTimeout(...args).unref();
+// A store's timers outlive its test. They must neither keep Jest running nor fire after teardown.
+let isTornDown = false;
+const setNodeTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...args) =>
+  setNodeTimeout(() => isTornDown || callback(...args), delayMs).unref();
+afterAll(() => {
+  isTornDown = true;
+});

@@ -1,4 +1,4 @@
-import { generatedApi } from './generated/endpoints';
+import { addTagTypes as knownTags, generatedApi } from './generated/endpoints';
 import { OPERATIONS } from './generated/operations';
 import { listInvalidatedTags } from './invalidatedTags';
 
@@ -10,7 +10,9 @@ function enhanceDefinition(definition, operationId) {
   definition.query = (args = {}) => ({ ...buildRequest(args), args, tag });
   if (method !== 'get') {
     definition.invalidatesTags = (_result, _error, args) =>
-      args?.skipsInvalidation ? [] : listInvalidatedTags({ operationId, tag });
+      args?.skipsInvalidation
+        ? []
+        : listInvalidatedTags({ operationId, tag }).filter(name => knownTags.includes(name));
   }
 }
 

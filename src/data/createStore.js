@@ -5,9 +5,15 @@ import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
 import { API_CHECKSUM } from './generated/operations';
 import { createIdempotencyKeyRegistry } from './idempotencyKeys';
-import { offlineCacheSlice, selectSavedResponses } from './offlineCacheSlice';
+import { offlineCacheSlice } from './offlineCacheSlice';
 import { createHttpClient } from './sendRequest';
-import { profileReceived, sessionEnded, sessionSlice, sessionStarted } from './sessionSlice';
+import {
+  profileReceived,
+  selectProfile,
+  sessionEnded,
+  sessionSlice,
+  sessionStarted,
+} from './sessionSlice';
 
 const CACHE_WRITE_THROTTLE_MS = 100;
 
@@ -53,10 +59,19 @@ function createSessionMiddleware() {
 }
 
 function restoreSession(store, token) {
+  const profile = selectProfile(store.getState());
+  if (profile) {
+    // The cache is stored apart from the session. This discards it if a crash left another account's.
+    store.dispatch(profileReceived(profile));
+  }
   store.dispatch(token ? sessionStarted(token) : sessionEnded(null));
-  const cacheEntries = selectSavedResponses(store.getState()).map(
-    ({ endpointName, args, data }) => ({ endpointName, arg: args, value: data }),
-  );
+  const cacheEntries = store
+    .getState()
+    .offlineCache.responses.map(({ endpointName, args, data }) => ({
+      endpointName,
+      arg: args,
+      value: data,
+    }));
   store.dispatch(api.util.upsertQueryEntries(cacheEntries));
 }
 

@@ -64,11 +64,6 @@ export function isSavedForOffline(operationId, args) {
   return operationId in OFFLINE_RESPONSE_LIMITS && !args.cursor && !args.since;
 }
 
-/** The session and the cache are stored separately, so their accounts can differ after a crash. */
-export function selectSavedResponses({ offlineCache, session }) {
-  return offlineCache.accountId === session.profile?.id ? offlineCache.responses : [];
-}
-
 export function selectSavedResponse(state, cacheKey) {
-  return selectSavedResponses(state).find(response => response.cacheKey === cacheKey);
+  return state.offlineCache.responses.find(response => response.cacheKey === cacheKey);
 }

@@ -113,6 +113,8 @@ export function createApiServer() {
     /** Receives the operation's requests, and closes the connection without a response. */
     disconnect: operationId => setHandler(operationId, (_request, response) => response.destroy()),
 
+    setHandler,
+
     setReachable(nextIsReachable) {
       isReachable = nextIsReachable;
     },

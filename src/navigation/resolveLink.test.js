@@ -1,0 +1,20 @@
+import { resolveLink } from './resolveLink';
+
+const SCREENS = [{ name: 'RideDetail', linkPath: 'rides/:rideId' }, { name: 'DeleteAccount' }];
+
+it.each(['ashinami://rides/42', 'ashinami://rides/42/', 'ashinami://rides/42?utm_source=line'])(
+  'resolves %s to the screen and its path parameter',
+  url => {
+    expect(resolveLink(url, SCREENS)).toEqual({ name: 'RideDetail', params: { rideId: '42' } });
+  },
+);
+
+it.each([
+  'ashinami://',
+  'ashinami://rides',
+  'ashinami://rides/%E0%A4%A',
+  'ashinami://DeleteAccount',
+  'https://example.com/rides/42',
+])('ignores %s', url => {
+  expect(resolveLink(url, SCREENS)).toBeNull();
+});
