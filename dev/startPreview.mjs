@@ -1,8 +1,9 @@
 import Metro from 'metro';
+import { readEnvironment } from '../server/src/configuration.js';
 import previewConfig from './metro.config.js';
 import { startPreviewServer } from './previewServer.js';
 
-const { PORT = 3000, PREVIEW_PORT = 8080 } = process.env;
+const { PORT = 3000, PREVIEW_PORT = 8080 } = readEnvironment();
 
 const { middleware } = await Metro.createConnectMiddleware(previewConfig);
 const preview = await startPreviewServer({

@@ -36,6 +36,7 @@ const DEPENDENT_TAGS = {
 /** Writes that invalidate exactly these tags instead, by operation id. */
 const OPERATION_OVERRIDES = {
   createRoutePreview: [],
+  previewRide: [],
   previewRouteSource: [],
   markChatRead: ['Notifications'],
   updateNotificationSettings: ['Rides'],
