@@ -5,6 +5,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  'cheap-ruler',
   'gifted-charts-core',
   'immer',
   'lucide-react-native',
