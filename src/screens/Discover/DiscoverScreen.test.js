@@ -1,0 +1,138 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildRide, buildRideSummary } from '../../../test/factories/rides';
+import { renderScreen } from '../../../test/renderScreen';
+import { DiscoverScreen } from './DiscoverScreen';
+
+function expectLastQuery(operationId, expectedQuery) {
+  return waitFor(() =>
+    expect(apiServer.listRequests(operationId).at(-1).query).toEqual(expectedQuery),
+  );
+}
+
+async function chooseOption(chipName, optionName) {
+  await userEvent.press(screen.getByRole('button', { name: chipName }));
+  await userEvent.press(screen.getByRole('radio', { name: optionName }));
+}
+
+describe('list', () => {
+  it('has one heading for each local day', async () => {
+    const startTimes = [
+      '2030-01-18T22:30:00.000Z',
+      '2030-01-19T01:00:00.000Z',
+      '2030-01-19T23:00:00.000Z',
+    ];
+    apiServer.respond('listRides', {
+      items: startTimes.map(startAt => buildRideSummary({ startAt })),
+    });
+    await renderScreen(DiscoverScreen);
+
+    expect(await screen.findAllByRole('heading', { name: /^Saturday 19 January/ })).toHaveLength(1);
+    expect(screen.getAllByRole('heading', { name: /^Sunday 20 January/ })).toHaveLength(1);
+  });
+
+  it('offers a wider travel radius when no ride is within it', async () => {
+    await renderScreen(DiscoverScreen, { profile: { travelRadiusKm: 25 } });
+
+    expect(await screen.findByText('No rides within 25 km')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Widen travel radius' })).toBeOnTheScreen();
+  });
+
+  it('converts a distance filter in miles to kilometres', async () => {
+    await renderScreen(DiscoverScreen, { profile: { units: 'imperial' } });
+
+    await chooseOption('Distance', '100 mi or more');
+
+    await expectLastQuery('listRides', {
+      sort: 'date',
+      minDistanceKm: expect.stringMatching(/^160\.934/),
+    });
+  });
+
+  it('combines a pace filter with the sort by fit', async () => {
+    await renderScreen(DiscoverScreen);
+
+    await chooseOption('Pace', '24–28 km/h');
+    await chooseOption('Sort', 'Best fit first');
+
+    await expectLastQuery('listRides', { sort: 'fit', minPaceKmh: '24', maxPaceKmh: '28' });
+  });
+
+  it('restores the rides when filters that match nothing are cleared', async () => {
+    apiServer.respond('listRides', ({ query }) => ({
+      items: query.paceStatus ? [] : [buildRideSummary()],
+    }));
+    await renderScreen(DiscoverScreen);
+    await userEvent.press(screen.getByRole('button', { name: 'On my pace' }));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+    expect(await screen.findByText('Miura coast loop')).toBeOnTheScreen();
+  });
+});
+
+describe('Near me', () => {
+  it('is the only sort that requests the position', async () => {
+    const { adapters } = await renderScreen(DiscoverScreen);
+
+    await chooseOption('Sort', 'Best fit first');
+
+    expect(adapters.geolocation.getCurrentPosition).not.toHaveBeenCalled();
+  });
+
+  it("sorts from the phone's position", async () => {
+    const { adapters } = await renderScreen(DiscoverScreen);
+    adapters.geolocation.getCurrentPosition.mockResolvedValue({ lat: 34.7, lon: 135.5 });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Near me' }));
+
+    await expectLastQuery('listRides', { sort: 'nearest', lat: '34.7', lon: '135.5' });
+  });
+
+  it('sorts from the home area, and says so, when location is denied', async () => {
+    await renderScreen(DiscoverScreen);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Near me' }));
+
+    expect(await screen.findByText(/distances are from Tokyo/)).toBeOnTheScreen();
+    await expectLastQuery('listRides', { sort: 'nearest' });
+  });
+});
+
+describe('map', () => {
+  async function openMap(options) {
+    await renderScreen(DiscoverScreen, options);
+    await userEvent.press(screen.getByRole('tab', { name: 'Map' }));
+  }
+
+  it('shows the card of a pressed pin', async () => {
+    const ride = buildRide();
+    apiServer.respond('listRidePins', { items: [{ id: ride.id }] });
+    apiServer.respond('getRide', ride);
+    await openMap();
+
+    fireEvent.press(await screen.findByTestId(`map-point-${ride.id}`));
+
+    expect(await screen.findByText(ride.title)).toBeOnTheScreen();
+  });
+
+  it('replaces the travel radius with the area that is searched', async () => {
+    await openMap({ profile: { travelRadiusKm: 100 } });
+    await expectLastQuery('listRidePins', { radiusKm: '100' });
+    const bounds = { south: 34, west: 135, north: 35, east: 136 };
+    fireEvent(screen.getByTestId('map'), 'regionChange', { bounds, isUserInteraction: true });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Search this area' }));
+
+    await expectLastQuery('listRidePins', { south: '34', west: '135', north: '35', east: '136' });
+  });
+
+  it('returns to the list when tiles fail', async () => {
+    apiServer.respond('listRides', { items: [buildRideSummary()] });
+    await openMap();
+
+    fireEvent(screen.getByTestId('map'), 'loadError');
+
+    expect(await screen.findByText('Miura coast loop')).toBeOnTheScreen();
+  });
+});

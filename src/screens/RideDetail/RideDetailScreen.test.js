@@ -1,0 +1,217 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildRide, JOINED_RIDE_FIELDS, UNSCORED_RIDE_FIELDS } from '../../../test/factories/rides';
+import { renderScreen } from '../../../test/renderScreen';
+import { RideDetailScreen } from './RideDetailScreen';
+
+const ORGANISED_RIDE_FIELDS = {
+  ...JOINED_RIDE_FIELDS,
+  isOrganiser: true,
+  canLeave: false,
+  canManage: true,
+  notifiedCount: 0,
+};
+
+async function renderRide(fields) {
+  const ride = buildRide(fields);
+  apiServer.respond('getRide', ride);
+  const result = await renderScreen(RideDetailScreen, { params: { rideId: ride.id } });
+  await screen.findByText(ride.title);
+  return { ...result, ride };
+}
+
+function respondWithChangedRide(operationId, ride) {
+  apiServer.respond(operationId, ride);
+  apiServer.respond('getRide', ride);
+}
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('forecast', () => {
+  it("shows the rider's speed and time", async () => {
+    await renderRide();
+
+    expect(screen.getByText('24.2 km/h')).toBeOnTheScreen();
+    expect(screen.getByText('about 3 h 20 min')).toBeOnTheScreen();
+  });
+
+  it('counts the other riders inside the band, its limits included', async () => {
+    await renderRide({ otherRiderSpeedsKmh: [21.9, 22, 26] });
+
+    expect(screen.getByText(/^2 of the 3 other riders/)).toBeOnTheScreen();
+  });
+
+  it('warns of a distance well beyond recent rides', async () => {
+    await renderRide({ recentRides: { maxDistanceKm: 42, isDistanceWellBeyond: true } });
+
+    expect(screen.getByText('Well beyond your longest recent ride, 42 km.')).toBeOnTheScreen();
+  });
+
+  it("explains the score's three parts when the ring is pressed", async () => {
+    await renderRide();
+
+    await pressButton(/^Fit score 94/);
+
+    expect(screen.getByText('59 of 60')).toBeOnTheScreen();
+    expect(screen.getByText('20 of 25')).toBeOnTheScreen();
+    expect(screen.getByText('15 of 15')).toBeOnTheScreen();
+  });
+});
+
+describe('Join', () => {
+  async function joinRide(fields) {
+    const { ride, adapters } = await renderRide(fields);
+    apiServer.respond('joinRide', { ...ride, ...JOINED_RIDE_FIELDS });
+    apiServer.stall('getRide');
+    await pressButton('Join');
+    return adapters;
+  }
+
+  it('becomes Leave before the ride is refetched', async () => {
+    await joinRide();
+
+    expect(await screen.findByRole('button', { name: 'Leave' })).toBeOnTheScreen();
+  });
+
+  it('works for a rider without activities', async () => {
+    await joinRide(UNSCORED_RIDE_FIELDS);
+
+    expect(await screen.findByText('You’re going')).toBeOnTheScreen();
+  });
+
+  it('triggers haptics and requests the notification permission', async () => {
+    const { haptics, notifications } = await joinRide();
+
+    await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
+    expect(haptics.triggerSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it("shows the server's refusal", async () => {
+    apiServer.refuse('joinRide', { code: 'RIDE_FULL', message: 'The last place was taken.' });
+    await renderRide();
+
+    await pressButton('Join');
+
+    expect(await screen.findByText('The last place was taken.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['RIDE_FULL', 'This ride is full.'],
+    ['RIDE_STARTED', 'This ride has already started.'],
+    ['REMOVED_FROM_RIDE', 'The organiser removed you from this ride.'],
+  ])('is disabled with the reason for %s', async (joinRefusalCode, reason) => {
+    await renderRide({ canJoin: false, joinRefusalCode });
+
+    expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  it('is disabled while offline', async () => {
+    const { adapters } = await renderRide();
+
+    act(() => adapters.networkStatus.emit(false));
+
+    expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
+});
+
+describe('a participant', () => {
+  it('opens the chat from a button with the unread count', async () => {
+    apiServer.respond('getChat', { unreadCount: 3 });
+    const { ride, onNavigate } = await renderRide(JOINED_RIDE_FIELDS);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Chat, 3 new' }));
+
+    expect(onNavigate).toHaveBeenCalledWith('RideChat', { rideId: ride.id });
+  });
+
+  it('leaves after confirming', async () => {
+    const { ride } = await renderRide(JOINED_RIDE_FIELDS);
+    respondWithChangedRide('leaveRide', buildRide({ id: ride.id }));
+
+    await pressButton('Leave');
+    await pressButton('Leave ride');
+
+    expect(await screen.findByRole('button', { name: 'Join' })).toBeEnabled();
+  });
+
+  it("has none of the organiser's actions", async () => {
+    await renderRide(JOINED_RIDE_FIELDS);
+
+    expect(screen.queryByRole('button', { name: /^(Edit|Invite|Cancel ride)$/ })).toBeNull();
+  });
+
+  it('repeats a finished ride in the wizard', async () => {
+    const { ride, onNavigate } = await renderRide({ ...JOINED_RIDE_FIELDS, status: 'done' });
+
+    await pressButton('Ride again');
+
+    expect(onNavigate).toHaveBeenCalledWith('RideWizard', { repeatRideId: ride.id });
+  });
+});
+
+describe('the organiser', () => {
+  it.each([
+    ['Edit', 'RideWizard', 'editRideId'],
+    ['Invite', 'RideInvite', 'rideId'],
+  ])('presses %s to open %s', async (buttonName, screenName, parameterName) => {
+    const { ride, onNavigate } = await renderRide(ORGANISED_RIDE_FIELDS);
+
+    await pressButton(buttonName);
+
+    expect(onNavigate).toHaveBeenCalledWith(screenName, { [parameterName]: ride.id });
+  });
+
+  it('sees the notified count once the job has set it', async () => {
+    const { ride } = await renderRide({ ...ORGANISED_RIDE_FIELDS, notifiedCount: null });
+
+    apiServer.respond('getRide', { ...ride, notifiedCount: 12 });
+
+    expect(
+      await screen.findByText(/We told 12 matching riders/, { timeout: 10_000 }),
+    ).toBeOnTheScreen();
+  });
+
+  it('cancels the ride with a reason', async () => {
+    const { ride } = await renderRide(ORGANISED_RIDE_FIELDS);
+    respondWithChangedRide('cancelRide', { ...ride, status: 'cancelled', canManage: false });
+
+    await pressButton('Cancel ride');
+    await userEvent.paste(screen.getByLabelText('Reason (optional)'), ' Ice on the pass ');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('This ride was cancelled')).toBeOnTheScreen();
+    expect(apiServer.listRequests('cancelRide')[0].body).toEqual({ reason: 'Ice on the pass' });
+  });
+});
+
+describe('sharing', () => {
+  it("sends the ride's link", async () => {
+    const { ride, adapters } = await renderRide();
+
+    await pressButton('Share ride');
+    await pressButton(/^Share link/);
+
+    expect(adapters.share.shareText).toHaveBeenCalledWith({
+      message: expect.stringContaining(`ashinami://rides/${ride.id}`),
+    });
+  });
+
+  it.each([
+    ['exportRideGpx', /^Export GPX/, 'ride.gpx'],
+    ['exportRideCalendar', /^Add to calendar/, 'ride.ics'],
+  ])('sends the file from %s', async (operationId, buttonName, fileName) => {
+    apiServer.respond(operationId, { fileName });
+    const { share } = (await renderRide()).adapters;
+
+    await pressButton('Share ride');
+    await pressButton(buttonName);
+
+    await waitFor(() =>
+      expect(share.shareFile).toHaveBeenCalledWith(expect.objectContaining({ fileName })),
+    );
+  });
+});

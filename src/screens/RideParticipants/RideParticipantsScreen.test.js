@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { renderScreen } from '../../../test/renderScreen';
+import { RideParticipantsScreen } from './RideParticipantsScreen';
+
+const rideId = crypto.randomUUID();
+const userId = crypto.randomUUID();
+
+async function renderParticipant(fields) {
+  apiServer.respond('listRideParticipants', {
+    items: [{ userId, displayName: 'Mika', state: 'joined', ...fields }],
+  });
+  await renderScreen(RideParticipantsScreen, { params: { rideId } });
+  await screen.findByText('Mika');
+}
+
+it("shows a rider's public pace range and area", async () => {
+  await renderParticipant({ paceRange: { minKmh: 24, maxKmh: 27 }, areaName: 'Kanagawa' });
+
+  expect(screen.getByText('24–27 km/h · Kanagawa')).toBeOnTheScreen();
+});
+
+it('offers no removal without canRemove', async () => {
+  await renderParticipant({ canRemove: false });
+
+  expect(screen.queryByRole('button', { name: 'Remove Mika' })).toBeNull();
+});
+
+it('removes a rider after a confirmation', async () => {
+  await renderParticipant({ canRemove: true });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Remove Mika' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+  expect(await screen.findByText('Mika was removed')).toBeOnTheScreen();
+  expect(apiServer.listRequests('removeRideParticipant')[0].params).toEqual({ id: rideId, userId });
+});

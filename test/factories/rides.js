@@ -1,0 +1,59 @@
+import document from '../../server/openapi.json';
+import { buildResponseBody } from '../standIn/contract';
+
+const SUMMARY_FIELDS = Object.keys(document.components.schemas.RideSummary.properties);
+const POLYLINE = '_p~iF~ps|U_ulLnnqC_mqNvxq`@';
+
+export const JOINED_RIDE_FIELDS = {
+  participantState: 'joined',
+  canJoin: false,
+  joinRefusalCode: 'ALREADY_JOINED',
+  canLeave: true,
+  canChat: true,
+};
+
+export const UNSCORED_RIDE_FIELDS = {
+  fitScore: null,
+  fit: null,
+  expectedPace: null,
+  paceStatus: null,
+};
+
+/** An open ride that suits the rider, at 07:30 on Saturday 19 January 2030 in Tokyo. */
+export function buildRide(fields) {
+  return buildResponseBody('getRide', {
+    title: 'Miura coast loop',
+    organiserName: 'Kenji',
+    startAt: '2030-01-18T22:30:00.000Z',
+    timeZone: 'Asia/Tokyo',
+    meetLat: 35.297,
+    meetLon: 139.579,
+    meetLabel: 'Zushi Station',
+    distanceKm: 80,
+    elevationGainM: 620,
+    thumbnailPolyline: POLYLINE,
+    route: { polyline: POLYLINE },
+    paceMinKmh: 22,
+    paceMaxKmh: 26,
+    capacity: 8,
+    joinedCount: 4,
+    canJoin: true,
+    fitScore: 94,
+    fit: {
+      pacePenalty: 1.5,
+      distancePenalty: 4.7,
+      paceDifferencePercent: 3,
+      riderSpeedKmh: 24.6,
+      typicalDistanceKm: 65,
+      isPreferredDay: true,
+    },
+    expectedPace: { speedKmh: 24.2, lowerSpeedKmh: 22, upperSpeedKmh: 27, movingTimeS: 11_900 },
+    paceStatus: 'in_band',
+    ...fields,
+  });
+}
+
+export function buildRideSummary(fields) {
+  const ride = buildRide(fields);
+  return Object.fromEntries(SUMMARY_FIELDS.map(field => [field, ride[field]]));
+}
