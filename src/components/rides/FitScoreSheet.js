@@ -26,7 +26,7 @@ function ScorePart({ title, explanation, points, maxPoints }) {
   );
 }
 
-export function FitScoreSheet({ ride, isVisible, onClose }) {
+export function FitScoreSheet({ ride, onClose }) {
   const { t } = useTranslation('rides');
   const { formatDistance, formatSpeed } = useFormatters();
 
@@ -34,7 +34,7 @@ export function FitScoreSheet({ ride, isVisible, onClose }) {
   const parts = splitFitScore(ride);
 
   return (
-    <Sheet isVisible={isVisible} title={t('score.title')} onClose={onClose}>
+    <Sheet isVisible title={t('score.title')} onClose={onClose}>
       <Row gap="lg">
         <ScoreRing score={ride.fitScore} size={60} />
         <Column isFlexible>

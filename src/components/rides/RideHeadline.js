@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Column } from '../Column';
@@ -6,33 +5,11 @@ import { Row } from '../Row';
 import { ScoreRing } from '../ScoreRing';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { FitScoreSheet } from './FitScoreSheet';
 import { isRideOver } from './isRideOver';
 import { useRideFormatters } from './useRideFormatters';
 
-function FitScoreButton({ ride }) {
+export function RideHeadline({ ride, onScorePress, children }) {
   const { t } = useTranslation('rides');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  return (
-    <>
-      <Touchable
-        aria-label={t('score.open', { score: ride.fitScore })}
-        onPress={() => setIsSheetVisible(true)}
-      >
-        <ScoreRing score={ride.fitScore} size={60} />
-      </Touchable>
-      <FitScoreSheet
-        ride={ride}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
-  );
-}
-
-/** Start, meeting point and title, beside a score ring that opens its explanation. */
-export function RideHeadline({ ride, children }) {
   const { formatMeeting } = useRideFormatters();
   const titleVariant = useIsCompactWidth() ? 'subheading' : 'heading';
 
@@ -45,7 +22,11 @@ export function RideHeadline({ ride, children }) {
         </Text>
         {children}
       </Column>
-      {ride.fit && !isRideOver(ride) && <FitScoreButton ride={ride} />}
+      {ride.fit && !isRideOver(ride) && (
+        <Touchable aria-label={t('score.open', { score: ride.fitScore })} onPress={onScorePress}>
+          <ScoreRing score={ride.fitScore} size={60} />
+        </Touchable>
+      )}
     </Row>
   );
 }

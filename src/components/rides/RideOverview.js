@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { AvatarStack } from '../AvatarStack';
 import { Card } from '../Card';
 import { ElevationProfile } from '../charts/ElevationProfile';
 import { Column } from '../Column';
-import { AvatarStack } from '../AvatarStack';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { RowGroup } from '../RowGroup';
@@ -13,6 +13,7 @@ import { RideHeadline } from './RideHeadline';
 import { RideMeetingRows } from './RideMeetingRows';
 import { RidePaceCard } from './RidePaceCard';
 import { RideStatistics } from './RideStatistics';
+import { useFitScoreSheet } from './useFitScoreSheet';
 
 /**
  * Everything below the map of a ride detail, published or previewed. It makes no request.
@@ -20,12 +21,13 @@ import { RideStatistics } from './RideStatistics';
  */
 export function RideOverview({ ride, notice, onOpenParticipants, children }) {
   const { t } = useTranslation('rides');
+  const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
 
   const { route, joinedCount, capacity } = ride;
 
   return (
     <Column>
-      <RideHeadline ride={ride} />
+      <RideHeadline ride={ride} onScorePress={openScoreSheet} />
       {notice}
       <RideStatistics ride={ride} />
       {route.elevationProfile && <ElevationProfile elevationsM={route.elevationProfile} />}
@@ -55,6 +57,7 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
       <RideMeetingRows ride={ride} />
       {route.isOverview && <Notice message={t('routes:line.overviewHint')} />}
       {route.hasStraightLines && <Notice message={t('routes:line.straightHint')} tone="warning" />}
+      {scoreSheet}
     </Column>
   );
 }

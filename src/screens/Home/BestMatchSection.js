@@ -30,9 +30,7 @@ export function BestMatchSection({ query, onJoined }) {
   } = query.firstPage;
   return (
     <>
-      {isPaceEased && (
-        <Notice icon={Sprout} title={t('easedPace.title')} message={t('easedPace.message')} />
-      )}
+      {isPaceEased && <Notice icon={Sprout} message={t('easedPace')} />}
       {ride && <RideHero key={ride.id} ride={ride} polyline={heroPolyline} onJoined={onJoined} />}
       {emptyReason && <NoRecommendations reason={emptyReason} />}
     </>

@@ -46,7 +46,7 @@ describe('recommendations', () => {
     recommendRides(['Loop A'], { isPaceEased: true });
     await renderScreen(HomeScreen);
 
-    expect(await screen.findByText(/four weeks or more, so we eased your pace/)).toBeOnTheScreen();
+    expect(await screen.findByText(/four weeks, so we’ve eased your pace/)).toBeOnTheScreen();
   });
 
   it('load on Retry after a failure', async () => {

@@ -8,6 +8,7 @@ import { JoinButton } from '../../components/rides/JoinButton';
 import { PaceStatusPill } from '../../components/rides/PaceStatusPill';
 import { RideHeadline } from '../../components/rides/RideHeadline';
 import { RideStatistics } from '../../components/rides/RideStatistics';
+import { useFitScoreSheet } from '../../components/rides/useFitScoreSheet';
 import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -15,12 +16,14 @@ import { joinFacts } from '../../i18n/joinFacts';
 import { sizes, spacing } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 
-const MAP_PADDING = { top: spacing.xxxl, bottom: spacing.lg };
+// The top padding keeps the route clear of the pace status pill.
+const MAP_PADDING = { top: 52, bottom: spacing.lg };
 
 export function RideHero({ ride, polyline, onJoined }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const { formatFitReason } = useRideFormatters();
+  const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
 
   const { joinedCount, capacity } = ride;
   const reasons = [formatFitReason(ride), ride.fit.isPreferredDay && t('reason.usualDay')];
@@ -39,28 +42,31 @@ export function RideHero({ ride, polyline, onJoined }) {
     </View>
   );
   return (
-    <HeroCard
-      media={map}
-      aria-label={joinFacts([ride.title, t(`paceStatus.${ride.paceStatus}`)])}
-      onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
-    >
-      <RideHeadline ride={ride}>
-        <Text variant="secondary">{joinFacts(reasons)}</Text>
-      </RideHeadline>
-      <RideStatistics ride={ride} size="medium" />
-      <Row gap="xl" align="flex-start" justify="space-between">
-        <Row style={styles.riders}>
-          <AvatarStack riders={ride.participants} maxCount={3} />
-          <Text variant="caption">{t('seats', { joinedCount, capacity })}</Text>
+    <>
+      <HeroCard
+        media={map}
+        aria-label={joinFacts([ride.title, t(`paceStatus.${ride.paceStatus}`)])}
+        onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+      >
+        <RideHeadline ride={ride} onScorePress={openScoreSheet}>
+          <Text variant="secondary">{joinFacts(reasons)}</Text>
+        </RideHeadline>
+        <RideStatistics ride={ride} size="medium" />
+        <Row gap="xl" align="flex-start" justify="space-between">
+          <Row style={styles.riders}>
+            <AvatarStack riders={ride.participants} maxCount={3} />
+            <Text variant="caption">{t('seats', { joinedCount, capacity })}</Text>
+          </Row>
+          <JoinButton ride={ride} onJoined={onJoined} style={styles.joinButton} />
         </Row>
-        <JoinButton ride={ride} onJoined={onJoined} style={styles.joinButton} />
-      </Row>
-    </HeroCard>
+      </HeroCard>
+      {scoreSheet}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 210 },
+  map: { height: 216 },
   pill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
   riders: { minHeight: sizes.button },
   joinButton: { flex: 1, maxWidth: 172 },
