@@ -1,8 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '../../components/screen/TabScreen';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { BattlesSection } from './BattlesSection';
+import { ChallengesSection } from './ChallengesSection';
+import { LeaderboardSection } from './LeaderboardSection';
+import { PointsPill } from './PointsPill';
 
-export function CompeteScreen() {
-  const { t } = useTranslation();
+const SECTIONS = {
+  challenges: ChallengesSection,
+  battles: BattlesSection,
+  leaderboard: LeaderboardSection,
+};
 
-  return <TabScreen title={t('tabs.compete')} />;
+export function CompeteScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('battles');
+
+  const section = params?.section ?? 'challenges';
+  const Section = SECTIONS[section];
+  const tabs = Object.keys(SECTIONS).map(value => ({ value, label: t(`sections.${value}`) }));
+
+  const selectSection = value => navigation.setParams({ section: value });
+
+  return (
+    <TabScreen
+      title={t('common:tabs.compete')}
+      actions={<PointsPill />}
+      toolbar={<UnderlineTabs options={tabs} value={section} onChange={selectSection} />}
+      isScrollable={false}
+    >
+      <Section />
+    </TabScreen>
+  );
 }

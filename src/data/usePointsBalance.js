@@ -1,0 +1,8 @@
+import { useGetProfileQuery } from './api';
+import { useProfile } from './useSession';
+
+/** The rider's balance. It refetches the profile, because other riders and jobs also move points. */
+export function usePointsBalance() {
+  useGetProfileQuery();
+  return useProfile().pointsBalance;
+}

@@ -1,0 +1,3 @@
+export function ChallengesSection() {
+  return null;
+}

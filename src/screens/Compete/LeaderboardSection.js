@@ -1,0 +1,3 @@
+export function LeaderboardSection() {
+  return null;
+}
