@@ -25,10 +25,13 @@ CREATE TABLE routes (
   notes text NOT NULL DEFAULT '',
   -- A ride has its own copy of a route, which outlives edits and the deletion of its source.
   is_copy boolean NOT NULL DEFAULT false,
+  -- Made for a ride that is not yet published. It joins the saved routes once a ride uses it.
+  is_draft boolean NOT NULL DEFAULT false,
   source_route_id uuid REFERENCES routes ON DELETE SET NULL,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX routes_owner_id_created_at_index ON routes (owner_id, created_at, id);
+CREATE INDEX routes_draft_created_at_index ON routes (created_at) WHERE is_draft;
 CREATE INDEX routes_source_route_id_index ON routes (source_route_id);
 
 CREATE TABLE curated_routes (

@@ -2,6 +2,7 @@ import { accountJobs } from './accountJobs.js';
 import { activityJobs } from './activityJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 import { rideJobs } from './rideJobs.js';
+import { routeJobs } from './routeJobs.js';
 
 /**
  * Every job, as `{name, schedule?, run}`. `schedule` is a cron pattern in UTC; a job without one
@@ -13,4 +14,5 @@ export const jobs = [
   ...activityJobs,
   ...notificationJobs,
   ...rideJobs,
+  ...routeJobs,
 ];

@@ -56,11 +56,12 @@ export function deleteActivityRow(transaction, { activityId, userId }) {
 }
 
 /** Newest first, starting after the sort key `cursor`. */
-export function listActivityRows(database, { userId, cursor, rowCount }) {
+export function listActivityRows(database, { userId, kind, cursor, rowCount }) {
   return database.queryRows(sql`
     SELECT ${SUMMARY_COLUMNS}
     FROM activities
     WHERE owner_id = ${userId}
+      ${kind === 'recorded' ? sql`AND source <> 'manual'` : empty}
       ${cursor ? sql`AND (started_at, id) < (${cursor.startedAt}, ${cursor.id})` : empty}
     ORDER BY started_at DESC, id DESC
     LIMIT ${rowCount}

@@ -34,12 +34,12 @@ export function insertRoute(transaction, route) {
   return transaction.queryRow(sql`
     INSERT INTO routes (
       owner_id, curated, name, distance_km, elevation_gain_m, difficulty, region_country,
-      created_at, ${LINE_COLUMNS}
+      is_draft, created_at, ${LINE_COLUMNS}
     )
     VALUES (
       ${route.ownerId}, ${route.curated}, ${route.name}, ${route.distanceKm},
-      ${route.elevationGainM}, ${route.difficulty}, ${route.regionCountry}, ${route.createdAt},
-      ${buildLineValues(route)}
+      ${route.elevationGainM}, ${route.difficulty}, ${route.regionCountry},
+      ${route.isDraft ?? false}, ${route.createdAt}, ${buildLineValues(route)}
     )
     RETURNING ${ROUTE_DETAIL_COLUMNS}
   `);
@@ -101,7 +101,7 @@ export function listSavedRouteRows(database, { userId, cursor, rowCount }) {
   return database.queryRows(sql`
     SELECT ${ROUTE_SUMMARY_COLUMNS}, created_at
     FROM routes
-    WHERE ${buildSavedPredicate(userId)}
+    WHERE ${buildSavedPredicate(userId)} AND NOT is_draft
       ${cursor ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
     ORDER BY created_at DESC, id DESC
     LIMIT ${rowCount}
@@ -134,6 +134,18 @@ export function updateRouteLine(transaction, { routeId, line }) {
     UPDATE routes
     SET (${LINE_COLUMNS}) = (${buildLineValues(line)})
     WHERE id = ${routeId}
+  `);
+}
+
+export function clearRouteDraftFlag(transaction, routeId) {
+  return transaction.executeStatement(sql`
+    UPDATE routes SET is_draft = false WHERE id = ${routeId} AND is_draft
+  `);
+}
+
+export function deleteDraftRoutesBefore(database, cutoff) {
+  return database.executeStatement(sql`
+    DELETE FROM routes WHERE is_draft AND created_at < ${cutoff}
   `);
 }
 

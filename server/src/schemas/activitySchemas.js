@@ -89,7 +89,7 @@ export const activityChangesSchema = z.object({ isExcludedFromMatching: z.boolea
 
 export const activityPageQuerySchema = createPageQuerySchema(
   z.object({ startedAt: dateTimeSchema, id: idSchema }),
-);
+).extend({ kind: z.enum(['recorded']).optional().describe('Leaves out manual entries') });
 
 const activitySchema = z
   .object({

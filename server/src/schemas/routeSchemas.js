@@ -48,6 +48,7 @@ export const routeSourceSchema = createRouteSourceSchema({}).meta({ id: 'RouteSo
 export const newRouteSchema = createRouteSourceSchema({
   name: routeNameSchema,
   elevationGainM: routeClimbingSchema.nullish().describe('Used when the line has no elevations'),
+  isDraft: z.boolean().optional().describe('Left out of the saved routes until a ride uses it'),
 }).meta({ id: 'NewRoute' });
 
 export const routeChangesSchema = z

@@ -3,12 +3,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import {
-  computeBounds,
-  decodeCoordinates,
-  splitRouteLines,
-} from '../../components/map/mapGeometry';
+import { computeBounds } from '../../components/map/mapGeometry';
 import { MapView } from '../../components/map/MapView';
+import { useRouteLines } from '../../components/map/useRouteLines';
 import { useBottomClearance } from '../../components/screen/useBottomClearance';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { useGetRideQuery, useListRidePinsQuery } from '../../data/api';
@@ -53,11 +50,7 @@ export function RidePinMap({ search, onLoadError }) {
   );
   const selectedId = points.find(point => point.id === pressedPinId)?.id;
   const rideQuery = useGetRideQuery({ id: selectedId }, { skip: !selectedId });
-  const route = rideQuery.currentData?.route;
-  const lines = useMemo(
-    () => route && splitRouteLines(decodeCoordinates(route.polyline), route.straightRanges),
-    [route],
-  );
+  const lines = useRouteLines(rideQuery.currentData?.route);
 
   const isSearching = pinsQuery.isFetching && !pinsQuery.currentData;
 

@@ -3,9 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
-import { createMeasurementSchema, createTextSchema } from '../../components/form/fieldSchemas';
+import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormTextField } from '../../components/form/FormTextField';
+import { createClimbSchema } from '../../components/routes/createClimbSchema';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
@@ -20,12 +21,7 @@ const LIMITS = FIELD_LIMITS.updateRoute;
 function createFormSchema(formatters) {
   return z.object({
     name: createTextSchema(LIMITS.name),
-    elevationGainM: createMeasurementSchema({
-      ...LIMITS.elevationGainM,
-      quantity: 'elevation',
-      formatters,
-      emptyValue: null,
-    }),
+    elevationGainM: createClimbSchema(formatters),
   });
 }
 

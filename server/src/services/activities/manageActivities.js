@@ -8,8 +8,8 @@ import {
 } from '../../repositories/activityRepository.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 
-export async function listActivities(database, { userId, cursor, limit }) {
-  const rows = await listActivityRows(database, { userId, cursor, rowCount: limit + 1 });
+export async function listActivities(database, { userId, kind, cursor, limit }) {
+  const rows = await listActivityRows(database, { userId, kind, cursor, rowCount: limit + 1 });
   return buildPage(rows, { limit, getCursor: ({ startedAt, id }) => ({ startedAt, id }) });
 }
 

@@ -1,6 +1,10 @@
 import { HttpError } from '../../HttpError.js';
 import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
-import { findRiderRoute, insertRouteCopy } from '../../repositories/routeRepository.js';
+import {
+  clearRouteDraftFlag,
+  findRiderRoute,
+  insertRouteCopy,
+} from '../../repositories/routeRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
 import { presentCuratedRoute } from './presentCuratedRoute.js';
 
@@ -42,5 +46,6 @@ export async function getRoute(database, { routeId, user, language, now }) {
 
 export async function copyRouteForRide(transaction, { routeId, user, now }) {
   const route = await loadVisibleRoute(transaction, { routeId, user });
+  await clearRouteDraftFlag(transaction, routeId);
   return insertRouteCopy(transaction, { route, ownerId: user.id, now });
 }

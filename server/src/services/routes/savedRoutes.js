@@ -1,8 +1,10 @@
 import { omit, pick } from 'es-toolkit';
+import moment from 'moment-timezone';
 import { buildPage } from '../../domain/page.js';
 import { estimateDifficulty } from '../../domain/routeLine.js';
 import { HttpError } from '../../HttpError.js';
 import {
+  deleteDraftRoutesBefore,
   deleteRoute,
   insertRoute,
   listSavedRouteRows,
@@ -10,6 +12,8 @@ import {
   updateRouteFacts,
 } from '../../repositories/routeRepository.js';
 import { resolveRouteSource } from './resolveRouteSource.js';
+
+const DRAFT_RETENTION_DAYS = 90;
 
 export async function previewRouteSource(dependencies, { userId, source }) {
   const line = await resolveRouteSource(dependencies, { userId, source });
@@ -27,6 +31,7 @@ export async function saveRoute({ transaction, roadRouter }, { user, body, now }
     ...line,
     ownerId: user.id,
     curated: false,
+    isDraft: body.isDraft,
     name: body.name,
     elevationGainM,
     difficulty: estimateDifficulty({ distanceKm: line.distanceKm, elevationGainM }),
@@ -56,6 +61,11 @@ export async function updateSavedRoute(transaction, { routeId, userId, changes }
 export async function deleteSavedRoute(transaction, { routeId, userId }) {
   await lockOwnRoute(transaction, { routeId, userId });
   await deleteRoute(transaction, routeId);
+}
+
+export function deleteExpiredDraftRoutes({ database, now }) {
+  const cutoff = moment.utc(now).subtract(DRAFT_RETENTION_DAYS, 'days').toDate();
+  return deleteDraftRoutesBefore(database, cutoff);
 }
 
 async function lockOwnRoute(transaction, { routeId, userId }) {

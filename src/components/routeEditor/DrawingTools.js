@@ -1,0 +1,93 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Search from 'lucide-react-native/icons/search';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { spacing } from '../../theme/dimensions';
+import { IconButton } from '../IconButton';
+import { LocationSearchSheet } from '../locations/LocationSearchSheet';
+import { Row } from '../Row';
+import { useToast } from '../useToast';
+import { RouteShapeMenu } from './RouteShapeMenu';
+
+function LocateButton({ onLocate }) {
+  const { t } = useTranslation('routeEditor');
+  const { geolocation } = usePlatformAdapters();
+  const { showToast } = useToast();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function locateRider() {
+    setIsLocating(true);
+    const position = await geolocation.getCurrentPosition();
+    setIsLocating(false);
+    if (position) {
+      onLocate(position);
+    } else {
+      showToast(t('draw.locationUnavailable'));
+    }
+  }
+
+  return (
+    <IconButton
+      icon={LocateFixed}
+      label={t('draw.locate')}
+      isBusy={isLocating}
+      onPress={locateRider}
+    />
+  );
+}
+
+/** The buttons over the drawing map. `history` is the result of `useWaypointHistory`. */
+export function DrawingTools({ waypoints, history, searchOrigin, onLocate }) {
+  const { t } = useTranslation('routeEditor');
+  const [openSheetName, setOpenSheetName] = useState(null);
+
+  return (
+    <>
+      <Row style={[styles.tools, styles.cameraTools]}>
+        <IconButton
+          icon={Search}
+          label={t('draw.search')}
+          onPress={() => setOpenSheetName('search')}
+        />
+        <LocateButton onLocate={onLocate} />
+      </Row>
+      <Row style={[styles.tools, styles.editTools]}>
+        <IconButton
+          icon={Undo2}
+          label={t('draw.undo')}
+          isDisabled={!history.canUndo}
+          onPress={history.undoEdit}
+        />
+        <IconButton
+          icon={Repeat}
+          label={t('draw.shape')}
+          isDisabled={waypoints.length < 2}
+          onPress={() => setOpenSheetName('shape')}
+        />
+      </Row>
+      <LocationSearchSheet
+        isVisible={openSheetName === 'search'}
+        title={t('draw.search')}
+        origin={searchOrigin}
+        onSelect={onLocate}
+        onClose={() => setOpenSheetName(null)}
+      />
+      <RouteShapeMenu
+        isVisible={openSheetName === 'shape'}
+        waypoints={waypoints}
+        onEdit={history.editWaypoints}
+        onClose={() => setOpenSheetName(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { position: 'absolute', top: spacing.md },
+  cameraTools: { left: spacing.gutter },
+  editTools: { right: spacing.gutter },
+});

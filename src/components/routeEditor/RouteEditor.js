@@ -1,0 +1,19 @@
+import { ActivityPicker } from './ActivityPicker';
+import { RouteDrawing } from './RouteDrawing';
+import { RouteFilePicker } from './RouteFilePicker';
+import { TrackReview } from './TrackReview';
+
+/**
+ * Makes a route by drawing, from a file or from a recorded activity. It fills a screen that does
+ * not scroll. `editor` is the result of `useRouteEditor`.
+ */
+export function RouteEditor({ editor: { mode, source, setSource, preview } }) {
+  if (mode === 'draw') {
+    return <RouteDrawing source={source} preview={preview} onChange={setSource} />;
+  }
+  if (source) {
+    return <TrackReview source={source} preview={preview} onChange={setSource} />;
+  }
+  const Picker = mode === 'upload' ? RouteFilePicker : ActivityPicker;
+  return <Picker onPick={setSource} />;
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MAP_PANEL_OVERLAP, MapPanel } from '../map/MapPanel';
+import { RouteMap } from '../map/RouteMap';
+import { Row } from '../Row';
+import { ErrorNotice } from '../states/ErrorNotice';
+import { Illustration } from '../states/Illustration';
+import { Text } from '../Text';
+import { TextAction } from '../TextAction';
+import { useTheme } from '../../theme/useTheme';
+import { RouteTotals, RouteTotalsSkeleton } from './RouteTotals';
+
+const MAP_PADDING = { top: 24, bottom: MAP_PANEL_OVERLAP + 24 };
+
+/**
+ * A finished line on a map, above its totals. `line` is undefined while `query` loads or after it
+ * fails. Other props are those of RouteTotals.
+ */
+export function RouteReview({ title, line, query, onReplace, children, ...totalsProps }) {
+  const { t } = useTranslation('routeEditor');
+  const { isDark } = useTheme();
+
+  return (
+    <>
+      {line ? (
+        <RouteMap
+          isInteractive
+          polyline={line.polyline}
+          straightRanges={line.straightRanges}
+          colorScheme={isDark ? 'dark' : 'light'}
+          padding={MAP_PADDING}
+          attributionInset={MAP_PANEL_OVERLAP}
+          style={styles.flexible}
+        />
+      ) : (
+        <View style={styles.placeholder}>
+          <Illustration name={query.error ? 'error' : 'map'} maxWidth={230} />
+        </View>
+      )}
+      <MapPanel>
+        <Row>
+          <Text variant="cardTitle" numberOfLines={1} style={styles.flexible}>
+            {title}
+          </Text>
+          <TextAction label={t('change')} onPress={onReplace} />
+        </Row>
+        {line && <RouteTotals line={line} {...totalsProps} />}
+        {!line && !query.error && <RouteTotalsSkeleton />}
+        {!line && <ErrorNotice error={query.error} onRetry={query.refetch} />}
+        {children}
+      </MapPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  placeholder: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,89 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
+import { useTheme } from '../../theme/useTheme';
+import { ElevationProfile } from '../charts/ElevationProfile';
+import { Row } from '../Row';
+import { Skeleton } from '../states/Skeleton';
+import { Statistic } from '../Statistic';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
+import { ClimbEntry } from './ClimbEntry';
+
+const PROFILE_HEIGHT = 40;
+
+function LineStatus({ line, isUpdating, defaultStatus = null }) {
+  const { t } = useTranslation('routes');
+  const { colors } = useTheme();
+
+  if (isUpdating) {
+    return <ActivityIndicator aria-label={t('common:loading')} color={colors.textSecondary} />;
+  }
+  if (line.straightRanges.length > 0) {
+    return <StatusPill tone="warning" icon={Ellipsis} label={t('line.straight')} />;
+  }
+  return line.isOverview ? <StatusPill label={t('line.overview')} /> : defaultStatus;
+}
+
+export function RouteTotalsSkeleton() {
+  return (
+    <Row gap="xl">
+      <Skeleton width={84} height={48} />
+      <Skeleton width={84} height={48} />
+    </Row>
+  );
+}
+
+/**
+ * The distance, climbing and elevation profile of a RouteLine or a RouteDetail. With
+ * `onClimbChange`, climbing that the line cannot measure may be entered.
+ */
+export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...statusProps }) {
+  const { t } = useTranslation('routes');
+  const isCompact = useIsCompactWidth();
+
+  const size = isCompact ? 'compact' : 'small';
+  const climbM = line.elevationGainM ?? enteredClimbM;
+  const climbProps = {
+    label: t('common:statistics.climb'),
+    quantity: 'elevation',
+    value: climbM ?? t('unknown'),
+    size: climbM === null ? 'compact' : size,
+    color: climbM === null ? 'textSecondary' : 'text',
+  };
+
+  return (
+    <>
+      <Row justify="space-between" style={styles.wrappingRow}>
+        <Row gap="lg" align="flex-start">
+          <Statistic
+            label={t('common:statistics.distance')}
+            quantity="distance"
+            value={line.distanceKm}
+            size={size}
+          />
+          {onClimbChange && !line.elevationProfile ? (
+            <ClimbEntry climbM={climbM} onChange={onClimbChange}>
+              <Statistic {...climbProps} />
+            </ClimbEntry>
+          ) : (
+            <Statistic {...climbProps} />
+          )}
+        </Row>
+        <LineStatus line={line} {...statusProps} />
+      </Row>
+      {line.elevationProfile && (
+        <ElevationProfile elevationsM={line.elevationProfile} height={PROFILE_HEIGHT} />
+      )}
+      {line.straightRanges.length > 0 && !isCompact && (
+        <Text variant="secondary">{t('line.straightHint')}</Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { RouteEditor } from '../../components/routeEditor/RouteEditor';
+import { RouteModeTabs } from '../../components/routeEditor/RouteModeTabs';
+import { useRouteEditor } from '../../components/routeEditor/useRouteEditor';
+import { isSourceComplete } from '../../components/routeEditor/useRoutePreview';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useToast } from '../../components/useToast';
+import { SaveRouteSheet } from './SaveRouteSheet';
+
+export function RouteEditorScreen({ navigation }) {
+  const { t } = useTranslation('routeEditor');
+  const { showToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const editor = useRouteEditor();
+  const [isNaming, setIsNaming] = useState(false);
+  const { discardSheet, allowLeaving } = useDiscardConfirmation(
+    Object.values(editor.sources).some(isSourceComplete),
+  );
+
+  function handleSaved(route) {
+    setIsNaming(false);
+    allowLeaving();
+    showToast(t('routes:edit.saved'));
+    navigation.replace('RouteDetail', { routeId: route.id });
+  }
+
+  const footer = (
+    <Button
+      label={t('save.action')}
+      isDisabled={!editor.preview.data}
+      disabledReason={offlineReason}
+      onPress={() => setIsNaming(true)}
+    />
+  );
+  return (
+    <StackScreen
+      title={t('newRoute')}
+      toolbar={<RouteModeTabs editor={editor} />}
+      footer={footer}
+      isScrollable={false}
+    >
+      <RouteEditor editor={editor} />
+      <SaveRouteSheet
+        isVisible={isNaming}
+        source={editor.source}
+        onSaved={handleSaved}
+        onClose={() => setIsNaming(false)}
+      />
+      {discardSheet}
+    </StackScreen>
+  );
+}
