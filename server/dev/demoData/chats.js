@@ -16,8 +16,8 @@ const CONVERSATIONS = {
     [270, 1, 'Is there a coffee stop?'],
     [262, 0, 'Yes, 20 minutes at the bakery in Fussa.'],
     [190, 'regular', "Perfect. I'll bring a spare tube and a pump."],
-    [24, 2, '帰りは追い風の予報です。朝は冷えそうですね。'],
-    [12, 1, 'Tailwind home! See you all there.'],
+    [24, 1, '帰りは追い風の予報です。朝は冷えそうですね。'],
+    [12, 2, 'Tailwind home! See you all there.'],
   ],
   'Onekan before work': [
     [150, 'regular', 'Two laps at a steady pace. Bring lights, it will still be dark.'],

@@ -109,19 +109,18 @@ export async function countUnreadMessages(database, { rideId, userId }) {
 }
 
 /** Resolves to the deleted rows, as `{id, rideId}`. */
-export function deleteMessage(transaction, messageId) {
+function deleteMessages(transaction, condition) {
   return transaction.queryRows(sql`
     DELETE FROM chat_messages
-    WHERE id = ${messageId}
+    WHERE ${condition}
     RETURNING id, ride_id
   `);
 }
 
-/** Resolves to the deleted rows, as `{id, rideId}`. */
+export function deleteMessage(transaction, messageId) {
+  return deleteMessages(transaction, sql`id = ${messageId}`);
+}
+
 export function deleteMessagesOfSender(transaction, senderId) {
-  return transaction.queryRows(sql`
-    DELETE FROM chat_messages
-    WHERE sender_id = ${senderId}
-    RETURNING id, ride_id
-  `);
+  return deleteMessages(transaction, sql`sender_id = ${senderId}`);
 }

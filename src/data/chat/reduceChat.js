@@ -26,6 +26,8 @@ export function reduceChat(state, action) {
           messages.map(message => message.id),
         ),
       };
+    case 'messagesSuperseded':
+      return { ...state, receivedMessages: omitMessages(receivedMessages, action.ids) };
     case 'messageRemoved':
       return { ...state, removedIds: [...removedIds, id] };
     case 'sendStarted':

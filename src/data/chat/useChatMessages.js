@@ -14,8 +14,13 @@ function fetchEndpoint(store, endpoint, args) {
   return store.dispatch(endpoint.initiate(args, { subscribe: false, forceRefetch: true }));
 }
 
-/** Keeps `history`, the fetched messages of a ride, up to date through the ride's socket. */
-export function useChatMessages(rideId, history) {
+function fetchMessagesSince(store, rideId, since) {
+  return fetchEndpoint(store, api.endpoints.listChatMessages, { id: rideId, since });
+}
+
+/** Keeps the messages of `historyQuery`, a paged query, up to date through the ride's socket. */
+export function useChatMessages(rideId, historyQuery) {
+  const { items: history, updatedAt: historyUpdatedAt } = historyQuery;
   const store = useStore();
   const { apiUrl } = usePlatformAdapters().configuration;
   const { token } = useSession();
@@ -32,8 +37,7 @@ export function useChatMessages(rideId, history) {
       token,
       rideId,
       since: getLatestSentAt(),
-      fetchMessagesSince: since =>
-        fetchEndpoint(store, api.endpoints.listChatMessages, { id: rideId, since }).unwrap(),
+      fetchMessagesSince: since => fetchMessagesSince(store, rideId, since).unwrap(),
       onStatusChange: () => fetchEndpoint(store, api.endpoints.getChat, { id: rideId }),
       dispatch,
     });
@@ -46,6 +50,24 @@ export function useChatMessages(rideId, history) {
     }
     wasOfflineRef.current = isOffline;
   }, [isOffline]);
+
+  // A block, or a removal while disconnected, reaches the history but not the messages that the
+  // socket delivered. Of those, keep only the ones that the server still lists after the history.
+  const revalidateReceivedMessages = useEffectEvent(async () => {
+    const receivedIds = state.receivedMessages.map(message => message.id);
+    if (receivedIds.length === 0) {
+      return;
+    }
+    const { data: page, error } = await fetchMessagesSince(store, rideId, getLatestSentAt());
+    if (page && !error && !page.nextCursor) {
+      const ids = receivedIds.filter(id => !page.items.some(message => message.id === id));
+      dispatch({ type: 'messagesSuperseded', ids });
+    }
+  });
+
+  useEffect(() => {
+    revalidateReceivedMessages();
+  }, [historyUpdatedAt]);
 
   const messages = useMemo(
     () => listMessages(state, { history, senderId }),

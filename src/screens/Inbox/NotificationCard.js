@@ -35,11 +35,11 @@ export function NotificationCard({ notification, onPress }) {
         <Text variant="secondary" numberOfLines={category === 'chat' ? 2 : undefined}>
           {body}
         </Text>
+        <Text variant="caption" style={styles.time}>
+          {formatTime(createdAt)}
+        </Text>
       </Column>
-      <Column gap="sm" align="flex-end" style={styles.status}>
-        <Text variant="caption">{formatTime(createdAt)}</Text>
-        {!readAt && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
-      </Column>
+      {!readAt && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
     </Card>
   );
 }
@@ -51,6 +51,12 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
   },
-  status: { paddingTop: 2 },
-  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.accent },
+  time: { marginTop: spacing.xs },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

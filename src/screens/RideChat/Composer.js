@@ -49,6 +49,11 @@ export function Composer({ maxLength, onDraftChange, onSend }) {
           })}
         </Text>
       )}
+      {Boolean(offlineReason && draft) && (
+        <Text variant="caption" style={styles.hint}>
+          {offlineReason}
+        </Text>
+      )}
       <Row align="flex-end">
         <TextInput
           aria-label={t('composer.label')}

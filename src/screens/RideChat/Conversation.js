@@ -23,7 +23,7 @@ export function Conversation({ chat, historyQuery }) {
   const profile = useProfile();
   const { messages, isReconnecting, sendText, retryMessage, discardMessage } = useChatMessages(
     rideId,
-    historyQuery.items,
+    historyQuery,
   );
   const listRef = useRef(null);
   const [hasDraft, setHasDraft] = useState(false);
@@ -53,7 +53,12 @@ export function Conversation({ chat, historyQuery }) {
       isScrollable={messages.length === 0}
       footer={
         readOnlyCode ? (
-          <Notice tone="neutral" icon={Lock} message={t(`readOnly.${readOnlyCode}`)} />
+          <Notice
+            tone="neutral"
+            icon={Lock}
+            title={t('readOnly.title')}
+            message={t(`readOnly.${readOnlyCode}`)}
+          />
         ) : (
           <Composer
             maxLength={chat.maxMessageLength}
@@ -75,7 +80,7 @@ export function Conversation({ chat, historyQuery }) {
       ) : (
         <EmptyState
           illustration="chat"
-          title={t('empty.title')}
+          title={t(readOnlyCode ? 'empty.closedTitle' : 'empty.title')}
           message={!readOnlyCode && t('empty.message')}
         />
       )}

@@ -127,6 +127,17 @@ describe('receiving', () => {
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   });
 
+  it('drops a received message that a refetch omits, as it does after a block', async () => {
+    const { adapters } = await openChat();
+    socketServer.broadcastFrame({ type: 'message', ...buildChatMessage() });
+    await screen.findByText('Meet at 7');
+
+    act(() => adapters.networkStatus.emit(false));
+    act(() => adapters.networkStatus.emit(true));
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
   it("opens the sender's page from a long press", async () => {
     const { onNavigate } = await openChat({ history: [buildChatMessage()] });
 
@@ -208,14 +219,14 @@ describe('losing access', () => {
     apiServer.respond('getChat', { ...CHAT, readOnlyCode: 'CHAT_CANCELLED' });
     socketServer.broadcastFrame({ type: 'readOnly', code: 'CHAT_CANCELLED' });
 
-    expect(await screen.findByText(/This ride was cancelled/)).toBeOnTheScreen();
+    expect(await screen.findByText('The ride was cancelled.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
 
   it('explains that the chat of an old ride is read-only', async () => {
     await openChat({ chat: { readOnlyCode: 'CHAT_EXPIRED' } });
 
-    expect(screen.getByText(/read-only 7 days after the ride/)).toBeOnTheScreen();
+    expect(screen.getByText('The ride ended more than 7 days ago.')).toBeOnTheScreen();
   });
 
   it('hides the messages from a rider who was removed from the ride', async () => {
