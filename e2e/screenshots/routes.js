@@ -29,6 +29,7 @@ async function saveStraightRoute({ rider }) {
 const selectOverview = selectRoute('/v1/curated-routes');
 const selectExactTrack = selectRoute('/v1/curated-routes', route => !route.isOverview);
 const selectOwnRoute = selectRoute('/v1/routes');
+const selectAdminRoute = selectRoute('/v1/admin/curated-routes');
 
 export const scenarios = [
   { name: 'list', screen: 'Routes' },
@@ -83,5 +84,21 @@ export const scenarios = [
     screen: 'RouteDetail',
     params: selectOwnRoute,
     steps: pressButtons('routes:delete.action'),
+  },
+  { name: 'admin-list', screen: 'AdminRoutes', login: 'curator' },
+  { name: 'admin-new', screen: 'AdminRouteForm', login: 'curator' },
+  {
+    name: 'admin-form',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
+    isFullHeight: true,
+  },
+  {
+    name: 'admin-line',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
+    steps: pressButtons('routes:form.line.makeExact'),
   },
 ];

@@ -1,5 +1,9 @@
 import polyline from '@mapbox/polyline';
 
+export function encodeCoordinates(coordinates) {
+  return polyline.encode(coordinates.map(({ lat, lon }) => [lat, lon]));
+}
+
 export function decodeCoordinates(encodedPolyline) {
   return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
 }

@@ -1,7 +1,13 @@
+import { AdminRouteFormScreen } from '../../screens/AdminRouteForm/AdminRouteFormScreen';
+import { AdminRouteLineScreen } from '../../screens/AdminRouteLine/AdminRouteLineScreen';
+import { AdminRoutesScreen } from '../../screens/AdminRoutes/AdminRoutesScreen';
 import { RouteDetailScreen } from '../../screens/RouteDetail/RouteDetailScreen';
 import { RouteFullMapScreen } from '../../screens/RouteFullMap/RouteFullMapScreen';
 
 export const routeScreens = [
   { name: 'RouteDetail', component: RouteDetailScreen, linkPath: 'routes/:routeId' },
   { name: 'RouteFullMap', component: RouteFullMapScreen },
+  { name: 'AdminRoutes', component: AdminRoutesScreen },
+  { name: 'AdminRouteForm', component: AdminRouteFormScreen },
+  { name: 'AdminRouteLine', component: AdminRouteLineScreen },
 ];

@@ -1,0 +1,78 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildRouteDetail } from '../../../test/factories/routes';
+import { renderScreen } from '../../../test/renderScreen';
+import { AdminRouteFormScreen } from './AdminRouteFormScreen';
+
+async function renderForm(fields, profile) {
+  const texts = { en: { name: 'Lake loop' }, ja: { name: '湖一周' } };
+  const route = buildRouteDetail({ texts, isOverview: true, ...fields });
+  apiServer.respond('getAdminRoute', route);
+  await renderScreen(AdminRouteFormScreen, { params: { routeId: route.id }, profile });
+  await screen.findByDisplayValue('Lake loop');
+}
+
+async function saveForm() {
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Route saved');
+  return apiServer.listRequests('updateCuratedRoute')[0].body;
+}
+
+it('saves an edit in one language and keeps the other', async () => {
+  await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lake circuit');
+
+  expect((await saveForm()).texts).toMatchObject({
+    en: { name: 'Lake circuit' },
+    ja: { name: '湖一周' },
+  });
+});
+
+it('converts a published distance that is typed in miles', async () => {
+  await renderForm({}, { units: 'imperial' });
+
+  fireEvent.changeText(screen.getByLabelText(/^Published distance/), '100');
+
+  expect((await saveForm()).distanceKm).toBeCloseTo(160.93, 2);
+});
+
+it('toggles months of the best season', async () => {
+  await renderForm({ bestMonths: [4, 5] });
+
+  await userEvent.press(screen.getByText('Apr'));
+  await userEvent.press(screen.getByText('Oct'));
+
+  expect((await saveForm()).bestMonths).toEqual([5, 10]);
+});
+
+it('has no fields for the measured totals of an exact track', async () => {
+  await renderForm({ isOverview: false, elevationProfile: [0, 400] });
+
+  expect(screen.queryByLabelText(/^(Published distance|Climb\b)/)).toBeNull();
+});
+
+it('switches to the language in which a field is missing', async () => {
+  await renderForm();
+  await userEvent.press(screen.getByText('Add highlight'));
+  fireEvent.changeText(screen.getByLabelText('Place'), 'Bakery');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByDisplayValue('湖一周')).toBeOnTheScreen();
+});
+
+it('asks before an edit is discarded', async () => {
+  await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Tagline'), 'Flat and fast.');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('disables Save for a new route without a line', async () => {
+  await renderScreen(AdminRouteFormScreen);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { HeroCard } from '../../components/HeroCard';
+import { RouteMap } from '../../components/map/RouteMap';
+import { EmptyState } from '../../components/states/EmptyState';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme/dimensions';
+
+export function LineCard({ line }) {
+  const { t } = useTranslation('routes');
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+
+  function openLineEditor() {
+    navigation.navigate('AdminRouteLine', { waypoints: line.waypoints ?? [] });
+  }
+
+  if (!line.polyline) {
+    return (
+      <EmptyState
+        variant="card"
+        title={t('form.line.title')}
+        message={t('form.line.missing')}
+        action={{ label: t('form.line.add'), onPress: openLineEditor }}
+      />
+    );
+  }
+  return (
+    <HeroCard
+      isCompact
+      media={<RouteMap polyline={line.polyline} padding={spacing.xl} style={styles.map} />}
+    >
+      <Column gap="xs">
+        <Text variant="cardTitle">{t(line.isOverview ? 'line.overview' : 'line.exact')}</Text>
+        <Text variant="secondary">
+          {line.isOverview ? t('form.line.overviewHint') : formatDistance(line.distanceKm)}
+        </Text>
+      </Column>
+      <Button
+        label={t(line.isOverview ? 'form.line.makeExact' : 'form.line.replace')}
+        variant="secondary"
+        size="small"
+        onPress={openLineEditor}
+      />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 180 },
+});

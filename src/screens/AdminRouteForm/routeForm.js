@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { createMeasurementSchema, createTextSchema } from '../../components/form/fieldSchemas';
+import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
+
+export const LIMITS = FIELD_LIMITS.updateCuratedRoute;
+export const TEXT_LANGUAGES = ['en', 'ja'];
+export const PARAGRAPH_FIELD_NAMES = ['description', 'safetyNotes', 'trainAccess'];
+
+export const TEXT_FIELD_NAMES = ['name', 'regionLabel', 'tagline', ...PARAGRAPH_FIELD_NAMES];
+const HIGHLIGHT_FIELD_NAMES = ['name', 'description'];
+
+function buildObject(keys, getValue) {
+  return Object.fromEntries(keys.map(key => [key, getValue(key)]));
+}
+
+function buildEmptyTexts(fieldNames) {
+  return buildObject(TEXT_LANGUAGES, () => buildObject(fieldNames, () => ''));
+}
+
+function buildTextSchemas(path, fieldNames) {
+  return buildObject(TEXT_LANGUAGES, language =>
+    z.object(
+      buildObject(fieldNames, name => createTextSchema(LIMITS[`${path}.${language}.${name}`])),
+    ),
+  );
+}
+
+export const EMPTY_HIGHLIGHT = { distanceKm: '', ...buildEmptyTexts(HIGHLIGHT_FIELD_NAMES) };
+
+/** An AdminRoute that has no id and no line yet. */
+export const NEW_ROUTE = {
+  isPublished: false,
+  difficulty: 2,
+  texts: buildEmptyTexts(TEXT_FIELD_NAMES),
+  highlights: [],
+  areas: [],
+  tags: [],
+  bestMonths: [],
+  distanceKm: null,
+  elevationGainM: null,
+};
+
+export function isClimbingMeasured({ isOverview, elevationProfile }) {
+  return !isOverview && elevationProfile?.length > 0;
+}
+
+export function buildFormValues(route, { formatFieldText }) {
+  const { isPublished, difficulty, texts, areas, tags, bestMonths } = route;
+  return {
+    isPublished,
+    difficulty,
+    texts,
+    areas,
+    tags,
+    bestMonths,
+    distanceKm: route.isOverview ? formatFieldText('distance', route.distanceKm) : '',
+    elevationGainM: isClimbingMeasured(route)
+      ? ''
+      : formatFieldText('elevation', route.elevationGainM),
+    highlights: route.highlights.map(highlight => ({
+      ...highlight,
+      distanceKm: formatFieldText('distance', highlight.distanceKm),
+    })),
+  };
+}
+
+/** Its output is a request body. Fields that are chosen and not typed pass through unchecked. */
+export function createFormSchema(formatters) {
+  const createFieldSchema = (path, quantity, emptyValue) =>
+    createMeasurementSchema({ ...LIMITS[path], quantity, formatters, emptyValue });
+
+  return z.looseObject({
+    texts: z.object(buildTextSchemas('texts', TEXT_FIELD_NAMES)),
+    distanceKm: createFieldSchema('distanceKm', 'distance', null).transform(km => km ?? undefined),
+    elevationGainM: createFieldSchema('elevationGainM', 'elevation', null),
+    highlights: z.array(
+      z.object({
+        distanceKm: createFieldSchema('highlights.distanceKm', 'distance'),
+        ...buildTextSchemas('highlights', HIGHLIGHT_FIELD_NAMES),
+      }),
+    ),
+  });
+}
+
+export function findLanguageWithError({ texts, highlights = [] }) {
+  return TEXT_LANGUAGES.find(
+    language => texts?.[language] || highlights.some(highlight => highlight?.[language]),
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { encodeCoordinates } from '../../components/map/mapGeometry';
+import { RouteEditor } from '../../components/routeEditor/RouteEditor';
+import { RouteModeTabs } from '../../components/routeEditor/RouteModeTabs';
+import { useRouteEditor } from '../../components/routeEditor/useRouteEditor';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { Text } from '../../components/Text';
+
+/** The line as the server will store it: an overview only joins its waypoints. */
+function buildLinePreview(
+  { waypoints = [] },
+  { polyline, distanceKm, elevationProfile, straightRanges },
+) {
+  if (waypoints.length > 0 && straightRanges.length > 0) {
+    return { polyline: encodeCoordinates(waypoints), waypoints, isOverview: true };
+  }
+  return { polyline, distanceKm, elevationProfile, waypoints, isOverview: false };
+}
+
+/** Opens with the `waypoints` parameter snapped to roads, for the curator to review or replace. */
+export function AdminRouteLineScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('routes');
+  const offlineReason = useOfflineReason();
+  const [initialSources] = useState({ draw: { waypoints: params.waypoints } });
+  const editor = useRouteEditor({ initialSources });
+  const { discardSheet, allowLeaving } = useDiscardConfirmation(editor.sources !== initialSources);
+
+  const {
+    source,
+    preview: { currentData: routeLine },
+  } = editor;
+  const preview = routeLine && buildLinePreview(source, routeLine);
+
+  function returnLine() {
+    allowLeaving();
+    navigation.popTo('AdminRouteForm', { newLine: { source, preview } }, { merge: true });
+  }
+
+  const footer = (
+    <>
+      {preview?.isOverview && (
+        <Text variant="secondary" color="warning" align="center">
+          {t('form.line.staysOverview')}
+        </Text>
+      )}
+      <Button
+        label={t('form.line.use')}
+        isDisabled={!preview}
+        disabledReason={offlineReason}
+        onPress={returnLine}
+      />
+    </>
+  );
+  return (
+    <StackScreen
+      title={t('form.line.title')}
+      toolbar={<RouteModeTabs editor={editor} />}
+      footer={footer}
+      isScrollable={false}
+    >
+      <RouteEditor editor={editor} />
+      {discardSheet}
+    </StackScreen>
+  );
+}
