@@ -1,6 +1,7 @@
 import { accountJobs } from './accountJobs.js';
 import { activityJobs } from './activityJobs.js';
 import { notificationJobs } from './notificationJobs.js';
+import { pointsJobs } from './pointsJobs.js';
 import { rideJobs } from './rideJobs.js';
 import { routeJobs } from './routeJobs.js';
 
@@ -13,6 +14,7 @@ export const jobs = [
   ...accountJobs,
   ...activityJobs,
   ...notificationJobs,
+  ...pointsJobs,
   ...rideJobs,
   ...routeJobs,
 ];

@@ -1,10 +1,12 @@
 import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
+import { battleOperations } from './battleRoutes.js';
 import { chatOperations } from './chatRoutes.js';
 import { curatedRouteOperations } from './curatedRouteRoutes.js';
 import { healthOperations } from './healthRoutes.js';
 import { locationOperations } from './locationRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
+import { pointsOperations } from './pointsRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
 import { ridePlanOperations } from './ridePlanRoutes.js';
@@ -29,4 +31,6 @@ export const operations = [
   ...ridePlanOperations,
   ...chatOperations,
   ...notificationOperations,
+  ...battleOperations,
+  ...pointsOperations,
 ];

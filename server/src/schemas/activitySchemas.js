@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
+import { battleChangeSchema } from './battleSchemas.js';
 import {
   createPageQuerySchema,
   createPageSchema,
@@ -125,6 +126,7 @@ const riderProgressSchema = z
       previousSpeedKmh: z.number().nullable(),
       speedKmh: z.number().nullable(),
     }),
+    battles: z.array(battleChangeSchema),
   })
   .meta({ id: 'RiderProgress', description: 'What saving the activity changed' });
 

@@ -1,5 +1,6 @@
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { recomputeBattles } from '../battles/battleProgress.js';
 import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 /**
@@ -16,6 +17,7 @@ export async function recomputeRiderProgress(transaction, change) {
   await lockProfile(transaction, change.userId);
   return {
     fitness: await recomputeFitness(transaction, change),
+    battles: await recomputeBattles(transaction, change),
   };
 }
 

@@ -1,0 +1,75 @@
+import { cumsum, sum } from 'd3-array';
+import { round } from 'es-toolkit';
+import moment from 'moment-timezone';
+
+const ACTIVITY_FIELDS = {
+  distance: 'distanceKm',
+  elevation: 'elevationGainM',
+  time: 'movingTimeS',
+};
+// Without rounding, floating-point error would decide 10.1 + 20.2 km against 30.3 km.
+const VALUE_FRACTION_DIGITS = 3;
+
+export const BATTLE_METRICS = Object.keys(ACTIVITY_FIELDS);
+export const BATTLE_OUTCOMES = ['won', 'lost', 'tied', 'declined', 'cancelled', 'expired'];
+
+export function listRiderIds(battle) {
+  return [battle.creatorId, battle.opponentId];
+}
+
+/** A rider's rival is the other rider of the battle, whichever of the two created it. */
+export function getRivalId(battle, userId) {
+  return battle.creatorId === userId ? battle.opponentId : battle.creatorId;
+}
+
+/** The instant at which a pending battle expires or an active one is settled. */
+export function getDeadline(battle) {
+  return battle.status === 'pending' ? battle.expiresAt : battle.endAt;
+}
+
+export function isBattleDue(battle, now) {
+  return battle.closedAt === null && getDeadline(battle) <= now;
+}
+
+/** One of BATTLE_OUTCOMES as `userId` sees it, or null while the battle is open. */
+export function getBattleOutcome({ status, winnerId, closedAt, expiresAt }, userId) {
+  if (closedAt === null) {
+    return null;
+  }
+  if (status !== 'finished') {
+    return closedAt >= expiresAt ? 'expired' : status;
+  }
+  if (winnerId === null) {
+    return 'tied';
+  }
+  return winnerId === userId ? 'won' : 'lost';
+}
+
+/** Calendar days from the battle's first day to `instant`; negative before that day. */
+export function getDayIndex({ startAt, timeZone }, instant) {
+  const [firstDate, date] = [startAt, instant].map(time =>
+    moment.tz(time, timeZone).utc(true).startOf('day'),
+  );
+  return date.diff(firstDate, 'days');
+}
+
+/** `activities` are one rider's, and start within the battle's period. */
+export function computeBattleProgress(battle, activities) {
+  const getValue = activity => activity[ACTIVITY_FIELDS[battle.metric]];
+  const isManual = activity => activity.source === 'manual';
+  const roundValue = value => round(value, VALUE_FRACTION_DIGITS);
+
+  const countedActivities = activities.filter(
+    activity => !(battle.isRecordedOnly && isManual(activity)),
+  );
+  const dailyValues = Array(getDayIndex(battle, battle.endAt - 1) + 1).fill(0);
+  for (const activity of countedActivities) {
+    dailyValues[getDayIndex(battle, activity.startedAt)] += getValue(activity);
+  }
+  const dailyTotals = Array.from(cumsum(dailyValues), roundValue);
+  return {
+    value: dailyTotals.at(-1),
+    manualValue: roundValue(sum(countedActivities.filter(isManual), getValue)),
+    dailyTotals,
+  };
+}

@@ -1,0 +1,19 @@
+import sql, { empty } from 'sql-template-tag';
+import { buildRivalIdExpression } from './battleRepository.js';
+
+/** Ledger entries, newest first, each with what it refers to. */
+export function listPointsEntries(database, { userId, cursor, rowCount }) {
+  return database.queryRows(sql`
+    SELECT points_ledger.id, sequence_number, delta, reason, ref_id, earned_points, at,
+           battles.metric, battles.status, battles.winner_id, battles.expires_at, battles.closed_at,
+           rivals.display_name AS rival_name, NULL AS challenge_title
+    FROM points_ledger
+    LEFT JOIN battles ON battles.id = ref_id
+    LEFT JOIN profiles AS rivals
+      ON rivals.id = ${buildRivalIdExpression(userId)} AND rivals.deleted_at IS NULL
+    WHERE user_id = ${userId}
+      ${cursor ? sql`AND (at, sequence_number) < (${cursor.at}, ${cursor.sequenceNumber})` : empty}
+    ORDER BY at DESC, sequence_number DESC
+    LIMIT ${rowCount}
+  `);
+}

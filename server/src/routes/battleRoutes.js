@@ -1,0 +1,88 @@
+import {
+  battleDetailSchema,
+  battlePageSchema,
+  battleQuerySchema,
+  newBattleSchema,
+} from '../schemas/battleSchemas.js';
+import { idParamsSchema } from '../schemas/commonSchemas.js';
+import { acceptBattle, cancelBattle, declineBattle } from '../services/battles/answerBattle.js';
+import { closeDueBattles } from '../services/battles/closeBattle.js';
+import { createBattle } from '../services/battles/createBattle.js';
+import { listBattles, loadBattleDetail } from '../services/battles/readBattles.js';
+import { defineOperation } from './defineOperation.js';
+
+/** A write to a pending battle, which answers with the battle as it then stands. */
+function defineBattleAnswer({ action, summary, answerBattle }) {
+  return defineOperation({
+    operationId: `${action}Battle`,
+    method: 'post',
+    path: `/v1/battles/{id}/${action}`,
+    tag: 'Battles',
+    summary,
+    params: idParamsSchema,
+    response: battleDetailSchema,
+    async handle({ transaction, user, params: { id: battleId }, now }) {
+      await answerBattle(transaction, { battleId, userId: user.id, now });
+      return loadBattleDetail(transaction, { battleId, user, now });
+    },
+  });
+}
+
+export const battleOperations = [
+  defineOperation({
+    operationId: 'listBattles',
+    method: 'get',
+    path: '/v1/battles',
+    tag: 'Battles',
+    summary: "List the rider's battles",
+    query: battleQuerySchema,
+    response: battlePageSchema,
+    async handle({ database, user, query, now }) {
+      await closeDueBattles(database, { user, now });
+      return listBattles(database, { ...query, userId: user.id });
+    },
+  }),
+  defineOperation({
+    operationId: 'createBattle',
+    method: 'post',
+    path: '/v1/battles',
+    tag: 'Battles',
+    summary: "Invite a friend to a battle, and hold the creator's stake",
+    body: newBattleSchema,
+    response: battleDetailSchema,
+    status: 201,
+    rateLimit: { name: 'createBattle', maxCount: 300, windowS: 3600 },
+    async handle({ transaction, user, body, now }) {
+      const battleId = await createBattle(transaction, { user, terms: body, now });
+      return loadBattleDetail(transaction, { battleId, user, now });
+    },
+  }),
+  defineOperation({
+    operationId: 'getBattle',
+    method: 'get',
+    path: '/v1/battles/{id}',
+    tag: 'Battles',
+    summary: "Read a battle, with both sides' progress by day",
+    params: idParamsSchema,
+    response: battleDetailSchema,
+    async handle({ database, user, params, now }) {
+      const settledUser = await closeDueBattles(database, { user, now });
+      return loadBattleDetail(database, { battleId: params.id, user: settledUser, now });
+    },
+  }),
+  defineBattleAnswer({
+    action: 'accept',
+    summary: "Accept an invitation, and hold the invitee's stake",
+    answerBattle: acceptBattle,
+  }),
+  defineBattleAnswer({
+    action: 'decline',
+    summary: "Decline an invitation, and release the creator's stake",
+    answerBattle: declineBattle,
+  }),
+  defineBattleAnswer({
+    action: 'cancel',
+    summary: "Cancel a pending battle, and release the creator's stake",
+    answerBattle: cancelBattle,
+  }),
+];

@@ -1,0 +1,39 @@
+import {
+  leaderboardQuerySchema,
+  leaderboardSchema,
+  pointsHistoryQuerySchema,
+  pointsHistorySchema,
+} from '../schemas/pointsSchemas.js';
+import { closeDueBattles } from '../services/battles/closeBattle.js';
+import { getLeaderboard } from '../services/points/getLeaderboard.js';
+import { getPointsHistory } from '../services/points/getPointsHistory.js';
+import { defineOperation } from './defineOperation.js';
+
+export const pointsOperations = [
+  defineOperation({
+    operationId: 'getLeaderboard',
+    method: 'get',
+    path: '/v1/leaderboard',
+    tag: 'Points',
+    summary: "Rank riders by earned points, with the rider's own row",
+    query: leaderboardQuerySchema,
+    response: leaderboardSchema,
+    async handle({ database, user, query, now }) {
+      await closeDueBattles(database, { user, now });
+      return getLeaderboard(database, { user, query, now });
+    },
+  }),
+  defineOperation({
+    operationId: 'getPointsHistory',
+    method: 'get',
+    path: '/v1/me/points',
+    tag: 'Points',
+    summary: "List every change of the rider's balance, newest first",
+    query: pointsHistoryQuerySchema,
+    response: pointsHistorySchema,
+    async handle({ database, user, query, now }) {
+      const settledUser = await closeDueBattles(database, { user, now });
+      return getPointsHistory(database, { user: settledUser, query });
+    },
+  }),
+];

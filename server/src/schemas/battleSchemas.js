@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { BATTLE_METRICS, BATTLE_OUTCOMES } from '../domain/battleRules.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+  dateTimeSchema,
+  idSchema,
+  timestampSchema,
+} from './commonSchemas.js';
+
+// Twice this amount still fits the ledger's integer column.
+const MAX_STAKE = 1_000_000_000;
+
+const metricSchema = z.enum(BATTLE_METRICS);
+const valueSchema = z.number().describe('In km, m or s, by metric');
+const concealedValueSchema = valueSchema.nullable().describe("The rival's is null until Accept");
+const dailyTotalsSchema = z.array(z.number()).describe('The running total on each day so far');
+
+export const newBattleSchema = z
+  .object({
+    opponentId: idSchema,
+    metric: metricSchema,
+    startAt: dateTimeSchema,
+    endAt: dateTimeSchema,
+    stake: z.int().min(1).max(MAX_STAKE),
+    isRecordedOnly: z.boolean().default(false),
+  })
+  .meta({ id: 'NewBattle' });
+
+export const battleQuerySchema = createPageQuerySchema(
+  z.object({ sortAt: dateTimeSchema, id: idSchema }),
+).extend({
+  section: z
+    .enum(['all', 'pending', 'active', 'finished'])
+    .default('all')
+    .describe('"finished" includes declined and cancelled battles'),
+});
+
+export const battleSchema = z
+  .object({
+    id: idSchema,
+    creatorId: idSchema,
+    opponentId: idSchema,
+    metric: metricSchema,
+    isRecordedOnly: z.boolean(),
+    startAt: timestampSchema,
+    endAt: timestampSchema,
+    timeZone: z.string(),
+    stake: z.int(),
+    prize: z.int().describe('Both stakes'),
+    status: z.enum(['pending', 'active', 'declined', 'cancelled', 'finished']),
+    creatorValue: concealedValueSchema,
+    opponentValue: concealedValueSchema,
+    winnerId: idSchema.nullable(),
+    expiresAt: timestampSchema.describe('When the battle is cancelled if it is still pending'),
+    closedAt: timestampSchema.nullable(),
+    rivalId: idSchema.describe('Whichever of the two riders is not the caller'),
+    rivalName: z.string().nullable().describe('Null for a deleted account'),
+    ownValue: valueSchema,
+    rivalValue: concealedValueSchema,
+    outcome: z.enum(BATTLE_OUTCOMES).nullable(),
+    canDecline: z.boolean(),
+    canCancel: z.boolean(),
+  })
+  .meta({ id: 'Battle' });
+
+export const battlePageSchema = createPageSchema(battleSchema);
+
+export const battleDetailSchema = battleSchema
+  .extend({
+    dayCount: z.int(),
+    ownManualValue: valueSchema,
+    ownDailyTotals: dailyTotalsSchema,
+    rivalManualValue: concealedValueSchema,
+    rivalDailyTotals: dailyTotalsSchema,
+    shortfall: z.int().describe('The points that the invitee lacks to accept'),
+    canAccept: z.boolean(),
+    canRematch: z.boolean(),
+  })
+  .meta({ id: 'BattleDetail' });
+
+export const battleChangeSchema = battleSchema
+  .pick({ metric: true, rivalName: true })
+  .extend({
+    battleId: idSchema,
+    previousValue: valueSchema,
+    value: valueSchema,
+    rivalValue: valueSchema,
+  })
+  .meta({ id: 'BattleChange' });

@@ -1,0 +1,111 @@
+import { enqueueJob } from '../../database/jobQueue.js';
+import { getDeadline, getRivalId, isBattleDue, listRiderIds } from '../../domain/battleRules.js';
+import { getMonthKey } from '../../domain/monthKey.js';
+import { listOpenBattles, updateBattleStatus } from '../../repositories/battleRepository.js';
+import { findBattleView } from '../../repositories/battleViewRepository.js';
+import { deleteNotifications } from '../../repositories/notificationRepository.js';
+import { findProfile } from '../../repositories/profileRepository.js';
+import { payBattleWin, releaseStake } from '../points/ledger.js';
+import { lockBattle } from './battleLocks.js';
+import { getNotificationKind, notifyBattleRider } from './battleNotifications.js';
+
+export function scheduleClosing(transaction, battle) {
+  return enqueueJob(transaction, {
+    name: 'closeBattleIfDue',
+    payload: { battleId: battle.id },
+    runAt: getDeadline(battle),
+  });
+}
+
+/** Expires or settles a battle. Of any number of concurrent calls, only the first finds it due. */
+export function closeBattleIfDue(database, { battleId, now }) {
+  return database.runTransaction(async transaction => {
+    const battle = await lockBattle(transaction, battleId);
+    if (isBattleDue(battle, now)) {
+      const closeBattle = battle.status === 'pending' ? expireBattle : settleBattle;
+      await closeBattle(transaction, { battle, now });
+    }
+  });
+}
+
+/**
+ * Precedes each read of battles and points, which is then right even when a job is late.
+ * Resolves to the rider's profile with the resulting balance.
+ */
+export async function closeDueBattles(database, { user, now }) {
+  const openBattles = await listOpenBattles(database, { userId: user.id });
+  const dueBattles = openBattles.filter(battle => isBattleDue(battle, now));
+  for (const { id: battleId } of dueBattles) {
+    await closeBattleIfDue(database, { battleId, now });
+  }
+  return dueBattles.length > 0 ? findProfile(database, user.id) : user;
+}
+
+/** The creator's withdrawal cancels a locked battle, and the invitee's declines it. */
+export async function withdrawFromPendingBattle(transaction, { battle, userId, now }) {
+  const status = userId === battle.creatorId ? 'cancelled' : 'declined';
+  await closePendingBattle(transaction, { battle, status, closedAt: now, now });
+  await notifyBattleRider(transaction, {
+    battle,
+    userId: getRivalId(battle, userId),
+    event: status,
+    now,
+  });
+}
+
+async function expireBattle(transaction, { battle, now }) {
+  await closePendingBattle(transaction, {
+    battle,
+    status: 'cancelled',
+    closedAt: battle.expiresAt,
+    now,
+  });
+  await notifyBattleRider(transaction, { battle, userId: battle.creatorId, event: 'expired', now });
+}
+
+async function closePendingBattle(transaction, { battle, status, closedAt, now }) {
+  await updateBattleStatus(transaction, { battleId: battle.id, status, closedAt });
+  await releaseStake(transaction, { userId: battle.creatorId, battle, now });
+  await deleteNotifications(transaction, {
+    subjectId: battle.id,
+    kind: getNotificationKind('invitation'),
+  });
+}
+
+async function settleBattle(transaction, { battle, now }) {
+  const winnerId = await findWinnerId(transaction, battle);
+  await updateBattleStatus(transaction, {
+    battleId: battle.id,
+    status: 'finished',
+    winnerId,
+    closedAt: battle.endAt,
+  });
+  if (winnerId) {
+    await payWinner(transaction, { battle, winnerId, now });
+    return;
+  }
+  for (const userId of listRiderIds(battle)) {
+    await releaseStake(transaction, { userId, battle, now });
+    await notifyBattleRider(transaction, { battle, userId, event: 'tied', now });
+  }
+}
+
+async function findWinnerId(transaction, { id: battleId, creatorId, opponentId }) {
+  const { ownValue, rivalValue } = await findBattleView(transaction, {
+    battleId,
+    userId: creatorId,
+  });
+  if (ownValue === rivalValue) {
+    return null;
+  }
+  return ownValue > rivalValue ? creatorId : opponentId;
+}
+
+async function payWinner(transaction, { battle, winnerId, now }) {
+  // endAt is exclusive: a battle that ends at midnight on the 1st belongs to the month before.
+  const month = getMonthKey(battle.endAt - 1, battle.timeZone);
+  const loserId = getRivalId(battle, winnerId);
+  await payBattleWin(transaction, { userId: winnerId, battle, month, now });
+  await notifyBattleRider(transaction, { battle, userId: winnerId, event: 'won', now });
+  await notifyBattleRider(transaction, { battle, userId: loserId, event: 'lost', now });
+}

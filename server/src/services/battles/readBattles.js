@@ -1,0 +1,78 @@
+import { pick } from 'es-toolkit';
+import { getBattleOutcome, getDayIndex, getRivalId } from '../../domain/battleRules.js';
+import { buildPage } from '../../domain/page.js';
+import { HttpError } from '../../HttpError.js';
+import { isEligibleRival } from '../../repositories/battleRepository.js';
+import { findBattleView, listBattleViews } from '../../repositories/battleViewRepository.js';
+
+const COPIED_FIELDS = [
+  'id',
+  'creatorId',
+  'opponentId',
+  'metric',
+  'isRecordedOnly',
+  'startAt',
+  'endAt',
+  'timeZone',
+  'stake',
+  'status',
+  'winnerId',
+  'expiresAt',
+  'closedAt',
+  'rivalName',
+  'ownValue',
+];
+
+function isAccepted({ status }) {
+  return status === 'active' || status === 'finished';
+}
+
+function presentBattle(view, userId) {
+  const isCreator = view.creatorId === userId;
+  const rivalValue = isAccepted(view) ? view.rivalValue : null;
+  return {
+    ...pick(view, COPIED_FIELDS),
+    prize: 2 * view.stake,
+    creatorValue: isCreator ? view.ownValue : rivalValue,
+    opponentValue: isCreator ? rivalValue : view.ownValue,
+    rivalId: getRivalId(view, userId),
+    rivalValue,
+    outcome: getBattleOutcome(view, userId),
+    canDecline: view.status === 'pending' && !isCreator,
+    canCancel: view.status === 'pending' && isCreator,
+  };
+}
+
+function presentBreakdown(view, now) {
+  const elapsedDayCount = Math.max(0, getDayIndex(view, view.closedAt ?? now) + 1);
+  return {
+    dayCount: view.ownDailyTotals.length,
+    ownManualValue: view.ownManualValue,
+    ownDailyTotals: view.ownDailyTotals.slice(0, elapsedDayCount),
+    rivalManualValue: isAccepted(view) ? view.rivalManualValue : null,
+    rivalDailyTotals: isAccepted(view) ? view.rivalDailyTotals.slice(0, elapsedDayCount) : [],
+  };
+}
+
+export async function loadBattleDetail(database, { battleId, user, now }) {
+  const view = await findBattleView(database, { battleId, userId: user.id });
+  if (!view) {
+    throw new HttpError(404, 'NOT_FOUND');
+  }
+  const battle = presentBattle(view, user.id);
+  const isEligible = await isEligibleRival(database, { userId: user.id, rivalId: battle.rivalId });
+  const shortfall = battle.canDecline ? Math.max(0, battle.stake - user.pointsBalance) : 0;
+  return {
+    ...battle,
+    ...presentBreakdown(view, now),
+    shortfall,
+    canAccept: battle.canDecline && isEligible && shortfall === 0,
+    canRematch: battle.outcome !== null && isEligible,
+  };
+}
+
+export async function listBattles(database, { userId, section, cursor, limit }) {
+  const views = await listBattleViews(database, { userId, section, cursor, rowCount: limit + 1 });
+  const page = buildPage(views, { limit, getCursor: ({ sortAt, id }) => ({ sortAt, id }) });
+  return { ...page, items: page.items.map(view => presentBattle(view, userId)) };
+}

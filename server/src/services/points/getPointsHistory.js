@@ -1,0 +1,48 @@
+import { pick, sumBy } from 'es-toolkit';
+import { getBattleOutcome } from '../../domain/battleRules.js';
+import { buildPage } from '../../domain/page.js';
+import { listOpenBattles } from '../../repositories/battleRepository.js';
+import { listPointsEntries } from '../../repositories/pointsHistoryRepository.js';
+
+function presentEntry(row, userId) {
+  const entry = pick(row, [
+    'id',
+    'delta',
+    'reason',
+    'refId',
+    'at',
+    'earnedPoints',
+    'challengeTitle',
+  ]);
+  if (row.reason === 'challenge') {
+    return { ...entry, battle: null };
+  }
+  const { metric, rivalName } = row;
+  return { ...entry, battle: { metric, rivalName, outcome: getBattleOutcome(row, userId) } };
+}
+
+async function sumHeldPoints(database, userId) {
+  const openBattles = await listOpenBattles(database, { userId });
+  const stakedBattles = openBattles.filter(
+    battle => battle.status === 'active' || battle.creatorId === userId,
+  );
+  return sumBy(stakedBattles, battle => battle.stake);
+}
+
+export async function getPointsHistory(database, { user, query: { cursor, limit } }) {
+  const [rows, pointsHeld] = await Promise.all([
+    listPointsEntries(database, { userId: user.id, cursor, rowCount: limit + 1 }),
+    sumHeldPoints(database, user.id),
+  ]);
+  const page = buildPage(rows, {
+    limit,
+    getCursor: ({ at, sequenceNumber }) => ({ at, sequenceNumber }),
+  });
+  return {
+    ...page,
+    items: page.items.map(row => presentEntry(row, user.id)),
+    pointsBalance: user.pointsBalance,
+    pointsEarnedTotal: user.pointsEarnedTotal,
+    pointsHeld,
+  };
+}
