@@ -4,7 +4,7 @@ import { createRider } from '../factories/riders.js';
 import { buildRideBody, createRide } from '../factories/rides.js';
 import { createRoute } from '../factories/routes.js';
 import { advanceTime, getTimeFromNow } from '../support/clock.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { runDueJobs, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -40,6 +40,19 @@ describe('POST /v1/rides', () => {
       timeZone: 'Asia/Tokyo',
       startAt: '2027-01-15T22:00:00.000Z',
     });
+  });
+
+  it.each([
+    [90, 180],
+    [-90, -180],
+    [0, 0],
+  ])('matches riders for a meeting point at %i, %i', async (meetLat, meetLon) => {
+    const organiser = await createRider();
+    const { id } = (await postRide(organiser, { meetLat, meetLon })).body;
+
+    await runDueJobs();
+
+    expect((await organiser.get(`/v1/rides/${id}`)).body.notifiedCount).toBe(0);
   });
 
   it('refuses a start in the past', async () => {
