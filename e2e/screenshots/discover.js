@@ -1,20 +1,36 @@
+const CAMERA_ANIMATION_MS = 1500;
+
 const openMap = ({ page, t }) => page.getByRole('tab', { name: t('rides:discover.map') }).click();
 
+async function openSettledMap({ page, t }) {
+  await openMap({ page, t });
+  await page.getByRole('button', { name: t('loading') }).waitFor({ state: 'hidden' });
+  await page
+    .locator('[data-testid=map][aria-busy=true]:visible')
+    .last()
+    .waitFor({ state: 'hidden' });
+  await page.waitForTimeout(CAMERA_ANIMATION_MS);
+  return page.mouse;
+}
+
 async function panMap(context) {
-  const { mouse } = context.page;
-  await openMap(context);
-  await context.page.locator('[data-testid=map][aria-busy=false]').last().waitFor();
-  await context.page.waitForTimeout(1500);
+  const mouse = await openSettledMap(context);
   await mouse.move(60, 300);
   await mouse.down();
   await mouse.move(90, 340, { steps: 5 });
   await mouse.up();
 }
 
+async function selectWesternmostPin(context) {
+  const mouse = await openSettledMap(context);
+  await mouse.click(32, 575);
+}
+
 export const scenarios = [
   { name: 'list' },
   { name: 'no-activities', login: 'new' },
   { name: 'map', steps: openMap },
+  { name: 'map-selected', steps: selectWesternmostPin },
   { name: 'map-moved', steps: panMap },
   {
     name: 'location-denied',

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
+import { AvatarStack } from '../AvatarStack';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { Icon } from '../Icon';
@@ -27,11 +28,19 @@ function RideCardFooter({ ride, showsFit }) {
 
   return (
     <Row>
-      <Row style={styles.statuses}>
-        <RideStatePill ride={ride} />
-        {showsFit && <PaceStatusPill paceStatus={ride.paceStatus} />}
-        {showsFit && <Text variant="caption">{formatFitReason(ride)}</Text>}
-      </Row>
+      {showsFit ? (
+        <Row style={styles.fit}>
+          <PaceStatusPill paceStatus={ride.paceStatus} />
+          <Text variant="caption">{formatFitReason(ride)}</Text>
+        </Row>
+      ) : (
+        <>
+          <AvatarStack riders={ride.participants} maxCount={3} size={26} />
+          <Text variant="caption" numberOfLines={1} style={styles.organiser}>
+            {t('ledBy', { name: ride.organiserName })}
+          </Text>
+        </>
+      )}
       <Row gap="xs">
         <Icon icon={ride.visibility === 'friends' ? Lock : Users} size={14} color="textSecondary" />
         <Text variant="caption">
@@ -74,6 +83,7 @@ export function RideCard({ ride, showsDate = true, showsDistanceAway = false, ch
           <Column gap="xs" isFlexible>
             <Row>
               <Column gap="none" isFlexible>
+                <RideStatePill ride={ride} style={styles.state} />
                 <Text variant="caption" numberOfLines={2}>
                   {joinFacts([formatStart(ride.startAt, ride.timeZone), location])}
                 </Text>
@@ -96,6 +106,8 @@ export function RideCard({ ride, showsDate = true, showsDistanceAway = false, ch
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: spacing.md, padding: 14 },
-  statuses: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
+  state: { marginBottom: spacing.xs },
+  organiser: { flex: 1 },
+  fit: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
   actions: { gap: spacing.md, padding: 14, paddingTop: 0 },
 });

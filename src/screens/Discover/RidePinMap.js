@@ -67,6 +67,7 @@ export function RidePinMap({ search, onLoadError }) {
   return (
     <View style={styles.frame}>
       <MapView
+        colorScheme="dark"
         accessibilityLabel={t('discover.mapLabel')}
         camera={buildCamera({
           searchBounds: search.filters.bounds,
@@ -88,7 +89,6 @@ export function RidePinMap({ search, onLoadError }) {
         <Button
           label={t(isSearching ? 'common:loading' : 'discover.searchArea')}
           icon={Search}
-          variant="inverse"
           size="small"
           isBusy={isSearching}
           onPress={searchVisibleArea}

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
 import { RideMap } from '../../components/rides/RideMap';
 import { RideOverview } from '../../components/rides/RideOverview';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
@@ -12,6 +10,7 @@ import { DetailSkeleton } from '../../components/states/DetailSkeleton';
 import { EmptyState } from '../../components/states/EmptyState';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
+import { Touchable } from '../../components/Touchable';
 import { useRideDetail } from '../../data/rides/useRideDetail';
 import { useIsOffline } from '../../data/useIsOffline';
 import { radii, spacing } from '../../theme/dimensions';
@@ -22,6 +21,8 @@ import { RideFooter } from './RideFooter';
 import { RideStateNotice } from './RideStateNotice';
 import { ShareRideButton } from './ShareRideButton';
 
+// The side padding keeps the route clear of the header's buttons.
+const MAP_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl };
 // The answer to a link whose ride id is malformed.
 const INVALID_REQUEST_STATUS = 422;
 
@@ -31,31 +32,26 @@ function LoadedRide({ ride, query }) {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
 
-  const mapPadding = { top: insets.top + spacing.lg, bottom: radii.sheet + spacing.lg };
-  const actions = (
-    <>
-      {!isOffline && (
-        <IconButton
-          icon={Maximize2}
-          label={t('detail.openMap')}
-          onPress={() => navigation.navigate('RouteFullMap', { routeId: ride.routeId })}
-        />
-      )}
-      <ShareRideButton ride={ride} />
-    </>
+  const map = (
+    <Touchable
+      aria-label={t('detail.openMap')}
+      disabled={isOffline}
+      onPress={() => navigation.navigate('RouteFullMap', { routeId: ride.routeId })}
+      style={styles.map}
+    >
+      <RideMap
+        ride={ride}
+        padding={{ ...MAP_PADDING, top: insets.top + spacing.lg }}
+        attributionInset={radii.sheet}
+        style={styles.map}
+      />
+    </Touchable>
   );
   return (
     <MapDetailScreen
       title={ride.title}
-      map={
-        <RideMap
-          ride={ride}
-          padding={mapPadding}
-          attributionInset={radii.sheet}
-          style={styles.map}
-        />
-      }
-      actions={actions}
+      map={map}
+      actions={<ShareRideButton ride={ride} />}
       footer={<RideFooter ride={ride} />}
       updatedAt={query.updatedAt}
       onRefresh={query.refetch}
