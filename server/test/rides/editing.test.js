@@ -45,7 +45,7 @@ describe('PATCH /v1/rides/{id}', () => {
     await patchRide(ride, { startAt: getTimeFromNow({ days: 3 }), meetLat: 35.7, paceMaxKmh: 28 });
     await runDueJobs();
 
-    const text = expect.stringContaining('Kenji changed the start time, meeting point, and pace.');
+    const text = expect.stringContaining('Kenji changed the start time, meeting point and pace.');
     expect((await rider.get('/v1/notifications')).body.items).toMatchObject([{ body: text }]);
     expect(testServer.sentMail).toMatchObject([{ to: rider.email, text }]);
   });
