@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { api, useGetRideQuery } from '../api';
-import { selectSavedResponses } from '../offlineCacheSlice';
 
 const LIST_OPERATION_IDS = ['listMyRides', 'listRecommendations', 'listRides'];
 
 /** The offline cache holds only first pages; later ones are in memory. */
 function selectListedRides(state) {
-  const savedPages = selectSavedResponses(state)
+  const savedPages = state.offlineCache.responses
     .filter(({ endpointName }) => LIST_OPERATION_IDS.includes(endpointName))
     .map(response => response.data);
   const loadedPages = api.util
