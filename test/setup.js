@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
 // Screens wait for real HTTP responses, which can exceed the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 

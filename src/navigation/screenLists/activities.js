@@ -1,1 +1,13 @@
-export const activityScreens = [];
+import { ActivitiesScreen } from '../../screens/Activities/ActivitiesScreen';
+import { ActivityDetailScreen } from '../../screens/ActivityDetail/ActivityDetailScreen';
+import { FitnessScreen } from '../../screens/Fitness/FitnessScreen';
+import { ImportScreen } from '../../screens/Import/ImportScreen';
+import { ManualActivityScreen } from '../../screens/ManualActivity/ManualActivityScreen';
+
+export const activityScreens = [
+  { name: 'Activities', component: ActivitiesScreen },
+  { name: 'ActivityDetail', component: ActivityDetailScreen, isAvailableInOnboarding: true },
+  { name: 'Fitness', component: FitnessScreen },
+  { name: 'Import', component: ImportScreen, isAvailableInOnboarding: true },
+  { name: 'ManualActivity', component: ManualActivityScreen, isAvailableInOnboarding: true },
+];

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { ACTIVITY_ID, buildActivity } from '../../../test/factories/activities';
+import { renderScreen } from '../../../test/renderScreen';
+import { ActivitiesScreen } from './ActivitiesScreen';
+
+async function requestDeletion() {
+  apiServer.respond('listActivities', { items: [buildActivity()] });
+  await renderScreen(ActivitiesScreen);
+  fireEvent(await screen.findByText('40.0 km'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await screen.findByText('Delete this activity?');
+}
+
+it('offers the import when there are no activities', async () => {
+  const { onNavigate } = await renderScreen(ActivitiesScreen);
+
+  fireEvent.press(await screen.findByText('Import rides'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Import', undefined);
+});
+
+it('loads the next page at the end of the list', async () => {
+  apiServer.respond('listActivities', ({ query }) =>
+    query.cursor
+      ? { items: [buildActivity({ id: crypto.randomUUID(), distanceKm: 12 })], nextCursor: null }
+      : { items: [buildActivity()], nextCursor: 'next' },
+  );
+  await renderScreen(ActivitiesScreen);
+  await screen.findByText('40.0 km');
+
+  fireEvent(screen.getByTestId('activity-list'), 'endReached');
+
+  expect(await screen.findByText('12.0 km')).toBeOnTheScreen();
+});
+
+it('mounts only the rows near the screen out of 2,000', async () => {
+  const items = Array.from({ length: 2000 }, () => buildActivity({ id: crypto.randomUUID() }));
+  apiServer.respond('listActivities', { items });
+  await renderScreen(ActivitiesScreen);
+
+  const mountedRows = await screen.findAllByText('40.0 km');
+
+  expect(screen.getByTestId('activity-list').props.data).toHaveLength(2000);
+  expect(mountedRows.length).toBeLessThan(50);
+});
+
+it("deletes an activity through the screen reader's action, after confirmation", async () => {
+  await requestDeletion();
+  apiServer.respond('listActivities', { items: [] });
+
+  fireEvent.press(screen.getByText('Delete'));
+
+  expect(await screen.findByText('No activities yet')).toBeOnTheScreen();
+  expect(apiServer.listRequests('deleteActivity')).toMatchObject([{ params: { id: ACTIVITY_ID } }]);
+});
+
+it('shows why a deletion failed', async () => {
+  apiServer.refuse('deleteActivity', { status: 429, message: 'Too many attempts.' });
+  await requestDeletion();
+
+  fireEvent.press(screen.getByText('Delete'));
+
+  expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen();
+});

@@ -1,0 +1,21 @@
+export const ACTIVITY_ID = crypto.randomUUID();
+
+/** An activity as the API lists it: 40 km at 25 km/h, on a Saturday at 07:00 in Tokyo. */
+export function buildActivity(fields) {
+  return {
+    id: ACTIVITY_ID,
+    source: 'manual',
+    rideType: 'standard',
+    startedAt: '2026-05-01T22:00:00.000Z',
+    timeZone: 'Asia/Tokyo',
+    dayOfWeek: 6,
+    startHour: 7,
+    distanceKm: 40,
+    movingTimeS: 5760,
+    elevationGainM: 300,
+    avgSpeedKmh: 25,
+    thumbnailPolyline: null,
+    isExcludedFromMatching: false,
+    ...fields,
+  };
+}
