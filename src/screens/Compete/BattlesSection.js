@@ -1,3 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Swords from 'lucide-react-native/icons/swords';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BattleCard } from '../../components/battles/BattleCard';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/states/PagedList';
+import { useBattles } from '../../data/battles/useBattles';
+import { SectionToolbar } from './SectionToolbar';
+
+const LIST_NAMES = ['pending', 'active', 'finished'];
+
 export function BattlesSection() {
-  return null;
+  const { t } = useTranslation('battles');
+  const navigation = useNavigation();
+  const [chosenListName, setChosenListName] = useState(null);
+  const hasPendingBattles = useBattles('pending').items.length > 0;
+  const listName = chosenListName ?? (hasPendingBattles ? 'pending' : 'active');
+  const query = useBattles(listName);
+
+  const options = LIST_NAMES.map(value => ({ value, label: t(`lists.${value}.tab`) }));
+  const newBattleAction = {
+    label: t('new.title'),
+    icon: Swords,
+    onPress: () => {
+      setChosenListName(null);
+      navigation.navigate('NewBattle');
+    },
+  };
+
+  const empty = (
+    <EmptyState
+      illustration="battle"
+      title={t(`lists.${listName}.emptyTitle`)}
+      message={t('lists.emptyMessage')}
+      action={newBattleAction}
+    />
+  );
+  return (
+    <>
+      <SectionToolbar>
+        <SegmentedControl options={options} value={listName} onChange={setChosenListName} />
+      </SectionToolbar>
+      <PagedList
+        key={listName}
+        query={query}
+        header={query.items.length > 0 && <Button size="small" {...newBattleAction} />}
+        renderItem={({ item }) => <BattleCard battle={item} />}
+        empty={empty}
+      />
+    </>
+  );
 }

@@ -1,3 +1,119 @@
-export function LeaderboardSection() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Row';
+import { useBottomClearance } from '../../components/screen/useBottomClearance';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/states/PagedList';
+import { api } from '../../data/api';
+import { usePagedQuery } from '../../data/usePagedQuery';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { LeaderboardRow } from './LeaderboardRow';
+import { Podium, PODIUM_SIZE, PodiumSkeleton } from './Podium';
+import { SectionToolbar } from './SectionToolbar';
+
+const SCOPES = ['friends', 'all'];
+const PERIODS = ['month', 'all'];
+const PAGE_SIZE = 30;
+
+function NoFriendsCard() {
+  const { t } = useTranslation('battles');
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      variant="card"
+      illustration="friends"
+      title={t('leaderboard.noFriendsTitle')}
+      message={t('leaderboard.noFriendsMessage')}
+      action={{ label: t('findFriends'), onPress: () => navigation.navigate('Friends') }}
+    />
+  );
 }
+
+function NoPointsCard() {
+  const { t } = useTranslation('battles');
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      variant="card"
+      illustration="trophy"
+      title={t('leaderboard.emptyTitle')}
+      message={t('leaderboard.emptyMessage')}
+      action={{
+        label: t('seeChallenges'),
+        onPress: () => navigation.setParams({ section: 'challenges' }),
+      }}
+    />
+  );
+}
+
+export function LeaderboardSection() {
+  const { t } = useTranslation('battles');
+  const styles = useStyles();
+  const bottomClearance = useBottomClearance();
+  const [scope, setScope] = useState('friends');
+  const [period, setPeriod] = useState('month');
+  const query = usePagedQuery(api.endpoints.getLeaderboard, { scope, period, limit: PAGE_SIZE });
+
+  const ownRow = query.firstPage?.ownRow;
+  const hasNoFriends = scope === 'friends' && query.items.length === 1;
+  const rows = hasNoFriends ? [] : query.items;
+  const podiumRows = rows.slice(0, PODIUM_SIZE).filter(row => row.points > 0);
+  const scopeOptions = SCOPES.map(value => ({ value, label: t(`leaderboard.scopes.${value}`) }));
+  const EmptyCard = hasNoFriends ? NoFriendsCard : NoPointsCard;
+
+  const header = (
+    <>
+      <Row>
+        {PERIODS.map(value => (
+          <Chip
+            key={value}
+            label={t(`leaderboard.periods.${value}`)}
+            isSelected={value === period}
+            onPress={() => setPeriod(value)}
+          />
+        ))}
+      </Row>
+      {podiumRows.length > 0 && <Podium rows={podiumRows} />}
+    </>
+  );
+  return (
+    <>
+      <SectionToolbar>
+        <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
+      </SectionToolbar>
+      <PagedList
+        key={scope}
+        testID="leaderboard-list"
+        query={{ ...query, items: rows.slice(podiumRows.length) }}
+        keyExtractor={row => row.userId}
+        header={header}
+        renderItem={({ item }) => <LeaderboardRow row={item} />}
+        skeleton={<PodiumSkeleton />}
+        empty={podiumRows.length === 0 && <EmptyCard />}
+        contentContainerStyle={ownRow && styles.list}
+      />
+      {ownRow && (
+        <View testID="own-rank" style={[styles.pinned, { paddingBottom: bottomClearance }]}>
+          <LeaderboardRow row={ownRow} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  list: { gap: spacing.sm, paddingBottom: spacing.md },
+  pinned: {
+    marginBottom: -spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { moment } from '../../i18n/moment';
+import { useFormatters } from '../../i18n/useFormatters';
+
+const TIME_LEFT_UNITS = ['days', 'hours', 'minutes'];
+
+function getStandingKey({ status, canDecline, ownValue, rivalValue, outcome }) {
+  if (status === 'pending') {
+    return canDecline ? 'invited' : 'waiting';
+  }
+  if (outcome) {
+    return outcome;
+  }
+  if (ownValue === rivalValue) {
+    return ownValue === 0 ? 'noRides' : 'level';
+  }
+  return ownValue > rivalValue ? 'ahead' : 'behind';
+}
+
+export function useBattleFormatters() {
+  const { t } = useTranslation('battles');
+  const { formatDate, formatDuration, formatMeasurement, formatShortDate } = useFormatters();
+
+  function formatRivalName({ rivalName }) {
+    return rivalName ?? t('formerRider');
+  }
+
+  function formatAmount(metric, value) {
+    return metric === 'time' ? formatDuration(value) : formatMeasurement(metric, value);
+  }
+
+  /** "You lead by 19.4 km". A margin that would be displayed as zero is put into words. */
+  function formatStanding(battle) {
+    const margin = formatAmount(battle.metric, Math.abs(battle.ownValue - battle.rivalValue));
+    return t(`standing.${getStandingKey(battle)}`, {
+      margin: margin === formatAmount(battle.metric, 0) ? t('standing.tinyMargin') : margin,
+    });
+  }
+
+  function formatTimeLeft(deadline) {
+    const countUnits = unit => moment(deadline).diff(Date.now(), unit);
+    const unit = TIME_LEFT_UNITS.find(name => countUnits(name) >= 1) ?? 'minutes';
+    return t(`timeLeft.${unit}`, { count: Math.max(1, countUnits(unit)) });
+  }
+
+  function formatPeriod({ startAt, endAt, timeZone }) {
+    const [start, end] = [startAt, endAt].map(instant => formatShortDate(instant, timeZone));
+    return start === end ? start : t('period', { start, end });
+  }
+
+  /** The battle's next deadline or, once it is closed, its period. */
+  function formatTiming(battle) {
+    if (battle.status === 'pending') {
+      return t('timing.pending', { timeLeft: formatTimeLeft(battle.expiresAt) });
+    }
+    if (battle.status !== 'active') {
+      return formatPeriod(battle);
+    }
+    return moment().isBefore(battle.startAt)
+      ? t('timing.upcoming', { date: formatDate(battle.startAt, battle.timeZone) })
+      : t('timing.active', { timeLeft: formatTimeLeft(battle.endAt) });
+  }
+
+  return { formatAmount, formatPeriod, formatRivalName, formatStanding, formatTiming };
+}

@@ -1,0 +1,149 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Swords from 'lucide-react-native/icons/swords';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { Text } from '../../components/Text';
+import { usePointsBalance } from '../../data/usePointsBalance';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useBattleAnswer } from './useBattleAnswer';
+
+/** @param {{action: 'decline'|'cancel'}} props */
+function WithdrawButton({ battle, action, style }) {
+  const { t } = useTranslation('battles');
+  const offlineReason = useOfflineReason();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [sendAnswer, { isLoading, error }] = useBattleAnswer(action, { showsErrorToast: false });
+
+  return (
+    <>
+      <Button
+        label={t(`${action}.action`)}
+        variant="secondary"
+        isDisabled={Boolean(offlineReason)}
+        onPress={() => setIsConfirming(true)}
+        style={style}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t(`${action}.title`)}
+        message={t(`${action}.message`)}
+        confirmLabel={t(`${action}.confirm`)}
+        cancelLabel={t('keepInvitation')}
+        isDestructive
+        isBusy={isLoading}
+        disabledReason={offlineReason}
+        error={error}
+        onConfirm={() => sendAnswer({ id: battle.id })}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+function getPendingHintKey({ canAccept, canCancel, shortfall }) {
+  if (canCancel) {
+    return 'cancel.hint';
+  }
+  if (canAccept) {
+    return 'accept.hint';
+  }
+  return shortfall > 0 ? 'accept.shortfall' : 'accept.notFriends';
+}
+
+function PendingActions({ battle }) {
+  const { t } = useTranslation('battles');
+  const { formatPoints } = useFormatters();
+  const balance = usePointsBalance();
+  const offlineReason = useOfflineReason();
+  const [acceptBattle, { isLoading }] = useBattleAnswer('accept');
+
+  const hint = t(getPendingHintKey(battle), {
+    stake: formatPoints(battle.stake),
+    balance: formatPoints(balance),
+    shortfall: formatPoints(battle.shortfall),
+  });
+
+  return (
+    <>
+      <Row>
+        <WithdrawButton
+          battle={battle}
+          action={battle.canCancel ? 'cancel' : 'decline'}
+          style={styles.button}
+        />
+        {battle.canDecline && (
+          <Button
+            label={t('accept.action')}
+            isBusy={isLoading}
+            isDisabled={!battle.canAccept || Boolean(offlineReason)}
+            onPress={() => acceptBattle({ id: battle.id })}
+            style={styles.button}
+          />
+        )}
+      </Row>
+      <Text variant="secondary" align="center">
+        {offlineReason ?? hint}
+      </Text>
+    </>
+  );
+}
+
+function AddRideButton({ battle }) {
+  const { t } = useTranslation('battles');
+  const navigation = useNavigation();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const options = [
+    { value: 'Import', label: t('activities:actions.import'), icon: FileUp },
+    { value: 'ManualActivity', label: t('activities:actions.enterManually'), icon: Pencil },
+  ];
+
+  const handlePress = () =>
+    battle.isRecordedOnly ? navigation.navigate('Import') : setIsChoosing(true);
+
+  return (
+    <>
+      <Button label={t('detail.addRide')} onPress={handlePress} />
+      <OptionSheet
+        isVisible={isChoosing}
+        title={t('detail.addRide')}
+        options={options}
+        onSelect={screenName => navigation.navigate(screenName)}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  );
+}
+
+export function BattleFooter({ battle }) {
+  const { t } = useTranslation('battles');
+  const navigation = useNavigation();
+  const offlineReason = useOfflineReason();
+
+  if (battle.status === 'pending') {
+    return <PendingActions battle={battle} />;
+  }
+  if (battle.status === 'active') {
+    return <AddRideButton battle={battle} />;
+  }
+  return (
+    <Button
+      label={t('detail.rematch')}
+      icon={Swords}
+      disabledReason={offlineReason}
+      onPress={() => navigation.navigate('NewBattle', { rematchBattleId: battle.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { Column } from '../../components/Column';
+import { FormDateTimeField } from '../../components/form/FormDateTimeField';
+import { Row } from '../../components/Row';
+import { buildPeriodPresets, expandToWholeDays } from './battleForm';
+
+const FIELD_NAMES = ['startAt', 'endAt'];
+
+export function PeriodFields({ form: { control, setValue }, timeZone }) {
+  const { t } = useTranslation('battles');
+  const [startAt, endAt] = useWatch({ control, name: FIELD_NAMES });
+
+  const period = expandToWholeDays({ startAt, endAt }, timeZone);
+  const presets = buildPeriodPresets(timeZone);
+
+  function applyPreset(preset) {
+    FIELD_NAMES.forEach(name =>
+      setValue(name, preset[name], { shouldDirty: true, shouldValidate: true }),
+    );
+  }
+
+  return (
+    <Column gap="xs">
+      <Row align="flex-start">
+        {FIELD_NAMES.map(name => (
+          <FormDateTimeField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`new.${name}`)}
+            mode="date"
+            timeZone={timeZone}
+            minimumDate={new Date(presets.today.startAt)}
+            style={styles.field}
+          />
+        ))}
+      </Row>
+      <ChipRow>
+        {Object.entries(presets).map(([presetName, preset]) => (
+          <Chip
+            key={presetName}
+            label={t(`new.presets.${presetName}`)}
+            isSelected={FIELD_NAMES.every(name => preset[name] === period[name])}
+            onPress={() => applyPreset(preset)}
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});
