@@ -19,6 +19,11 @@ export const OFFLINE_RESPONSE_LIMITS = {
 
   listChallenges: 6,
 
+  listBattles: 3,
+  getBattle: 20,
+  getLeaderboard: 4,
+  getPointsHistory: 1,
+
   getChat: 10,
   listChatMessages: 10,
   listNotifications: 1,

@@ -2,6 +2,7 @@ const sharedColors = {
   onFill: '#FFFFFF',
   points: '#FFC247',
   onPoints: '#14161C',
+  opponentFill: '#B5471B',
   transparent: 'transparent',
   heroBorder: '#2A2F3A',
   heroMapWater: '#101A33',

@@ -6,12 +6,12 @@ export const pointsJobs = [
   {
     name: 'closeBattleIfDue',
     run: ({ database, payload: { battleId }, now }) =>
-      closeBattleIfDue(database, { battleId, now }),
+      database.runTransaction(transaction => closeBattleIfDue(transaction, { battleId, now })),
   },
   {
     name: 'remindBattleRiders',
     run: ({ database, payload: { battleId }, now }) =>
-      remindBattleRiders(database, { battleId, now }),
+      database.runTransaction(transaction => remindBattleRiders(transaction, { battleId, now })),
   },
   {
     name: 'mergeLeaderboardCounts',

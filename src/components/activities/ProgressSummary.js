@@ -1,6 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
+import { BattleChanges } from '../battles/BattleChanges';
 import { Notice } from '../Notice';
 
 function PaceChange({ previousSpeedKmh, speedKmh }) {
@@ -28,9 +29,12 @@ export function ProgressSummary({ progresses }) {
     return null;
   }
   return (
-    <PaceChange
-      previousSpeedKmh={progresses[0].fitness.previousSpeedKmh}
-      speedKmh={progresses.at(-1).fitness.speedKmh}
-    />
+    <>
+      <PaceChange
+        previousSpeedKmh={progresses[0].fitness.previousSpeedKmh}
+        speedKmh={progresses.at(-1).fitness.speedKmh}
+      />
+      <BattleChanges changes={progresses.flatMap(progress => progress.battles)} />
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useFormatters } from '../../i18n/useFormatters';
+import { BattleInvitationsSection } from './BattleInvitationsSection';
 import { BestMatchSection } from './BestMatchSection';
 import { HomeSection } from './HomeSection';
 import { JoinedRideSheet } from './JoinedRideSheet';
@@ -46,6 +47,7 @@ export function HomeScreen() {
       <NextRideSection />
       <BestMatchSection query={recommendations} onJoined={setJoinedRide} />
       <RideInvitationsSection onJoined={setJoinedRide} />
+      <BattleInvitationsSection />
       <HomeSection title={t('alsoForYou')}>
         {recommendations.items.slice(1, LEADING_RIDE_COUNT).map(renderRide)}
       </HomeSection>

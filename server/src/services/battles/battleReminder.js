@@ -16,15 +16,13 @@ export function scheduleReminder(transaction, battle) {
   });
 }
 
-export function remindBattleRiders(database, { battleId, now }) {
-  return database.runTransaction(async transaction => {
-    const battle = await lockBattle(transaction, battleId);
-    if (battle.remindedAt || battle.endAt <= now) {
-      return;
-    }
-    await markBattleReminded(transaction, { battleId, now });
-    for (const userId of listRiderIds(battle)) {
-      await notifyBattleRider(transaction, { battle, userId, event: 'ending', now });
-    }
-  });
+export async function remindBattleRiders(transaction, { battleId, now }) {
+  const battle = await lockBattle(transaction, battleId);
+  if (battle.remindedAt || battle.endAt <= now) {
+    return;
+  }
+  await markBattleReminded(transaction, { battleId, now });
+  for (const userId of listRiderIds(battle)) {
+    await notifyBattleRider(transaction, { battle, userId, event: 'ending', now });
+  }
 }

@@ -18,14 +18,12 @@ export function scheduleClosing(transaction, battle) {
 }
 
 /** Expires or settles a battle. Of any number of concurrent calls, only the first finds it due. */
-export function closeBattleIfDue(database, { battleId, now }) {
-  return database.runTransaction(async transaction => {
-    const battle = await lockBattle(transaction, battleId);
-    if (isBattleDue(battle, now)) {
-      const closeBattle = battle.status === 'pending' ? expireBattle : settleBattle;
-      await closeBattle(transaction, { battle, now });
-    }
-  });
+export async function closeBattleIfDue(transaction, { battleId, now }) {
+  const battle = await lockBattle(transaction, battleId);
+  if (isBattleDue(battle, now)) {
+    const closeBattle = battle.status === 'pending' ? expireBattle : settleBattle;
+    await closeBattle(transaction, { battle, now });
+  }
 }
 
 /**
@@ -36,7 +34,7 @@ export async function closeDueBattles(database, { user, now }) {
   const openBattles = await listOpenBattles(database, { userId: user.id });
   const dueBattles = openBattles.filter(battle => isBattleDue(battle, now));
   for (const { id: battleId } of dueBattles) {
-    await closeBattleIfDue(database, { battleId, now });
+    await database.runTransaction(transaction => closeBattleIfDue(transaction, { battleId, now }));
   }
   return dueBattles.length > 0 ? findProfile(database, user.id) : user;
 }
