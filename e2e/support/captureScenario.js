@@ -95,6 +95,8 @@ export async function captureScenario({ scenario, language, variants, outputPref
     await setOffline(page, true);
   }
   await steps?.({ ...context, page });
+  // A component that is still mounting would miss the change of colour scheme.
+  await waitUntilRendered(page, pendingRequests);
 
   for (const { name, colorScheme, viewport } of variants) {
     await page.emulateMedia({ colorScheme });

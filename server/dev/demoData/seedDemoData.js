@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { runStepOnce } from '../runStepOnce.js';
 import { seedActivities } from './activities.js';
 import { seedChats } from './chats.js';
@@ -17,9 +18,18 @@ const STEPS = [
   seedChats,
 ];
 
+/** The demo invitations queue mail, which would fill the terminal on the first start. */
+function discardQueuedMail(transaction) {
+  return transaction.executeStatement(sql`
+    SELECT FROM graphile_worker.complete_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'mailNotification')
+    )
+  `);
+}
+
 /** Runs each step that has not yet run on this database. */
 export async function seedDemoData(database, now) {
-  for (const step of STEPS) {
+  for (const step of [...STEPS, discardQueuedMail]) {
     await runStepOnce(database, step.name, async transaction => {
       console.log(`Demo data: ${step.name}`);
       await step(transaction, { riders: await loadDemoRiders(transaction), now });
