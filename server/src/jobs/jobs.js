@@ -1,5 +1,6 @@
 import { accountJobs } from './accountJobs.js';
 import { activityJobs } from './activityJobs.js';
+import { moderationJobs } from './moderationJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 import { pointsJobs } from './pointsJobs.js';
 import { rideJobs } from './rideJobs.js';
@@ -13,6 +14,7 @@ export const jobs = [
   // A job can run twice after a crash, so each must be safe to repeat.
   ...accountJobs,
   ...activityJobs,
+  ...moderationJobs,
   ...notificationJobs,
   ...pointsJobs,
   ...rideJobs,

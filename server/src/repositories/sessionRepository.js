@@ -32,6 +32,10 @@ export function deleteSession(database, sessionId) {
   return database.executeStatement(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
 
+export function deleteSessionsOfRider(database, userId) {
+  return database.executeStatement(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
+}
+
 export function deleteExpiredSessions(database, now) {
   return database.executeStatement(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
 }

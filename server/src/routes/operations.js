@@ -3,14 +3,17 @@ import { authOperations } from './authRoutes.js';
 import { battleOperations } from './battleRoutes.js';
 import { chatOperations } from './chatRoutes.js';
 import { curatedRouteOperations } from './curatedRouteRoutes.js';
+import { friendOperations } from './friendRoutes.js';
 import { healthOperations } from './healthRoutes.js';
 import { locationOperations } from './locationRoutes.js';
+import { moderationOperations } from './moderationRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
 import { pointsOperations } from './pointsRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
 import { ridePlanOperations } from './ridePlanRoutes.js';
 import { rideOperations } from './rideRoutes.js';
+import { riderOperations } from './riderRoutes.js';
 import { rideSearchOperations } from './rideSearchRoutes.js';
 import { routePreviewOperations } from './routePreviewRoutes.js';
 import { routeOperations } from './routeRoutes.js';
@@ -29,6 +32,9 @@ export const operations = [
   ...rideOperations,
   ...rideSearchOperations,
   ...ridePlanOperations,
+  ...riderOperations,
+  ...friendOperations,
+  ...moderationOperations,
   ...chatOperations,
   ...notificationOperations,
   ...battleOperations,

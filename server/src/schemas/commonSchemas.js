@@ -48,6 +48,11 @@ export function createPageQuerySchema(sortKeySchema) {
   });
 }
 
+/** For a list that is sorted by an instant, and then by id. */
+export const timestampPageQuerySchema = createPageQuerySchema(
+  z.object({ timestamp: dateTimeSchema, id: idSchema }),
+);
+
 export function createPageSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

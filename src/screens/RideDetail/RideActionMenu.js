@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { ReportRow } from '../../components/moderation/ReportRow';
 import { RowGroup } from '../../components/RowGroup';
 
 /** The ride's less frequent actions. */
@@ -16,6 +17,7 @@ export function RideActionMenu({ ride }) {
         title={t('detail.planOnRoute')}
         onPress={() => navigation.navigate('RideWizard', { routeId: ride.routeId })}
       />
+      {!ride.isOrganiser && <ReportRow subjectType="ride" subjectId={ride.id} />}
     </RowGroup>
   );
 }

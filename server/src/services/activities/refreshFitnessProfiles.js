@@ -6,6 +6,7 @@ import {
   lockRidersDueForRefresh,
   upsertFitnessProfiles,
 } from '../../repositories/fitnessProfileRepository.js';
+import { refreshSuggestibleRiders } from '../../repositories/similarRiderRepository.js';
 import { loadPaceEstimators } from './paceEstimators.js';
 
 // A batch holds its riders' locks, and occupies the event loop while it computes.
@@ -34,6 +35,7 @@ export async function refreshFitnessProfiles(transaction, { userIds, now }) {
     transaction,
     userIds.filter(userId => !activitiesByUserId.has(userId)),
   );
+  await refreshSuggestibleRiders(transaction, userIds);
 }
 
 /** Refreshes only the profiles that have changed, so its cost follows rides and not accounts. */

@@ -4,11 +4,12 @@ import { hashText } from '../../domain/hashText.js';
 import { HttpError } from '../../HttpError.js';
 import {
   deleteSession,
+  deleteSessionsOfRider,
   findSessionProfile,
   insertSession,
   updateSessionExpiry,
 } from '../../repositories/sessionRepository.js';
-import { closeSessionSockets } from '../socketEvents.js';
+import { closeAccountSockets, closeSessionSockets } from '../socketEvents.js';
 
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
@@ -47,4 +48,9 @@ export async function authenticateSession(database, { authorization = '', now })
 export async function revokeSession(transaction, sessionId) {
   await deleteSession(transaction, sessionId);
   await closeSessionSockets(transaction, sessionId);
+}
+
+export async function revokeRiderSessions(transaction, userId) {
+  await deleteSessionsOfRider(transaction, userId);
+  await closeAccountSockets(transaction, userId);
 }

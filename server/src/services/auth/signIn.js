@@ -1,3 +1,4 @@
+import { HttpError } from '../../HttpError.js';
 import { createProfileIfMissing } from '../profile/createProfileIfMissing.js';
 import { presentProfile } from '../profile/presentProfile.js';
 import { consumeEmailCode } from './emailCodes.js';
@@ -23,6 +24,9 @@ export async function signIn(dependencies, { credentials, language, now }) {
       language,
       now,
     });
+    if (user.suspendedAt) {
+      throw new HttpError(403, 'ACCOUNT_SUSPENDED');
+    }
     const token = await createSession(transaction, { userId: user.id, now });
     return { token, profile: presentProfile(user) };
   });

@@ -20,10 +20,10 @@ const MAX_OPEN_BATTLE_COUNT = 100;
 /** Holds the creator's stake and invites the opponent. Resolves to the battle's id. */
 export async function createBattle(transaction, { user, terms, now }) {
   assertValidPeriod({ ...terms, timeZone: user.timeZone, now });
+  await lockProfiles(transaction, [user.id, terms.opponentId]);
   if (!(await isEligibleRival(transaction, { userId: user.id, rivalId: terms.opponentId }))) {
     throw new HttpError(403, 'OPPONENT_NOT_FRIEND', { field: 'opponentId' });
   }
-  await lockProfiles(transaction, [user.id, terms.opponentId]);
   await assertUnderOpenLimit(transaction, user.id);
 
   const answerDeadline = moment.utc(now).add(ANSWER_TIMEOUT_HOURS, 'hours');

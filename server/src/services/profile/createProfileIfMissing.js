@@ -2,6 +2,10 @@ import { randomInt } from 'node:crypto';
 import { translateText } from '../../i18n/translate.js';
 import { upsertProfile } from '../../repositories/profileRepository.js';
 
+export function createNeutralName(language) {
+  return translateText(language, 'defaultDisplayName', { number: randomInt(1000, 10000) });
+}
+
 /** A new profile has a neutral name, since one made from the email would publish the address. */
 export function createProfileIfMissing(
   database,
@@ -11,7 +15,7 @@ export function createProfileIfMissing(
   return upsertProfile(database, {
     authSubject,
     email,
-    displayName: translateText(language, 'defaultDisplayName', { number: randomInt(1000, 10000) }),
+    displayName: createNeutralName(language),
     countryCode,
     units,
     language,

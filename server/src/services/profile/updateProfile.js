@@ -1,6 +1,7 @@
 import { findArea } from '../../geodata/regions.js';
 import { HttpError } from '../../HttpError.js';
 import { lockProfile, updateProfileSettings } from '../../repositories/profileRepository.js';
+import { refreshSuggestibleRiders } from '../../repositories/similarRiderRepository.js';
 import { presentProfile } from './presentProfile.js';
 
 const HOME_TOWN_RADIUS_KM = 100;
@@ -47,7 +48,7 @@ export async function updateProfile(transaction, { userId, changes }) {
   const isTravelRadiusChosen = user.isTravelRadiusChosen || changes.travelRadiusKm !== undefined;
   const { travelRadiusKm: chosenRadiusKm = user.travelRadiusKm } = changes;
 
-  return updateProfileSettings(transaction, {
+  const updatedUser = await updateProfileSettings(transaction, {
     ...user,
     ...changes,
     area: area?.area ?? null,
@@ -59,4 +60,6 @@ export async function updateProfile(transaction, { userId, changes }) {
       ? chosenRadiusKm
       : getDefaultTravelRadiusKm({ homeTown, area }),
   });
+  await refreshSuggestibleRiders(transaction, [userId]);
+  return updatedUser;
 }

@@ -1,0 +1,42 @@
+import sql, { empty } from 'sql-template-tag';
+
+/** A null `suspendedAt` lifts the suspension. */
+export function updateSuspension(transaction, { userId, suspendedAt }) {
+  return transaction.executeStatement(sql`
+    UPDATE profiles
+    SET suspended_at = ${suspendedAt}
+    WHERE id = ${userId}
+  `);
+}
+
+/** Latest first. */
+export function listSuspendedProfiles(database, { cursor, rowCount }) {
+  return database.queryRows(sql`
+    SELECT id AS user_id, display_name, suspended_at
+    FROM profiles
+    WHERE suspended_at IS NOT NULL
+      AND deleted_at IS NULL
+      ${cursor ? sql`AND (suspended_at, id) < (${cursor.timestamp}, ${cursor.id})` : empty}
+    ORDER BY suspended_at DESC, id DESC
+    LIMIT ${rowCount}
+  `);
+}
+
+/** Replaces all that the organiser typed, in the ride, its route and its cancellation notices. */
+export function replaceRideText(transaction, { rideId, title, meetLabel }) {
+  return transaction.executeStatement(sql`
+    WITH ride AS (
+      UPDATE rides
+      SET title = ${title}, meet_label = ${meetLabel}, description = '', cancellation_reason = NULL
+      WHERE id = ${rideId}
+      RETURNING route_id
+    ), notices AS (
+      UPDATE notifications
+      SET text_values = text_values || '{"reason": ""}'
+      WHERE subject_id = ${rideId} AND text_values ? 'reason'
+    )
+    UPDATE routes
+    SET name = ${title}, notes = ''
+    WHERE id = (SELECT route_id FROM ride)
+  `);
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { RELATIONSHIPS } from '../domain/relationship.js';
+import { SIMILARITY_REASONS } from '../domain/riderSimilarity.js';
+import { createPageSchema, createTextSchema, idSchema, timestampSchema } from './commonSchemas.js';
+import { paceRangeSchema } from './fitnessSchemas.js';
+
+export const nameQuerySchema = createTextSchema({ maxLength: 100 });
+
+export const riderSummarySchema = z
+  .object({
+    userId: idSchema,
+    displayName: z.string(),
+    areaName: z.string().nullable(),
+    paceRange: paceRangeSchema.nullable(),
+    relationship: z.enum(RELATIONSHIPS),
+    friendshipId: idSchema.nullable(),
+  })
+  .meta({ id: 'RiderSummary' });
+
+export const riderSearchQuerySchema = z.object({ query: nameQuerySchema });
+
+export const riderSearchResultSchema = createPageSchema(riderSummarySchema)
+  .extend({ isTruncated: z.boolean() })
+  .meta({ id: 'RiderSearchResult' });
+
+export const similarRiderQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(50).default(20),
+});
+
+const similarRiderSchema = riderSummarySchema
+  .extend({ reasons: z.array(z.enum(SIMILARITY_REASONS)) })
+  .meta({ id: 'SimilarRider' });
+
+export const similarRiderListSchema = createPageSchema(similarRiderSchema)
+  .extend({ emptyReason: z.enum(['no_activities', 'no_area', 'no_matches']).nullable() })
+  .meta({ id: 'SimilarRiderList' });
+
+const commonRideSchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    startAt: timestampSchema,
+    timeZone: z.string(),
+    distanceKm: z.number(),
+    thumbnailPolyline: z.string(),
+  })
+  .meta({ id: 'CommonRide' });
+
+export const riderDetailSchema = riderSummarySchema
+  .extend({
+    isViewer: z.boolean(),
+    pointsEarnedTotal: z.int(),
+    commonRideCount: z.int(),
+    commonRides: z.array(commonRideSchema),
+  })
+  .meta({ id: 'RiderDetail' });

@@ -1,0 +1,54 @@
+import { buildPage } from '../../domain/page.js';
+import { HttpError } from '../../HttpError.js';
+import {
+  deleteBlock,
+  insertBlock,
+  listBlockedProfiles,
+} from '../../repositories/blockRepository.js';
+import { findFriendshipBetween } from '../../repositories/friendshipRepository.js';
+import { findProfile } from '../../repositories/profileRepository.js';
+import { lockFutureRides } from '../../repositories/rideRepository.js';
+import { lockProfiles } from '../battles/battleLocks.js';
+import { leaveFutureRides } from '../rides/participation.js';
+import { endFriendship } from './friendships.js';
+
+/** Ends what the two riders share. From then on `buildNotBlockedPredicate` keeps them apart. */
+export async function blockRider(transaction, { userId, blockedId, now }) {
+  if (blockedId === userId) {
+    throw new HttpError(422, 'CANNOT_BLOCK_SELF');
+  }
+  await lockProfiles(transaction, [userId, blockedId]);
+  const blockedRider = await findProfile(transaction, blockedId);
+  if (!blockedRider || blockedRider.deletedAt) {
+    throw new HttpError(404, 'RIDER_NOT_FOUND');
+  }
+
+  await insertBlock(transaction, { blockerId: userId, blockedId, now });
+  const friendship = await findFriendshipBetween(transaction, userId, blockedId);
+  // A declined request stays, or blocking and unblocking would reset its cooldown.
+  if (friendship && friendship.status !== 'declined') {
+    await endFriendship(transaction, { friendship, userId, now });
+  }
+  await leaveOrganiserRides(transaction, { userId, organiserId: blockedId, now });
+  await leaveOrganiserRides(transaction, { userId: blockedId, organiserId: userId, now });
+}
+
+async function leaveOrganiserRides(transaction, { userId, organiserId, now }) {
+  // With all of the organiser's rides locked, a concurrent join either is undone or sees the block.
+  await lockFutureRides(transaction, { userId: organiserId, organiserId, now });
+  await leaveFutureRides(transaction, { userId, organiserId, now });
+}
+
+/** Restores nothing that the block ended. */
+export async function unblockRider(transaction, { userId, blockedId }) {
+  await deleteBlock(transaction, { blockerId: userId, blockedId });
+}
+
+export async function listBlockedRiders(database, { userId, cursor, limit }) {
+  const rowCount = limit + 1;
+  const rows = await listBlockedProfiles(database, { blockerId: userId, cursor, rowCount });
+  return buildPage(rows, {
+    limit,
+    getCursor: row => ({ timestamp: row.blockedAt, id: row.userId }),
+  });
+}

@@ -1,0 +1,24 @@
+import { omit } from 'es-toolkit';
+import { HttpError } from '../../HttpError.js';
+import { findReachableRider, listCommonRides } from '../../repositories/riderRepository.js';
+import { presentRider } from './presentRider.js';
+
+const MAX_COMMON_RIDE_COUNT = 10;
+
+export async function getRider(database, riderId, viewer) {
+  const { userId } = viewer;
+  const [row, commonRides] = await Promise.all([
+    findReachableRider(database, { userId, riderId }),
+    listCommonRides(database, { userId, riderId, rowCount: MAX_COMMON_RIDE_COUNT }),
+  ]);
+  if (!row) {
+    throw new HttpError(404, 'RIDER_NOT_FOUND');
+  }
+  return {
+    ...presentRider(row, viewer),
+    isViewer: riderId === userId,
+    pointsEarnedTotal: row.pointsEarnedTotal,
+    commonRideCount: commonRides[0]?.totalCount ?? 0,
+    commonRides: commonRides.map(ride => omit(ride, ['totalCount'])),
+  };
+}

@@ -1,0 +1,57 @@
+import { translateText } from '../../i18n/translate.js';
+import { findVisibleMessage } from '../../repositories/chatMessageRepository.js';
+import { replaceRideText } from '../../repositories/moderationRepository.js';
+import { findProfile } from '../../repositories/profileRepository.js';
+import { findVisibleRide } from '../../repositories/rideRepository.js';
+import { removeMessage } from '../chat/removeMessages.js';
+import { createNeutralName } from '../profile/createProfileIfMissing.js';
+import { updateProfile } from '../profile/updateProfile.js';
+import { cancelRideAsCurator } from '../rides/cancelRide.js';
+
+// A block does not prevent this report, so a rider cannot escape one by blocking first.
+async function findRiderContent(transaction, { subjectId }) {
+  const rider = await findProfile(transaction, subjectId);
+  return rider && { authorId: rider.id, content: rider.displayName };
+}
+
+async function findRideContent(transaction, { subjectId, userId }) {
+  const ride = await findVisibleRide(transaction, { rideId: subjectId, userId });
+  if (!ride) {
+    return null;
+  }
+  const texts = [ride.title, ride.meetLabel, ride.description, ride.cancellationReason];
+  return { authorId: ride.organiserId, content: texts.filter(Boolean).join('\n') };
+}
+
+async function findMessageContent(transaction, { subjectId, userId }) {
+  const message = await findVisibleMessage(transaction, { messageId: subjectId, userId });
+  return message && { authorId: message.senderId, content: message.text };
+}
+
+function removeRiderContent(transaction, { author }) {
+  const changes = { displayName: createNeutralName(author.language) };
+  return updateProfile(transaction, { userId: author.id, changes });
+}
+
+async function removeRideContent(transaction, { subjectId: rideId, author, now }) {
+  await replaceRideText(transaction, {
+    rideId,
+    title: translateText(author.language, 'removedRide.title'),
+    meetLabel: translateText(author.language, 'removedRide.meetLabel'),
+  });
+  await cancelRideAsCurator(transaction, { rideId, now });
+}
+
+function removeMessageContent(transaction, { subjectId }) {
+  return removeMessage(transaction, subjectId);
+}
+
+/**
+ * What can be reported. `findContent` resolves to `{authorId, content}`, or to null when `userId`
+ * may not see the subject. `removeContent` needs the lock of the author's profile.
+ */
+export const REPORT_SUBJECTS = {
+  rider: { findContent: findRiderContent, removeContent: removeRiderContent },
+  ride: { findContent: findRideContent, removeContent: removeRideContent },
+  message: { findContent: findMessageContent, removeContent: removeMessageContent },
+};

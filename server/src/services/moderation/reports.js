@@ -1,0 +1,73 @@
+import { buildPage } from '../../domain/page.js';
+import { HttpError } from '../../HttpError.js';
+import { lockProfile } from '../../repositories/profileRepository.js';
+import {
+  findReport,
+  listReportRows,
+  markSubjectResolved,
+  upsertReport,
+} from '../../repositories/reportRepository.js';
+import { withdrawFromPendingBattles } from '../battles/withdrawFromBattles.js';
+import { notifyOfDecision } from './notifyOfDecision.js';
+import { REPORT_SUBJECTS } from './reportSubjects.js';
+import { suspendRider } from './suspensions.js';
+
+/** Resolves to the report's `{id}`. */
+export async function createReport(transaction, { userId, report, now }) {
+  const { findContent } = REPORT_SUBJECTS[report.subjectType];
+  const subject = await findContent(transaction, { subjectId: report.subjectId, userId });
+  // The lock keeps a copy of the content from outliving a concurrent account deletion.
+  const author = subject && (await lockProfile(transaction, subject.authorId));
+  if (!author || author.deletedAt) {
+    throw new HttpError(404, 'NOT_FOUND');
+  }
+  if (author.id === userId) {
+    throw new HttpError(422, 'CANNOT_REPORT_SELF');
+  }
+  return upsertReport(transaction, { ...report, ...subject, reporterId: userId, createdAt: now });
+}
+
+export async function listReports(database, { curatorId, status, cursor, limit }) {
+  const rows = await listReportRows(database, { curatorId, status, cursor, rowCount: limit + 1 });
+  return buildPage(rows, {
+    limit,
+    getCursor: row => ({ timestamp: row.resolvedAt ?? row.createdAt, id: row.id }),
+  });
+}
+
+/** Applies the decision to every open report of the subject. Suspending also removes the content. */
+export async function resolveReport(transaction, { reportId, resolution, curatorId, now }) {
+  const { authorId } = await loadOpenReport(transaction, { reportId, curatorId });
+  if (resolution === 'suspended') {
+    await withdrawFromPendingBattles(transaction, { userId: authorId, now });
+  }
+  const author = await lockProfile(transaction, authorId);
+  // Another curator may have resolved it while this transaction waited for the lock.
+  const report = await loadOpenReport(transaction, { reportId, curatorId });
+
+  await markSubjectResolved(transaction, { report, resolution, curatorId, now });
+  if (resolution !== 'dismissed') {
+    await removeReportedContent(transaction, { report, author, now });
+  }
+  if (resolution === 'suspended') {
+    await suspendRider(transaction, { rider: author, now });
+  }
+}
+
+async function loadOpenReport(transaction, { reportId, curatorId }) {
+  const report = await findReport(transaction, reportId);
+  if (!report || report.authorId === curatorId) {
+    throw new HttpError(404, 'NOT_FOUND');
+  }
+  if (report.resolvedAt) {
+    throw new HttpError(409, 'REPORT_RESOLVED');
+  }
+  return report;
+}
+
+async function removeReportedContent(transaction, { report, author, now }) {
+  const { subjectType, subjectId } = report;
+  await REPORT_SUBJECTS[subjectType].removeContent(transaction, { subjectId, author, now });
+  const kindName = `${subjectType}_content_removed`;
+  await notifyOfDecision(transaction, { userId: author.id, kindName, now });
+}
