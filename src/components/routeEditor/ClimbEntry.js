@@ -9,7 +9,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { sizes, spacing } from '../../theme/dimensions';
 import { Button } from '../Button';
 import { FormNumberField } from '../form/FormNumberField';
-import { Icon } from '../Icon';
+import { HexagonBadge } from '../HexagonBadge';
 import { createClimbSchema } from '../routes/createClimbSchema';
 import { Sheet } from '../sheets/Sheet';
 import { Text } from '../Text';
@@ -39,7 +39,7 @@ export function ClimbEntry({ climbM, onChange, children }) {
         style={styles.button}
       >
         {children}
-        <Icon icon={Pencil} size={16} color="accent" />
+        <HexagonBadge icon={Pencil} size={28} tone="accent" />
       </Touchable>
       <Sheet
         isVisible={isOpen}
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     gap: spacing.xs,
   },
 });

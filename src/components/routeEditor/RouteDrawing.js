@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { useOfflineReason } from '../states/useOfflineReason';
 import { StatusPill } from '../StatusPill';
@@ -53,6 +55,8 @@ function DrawingSummary({ source, preview, onChange }) {
 }
 
 export function RouteDrawing({ source, preview, onChange }) {
+  const isCompact = useIsCompactWidth();
+
   return (
     <>
       <DrawingMap
@@ -61,8 +65,15 @@ export function RouteDrawing({ source, preview, onChange }) {
         onChange={waypoints => onChange({ ...source, waypoints })}
       />
       <MapPanel>
-        <DrawingSummary source={source} preview={preview} onChange={onChange} />
+        <Column gap="sm" style={!isCompact && styles.summary}>
+          <DrawingSummary source={source} preview={preview} onChange={onChange} />
+        </Column>
       </MapPanel>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the totals, so that their arrival does not shift the map between two taps.
+  summary: { minHeight: 96, justifyContent: 'center' },
+});

@@ -1,0 +1,139 @@
+import { openScreen, setOffline } from '../support/appControls';
+import { findRideParams } from '../support/rides';
+import { chooseLoopFile, tapMap } from '../support/wizard';
+
+const STEP_NAMES = ['start', 'route', 'meeting', 'pace', 'invitees', 'preview'];
+
+function findButton({ page, t }, textKey) {
+  return page.getByRole('button', { name: t(textKey), exact: true });
+}
+
+async function advanceTo(context, stepName) {
+  for (const name of STEP_NAMES.slice(0, STEP_NAMES.indexOf(stepName) + 1)) {
+    await findButton(context, `wizard:${name}.open`).click();
+  }
+}
+
+/** The step `stepName` of a repeat of a demo ride. */
+function repeatRide(stepName, steps) {
+  return {
+    screen: 'RideWizard',
+    params: async ({ rider }) => ({
+      repeatRideId: (await findRideParams(rider, 'Miura tuna run')).rideId,
+    }),
+    steps: async context => {
+      await advanceTo(context, stepName);
+      await steps?.(context);
+    },
+  };
+}
+
+/** The route step of a new ride, on the tab of `mode`. */
+function chooseRoute(mode, steps) {
+  return {
+    screen: 'RideWizard',
+    steps: async context => {
+      const { page, t } = context;
+      await page.getByLabel(t('wizard:title.label')).fill('Sunday loop');
+      await advanceTo(context, 'route');
+      await page.getByRole('tab', { name: t(`wizard:route.tabs.${mode}`) }).click();
+      await steps?.(context);
+    },
+  };
+}
+
+function drawRoute({ page }) {
+  return tapMap(page, [
+    [0.2, 0.3],
+    [0.7, 0.35],
+    [0.8, 0.7],
+    [0.4, 0.75],
+  ]);
+}
+
+async function searchMeetingPoint(context) {
+  await findButton(context, 'wizard:meeting.search').click();
+  await context.page.getByLabel(context.t('locations:placeholder')).fill('shibuya');
+  await context.page
+    .getByRole('button', { name: /Shibuya|渋谷/ })
+    .first()
+    .waitFor();
+}
+
+export const scenarios = [
+  { name: '1-empty', screen: 'RideWizard' },
+  { name: '1-invalid', screen: 'RideWizard', steps: context => advanceTo(context, 'start') },
+  { name: '2-start', ...repeatRide('start') },
+  { name: '3-draw-empty', ...chooseRoute('draw') },
+  { name: '3-draw', ...chooseRoute('draw', drawRoute) },
+  {
+    name: '3-draw-menu',
+    ...chooseRoute('draw', async context => {
+      await drawRoute(context);
+      await findButton(context, 'routeEditor:draw.shape').click();
+    }),
+  },
+  { name: '3-upload-empty', ...chooseRoute('upload') },
+  {
+    name: '3-upload',
+    ...chooseRoute('upload', async context => {
+      const button = findButton(context, 'routeEditor:upload.action');
+      await chooseLoopFile(context.page, { button, start: { lat: 35.6, lon: 139.65 } });
+      await context.page.getByTestId('map-marker-start').filter({ visible: true }).waitFor();
+    }),
+  },
+  { name: '3-curated', ...chooseRoute('curated') },
+  {
+    name: '3-recorded',
+    ...chooseRoute('saved', context => findButton(context, 'wizard:route.own.activity').click()),
+  },
+  { name: '3-chosen', ...repeatRide('route') },
+  { name: '4-meeting', ...repeatRide('meeting') },
+  { name: '4-search', ...repeatRide('meeting', searchMeetingPoint) },
+  {
+    name: '4-far',
+    ...repeatRide('meeting', async context => {
+      await searchMeetingPoint(context);
+      await context.page
+        .getByRole('button', { name: /Shibuya|渋谷/ })
+        .first()
+        .click();
+    }),
+  },
+  { name: '5-pace', ...repeatRide('pace') },
+  {
+    name: '5-invitees',
+    ...repeatRide('invitees', ({ page }) => page.getByRole('checkbox').nth(1).click()),
+  },
+  { name: '5-preview', ...repeatRide('preview') },
+  {
+    name: '5-offline',
+    ...repeatRide('invitees', async context => {
+      await setOffline(context.page, true);
+      await findButton(context, 'wizard:preview.open').click();
+    }),
+  },
+  {
+    name: 'draft',
+    ...repeatRide('meeting', async context => {
+      await findButton(context, 'common:actions.close').click();
+      await context.page.getByText(context.t('wizard:draft.keep')).click();
+      await openScreen(context.page, 'RideWizard');
+    }),
+  },
+  {
+    name: 'edit',
+    screen: 'RideWizard',
+    params: async ({ rider }) => ({
+      editRideId: (await findRideParams(rider, 'Onekan before work')).rideId,
+    }),
+  },
+  {
+    name: 'invite',
+    screen: 'RideInvite',
+    params: ({ rider }) => findRideParams(rider, 'Onekan before work'),
+  },
+  { name: 'my-routes', screen: 'MyRoutes' },
+  { name: 'my-routes-empty', screen: 'MyRoutes', login: 'new' },
+  { name: 'route-editor', screen: 'RouteEditor', steps: drawRoute },
+];

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme/dimensions';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { PaceStatusPill } from '../rides/PaceStatusPill';
+import { Row } from '../Row';
+import { SelectionMark } from '../SelectionMark';
+import { Text } from '../Text';
+
+export function InviteeCard({ candidate, isSelected, onPress }) {
+  const { t } = useTranslation('wizard');
+  const { formatPaceBand } = useFormatters();
+
+  const { userId, displayName, areaName, paceRange, paceStatus } = candidate;
+  const pace = paceRange
+    ? t('invitees.flatPace', { range: formatPaceBand(paceRange.minKmh, paceRange.maxKmh) })
+    : t('rides:participants.noPace');
+
+  return (
+    <Card role="checkbox" aria-checked={isSelected} onPress={onPress} style={styles.card}>
+      <Row gap="md">
+        <Avatar name={displayName} userId={userId} />
+        <Column gap="xs" isFlexible>
+          <Row style={styles.nameRow}>
+            <Text weight="semiBold" style={styles.name}>
+              {displayName}
+            </Text>
+            {paceStatus && (
+              <PaceStatusPill
+                paceStatus={paceStatus}
+                label={t(`invitees.paceStatus.${paceStatus}`)}
+              />
+            )}
+          </Row>
+          <Text variant="secondary">{joinFacts([pace, areaName])}</Text>
+        </Column>
+        <SelectionMark isSelected={isSelected} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  nameRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  name: { flexShrink: 1 },
+});

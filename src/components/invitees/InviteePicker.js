@@ -1,0 +1,145 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../data/api';
+import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
+import { pickRidePlan } from '../../data/rides/pickRidePlan';
+import { useIsOffline } from '../../data/useIsOffline';
+import { usePagedQuery } from '../../data/usePagedQuery';
+import { useSearchText } from '../../data/useSearchText';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { SearchField } from '../form/SearchField';
+import { Notice } from '../Notice';
+import { EmptyState } from '../states/EmptyState';
+import { PagedList } from '../states/PagedList';
+import { RowSkeleton } from '../states/RowSkeleton';
+import { Text } from '../Text';
+import { useToast } from '../useToast';
+import { InviteeCard } from './InviteeCard';
+import { StyleSheet, View } from 'react-native';
+import { sizes } from '../../theme/dimensions';
+
+function NoCandidates({ query, isWaiting }) {
+  const { t } = useTranslation('wizard');
+  const isOffline = useIsOffline();
+
+  if (isOffline) {
+    return (
+      <EmptyState
+        illustration="offline"
+        title={t('common:offline')}
+        message={t('invitees.offline')}
+      />
+    );
+  }
+  if (isWaiting) {
+    return <RowSkeleton />;
+  }
+  if (query) {
+    return <EmptyState illustration="search" title={t('common:noMatches', { query })} />;
+  }
+  return (
+    <EmptyState
+      illustration="friends"
+      title={t('invitees.emptyTitle')}
+      message={t('invitees.emptyMessage')}
+    />
+  );
+}
+
+/** Has the same height when empty, so that the first choice does not shift the list. */
+function SelectedInvitees({ invitees, onRemove }) {
+  const { t } = useTranslation('wizard');
+
+  if (invitees.length === 0) {
+    return (
+      <View style={styles.prompt}>
+        <Text color="textSecondary">{t('invitees.prompt')}</Text>
+      </View>
+    );
+  }
+  return (
+    <ChipRow>
+      {invitees.map(invitee => (
+        <Chip
+          key={invitee.userId}
+          isSelected
+          icon={X}
+          label={invitee.displayName}
+          aria-label={t('invitees.remove', { name: invitee.displayName })}
+          onPress={() => onRemove(invitee)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/**
+ * Chooses riders to invite: friends, then suggestions, or by name. It fills a screen that does not
+ * scroll.
+ *
+ * @param {object} props
+ * @param {object} props.ride A published ride, or the fields of a planned one.
+ * @param {{userId: string, displayName: string}[]} props.invitees
+ */
+export function InviteePicker({ ride, header, invitees, error, onChange }) {
+  const { t } = useTranslation('wizard');
+  const { showToast } = useToast();
+  const { searchText, setSearchText, query } = useSearchText();
+  const candidates = usePagedQuery(
+    api.endpoints.listInviteeCandidates,
+    { ...pickRidePlan(ride), rideId: ride.id, query: query || undefined },
+    { skip: !ride.routeId },
+  );
+
+  const maxCount = FIELD_LIMITS.createRide.inviteeIds.maxItems;
+  const limit = candidates.firstPage?.remainingInvitationCount ?? maxCount;
+  const strangersTitle = t(query ? 'invitees.others' : 'invitees.suggested');
+  const isSelected = ({ userId }) => invitees.some(invitee => invitee.userId === userId);
+
+  function toggleInvitee({ userId, displayName }) {
+    if (isSelected({ userId })) {
+      onChange(invitees.filter(invitee => invitee.userId !== userId));
+    } else if (invitees.length < limit) {
+      onChange([...invitees, { userId, displayName }]);
+    } else {
+      showToast(t('invitees.limitReached', { limit: maxCount }));
+    }
+  }
+
+  const listHeader = (
+    <>
+      {header}
+      {Boolean(error) && <Notice tone="danger" message={error} />}
+      <SearchField
+        value={searchText}
+        placeholder={t('invitees.search')}
+        hint={t('invitees.selected', { selectedCount: invitees.length, limit })}
+        maxLength={FIELD_LIMITS.listInviteeCandidates.query.maxLength}
+        onChangeText={setSearchText}
+      />
+      <SelectedInvitees invitees={invitees} onRemove={toggleInvitee} />
+    </>
+  );
+  return (
+    <PagedList
+      query={candidates}
+      header={listHeader}
+      skeleton={<RowSkeleton />}
+      empty={<NoCandidates query={query} isWaiting={!ride.routeId} />}
+      keyExtractor={candidate => candidate.userId}
+      getSectionTitle={candidate => (candidate.isFriend ? t('invitees.friends') : strangersTitle)}
+      renderItem={({ item }) => (
+        <InviteeCard
+          candidate={item}
+          isSelected={isSelected(item)}
+          onPress={() => toggleInvitee(item)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

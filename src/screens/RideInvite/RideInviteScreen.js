@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { InviteePicker } from '../../components/invitees/InviteePicker';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
+import { QueryContent } from '../../components/states/QueryContent';
+import { RowSkeleton } from '../../components/states/RowSkeleton';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useToast } from '../../components/useToast';
+import { api, useGetRideQuery } from '../../data/api';
+import { useRideWrite } from '../../data/rides/useRideWrite';
+
+export function RideInviteScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation('wizard');
+  const { showToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const rideQuery = useGetRideQuery({ id: params.rideId });
+  const [invitees, setInvitees] = useState([]);
+  const { discardSheet, allowLeaving } = useDiscardConfirmation(
+    invitees.length > 0,
+    'wizard:invite.discard',
+  );
+  const [inviteRiders, { isLoading }] = useRideWrite(api.endpoints.inviteRiders, {
+    onSuccess: handleInvited,
+  });
+
+  const ride = rideQuery.currentData;
+  const count = invitees.length;
+
+  function sendInvitations() {
+    inviteRiders({ id: ride.id, body: { inviteeIds: invitees.map(({ userId }) => userId) } });
+  }
+
+  function handleInvited() {
+    showToast(t('invite.sent', { count }));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  if (!ride) {
+    return (
+      <StackScreen title={t('invite.title')}>
+        <QueryContent query={rideQuery} skeleton={<RowSkeleton />} />
+      </StackScreen>
+    );
+  }
+  const footer = (
+    <Button
+      label={count === 0 ? t('invite.choose') : t('invite.send', { count })}
+      isDisabled={count === 0}
+      isBusy={isLoading}
+      disabledReason={offlineReason}
+      onPress={sendInvitations}
+    />
+  );
+  return (
+    <StackScreen
+      title={t('invite.title')}
+      subtitle={ride.title}
+      footer={footer}
+      isScrollable={false}
+    >
+      <InviteePicker ride={ride} invitees={invitees} onChange={setInvitees} />
+      {discardSheet}
+    </StackScreen>
+  );
+}

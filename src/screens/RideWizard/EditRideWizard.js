@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useToast } from '../../components/useToast';
+import { api } from '../../data/api';
+import { useRideWrite } from '../../data/rides/useRideWrite';
+import { createEditDraft } from './form/rideDraft';
+import { pickChangedFields } from './form/rideFields';
+import { useWizard } from './form/useWizard';
+import { useWizardExit } from './useWizardExit';
+import { Wizard } from './Wizard';
+
+/** Edits a published ride. It neither reads nor writes the account's draft. */
+export function EditRideWizard({ ride }) {
+  const { t } = useTranslation('wizard');
+  const { showToast } = useToast();
+  // Comparing with a refetched ride would send back fields that another phone has changed.
+  const [originalRide] = useState(ride);
+  const [saveError, setSaveError] = useState(null);
+  const wizard = useWizard(createEditDraft(originalRide), ride);
+  const changes = pickChangedFields(wizard.fields, originalRide);
+  const hasChanges = Object.keys(changes).length > 0;
+  const exit = useWizardExit(wizard, hasChanges);
+  const [updateRide, { isLoading }] = useRideWrite(api.endpoints.updateRide, {
+    showsErrorToast: false,
+    onSuccess: handleSaved,
+  });
+
+  async function saveChanges() {
+    setSaveError(null);
+    const { error } = await updateRide({ id: ride.id, body: changes });
+    if (error && !wizard.showRefusal(error)) {
+      setSaveError(error);
+    }
+  }
+
+  function handleSaved() {
+    showToast(t('edit.saved'));
+    exit.closeWizard();
+  }
+
+  const submission = {
+    label: t('edit.save'),
+    isBusy: isLoading,
+    error: saveError,
+    disabledReason: hasChanges ? undefined : t('edit.noChanges'),
+    onSubmit: saveChanges,
+  };
+  return (
+    <Wizard
+      wizard={wizard}
+      status={t('edit.status')}
+      submission={submission}
+      onClose={exit.requestClose}
+    >
+      <ConfirmSheet
+        isVisible={exit.isConfirming}
+        title={t('common:discard.title')}
+        message={t('edit.discardMessage')}
+        confirmLabel={t('common:discard.confirm')}
+        cancelLabel={t('common:discard.cancel')}
+        isDestructive
+        onConfirm={exit.closeWizard}
+        onClose={exit.cancelClose}
+      />
+    </Wizard>
+  );
+}

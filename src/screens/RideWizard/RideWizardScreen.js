@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useGetRideQuery, useGetRouteQuery } from '../../data/api';
+import { useAccountValue } from '../../data/useAccountValue';
+import { useFormatters } from '../../i18n/useFormatters';
+import { DraftChoice } from './DraftChoice';
+import { EditRideWizard } from './EditRideWizard';
+import { createEmptyDraft, createRepeatDraft, createRouteDraft } from './form/rideDraft';
+import { NewRideWizard } from './NewRideWizard';
+
+/** Opens empty, or from one of the parameters `routeId`, `repeatRideId` and `editRideId`. */
+export function RideWizardScreen({
+  route: { params: { routeId, repeatRideId, editRideId } = {} },
+}) {
+  const { timeZone } = useFormatters();
+  const [storedDraft, setStoredDraft] = useAccountValue('rideDraft');
+  const [isChoosingDraft, setIsChoosingDraft] = useState(storedDraft !== null && !editRideId);
+  const [resumedDraft, setResumedDraft] = useState(null);
+  const rideId = editRideId ?? repeatRideId;
+  const rideQuery = useGetRideQuery({ id: rideId }, { skip: !rideId });
+  const routeQuery = useGetRouteQuery({ id: routeId }, { skip: !routeId });
+
+  const isPrefilled = Boolean(rideId ?? routeId);
+  const prefillQuery = rideId ? rideQuery : routeQuery;
+
+  function chooseDraft(draft) {
+    setStoredDraft(draft);
+    setResumedDraft(draft);
+    setIsChoosingDraft(false);
+  }
+
+  function createDraft() {
+    const now = Date.now();
+    if (repeatRideId) {
+      return createRepeatDraft(rideQuery.currentData, now);
+    }
+    if (routeId) {
+      return createRouteDraft(routeQuery.currentData, { now, timeZone });
+    }
+    return createEmptyDraft({ now, timeZone });
+  }
+
+  if (isChoosingDraft && storedDraft) {
+    return (
+      <DraftChoice
+        draft={storedDraft}
+        isPrefilled={isPrefilled}
+        onResume={() => chooseDraft(storedDraft)}
+        onDiscard={() => chooseDraft(null)}
+      />
+    );
+  }
+  if (isPrefilled && !resumedDraft && !prefillQuery.currentData) {
+    return (
+      <StackScreen>
+        <QueryContent query={prefillQuery} />
+      </StackScreen>
+    );
+  }
+  if (editRideId) {
+    return <EditRideWizard ride={rideQuery.currentData} />;
+  }
+  return <NewRideWizard createDraft={() => resumedDraft ?? createDraft()} />;
+}

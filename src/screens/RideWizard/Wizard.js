@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { StepIndicator } from '../../components/StepIndicator';
+import { Text } from '../../components/Text';
+import { useIsOffline } from '../../data/useIsOffline';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
+import { STEP_COUNT } from './form/rideSteps';
+import { InviteesStep } from './steps/InviteesStep';
+import { MeetingStep } from './steps/MeetingStep';
+import { PaceStep } from './steps/PaceStep';
+import { PreviewStep } from './steps/PreviewStep';
+import { RouteStep } from './steps/RouteStep';
+import { StartStep } from './steps/StartStep';
+import { TitleStep } from './steps/TitleStep';
+import { WizardFooter } from './WizardFooter';
+
+const STEP_COMPONENTS = {
+  title: TitleStep,
+  start: StartStep,
+  route: RouteStep,
+  meeting: MeetingStep,
+  pace: PaceStep,
+  invitees: InviteesStep,
+  preview: PreviewStep,
+};
+
+/** The frame around the current step. `status` follows the step number in the header. */
+export function Wizard({ wizard, status, submission, onClose, children }) {
+  const { t } = useTranslation('wizard');
+  const isCompact = useIsCompactWidth();
+  const isOffline = useIsOffline();
+
+  const { name, number } = wizard.step;
+  const Step = STEP_COMPONENTS[name];
+  const failedQuery = !isOffline && wizard.backgroundQueries.find(query => query.error);
+
+  const toolbar = (
+    <>
+      <StepIndicator stepCount={STEP_COUNT} completedCount={number} />
+      {failedQuery && <ErrorNotice error={failedQuery.error} onRetry={failedQuery.refetch} />}
+    </>
+  );
+  const heading = (
+    <Text variant={isCompact ? 'heading' : 'title'} role="heading" aria-live="polite">
+      {t(`${name}.heading`)}
+    </Text>
+  );
+  return (
+    <StackScreen
+      subtitle={joinFacts([t('progress', { number, total: STEP_COUNT }), status])}
+      actions={<IconButton icon={X} label={t('common:actions.close')} onPress={onClose} />}
+      toolbar={toolbar}
+      footer={<WizardFooter wizard={wizard} submission={submission} />}
+      isScrollable={false}
+    >
+      <Step wizard={wizard} heading={heading} />
+      {children}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,20 @@
+/** The API's fields for a ride, from the form's values. */
+export function buildRideFields(values, routeId) {
+  return {
+    title: values.title.trim(),
+    description: values.description.trim(),
+    startAt: values.startAt,
+    meetLat: values.meetingPoint?.lat,
+    meetLon: values.meetingPoint?.lon,
+    meetLabel: values.meetLabel.trim(),
+    routeId,
+    paceMinKmh: values.paceBand.minKmh,
+    paceMaxKmh: values.paceBand.maxKmh,
+    capacity: values.capacity,
+    visibility: values.visibility,
+  };
+}
+
+export function pickChangedFields(fields, ride) {
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== ride[name]));
+}

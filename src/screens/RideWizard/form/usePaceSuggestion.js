@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useGetRidePaceSuggestionQuery } from '../../../data/api';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { convertBandFromDisplay, convertBandToDisplay } from './paceBand';
+
+/** Keeps the pace band around the organiser's forecast for the route, until they move it. */
+export function usePaceSuggestion(form, routeId) {
+  const formatters = useFormatters();
+  const query = useGetRidePaceSuggestionQuery({ routeId }, { skip: !routeId });
+  const suggestion = query.currentData;
+
+  useEffect(() => {
+    if (suggestion && !form.getValues('isPaceChosen')) {
+      const band = { minKmh: suggestion.paceMinKmh, maxKmh: suggestion.paceMaxKmh };
+      const roundedSpeeds = convertBandToDisplay(band, formatters);
+      form.setValue('paceBand', convertBandFromDisplay(roundedSpeeds, formatters));
+    }
+  }, [form, formatters, suggestion]);
+
+  return query;
+}

@@ -1,0 +1,68 @@
+import { useEffect, useMemo, useState } from 'react';
+import { decodeCoordinates } from '../../../components/map/mapGeometry';
+import { useRouteEditor } from '../../../components/routeEditor/useRouteEditor';
+import { isSourceComplete } from '../../../components/routeEditor/useRoutePreview';
+import { api, useGetRouteQuery } from '../../../data/api';
+import { usePostResult } from '../../../data/usePostResult';
+
+const UNPROCESSABLE_STATUS = 422;
+
+/**
+ * The route step's state: the editor, and for each mode the id of a stored route. A source becomes
+ * a draft route on the server once `isConfirmed`. An uploaded file does so at once, because it is
+ * too large to keep in the ride's draft.
+ */
+export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
+  const editor = useRouteEditor({
+    initialMode: initialChoice.mode,
+    initialSources: initialChoice.sources,
+  });
+  const { mode, source, preview } = editor;
+  const [routeIds, setRouteIds] = useState(initialChoice.routeIds);
+  const routeId = routeIds[mode];
+  const routeQuery = useGetRouteQuery({ id: routeId }, { skip: !routeId });
+
+  const isSourceUsable = isSourceComplete(source) && preview.error?.status !== UNPROCESSABLE_STATUS;
+  const isFileReady = mode === 'upload' && Boolean(preview.currentData);
+  const needsSaving = !routeId && isSourceUsable && (isConfirmed || isFileReady);
+  const newRoute = useMemo(
+    () => (needsSaving ? { name: defaultName, ...source, isDraft: true } : null),
+    [needsSaving, defaultName, source],
+  );
+  const saving = usePostResult(api.endpoints.createRoute, newRoute);
+  const savedRouteId = saving.currentData?.id;
+
+  useEffect(() => {
+    if (savedRouteId) {
+      setRouteIds(current => ({ ...current, [mode]: savedRouteId }));
+    }
+  }, [savedRouteId, mode]);
+
+  const line = preview.currentData ?? routeQuery.currentData;
+  const unroutedWaypoints = preview.error && source.waypoints;
+  const coordinates = useMemo(
+    () => (line ? decodeCoordinates(line.polyline) : (unroutedWaypoints ?? [])),
+    [line, unroutedWaypoints],
+  );
+
+  function setRouteId(nextRouteId) {
+    setRouteIds(current => ({ ...current, [mode]: nextRouteId }));
+  }
+
+  function setSource(nextSource) {
+    setRouteId(undefined);
+    editor.setSource(nextSource);
+  }
+
+  return {
+    editor: { ...editor, setSource },
+    routeIds,
+    routeId,
+    setRouteId,
+    routeQuery,
+    line,
+    coordinates,
+    saving,
+    hasRoute: Boolean(routeId) || isSourceUsable,
+  };
+}

@@ -1,0 +1,48 @@
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/Column';
+import { HeroCard } from '../../../components/HeroCard';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+function getStateName({ audience, isUnavailable }) {
+  if (isUnavailable) {
+    return 'unavailable';
+  }
+  if (!audience) {
+    return 'loading';
+  }
+  return audience.matchCount === null ? 'few' : 'matches';
+}
+
+/** About how many nearby riders match the planned ride. */
+export function AudienceCard({ audience, isUnavailable, visibility }) {
+  const { t } = useTranslation('wizard');
+  const { formatNumber } = useFormatters();
+
+  const stateName = getStateName({ audience, isUnavailable });
+
+  return (
+    <HeroCard isCompact>
+      <Row accessible aria-live="polite" gap="md">
+        {stateName === 'matches' ? (
+          <Text variant="statisticLarge">
+            {t('audience.count', { value: formatNumber(audience.matchCount) })}
+          </Text>
+        ) : (
+          <Icon icon={Users} size={28} />
+        )}
+        <Column gap="none" isFlexible>
+          <Text variant="secondary" color="text" weight="medium">
+            {t(`audience.${stateName}.title`)}
+          </Text>
+          <Text variant="secondary">
+            {t(`audience.${stateName}.message`, { context: visibility })}
+          </Text>
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,50 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Gauge from 'lucide-react-native/icons/gauge';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Route from 'lucide-react-native/icons/route';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { joinFacts } from '../../../i18n/joinFacts';
+import { useFormatters } from '../../../i18n/useFormatters';
+
+/** A row for each earlier step, which opens it. It needs no request, so it also shows offline. */
+export function StepSummary({ wizard: { values, route, editedRide, openStep } }) {
+  const { t } = useTranslation('wizard');
+  const { formatDateTime, formatDistance, formatPaceBand } = useFormatters();
+
+  const group = joinFacts([
+    formatPaceBand(values.paceBand.minKmh, values.paceBand.maxKmh),
+    t('group.capacity', { capacity: values.capacity }),
+    t(`group.visibility.${values.visibility}`),
+  ]);
+  const inviteeNames = joinFacts(values.invitees.map(invitee => invitee.displayName));
+  const rows = [
+    { stepName: 'title', icon: PencilLine, text: values.title },
+    { stepName: 'start', icon: Calendar, text: formatDateTime(values.startAt, values.timeZone) },
+    { stepName: 'route', icon: Route, text: route.line && formatDistance(route.line.distanceKm) },
+    { stepName: 'meeting', icon: MapPin, text: values.meetLabel },
+    { stepName: 'pace', icon: Gauge, text: group },
+    !editedRide && {
+      stepName: 'invitees',
+      icon: UserPlus,
+      text: inviteeNames || t('invitees.none'),
+    },
+  ];
+
+  return (
+    <RowGroup title={t('preview.change')}>
+      {rows.filter(Boolean).map(({ stepName, icon, text }) => (
+        <ListRow
+          key={stepName}
+          icon={icon}
+          title={t(`${stepName}.label`)}
+          subtitle={text}
+          onPress={() => openStep(stepName)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,25 @@
+import { RouteReview } from '../../../components/routeEditor/RouteReview';
+import { api } from '../../../data/api';
+import { useWrite } from '../../../data/useWrite';
+
+/** The chosen route, from its `getRoute` query. Its owner may enter unknown climbing. */
+export function StoredRoute({ query, onReplace }) {
+  const [updateRoute, { isLoading }] = useWrite(api.endpoints.updateRoute);
+
+  const route = query.currentData;
+
+  function saveClimb(elevationGainM) {
+    updateRoute({ id: route.id, body: { elevationGainM } });
+  }
+
+  return (
+    <RouteReview
+      title={route?.name}
+      line={route}
+      query={query}
+      isUpdating={isLoading}
+      onClimbChange={route?.canEdit ? saveClimb : undefined}
+      onReplace={onReplace}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * Makes every way of going back (the header, Android's button, the iOS swipe) open the previous
+ * step. Closing asks first when `hasChanges`.
+ */
+export function useWizardExit({ previousStep, openStep }, hasChanges) {
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  usePreventRemove(Boolean(previousStep) || hasChanges, ({ data: { action } }) => {
+    if (isLeavingAllowed.current || !BACK_ACTION_TYPES.includes(action.type)) {
+      navigation.dispatch(action);
+    } else if (previousStep) {
+      openStep(previousStep.name);
+    } else {
+      setIsConfirming(true);
+    }
+  });
+
+  function closeWizard() {
+    isLeavingAllowed.current = true;
+    setIsConfirming(false);
+    navigation.goBack();
+  }
+
+  return {
+    isConfirming,
+    requestClose: hasChanges ? () => setIsConfirming(true) : closeWizard,
+    cancelClose: () => setIsConfirming(false),
+    closeWizard,
+  };
+}
