@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { runStepOnce } from '../runStepOnce.js';
 import { seedActivities } from './activities.js';
+import { seedChallenges } from './challenges.js';
 import { seedChats } from './chats.js';
 import { seedLocations } from './locations.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
@@ -16,6 +17,7 @@ const STEPS = [
   seedActivities,
   seedRides,
   seedChats,
+  seedChallenges,
 ];
 
 /** The demo invitations queue mail, which would fill the terminal on the first start. */

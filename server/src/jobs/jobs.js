@@ -1,5 +1,6 @@
 import { accountJobs } from './accountJobs.js';
 import { activityJobs } from './activityJobs.js';
+import { challengeJobs } from './challengeJobs.js';
 import { moderationJobs } from './moderationJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 import { pointsJobs } from './pointsJobs.js';
@@ -14,6 +15,7 @@ export const jobs = [
   // A job can run twice after a crash, so each must be safe to repeat.
   ...accountJobs,
   ...activityJobs,
+  ...challengeJobs,
   ...moderationJobs,
   ...notificationJobs,
   ...pointsJobs,

@@ -1,6 +1,7 @@
 import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
 import { battleOperations } from './battleRoutes.js';
+import { challengeOperations } from './challengeRoutes.js';
 import { chatOperations } from './chatRoutes.js';
 import { curatedRouteOperations } from './curatedRouteRoutes.js';
 import { friendOperations } from './friendRoutes.js';
@@ -37,6 +38,7 @@ export const operations = [
   ...moderationOperations,
   ...chatOperations,
   ...notificationOperations,
+  ...challengeOperations,
   ...battleOperations,
   ...pointsOperations,
 ];

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
 import { battleChangeSchema } from './battleSchemas.js';
+import { challengeChangeSchema } from './challengeSchemas.js';
 import {
   createPageQuerySchema,
   createPageSchema,
@@ -126,6 +127,7 @@ const riderProgressSchema = z
       previousSpeedKmh: z.number().nullable(),
       speedKmh: z.number().nullable(),
     }),
+    challenges: z.array(challengeChangeSchema),
     battles: z.array(battleChangeSchema),
   })
   .meta({ id: 'RiderProgress', description: 'What saving the activity changed' });

@@ -1,6 +1,7 @@
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
 import { recomputeBattles } from '../battles/battleProgress.js';
+import { recomputeChallenges } from '../challenges/evaluateChallenges.js';
 import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 /**
@@ -14,9 +15,10 @@ import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
  */
 export async function recomputeRiderProgress(transaction, change) {
   // Without the lock, two concurrent imports would each recompute without the other's activity.
-  await lockProfile(transaction, change.userId);
+  const user = await lockProfile(transaction, change.userId);
   return {
     fitness: await recomputeFitness(transaction, change),
+    challenges: await recomputeChallenges(transaction, { ...change, user }),
     battles: await recomputeBattles(transaction, change),
   };
 }

@@ -1,0 +1,56 @@
+import { max, sum } from 'd3-array';
+import { round } from 'es-toolkit';
+import moment from 'moment-timezone';
+
+export const CHALLENGE_KINDS = ['sprint', 'rally', 'route'];
+export const CHALLENGE_METRICS = ['distance', 'time', 'elevation', 'rides'];
+export const REQUIRED_COVERAGE_PERCENT = 90;
+// Values and targets are rounded, because 60.3 + 70.1 + 69.6 is under 200 in floating point.
+export const VALUE_DECIMAL_COUNT = 6;
+const LATE_ACTIVITY_DAYS = 7;
+
+const METRIC_GETTERS = {
+  distance: activity => activity.distanceKm,
+  time: activity => activity.movingTimeS,
+  elevation: activity => activity.elevationGainM,
+  rides: () => 1,
+};
+
+export function getPreviousMonth(month) {
+  return moment.utc(month).subtract(1, 'month').format('YYYY-MM');
+}
+
+/** The first instant at which a newly saved activity of `month` no longer counts. */
+export function getSubmissionDeadline({ month, timeZone }) {
+  return moment.tz(month, timeZone).add({ months: 1, days: LATE_ACTIVITY_DAYS }).toDate();
+}
+
+/** The days of `month` that follow today: 0 on its last day, and null once it has ended. */
+export function countDaysLeft({ month, timeZone, now }) {
+  const today = moment.utc(moment.tz(now, timeZone).format('YYYY-MM-DD'));
+  const daysLeft = moment.utc(month).add(1, 'month').diff(today, 'days') - 1;
+  return daysLeft < 0 ? null : daysLeft;
+}
+
+/**
+ * The activities that count toward `challenge`, each with the `value` that it contributes.
+ * @param {object} challenge
+ * @param {object[]} activities Of the challenge's month.
+ * @param {Record<string, number>} [routeCoverages] For a route challenge, percentages by activity id.
+ */
+export function listContributions(challenge, activities, routeCoverages) {
+  const getValue =
+    challenge.kind === 'route'
+      ? activity => routeCoverages[activity.id] ?? 0
+      : METRIC_GETTERS[challenge.metric];
+  return activities
+    .map(activity => ({ ...activity, value: getValue(activity) }))
+    .filter(contribution => contribution.value > 0);
+}
+
+/** A rally sums its contributions; a sprint and a route challenge take the best one. */
+export function computeChallengeValue(challenge, contributions) {
+  const aggregate = challenge.kind === 'rally' ? sum : max;
+  const value = aggregate(contributions, contribution => contribution.value) ?? 0;
+  return round(value, VALUE_DECIMAL_COUNT);
+}

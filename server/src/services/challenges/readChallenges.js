@@ -1,0 +1,111 @@
+import { maxBy, omit } from 'es-toolkit';
+import {
+  countDaysLeft,
+  getPreviousMonth,
+  getSubmissionDeadline,
+  listContributions,
+} from '../../domain/challengeRules.js';
+import { getMonthKey } from '../../domain/monthKey.js';
+import { buildPage } from '../../domain/page.js';
+import { HttpError } from '../../HttpError.js';
+import {
+  listBadgeRows,
+  listRiderChallenges,
+  listRiderChallengesById,
+  sumBadges,
+} from '../../repositories/challengeProgressRepository.js';
+import { assertCuratedRegion } from '../routes/routeAccess.js';
+import {
+  isChallengeAvailable,
+  listEligibleActivities,
+  refreshRiderChallenges,
+} from './evaluateChallenges.js';
+import { presentChallenge } from './presentChallenge.js';
+import { describeRouteAttempt } from './routeAttempts.js';
+
+// A read evaluates stale progress itself, so it never waits for the job that follows an edit.
+function isProgressStale(challenge) {
+  return !challenge.archivedAt && challenge.evaluatedRevision !== challenge.revision;
+}
+
+function describeLateEntry({ month, timeZone, now }) {
+  const previousMonth = getPreviousMonth(month);
+  const closesAt = getSubmissionDeadline({ month: previousMonth, timeZone });
+  return now < closesAt ? { month: previousMonth, closesAt } : null;
+}
+
+export async function listChallenges(database, { user, language, now }) {
+  const { id: userId, timeZone } = user;
+  const month = getMonthKey(now, timeZone);
+  const rows = await listRiderChallenges(database, { userId, month });
+  const storedChallenges = rows.filter(challenge => isChallengeAvailable(challenge, user));
+  const challenges = storedChallenges.some(isProgressStale)
+    ? await refreshRiderChallenges(database, { userId, month, now })
+    : storedChallenges;
+  return {
+    items: challenges.map(challenge => presentChallenge(challenge, language)),
+    nextCursor: null,
+    month,
+    daysLeft: countDaysLeft({ month, timeZone, now }),
+    lateEntry: describeLateEntry({ month, timeZone, now }),
+  };
+}
+
+/** An archived challenge remains for those who earned it, and a planned one waits for its month. */
+function isChallengeVisible(challenge, { user, now }) {
+  if (challenge.archivedAt) {
+    return challenge.completedAt !== null;
+  }
+  // A ride recorded further east can belong to a month that has not begun at home.
+  return challenge.month <= getMonthKey(now, user.timeZone) || challenge.evaluatedRevision !== null;
+}
+
+async function loadVisibleChallenge(database, { challengeId, user, now }) {
+  const [challenge] = await listRiderChallengesById(database, {
+    userId: user.id,
+    challengeIds: [challengeId],
+  });
+  if (!challenge || !isChallengeVisible(challenge, { user, now })) {
+    throw new HttpError(404, 'CHALLENGE_NOT_FOUND');
+  }
+  if (challenge.kind === 'route') {
+    assertCuratedRegion(user);
+  }
+  return challenge;
+}
+
+export async function getChallenge(database, { challengeId, user, language, now }) {
+  const { id: userId, timeZone } = user;
+  let challenge = await loadVisibleChallenge(database, { challengeId, user, now });
+  const { month } = challenge;
+  if (isProgressStale(challenge)) {
+    await refreshRiderChallenges(database, { userId, month, now });
+    challenge = await loadVisibleChallenge(database, { challengeId, user, now });
+  }
+  const activities = await listEligibleActivities(database, { userId, month });
+  const contributions = listContributions(challenge, activities, challenge.routeCoverages);
+  const bestActivityId = maxBy(contributions, ({ value }) => value)?.id ?? null;
+  return {
+    ...presentChallenge(challenge, language),
+    basePoints: challenge.basePoints,
+    difficulty: challenge.difficulty,
+    daysLeft: countDaysLeft({ month, timeZone, now }),
+    activities: contributions.map(activity => omit(activity, ['source', 'month', 'createdAt'])),
+    route:
+      challenge.kind === 'route'
+        ? await describeRouteAttempt(database, { userId, challenge, activityId: bestActivityId })
+        : null,
+  };
+}
+
+export async function listBadges(database, { userId, language, query: { cursor, limit } }) {
+  const [rows, totals] = await Promise.all([
+    listBadgeRows(database, { userId, cursor, rowCount: limit + 1 }),
+    sumBadges(database, userId),
+  ]);
+  const { items, nextCursor } = buildPage(rows, {
+    limit,
+    getCursor: ({ month, sortIndex }) => ({ month, sortIndex }),
+  });
+  return { ...totals, items: items.map(row => presentChallenge(row, language)), nextCursor };
+}

@@ -1,0 +1,162 @@
+import { range } from 'd3-array';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createActivity } from '../factories/activities.js';
+import {
+  buildChallengeBody,
+  createChallenge,
+  createRouteChallenge,
+  getPointsBalance,
+  getProgress,
+} from '../factories/challenges.js';
+import { createCurator, createRider } from '../factories/riders.js';
+import { createCuratedRoute } from '../factories/routes.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const PATH = '/v1/admin/challenges';
+let curator;
+
+setUpTestServer();
+
+beforeEach(async () => {
+  curator = await createCurator();
+});
+
+async function createAwardedChallenge() {
+  const challenge = await createChallenge();
+  const rider = await createRider();
+  await createActivity(rider, { distanceKm: 200 });
+  return { challenge, rider, path: `${PATH}/${challenge.id}` };
+}
+
+describe('creating a challenge', () => {
+  it('defaults the difficulty to 1', async () => {
+    const response = await curator.post(PATH, buildChallengeBody());
+
+    expect(response.status).toBe(201);
+    expect(response.body).toMatchObject({ difficulty: 1, points: 50, isFrozen: false });
+  });
+
+  it('answers 403 to a rider', async () => {
+    const rider = await createRider();
+
+    expect((await rider.post(PATH, buildChallengeBody())).status).toBe(403);
+  });
+
+  it.each([
+    [{ month: '2027-13' }, 'month'],
+    [{ target: 0 }, 'target'],
+    [{ target: undefined }, 'target'],
+    [{ metric: 'rides', target: 2.5 }, 'target'],
+    [{ kind: 'sprint', metric: 'rides' }, 'metric'],
+    [{ kind: 'route' }, 'routeId'],
+    [{ basePoints: 0 }, 'basePoints'],
+  ])('refuses %j and names %s', async (fields, expectedField) => {
+    const response = await curator.post(PATH, buildChallengeBody(fields));
+
+    expect(response.status).toBe(422);
+    expect(response.body.details).toMatchObject([{ path: expectedField }]);
+  });
+
+  it('refuses the 101st challenge of a month', async () => {
+    await Promise.all(range(100).map(() => createChallenge()));
+
+    expect((await curator.post(PATH, buildChallengeBody())).body.code).toBe('TOO_MANY_CHALLENGES');
+  });
+});
+
+describe('editing a challenge', () => {
+  it('changes only the given fields', async () => {
+    const { id } = await createChallenge({ difficulty: 3, titleJa: '新春200' });
+
+    const { body } = await curator.patch(`${PATH}/${id}`, { basePoints: 10 });
+
+    expect(body).toMatchObject({ points: 30, target: 200, titleJa: '新春200' });
+  });
+
+  it('takes the difficulty of a newly chosen route', async () => {
+    const { id } = await createRouteChallenge();
+    const route = await createCuratedRoute({ difficulty: 5 });
+
+    const { body } = await curator.patch(`${PATH}/${id}`, { routeId: route.id });
+
+    expect(body).toMatchObject({ routeId: route.id, points: 250 });
+  });
+
+  it.each([{ target: 300 }, { basePoints: 60 }, { difficulty: 2 }, { month: '2027-02' }])(
+    'refuses %j after the first award',
+    async changes => {
+      const { path } = await createAwardedChallenge();
+
+      expect((await curator.patch(path, changes)).body.code).toBe('CHALLENGE_FROZEN');
+    },
+  );
+
+  it('accepts a new title with unchanged terms after the first award', async () => {
+    const { path } = await createAwardedChallenge();
+
+    const { body } = await curator.patch(path, buildChallengeBody({ title: 'Winter 200' }));
+
+    expect(body).toMatchObject({ title: 'Winter 200', awardCount: 1, isFrozen: true });
+  });
+});
+
+describe('deleting a challenge', () => {
+  it('removes one that has progress but no award', async () => {
+    const { id } = await createRouteChallenge();
+    await createActivity(curator);
+
+    await curator.delete(`${PATH}/${id}`);
+
+    expect((await curator.get(`/v1/challenges/${id}`)).status).toBe(404);
+  });
+
+  it('keeps the badge and its detail for a rider who earned it', async () => {
+    const { challenge, rider, path } = await createAwardedChallenge();
+
+    await curator.delete(path);
+
+    expect((await rider.get('/v1/me/badges')).body.items).toMatchObject([{ id: challenge.id }]);
+    expect((await getProgress(rider, challenge)).awarded).toBe(true);
+  });
+
+  it('neither lists nor pays an archived challenge', async () => {
+    const { path } = await createAwardedChallenge();
+    await curator.delete(path);
+
+    await createActivity(curator, { distanceKm: 200 });
+
+    expect((await curator.get('/v1/challenges')).body.items).toEqual([]);
+    expect(await getPointsBalance(curator)).toBe(0);
+  });
+});
+
+describe('copying the previous month', () => {
+  const copyIntoFebruary = () => curator.post(`${PATH}/copy`, { month: '2027-02' });
+
+  it('copies the terms without the awards', async () => {
+    await createAwardedChallenge();
+    const { routeId } = await createRouteChallenge();
+
+    await copyIntoFebruary();
+
+    expect((await curator.get(`${PATH}?month=2027-02`)).body.items).toMatchObject([
+      { kind: 'rally', target: 200, points: 50, awardCount: 0 },
+      { kind: 'route', routeId, points: 100 },
+    ]);
+  });
+
+  it('copies once when requested twice concurrently', async () => {
+    await createChallenge();
+
+    await Promise.all([copyIntoFebruary(), copyIntoFebruary()]);
+
+    expect((await curator.get(`${PATH}?month=2027-02`)).body.items).toHaveLength(1);
+  });
+
+  it('skips a challenge whose route has been deleted', async () => {
+    const { routeId } = await createRouteChallenge();
+    await curator.delete(`/v1/admin/curated-routes/${routeId}`);
+
+    expect((await copyIntoFebruary()).body).toEqual({ copiedCount: 0, skippedCount: 1 });
+  });
+});
