@@ -49,6 +49,7 @@ const commonRideSchema = z
 export const riderDetailSchema = riderSummarySchema
   .extend({
     isViewer: z.boolean(),
+    viewerPaceRange: paceRangeSchema.nullable(),
     pointsEarnedTotal: z.int(),
     commonRideCount: z.int(),
     commonRides: z.array(commonRideSchema),

@@ -1,1 +1,3 @@
-export const moderationScreens = [];
+import { AdminReportsScreen } from '../../screens/AdminReports/AdminReportsScreen';
+
+export const moderationScreens = [{ name: 'AdminReports', component: AdminReportsScreen }];

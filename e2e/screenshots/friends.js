@@ -1,0 +1,56 @@
+function findRiderParams(displayName) {
+  return async ({ rider }) => {
+    const { items } = await rider.get('/v1/riders', { query: displayName });
+    return { userId: items[0].userId };
+  };
+}
+
+const createNewRider = ({ createRider }) => createRider();
+
+function searchByName(name) {
+  return async ({ page, t }) => {
+    await page.getByRole('textbox').fill(name);
+    await page.getByRole('tab', { name: t('friends:similar.tab') }).waitFor({ state: 'hidden' });
+  };
+}
+
+function pressButton(textKey) {
+  return ({ page, t }) => page.getByRole('button', { name: t(textKey), exact: true }).click();
+}
+
+const FRIENDS = { screen: 'Friends' };
+const FRIEND_PAGE = { screen: 'Rider', params: findRiderParams('Mika Sato') };
+
+export const scenarios = [
+  { ...FRIENDS, name: 'list' },
+  { ...FRIENDS, name: 'list-empty', login: createNewRider },
+  { ...FRIENDS, name: 'list-loading', loading: ['listFriends', 'listFriendRequests'] },
+  { ...FRIENDS, name: 'list-error', failing: ['listFriends', 'listFriendRequests'] },
+  { ...FRIENDS, name: 'list-offline', isOffline: true },
+  {
+    ...FRIENDS,
+    name: 'requests-sent',
+    params: { section: 'requests' },
+    steps: ({ page, t }) =>
+      page.getByText(t('friends:requests.sent.label'), { exact: true }).click(),
+  },
+  { ...FRIENDS, name: 'similar', params: { section: 'similar' } },
+  { ...FRIENDS, name: 'similar-empty', params: { section: 'similar' }, login: createNewRider },
+  { ...FRIENDS, name: 'search', steps: searchByName('da') },
+  { ...FRIENDS, name: 'search-empty', steps: searchByName('Zebedee') },
+  { ...FRIEND_PAGE, name: 'rider-friend', isFullHeight: true },
+  { ...FRIEND_PAGE, name: 'rider-loading', loading: ['getRider'] },
+  { ...FRIEND_PAGE, name: 'rider-block', steps: pressButton('friends:block.action') },
+  { ...FRIEND_PAGE, name: 'rider-report', steps: pressButton('moderation:report.title.rider') },
+  { name: 'rider-request', screen: 'Rider', params: findRiderParams('Lucas Meyer') },
+  {
+    name: 'rider-stranger',
+    screen: 'Rider',
+    async params({ createRider }) {
+      const stranger = await createRider({ displayName: 'Maximiliane Featherstonehaughs' });
+      return { userId: stranger.id };
+    },
+  },
+  { name: 'blocked', screen: 'BlockedRiders' },
+  { name: 'blocked-empty', screen: 'BlockedRiders', login: createNewRider },
+];

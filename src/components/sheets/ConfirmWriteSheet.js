@@ -1,0 +1,39 @@
+import { useWrite } from '../../data/useWrite';
+import { useOfflineReason } from '../states/useOfflineReason';
+import { useToast } from '../useToast';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Sends `args` to `endpoint` once confirmed. Mount it only while the question is open. */
+export function ConfirmWriteSheet({
+  endpoint,
+  args,
+  successMessage,
+  onSuccess,
+  onClose,
+  ...sheetProps
+}) {
+  const { showToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const [runWrite, { isLoading, error }] = useWrite(endpoint, {
+    showsErrorToast: false,
+    onSuccess: handleSuccess,
+  });
+
+  function handleSuccess() {
+    onClose();
+    onSuccess?.();
+    showToast(successMessage);
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isVisible
+      isBusy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={() => runWrite(args)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import Bike from 'lucide-react-native/icons/bike';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { HexagonBadge } from '../../components/HexagonBadge';
+import { Row } from '../../components/Row';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { DecisionButtons } from './DecisionButtons';
+
+const SUBJECT_ICONS = { rider: User, ride: Bike, message: MessageCircle };
+const RESOLUTION_TONES = { dismissed: 'neutral', content_removed: 'warning', suspended: 'danger' };
+
+export function ReportCard({ report }) {
+  const { t } = useTranslation('moderation');
+  const styles = useStyles();
+  const { formatRelativeTime } = useFormatters();
+
+  const { subjectType, reporterName, resolution } = report;
+
+  return (
+    <Card role="article">
+      <Row gap="md">
+        <HexagonBadge
+          icon={SUBJECT_ICONS[subjectType]}
+          size={44}
+          tone={resolution ? 'neutral' : 'warning'}
+        />
+        <Column gap="none" isFlexible>
+          <Text variant="cardTitle">{t(`reasons.${report.reason}`)}</Text>
+          <Text variant="secondary">
+            {joinFacts([t(`queue.subjects.${subjectType}`), formatRelativeTime(report.createdAt)])}
+          </Text>
+        </Column>
+      </Row>
+      <View style={styles.content}>
+        <Text variant="caption">
+          {joinFacts([
+            report.authorName,
+            t('queue.authorReportCount', { count: report.authorReportCount }),
+          ])}
+        </Text>
+        <Text selectable>{report.content}</Text>
+      </View>
+      <Column gap="none">
+        <Text variant="caption">
+          {t(reporterName ? 'queue.reportedBy' : 'queue.reportedByDeleted', { name: reporterName })}
+        </Text>
+        {Boolean(report.comment) && <Text>{report.comment}</Text>}
+      </Column>
+      {resolution ? (
+        <Row style={styles.resolution}>
+          <StatusPill
+            label={t(`decisions.${resolution}.done`, { context: subjectType })}
+            tone={RESOLUTION_TONES[resolution]}
+          />
+          <Text variant="caption">
+            {joinFacts([report.resolverName, formatRelativeTime(report.resolvedAt)])}
+          </Text>
+        </Row>
+      ) : (
+        <DecisionButtons report={report} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  content: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.background,
+  },
+  resolution: { flexWrap: 'wrap' },
+}));

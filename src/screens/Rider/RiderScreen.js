@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { isUnavailable } from '../../components/states/isUnavailable';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useGetRiderQuery } from '../../data/api';
+import { CommonRides } from './CommonRides';
+import { PaceComparisonCard } from './PaceComparisonCard';
+import { RiderActionMenu } from './RiderActionMenu';
+import { RiderFooter } from './RiderFooter';
+import { RiderHero } from './RiderHero';
+
+export function RiderScreen({ route: { params } }) {
+  const { t } = useTranslation('friends');
+  const query = useGetRiderQuery({ id: params.userId });
+
+  const rider = query.currentData;
+
+  if (!rider || isUnavailable(query.error)) {
+    return (
+      <StackScreen title={t('rider.title')}>
+        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+      </StackScreen>
+    );
+  }
+  return (
+    <HeroDetailScreen
+      title={t('rider.title')}
+      hero={<RiderHero rider={rider} />}
+      footer={!rider.isViewer && <RiderFooter rider={rider} />}
+      updatedAt={query.updatedAt}
+      onRefresh={query.refetch}
+    >
+      {rider.isViewer ? (
+        <Notice title={t('rider.ownPageTitle')} message={t('rider.ownPageMessage')} />
+      ) : (
+        <>
+          {rider.paceRange && rider.viewerPaceRange && <PaceComparisonCard rider={rider} />}
+          <CommonRides rides={rider.commonRides} />
+          <RiderActionMenu rider={rider} />
+        </>
+      )}
+    </HeroDetailScreen>
+  );
+}
