@@ -13,7 +13,7 @@ import { Row } from '../Row';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
 
-const THUMBNAIL_SIZE = 64;
+export const ACTIVITY_THUMBNAIL_SIZE = 64;
 
 /** Opens the activity's detail. `fileName` names the file that it was just imported from. */
 export function ActivityCard({ activity, fileName, ...cardProps }) {
@@ -38,7 +38,7 @@ export function ActivityCard({ activity, fileName, ...cardProps }) {
         <RouteThumbnail
           polyline={activity.thumbnailPolyline}
           icon={PencilLine}
-          size={THUMBNAIL_SIZE}
+          size={ACTIVITY_THUMBNAIL_SIZE}
         />
         <Column gap="none" isFlexible>
           <Text variant="caption">{formatDateTime(activity.startedAt, activity.timeZone)}</Text>

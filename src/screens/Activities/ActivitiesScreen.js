@@ -9,11 +9,11 @@ import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
-import { CardSkeleton } from '../../components/states/CardSkeleton';
 import { PagedList } from '../../components/states/PagedList';
 import { useActivityList } from '../../data/activityQueries';
 import { useActivityQueue } from '../../data/activityQueue';
 import { useFormatters } from '../../i18n/useFormatters';
+import { ActivityListSkeleton } from './ActivityListSkeleton';
 import { QueuedActivityCard } from './QueuedActivityCard';
 import { SwipeableActivityCard } from './SwipeableActivityCard';
 
@@ -64,7 +64,7 @@ export function ActivitiesScreen({ navigation }) {
         query={query}
         header={hasQueuedEntries ? queueSection : null}
         empty={hasQueuedEntries ? null : emptyState}
-        skeleton={<CardSkeleton count={5} />}
+        skeleton={<ActivityListSkeleton />}
         getSectionTitle={activity =>
           formatMonth(getMonthKey(activity.startedAt, activity.timeZone))
         }

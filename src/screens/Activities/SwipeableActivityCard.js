@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
 import { ActivityCard } from '../../components/activities/ActivityCard';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -12,17 +12,19 @@ export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activ
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeable = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleSwipe() {
     swipeable.current.close();
     onDelete(activity);
   }
 
-  function renderDeleteAction() {
+  // At rest the action is transparent, or it would show through a pressed card.
+  function renderDeleteAction(swipeProgress) {
     return (
-      <View aria-hidden style={styles.deleteAction}>
+      <Animated.View aria-hidden style={[styles.deleteAction, { opacity: swipeProgress }]}>
         <Icon icon={Trash} size={22} color="onFill" />
-      </View>
+      </Animated.View>
     );
   }
 
@@ -31,10 +33,13 @@ export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activ
       ref={swipeable}
       overshootFriction={8}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
       <ActivityCard
         activity={activity}
+        disabled={isSwiping}
         accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
         onAccessibilityAction={() => onDelete(activity)}
         onLongPress={() => onDelete(activity)}

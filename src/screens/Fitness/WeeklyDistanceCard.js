@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../components/charts/BarChart';
+import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ChartCard } from './ChartCard';
 
@@ -7,10 +8,11 @@ const WEEKS_PER_LABEL = 3;
 
 export function WeeklyDistanceCard({ weeklyDistances }) {
   const { t } = useTranslation('activities');
-  const { convertToDisplay, formatDistance, formatShortDate } = useFormatters();
+  const { convertToDisplay, formatDistance, language } = useFormatters();
 
   const totalKm = weeklyDistances.reduce((sum, week) => sum + week.distanceKm, 0);
-  const formatWeek = week => formatShortDate(`${week.startDate}T00:00:00Z`, 'UTC');
+  const formatWeek = week =>
+    moment(week.startDate).locale(language).format(t('fitness.weekFormat'));
   const bars = weeklyDistances.map((week, index) => ({
     value: convertToDisplay('distance', week.distanceKm),
     label: index % WEEKS_PER_LABEL === 1 ? formatWeek(week) : '',
