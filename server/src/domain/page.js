@@ -8,7 +8,7 @@ export function buildPage(rows, { limit, getCursor }) {
   return { items, nextCursor };
 }
 
-function encodeCursor(sortKey) {
+export function encodeCursor(sortKey) {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
