@@ -1,0 +1,93 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { BATTLE_ID, buildBattle, INVITATION_FIELDS } from '../../../test/factories/battles';
+import { renderScreen } from '../../../test/renderScreen';
+import { BattleDetailScreen } from './BattleDetailScreen';
+
+function renderBattle(fields, profile) {
+  apiServer.respond('getBattle', buildBattle(fields));
+  return renderScreen(BattleDetailScreen, { params: { battleId: BATTLE_ID }, profile });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('BattleDetailScreen', () => {
+  it.each([
+    ['You lead by 19.4 km', {}],
+    ['You trail by 1 h 30 min', { metric: 'time', ownValue: 1800, rivalValue: 7200 }],
+    ['Neck and neck', { ownValue: 61 }],
+    ['You won by a whisker', { status: 'finished', outcome: 'won', ownValue: 61.02 }],
+    ['Not answered in time', { status: 'cancelled', outcome: 'expired', rivalValue: null }],
+  ])('describes the standing as "%s"', async (expectedText, fields) => {
+    await renderBattle(fields);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("shows the lead in the rider's units", async () => {
+    await renderBattle({}, { units: 'imperial' });
+
+    expect(await screen.findByText('You lead by 12.1 mi')).toBeOnTheScreen();
+  });
+
+  it("shows the rival's manually entered share", async () => {
+    await renderBattle({ rivalManualValue: 30.5 });
+
+    expect(await screen.findByText('30.5 km (50%)')).toBeOnTheScreen();
+  });
+
+  it('shows "Recorded rides only" before Accept', async () => {
+    await renderBattle({ ...INVITATION_FIELDS, isRecordedOnly: true });
+
+    expect(await screen.findByText('Recorded rides only')).toBeOnTheScreen();
+  });
+
+  it('disables Accept and names the shortfall', async () => {
+    await renderBattle({ ...INVITATION_FIELDS, shortfall: 12 });
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeDisabled();
+    expect(screen.getByText('You need 12 pts more to accept')).toBeOnTheScreen();
+  });
+
+  it('disables both answers while offline', async () => {
+    const { adapters } = await renderBattle({ ...INVITATION_FIELDS, canAccept: true });
+    await screen.findByRole('button', { name: 'Accept', disabled: false });
+
+    act(() => adapters.networkStatus.emit(false));
+
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Decline' })).toBeDisabled();
+  });
+
+  it("shows the server's message when cancelling is refused", async () => {
+    apiServer.refuse('cancelBattle', { code: 'BATTLE_NOT_PENDING', message: 'Already accepted.' });
+    await renderBattle({ status: 'pending', rivalValue: null, canCancel: true });
+
+    await pressButton('Cancel battle');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('Already accepted.')).toBeOnTheScreen();
+  });
+
+  it('goes straight to Import when only recorded rides count', async () => {
+    const { onNavigate } = await renderBattle({ isRecordedOnly: true });
+
+    await pressButton('Add a ride');
+
+    expect(onNavigate).toHaveBeenCalledWith('Import', undefined);
+  });
+
+  it('offers a rematch after the result', async () => {
+    const { onNavigate } = await renderBattle({
+      status: 'finished',
+      outcome: 'won',
+      canRematch: true,
+    });
+
+    await pressButton('Rematch');
+
+    expect(onNavigate).toHaveBeenCalledWith('NewBattle', { rematchBattleId: BATTLE_ID });
+  });
+});
