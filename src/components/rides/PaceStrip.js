@@ -39,10 +39,11 @@ export function PaceStrip({ ride }) {
     ...otherRiderSpeedsKmh,
   ]);
   const bandPercent = getPercent(paceMaxKmh) - getPercent(paceMinKmh);
-  const bandLabels =
-    bandPercent < MIN_TWO_LABEL_BAND_PERCENT
-      ? [{ kmh: (paceMinKmh + paceMaxKmh) / 2, text: formatPaceBandValue(paceMinKmh, paceMaxKmh) }]
-      : [paceMinKmh, paceMaxKmh].map(kmh => ({ kmh, text: formatValue('speed', kmh, 0) }));
+  const isBandNarrow = bandPercent < MIN_TWO_LABEL_BAND_PERCENT;
+  const maxLabel = isBandNarrow ? formatValue('speed', maxKmh, 0) : formatSpeed(maxKmh, 0);
+  const bandLabels = isBandNarrow
+    ? [{ kmh: (paceMinKmh + paceMaxKmh) / 2, text: formatPaceBandValue(paceMinKmh, paceMaxKmh) }]
+    : [paceMinKmh, paceMaxKmh].map(kmh => ({ kmh, text: formatValue('speed', kmh, 0) }));
   const description = t('pace.stripLabel', {
     speed: formatSpeed(speedKmh),
     band: formatPaceBand(paceMinKmh, paceMaxKmh),
@@ -64,7 +65,7 @@ export function PaceStrip({ ride }) {
       </View>
       <Row justify="space-between">
         <Text variant="caption">{formatValue('speed', minKmh, 0)}</Text>
-        <Text variant="caption">{formatSpeed(maxKmh, 0)}</Text>
+        <Text variant="caption">{maxLabel}</Text>
         {bandLabels.map(({ kmh, text }) => (
           <ScaleLabel key={kmh} percent={getPercent(kmh)} color="text" style={styles.bandLabel}>
             {text}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { AvatarStack } from '../AvatarStack';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -23,8 +24,10 @@ import { useRideFormatters } from './useRideFormatters';
 function RideCardFooter({ ride, showsFit }) {
   const { t } = useTranslation('rides');
   const { formatFitReason } = useRideFormatters();
+  const publicRideIcon = useIsCompactWidth() ? null : Users;
 
   const { joinedCount, capacity } = ride;
+  const icon = ride.visibility === 'friends' ? Lock : publicRideIcon;
 
   return (
     <Row>
@@ -42,7 +45,7 @@ function RideCardFooter({ ride, showsFit }) {
         </>
       )}
       <Row gap="xs">
-        <Icon icon={ride.visibility === 'friends' ? Lock : Users} size={14} color="textSecondary" />
+        {icon && <Icon icon={icon} size={14} color="textSecondary" />}
         <Text variant="caption">
           {ride.status === 'full' ? t('state.full') : t('seats', { joinedCount, capacity })}
         </Text>

@@ -22,7 +22,7 @@ export function RidePaceCard({ ride }) {
       status={<PaceStatusPill paceStatus={ride.paceStatus} />}
     >
       <PaceStrip ride={ride} />
-      <Text variant="secondary">{describeOtherRiders(ride, t)}</Text>
+      {!ride.isSummary && <Text variant="secondary">{describeOtherRiders(ride, t)}</Text>}
     </ExpectedPaceCard>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
 import { RideCard } from '../../components/rides/RideCard';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
@@ -50,6 +51,21 @@ function NoRides({ search, onChangeRadius }) {
   );
 }
 
+function NoScoresNotice() {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+
+  return (
+    <Notice
+      message={t('discover.noScores')}
+      action={{
+        label: t('activities:actions.import'),
+        onPress: () => navigation.navigate('Import'),
+      }}
+    />
+  );
+}
+
 export function RideList({ search, onChangeRadius }) {
   const { formatLongDate } = useFormatters();
   const listArgs = { ...search.queryArgs, sort: search.sort };
@@ -62,6 +78,7 @@ export function RideList({ search, onChangeRadius }) {
     <PagedList
       key={JSON.stringify(listArgs)}
       query={query}
+      header={query.items[0]?.fitScore === null && <NoScoresNotice />}
       getSectionTitle={isByDate ? ride => formatLongDate(ride.startAt, ride.timeZone) : undefined}
       renderItem={({ item }) => (
         <RideCard ride={item} showsDate={!isByDate} showsDistanceAway={search.sort === 'nearest'} />

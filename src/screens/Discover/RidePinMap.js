@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { computeBounds } from '../../components/map/mapGeometry';
 import { MapView } from '../../components/map/MapView';
 import { useRouteLines } from '../../components/map/useRouteLines';
 import { useBottomClearance } from '../../components/screen/useBottomClearance';
@@ -11,27 +10,12 @@ import { useLayoutSize } from '../../components/useLayoutSize';
 import { useGetRideQuery, useListRidePinsQuery } from '../../data/api';
 import { useProfile } from '../../data/useSession';
 import { radii, spacing } from '../../theme/dimensions';
+import { buildPinCamera } from './buildPinCamera';
 import { PinsNotice } from './PinsNotice';
 import { SelectedRideCard } from './SelectedRideCard';
 
-const HOME_ZOOM = 9;
-const CAMERA_PADDING = 56;
-
 function convertPinToPoint({ id, meetLat, meetLon, fitScore }) {
   return { id, coordinate: { lat: meetLat, lon: meetLon }, label: fitScore?.toString() };
-}
-
-function buildCamera({ searchBounds, points, homeCentre, bottomClearance }) {
-  if (searchBounds) {
-    return { bounds: searchBounds, padding: 0 };
-  }
-  if (points.length === 0) {
-    return { center: homeCentre, zoom: HOME_ZOOM };
-  }
-  return {
-    bounds: computeBounds(points.map(point => point.coordinate)),
-    padding: { top: CAMERA_PADDING, bottom: bottomClearance + CAMERA_PADDING },
-  };
 }
 
 /** A pin for each matching ride. Selecting one shows its route and card. */
@@ -48,11 +32,21 @@ export function RidePinMap({ search, onLoadError }) {
     () => pinsQuery.data?.items.map(convertPinToPoint) ?? [],
     [pinsQuery.data],
   );
-  const selectedId = points.find(point => point.id === pressedPinId)?.id;
+  const selectedPoint = points.find(point => point.id === pressedPinId);
+  const selectedId = selectedPoint?.id;
   const rideQuery = useGetRideQuery({ id: selectedId }, { skip: !selectedId });
   const lines = useRouteLines(rideQuery.currentData?.route);
 
   const isSearching = pinsQuery.isFetching && !pinsQuery.currentData;
+  const coveredHeight = bottomClearance + overlayHeight;
+  const camera = buildPinCamera({
+    points,
+    selectedPoint,
+    selectedLines: lines,
+    searchBounds: search.filters.bounds,
+    homeCentre,
+    coveredHeight,
+  });
 
   function handleRegionChange({ bounds, isUserInteraction }) {
     // Zooming into a cluster is not a gesture, but it does change the area on offer.
@@ -69,16 +63,11 @@ export function RidePinMap({ search, onLoadError }) {
       <MapView
         colorScheme="dark"
         accessibilityLabel={t('discover.mapLabel')}
-        camera={buildCamera({
-          searchBounds: search.filters.bounds,
-          points,
-          homeCentre,
-          bottomClearance,
-        })}
+        camera={camera}
         points={points}
         lines={lines}
         selectedPointId={selectedId}
-        attributionInset={bottomClearance + overlayHeight}
+        attributionInset={coveredHeight}
         onPointPress={setPressedPinId}
         onPress={() => setPressedPinId(null)}
         onRegionChange={handleRegionChange}

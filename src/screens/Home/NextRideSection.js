@@ -8,11 +8,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { useMyRides } from '../../data/rides/useMyRides';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 export function NextRideSection() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
   const [ride] = useMyRides('upcoming').items;
 
   if (!ride) {
@@ -29,7 +31,7 @@ export function NextRideSection() {
   return (
     <RowGroup>
       <ListRow
-        leading={<RouteThumbnail polyline={ride.thumbnailPolyline} size={46} />}
+        leading={!isCompactWidth && <RouteThumbnail polyline={ride.thumbnailPolyline} size={46} />}
         title={ride.title}
         subtitle={joinFacts([t('nextRide'), formatDateTime(ride.startAt, ride.timeZone)])}
         trailing={myRidesButton}

@@ -16,14 +16,22 @@ import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useFileExport } from '../../data/useFileExport';
 
-function ExportRow({ endpoint, rideId, hint, onDone, ...rowProps }) {
+const EXPORT_FORMATS = {
+  gpx: { endpoint: api.endpoints.exportRideGpx, icon: Download },
+  calendar: { endpoint: api.endpoints.exportRideCalendar, icon: CalendarPlus },
+};
+
+function ExportRow({ format, rideId, onDone }) {
+  const { t } = useTranslation('rides');
+  const { endpoint, icon } = EXPORT_FORMATS[format];
   const offlineReason = useOfflineReason();
   const { exportFile, isExporting } = useFileExport(endpoint);
 
   return (
     <ListRow
-      {...rowProps}
-      subtitle={offlineReason ?? hint}
+      icon={icon}
+      title={t(`share.${format}`)}
+      subtitle={offlineReason ?? t(`share.${format}Hint`)}
       trailing={isExporting && <ActivityIndicator />}
       disabled={Boolean(offlineReason) || isExporting}
       onPress={() => exportFile({ id: rideId }).then(onDone)}
@@ -59,22 +67,8 @@ export function ShareRideButton({ ride }) {
             subtitle={t('share.linkHint')}
             onPress={shareLink}
           />
-          <ExportRow
-            endpoint={api.endpoints.exportRideGpx}
-            rideId={ride.id}
-            icon={Download}
-            title={t('share.gpx')}
-            hint={t('share.gpxHint')}
-            onDone={closeSheet}
-          />
-          <ExportRow
-            endpoint={api.endpoints.exportRideCalendar}
-            rideId={ride.id}
-            icon={CalendarPlus}
-            title={t('share.calendar')}
-            hint={t('share.calendarHint')}
-            onDone={closeSheet}
-          />
+          <ExportRow format="gpx" rideId={ride.id} onDone={closeSheet} />
+          <ExportRow format="calendar" rideId={ride.id} onDone={closeSheet} />
         </RowGroup>
       </Sheet>
     </>
