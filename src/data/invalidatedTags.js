@@ -26,7 +26,7 @@ const DEPENDENT_TAGS = {
   CuratedRoutes: ['Challenges', 'Routes'],
   Rides: ['Chat', 'Notifications', 'Riders'],
   Riders: ['Battles', 'Chat', 'Friends', 'Points', 'Rides'],
-  Friends: ['Battles', 'Chat', 'Notifications', 'Points', 'Riders', 'Rides'],
+  Friends: ['Battles', 'Chat', 'Notifications', 'Points', 'Profile', 'Riders', 'Rides'],
   Chat: ['Notifications'],
   Challenges: ['CuratedRoutes', 'Points', 'Profile'],
   Battles: ['Notifications', 'Points', 'Profile'],
@@ -35,6 +35,7 @@ const DEPENDENT_TAGS = {
 
 /** Writes that invalidate exactly these tags instead, by operation id. */
 const OPERATION_OVERRIDES = {
+  createReport: [],
   createRoutePreview: [],
   previewRide: [],
   previewRouteSource: [],

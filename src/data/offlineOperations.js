@@ -24,6 +24,11 @@ export const OFFLINE_RESPONSE_LIMITS = {
   getLeaderboard: 4,
   getPointsHistory: 1,
 
+  listFriends: 2,
+  listFriendRequests: 2,
+  listSimilarRiders: 1,
+  getRider: 10,
+
   getChat: 10,
   listChatMessages: 10,
   listNotifications: 1,

@@ -3,7 +3,9 @@ import { runStepOnce } from '../runStepOnce.js';
 import { seedActivities } from './activities.js';
 import { seedChallenges } from './challenges.js';
 import { seedChats } from './chats.js';
+import { seedFriendships } from './friendships.js';
 import { seedLocations } from './locations.js';
+import { seedReports } from './reports.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
 import { seedRides } from './rides.js';
 import { seedRoutes } from './routes.js';
@@ -15,9 +17,11 @@ const STEPS = [
   seedLocations,
   seedRoutes,
   seedActivities,
+  seedFriendships,
   seedRides,
   seedChats,
   seedChallenges,
+  seedReports,
 ];
 
 /** The demo invitations queue mail, which would fill the terminal on the first start. */

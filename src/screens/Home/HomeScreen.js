@@ -15,6 +15,7 @@ import { HomeSection } from './HomeSection';
 import { JoinedRideSheet } from './JoinedRideSheet';
 import { NextRideSection } from './NextRideSection';
 import { RideInvitationsSection } from './RideInvitationsSection';
+import { SimilarRidersSection } from './SimilarRidersSection';
 
 // The remaining recommendations follow the other sections, because that list has no fixed length.
 const LEADING_RIDE_COUNT = 3;
@@ -51,6 +52,7 @@ export function HomeScreen() {
       <HomeSection title={t('alsoForYou')}>
         {recommendations.items.slice(1, LEADING_RIDE_COUNT).map(renderRide)}
       </HomeSection>
+      <SimilarRidersSection />
     </>
   );
   return (
