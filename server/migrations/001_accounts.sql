@@ -41,6 +41,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user_id_index ON sessions (user_id);
 
+-- Kept only to be revoked on account deletion. A token is useless without APPLE_PRIVATE_KEY.
+CREATE TABLE apple_grants (
+  user_id uuid PRIMARY KEY REFERENCES profiles,
+  client_id text NOT NULL,
+  refresh_token text NOT NULL
+);
+
 CREATE TABLE email_codes (
   email text PRIMARY KEY,
   salt bytea NOT NULL,
@@ -54,9 +61,14 @@ CREATE TABLE idempotency_keys (
   key text NOT NULL,
   request_hash bytea NOT NULL,
   response_body json,
+  -- The other riders whose ids occur in response_body. Deleting one of them erases the response.
+  mentioned_user_ids uuid[],
+  is_response_erased boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, key)
 );
+CREATE INDEX idempotency_keys_mentioned_user_ids_index
+  ON idempotency_keys USING gin (mentioned_user_ids) WHERE mentioned_user_ids IS NOT NULL;
 
 -- The columns are those that rate-limiter-flexible expects. Unlogged: a crash only resets counters.
 CREATE UNLOGGED TABLE rate_limits (

@@ -1,4 +1,6 @@
+import { createPrivateKey, KeyObject } from 'node:crypto';
 import dotenv from 'dotenv';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './StartupError.js';
 
@@ -29,6 +31,21 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   GOOGLE_CLIENT_IDS: clientIdsSchema,
 });
 
+const appleKeyEnvironmentSchema = z.object({
+  APPLE_TEAM_ID: z.string('the 10-character id of the Apple developer team').length(10),
+  APPLE_KEY_ID: z.string('the 10-character id of the Sign in with Apple key').length(10),
+  APPLE_PRIVATE_KEY: z.preprocess(
+    parsePrivateKey,
+    z.instanceof(KeyObject, { error: "the text of the Sign in with Apple key's .p8 file" }),
+  ),
+});
+
+/** Returns null unless `pemText` is a private key. */
+function parsePrivateKey(pemText) {
+  const [, privateKey] = attempt(() => createPrivateKey(pemText));
+  return privateKey;
+}
+
 function parseEnvironment(schema, environment) {
   const result = schema.safeParse(environment);
   if (!result.success) {
@@ -38,6 +55,19 @@ function parseEnvironment(schema, environment) {
     );
   }
   return result.data;
+}
+
+/** The key is optional, but one of its variables requires the others. */
+function parseAppleKey(environment) {
+  if (!Object.keys(appleKeyEnvironmentSchema.shape).some(name => environment[name])) {
+    return null;
+  }
+  const variables = parseEnvironment(appleKeyEnvironmentSchema, environment);
+  return {
+    teamId: variables.APPLE_TEAM_ID,
+    keyId: variables.APPLE_KEY_ID,
+    privateKey: variables.APPLE_PRIVATE_KEY,
+  };
 }
 
 /** Returns the process environment, over the values in server/.env. */
@@ -66,6 +96,7 @@ export function parseConfiguration(environment) {
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     logLevel: variables.LOG_LEVEL,
     appleClientIds: variables.APPLE_CLIENT_IDS,
+    appleKey: parseAppleKey(environment),
     googleClientIds: variables.GOOGLE_CLIENT_IDS,
   };
 }

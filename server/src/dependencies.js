@@ -1,4 +1,5 @@
 import { connectDatabase } from './database/createDatabase.js';
+import { createAppleTokenClient } from './gateways/createAppleTokenClient.js';
 import { createMailer } from './gateways/createMailer.js';
 import { createSocialVerifier } from './gateways/createSocialVerifier.js';
 import { createRoadRouter } from './geodata/roads/createRoadRouter.js';
@@ -11,6 +12,7 @@ export async function createDependencies({
   logger = createLogger(configuration.logLevel),
   mailer = createMailer(configuration),
   socialVerifier = createSocialVerifier(configuration),
+  appleTokenClient = createAppleTokenClient(configuration),
 }) {
   const database = await connectDatabase({ databaseUrl: configuration.databaseUrl, logger });
   return {
@@ -18,6 +20,7 @@ export async function createDependencies({
     logger,
     mailer,
     socialVerifier,
+    appleTokenClient,
     database,
     rateLimiter: createRateLimiter(database),
     roadRouter: createRoadRouter({ databaseUrl: configuration.databaseUrl, logger }),

@@ -43,7 +43,7 @@ export function createSocialVerifier({
     google: createRemoteJWKSet(new URL(keySetUrls.google)),
   };
 
-  /** Resolves to `{subject, email}`. `email` is null unless the provider has verified it. */
+  /** Resolves to `{subject, email, clientId}`. `email` is null unless the provider has verified it. */
   async function verifyIdToken({ provider, idToken, nonce }) {
     if (audiences[provider].length === 0) {
       throw new HttpError(422, 'PROVIDER_UNAVAILABLE');
@@ -59,7 +59,7 @@ export function createSocialVerifier({
     if (provider === 'apple' && claims.nonce !== hashText(nonce).toString('hex')) {
       throw new HttpError(401, 'INVALID_ID_TOKEN');
     }
-    return { subject: claims.sub, email: readVerifiedEmail(claims) };
+    return { subject: claims.sub, email: readVerifiedEmail(claims), clientId: claims.aud };
   }
 
   return { verifyIdToken };

@@ -1,5 +1,7 @@
 import { deleteExpiredEmailCodes } from '../repositories/emailCodeRepository.js';
 import { deleteExpiredSessions } from '../repositories/sessionRepository.js';
+import { eraseAccountData } from '../services/account/deleteAccount.js';
+import { revokeAppleGrant } from '../services/auth/appleGrants.js';
 import { deleteExpiredIdempotencyKeys } from '../services/idempotency.js';
 
 async function deleteExpiredRecords({ database, now }) {
@@ -10,4 +12,10 @@ async function deleteExpiredRecords({ database, now }) {
 
 export const accountJobs = [
   { name: 'deleteExpiredRecords', schedule: '40 18 * * *', run: deleteExpiredRecords },
+  {
+    name: 'eraseAccountData',
+    run: ({ database, payload }) =>
+      database.runTransaction(transaction => eraseAccountData(transaction, payload.userId)),
+  },
+  { name: 'revokeAppleGrant', run: revokeAppleGrant },
 ];

@@ -28,6 +28,7 @@ function runWrite(operation, request, { database, ...context }) {
       userId: user.id,
       key: headers['idempotency-key'],
       request: { operationId: operation.operationId, params, query, body },
+      isExclusive: operation.isExclusive,
       now,
     },
     transaction => operation.handle({ ...context, transaction }),

@@ -22,6 +22,7 @@ const WRITE_RATE_LIMIT = { name: 'write', maxCount: 1200, windowS: 60 };
  * @param {import('zod').ZodType} [operation.response] Without one, the status is 204.
  * @param {number} [operation.status]
  * @param {boolean} [operation.isReadOnly] Marks a POST that stores nothing.
+ * @param {boolean} [operation.isExclusive] No other write by the same rider runs concurrently.
  * @param {number} [operation.maxBodyBytes]
  * @param {import('../services/createRateLimiter.js').RateLimit} [operation.rateLimit] For each
  *   rider, or for each IP address when the operation is public.

@@ -1,3 +1,4 @@
+import { accountOperations } from './accountRoutes.js';
 import { activityOperations } from './activityRoutes.js';
 import { authOperations } from './authRoutes.js';
 import { battleOperations } from './battleRoutes.js';
@@ -24,6 +25,7 @@ export const operations = [
   ...healthOperations,
   ...authOperations,
   ...profileOperations,
+  ...accountOperations,
   ...regionOperations,
   ...locationOperations,
   ...routePreviewOperations,

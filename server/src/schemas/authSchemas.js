@@ -31,6 +31,7 @@ export const credentialsSchema = z
       provider: z.literal('apple'),
       idToken: idTokenSchema,
       nonce: z.string().min(1).max(256).describe('The value whose SHA-256 is in idToken'),
+      authorizationCode: z.string().max(1024).nullish().describe('Lets deletion revoke the grant'),
       locale,
     }),
   ])

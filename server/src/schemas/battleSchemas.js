@@ -80,7 +80,7 @@ export const battleDetailSchema = battleSchema
   .meta({ id: 'BattleDetail' });
 
 export const battleChangeSchema = battleSchema
-  .pick({ metric: true, rivalName: true })
+  .pick({ metric: true, rivalId: true, rivalName: true })
   .extend({
     battleId: idSchema,
     previousValue: valueSchema,

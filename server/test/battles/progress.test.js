@@ -125,6 +125,7 @@ describe('battle progress', () => {
       {
         battleId: battle.id,
         metric: 'distance',
+        rivalId: battle.opponent.id,
         rivalName: 'Mika',
         previousValue: 30,
         value: 80,

@@ -1,6 +1,8 @@
 import { HttpError } from '../../HttpError.js';
+import { upsertAppleGrant } from '../../repositories/appleGrantRepository.js';
 import { createProfileIfMissing } from '../profile/createProfileIfMissing.js';
 import { presentProfile } from '../profile/presentProfile.js';
+import { requestAppleGrant } from './appleGrants.js';
 import { consumeEmailCode } from './emailCodes.js';
 import { createSession } from './sessions.js';
 
@@ -15,7 +17,9 @@ async function verifyCredentials({ database, socialVerifier }, { credentials, no
 
 /** An account is keyed by provider and subject: an equal email never merges two accounts. */
 export async function signIn(dependencies, { credentials, language, now }) {
-  const { subject, email } = await verifyCredentials(dependencies, { credentials, now });
+  const { subject, email, clientId } = await verifyCredentials(dependencies, { credentials, now });
+  const { authorizationCode } = credentials;
+  const appleGrant = await requestAppleGrant(dependencies, { clientId, authorizationCode });
   return dependencies.database.runTransaction(async transaction => {
     const user = await createProfileIfMissing(transaction, {
       authSubject: `${credentials.provider}:${subject}`,
@@ -26,6 +30,9 @@ export async function signIn(dependencies, { credentials, language, now }) {
     });
     if (user.suspendedAt) {
       throw new HttpError(403, 'ACCOUNT_SUSPENDED');
+    }
+    if (appleGrant) {
+      await upsertAppleGrant(transaction, { userId: user.id, ...appleGrant });
     }
     const token = await createSession(transaction, { userId: user.id, now });
     return { token, profile: presentProfile(user) };

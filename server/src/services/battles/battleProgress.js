@@ -1,4 +1,4 @@
-import { computeBattleProgress } from '../../domain/battleRules.js';
+import { computeBattleProgress, getRivalId } from '../../domain/battleRules.js';
 import {
   listBattleActivities,
   upsertBattleProgress,
@@ -29,6 +29,7 @@ export async function recomputeBattles(transaction, { userId, activity, now }) {
       changes.push({
         battleId,
         metric,
+        rivalId: getRivalId(battle, userId),
         rivalName,
         rivalValue,
         previousValue: battle.ownValue,

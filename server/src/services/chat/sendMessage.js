@@ -6,6 +6,7 @@ import { HttpError } from '../../HttpError.js';
 import { findMessage, insertMessage } from '../../repositories/chatMessageRepository.js';
 import { listChatMemberIds } from '../../repositories/chatRepository.js';
 import { lockRide } from '../../repositories/rideRepository.js';
+import { lockOpenAccount } from '../account/lockOpenAccount.js';
 import { createNotifications } from '../notifications/createNotification.js';
 import { loadJoinedRide } from './chatAccess.js';
 
@@ -30,6 +31,7 @@ async function loadOriginalMessage(transaction, { id, rideId, senderId, text }) 
  * When `id` was sent before, nothing is stored and `original` is the message from that time.
  */
 export async function sendMessage(transaction, { id = randomUUID(), rideId, senderId, text, now }) {
+  await lockOpenAccount(transaction, { userId: senderId });
   await lockRide(transaction, rideId);
   const ride = await loadJoinedRide(transaction, { rideId, userId: senderId });
   const readOnlyCode = getReadOnlyCode(ride, now);

@@ -1,0 +1,138 @@
+import sql, { empty } from 'sql-template-tag';
+
+/**
+ * The lists in a rider's data export. Each query has the columns `id` and `at`, by which it is
+ * paged. `pageSize` keeps a page of the largest rows to a few megabytes.
+ */
+export const EXPORT_SECTIONS = [
+  {
+    name: 'activities',
+    pageSize: 50,
+    selectRows: userId => sql`
+      SELECT id, started_at AS at, ended_at, time_zone, source, ride_type, distance_km,
+             moving_time_s, elevation_gain_m, avg_speed_kmh, is_excluded_from_matching,
+             elevation_profile, ridden_polylines AS track_polylines
+      FROM activities
+      WHERE owner_id = ${userId}
+    `,
+  },
+  {
+    name: 'routes',
+    pageSize: 20,
+    selectRows: userId => sql`
+      SELECT id, created_at AS at, name, distance_km, elevation_gain_m, polyline, elevations_m,
+             is_copy AS is_ride_copy
+      FROM routes
+      WHERE owner_id = ${userId}
+    `,
+  },
+  {
+    name: 'organisedRides',
+    pageSize: 200,
+    selectRows: userId => sql`
+      SELECT id, created_at AS at, title, description, start_at, time_zone, meet_label, meet_lat,
+             meet_lon, route_id, pace_min_kmh, pace_max_kmh, capacity, visibility, cancelled_at,
+             cancellation_reason
+      FROM rides
+      WHERE organiser_id = ${userId}
+    `,
+  },
+  {
+    name: 'joinedRides',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT rides.id, joined_at AS at, title, start_at, distance_km, cancelled_at
+      FROM ride_participants
+      JOIN rides ON rides.id = ride_id
+      WHERE user_id = ${userId} AND state = 'joined' AND organiser_id <> user_id
+    `,
+  },
+  {
+    name: 'chatMessages',
+    pageSize: 500,
+    selectRows: userId => sql`
+      SELECT id, sent_at AS at, ride_id, text
+      FROM chat_messages
+      WHERE sender_id = ${userId}
+    `,
+  },
+  {
+    name: 'friends',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT profiles.id, friendships.created_at AS at, display_name
+      FROM friendships
+      JOIN profiles
+        ON profiles.id = CASE requester_id WHEN ${userId} THEN addressee_id ELSE requester_id END
+      WHERE ${userId} IN (requester_id, addressee_id) AND status = 'accepted'
+    `,
+  },
+  {
+    name: 'blockedRiders',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT profiles.id, blocks.created_at AS at, display_name
+      FROM blocks
+      JOIN profiles ON profiles.id = blocked_id
+      WHERE blocker_id = ${userId}
+    `,
+  },
+  {
+    name: 'reports',
+    pageSize: 500,
+    selectRows: userId => sql`
+      SELECT id, created_at AS at, subject_type, subject_id, reason, comment
+      FROM reports
+      WHERE reporter_id = ${userId}
+    `,
+  },
+  {
+    name: 'battles',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT id, created_at AS at, creator_id, opponent_id, metric, start_at, end_at, stake, status,
+             winner_id
+      FROM battles
+      WHERE ${userId} IN (creator_id, opponent_id)
+    `,
+  },
+  {
+    name: 'badges',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT challenges.id, completed_at AS at, title, month, points
+      FROM challenge_progress
+      JOIN challenges ON challenges.id = challenge_id
+      WHERE user_id = ${userId} AND awarded
+    `,
+  },
+  {
+    name: 'points',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT id, at, delta, reason, ref_id
+      FROM points_ledger
+      WHERE user_id = ${userId}
+    `,
+  },
+  {
+    name: 'notifications',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT id, created_at AS at, kind, subject_type, subject_id, read_at
+      FROM notifications
+      WHERE user_id = ${userId}
+    `,
+  },
+];
+
+/** Oldest first. `after` is the `{at, id}` of the previous page's last row. */
+export function listExportRows(database, { section, userId, after }) {
+  return database.queryRows(sql`
+    SELECT records.*
+    FROM (${section.selectRows(userId)}) AS records
+    ${after ? sql`WHERE (at, id) > (${after.at}, ${after.id})` : empty}
+    ORDER BY at, id
+    LIMIT ${section.pageSize}
+  `);
+}

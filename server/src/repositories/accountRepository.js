@@ -1,0 +1,55 @@
+import sql from 'sql-template-tag';
+
+/** An advisory lock until the end of the transaction. It conflicts with no row lock. */
+export function lockAccount(transaction, { userId, isExclusive }) {
+  const lockFunction = isExclusive ? sql`pg_advisory_xact_lock` : sql`pg_advisory_xact_lock_shared`;
+  return transaction.executeStatement(sql`SELECT ${lockFunction}(hashtextextended(${userId}, 0))`);
+}
+
+/** The rides stay in other riders' history, with their titles and lines. */
+export async function anonymizeOrganisedRides(transaction, userId) {
+  await transaction.executeStatement(sql`
+    UPDATE rides
+    SET description = '', cancellation_reason = NULL
+    WHERE organiser_id = ${userId}
+  `);
+  await transaction.executeStatement(sql`
+    UPDATE routes
+    SET owner_id = NULL, name = rides.title
+    FROM rides
+    WHERE rides.route_id = routes.id AND rides.organiser_id = ${userId}
+  `);
+}
+
+export function anonymizeProfile(transaction, { userId, displayName, now }) {
+  return transaction.executeStatement(sql`
+    UPDATE profiles
+    SET auth_subject = NULL,
+        email = NULL,
+        display_name = ${displayName},
+        search_name = DEFAULT,
+        search_name_terms = DEFAULT,
+        area = NULL,
+        home_town_name = NULL,
+        home_lat = NULL,
+        home_lon = NULL,
+        time_zone = 'UTC',
+        role = DEFAULT,
+        push_token = NULL,
+        is_discoverable = false,
+        deleted_at = ${now}
+    WHERE id = ${userId}
+  `);
+}
+
+export function deleteActivitiesOfRider(transaction, userId) {
+  return transaction.executeStatement(sql`DELETE FROM activities WHERE owner_id = ${userId}`);
+}
+
+export function deleteRoutesOfRider(transaction, userId) {
+  return transaction.executeStatement(sql`DELETE FROM routes WHERE owner_id = ${userId}`);
+}
+
+export function deleteEmailCodeOfAddress(transaction, email) {
+  return transaction.executeStatement(sql`DELETE FROM email_codes WHERE email = ${email}`);
+}

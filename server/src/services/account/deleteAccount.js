@@ -1,0 +1,71 @@
+import moment from 'moment-timezone';
+import { enqueueJob } from '../../database/jobQueue.js';
+import { translateText } from '../../i18n/translate.js';
+import {
+  anonymizeOrganisedRides,
+  anonymizeProfile,
+  deleteActivitiesOfRider,
+  deleteEmailCodeOfAddress,
+  deleteRoutesOfRider,
+} from '../../repositories/accountRepository.js';
+import { eraseRiderChallengeProgress } from '../../repositories/challengeProgressRepository.js';
+import { deleteFitnessProfiles } from '../../repositories/fitnessProfileRepository.js';
+import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
+import { lockProfile } from '../../repositories/profileRepository.js';
+import { lockFutureRides } from '../../repositories/rideRepository.js';
+import { enqueueAppleGrantRevocation } from '../auth/appleGrants.js';
+import { revokeRiderSessions } from '../auth/sessions.js';
+import { withdrawFromBattles } from '../battles/withdrawFromBattles.js';
+import { eraseRiderMessages } from '../chat/removeMessages.js';
+import { eraseRiderRelationships } from '../friends/eraseRiderRelationships.js';
+import { eraseRiderResponses } from '../idempotency.js';
+import { eraseRiderNotifications } from '../notifications/eraseRiderNotifications.js';
+import { cancelFutureRides } from '../rides/cancelRide.js';
+import { leaveFutureRides } from '../rides/participation.js';
+
+const REPEAT_ERASURE_DELAY_MINUTES = 1;
+
+/**
+ * The order avoids deadlocks: profile locks, then ride locks, and only then `anonymizeProfile`,
+ * which waits for every transaction that has written a reference to the profile.
+ */
+export async function deleteAccount(transaction, { user, now }) {
+  const userId = user.id;
+  await withdrawFromBattles(transaction, { userId, now });
+  await withdrawFromRides(transaction, { userId, now });
+  const displayName = translateText(user.language, 'deletedDisplayName');
+  await anonymizeProfile(transaction, { userId, displayName, now });
+
+  await deleteEmailCodeOfAddress(transaction, user.email);
+  await eraseAccountData(transaction, userId);
+  await enqueueAppleGrantRevocation(transaction, { userId, now });
+  // Another rider's request may have read this profile already, and store its name after the commit.
+  await enqueueJob(transaction, {
+    name: 'eraseAccountData',
+    payload: { userId },
+    runAt: moment(now).add(REPEAT_ERASURE_DELAY_MINUTES, 'minutes').toDate(),
+  });
+}
+
+async function withdrawFromRides(transaction, { userId, now }) {
+  // Organised and joined rides are locked together, so that they are all locked in id order.
+  await lockFutureRides(transaction, { userId, now });
+  await cancelFutureRides(transaction, { organiserId: userId, now });
+  await leaveFutureRides(transaction, { userId, now });
+  await anonymizeOrganisedRides(transaction, userId);
+}
+
+/** Erases what belongs to an anonymised profile. Safe to repeat. */
+export async function eraseAccountData(transaction, userId) {
+  await lockProfile(transaction, userId);
+  await revokeRiderSessions(transaction, userId);
+  await refreshLeaderboardTotals(transaction, { userId });
+  await deleteFitnessProfiles(transaction, [userId]);
+  await deleteActivitiesOfRider(transaction, userId);
+  await deleteRoutesOfRider(transaction, userId);
+  await eraseRiderChallengeProgress(transaction, userId);
+  await eraseRiderRelationships(transaction, userId);
+  await eraseRiderMessages(transaction, userId);
+  await eraseRiderNotifications(transaction, userId);
+  await eraseRiderResponses(transaction, userId);
+}

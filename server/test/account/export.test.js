@@ -1,0 +1,69 @@
+import { range } from 'd3-array';
+import { expect, it } from 'vitest';
+import { createActivity } from '../factories/activities.js';
+import { createRider } from '../factories/riders.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createFullAccount } from './createFullAccount.js';
+
+setUpTestServer();
+
+async function downloadParts(rider, cursor) {
+  const { content, nextCursor } = (await rider.get('/v1/me/export', { cursor })).body;
+  return nextCursor ? [content, ...(await downloadParts(rider, nextCursor))] : [content];
+}
+
+async function downloadDocument(rider) {
+  return JSON.parse((await downloadParts(rider)).join(''));
+}
+
+it("holds the rider's data from every feature", async () => {
+  const { rider, activity, friendRide } = await createFullAccount();
+
+  expect(await downloadDocument(rider)).toMatchObject({
+    profile: { email: rider.email, displayName: 'Zephyrine', homeTown: { name: 'Kunitachi' } },
+    fitnessProfile: { ridesLast28d: 1 },
+    notificationSettings: { rideMatches: false },
+    activities: [{ trackPolylines: [activity.trackPolyline] }],
+    routes: expect.arrayContaining([expect.objectContaining({ name: 'Commute' })]),
+    organisedRides: { length: 2 },
+    joinedRides: [{ id: friendRide.id }],
+    chatMessages: [{ text: 'My gate code is tangerine' }],
+    friends: [{ displayName: 'Mika' }],
+    blockedRiders: { length: 1 },
+    reports: [{ comment: 'From Zephyrine' }],
+    battles: { length: 2 },
+    badges: [{ points: 50 }],
+    points: expect.arrayContaining([expect.objectContaining({ delta: -10 })]),
+  });
+});
+
+it("holds none of another rider's private data", async () => {
+  const { rider, friend, activity } = await createFullAccount();
+
+  const text = (await downloadParts(friend)).join('');
+
+  const privateTexts = [rider.email, 'Kunitachi', 'tangerine', activity.id];
+  expect(privateTexts.filter(privateText => text.includes(privateText))).toEqual([]);
+});
+
+it.each([
+  [0, 1],
+  [50, 2],
+  [101, 3],
+])('lists each of %i simultaneous activities once, in %i parts', async (count, partCount) => {
+  const rider = await createRider();
+  const distancesKm = range(1, count + 1);
+  await Promise.all(distancesKm.map(distanceKm => createActivity(rider, { distanceKm })));
+
+  const parts = await downloadParts(rider);
+
+  const exportedKm = JSON.parse(parts.join('')).activities.map(({ distanceKm }) => distanceKm);
+  expect(exportedKm.sort((first, second) => first - second)).toEqual(distancesKm);
+  expect(parts).toHaveLength(partCount);
+});
+
+it('refuses a cursor that it did not issue', async () => {
+  const rider = await createRider();
+
+  expect((await rider.get('/v1/me/export', { cursor: 'abc' })).status).toBe(422);
+});
