@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const MAX_BYTECODE_SIZE_BYTES = 7_000_000;
 const FORBIDDEN_DIRECTORIES = ['dev', 'test', 'node_modules/react-native-web'];
+const LICENSES_FILE = 'src/screens/Licenses/generated/licenses.json';
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
 const HERMESC_FILE = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
@@ -22,15 +23,28 @@ function buildBundle(platform, bundleFile) {
   execFileSync('npx', ['react-native', 'bundle', ...options], { stdio: 'inherit' });
 }
 
+function listSourceFiles(bundleFile) {
+  return JSON.parse(readFileSync(`${bundleFile}.map`, 'utf8')).sources;
+}
+
 function assertNoForbiddenModules(bundleFile) {
-  const { sources } = JSON.parse(readFileSync(`${bundleFile}.map`, 'utf8'));
-  const forbiddenSources = sources.filter(source =>
+  const forbiddenSources = listSourceFiles(bundleFile).filter(source =>
     FORBIDDEN_DIRECTORIES.some(directory =>
       path.resolve(source).startsWith(path.resolve(directory) + path.sep),
     ),
   );
   if (forbiddenSources.length > 0) {
     throw new Error(`${bundleFile} contains development modules:\n${forbiddenSources.join('\n')}`);
+  }
+}
+
+function assertPackagesCredited(bundleFile) {
+  const creditedNames = JSON.parse(readFileSync(LICENSES_FILE, 'utf8')).map(({ name }) => name);
+  const uncreditedName = listSourceFiles(bundleFile)
+    .map(source => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1])
+    .find(name => name && !creditedNames.includes(name));
+  if (uncreditedName) {
+    throw new Error(`${LICENSES_FILE} lacks ${uncreditedName}: run "npm run generate:licenses".`);
   }
 }
 
@@ -52,5 +66,6 @@ for (const platform of ['android', 'ios']) {
   const bundleFile = `dist/${platform}/index.bundle`;
   buildBundle(platform, bundleFile);
   assertNoForbiddenModules(bundleFile);
+  assertPackagesCredited(bundleFile);
   compileBytecode(bundleFile);
 }

@@ -1,6 +1,7 @@
 import { version } from '../../package.json';
 import { createSocketPushGateway } from '../../src/data/notifications/createSocketPushGateway';
 import { MapLibreMapView } from '../map/MapLibreMapView';
+import { BrowserAppleSignInButton } from './BrowserAppleSignInButton';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserNotifications } from './createBrowserNotifications';
 import {
@@ -35,6 +36,7 @@ export function createBrowserAdapters({ apiUrl }) {
     socialSignIn,
     notifications: createBrowserNotifications(),
     pushGateway: createSocketPushGateway({ apiUrl, storage, secureStorage }),
+    AppleSignInButton: BrowserAppleSignInButton,
     DatePicker: BrowserDatePicker,
     MapView: MapLibreMapView,
   };

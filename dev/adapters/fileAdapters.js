@@ -25,6 +25,12 @@ export const fileSystem = {
   async writeTemporaryFile({ text }) {
     return URL.createObjectURL(new Blob([text]));
   },
+  async appendToFile({ uri, text }) {
+    const response = await fetch(uri);
+    const blob = new Blob([await response.blob(), text]);
+    URL.revokeObjectURL(uri);
+    return URL.createObjectURL(blob);
+  },
 };
 
 export const share = {

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/dimensions';
+import { useTheme } from '../theme/useTheme';
 import { Column } from './Column';
 import { HexagonBadge } from './HexagonBadge';
 import { Icon } from './Icon';
@@ -15,18 +16,28 @@ export function ListRow({
   value,
   icon,
   leading,
+  badge,
   trailing,
   onPress,
   isDestructive = false,
-  hasChevron = Boolean(onPress) && !trailing && !isDestructive,
+  isBusy = false,
+  disabled = false,
+  hasChevron = Boolean(onPress) && !trailing && !isDestructive && !isBusy && !disabled,
   style,
   ...contentProps
 }) {
+  const { colors } = useTheme();
   const Content = onPress ? Touchable : View;
 
   return (
     <Row style={[styles.row, style]}>
-      <Content onPress={onPress} style={styles.content} {...contentProps}>
+      <Content
+        aria-busy={isBusy}
+        disabled={disabled || isBusy}
+        onPress={onPress}
+        style={styles.content}
+        {...contentProps}
+      >
         {icon && <HexagonBadge icon={icon} size={38} tone={isDestructive ? 'danger' : 'accent'} />}
         {leading}
         <Column gap="none" isFlexible>
@@ -40,6 +51,8 @@ export function ListRow({
             {value}
           </Text>
         )}
+        {badge}
+        {isBusy && <ActivityIndicator aria-hidden color={colors.accent} />}
         {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
       </Content>
       {trailing}

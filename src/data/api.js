@@ -8,6 +8,10 @@ function enhanceDefinition(definition, operationId) {
   const { method, tag } = OPERATIONS[operationId];
   const buildRequest = definition.query;
   definition.query = (args = {}) => ({ ...buildRequest(args), args, tag });
+  // An exported file is written out at once, and can be too large to keep in memory.
+  if (operationId.startsWith('export')) {
+    definition.keepUnusedDataFor = 0;
+  }
   if (method !== 'get') {
     definition.invalidatesTags = (_result, _error, args) =>
       args?.skipsInvalidation

@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, createReducer, isAnyOf } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { accountDataSlice } from './accountDataSlice';
 import { api } from './api';
@@ -8,6 +8,7 @@ import { createIdempotencyKeyRegistry } from './idempotencyKeys';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { createHttpClient } from './sendRequest';
 import {
+  deviceLocaleRead,
   profileReceived,
   selectProfile,
   sessionEnded,
@@ -22,7 +23,6 @@ async function discardOtherVersions(storedState, currentVersion) {
 }
 
 function createReducers({ storage, locale }) {
-  const deviceLocale = locale.getDeviceLocale();
   // With a timeout, a slow read would start from empty state and overwrite what is stored.
   const persistSlice = (slice, options) =>
     persistReducer({ key: slice.name, storage, timeout: 0, ...options }, slice.reducer);
@@ -30,7 +30,9 @@ function createReducers({ storage, locale }) {
   return {
     [api.reducerPath]: api.reducer,
     connectivity: connectivitySlice.reducer,
-    deviceLocale: () => deviceLocale,
+    deviceLocale: createReducer(locale.getDeviceLocale(), builder =>
+      builder.addCase(deviceLocaleRead, (_state, { payload }) => payload),
+    ),
     session: persistSlice(sessionSlice, { version: 1, whitelist: ['profile'] }),
     accountData: persistSlice(accountDataSlice, { version: 1 }),
     // Responses saved under another API contract may lack fields that the screens now read.

@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 
 const initialState = { token: null, profile: null, signOutMessage: null };
 
@@ -23,6 +23,8 @@ export const sessionSlice = createSlice({
 
 export const { sessionStarted, profileReceived, sessionEnded } = sessionSlice.actions;
 export const { selectToken, selectProfile } = sessionSlice.selectors;
+
+export const deviceLocaleRead = createAction('deviceLocale/read');
 
 /** Language and units follow the phone until there is a profile; the time zone always does. */
 export const selectLocale = createSelector(

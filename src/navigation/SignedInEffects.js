@@ -1,5 +1,6 @@
 import { useJoinedRidePrefetch } from '../data/rides/useJoinedRidePrefetch';
 import { useActivitySync } from '../data/useActivitySync';
+import { useTimeZoneSync } from '../data/useTimeZoneSync';
 import { useOpenPendingLink } from './useDeepLinks';
 import { useNotificationEffects } from './useNotificationEffects';
 
@@ -7,6 +8,7 @@ import { useNotificationEffects } from './useNotificationEffects';
 export function SignedInEffects({ pendingLink }) {
   useOpenPendingLink(pendingLink);
   useActivitySync();
+  useTimeZoneSync();
   useJoinedRidePrefetch();
   useNotificationEffects();
 

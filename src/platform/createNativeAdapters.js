@@ -3,6 +3,7 @@ import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { Platform } from 'react-native';
 import { createSocketPushGateway } from '../data/notifications/createSocketPushGateway';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { AppleSignInButton } from './AppleSignInButton';
 import { createNotifications } from './createNotifications';
 import { createSocialSignIn } from './createSocialSignIn';
 import { documentPicker } from './documentPicker';
@@ -36,6 +37,7 @@ export function createNativeAdapters() {
     socialSignIn: createSocialSignIn(configuration),
     notifications: createNotifications(),
     pushGateway: createSocketPushGateway({ apiUrl: configuration.apiUrl, storage, secureStorage }),
+    AppleSignInButton,
     DatePicker: Platform.select({ android: AndroidDatePicker, ios: IosDatePicker }),
     MapView: MapboxMapView,
   };

@@ -1,5 +1,5 @@
 import { byteLength, toByteArray } from 'base64-js';
-import { CachesDirectoryPath, readFile, writeFile } from 'react-native-fs';
+import { appendFile, CachesDirectoryPath, readFile, writeFile } from 'react-native-fs';
 
 // A multiple of 4, so that each slice is valid base64.
 const BASE64_SLICE_LENGTH = 256 * 1024;
@@ -31,5 +31,10 @@ export const fileSystem = {
     const path = `${CachesDirectoryPath}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;
     await writeFile(path, text, 'utf8');
     return `file://${encodeURI(path)}`;
+  },
+  /** Resolves to the uri of the longer file. */
+  async appendToFile({ uri, text }) {
+    await appendFile(convertToPath(uri), text, 'utf8');
+    return uri;
   },
 };

@@ -1,8 +1,9 @@
-import { readFile, writeFile } from 'react-native-fs';
+import { appendFile, readFile, writeFile } from 'react-native-fs';
 import { fileSystem } from './fileSystem';
 
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  appendFile: jest.fn(async () => {}),
   readFile: jest.fn(async () => ''),
   writeFile: jest.fn(async () => {}),
 }));
@@ -46,6 +47,14 @@ it('keeps a file name with path characters inside the cache directory', async ()
   await fileSystem.writeTemporaryFile({ fileName: '../Loop #2.gpx', text: '<gpx/>' });
 
   expect(writeFile).toHaveBeenLastCalledWith('/cache/.._Loop _2.gpx', '<gpx/>', 'utf8');
+});
+
+it('appends to the file that it wrote', async () => {
+  const uri = await fileSystem.writeTemporaryFile({ fileName: 'my data.json', text: '[' });
+
+  await fileSystem.appendToFile({ uri, text: ']' });
+
+  expect(appendFile).toHaveBeenLastCalledWith('/cache/my data.json', ']', 'utf8');
 });
 
 it('returns an encoded URI for the written file', async () => {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Button, View } from 'react-native';
 import { createEmitter } from './createEmitter';
 import { createFakeFileAdapters } from './createFakeFileAdapters';
 import { createFakeNotifications } from './createFakeNotifications';
@@ -47,6 +47,10 @@ function createFakeNetworkStatus() {
   };
 }
 
+function FakeAppleSignInButton({ onPress }) {
+  return <Button title="Continue with Apple" onPress={onPress} />;
+}
+
 function FakeDatePicker(props) {
   return <View {...props} testID="date-picker" />;
 }
@@ -82,6 +86,7 @@ export function createFakeAdapters(overrides) {
     },
     notifications: createFakeNotifications(),
     pushGateway: createFakePushGateway(),
+    AppleSignInButton: FakeAppleSignInButton,
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
     ...overrides,

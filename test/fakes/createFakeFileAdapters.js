@@ -19,6 +19,10 @@ export function createFakeFileAdapters() {
       writeTemporaryFile: jest.fn(
         async ({ fileName, text }) => storeFile({ name: fileName, text }).uri,
       ),
+      appendToFile: jest.fn(async ({ uri, text }) => {
+        bytesByUri.set(uri, Buffer.concat([bytesByUri.get(uri), Buffer.from(text)]));
+        return uri;
+      }),
     },
   };
 }

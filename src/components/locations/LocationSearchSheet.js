@@ -85,14 +85,28 @@ function LocationSearch({ origin, kind, countryCode, onSelect }) {
  * @param {'town'} [props.kind] Restricts the results, as does `countryCode`.
  * @param {(location: object) => void} props.onSelect
  */
-export function LocationSearchSheet({ isVisible, title, onSelect, onClose, ...searchProps }) {
+export function LocationSearchSheet({
+  isVisible,
+  title,
+  footer,
+  onSelect,
+  onClose,
+  ...searchProps
+}) {
   function handleSelect(location) {
     onClose();
     onSelect(location);
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} isScrollable={false} isFullHeight onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      footer={footer}
+      isScrollable={false}
+      isFullHeight
+      onClose={onClose}
+    >
       <LocationSearch onSelect={handleSelect} {...searchProps} />
     </Sheet>
   );

@@ -8,7 +8,7 @@ import { filterOptions } from './filterOptions';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 
-function SearchableOptionList({ options, value = null, onSelect, onClose }) {
+export function SearchableOptionList({ options, value = null, onSelect, onClose }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
 

@@ -1,8 +1,71 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Award from 'lucide-react-native/icons/award';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Upload from 'lucide-react-native/icons/upload';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { NavigationRow } from '../../components/account/NavigationRow';
+import { FitnessSummaryCard } from '../../components/activities/FitnessSummaryCard';
+import { IconButton } from '../../components/IconButton';
+import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/screen/TabScreen';
+import { useUnsyncedActivityCount } from '../../data/activityQueue';
+import { useUnreadCounts } from '../../data/notifications/useUnreadCounts';
+import { useRefetchAll } from '../../data/useRefetchAll';
+import { useProfile } from '../../data/useSession';
+import { ProfileCard } from './ProfileCard';
 
-export function YouScreen() {
-  const { t } = useTranslation();
+export function YouScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const { role } = useProfile();
+  const refetchAll = useRefetchAll();
+  const unsyncedCount = useUnsyncedActivityCount();
+  const friendRequestCount = useUnreadCounts().tabs.you;
 
-  return <TabScreen title={t('tabs.you')} />;
+  const settingsButton = (
+    <IconButton
+      icon={Settings}
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  return (
+    <TabScreen title={t('common:tabs.you')} actions={settingsButton} onRefresh={refetchAll}>
+      <ProfileCard />
+      {role === 'curator' && (
+        <RowGroup>
+          <NavigationRow
+            screenName="Admin"
+            icon={ShieldCheck}
+            title={t('admin.title')}
+            subtitle={t('admin.summary')}
+          />
+        </RowGroup>
+      )}
+      <FitnessSummaryCard />
+      <RowGroup title={t('you.riding')}>
+        <NavigationRow
+          screenName="Activities"
+          icon={Activity}
+          title={t('activities:list.title')}
+          subtitle={unsyncedCount > 0 && t('you.unsynced', { count: unsyncedCount })}
+        />
+        <NavigationRow screenName="Import" icon={Upload} title={t('activities:actions.import')} />
+        <NavigationRow screenName="MyRides" icon={CalendarDays} title={t('rides:myRides.title')} />
+        <NavigationRow screenName="MyRoutes" icon={Route} title={t('routes:myRoutes')} />
+      </RowGroup>
+      <RowGroup title={t('you.community')}>
+        <NavigationRow
+          screenName="Friends"
+          icon={Users}
+          title={t('you.friends')}
+          badgeCount={friendRequestCount}
+        />
+        <NavigationRow screenName="Badges" icon={Award} title={t('you.badges')} />
+      </RowGroup>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { addMatchingActivity } from '../support/rides';
+
+const LONG_NAME = 'Maximiliana Featherstonehaughs';
+
+function pressRow(labelKey) {
+  return ({ page, t }) => page.getByRole('button', { name: t(`account:${labelKey}`) }).click();
+}
+
+async function requestCode({ page, t }, email = `aiko.${randomUUID().slice(0, 4)}@example.com`) {
+  await page.getByRole('textbox').fill(email);
+  await pressRow('signIn.sendCode')({ page, t });
+}
+
+function enterCode(code) {
+  return async ({ page, t }) => {
+    await requestCode({ page, t });
+    await page.getByLabel(t('account:emailCode.label')).fill(code);
+  };
+}
+
+function createNewRider({ createRider }) {
+  return createRider({ area: null, isOnboarded: false });
+}
+
+export const scenarios = [
+  { name: 'sign-in', login: null },
+  { name: 'sign-in-invalid', login: null, steps: context => requestCode(context, 'aiko') },
+  { name: 'sign-in-error', login: null, failing: ['createEmailCode'], steps: requestCode },
+  {
+    name: 'sign-in-busy',
+    login: null,
+    loading: ['createSession'],
+    steps: pressRow('signIn.google'),
+  },
+  { name: 'sign-in-offline', login: null, isOffline: true },
+  { name: 'code', login: null, steps: enterCode('482') },
+  { name: 'code-busy', login: null, loading: ['createSession'], steps: enterCode('482913') },
+  { name: 'code-wrong', login: null, steps: enterCode('482913') },
+  { name: 'onboarding', login: createNewRider },
+  { name: 'onboarding-area', login: createNewRider, steps: pressRow('region.area_JP') },
+  { name: 'onboarding-rides', login: createNewRider, screen: 'OnboardingRides' },
+  {
+    name: 'onboarding-ready',
+    screen: 'OnboardingRides',
+    login: async fixtures => {
+      const rider = await createNewRider(fixtures);
+      await addMatchingActivity(rider);
+      return rider;
+    },
+  },
+  { name: 'you', screen: 'You' },
+  { name: 'you-curator', screen: 'You', login: 'curator', isFullHeight: true },
+  {
+    name: 'you-new',
+    screen: 'You',
+    login: ({ createRider }) => createRider({ displayName: LONG_NAME }),
+  },
+  { name: 'admin', screen: 'Admin', login: 'curator' },
+  { name: 'settings', screen: 'Settings', isFullHeight: true },
+  { name: 'settings-offline', screen: 'Settings', isOffline: true },
+  { name: 'settings-name', screen: 'Settings', steps: pressRow('name.change') },
+  { name: 'settings-town', screen: 'Settings', steps: pressRow('region.homeTown') },
+  {
+    name: 'settings-country-loading',
+    screen: 'Settings',
+    loading: ['listCountries'],
+    steps: pressRow('region.country'),
+  },
+  {
+    name: 'settings-exporting',
+    screen: 'Settings',
+    loading: ['exportAccountData'],
+    steps: pressRow('export.title'),
+  },
+  { name: 'about', screen: 'About', isFullHeight: true },
+  {
+    name: 'licenses',
+    screen: 'Licenses',
+    steps: ({ page }) => page.getByText('@babel/runtime').click(),
+  },
+  { name: 'delete', screen: 'DeleteAccount' },
+  { name: 'delete-confirm', screen: 'DeleteAccount', steps: pressRow('deletion.action') },
+];

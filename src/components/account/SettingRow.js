@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { api } from '../../data/api';
+import { useIsOffline } from '../../data/useIsOffline';
+import { useWrite } from '../../data/useWrite';
+import { ListRow } from '../ListRow';
+
+/**
+ * A row that shows a profile setting and opens a sheet to change it.
+ *
+ * @param {object} props
+ * @param {(sheetProps: {isVisible, title, onClose}, saveChanges: Function) => object} props.renderSheet
+ *   `saveChanges` takes fields of PATCH /v1/me.
+ */
+export function SettingRow({ title, renderSheet, ...rowProps }) {
+  const isOffline = useIsOffline();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        disabled={isOffline}
+        isBusy={isLoading}
+        onPress={openSheet}
+        {...rowProps}
+      />
+      {renderSheet(
+        { isVisible: isSheetVisible, title, onClose: () => setIsSheetVisible(false) },
+        changes => updateProfile({ body: changes }),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { AppleButton } from '@invertase/react-native-apple-authentication';
+import { SOCIAL_BUTTON_HEIGHT } from '../components/account/SocialButton';
+
+/** iOS draws this button, with Apple's own logo and translations. */
+export function AppleSignInButton({ onPress }) {
+  return (
+    <AppleButton
+      buttonStyle={AppleButton.Style.WHITE}
+      buttonType={AppleButton.Type.CONTINUE}
+      cornerRadius={SOCIAL_BUTTON_HEIGHT / 2}
+      onPress={onPress}
+      style={{ height: SOCIAL_BUTTON_HEIGHT }}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Swords from 'lucide-react-native/icons/swords';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { HexagonBadge } from '../../components/HexagonBadge';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/useToast';
+import { api } from '../../data/api';
+import { useSession } from '../../data/useSession';
+import { useWrite } from '../../data/useWrite';
+
+const CONSEQUENCES = [
+  { key: 'data', icon: Trash, tone: 'danger' },
+  { key: 'rides', icon: CalendarX, tone: 'warning' },
+  { key: 'battles', icon: Swords, tone: 'warning' },
+  { key: 'history', icon: EyeOff, tone: 'neutral' },
+];
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation('account');
+  const offlineReason = useOfflineReason();
+  const { eraseLocalAccount } = useSession();
+  const { showToast } = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [deleteAccount, { isLoading, error }] = useWrite(api.endpoints.deleteAccount, {
+    showsErrorToast: false,
+    onSuccess: handleDeleted,
+  });
+
+  function handleDeleted() {
+    showToast(t('deletion.done'));
+    return eraseLocalAccount();
+  }
+
+  const footer = (
+    <Button
+      variant="danger"
+      label={t('deletion.action')}
+      disabledReason={offlineReason}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
+  return (
+    <StackScreen title={t('deletion.title')} footer={footer}>
+      <Column gap="xs">
+        <Text variant="heading" role="heading">
+          {t('deletion.headline')}
+        </Text>
+        <Text color="textSecondary">{t('deletion.message')}</Text>
+      </Column>
+      <RowGroup>
+        {CONSEQUENCES.map(({ key, icon, tone }) => (
+          <ListRow
+            key={key}
+            leading={<HexagonBadge icon={icon} tone={tone} size={38} />}
+            title={t(`deletion.${key}.title`)}
+            subtitle={t(`deletion.${key}.description`)}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        <ExportDataRow />
+      </RowGroup>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage')}
+        confirmLabel={t('deletion.confirm')}
+        cancelLabel={t('deletion.cancel')}
+        isDestructive
+        isBusy={isLoading}
+        disabledReason={offlineReason}
+        error={error}
+        onConfirm={() => deleteAccount({ skipsInvalidation: true })}
+        onClose={() => setIsConfirming(false)}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { Text } from '../../components/Text';
+import { useSignIn } from '../../data/useSignIn';
+import { HeroScope } from '../../theme/ThemeProvider';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { ResendCodeButton } from './ResendCodeButton';
+
+export function EmailCodeScreen({ route }) {
+  const { t } = useTranslation('account');
+  const [code, setCode] = useState('');
+  const [submitCredentials, { isLoading, error, reset }] = useSignIn({ showsErrorToast: false });
+
+  const { email } = route.params;
+  const isCodeInvalid = error?.code === 'INVALID_CODE';
+
+  async function submitCode(completeCode) {
+    const result = await submitCredentials({ provider: 'email', email, code: completeCode });
+    if (result.error?.code === 'INVALID_CODE') {
+      setCode('');
+    }
+  }
+
+  function changeCode(nextCode) {
+    // A read-only input would close the keyboard, so input is ignored instead.
+    if (isLoading) {
+      return;
+    }
+    reset();
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) {
+      submitCode(nextCode);
+    }
+  }
+
+  return (
+    <HeroScope>
+      <StackScreen>
+        <Column gap="xl">
+          <Column gap="sm">
+            <Text variant="title" role="heading">
+              {t('emailCode.title')}
+            </Text>
+            <Text color="textSecondary">{t('emailCode.message', { email })}</Text>
+          </Column>
+          <CodeInput
+            code={code}
+            error={isCodeInvalid ? error.message : undefined}
+            onChange={changeCode}
+          />
+        </Column>
+        {!isCodeInvalid && <ErrorNotice error={error} onRetry={() => submitCode(code)} />}
+        {isLoading ? (
+          <Button variant="ghost" label={t('emailCode.checking')} isBusy />
+        ) : (
+          <Text variant="secondary">{t('emailCode.hint')}</Text>
+        )}
+        <ResendCodeButton email={email} onSent={() => changeCode('')} />
+      </StackScreen>
+    </HeroScope>
+  );
+}

@@ -1,0 +1,58 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/HeroCard';
+import { Notice } from '../../components/Notice';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useGetFitnessProfileQuery } from '../../data/api';
+import { OnboardingStep } from './OnboardingStep';
+import { useFinishOnboarding } from './useFinishOnboarding';
+
+export function OnboardingRidesScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const offlineReason = useOfflineReason();
+  const { data: fitnessProfile } = useGetFitnessProfileQuery();
+  const { finishOnboarding, isFinishing } = useFinishOnboarding();
+
+  const hasRides = Boolean(fitnessProfile?.ftpProxySpeedKmh);
+
+  const footer = (
+    <Button
+      variant={hasRides ? 'primary' : 'secondary'}
+      label={t(hasRides ? 'onboarding.finish' : 'onboarding.later')}
+      isBusy={isFinishing}
+      disabledReason={offlineReason}
+      onPress={finishOnboarding}
+    />
+  );
+  return (
+    <OnboardingStep
+      stepNumber={2}
+      title={t(hasRides ? 'onboarding.readyTitle' : 'onboarding.ridesTitle')}
+      footer={footer}
+      onBack={() => navigation.goBack()}
+    >
+      {hasRides ? (
+        <HeroCard>
+          <FitnessHeadline profile={fitnessProfile} />
+          <Button
+            variant="secondary"
+            icon={Upload}
+            label={t('onboarding.importMore')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </HeroCard>
+      ) : (
+        <AddRidesEmptyState
+          variant="hero"
+          title={t('onboarding.importTitle')}
+          message={t('onboarding.importMessage')}
+        />
+      )}
+      <Notice icon={Lock} message={t('onboarding.privacy')} />
+    </OnboardingStep>
+  );
+}

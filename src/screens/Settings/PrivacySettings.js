@@ -1,0 +1,33 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Eye from 'lucide-react-native/icons/eye';
+import { useTranslation } from 'react-i18next';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
+import { NavigationRow } from '../../components/account/NavigationRow';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { api } from '../../data/api';
+import { useIsOffline } from '../../data/useIsOffline';
+import { useProfile } from '../../data/useSession';
+import { useWrite } from '../../data/useWrite';
+
+export function PrivacySettings() {
+  const { t } = useTranslation('account');
+  const profile = useProfile();
+  const isOffline = useIsOffline();
+  const [updateProfile, { isLoading, originalArgs }] = useWrite(api.endpoints.updateProfile);
+
+  return (
+    <RowGroup title={t('settings.privacy')}>
+      <SwitchRow
+        icon={Eye}
+        title={t('settings.discoverable.title')}
+        subtitle={t('settings.discoverable.description')}
+        value={(isLoading ? originalArgs.body : profile).isDiscoverable}
+        isDisabled={isOffline}
+        onChange={isDiscoverable => updateProfile({ body: { isDiscoverable } })}
+      />
+      <NavigationRow screenName="BlockedRiders" icon={Ban} title={t('settings.blockedRiders')} />
+      <ExportDataRow />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,54 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useUnsyncedActivityCount } from '../../data/activityQueue';
+import { useAccountValue } from '../../data/useAccountValue';
+import { useSession } from '../../data/useSession';
+
+/** Signing out erases what exists only on this phone, so it asks first when there is any. */
+export function SignOutRow() {
+  const { t } = useTranslation('account');
+  const { signOut } = useSession();
+  const unsyncedCount = useUnsyncedActivityCount();
+  const [rideDraft] = useAccountValue('rideDraft');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  const hasLocalData = unsyncedCount > 0 || rideDraft !== null;
+
+  function startSignOut() {
+    setIsConfirming(false);
+    setIsSigningOut(true);
+    signOut();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={LogOut}
+        title={t('signOut.action')}
+        hasChevron={false}
+        isBusy={isSigningOut}
+        onPress={hasLocalData ? () => setIsConfirming(true) : startSignOut}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.confirm')}
+        cancelLabel={t('signOut.cancel')}
+        isDestructive
+        onConfirm={startSignOut}
+        onClose={() => setIsConfirming(false)}
+      >
+        {unsyncedCount > 0 && (
+          <Notice tone="warning" message={t('signOut.unsynced', { count: unsyncedCount })} />
+        )}
+        {rideDraft && <Notice tone="warning" message={t('signOut.draft')} />}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/form/FormTextField';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { api } from '../../data/api';
+import { useWrite } from '../../data/useWrite';
+
+// NFKC turns the full-width characters of a Japanese keyboard into ASCII.
+const formSchema = z.object({
+  email: z
+    .string()
+    .normalize('NFKC')
+    .trim()
+    .pipe(z.email({ pattern: z.regexes.html5Email })),
+});
+
+export function EmailForm() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const offlineReason = useOfflineReason();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '' },
+  });
+  const [createEmailCode, { isLoading, error }] = useWrite(api.endpoints.createEmailCode, {
+    showsErrorToast: false,
+    onSuccess: (_data, { body }) => navigation.navigate('EmailCode', body),
+  });
+
+  const submitForm = handleSubmit(body => createEmailCode({ body }));
+
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('signIn.email')}
+        isLabelHidden
+        placeholder={t('signIn.email')}
+        icon={Mail}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        label={t('signIn.sendCode')}
+        isBusy={isLoading}
+        disabledReason={offlineReason}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../components/Row';
+import { TextAction } from '../../components/TextAction';
+import { useOpenUrl } from '../../components/useOpenUrl';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+
+export function LegalLinks() {
+  const { t } = useTranslation('account');
+  const { termsUrl, privacyUrl } = usePlatformAdapters().configuration;
+  const openUrl = useOpenUrl();
+
+  return (
+    <Row justify="center" gap="xxl" style={styles.row}>
+      <TextAction
+        label={t('links.terms')}
+        color="textSecondary"
+        onPress={() => openUrl(termsUrl)}
+      />
+      <TextAction
+        label={t('links.privacy')}
+        color="textSecondary"
+        onPress={() => openUrl(privacyUrl)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { Divider } from '../../components/Divider';
+import { HexagonBadge } from '../../components/HexagonBadge';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Statistic } from '../../components/Statistic';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { usePointsBalance } from '../../data/usePointsBalance';
+import { useProfile } from '../../data/useSession';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+
+const AVATAR_SIZE = 52;
+
+export function ProfileCard() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { formatNumber } = useFormatters();
+  const { id, displayName, areaName, countryName, pointsEarnedTotal } = useProfile();
+  const pointsBalance = usePointsBalance();
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={displayName} userId={id} size={AVATAR_SIZE} />
+        <Column gap="none" isFlexible>
+          <Text variant="subheading">{displayName}</Text>
+          <Text variant="secondary">{joinFacts([areaName, countryName])}</Text>
+        </Column>
+      </Row>
+      <Divider />
+      <Touchable onPress={() => navigation.navigate('PointsHistory')}>
+        <Row gap="md">
+          <HexagonBadge icon={Zap} tone="points" size={AVATAR_SIZE} />
+          <Statistic
+            label={t('you.pointsBalance')}
+            value={formatNumber(pointsBalance)}
+            style={styles.statistic}
+          />
+          <Statistic
+            label={t('you.pointsEarned')}
+            value={formatNumber(pointsEarnedTotal)}
+            style={styles.statistic}
+          />
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </Row>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistic: { flexGrow: 1, flexShrink: 1 },
+});
