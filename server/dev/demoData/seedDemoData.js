@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { runStepOnce } from '../runStepOnce.js';
 import { seedActivities } from './activities.js';
+import { seedBattles } from './battles.js';
 import { seedChallenges } from './challenges.js';
 import { seedChats } from './chats.js';
 import { seedFriendships } from './friendships.js';
@@ -21,6 +22,7 @@ const STEPS = [
   seedRides,
   seedChats,
   seedChallenges,
+  seedBattles,
   seedReports,
 ];
 

@@ -2,12 +2,14 @@ import sql, { empty } from 'sql-template-tag';
 import { buildRivalIdExpression } from './battleRepository.js';
 
 /** Ledger entries, newest first, each with what it refers to. */
-export function listPointsEntries(database, { userId, cursor, rowCount }) {
+export function listPointsEntries(database, { userId, language, cursor, rowCount }) {
   return database.queryRows(sql`
     SELECT points_ledger.id, sequence_number, delta, reason, ref_id, earned_points, at,
            battles.metric, battles.status, battles.winner_id, battles.expires_at, battles.closed_at,
-           rivals.display_name AS rival_name, NULL AS challenge_title
+           rivals.display_name AS rival_name,
+           ${language === 'ja' ? sql`COALESCE(title_ja, title)` : sql`title`} AS challenge_title
     FROM points_ledger
+    LEFT JOIN challenges ON challenges.id = ref_id
     LEFT JOIN battles ON battles.id = ref_id
     LEFT JOIN profiles AS rivals
       ON rivals.id = ${buildRivalIdExpression(userId)} AND rivals.deleted_at IS NULL

@@ -31,9 +31,9 @@ export const pointsOperations = [
     summary: "List every change of the rider's balance, newest first",
     query: pointsHistoryQuerySchema,
     response: pointsHistorySchema,
-    async handle({ database, user, query, now }) {
+    async handle({ database, user, query, language, now }) {
       const settledUser = await closeDueBattles(database, { user, now });
-      return getPointsHistory(database, { user: settledUser, query });
+      return getPointsHistory(database, { user: settledUser, query, language });
     },
   }),
 ];

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { insertLedgerEntry } from '../../src/repositories/ledgerRepository.js';
 import { payBattleWin } from '../../src/services/points/ledger.js';
+import { createActivity } from '../factories/activities.js';
 import {
   awardPoints,
   createActiveBattle,
@@ -12,6 +13,7 @@ import {
   getBalance,
   logDistances,
 } from '../factories/battles.js';
+import { createChallenge } from '../factories/challenges.js';
 import { createRider } from '../factories/riders.js';
 import { setTime } from '../support/clock.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
@@ -69,6 +71,19 @@ describe('GET /v1/me/points', () => {
         { reason: 'challenge', delta: 50, battle: null },
       ],
     });
+  });
+
+  it.each([
+    ['en', 'Fifty'],
+    ['ja', '五十'],
+  ])('names the challenge behind an award in the language %s', async (language, expectedTitle) => {
+    await createChallenge({ title: 'Fifty', titleJa: '五十', target: 50 });
+    const rider = await createRider({ language });
+    await createActivity(rider, { distanceKm: 50 });
+
+    const response = await rider.get('/v1/me/points');
+
+    expect(response.body.items).toMatchObject([{ challengeTitle: expectedTitle }]);
   });
 
   it('counts as held only the stakes that the rider has put up', async () => {

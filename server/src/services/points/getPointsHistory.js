@@ -29,9 +29,9 @@ async function sumHeldPoints(database, userId) {
   return sumBy(stakedBattles, battle => battle.stake);
 }
 
-export async function getPointsHistory(database, { user, query: { cursor, limit } }) {
+export async function getPointsHistory(database, { user, query: { cursor, limit }, language }) {
   const [rows, pointsHeld] = await Promise.all([
-    listPointsEntries(database, { userId: user.id, cursor, rowCount: limit + 1 }),
+    listPointsEntries(database, { userId: user.id, language, cursor, rowCount: limit + 1 }),
     sumHeldPoints(database, user.id),
   ]);
   const page = buildPage(rows, {

@@ -1,0 +1,81 @@
+import { createBattle, createRivals, endBattle, logDistance } from '../support/battles';
+
+const BATTLES = { screen: 'Compete', params: { section: 'battles' } };
+const LEADERBOARD = { screen: 'Compete', params: { section: 'leaderboard' } };
+const LONG_NAME = 'Maximiliana Featherstonehaughs';
+
+function pressControl(role, textKey) {
+  return ({ page, t }) =>
+    page.getByRole(role, { name: t(`battles:${textKey}`), exact: true }).click();
+}
+
+function openBattle(section, isMatch = () => true) {
+  async function findParams({ rider }) {
+    const { items } = await rider.get('/v1/battles', { section });
+    return { battleId: items.find(isMatch).id };
+  }
+  return { screen: 'BattleDetail', params: findParams };
+}
+
+/** Without `distancesKm`, the invitation is never answered. */
+function openEndedBattle(distancesKm) {
+  async function signInCreator(fixtures) {
+    const { creator, opponent } = await createRivals(fixtures, { opponentName: LONG_NAME });
+    const battleId = await createBattle({ creator, opponent });
+    if (distancesKm) {
+      await opponent.post(`/v1/battles/${battleId}/accept`);
+      await logDistance(creator, distancesKm[0]);
+      await logDistance(opponent, distancesKm[1]);
+    }
+    await endBattle(fixtures.backend, battleId);
+    return creator;
+  }
+  return { login: signInCreator, ...openBattle('finished') };
+}
+
+async function signInShortInvitee(fixtures) {
+  const rivals = await createRivals(fixtures, { opponentPoints: 18 });
+  await createBattle(rivals);
+  return rivals.opponent;
+}
+
+export const scenarios = [
+  { name: 'list-pending', ...BATTLES },
+  { name: 'list-active', ...BATTLES, steps: pressControl('tab', 'lists.active.tab') },
+  { name: 'list-finished', ...BATTLES, steps: pressControl('tab', 'lists.finished.tab') },
+  { name: 'list-empty', ...BATTLES, login: 'new' },
+  { name: 'list-loading', ...BATTLES, loading: ['listBattles'] },
+  { name: 'detail-active', ...openBattle('active') },
+  {
+    name: 'detail-time',
+    ...openBattle('active', battle => battle.metric === 'time'),
+    isFullHeight: true,
+  },
+  { name: 'detail-invited', ...openBattle('pending', battle => battle.canDecline) },
+  { name: 'detail-waiting', ...openBattle('pending', battle => battle.canCancel) },
+  {
+    name: 'detail-cancel',
+    ...openBattle('pending', battle => battle.canCancel),
+    steps: pressControl('button', 'cancel.action'),
+  },
+  { name: 'detail-shortfall', ...openBattle('pending'), login: signInShortInvitee },
+  { name: 'detail-won', ...openEndedBattle([80, 60]) },
+  { name: 'detail-lost', ...openEndedBattle([42, 60]) },
+  { name: 'detail-tied', ...openEndedBattle([60, 60]) },
+  { name: 'detail-expired', ...openEndedBattle() },
+  {
+    name: 'detail-offline',
+    ...openBattle('pending', battle => battle.canDecline),
+    isOffline: true,
+  },
+  { name: 'detail-loading', ...openBattle('active'), loading: ['getBattle'] },
+  { name: 'detail-error', ...openBattle('active'), failing: ['getBattle'] },
+  { name: 'new', screen: 'NewBattle', steps: ({ page }) => page.getByRole('radio').nth(1).click() },
+  { name: 'new-no-friends', screen: 'NewBattle', login: 'new' },
+  { name: 'leaderboard-friends', ...LEADERBOARD },
+  { name: 'leaderboard-all', ...LEADERBOARD, steps: pressControl('tab', 'leaderboard.scopes.all') },
+  { name: 'leaderboard-empty', ...LEADERBOARD, login: 'new' },
+  { name: 'leaderboard-loading', ...LEADERBOARD, loading: ['getLeaderboard'] },
+  { name: 'points', screen: 'PointsHistory' },
+  { name: 'points-empty', screen: 'PointsHistory', login: 'new' },
+];

@@ -1,0 +1,73 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { BATTLE_ID, buildBattle, MIKA_ID } from '../../../test/factories/battles';
+import { renderScreen } from '../../../test/renderScreen';
+import { NewBattleScreen } from './NewBattleScreen';
+
+const FRIENDS = [{ displayName: 'Kenji' }, { userId: MIKA_ID, displayName: 'Mika' }];
+
+function renderNewBattle({ friends = FRIENDS, pointsBalance = 50, params } = {}) {
+  apiServer.respond('listFriends', { items: friends });
+  return renderScreen(NewBattleScreen, { params, profile: { pointsBalance } });
+}
+
+async function pressSend() {
+  await userEvent.press(await screen.findByRole('button', { name: 'Send invitation' }));
+}
+
+async function submitAndGetBody() {
+  await pressSend();
+  await waitFor(() => expect(apiServer.listRequests('createBattle')).toHaveLength(1));
+  return apiServer.listRequests('createBattle')[0].body;
+}
+
+describe('NewBattleScreen', () => {
+  it('shows the balance that will remain', async () => {
+    await renderNewBattle();
+
+    fireEvent.changeText(await screen.findByLabelText('Stake'), '35');
+
+    expect(await screen.findByText('15 pts')).toBeOnTheScreen();
+  });
+
+  it('sends the chosen friend and metric', async () => {
+    await renderNewBattle();
+
+    await userEvent.press(await screen.findByRole('radio', { name: /Mika/ }));
+    await userEvent.press(screen.getByRole('tab', { name: 'Climbing' }));
+
+    expect(await submitAndGetBody()).toMatchObject({ opponentId: MIKA_ID, metric: 'elevation' });
+  });
+
+  it('asks for a friend before sending', async () => {
+    await renderNewBattle();
+
+    await pressSend();
+
+    expect(await screen.findByText('Choose a friend')).toBeOnTheScreen();
+  });
+
+  it("repeats a battle's terms in a rematch, within the balance", async () => {
+    apiServer.respond(
+      'getBattle',
+      buildBattle({ metric: 'time', stake: 80, isRecordedOnly: true }),
+    );
+    await renderNewBattle({ params: { rematchBattleId: BATTLE_ID } });
+
+    expect(await submitAndGetBody()).toMatchObject({
+      opponentId: MIKA_ID,
+      metric: 'time',
+      stake: 50,
+      isRecordedOnly: true,
+    });
+  });
+
+  it.each([
+    ['Find friends', { friends: [] }],
+    ['See challenges', { pointsBalance: 0 }],
+  ])('offers "%s" to a rider with %o', async (expectedAction, options) => {
+    await renderNewBattle(options);
+
+    expect(await screen.findByRole('button', { name: expectedAction })).toBeOnTheScreen();
+  });
+});
