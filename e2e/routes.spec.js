@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { gpx as convertGpxToGeoJson } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import { decodeRouteFile } from '../src/activityFiles/decodeRouteFile';
-import { restartApp } from './support/appControls';
 import { expect, test } from './support/fixtures';
 
 async function findCuratedRoute(rider, name) {
@@ -25,9 +24,11 @@ test('curated routes are unavailable in the US, and load after switching to JP',
   await page.getByRole('tab', { name: 'Routes' }).click();
   await expect(page.getByRole('heading', { name: 'Not available in your region' })).toBeVisible();
 
-  await rider.patch('/v1/me', { countryCode: 'JP' });
-  await restartApp(page);
-  await page.getByRole('tab', { name: 'Routes' }).click();
+  await page.getByRole('button', { name: 'Change region' }).click();
+  await page.getByRole('button', { name: /^Country/ }).click();
+  await page.getByPlaceholder('Search').fill('Japan');
+  await page.getByRole('radio', { name: 'Japan' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByRole('button', { name: 'Shimanami Kaido' })).toBeVisible();
 });
