@@ -1,16 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+function subscribeToKeyboard(listener) {
+  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(eventName =>
+    Keyboard.addListener(eventName, listener),
+  );
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
 export function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }

@@ -11,7 +11,7 @@ import { EmailForm } from './EmailForm';
 import { LegalLinks } from './LegalLinks';
 import { SignInHero } from './SignInHero';
 import { SocialSignInButtons } from './SocialSignInButtons';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 
 export function SignInScreen() {
   const { signOutMessage } = useSession();
