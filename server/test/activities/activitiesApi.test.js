@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import {
   buildRecordingBody,
@@ -7,7 +8,7 @@ import {
 } from '../factories/activities.js';
 import { createCurator, createRider } from '../factories/riders.js';
 import { getTimeFromNow } from '../support/clock.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -165,6 +166,13 @@ describe('recordings', () => {
 
     expect(response.body.code).toBe(code);
     expect((await rider.get('/v1/activities')).body.items).toEqual([]);
+  });
+
+  it('stores no track for an account that was deleted during the upload', async () => {
+    const rider = await createRider();
+    await testServer.database.executeStatement(sql`UPDATE profiles SET deleted_at = ${new Date()}`);
+
+    await expect(createRecordedActivity(rider)).rejects.toMatchObject({ status: 401 });
   });
 
   it('refuses columns of unequal length', async () => {

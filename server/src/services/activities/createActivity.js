@@ -12,7 +12,10 @@ const DUPLICATE_OVERLAP_RATIO = 0.8;
 export async function createActivity(transaction, { user, input, now }) {
   const newActivity = buildActivity({ user, input, now });
   // Taken before the duplicate check, so that of two concurrent uploads one sees the other.
-  await lockProfile(transaction, user.id);
+  const { deletedAt } = await lockProfile(transaction, user.id);
+  if (deletedAt) {
+    throw new HttpError(401, 'UNAUTHENTICATED');
+  }
   if (input.source !== 'manual' && (await isDuplicateRecording(transaction, newActivity))) {
     throw new HttpError(409, 'DUPLICATE_ACTIVITY');
   }

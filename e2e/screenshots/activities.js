@@ -1,0 +1,96 @@
+import { chooseFiles, createFile, createRideFile, enterRide } from '../support/activityControls';
+import { openScreen, setOffline } from '../support/appControls';
+
+const createNewRider = ({ createRider }) => createRider();
+
+function createParamsFinder(source) {
+  return async ({ rider }) => {
+    const { items } = await rider.get('/v1/activities', { limit: 100 });
+    return { activityId: items.find(activity => activity.source === source).id };
+  };
+}
+
+function importMixedFiles({ page, t }) {
+  const files = [
+    createFile('Evening_Ride_2026-12-20_export_from_bike_computer.gpx', '<gpx><trk>'),
+    createRideFile('Morning_Ride.gpx', 2),
+    createRideFile('Morning_Ride (1).gpx', 2),
+    createRideFile('Sunday_Ride.gpx', 5),
+  ];
+  return chooseFiles(page, files, t('activities:import.chooseFiles'));
+}
+
+async function queueRide({ page, t }, distance) {
+  await openScreen(page, 'ManualActivity');
+  await setOffline(page, true);
+  await enterRide(page, { distance, hours: '2' }, t);
+  await page.getByText(t('activities:queue.waiting')).waitFor();
+}
+
+export const scenarios = [
+  { name: 'list', screen: 'Activities' },
+  { name: 'list-empty', screen: 'Activities', login: 'new' },
+  { name: 'list-loading', screen: 'Activities', loading: ['listActivities'] },
+  { name: 'list-error', screen: 'Activities', failing: ['listActivities'] },
+  {
+    name: 'list-queue',
+    screen: 'Activities',
+    steps: async ({ page, t }) => {
+      await queueRide({ page, t }, '420');
+      await setOffline(page, false);
+      await page.getByText(t('activities:queue.refused')).waitFor();
+      await queueRide({ page, t }, '52');
+    },
+  },
+  {
+    name: 'detail',
+    screen: 'ActivityDetail',
+    params: createParamsFinder('fit'),
+    isFullHeight: true,
+  },
+  { name: 'detail-manual', screen: 'ActivityDetail', params: createParamsFinder('manual') },
+  {
+    name: 'detail-offline',
+    screen: 'ActivityDetail',
+    params: createParamsFinder('fit'),
+    isOffline: true,
+  },
+  {
+    name: 'detail-delete',
+    screen: 'ActivityDetail',
+    params: createParamsFinder('manual'),
+    steps: ({ page, t }) => page.getByText(t('activities:detail.delete')).click(),
+  },
+  { name: 'import', screen: 'Import', isFullHeight: true },
+  {
+    name: 'import-running',
+    screen: 'Import',
+    loading: ['createActivity'],
+    steps: importMixedFiles,
+  },
+  {
+    name: 'import-result',
+    screen: 'Import',
+    login: createNewRider,
+    isFullHeight: true,
+    steps: async ({ page, t }) => {
+      await importMixedFiles({ page, t });
+      await page.getByRole('button', { name: t('actions.done') }).waitFor();
+    },
+  },
+  { name: 'manual', screen: 'ManualActivity' },
+  {
+    name: 'manual-invalid',
+    screen: 'ManualActivity',
+    steps: ({ page, t }) => enterRide(page, { distance: '600', hours: '' }, t),
+  },
+  {
+    name: 'manual-refused',
+    screen: 'ManualActivity',
+    steps: ({ page, t }) => enterRide(page, { distance: '420', hours: '2' }, t),
+  },
+  { name: 'fitness', screen: 'Fitness', isFullHeight: true },
+  { name: 'fitness-eased', screen: 'Fitness', login: 'returning', isFullHeight: true },
+  { name: 'fitness-empty', screen: 'Fitness', login: 'new' },
+  { name: 'fitness-loading', screen: 'Fitness', loading: ['getFitnessProfile'] },
+];
