@@ -86,6 +86,7 @@ test('a ride entered offline waits through a restart, and syncs at the next onli
 
   await setOffline(page, false);
   await restartApp(page);
+  await openScreen(page, 'Activities');
 
   await expect(page.getByRole('button', { name: /52.0\skm/ })).toBeVisible();
   expect(await listDistancesKm(rider)).toEqual([52]);
