@@ -36,6 +36,10 @@ export const scenarios = [
   },
   { ...FRIENDS, name: 'similar', params: { section: 'similar' } },
   { ...FRIENDS, name: 'similar-empty', params: { section: 'similar' }, login: createNewRider },
+  {
+    name: 'similar-on-home',
+    steps: ({ page, t }) => page.getByText(t('friends:similar.title')).scrollIntoViewIfNeeded(),
+  },
   { ...FRIENDS, name: 'search', steps: searchByName('da') },
   { ...FRIENDS, name: 'search-empty', steps: searchByName('Zebedee') },
   { ...FRIEND_PAGE, name: 'rider-friend', isFullHeight: true },

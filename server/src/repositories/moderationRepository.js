@@ -9,10 +9,18 @@ export function updateSuspension(transaction, { userId, suspendedAt }) {
   `);
 }
 
-/** Latest first. */
+/** Latest first. A name that the suspension reset is given as reported, so a curator can find it. */
 export function listSuspendedProfiles(database, { cursor, rowCount }) {
   return database.queryRows(sql`
-    SELECT id AS user_id, display_name, suspended_at
+    SELECT id AS user_id, suspended_at,
+           COALESCE(
+             (
+               SELECT min(content)
+               FROM reports
+               WHERE author_id = profiles.id AND subject_type = 'rider' AND resolved_at = suspended_at
+             ),
+             display_name
+           ) AS display_name
     FROM profiles
     WHERE suspended_at IS NOT NULL
       AND deleted_at IS NULL

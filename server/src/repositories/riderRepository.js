@@ -73,11 +73,9 @@ export function listRequestRows(database, { userId, direction, cursor, rowCount 
 /** The rides that both riders joined, latest first, each with `totalCount`. */
 export function listCommonRides(database, { userId, riderId, rowCount }) {
   return database.queryRows(sql`
-    SELECT common_rides.id, title, start_at, time_zone, common_rides.distance_km, total_count,
-           routes.thumbnail_polyline
+    SELECT common_rides.id, title, start_at, time_zone, total_count, routes.thumbnail_polyline
     FROM (
-      SELECT rides.id, title, start_at, time_zone, distance_km, route_id,
-             count(*) OVER () AS total_count
+      SELECT rides.id, title, start_at, time_zone, route_id, count(*) OVER () AS total_count
       FROM ride_participants AS viewer
       JOIN ride_participants AS other ON other.ride_id = viewer.ride_id
       JOIN rides ON rides.id = viewer.ride_id

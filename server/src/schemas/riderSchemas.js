@@ -41,7 +41,6 @@ const commonRideSchema = z
     title: z.string(),
     startAt: timestampSchema,
     timeZone: z.string(),
-    distanceKm: z.number(),
     thumbnailPolyline: z.string(),
   })
   .meta({ id: 'CommonRide' });

@@ -110,13 +110,13 @@ describe('suspending', () => {
     expect(await listLeaderboardPoints()).toEqual([]);
   });
 
-  it('lists the account for curators', async () => {
+  it('lists the account for curators under its reported name', async () => {
     const rider = await createSuspendedRider();
     const curator = await createCurator();
 
     const { body } = await curator.get('/v1/admin/suspended-riders');
 
-    expect(body.items).toMatchObject([{ userId: rider.id }]);
+    expect(body.items).toMatchObject([{ userId: rider.id, displayName: 'Mika' }]);
   });
 
   it("refuses a curator's account, and leaves the report open", async () => {

@@ -31,7 +31,7 @@ const SECTIONS = {
   suspended: { endpoint: listSuspensions, renderItem: renderSuspension },
 };
 
-function SectionList({ section }) {
+function QueueSection({ section }) {
   const { t } = useTranslation('moderation', { keyPrefix: `queue.${section}` });
   const { endpoint, args, renderItem } = SECTIONS[section];
   const query = usePagedQuery(endpoint, args);
@@ -60,7 +60,7 @@ export function AdminReportsScreen() {
       toolbar={<UnderlineTabs options={tabs} value={section} onChange={setSection} />}
       isScrollable={false}
     >
-      <SectionList key={section} section={section} />
+      <QueueSection key={section} section={section} />
     </StackScreen>
   );
 }

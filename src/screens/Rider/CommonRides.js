@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { RowGroup } from '../../components/RowGroup';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 
 export function CommonRides({ rides }) {
   const { t } = useTranslation('friends');
   const navigation = useNavigation();
-  const { formatDate, formatDistance } = useFormatters();
+  const { formatDate } = useFormatters();
 
   return (
     <RowGroup title={t('commonRides.title')}>
@@ -26,10 +25,7 @@ export function CommonRides({ rides }) {
           key={ride.id}
           leading={<RouteThumbnail polyline={ride.thumbnailPolyline} size={52} />}
           title={ride.title}
-          subtitle={joinFacts([
-            formatDate(ride.startAt, ride.timeZone),
-            formatDistance(ride.distanceKm, 0),
-          ])}
+          subtitle={formatDate(ride.startAt, ride.timeZone)}
           onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         />
       ))}

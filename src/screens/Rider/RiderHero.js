@@ -50,7 +50,7 @@ export function RiderHero({ rider }) {
         {Boolean(areaName) && <StatusPill icon={MapPin} label={areaName} />}
         {pill && <StatusPill {...pill} label={t(`relationships.${relationship}`)} />}
       </Row>
-      <StatisticRow statistics={statistics} />
+      <StatisticRow statistics={statistics.map(statistic => ({ ...statistic, align: 'center' }))} />
     </>
   );
 }

@@ -1,0 +1,33 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { renderScreen } from '../../../test/renderScreen';
+import { AdminReportsScreen } from './AdminReportsScreen';
+
+async function renderReport(fields) {
+  apiServer.respond('listReports', {
+    items: [{ subjectType: 'message', content: 'Buy my wheels', canSuspend: true, ...fields }],
+  });
+  await renderScreen(AdminReportsScreen, { profile: { role: 'curator' } });
+  await screen.findByText('Buy my wheels');
+}
+
+it.each([
+  ['dismissed', 'Dismiss', 'Dismiss report'],
+  ['content_removed', 'Remove', 'Remove message'],
+  ['suspended', 'Suspend', 'Suspend account'],
+])('resolves a report as %s after a confirmation', async (resolution, action, confirmation) => {
+  await renderReport();
+  apiServer.respond('listReports', { items: [] });
+
+  await userEvent.press(screen.getByRole('button', { name: action }));
+  await userEvent.press(screen.getByRole('button', { name: confirmation }));
+
+  await screen.findByText('No open reports');
+  expect(apiServer.listRequests('resolveReport')[0].body).toEqual({ resolution });
+});
+
+it('offers no suspension without canSuspend', async () => {
+  await renderReport({ canSuspend: false });
+
+  expect(screen.queryByRole('button', { name: 'Suspend' })).toBeNull();
+});

@@ -1,0 +1,97 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildRider } from '../../../test/factories/friends';
+import { renderScreen } from '../../../test/renderScreen';
+import { RiderScreen } from './RiderScreen';
+
+const userId = crypto.randomUUID();
+
+async function renderRider(fields) {
+  apiServer.respond('getRider', buildRider({ userId, ...fields }));
+  const rendering = await renderScreen(RiderScreen, { params: { userId } });
+  await screen.findByText('Mika');
+  return rendering;
+}
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+it('starts a battle with a friend', async () => {
+  const { onNavigate } = await renderRider({ relationship: 'friends' });
+
+  await pressButton('Start a battle');
+
+  expect(onNavigate).toHaveBeenCalledWith('NewBattle', { opponentId: userId });
+});
+
+it('disables Add friend after a decline', async () => {
+  await renderRider({ relationship: 'request_declined', friendshipId: null });
+
+  expect(screen.getByRole('button', { name: 'Add friend' })).toBeDisabled();
+});
+
+it("compares the rider's pace range with the viewer's", async () => {
+  await renderRider({
+    paceRange: { minKmh: 27, maxKmh: 30 },
+    viewerPaceRange: { minKmh: 24, maxKmh: 27 },
+  });
+
+  expect(screen.getByText('They usually ride faster than you')).toBeOnTheScreen();
+});
+
+it("offers no action on the viewer's own page", async () => {
+  await renderRider({ isViewer: true });
+
+  expect(screen.queryByRole('button', { name: /friend|Block|Report/ })).toBeNull();
+});
+
+it('leaves the page after a confirmed block', async () => {
+  await renderRider();
+
+  await pressButton('Block rider');
+  await pressButton('Block');
+
+  expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
+  expect(apiServer.listRequests('blockRider')[0].params).toEqual({ id: userId });
+});
+
+describe('a report', () => {
+  async function startReport() {
+    await renderRider();
+    await pressButton('Report rider');
+    await userEvent.type(screen.getByLabelText('Details (optional)'), 'Rude');
+  }
+
+  it('needs a reason', async () => {
+    await startReport();
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+  });
+
+  it('is sent with its reason and comment', async () => {
+    await startReport();
+
+    await pressButton('Harassment');
+    await pressButton('Send report');
+
+    await screen.findByText('Report sent. Thank you.');
+    expect(apiServer.listRequests('createReport')[0].body).toEqual({
+      subjectType: 'rider',
+      subjectId: userId,
+      reason: 'harassment',
+      comment: 'Rude',
+    });
+  });
+
+  it('keeps its comment when the sheet is closed', async () => {
+    await startReport();
+
+    await pressButton('Close');
+    await pressButton('Report rider');
+
+    expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Rude');
+  });
+});
