@@ -118,3 +118,15 @@ describe('POST /v1/routes/preview', () => {
     expect((await rider.get('/v1/routes')).body.items).toEqual([]);
   });
 });
+
+describe('the activities offered for a route', () => {
+  it('leave out manual entries', async () => {
+    const rider = await createRider();
+    await createActivity(rider);
+    const recording = await createRecordedActivity(rider, { points: coordinates });
+
+    const { body: page } = await rider.get('/v1/activities', { kind: 'recorded' });
+
+    expect(page.items.map(({ id }) => id)).toEqual([recording.id]);
+  });
+});

@@ -35,7 +35,9 @@ export function RideInviteScreen({ navigation, route: { params } }) {
   function handleInvited() {
     showToast(t('invite.sent', { count }));
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   if (!ride) {

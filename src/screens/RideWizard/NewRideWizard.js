@@ -40,7 +40,10 @@ export function NewRideWizard({ createDraft }) {
     draft.eraseDraft();
     haptics.triggerSuccess();
     showToast(t('published'));
-    navigation.replace('RideDetail', { rideId: ride.id });
+    // The organiser may have closed the wizard while the request was under way.
+    if (navigation.isFocused()) {
+      navigation.replace('RideDetail', { rideId: ride.id });
+    }
   }
 
   function handleCloseChoice(choice) {

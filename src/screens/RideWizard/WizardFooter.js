@@ -14,7 +14,7 @@ export function WizardFooter({ wizard, submission }) {
   const { t } = useTranslation('wizard');
   const offlineReason = useOfflineReason();
 
-  const { nextStep, canSkipToPreview, validateSteps, openStep } = wizard;
+  const { step, nextStep, paceSuggestion, canSkipToPreview, validateSteps, openStep } = wizard;
   const isPreparing = wizard.backgroundQueries.some(query => query.isFetching);
 
   async function advanceTo(stepName) {
@@ -43,8 +43,10 @@ export function WizardFooter({ wizard, submission }) {
       </>
     );
   }
-  // The meeting point's label is a required field, and may still be on its way.
-  const isBusy = isPreparing && wizard.step.name === 'meeting';
+  // These steps wait for the server's default: the meeting point's label, and the pace band.
+  const isBusy =
+    (step.name === 'meeting' && isPreparing) ||
+    (step.name === 'pace' && paceSuggestion.isFetching && !paceSuggestion.currentData);
   if (!canSkipToPreview || nextStep.name === 'preview') {
     return (
       <Button

@@ -25,7 +25,10 @@ export function useWizardExit({ previousStep, openStep }, hasChanges) {
   function closeWizard() {
     isLeavingAllowed.current = true;
     setIsConfirming(false);
-    navigation.goBack();
+    // A save can finish after the organiser has left.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return {

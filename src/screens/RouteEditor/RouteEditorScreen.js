@@ -25,7 +25,9 @@ export function RouteEditorScreen({ navigation }) {
     setIsNaming(false);
     allowLeaving();
     showToast(t('routes:edit.saved'));
-    navigation.replace('RouteDetail', { routeId: route.id });
+    if (navigation.isFocused()) {
+      navigation.replace('RouteDetail', { routeId: route.id });
+    }
   }
 
   const footer = (

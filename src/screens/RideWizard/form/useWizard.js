@@ -14,7 +14,6 @@ import { useRouteChoice } from './useRouteChoice';
 
 // The riders of a published ride are invited on a screen of their own.
 const EDIT_STEPS = RIDE_STEPS.filter(step => step.name !== 'invitees');
-const ROUTE_STEP_INDEX = RIDE_STEPS.findIndex(step => step.name === 'route');
 
 /**
  * The state that the wizard's steps share.
@@ -28,6 +27,7 @@ export function useWizard(initialDraft, editedRide) {
   const [canSkipToPreview, setCanSkipToPreview] = useState(Boolean(editedRide));
   const stepIndex = steps.findIndex(step => step.name === stepName);
   const validatedSteps = canSkipToPreview ? steps : steps.slice(0, stepIndex + 1);
+  const isPastStep = name => stepIndex > steps.findIndex(step => step.name === name);
 
   const form = useForm({
     resolver: zodResolver(createStepsSchema(validatedSteps)),
@@ -36,10 +36,13 @@ export function useWizard(initialDraft, editedRide) {
   const values = useWatch({ control: form.control });
   const route = useRouteChoice(initialDraft.route, {
     defaultName: values.title,
-    isConfirmed: stepIndex > ROUTE_STEP_INDEX,
+    isConfirmed: isPastStep('route'),
   });
   const meetingLookup = useMeetingPoint(form, route.coordinates[0]);
-  const paceSuggestion = usePaceSuggestion(form, route.routeId);
+  const paceSuggestion = usePaceSuggestion(form, {
+    routeId: route.routeId,
+    isConfirmed: isPastStep('pace'),
+  });
   const fields = useMemo(() => buildRideFields(values, route.routeId), [values, route.routeId]);
 
   useEffect(() => {
@@ -48,6 +51,11 @@ export function useWizard(initialDraft, editedRide) {
       form.clearErrors('hasRoute');
     }
   }, [form, route.hasRoute]);
+
+  // A route chosen offline can be refused later, and a file read offline is lost in a restart.
+  if (!route.hasRoute && isPastStep('route')) {
+    setStepName('route');
+  }
 
   function openStep(nextStepName) {
     setCanSkipToPreview(canSkipToPreview || stepName === 'preview');

@@ -1,0 +1,97 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { formatGpxRide } from '../../../test/factories/activityFiles';
+import { pressButton } from '../../../test/pressButton';
+import {
+  advanceThrough,
+  renderWizard,
+  restartWizard,
+  WIZARD_ROUTE,
+} from '../../../test/rideWizard';
+
+async function startDraft(title) {
+  const phone = await renderWizard({ params: undefined });
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+  return phone;
+}
+
+describe('the ride draft', () => {
+  it('keeps half-typed text across a restart', async () => {
+    await restartWizard(await startDraft('Dawn pat'), 'Dawn pat');
+
+    await pressButton('Resume draft');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dawn pat');
+  });
+
+  it('resumes on its step, with the drawn points', async () => {
+    const phone = await startDraft('Dawn patrol');
+    await advanceThrough('Next: route');
+    fireEvent(await screen.findByTestId('map'), 'press', { lat: 35.123, lon: 139.7 });
+    await restartWizard(phone, '35.123');
+
+    await pressButton('Resume draft');
+
+    expect(screen.getByLabelText('Point 1')).toBeOnTheScreen();
+  });
+
+  it('keeps an uploaded route without storing its points on the phone', async () => {
+    const phone = await startDraft('Dawn patrol');
+    phone.adapters.documentPicker.selectFiles([{ name: 'loop.gpx', text: formatGpxRide() }]);
+    await advanceThrough('Next: route');
+    await userEvent.press(await screen.findByRole('tab', { name: 'GPX file' }));
+    await pressButton('Choose a file');
+    await restartWizard(phone, WIZARD_ROUTE.id);
+
+    await pressButton('Resume draft');
+
+    expect(await screen.findByText('Lake loop')).toBeOnTheScreen();
+    expect(await phone.adapters.storage.getItem('persist:accountData')).not.toContain(
+      'coordinates',
+    );
+  });
+
+  it('is not offered to another account on the same phone', async () => {
+    const phone = await startDraft('Dawn patrol');
+
+    await restartWizard(phone, 'Dawn patrol', { profile: { id: crypto.randomUUID() } });
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('can still be resumed when the wizard opens from a route', async () => {
+    const phone = await startDraft('Dawn patrol');
+    await restartWizard(phone, 'Dawn patrol', { params: { routeId: WIZARD_ROUTE.id } });
+
+    await pressButton('Resume draft');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dawn patrol');
+  });
+
+  it('gives way to the route once it is discarded', async () => {
+    const phone = await startDraft('Dawn patrol');
+    await restartWizard(phone, 'Dawn patrol', { params: { routeId: WIZARD_ROUTE.id } });
+
+    await pressButton('Discard and start new');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Lake loop');
+  });
+
+  it('is gone after Discard draft', async () => {
+    const phone = await startDraft('Dawn patrol');
+
+    await pressButton('Close');
+    await pressButton('Discard draft');
+    await restartWizard(phone, 'rideDraft\\":null');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('is not created by opening and closing a prefilled wizard', async () => {
+    const { adapters } = await renderWizard();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Previous screen')).toBeVisible();
+    expect(await adapters.storage.getItem('persist:accountData')).not.toContain('Lake loop');
+  });
+});

@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildRide } from '../../../test/factories/rides';
+import { pressButton } from '../../../test/pressButton';
+import { publishDraft, renderWizard, restartWizard, WIZARD_ROUTE } from '../../../test/rideWizard';
+
+function seedRide(fields) {
+  const ride = buildRide({ routeId: WIZARD_ROUTE.id, route: WIZARD_ROUTE, ...fields });
+  apiServer.respond('getRide', ride);
+  apiServer.respond('updateRide', ride);
+  return ride;
+}
+
+async function saveTitle(title) {
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+  await pressButton('Review');
+  await pressButton('Save changes');
+  await screen.findByText('Ride updated');
+}
+
+describe('editing a ride', () => {
+  it('sends only what changed, also when the band is no whole number of mph', async () => {
+    await renderWizard({ params: { editRideId: seedRide().id }, profile: { units: 'imperial' } });
+
+    await saveTitle('Miura in the sun');
+
+    expect(apiServer.listRequests('updateRide')[0].body).toEqual({ title: 'Miura in the sun' });
+  });
+
+  it('leaves the draft of a new ride alone', async () => {
+    const phone = await renderWizard({ params: undefined });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Dawn patrol');
+    await restartWizard(phone, 'Dawn patrol', { params: { editRideId: seedRide().id } });
+
+    await saveTitle('Miura in the sun');
+    await restartWizard(phone, 'rideDraft');
+
+    expect(await screen.findByText('Dawn patrol')).toBeOnTheScreen();
+  });
+
+  it('cannot lower the capacity under the joined count', async () => {
+    await renderWizard({ params: { editRideId: seedRide({ capacity: 5, joinedCount: 4 }).id } });
+    await pressButton('Review');
+    await pressButton(/^Pace and group/);
+
+    await pressButton('Decrease Group size');
+
+    expect(screen.getByRole('button', { name: 'Decrease Group size' })).toBeDisabled();
+  });
+
+  it('asks before closing with changes', async () => {
+    await renderWizard({ params: { editRideId: seedRide().id } });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Miura in the sun');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('riding again', () => {
+  it('publishes the details of the past ride with a future start', async () => {
+    const ride = seedRide({
+      startAt: '2025-01-17T22:30:00.000Z',
+      capacity: 12,
+      visibility: 'friends',
+    });
+    await renderWizard({ params: { repeatRideId: ride.id } });
+
+    const body = await publishDraft();
+
+    expect(body).toMatchObject({
+      title: 'Miura coast loop',
+      meetLabel: 'Zushi Station',
+      routeId: WIZARD_ROUTE.id,
+      paceMinKmh: 22,
+      paceMaxKmh: 26,
+      capacity: 12,
+      visibility: 'friends',
+    });
+    expect(Date.parse(body.startAt)).toBeGreaterThan(Date.now());
+  });
+});

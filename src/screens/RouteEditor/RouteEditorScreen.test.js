@@ -1,0 +1,163 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { formatGpxRide } from '../../../test/factories/activityFiles';
+import { buildRouteDetail } from '../../../test/factories/routes';
+import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/pressButton';
+import { RouteEditorScreen } from './RouteEditorScreen';
+
+const START = { lat: 35.6, lon: 139.7 };
+const NORTH = { lat: 35.7, lon: 139.7 };
+const EAST = { lat: 35.7, lon: 139.8 };
+
+function renderEditor({ line, ...options } = {}) {
+  apiServer.respondByDefault('previewRouteSource', {
+    polyline: buildRouteDetail().polyline,
+    distanceKm: 20.1,
+    ...line,
+  });
+  return renderScreen(RouteEditorScreen, options);
+}
+
+async function drawWaypoints(waypoints, options) {
+  await renderEditor(options);
+  waypoints.forEach(waypoint => fireEvent(screen.getByTestId('map'), 'press', waypoint));
+}
+
+async function uploadFile(text) {
+  const { adapters } = await renderEditor();
+  adapters.documentPicker.selectFiles([{ name: 'Morning_ride.gpx', text }]);
+  await userEvent.press(screen.getByRole('tab', { name: 'Upload GPX' }));
+  await pressButton('Choose a file');
+}
+
+async function saveRoute() {
+  await pressButton('Save route');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lake loop');
+  await pressButton('Save');
+  await screen.findByText('Route saved');
+  return apiServer.listRequests('createRoute')[0].body;
+}
+
+describe('drawing a route', () => {
+  it.each([
+    [/^Close the loop/, [START, NORTH, EAST, START]],
+    [/^Out and back/, [START, NORTH, EAST, NORTH, START]],
+  ])('returns to the start with %s', async (actionName, expectedWaypoints) => {
+    await drawWaypoints([START, NORTH, EAST]);
+
+    await pressButton('Finish the route');
+    await pressButton(actionName);
+
+    expect((await saveRoute()).waypoints).toEqual(expectedWaypoints);
+  });
+
+  it('keeps a loop closed when its start is dragged', async () => {
+    await drawWaypoints([START, NORTH, START]);
+
+    fireEvent(screen.getByLabelText('Point 1'), 'dragEnd', EAST);
+
+    expect((await saveRoute()).waypoints).toEqual([EAST, NORTH, EAST]);
+  });
+
+  it('deletes a point in the middle', async () => {
+    await drawWaypoints([START, NORTH, EAST]);
+
+    fireEvent.press(screen.getByLabelText('Point 2'));
+    await pressButton('Delete this point');
+
+    expect((await saveRoute()).waypoints).toEqual([START, EAST]);
+  });
+
+  it('restores a cleared route with Undo', async () => {
+    await drawWaypoints([START, NORTH]);
+    await pressButton('Finish the route');
+    await pressButton('Clear the route');
+
+    await pressButton('Undo');
+
+    expect((await saveRoute()).waypoints).toEqual([START, NORTH]);
+  });
+
+  it('dashes and labels a leg that follows no road', async () => {
+    await drawWaypoints([START, NORTH, EAST], {
+      line: { straightRanges: [{ startIndex: 1, endIndex: 2 }] },
+    });
+
+    expect(await screen.findByText('Straight lines')).toBeOnTheScreen();
+    expect(screen.getByTestId('map').props.lines).toEqual([
+      { coordinates: [START, NORTH], isDashed: false },
+      { coordinates: [NORTH, EAST], isDashed: true },
+    ]);
+  });
+
+  it("takes unknown climbing in the rider's units", async () => {
+    await drawWaypoints([START, NORTH], { profile: { units: 'imperial' } });
+    await userEvent.press(await screen.findByText('Unknown'));
+
+    fireEvent.changeText(screen.getByLabelText('Climb'), '1,000');
+    await pressButton('Done');
+
+    expect((await saveRoute()).elevationGainM).toBeCloseTo(304.8);
+  });
+
+  it("shows the server's refusal, and cannot save", async () => {
+    apiServer.refuse('previewRouteSource', { status: 422, message: 'This route is too short.' });
+
+    await drawWaypoints([START, NORTH]);
+
+    expect(await screen.findByText('This route is too short.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save route' })).toBeDisabled();
+  });
+
+  it('moves the map to a searched location', async () => {
+    apiServer.respond('searchLocations', {
+      items: [{ name: 'Onomichi', kind: 'town', lat: 34.4, lon: 133.2 }],
+    });
+    await renderEditor();
+
+    await pressButton('Go to a place');
+    fireEvent.changeText(screen.getByLabelText('Station, park or address'), 'onomichi');
+    await pressButton('Onomichi');
+
+    expect(screen.getByTestId('map').props.camera.center).toEqual({ lat: 34.4, lon: 133.2 });
+  });
+});
+
+describe('a route from a recording', () => {
+  it('has the ends of an uploaded file trimmed by default', async () => {
+    await uploadFile(formatGpxRide());
+
+    expect(await saveRoute()).toMatchObject({ isRecording: true, trimEnds: true });
+  });
+
+  it('is previewed again when trimming is switched off', async () => {
+    await uploadFile(formatGpxRide());
+    await screen.findByText('20.1');
+
+    await userEvent.press(screen.getByText('Trim the start and finish'));
+
+    await waitFor(() =>
+      expect(apiServer.listRequests('previewRouteSource').at(-1).body.trimEnds).toBe(false),
+    );
+  });
+
+  it('can be an own activity, trimmed by default', async () => {
+    const activityId = crypto.randomUUID();
+    apiServer.respond('listActivities', {
+      items: [{ id: activityId, distanceKm: 64.7, timeZone: 'Asia/Tokyo' }],
+    });
+    await renderEditor();
+
+    await userEvent.press(screen.getByRole('tab', { name: 'From a ride' }));
+    await userEvent.press(await screen.findByText('64.7 km'));
+
+    expect(await saveRoute()).toEqual({ name: 'Lake loop', activityId, trimEnds: true });
+  });
+
+  it('is refused when the file is cut short', async () => {
+    await uploadFile(formatGpxRide().slice(0, -40));
+
+    expect(await screen.findByText('File could not be read')).toBeOnTheScreen();
+  });
+});
