@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
 const ENTRANCE_DURATION_MS = 220;
+const BURST_DURATION_MS = 700;
 const PULSE_DURATION_MS = 1400;
 
 /** Animates a value from 0 to 1 on mount. With reduced motion, the value jumps to 1. */
@@ -31,6 +32,10 @@ function createEntrance(progress) {
   return createTiming(progress, ENTRANCE_DURATION_MS, Easing.out(Easing.cubic));
 }
 
+function createBurst(progress) {
+  return createTiming(progress, BURST_DURATION_MS, Easing.out(Easing.cubic));
+}
+
 function createPulse(progress) {
   return Animated.loop(createTiming(progress, PULSE_DURATION_MS, Easing.linear));
 }
@@ -40,6 +45,17 @@ export function useSlideInStyle(offsetY) {
   const progress = useAnimatedProgress(createEntrance);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0] });
   return { transform: [{ translateY }] };
+}
+
+/** The styles of an Animated.View that overshoots its size, and of a ring that expands around it. */
+export function useBurstStyles() {
+  const progress = useAnimatedProgress(createBurst);
+  const scale = progress.interpolate({ inputRange: [0, 0.75, 1], outputRange: [0.4, 1.18, 1] });
+  const rotate = progress.interpolate({ inputRange: [0, 1], outputRange: ['-60deg', '0deg'] });
+  return {
+    centreStyle: { transform: [{ scale }] },
+    ringStyle: { opacity: progress, transform: [{ scale: progress }, { rotate }] },
+  };
 }
 
 export function usePulseStyle() {

@@ -17,7 +17,9 @@ export const OFFLINE_RESPONSE_LIMITS = {
   listCuratedRoutes: 6,
   listRoutes: 1,
 
-  listChallenges: 6,
+  listChallenges: 1,
+  getChallenge: 15,
+  listBadges: 1,
 
   listBattles: 3,
   getBattle: 20,

@@ -46,6 +46,12 @@ export function createMeasurementFormatters({ units, t }) {
     return formatTrimmedNumber(roundUp(displayValue, FRACTION_DIGITS[quantity]));
   }
 
+  /** The target as it is displayed, in API units. */
+  function roundUpTarget(quantity, apiValue) {
+    const displayValue = convertToDisplay(quantity, apiValue);
+    return convertFromDisplay(quantity, roundUp(displayValue, FRACTION_DIGITS[quantity]));
+  }
+
   function formatProgressValue(quantity, apiValue) {
     const displayValue = convertToDisplay(quantity, apiValue);
     return formatTrimmedNumber(roundDown(displayValue, FRACTION_DIGITS[quantity]));
@@ -72,6 +78,8 @@ export function createMeasurementFormatters({ units, t }) {
     getUnitLabel,
     convertToDisplay,
     convertFromDisplay,
+    appendUnit,
+    roundUpTarget,
     formatNumber,
     formatValue,
     formatFieldText,

@@ -2,6 +2,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import { BattleChanges } from '../battles/BattleChanges';
+import { ChallengeCelebration } from '../challenges/ChallengeCelebration';
+import { ChallengeChanges } from '../challenges/ChallengeChanges';
 import { Notice } from '../Notice';
 
 function PaceChange({ previousSpeedKmh, speedKmh }) {
@@ -25,16 +27,20 @@ function PaceChange({ previousSpeedKmh, speedKmh }) {
 
 /** What saving activities changed. `progresses` holds each response's `progress`, oldest first. */
 export function ProgressSummary({ progresses }) {
+  const challengeChanges = progresses.flatMap(progress => progress.challenges);
+
   if (progresses.length === 0) {
     return null;
   }
   return (
     <>
+      <ChallengeCelebration changes={challengeChanges} />
       <PaceChange
         previousSpeedKmh={progresses[0].fitness.previousSpeedKmh}
         speedKmh={progresses.at(-1).fitness.speedKmh}
       />
       <BattleChanges changes={progresses.flatMap(progress => progress.battles)} />
+      <ChallengeChanges changes={challengeChanges} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DeleteRouteRow } from '../../components/routes/DeleteRouteRow';
+import { DeleteRow } from '../../components/DeleteRow';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
@@ -105,9 +105,10 @@ export function CuratedRouteForm({ route, newLine }) {
       <HighlightFields control={control} language={language} />
       {!isNewRoute && (
         <RowGroup>
-          <DeleteRouteRow
+          <DeleteRow
             endpoint={api.endpoints.deleteCuratedRoute}
-            routeId={route.id}
+            id={route.id}
+            textPrefix="routes:delete"
             onDeleted={closeForm}
           />
         </RowGroup>

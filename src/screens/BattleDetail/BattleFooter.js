@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AddRideButton } from '../../components/activities/AddRideButton';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { usePointsBalance } from '../../data/usePointsBalance';
@@ -96,33 +94,6 @@ function PendingActions({ battle }) {
   );
 }
 
-function AddRideButton({ battle }) {
-  const { t } = useTranslation('battles');
-  const navigation = useNavigation();
-  const [isChoosing, setIsChoosing] = useState(false);
-
-  const options = [
-    { value: 'Import', label: t('activities:actions.import'), icon: FileUp },
-    { value: 'ManualActivity', label: t('activities:actions.enterManually'), icon: Pencil },
-  ];
-
-  const handlePress = () =>
-    battle.isRecordedOnly ? navigation.navigate('Import') : setIsChoosing(true);
-
-  return (
-    <>
-      <Button label={t('detail.addRide')} onPress={handlePress} />
-      <OptionSheet
-        isVisible={isChoosing}
-        title={t('detail.addRide')}
-        options={options}
-        onSelect={screenName => navigation.navigate(screenName)}
-        onClose={() => setIsChoosing(false)}
-      />
-    </>
-  );
-}
-
 export function BattleFooter({ battle }) {
   const { t } = useTranslation('battles');
   const navigation = useNavigation();
@@ -132,7 +103,7 @@ export function BattleFooter({ battle }) {
     return <PendingActions battle={battle} />;
   }
   if (battle.status === 'active') {
-    return <AddRideButton battle={battle} />;
+    return <AddRideButton isRecordedOnly={battle.isRecordedOnly} />;
   }
   return (
     <Button

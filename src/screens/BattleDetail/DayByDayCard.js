@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useBattleFormatters } from '../../components/battles/useBattleFormatters';
 import { Card } from '../../components/Card';
+import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
-import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
-import { radii } from '../../theme/dimensions';
-import { useTheme } from '../../theme/useTheme';
 
 const DAYS_PER_WEEK = 7;
 const DATE_LABEL_COUNT = 4;
@@ -27,7 +24,6 @@ function listDayLabels({ startAt, timeZone, dayCount }, { formatShortDate, forma
 
 export function DayByDayCard({ battle }) {
   const { t } = useTranslation('battles');
-  const { colors } = useTheme();
   const formatters = useFormatters();
   const { formatAmount, formatRivalName } = useBattleFormatters();
 
@@ -61,21 +57,7 @@ export function DayByDayCard({ battle }) {
         hasValueAxis
         label={description}
       />
-      <Row gap="lg" justify="center">
-        {sides.map(({ name, color }) => (
-          <Row key={color} style={styles.shrinking}>
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-            <Text variant="caption" numberOfLines={1} style={styles.shrinking}>
-              {name}
-            </Text>
-          </Row>
-        ))}
-      </Row>
+      <ChartLegend entries={sides} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1 },
-  swatch: { width: 14, height: 4, borderRadius: radii.pill },
-});

@@ -1,3 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChallengeCard } from '../../components/challenges/ChallengeCard';
+import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
+import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/states/PagedList';
+import { CHALLENGE_KINDS, useChallenges } from '../../data/useChallenges';
+import { useIsCuratedRegion } from '../../data/useIsCuratedRegion';
+import { useProfile } from '../../data/useSession';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+import { SectionToolbar } from './SectionToolbar';
+
+function LateEntryNotice({ lateEntry: { month, closesAt } }) {
+  const { t } = useTranslation('challenges');
+  const { timeZone } = useProfile();
+  const { formatMonth, formatShortDate } = useFormatters();
+
+  const lastDate = formatShortDate(Date.parse(closesAt) - 1, timeZone);
+
+  return (
+    <Notice
+      icon={CalendarClock}
+      message={t('lateEntry', { month: formatMonth(month), lastDate })}
+    />
+  );
+}
+
+function NoChallenges({ kind }) {
+  const { t } = useTranslation('challenges');
+  const navigation = useNavigation();
+  const isCuratedRegion = useIsCuratedRegion();
+
+  if (kind === 'route' && !isCuratedRegion) {
+    return (
+      <EmptyState
+        illustration="map"
+        title={t('routes:unavailable.title')}
+        message={t('empty.outsideJapan')}
+        action={{
+          label: t('routes:unavailable.changeRegion'),
+          onPress: () => navigation.navigate('Settings'),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="trophy"
+      title={t(`kinds.${kind}.empty`)}
+      message={t('empty.message')}
+      action={{ label: t('empty.seeBadges'), onPress: () => navigation.navigate('Badges') }}
+    />
+  );
+}
+
 export function ChallengesSection() {
-  return null;
+  const { t } = useTranslation('challenges');
+  const { formatMonth } = useFormatters();
+  const { formatDaysLeft } = useChallengeFormatters();
+  const [kind, setKind] = useState('rally');
+  const query = useChallenges();
+
+  const { month, daysLeft, lateEntry } = query.firstPage ?? {};
+  const options = CHALLENGE_KINDS.map(value => ({ value, label: t(`kinds.${value}.tab`) }));
+
+  return (
+    <>
+      <SectionToolbar>
+        <SegmentedControl options={options} value={kind} onChange={setKind} />
+      </SectionToolbar>
+      <PagedList
+        key={kind}
+        testID="challenge-list"
+        query={{ ...query, items: query.items.filter(challenge => challenge.kind === kind) }}
+        header={lateEntry && <LateEntryNotice lateEntry={lateEntry} />}
+        getSectionTitle={() => joinFacts([formatMonth(month), formatDaysLeft(daysLeft)])}
+        renderItem={({ item }) => <ChallengeCard challenge={item} />}
+        empty={<NoChallenges kind={kind} />}
+      />
+    </>
+  );
 }

@@ -9,6 +9,7 @@ import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useFormatters } from '../../i18n/useFormatters';
+import { ActiveChallengesSection } from './ActiveChallengesSection';
 import { BattleInvitationsSection } from './BattleInvitationsSection';
 import { BestMatchSection } from './BestMatchSection';
 import { HomeSection } from './HomeSection';
@@ -52,6 +53,7 @@ export function HomeScreen() {
       <HomeSection title={t('alsoForYou')}>
         {recommendations.items.slice(1, LEADING_RIDE_COUNT).map(renderRide)}
       </HomeSection>
+      <ActiveChallengesSection />
       <SimilarRidersSection />
     </>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -17,6 +17,7 @@ import {
   createEmptyValues,
   createManualActivitySchema,
 } from './manualActivityForm';
+import { SavedActivityResult } from './SavedActivityResult';
 import { useSaveManualActivity } from './useSaveManualActivity';
 
 /** The `queuedActivityId` parameter opens a refused queue entry for correction. */
@@ -37,18 +38,28 @@ export function ManualActivityScreen({ navigation, route }) {
       : createEmptyValues(),
   });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const [savedProgress, setSavedProgress] = useState(null);
 
   async function handleSave(body) {
-    const outcome = await saveActivity(body);
+    const { outcome, progress } = await saveActivity(body);
     if (outcome === 'refused') {
       return;
     }
     haptics.triggerSuccess();
+    if (progress?.challenges.length > 0 || progress?.battles.length > 0) {
+      allowLeaving();
+      setSavedProgress(progress);
+      return;
+    }
     showToast(t(`manual.${outcome}`));
     if (navigation.isFocused()) {
       allowLeaving();
       navigation.goBack();
     }
+  }
+
+  if (savedProgress) {
+    return <SavedActivityResult progress={savedProgress} />;
   }
 
   const footer = (

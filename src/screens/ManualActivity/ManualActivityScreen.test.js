@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
+import { buildChallenge } from '../../../test/factories/challenges';
+import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { renderScreen } from '../../../test/renderScreen';
 import { ManualActivityScreen } from './ManualActivityScreen';
 
@@ -85,4 +87,24 @@ it('asks before typed text is lost', async () => {
   fireEvent.press(screen.getByLabelText('Back'));
 
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});
+
+it('celebrates a completed challenge with haptics', async () => {
+  const challenges = [buildChallenge({ isNewlyCompleted: true })];
+  apiServer.respond('createActivity', { progress: { challenges } });
+  const adapters = createFakeAdapters();
+
+  await submitForm(VALID_TEXTS, { adapters });
+
+  expect(await screen.findByText('Challenge complete')).toBeOnTheScreen();
+  expect(adapters.haptics.triggerSuccess).toHaveBeenCalledTimes(1);
+});
+
+it('leaves the result without asking to discard the entry', async () => {
+  apiServer.respond('createActivity', { progress: { challenges: [buildChallenge()] } });
+  await submitForm(VALID_TEXTS);
+
+  fireEvent.press(await screen.findByText('Done'));
+
+  expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
 });

@@ -5,7 +5,8 @@ import { useCreateActivityMutation } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
 
 /**
- * `saveActivity(body)` resolves to 'saved', 'queued' or 'refused'.
+ * `saveActivity(body)` resolves to `{outcome, progress}`. The outcome is 'saved', 'queued' or
+ * 'refused'; only a saved activity has `progress`.
  * @param {string} [replacedEntryId] The refused queue entry that this one corrects.
  */
 export function useSaveManualActivity(replacedEntryId) {
@@ -16,22 +17,22 @@ export function useSaveManualActivity(replacedEntryId) {
   const [id] = useState(() => generateUuid());
 
   async function sendActivity(body) {
-    const { error } = await createActivity({ body, idempotencyKey: id });
+    const { data, error } = await createActivity({ body, idempotencyKey: id });
     if (!error) {
-      return 'saved';
+      return { outcome: 'saved', progress: data.progress };
     }
-    return isRetryable(error) ? 'queued' : 'refused';
+    return { outcome: isRetryable(error) ? 'queued' : 'refused' };
   }
 
   async function saveActivity(body) {
-    const outcome = isOffline ? 'queued' : await sendActivity(body);
+    const { outcome, progress } = isOffline ? { outcome: 'queued' } : await sendActivity(body);
     if (outcome === 'queued') {
       addEntry({ id, body });
     }
     if (outcome !== 'refused' && replacedEntryId) {
       removeEntry(replacedEntryId);
     }
-    return outcome;
+    return { outcome, progress };
   }
 
   return { saveActivity, refusal: latestError && !isRetryable(latestError) ? latestError : null };

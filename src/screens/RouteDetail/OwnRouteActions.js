@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { DeleteRouteRow } from '../../components/routes/DeleteRouteRow';
+import { DeleteRow } from '../../components/DeleteRow';
 import { RowGroup } from '../../components/RowGroup';
 import { api } from '../../data/api';
 import { EditRouteSheet } from './EditRouteSheet';
@@ -17,9 +17,10 @@ export function OwnRouteActions({ route }) {
     <>
       <RowGroup title={t('detail.yourRoute')}>
         <ListRow icon={Pencil} title={t('edit.title')} onPress={() => setIsEditing(true)} />
-        <DeleteRouteRow
+        <DeleteRow
           endpoint={api.endpoints.deleteRoute}
-          routeId={route.id}
+          id={route.id}
+          textPrefix="routes:delete"
           onDeleted={navigation.goBack}
         />
       </RowGroup>

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../i18n/useFormatters';
+import { Column } from '../Column';
+import { HeroCard } from '../HeroCard';
+import { Text } from '../Text';
+import { BadgeBurst } from './BadgeBurst';
+import { ChallengeHeading } from './ChallengeHeading';
+
+/** `changes` are the `progress.challenges` of saved activities. */
+export function ChallengeCelebration({ changes }) {
+  const { t } = useTranslation('challenges');
+  const { formatPoints } = useFormatters();
+
+  const challenges = changes.filter(change => change.isNewlyCompleted);
+  const points = challenges.reduce((total, challenge) => total + challenge.points, 0);
+
+  if (challenges.length === 0) {
+    return null;
+  }
+  return (
+    <HeroCard>
+      <Column gap="xs" accessible role="alert">
+        <BadgeBurst challenge={challenges[0]} />
+        <Text variant="cardTitle" align="center">
+          {t('celebration', { count: challenges.length })}
+        </Text>
+        <Text variant="display" color="points" align="center">
+          {t('increase', { amount: formatPoints(points) })}
+        </Text>
+      </Column>
+      {challenges.map(challenge => (
+        <ChallengeHeading key={challenge.id} challenge={challenge} />
+      ))}
+    </HeroCard>
+  );
+}

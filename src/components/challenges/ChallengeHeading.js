@@ -1,0 +1,37 @@
+import Check from 'lucide-react-native/icons/check';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
+import { Column } from '../Column';
+import { Row } from '../Row';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
+import { ChallengeBadge } from './ChallengeBadge';
+import { useChallengeFormatters } from './useChallengeFormatters';
+
+/** `challenge` is a Challenge, or an AdminChallenge, which has no progress. */
+export function ChallengeHeading({ challenge }) {
+  const { formatPoints } = useFormatters();
+  const { formatGoal } = useChallengeFormatters();
+  const isCompactWidth = useIsCompactWidth();
+
+  const isCompleted = Boolean(challenge.progress?.completedAt);
+  const goal = <Text variant="secondary">{formatGoal(challenge)}</Text>;
+
+  return (
+    <Column gap="xs">
+      <Row gap="md">
+        <ChallengeBadge challenge={challenge} size={isCompactWidth ? 40 : 50} />
+        <Column gap="none" isFlexible>
+          <Text variant="cardTitle">{challenge.title}</Text>
+          {!isCompactWidth && goal}
+        </Column>
+        <StatusPill
+          label={formatPoints(challenge.points)}
+          tone={isCompleted ? 'success' : 'warning'}
+          icon={isCompleted && Check}
+        />
+      </Row>
+      {isCompactWidth && goal}
+    </Column>
+  );
+}

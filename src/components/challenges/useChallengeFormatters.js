@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { useCurrentMonth } from '../../data/useChallenges';
+import { useFormatters } from '../../i18n/useFormatters';
+
+/** Progress is rounded down and targets up, so an unfinished challenge never looks finished. */
+export function useChallengeFormatters() {
+  const { t } = useTranslation('challenges');
+  const currentMonth = useCurrentMonth();
+  const formatters = useFormatters();
+
+  function formatTarget({ kind, metric, target }) {
+    return kind === 'route' ? `${Math.ceil(target)}%` : formatters.formatTarget(metric, target);
+  }
+
+  /** A value without its unit, except that a route's coverage has its percent sign. */
+  function formatValue({ kind, metric }, value) {
+    return kind === 'route'
+      ? `${Math.floor(value)}%`
+      : formatters.formatProgressValue(metric, value);
+  }
+
+  function formatAmount(challenge, value) {
+    const text = formatValue(challenge, value);
+    return challenge.kind === 'route' ? text : formatters.appendUnit(challenge.metric, text);
+  }
+
+  function formatCurrentValue(challenge) {
+    const { kind, metric, target, progress } = challenge;
+    if (!progress.completedAt) {
+      return formatValue(challenge, progress.value);
+    }
+    // A completed 200 km would otherwise read "124.2 of 124.3 mi".
+    const displayedTarget = kind === 'route' ? target : formatters.roundUpTarget(metric, target);
+    return formatValue(challenge, Math.max(progress.value, displayedTarget));
+  }
+
+  function formatGoal(challenge) {
+    const { kind, metric, month, target, routeName } = challenge;
+    return t(kind === 'route' ? 'goals.route' : `goals.${kind}.${metric}`, {
+      target: formatTarget(challenge),
+      count: target,
+      routeName: routeName === challenge.title ? t('goals.thisRoute') : routeName,
+      period:
+        month === currentMonth
+          ? t('goals.thisMonth')
+          : t('goals.inMonth', { month: formatters.formatMonth(month) }),
+    });
+  }
+
+  function formatStatus(challenge) {
+    const { kind, target, progress } = challenge;
+    if (progress.completedAt) {
+      return t('status.completed', { date: formatters.formatShortDate(progress.completedAt) });
+    }
+    if (kind === 'rally') {
+      const amount = formatTarget({ ...challenge, target: target - progress.value });
+      return t('status.remaining', { amount });
+    }
+    return t(progress.value > 0 ? 'status.bestRide' : 'status.notStarted');
+  }
+
+  return {
+    formatTarget,
+    formatAmount,
+    formatCurrentValue,
+    formatGoal,
+    formatStatus,
+    formatProgress: challenge =>
+      t('progress', { value: formatCurrentValue(challenge), target: formatTarget(challenge) }),
+    formatDaysLeft: count => t(count === 0 ? 'lastDay' : 'daysLeft', { count }),
+  };
+}

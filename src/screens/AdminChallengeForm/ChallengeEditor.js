@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChallengeHeading } from '../../components/challenges/ChallengeHeading';
+import { DeleteRow } from '../../components/DeleteRow';
+import { FormTextField } from '../../components/form/FormTextField';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useToast } from '../../components/useToast';
+import { api } from '../../data/api';
+import { useWrite } from '../../data/useWrite';
+import { useFormatters } from '../../i18n/useFormatters';
+import { buildFormValues, createFormSchema, LIMITS } from './challengeForm';
+import { TermsFields } from './TermsFields';
+
+function FrozenTerms({ challenge }) {
+  const { t } = useTranslation('challenges');
+
+  return (
+    <>
+      <Notice
+        icon={Lock}
+        title={t('admin.awardCount', { count: challenge.awardCount })}
+        message={t('form.frozen')}
+      />
+      <Card>
+        <ChallengeHeading challenge={challenge} />
+      </Card>
+    </>
+  );
+}
+
+export function ChallengeEditor({ challenge }) {
+  const { t } = useTranslation('challenges');
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { showToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const form = useForm({
+    resolver: (values, context, options) =>
+      zodResolver(createFormSchema({ values, challenge, formatters }))(values, context, options),
+    values: buildFormValues(challenge, formatters),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const [saveChallenge, { isLoading }] = useWrite(
+    challenge.id ? api.endpoints.updateChallenge : api.endpoints.createChallenge,
+    { onSuccess: handleSaved },
+  );
+
+  function returnToMonth(month) {
+    allowLeaving();
+    navigation.popTo('AdminChallenges', { month });
+  }
+
+  function handleSaved({ month }) {
+    showToast(t('form.saved'));
+    returnToMonth(month);
+  }
+
+  const footer = (
+    <Button
+      label={t('common:actions.save')}
+      isBusy={isLoading}
+      disabledReason={offlineReason}
+      onPress={form.handleSubmit(body => saveChallenge({ id: challenge.id, body }))}
+    />
+  );
+  return (
+    <StackScreen title={t(challenge.id ? 'admin.edit' : 'admin.new')} footer={footer}>
+      {['title', 'titleJa'].map(name => (
+        <FormTextField
+          key={name}
+          control={form.control}
+          name={name}
+          label={t(`form.${name}`)}
+          maxCharacters={LIMITS[name].maxLength}
+        />
+      ))}
+      {challenge.isFrozen ? <FrozenTerms challenge={challenge} /> : <TermsFields form={form} />}
+      {challenge.id && (
+        <RowGroup>
+          <DeleteRow
+            endpoint={api.endpoints.deleteChallenge}
+            id={challenge.id}
+            textPrefix={challenge.isFrozen ? 'challenges:archive' : 'challenges:delete'}
+            onDeleted={() => returnToMonth(challenge.month)}
+          />
+        </RowGroup>
+      )}
+      {discardSheet}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormSelectField } from '../../components/form/FormSelectField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { CHALLENGE_KINDS, useCurrentMonth } from '../../data/useChallenges';
+import { addMonths } from '../../i18n/addMonths';
+import { useFormatters } from '../../i18n/useFormatters';
+import { MetricFields } from './MetricFields';
+import { RouteFields } from './RouteFields';
+
+const OFFERED_MONTH_COUNT = 12;
+
+function listOfferedMonths(currentMonth, selectedMonth) {
+  const months = Array.from({ length: OFFERED_MONTH_COUNT }, (_, offset) =>
+    addMonths(currentMonth, offset),
+  );
+  return [...new Set([selectedMonth, ...months])].sort();
+}
+
+export function TermsFields({ form: { control, getValues, setValue } }) {
+  const { t } = useTranslation('challenges');
+  const { formatMonth } = useFormatters();
+  const currentMonth = useCurrentMonth();
+  const [kind, month] = useWatch({ control, name: ['kind', 'month'] });
+
+  const kindOptions = CHALLENGE_KINDS.map(value => ({ value, label: t(`form.kinds.${value}`) }));
+  const monthOptions = listOfferedMonths(currentMonth, month).map(value => ({
+    value,
+    label: formatMonth(value),
+  }));
+
+  function selectKind(newKind) {
+    setValue('kind', newKind, { shouldDirty: true });
+    if (newKind === 'sprint' && getValues('metric') === 'rides') {
+      setValue('metric', 'distance', { shouldDirty: true });
+    }
+  }
+
+  return (
+    <>
+      <FormSelectField
+        control={control}
+        name="month"
+        label={t('form.month')}
+        hint={t(month > currentMonth ? 'form.plannedHint' : 'form.liveHint')}
+        options={monthOptions}
+      />
+      <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
+      <Text variant="secondary">{t(`kinds.${kind}.rule`)}</Text>
+      {kind === 'route' ? <RouteFields control={control} /> : <MetricFields control={control} />}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  createMeasurementSchema,
+  createNumberSchema,
+  createTextSchema,
+} from '../../components/form/fieldSchemas';
+import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
+import { i18n } from '../../i18n/i18n';
+
+export const LIMITS = FIELD_LIMITS.createChallenge;
+
+/** An AdminChallenge that has no id and no month yet. */
+export const NEW_CHALLENGE = {
+  title: '',
+  kind: 'rally',
+  metric: 'distance',
+  target: null,
+  routeId: null,
+  basePoints: 50,
+  difficulty: 1,
+};
+
+export function buildFormValues(challenge, { formatFieldText }) {
+  const { title, titleJa, kind, month, metric, target, routeId, basePoints, difficulty } =
+    challenge;
+  return {
+    title,
+    titleJa: titleJa ?? '',
+    kind,
+    month,
+    metric,
+    target: kind === 'route' ? '' : formatFieldText(metric, target),
+    routeId,
+    basePoints: String(basePoints),
+    difficulty,
+  };
+}
+
+function buildMetricSchemas({ values, challenge, formatters }) {
+  const savedValues = buildFormValues(challenge, formatters);
+  const isTargetUnchanged = ['metric', 'target'].every(name => values[name] === savedValues[name]);
+  const targetSchema = createMeasurementSchema({
+    ...LIMITS.target,
+    quantity: values.metric,
+    formatters,
+  });
+  return {
+    metric: z.string(),
+    // The field shows a rounded value: saving "124.3" mi again must not turn 200 km into 200.04.
+    target: targetSchema.transform(target => (isTargetUnchanged ? challenge.target : target)),
+    difficulty: z.number(),
+  };
+}
+
+/** Its output is a request body. Which fields it holds depends on the form's current `values`. */
+export function createFormSchema({ values, challenge, formatters }) {
+  const titleSchema = z.object({
+    title: createTextSchema(LIMITS.title),
+    titleJa: createTextSchema(LIMITS.titleJa),
+  });
+  if (challenge.isFrozen) {
+    return titleSchema;
+  }
+  return titleSchema.extend({
+    kind: z.string(),
+    month: z.string(),
+    basePoints: createNumberSchema({ ...LIMITS.basePoints, isInteger: true }),
+    ...(values.kind === 'route'
+      ? { routeId: z.string(i18n.t('validation.choose')) }
+      : buildMetricSchemas({ values, challenge, formatters })),
+  });
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useToast } from '../../components/useToast';
+import { api } from '../../data/api';
+import { useWrite } from '../../data/useWrite';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
+
+export function CopyMonthSheet({ title, month, onClose }) {
+  const { t } = useTranslation('challenges');
+  const { formatMonth } = useFormatters();
+  const { showInfoToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const [copyChallenges, { isLoading, error }] = useWrite(api.endpoints.copyChallenges, {
+    showsErrorToast: false,
+    onSuccess: handleCopied,
+  });
+
+  function handleCopied({ copiedCount, skippedCount }) {
+    const skippedText = skippedCount > 0 && t('copy.skipped', { count: skippedCount });
+    showInfoToast(joinFacts([t('copy.copied', { count: copiedCount }), skippedText]));
+    onClose();
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title={title}
+      message={t('copy.message', { month: formatMonth(month) })}
+      confirmLabel={t('copy.confirm')}
+      isBusy={isLoading}
+      disabledReason={offlineReason}
+      error={error}
+      onConfirm={() => copyChallenges({ body: { month } })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { AddRideButton } from '../../components/activities/AddRideButton';
+import { ChallengeCard } from '../../components/challenges/ChallengeCard';
+import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { isUnavailable } from '../../components/states/isUnavailable';
+import { QueryContent } from '../../components/states/QueryContent';
+import { api, useGetChallengeQuery } from '../../data/api';
+import { useIsOffline } from '../../data/useIsOffline';
+import { ChallengeChart } from './ChallengeChart';
+import { ChallengeHero } from './ChallengeHero';
+import { ChallengeRules } from './ChallengeRules';
+import { CountingActivities } from './CountingActivities';
+import { RouteCoverageCard } from './RouteCoverageCard';
+
+export function ChallengeDetailScreen({ route: { params } }) {
+  const { t } = useTranslation('challenges');
+  const isOffline = useIsOffline();
+  const query = useGetChallengeQuery({ id: params.challengeId });
+  const { data: cachedList } = api.endpoints.listChallenges.useQueryState({});
+
+  const challenge = query.currentData;
+
+  if (!challenge || isUnavailable(query.error)) {
+    const summary = cachedList?.items.find(({ id }) => id === params.challengeId);
+    return (
+      <StackScreen title={t('detail.title')}>
+        {isOffline && summary && <ChallengeCard challenge={summary} isPressable={false} />}
+        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+      </StackScreen>
+    );
+  }
+  const { kind, activities, daysLeft, progress } = challenge;
+  const isOpen = daysLeft !== null && !progress.completedAt;
+  return (
+    <HeroDetailScreen
+      title={t(`kinds.${kind}.name`)}
+      hero={<ChallengeHero challenge={challenge} />}
+      footer={isOpen && <AddRideButton isRecordedOnly={kind === 'route'} />}
+      updatedAt={query.updatedAt}
+      onRefresh={query.refetch}
+    >
+      {kind === 'route' && <RouteCoverageCard challenge={challenge} />}
+      {kind !== 'route' && activities.length > 0 && <ChallengeChart challenge={challenge} />}
+      <CountingActivities challenge={challenge} />
+      <ChallengeRules challenge={challenge} />
+    </HeroDetailScreen>
+  );
+}

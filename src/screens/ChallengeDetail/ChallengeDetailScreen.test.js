@@ -1,0 +1,55 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildChallenge, buildRouteChallenge } from '../../../test/factories/challenges';
+import { renderScreen } from '../../../test/renderScreen';
+import { ChallengeDetailScreen } from './ChallengeDetailScreen';
+
+// Three points, of which the last two bound the missed part.
+const PARTLY_COVERED_ROUTE = {
+  polyline: '_p~iF~ps|U_ulLnnqC_mqNvxq`@',
+  missedRanges: [{ startIndex: 1, endIndex: 2 }],
+};
+
+function renderChallenge(challenge) {
+  apiServer.respond('getChallenge', { daysLeft: 17, ...challenge });
+  return renderScreen(ChallengeDetailScreen, { params: { challengeId: challenge.id } });
+}
+
+it('opens an activity that counts', async () => {
+  const activity = {
+    id: crypto.randomUUID(),
+    startedAt: '2025-01-10T22:00:00Z',
+    timeZone: 'Asia/Tokyo',
+    value: 120,
+  };
+  const { onNavigate } = await renderChallenge(buildChallenge({ activities: [activity] }));
+
+  fireEvent.press(await screen.findByText('Sat 11 Jan 2025'));
+
+  expect(onNavigate).toHaveBeenCalledWith('ActivityDetail', { activityId: activity.id });
+});
+
+it('draws the covered part of a route solid and the missed part dashed', async () => {
+  await renderChallenge(buildRouteChallenge({ value: 62, route: PARTLY_COVERED_ROUTE }));
+
+  const { lines } = (await screen.findByTestId('map')).props;
+
+  expect(lines.map(line => Boolean(line.isDashed))).toEqual([false, true]);
+});
+
+it('offers only Import for a route challenge', async () => {
+  const { onNavigate } = await renderChallenge(
+    buildRouteChallenge({ route: PARTLY_COVERED_ROUTE }),
+  );
+
+  fireEvent.press(await screen.findByText('Add a ride'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Import', undefined);
+});
+
+it('does not offer to add a ride after the month has ended', async () => {
+  await renderChallenge(buildChallenge({ month: '2024-12', daysLeft: null }));
+
+  expect(await screen.findByText('This challenge has ended')).toBeOnTheScreen();
+  expect(screen.queryByText('Add a ride')).toBeNull();
+});

@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { BadgeBurst } from '../../components/challenges/BadgeBurst';
+import { ChallengeBadge } from '../../components/challenges/ChallengeBadge';
+import { ChallengeProgressBar } from '../../components/challenges/ChallengeProgressBar';
+import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
+import { Column } from '../../components/Column';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme/dimensions';
+
+export function ChallengeHero({ challenge }) {
+  const { t } = useTranslation('challenges');
+  const { formatPoints } = useFormatters();
+  const { formatCurrentValue, formatDaysLeft, formatGoal, formatStatus, formatTarget } =
+    useChallengeFormatters();
+
+  const isCompleted = Boolean(challenge.progress.completedAt);
+  const hasEnded = challenge.daysLeft === null;
+
+  return (
+    <>
+      <Column gap="xs" align="center">
+        {isCompleted ? (
+          <BadgeBurst challenge={challenge} />
+        ) : (
+          <ChallengeBadge challenge={challenge} size={72} />
+        )}
+        <Text variant="heading" role="heading" align="center">
+          {challenge.title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {formatGoal(challenge)}
+        </Text>
+      </Column>
+      <Row gap="none" align="baseline" justify="space-between" style={styles.wrappingRow}>
+        <Row align="baseline" accessible>
+          <Text variant="statisticLarge">{formatCurrentValue(challenge)}</Text>
+          <Text variant="label" color="textSecondary">
+            {t('detail.ofTarget', { target: formatTarget(challenge) })}
+          </Text>
+        </Row>
+        <Text variant="subheading" color="points">
+          {formatPoints(challenge.points)}
+        </Text>
+      </Row>
+      <ChallengeProgressBar challenge={challenge} />
+      <Row gap="none" justify="space-between" style={styles.wrappingRow}>
+        <Row gap="xs">
+          {isCompleted && <Icon icon={Check} size={16} color="success" />}
+          <Text variant="label">
+            {hasEnded && !isCompleted ? t('detail.ended') : formatStatus(challenge)}
+          </Text>
+        </Row>
+        {!hasEnded && !isCompleted && (
+          <Text variant="secondary">{formatDaysLeft(challenge.daysLeft)}</Text>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexWrap: 'wrap', columnGap: spacing.sm },
+});

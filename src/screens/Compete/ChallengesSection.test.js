@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildChallenge, buildRouteChallenge } from '../../../test/factories/challenges';
+import { renderScreen } from '../../../test/renderScreen';
+import { CompeteScreen } from './CompeteScreen';
+
+function renderChallenges(items, { profile, ...listFields } = {}) {
+  apiServer.respond('listChallenges', { items, month: '2025-01', daysLeft: 17, ...listFields });
+  return renderScreen(CompeteScreen, { profile });
+}
+
+it('shows the goal, progress, remainder and points of a rally', async () => {
+  await renderChallenges([buildChallenge({ metric: 'elevation', target: 3776, value: 2340 })]);
+
+  expect(await screen.findByText('Gain 3,776 m this month')).toBeOnTheScreen();
+  expect(screen.getByText('2,340 of 3,776 m')).toBeOnTheScreen();
+  expect(screen.getByText('1,436 m to go')).toBeOnTheScreen();
+  expect(screen.getByText('50 pts')).toBeOnTheScreen();
+});
+
+it.each([
+  ['metric', '199.9 of 200 km', '0.1 km to go'],
+  ['imperial', '124.2 of 124.3 mi', '0.1 mi to go'],
+])('does not show 199.99 of 200 km as finished in %s units', async (units, progress, remainder) => {
+  await renderChallenges([buildChallenge({ value: 199.99 })], { profile: { units } });
+
+  expect(await screen.findByText(progress)).toBeOnTheScreen();
+  expect(screen.getByText(remainder)).toBeOnTheScreen();
+});
+
+it('does not show a completed challenge as short of its target in miles', async () => {
+  const challenge = buildChallenge({ value: 200, completedAt: '2025-01-11T03:00:00Z' });
+  await renderChallenges([challenge], { profile: { units: 'imperial' } });
+
+  expect(await screen.findByText('124.3 of 124.3 mi')).toBeOnTheScreen();
+  expect(screen.getByText('Completed 11 Jan 2025')).toBeOnTheScreen();
+});
+
+it('rounds route coverage down', async () => {
+  await renderChallenges([buildRouteChallenge({ value: 89.9 })]);
+
+  fireEvent.press(screen.getByText('Routes'));
+
+  expect(await screen.findByText('89% of 90%')).toBeOnTheScreen();
+});
+
+it('lists only the selected kind', async () => {
+  await renderChallenges([buildChallenge(), buildChallenge({ kind: 'sprint', title: 'Century' })]);
+
+  fireEvent.press(screen.getByText('Sprints'));
+
+  expect(await screen.findByText('Century')).toBeOnTheScreen();
+  expect(screen.queryByText('New Year 200')).toBeNull();
+});
+
+it.each([
+  [17, /17 days left/],
+  [0, /Last day/],
+])('describes daysLeft %d as %s', async (daysLeft, expectedText) => {
+  await renderChallenges([buildChallenge()], { daysLeft });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it("names the last day on which the previous month's rides count", async () => {
+  await renderChallenges([], { lateEntry: { month: '2024-12', closesAt: '2025-01-07T15:00:00Z' } });
+
+  expect(await screen.findByText(/December 2024 still count .* by 7 Jan 2025/)).toBeOnTheScreen();
+});
+
+it('explains that route challenges are unavailable outside Japan', async () => {
+  await renderChallenges([], { profile: { countryCode: 'US' } });
+
+  fireEvent.press(screen.getByText('Routes'));
+
+  expect(await screen.findByText('Not available in your region')).toBeOnTheScreen();
+});
