@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { RouteThumbnail } from '../RouteThumbnail';
@@ -19,11 +20,12 @@ export const ACTIVITY_THUMBNAIL_SIZE = 64;
 export function ActivityCard({ activity, fileName, ...cardProps }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
+  const isCompactWidth = useIsCompactWidth();
   const { formatDateTime, formatDistance, formatDuration, formatElevation, formatSpeed } =
     useFormatters();
 
   const details = [
-    formatDuration(activity.movingTimeS),
+    ...(isCompactWidth ? [] : [formatDuration(activity.movingTimeS)]),
     formatSpeed(activity.avgSpeedKmh),
     formatElevation(activity.elevationGainM),
   ];

@@ -32,15 +32,17 @@ export function ActivityOptions({ activity }) {
 
   return (
     <>
-      <RowGroup footnote={t('detail.privacy')}>
+      <RowGroup footnote={t('detail.leaveOutHint')}>
         <SwitchRow
           icon={EyeOff}
           title={t('detail.leaveOut')}
-          subtitle={offlineReason ?? t('detail.leaveOutHint')}
+          subtitle={offlineReason}
           value={isExcludedFromMatching}
           isDisabled={Boolean(offlineReason) || update.isLoading}
           onChange={handleExclusionChange}
         />
+      </RowGroup>
+      <RowGroup footnote={t('detail.privacy')}>
         <ListRow
           icon={Trash}
           title={t('detail.delete')}
