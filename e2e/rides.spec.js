@@ -135,10 +135,14 @@ test.describe('offline', () => {
 });
 
 test.describe('a link received while signed out', () => {
+  // The preview's Google button signs in with this ID token.
+  test.beforeEach(({ signInDemoRider }) =>
+    signInDemoRider('preview-google', { isOnboarded: true }),
+  );
+
   async function openLinkAndSignIn(openApp, ride) {
     const page = await openApp(null, { link: `ashinami://rides/${ride.id}` });
-    await page.getByText('Test logins').click();
-    await page.getByRole('button', { name: 'Has no activities' }).click();
+    await page.getByRole('button', { name: 'Google' }).click();
     return page;
   }
 
