@@ -41,6 +41,8 @@ export default [
   {
     plugins: { import: importPlugin },
     languageOptions: { globals: globals.node },
+    // The import rules check the project's own modules; their resolver cannot read package exports.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       curly: 'error',
       eqeqeq: 'error',
@@ -48,6 +50,9 @@ export default [
       'no-shadow': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       'import/no-restricted-paths': [
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
