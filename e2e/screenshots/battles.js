@@ -74,6 +74,11 @@ export const scenarios = [
   { name: 'new-no-friends', screen: 'NewBattle', login: 'new' },
   { name: 'leaderboard-friends', ...LEADERBOARD },
   { name: 'leaderboard-all', ...LEADERBOARD, steps: pressControl('tab', 'leaderboard.scopes.all') },
+  {
+    name: 'leaderboard-all-time',
+    ...LEADERBOARD,
+    steps: pressControl('button', 'leaderboard.periods.all'),
+  },
   { name: 'leaderboard-empty', ...LEADERBOARD, login: 'new' },
   { name: 'leaderboard-loading', ...LEADERBOARD, loading: ['getLeaderboard'] },
   { name: 'points', screen: 'PointsHistory' },

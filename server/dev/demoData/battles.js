@@ -13,7 +13,7 @@ const BATTLES = [
   { metric: 'elevation', days: [-12, -6], stake: 40, answerBattle: declineBattle },
   { metric: 'elevation', days: [-10, -4], stake: 25, answerBattle: acceptBattle },
   { metric: 'time', days: [-9, 4], stake: 20, answerBattle: acceptBattle, isIncoming: true },
-  { metric: 'distance', days: [-5, 1], stake: 30, answerBattle: acceptBattle },
+  { metric: 'distance', days: [-8, 1], stake: 30, answerBattle: acceptBattle },
   { metric: 'distance', days: [1, 14], stake: 15, isRecordedOnly: true },
   { metric: 'elevation', days: [0, 6], stake: 25, isIncoming: true },
 ];

@@ -38,9 +38,9 @@ export function useBattleFormatters() {
   }
 
   function formatTimeLeft(deadline) {
-    const countUnits = unit => moment(deadline).diff(Date.now(), unit);
+    const countUnits = unit => moment(deadline).diff(Date.now(), unit, true);
     const unit = TIME_LEFT_UNITS.find(name => countUnits(name) >= 1) ?? 'minutes';
-    return t(`timeLeft.${unit}`, { count: Math.max(1, countUnits(unit)) });
+    return t(`timeLeft.${unit}`, { count: Math.max(1, Math.round(countUnits(unit))) });
   }
 
   function formatPeriod({ startAt, endAt, timeZone }) {

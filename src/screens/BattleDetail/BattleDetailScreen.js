@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { DetailSkeleton } from '../../components/states/DetailSkeleton';
-import { QueryContent } from '../../components/states/QueryContent';
+import { ErrorState } from '../../components/states/ErrorState';
 import { BattleFooter } from './BattleFooter';
 import { BattleHero } from './BattleHero';
+import { BattleSkeleton } from './BattleSkeleton';
 import { BattleTerms } from './BattleTerms';
 import { DayByDayCard } from './DayByDayCard';
 import { useBattleDetail } from './useBattleDetail';
@@ -15,14 +15,18 @@ export function BattleDetailScreen({ route: { params } }) {
 
   const battle = query.currentData;
 
+  if (!battle && (query.isFetching || !query.error)) {
+    return <BattleSkeleton title={t('detail.title')} />;
+  }
   if (!battle) {
     return (
       <StackScreen title={t('detail.title')}>
-        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+        <ErrorState error={query.error} onRetry={query.refetch} />
       </StackScreen>
     );
   }
   const hasActions = !battle.outcome || battle.canRematch;
+  const hasRides = battle.rivalValue !== null && battle.ownValue + battle.rivalValue > 0;
   return (
     <HeroDetailScreen
       title={t(`titles.${battle.metric}`)}
@@ -31,9 +35,7 @@ export function BattleDetailScreen({ route: { params } }) {
       updatedAt={query.updatedAt}
       onRefresh={query.refetch}
     >
-      {battle.rivalDailyTotals.length > 0 && battle.dayCount > 1 && (
-        <DayByDayCard battle={battle} />
-      )}
+      {hasRides && battle.dayCount > 1 && <DayByDayCard battle={battle} />}
       <BattleTerms battle={battle} />
     </HeroDetailScreen>
   );

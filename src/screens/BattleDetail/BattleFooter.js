@@ -87,7 +87,11 @@ function PendingActions({ battle }) {
           />
         )}
       </Row>
-      <Text variant="secondary" align="center">
+      <Text
+        variant="secondary"
+        color={battle.shortfall > 0 ? 'warning' : 'textSecondary'}
+        align="center"
+      >
         {offlineReason ?? hint}
       </Text>
     </>

@@ -75,7 +75,7 @@ export function PodiumSkeleton() {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   // The steps stand on the card's bottom edge.
-  steps: { marginBottom: -spacing.xl },
+  steps: { marginBottom: -spacing.xl, marginHorizontal: spacing.sm },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   texts: { alignSelf: 'stretch', marginBottom: spacing.xs },
   step: {

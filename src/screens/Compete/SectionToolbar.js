@@ -8,5 +8,5 @@ export function SectionToolbar({ children }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  toolbar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });
