@@ -6,7 +6,7 @@ import {
   formatGpxRide,
 } from '../test/factories/activityFiles';
 import { chooseFiles, createFile, createRideFile, enterRide } from './support/activityControls';
-import { interceptOperation, openScreen, restartApp, setOffline } from './support/appControls';
+import { dropFirstResponse, openScreen, restartApp, setOffline } from './support/appControls';
 import { expect, test } from './support/fixtures';
 
 const MANUAL_ENTRY = {
@@ -95,16 +95,11 @@ test('a ride entered offline waits through a restart, and syncs at the next onli
 test('a ride whose response was lost is stored once', async ({ createRider, openApp }) => {
   const rider = await createRider();
   const page = await openApp(rider, { screen: 'ManualActivity' });
-  let requestCount = 0;
-  await interceptOperation(page, 'createActivity', async route => {
-    const response = await route.fetch();
-    requestCount += 1;
-    await (requestCount === 1 ? route.abort() : route.fulfill({ response }));
-  });
+  const getRequestCount = await dropFirstResponse(page, 'createActivity');
 
   await enterRide(page, { distance: '52', hours: '2' });
 
-  await expect.poll(() => requestCount).toBe(2);
+  await expect.poll(getRequestCount).toBe(2);
   expect(await listDistancesKm(rider)).toEqual([52]);
 });
 
@@ -120,6 +115,7 @@ test('a queued ride that the server refuses can be corrected', async ({ createRi
 
   await page.getByRole('button', { name: 'Correct it' }).click();
   await enterRide(page, { distance: '42', hours: '2' });
+  await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByRole('button', { name: /42.0\skm/ })).toBeVisible();
   await expect(page.getByText('Not synced yet')).toBeHidden();

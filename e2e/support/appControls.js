@@ -48,3 +48,14 @@ export async function interceptOperation(page, operationId, handleRoute) {
       route.request().method() === operation.method ? handleRoute(route) : route.fallback(),
   );
 }
+
+/** The server handles every request, but the first response is lost. Returns a request counter. */
+export async function dropFirstResponse(page, operationId) {
+  let requestCount = 0;
+  await interceptOperation(page, operationId, async route => {
+    const response = await route.fetch();
+    requestCount += 1;
+    await (requestCount === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  return () => requestCount;
+}

@@ -11,6 +11,7 @@ import {
   saveProgress,
 } from '../../src/services/challenges/evaluateChallenges.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
+import { discardQueuedJobs } from '../discardQueuedJobs.js';
 import { CHALLENGE_ROUTES, MONTHLY_CHALLENGES } from './demoChallenges.js';
 import { buildDemoRecording } from './demoRecordings.js';
 import { getDemoRoute } from './demoRoutes.js';
@@ -95,9 +96,5 @@ export async function seedChallenges(transaction, { riders, now }) {
     sql`UPDATE notifications SET read_at = created_at WHERE category = 'challenges'`,
   );
   // The replay has paid every award, which leaves the queued backfills nothing to do.
-  await transaction.executeStatement(sql`
-    SELECT graphile_worker.remove_job(key)
-    FROM graphile_worker.jobs
-    WHERE task_identifier = 'backfillChallenge'
-  `);
+  await discardQueuedJobs(transaction, 'backfillChallenge');
 }

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import { discardQueuedJobs } from '../discardQueuedJobs.js';
 import { runStepOnce } from '../runStepOnce.js';
 import { seedActivities } from './activities.js';
 import { seedBattles } from './battles.js';
@@ -28,11 +28,7 @@ const STEPS = [
 
 /** The demo invitations queue mail, which would fill the terminal on the first start. */
 function discardQueuedMail(transaction) {
-  return transaction.executeStatement(sql`
-    SELECT FROM graphile_worker.complete_jobs(
-      ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'mailNotification')
-    )
-  `);
+  return discardQueuedJobs(transaction, 'mailNotification');
 }
 
 /** Runs each step that has not yet run on this database. */

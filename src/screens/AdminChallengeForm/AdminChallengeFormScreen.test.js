@@ -1,0 +1,80 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildAdminChallenge } from '../../../test/factories/challenges';
+import { renderScreen } from '../../../test/renderScreen';
+import { AdminChallengeFormScreen } from './AdminChallengeFormScreen';
+
+async function renderNewChallenge(profile) {
+  await renderScreen(AdminChallengeFormScreen, { params: { month: '2090-03' }, profile });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Spring miles');
+}
+
+async function renderSavedChallenge(fields, profile) {
+  const challenge = buildAdminChallenge(fields);
+  apiServer.respond('getAdminChallenge', challenge);
+  await renderScreen(AdminChallengeFormScreen, { params: { challengeId: challenge.id }, profile });
+  await screen.findByLabelText('Title');
+}
+
+async function saveForm(operationId) {
+  fireEvent.press(screen.getByText('Save'));
+  await screen.findByText('Challenge saved');
+  return apiServer.listRequests(operationId)[0].body;
+}
+
+it('converts a target typed in miles', async () => {
+  await renderNewChallenge({ units: 'imperial' });
+
+  fireEvent.changeText(screen.getByLabelText('Target'), '100');
+
+  expect((await saveForm('createChallenge')).target).toBeCloseTo(160.9344, 6);
+});
+
+it('converts a target typed in hours', async () => {
+  await renderNewChallenge();
+
+  fireEvent.press(screen.getByText('Distance'));
+  fireEvent.press(screen.getByText('Time'));
+  fireEvent.changeText(screen.getByLabelText('Target'), '2,5');
+
+  expect(await saveForm('createChallenge')).toMatchObject({ metric: 'time', target: 9000 });
+});
+
+it('offers only published exact routes', async () => {
+  apiServer.respond('listAdminRoutes', {
+    items: [
+      { name: 'Exact route', isPublished: true },
+      { name: 'Draft route', isPublished: false },
+      { name: 'Overview route', isPublished: true, isOverview: true },
+    ],
+  });
+  await renderNewChallenge();
+
+  fireEvent.press(screen.getByText('Route'));
+  fireEvent.press(screen.getByText('Choose a route'));
+
+  expect(await screen.findByText('Exact route')).toBeOnTheScreen();
+  expect(screen.queryByText(/(Draft|Overview) route/)).toBeNull();
+});
+
+it('keeps the exact target when its rounded value in miles is saved unchanged', async () => {
+  await renderSavedChallenge({ target: 200 }, { units: 'imperial' });
+
+  expect((await saveForm('updateChallenge')).target).toBe(200);
+});
+
+it('sends only the titles of a frozen challenge', async () => {
+  await renderSavedChallenge({ isFrozen: true, awardCount: 4 });
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Winter 200');
+
+  expect(await saveForm('updateChallenge')).toEqual({ title: 'Winter 200', titleJa: '' });
+});
+
+it('says that deleting an awarded challenge archives it', async () => {
+  await renderSavedChallenge({ isFrozen: true, awardCount: 4 });
+
+  fireEvent.press(screen.getByText('Delete challenge'));
+
+  expect(screen.getByText(/It is archived/)).toBeOnTheScreen();
+});
