@@ -6,6 +6,9 @@ import { createRoadRouter } from './geodata/roads/createRoadRouter.js';
 import { createLogger } from './logger.js';
 import { createRateLimiter } from './services/createRateLimiter.js';
 
+// A network partition reports no error, and would otherwise hold connections and locks for hours.
+const DATABASE_TIMEOUT_MS = 120_000;
+
 /** Builds what operations and jobs receive. An entry point may hand in its own gateways. */
 export async function createDependencies({
   configuration,
@@ -14,7 +17,11 @@ export async function createDependencies({
   socialVerifier = createSocialVerifier(configuration),
   appleTokenClient = createAppleTokenClient(configuration),
 }) {
-  const database = await connectDatabase({ databaseUrl: configuration.databaseUrl, logger });
+  const database = await connectDatabase({
+    databaseUrl: configuration.databaseUrl,
+    logger,
+    timeoutMs: DATABASE_TIMEOUT_MS,
+  });
   return {
     configuration,
     logger,

@@ -7,10 +7,27 @@ import { StartupError } from './StartupError.js';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
+/** Returns a set that always holds the responses in progress. */
+function trackOpenResponses(server) {
+  const openResponses = new Set();
+  server.on('request', (_request, response) => {
+    openResponses.add(response);
+    response.on('close', () => openResponses.delete(response));
+  });
+  return openResponses;
+}
+
+function disableKeepAlive(response) {
+  if (!response.headersSent) {
+    response.setHeader('Connection', 'close');
+  }
+}
+
 /** Resolves to `{port, stop}`. `stop` lets running requests finish. */
 export async function startHttpServer(app, dependencies) {
   const { host, port } = dependencies.configuration;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const openResponses = trackOpenResponses(server);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
@@ -19,6 +36,8 @@ export async function startHttpServer(app, dependencies) {
   const socketServer = await startSocketServer(server, dependencies);
 
   async function stopHttpServer() {
+    // `close` ends idle connections only. A busy one would go on taking requests until the timeout.
+    openResponses.forEach(disableKeepAlive);
     const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([once(server.close(), 'close'), socketServer.stop()]);
     clearTimeout(timeout);

@@ -6,7 +6,7 @@ import { startJobRunner } from './jobs/jobRunner.js';
 /** Serves `app` and runs jobs until SIGINT or SIGTERM. Resolves to the port, once it listens. */
 export async function runServer(app, dependencies) {
   const httpServer = await startHttpServer(app, dependencies);
-  const jobRunner = await startJobRunner(dependencies);
+  const jobRunner = startJobRunner(dependencies);
 
   const shutDown = once(async signal => {
     dependencies.logger.info({ signal }, 'Shutting down');

@@ -1,8 +1,11 @@
+import { attemptAsync } from 'es-toolkit';
 import pg from 'pg';
 import { StartupError } from '../StartupError.js';
+import { isDatabaseUnavailableError, isDeadlockError } from './databaseErrors.js';
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_DEADLOCK_RETRY_COUNT = 3;
 
 // Counts and sums stay far below 2^53, so they are read as numbers and not as strings.
 const types = new pg.TypeOverrides();
@@ -44,11 +47,20 @@ function createQueryMethods(client) {
   return { queryRows, queryRow, executeStatement };
 }
 
-export function createDatabase({ databaseUrl, logger }) {
+/** Resolves to whether the rollback succeeded. */
+async function attemptRollback(client) {
+  const [error] = await attemptAsync(() => client.query('ROLLBACK'));
+  return !error;
+}
+
+/** `timeoutMs` bounds the wait for a query's result, and a transaction's time without a query. */
+export function createDatabase({ databaseUrl, logger, timeoutMs }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
     // Compiling a plan takes longer than any query of a request runs.
     options: '-c jit=off',
     types,
@@ -59,19 +71,36 @@ export function createDatabase({ databaseUrl, logger }) {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  /** Commits when `callback(transaction)` resolves, and rolls back when it rejects. */
-  async function runTransaction(callback) {
+  async function attemptTransaction(callback) {
     const client = await pool.connect();
+    let isConnectionBroken = false;
     try {
       await client.query('BEGIN');
       const result = await callback(createQueryMethods(client));
       await client.query('COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(logConnectionError);
+      isConnectionBroken = isDatabaseUnavailableError(error) || !(await attemptRollback(client));
       throw error;
     } finally {
-      client.release();
+      client.release(isConnectionBroken);
+    }
+  }
+
+  /**
+   * Commits when `callback(transaction)` resolves, and rolls back when it rejects. After a deadlock
+   * it calls `callback` again, which must therefore change nothing outside the transaction.
+   */
+  async function runTransaction(callback) {
+    for (let retryCount = 0; ; retryCount += 1) {
+      try {
+        return await attemptTransaction(callback);
+      } catch (error) {
+        if (!isDeadlockError(error) || retryCount === MAX_DEADLOCK_RETRY_COUNT) {
+          throw error;
+        }
+        logger.warn({ err: error }, 'Retrying a transaction after a deadlock');
+      }
     }
   }
 
@@ -79,8 +108,8 @@ export function createDatabase({ databaseUrl, logger }) {
 }
 
 /** Creates the database object, and throws a StartupError unless PostgreSQL answers. */
-export async function connectDatabase({ databaseUrl, logger }) {
-  const database = createDatabase({ databaseUrl, logger });
+export async function connectDatabase(options) {
+  const database = createDatabase(options);
   try {
     await database.pool.query('SELECT 1');
   } catch (error) {

@@ -15,3 +15,12 @@ export async function enqueueJob(transaction, { name, payload = {}, runAt, jobKe
     )
   `);
 }
+
+/** Returns to the queue the jobs of every worker pool that has held one since before `cutoff`. */
+export async function unlockJobsLockedBefore(database, cutoff) {
+  await database.executeStatement(sql`
+    SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+    FROM graphile_worker.jobs
+    WHERE locked_at < ${cutoff}
+  `);
+}

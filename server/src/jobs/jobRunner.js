@@ -1,7 +1,11 @@
+import { addAbortListener } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { attemptAsync, noop } from 'es-toolkit';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { jobs } from './jobs.js';
 
 const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
 export function buildWorkerOptions(dependencies) {
@@ -22,8 +26,7 @@ export function buildWorkerOptions(dependencies) {
   };
 }
 
-/** Resolves to a runner whose `stop` lets running jobs finish. */
-export function startJobRunner(dependencies) {
+function startWorkers(dependencies) {
   const cronItems = jobs
     .filter(job => job.schedule)
     .map(job => ({ task: job.name, match: job.schedule }));
@@ -31,5 +34,42 @@ export function startJobRunner(dependencies) {
     ...buildWorkerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Resolves when `signal` has stopped the workers, or when they have stopped by themselves. */
+async function runWorkers(dependencies, signal) {
+  const runner = await startWorkers(dependencies);
+  // `stop` rejects when the workers are stopping already.
+  const stopWorkers = () => runner.stop().catch(noop);
+  // Workers whose very first query failed keep that failure cached, and never fetch a job.
+  runner.events.once('worker:getJob:error', () => setTimeout(RESTART_DELAY_MS).then(stopWorkers));
+  const abortListener = addAbortListener(signal, stopWorkers);
+  await runner.promise.finally(abortListener[Symbol.dispose]);
+}
+
+/** graphile-worker stops when it cannot record a job's result, as during a database outage. */
+async function superviseWorkers(dependencies, signal) {
+  while (!signal.aborted) {
+    const [error] = await attemptAsync(() => runWorkers(dependencies, signal));
+    if (error) {
+      dependencies.logger.warn({ err: error }, 'Job workers failed');
+    }
+    await setTimeout(RESTART_DELAY_MS, null, { signal }).catch(noop);
+  }
+}
+
+/** Returns a runner whose `stop` lets running jobs finish. */
+export function startJobRunner(dependencies) {
+  const abortController = new AbortController();
+  const completion = superviseWorkers(dependencies, abortController.signal);
+
+  async function stopJobRunner() {
+    abortController.abort();
+    await completion;
+  }
+
+  return { stop: stopJobRunner };
 }

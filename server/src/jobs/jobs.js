@@ -4,6 +4,7 @@ import { challengeJobs } from './challengeJobs.js';
 import { moderationJobs } from './moderationJobs.js';
 import { notificationJobs } from './notificationJobs.js';
 import { pointsJobs } from './pointsJobs.js';
+import { queueJobs } from './queueJobs.js';
 import { rideJobs } from './rideJobs.js';
 import { routeJobs } from './routeJobs.js';
 
@@ -19,6 +20,7 @@ export const jobs = [
   ...moderationJobs,
   ...notificationJobs,
   ...pointsJobs,
+  ...queueJobs,
   ...rideJobs,
   ...routeJobs,
 ];

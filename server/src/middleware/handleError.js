@@ -1,8 +1,9 @@
+import { isDatabaseUnavailableError } from '../database/databaseErrors.js';
 import { HttpError } from '../HttpError.js';
 import { translateText } from '../i18n/translate.js';
 import { getRequestLanguage } from './getRequestLanguage.js';
 
-function convertToHttpError(error) {
+export function convertToHttpError(error) {
   if (error instanceof HttpError) {
     return error;
   }
@@ -12,6 +13,9 @@ function convertToHttpError(error) {
   }
   if (error.status >= 400 && error.status < 500) {
     return new HttpError(400, 'MALFORMED_REQUEST');
+  }
+  if (isDatabaseUnavailableError(error)) {
+    return new HttpError(503, 'SERVICE_UNAVAILABLE');
   }
   return new HttpError(500, 'INTERNAL_ERROR');
 }

@@ -12,9 +12,9 @@ export async function mailNotification({ database, mailer, payload }) {
   }
 
   const { title, body } = presentNotification(row, recipient.language);
-  await mailer.sendMail({
-    to: recipient.email,
-    subject: title,
-    text: translateText(recipient.language, 'mail.notification', { title, body }),
+  const text = translateText(recipient.language, 'mail.notification', { title, body });
+  await mailer.sendMail({ to: recipient.email, subject: title, text }).catch(error => {
+    // The job's error is logged and stored, and an SMTP error's message may quote the recipient.
+    throw new Error(`Mail failed with code ${error.code}, responseCode ${error.responseCode}`);
   });
 }
