@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+import { createPrivateResources } from '../factories/privateResources.js';
+import { createCurator, createRider } from '../factories/riders.js';
+import { buildRideBody } from '../factories/rides.js';
+import { buildCuratedTexts, createRoute } from '../factories/routes.js';
+import {
+  documentedOperations,
+  fillPath,
+  getCollectionPath,
+} from '../support/documentedOperations.js';
+import { hashTables } from '../support/hashTables.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+// Any other collection is private, and must be in `createPrivateResources`.
+const SHARED_COLLECTION_PATTERN =
+  /^\/v1\/(admin|blocked-riders|challenges|countries|curated-routes|riders)\//;
+
+const privateOperations = documentedOperations.filter(
+  ({ path }) => path.includes('{') && !SHARED_COLLECTION_PATTERN.test(path),
+);
+
+setUpTestServer();
+
+function buildValidBody(operationId, stranger) {
+  return {
+    inviteRiders: { inviteeIds: [stranger.id] },
+    markChatRead: { sentAt: new Date() },
+    updateActivity: { isExcludedFromMatching: true },
+    updateRide: { title: 'Changed' },
+    updateRoute: { name: 'Changed' },
+  }[operationId];
+}
+
+describe('a stranger, even a curator, gets a 404 and changes nothing', () => {
+  it.each(privateOperations)('with $operationId', async ({ operationId, method, path }) => {
+    const { friend, idsByCollection } = await createPrivateResources(await createRider());
+    const stranger = await createCurator();
+    const initialHashes = await hashTables();
+
+    for (const id of idsByCollection[getCollectionPath(path)]) {
+      const url = fillPath(path, name => (name === 'userId' ? friend.id : id));
+      const body = buildValidBody(operationId, stranger);
+      expect((await stranger.sendRequest(method, url, { body })).status).toBe(404);
+    }
+
+    expect(await hashTables()).toEqual(initialHashes);
+  });
+});
+
+describe('a stranger gets a 404 for a private id in a body or a query', () => {
+  const postReport = (stranger, subjectType, { id }) =>
+    stranger.post('/v1/reports', { subjectType, subjectId: id, reason: 'spam' });
+
+  it.each(
+    Object.entries({
+      'previewing an activity as a route': (stranger, { activity }) =>
+        stranger.post('/v1/routes/preview', { activityId: activity.id }),
+      'curating an activity': (stranger, { activity }) =>
+        stranger.post('/v1/admin/curated-routes', {
+          texts: buildCuratedTexts(),
+          difficulty: 1,
+          line: { activityId: activity.id },
+        }),
+      'previewing a ride on a route': (stranger, { route }) =>
+        stranger.post('/v1/ride-plans/preview', buildRideBody({ routeId: route.id })),
+      'asking for the pace of a route': (stranger, { route }) =>
+        stranger.get('/v1/ride-plans/pace', { routeId: route.id }),
+      'listing invitees for a ride': async (stranger, { ride }) =>
+        stranger.get('/v1/ride-plans/invitees', {
+          ...buildRideBody({ routeId: (await createRoute(stranger)).id }),
+          rideId: ride.id,
+        }),
+      'reporting a ride': (stranger, { ride }) => postReport(stranger, 'ride', ride),
+      'reporting a message': (stranger, { message }) => postReport(stranger, 'message', message),
+    }),
+  )('%s', async (_title, sendRequest) => {
+    const resources = await createPrivateResources(await createRider());
+
+    const response = await sendRequest(await createCurator(), resources);
+
+    expect(response.status).toBe(404);
+  });
+});
