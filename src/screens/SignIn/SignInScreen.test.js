@@ -1,0 +1,88 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildProfile } from '../../../test/factories/profiles';
+import { renderScreen } from '../../../test/renderScreen';
+import { SignInScreen } from './SignInScreen';
+
+function renderSignIn() {
+  return renderScreen(SignInScreen, { profile: null });
+}
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function submitEmail(text) {
+  await userEvent.paste(screen.getByLabelText('Email address'), text);
+  await pressButton('Send me a code');
+}
+
+it('opens code entry for an address typed in full-width characters', async () => {
+  const { onNavigate } = await renderSignIn();
+
+  await submitEmail(' ａｉｋｏ＠example.com ');
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('EmailCode', { email: 'aiko@example.com' }));
+});
+
+it('explains an invalid address without calling the server', async () => {
+  await renderSignIn();
+
+  await submitEmail('aiko');
+
+  expect(await screen.findByText('Enter an address like you@example.com.')).toBeOnTheScreen();
+  expect(apiServer.listRequests('createEmailCode')).toEqual([]);
+});
+
+it("shows the server's refusal to send a code", async () => {
+  apiServer.refuse('createEmailCode', { status: 429, message: 'Try again in 5 min.' });
+  await renderSignIn();
+
+  await submitEmail('aiko@example.com');
+
+  expect(await screen.findByText('Try again in 5 min.')).toBeOnTheScreen();
+});
+
+it("sends Apple's credentials with the phone's locale", async () => {
+  apiServer.respond('createSession', { token: 'new-token', profile: buildProfile() });
+  const { adapters } = await renderSignIn();
+
+  await pressButton('Continue with Apple');
+
+  await waitFor(() => expect(adapters.secureStorage.setToken).toHaveBeenCalledWith('new-token'));
+  expect(apiServer.listRequests('createSession')[0].body).toMatchObject({
+    provider: 'apple',
+    authorizationCode: 'apple-code',
+    locale: { countryCode: 'JP', units: 'metric', timeZone: 'Asia/Tokyo' },
+  });
+});
+
+it('sends nothing when the rider cancels at Google', async () => {
+  const { adapters } = await renderSignIn();
+  adapters.socialSignIn.signIn.mockResolvedValue(null);
+
+  await pressButton('Continue with Google');
+
+  await screen.findByRole('button', { name: 'Continue with Google' });
+  expect(apiServer.listRequests('createSession')).toEqual([]);
+});
+
+it("reports a failure of the provider's own sign-in", async () => {
+  const { adapters } = await renderSignIn();
+  adapters.socialSignIn.signIn.mockRejectedValue(new Error('PLAY_SERVICES_NOT_AVAILABLE'));
+
+  await pressButton('Continue with Google');
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
+
+it('shows the other providers only while the keyboard is closed', async () => {
+  await renderSignIn();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  expect(screen.queryByText('Continue with Google')).toBeNull();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText('Continue with Google')).toBeOnTheScreen();
+});
