@@ -34,7 +34,10 @@ async function completeProfileStep(page) {
   await getButton(page, 'Continue').click();
 }
 
-test('a new account signs in, onboards, imports a ride and joins its best match', async ({ anonymousClient, openApp }) => {
+test('a new account signs in, onboards, imports a ride and joins its best match', async ({
+  anonymousClient,
+  openApp,
+}) => {
   const page = await openApp(null);
   await signInWithMailedCode(page, anonymousClient);
   await completeProfileStep(page);
@@ -56,7 +59,10 @@ test('a new account signs in, onboards, imports a ride and joins its best match'
   await expect(page.getByRole('button', { name: 'Leave' })).toBeVisible();
 });
 
-test("skipping onboarding gives a neutral name and the phone's country and units", async ({ anonymousClient, openApp }) => {
+test("skipping onboarding gives a neutral name and the phone's country and units", async ({
+  anonymousClient,
+  openApp,
+}) => {
   const page = await openApp(null, { locale: 'en-US' });
   await signInWithMailedCode(page, anonymousClient);
 
@@ -110,7 +116,11 @@ test("the profile takes the phone's time zone", async ({ createRider, openApp })
   await expect.poll(async () => (await rider.get('/v1/me')).timeZone).toBe('Europe/Paris');
 });
 
-test("a 401 returns to Sign-in with the server's message", async ({ createRider, openApp, backend }) => {
+test("a 401 returns to Sign-in with the server's message", async ({
+  createRider,
+  openApp,
+  backend,
+}) => {
   const rider = await createRider();
   const page = await openApp(rider);
   await expect(page.getByText('Add rides to get recommendations')).toBeVisible();

@@ -11,7 +11,9 @@ function useSyncedProfile() {
 }
 
 it("saves the phone's time zone when the profile has another", async () => {
-  const { result } = await renderAppHook(useSyncedProfile, { profile: { timeZone: 'Europe/Paris' } });
+  const { result } = await renderAppHook(useSyncedProfile, {
+    profile: { timeZone: 'Europe/Paris' },
+  });
 
   await waitFor(() => expect(result.current.profile.timeZone).toBe('Asia/Tokyo'));
 });

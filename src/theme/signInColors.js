@@ -1,7 +1,7 @@
 export const illustrationColors = {
   water: '#0D1630',
-  shallows: '#142144',
-  land: '#222D50',
+  land: '#202A4B',
+  coastline: '#2C3966',
 };
 
 /** Set by Google's sign-in branding guidelines, for both themes. */

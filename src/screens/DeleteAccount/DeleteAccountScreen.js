@@ -4,6 +4,7 @@ import Swords from 'lucide-react-native/icons/swords';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
@@ -15,8 +16,9 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/useToast';
+import { accountDataErased } from '../../data/accountDataSlice';
 import { api } from '../../data/api';
-import { useSession } from '../../data/useSession';
+import { useProfile, useSession } from '../../data/useSession';
 import { useWrite } from '../../data/useWrite';
 
 const CONSEQUENCES = [
@@ -28,6 +30,8 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
+  const dispatch = useDispatch();
+  const profile = useProfile();
   const offlineReason = useOfflineReason();
   const { eraseLocalAccount } = useSession();
   const { showToast } = useToast();
@@ -40,6 +44,14 @@ export function DeleteAccountScreen() {
   function handleDeleted() {
     showToast(t('deletion.done'));
     return eraseLocalAccount();
+  }
+
+  async function confirmDeletion() {
+    const result = await deleteAccount({ skipsInvalidation: true });
+    // After a lost or overtaken response, the end of the session is the only sign of the deletion.
+    if (result.error?.status === 401 || result.error?.name === 'AbortError') {
+      dispatch(accountDataErased(profile.id));
+    }
   }
 
   const footer = (
@@ -81,7 +93,7 @@ export function DeleteAccountScreen() {
         isBusy={isLoading}
         disabledReason={offlineReason}
         error={error}
-        onConfirm={() => deleteAccount({ skipsInvalidation: true })}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />
     </StackScreen>

@@ -6,6 +6,7 @@ import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { Notice } from '../../components/Notice';
+import { Illustration } from '../../components/states/Illustration';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useGetFitnessProfileQuery } from '../../data/api';
 import { OnboardingStep } from './OnboardingStep';
@@ -37,6 +38,7 @@ export function OnboardingRidesScreen({ navigation }) {
     >
       {hasRides ? (
         <HeroCard>
+          <Illustration name="route" />
           <FitnessHeadline profile={fitnessProfile} />
           <Button
             variant="secondary"

@@ -26,7 +26,7 @@ export function PrivacySettings() {
         isDisabled={isOffline}
         onChange={isDiscoverable => updateProfile({ body: { isDiscoverable } })}
       />
-      <NavigationRow screenName="BlockedRiders" icon={Ban} title={t('settings.blockedRiders')} />
+      <NavigationRow screenName="BlockedRiders" icon={Ban} title={t('friends:blocked.title')} />
       <ExportDataRow />
     </RowGroup>
   );

@@ -46,7 +46,9 @@ it('disables the settings while offline', async () => {
 
 it('shares the parts of the export as one file', async () => {
   apiServer.respond('exportAccountData', ({ query }) =>
-    query.cursor ? { content: '2]' } : { fileName: 'data.json', content: '[1,', nextCursor: 'next' },
+    query.cursor
+      ? { content: '2]' }
+      : { fileName: 'data.json', content: '[1,', nextCursor: 'next' },
   );
   const { share, fileSystem } = (await renderScreen(SettingsScreen)).adapters;
 

@@ -48,14 +48,19 @@ describe('signing out', () => {
 describe('deleting the account', () => {
   it.each([
     ['succeeds', () => {}],
-    ['answers 401, as after a lost response', () => apiServer.refuse('deleteAccount', { status: 401 })],
+    [
+      'answers 401, as after a lost response',
+      () => apiServer.refuse('deleteAccount', { status: 401 }),
+    ],
   ])("erases the phone's draft when the request %s", async (_label, seedResponse) => {
     seedResponse();
     const { storage } = await openScreenWithValues('DeleteAccount', DRAFT_VALUES);
 
     await confirmDeletion();
 
-    await waitFor(async () => expect(await storage.getItem('persist:accountData')).not.toContain('Draft title'));
+    await waitFor(async () =>
+      expect(await storage.getItem('persist:accountData')).not.toContain('Draft title'),
+    );
   });
 
   it('stays signed in when the request fails', async () => {

@@ -5,7 +5,7 @@ import { illustrationColors } from '../../theme/signInColors';
 import { useTheme } from '../../theme/useTheme';
 import { landPaths, routePath } from './islandShapes.json';
 
-const VIEW_BOX = { width: 390, height: 460 };
+const DRAWING_WIDTH = 390;
 const LAND_PATH = landPaths.join('');
 const ROUTE_START = { cx: 288, cy: 82 };
 const RIDER_POSITIONS = [
@@ -14,21 +14,9 @@ const RIDER_POSITIONS = [
   { cx: 195, cy: 178 },
 ];
 
-function Land({ color, outlineWidth }) {
-  return (
-    <Path
-      d={LAND_PATH}
-      fill={color}
-      stroke={color}
-      strokeWidth={outlineWidth}
-      strokeLinejoin="round"
-    />
-  );
-}
-
 /**
- * The Shimanami Kaido, on a coastline simplified from OpenStreetMap. It fills its parent, and fades
- * into the background towards the bottom.
+ * The Shimanami Kaido, on a coastline simplified from OpenStreetMap. It takes the free height,
+ * and fades into the background behind the top of whatever follows it.
  */
 export function IslandIllustration() {
   const { colors } = useTheme();
@@ -36,17 +24,21 @@ export function IslandIllustration() {
 
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="signInFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0.45} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={0.88} stopColor={colors.background} stopOpacity={1} />
+            <Stop offset={0.56} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={0.97} stopColor={colors.background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
-        <G transform={`scale(${width / VIEW_BOX.width})`}>
-          <Rect {...VIEW_BOX} fill={illustrationColors.water} />
-          <Land color={illustrationColors.shallows} outlineWidth={11} />
-          <Land color={illustrationColors.land} outlineWidth={1} />
+        <Rect width="100%" height="100%" fill={illustrationColors.water} />
+        <G transform={`scale(${width / DRAWING_WIDTH})`}>
+          <Path
+            d={LAND_PATH}
+            fill={illustrationColors.land}
+            stroke={illustrationColors.coastline}
+            strokeLinejoin="round"
+          />
           <G {...ROUND_STROKE} stroke={colors.accent}>
             <Path d={routePath} strokeWidth={13} strokeOpacity={0.14} />
             <Path d={routePath} strokeWidth={3.5} />
@@ -71,5 +63,5 @@ export function IslandIllustration() {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', inset: 0 },
+  frame: { flexGrow: 1, minHeight: 120, marginBottom: -32 },
 });

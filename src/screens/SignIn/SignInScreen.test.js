@@ -23,7 +23,9 @@ it('opens code entry for an address typed in full-width characters', async () =>
 
   await submitEmail(' ａｉｋｏ＠example.com ');
 
-  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('EmailCode', { email: 'aiko@example.com' }));
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('EmailCode', { email: 'aiko@example.com' }),
+  );
 });
 
 it('explains an invalid address without calling the server', async () => {

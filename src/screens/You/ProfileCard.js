@@ -17,6 +17,7 @@ import { usePointsBalance } from '../../data/usePointsBalance';
 import { useProfile } from '../../data/useSession';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 const AVATAR_SIZE = 52;
 
@@ -26,20 +27,21 @@ export function ProfileCard() {
   const { formatNumber } = useFormatters();
   const { id, displayName, areaName, countryName, pointsEarnedTotal } = useProfile();
   const pointsBalance = usePointsBalance();
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <Card>
       <Row gap="md">
         <Avatar name={displayName} userId={id} size={AVATAR_SIZE} />
         <Column gap="none" isFlexible>
-          <Text variant="subheading">{displayName}</Text>
+          <Text variant={isCompactWidth ? 'cardTitle' : 'subheading'}>{displayName}</Text>
           <Text variant="secondary">{joinFacts([areaName, countryName])}</Text>
         </Column>
       </Row>
       <Divider />
       <Touchable onPress={() => navigation.navigate('PointsHistory')}>
         <Row gap="md">
-          <HexagonBadge icon={Zap} tone="points" size={AVATAR_SIZE} />
+          {!isCompactWidth && <HexagonBadge icon={Zap} tone="points" size={AVATAR_SIZE} />}
           <Statistic
             label={t('you.pointsBalance')}
             value={formatNumber(pointsBalance)}

@@ -13,7 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { useUnsyncedActivityCount } from '../../data/activityQueue';
-import { useUnreadCounts } from '../../data/notifications/useUnreadCounts';
+import { useFriendRequestCount } from '../../data/friends/useFriendRequests';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useProfile } from '../../data/useSession';
 import { ProfileCard } from './ProfileCard';
@@ -23,7 +23,7 @@ export function YouScreen({ navigation }) {
   const { role } = useProfile();
   const refetchAll = useRefetchAll();
   const unsyncedCount = useUnsyncedActivityCount();
-  const friendRequestCount = useUnreadCounts().tabs.you;
+  const friendRequestCount = useFriendRequestCount();
 
   const settingsButton = (
     <IconButton
@@ -46,6 +46,15 @@ export function YouScreen({ navigation }) {
         </RowGroup>
       )}
       <FitnessSummaryCard />
+      <RowGroup>
+        <NavigationRow
+          screenName="Friends"
+          icon={Users}
+          title={t('friends:title')}
+          badgeCount={friendRequestCount}
+        />
+        <NavigationRow screenName="Badges" icon={Award} title={t('you.badges')} />
+      </RowGroup>
       <RowGroup title={t('you.riding')}>
         <NavigationRow
           screenName="Activities"
@@ -56,15 +65,6 @@ export function YouScreen({ navigation }) {
         <NavigationRow screenName="Import" icon={Upload} title={t('activities:actions.import')} />
         <NavigationRow screenName="MyRides" icon={CalendarDays} title={t('rides:myRides.title')} />
         <NavigationRow screenName="MyRoutes" icon={Route} title={t('routes:myRoutes')} />
-      </RowGroup>
-      <RowGroup title={t('you.community')}>
-        <NavigationRow
-          screenName="Friends"
-          icon={Users}
-          title={t('you.friends')}
-          badgeCount={friendRequestCount}
-        />
-        <NavigationRow screenName="Badges" icon={Award} title={t('you.badges')} />
       </RowGroup>
     </TabScreen>
   );

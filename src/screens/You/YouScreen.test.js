@@ -19,7 +19,7 @@ it('shows the points balance', async () => {
 });
 
 it('counts the friend requests on the Friends row', async () => {
-  apiServer.respond('listFriendRequests', { totalCount: 2 });
+  apiServer.respond('listFriendRequests', { items: [{}, {}] });
 
   await renderScreen(YouScreen);
 
