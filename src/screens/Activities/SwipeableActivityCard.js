@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated from 'react-native-reanimated';
 import { ActivityCard } from '../../components/activities/ActivityCard';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -20,11 +20,11 @@ export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activ
   }
 
   // At rest the action is transparent, or it would show through a pressed card.
-  function renderDeleteAction(swipeProgress) {
+  function renderDeleteAction() {
     return (
-      <Animated.View aria-hidden style={[styles.deleteAction, { opacity: swipeProgress }]}>
+      <View aria-hidden style={[styles.deleteAction, !isSwiping && styles.transparent]}>
         <Icon icon={Trash} size={22} color="onFill" />
-      </Animated.View>
+      </View>
     );
   }
 
@@ -49,6 +49,7 @@ export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activ
 });
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  transparent: { opacity: 0 },
   deleteAction: {
     width: 80,
     alignItems: 'center',
