@@ -2,7 +2,8 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_FILE = 'src/screens/Licenses/generated/licenses.json';
-const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
+const FONT = { name: 'Inter', license: 'OFL-1.1', directory: 'assets/fonts' };
+const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice|ofl)/i;
 
 // Libraries list their build tools as dependencies. scripts/bundle.mjs fails if one of these ships.
 const BUILD_TOOL_PATTERNS = [
@@ -49,12 +50,15 @@ function readLicenseParagraphs(directory) {
 }
 
 const directoriesByName = findShippedPackages();
-const lines = [...directoriesByName.keys()].sort().map(name => {
+const packages = [...directoriesByName.keys()].sort().map(name => {
   const directory = directoriesByName.get(name);
   const manifest = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
   const license = manifest.license ?? manifest.licenses?.[0].type;
-  return JSON.stringify({ name, license, paragraphs: readLicenseParagraphs(directory) });
+  return { name, license, directory };
 });
+const lines = [FONT, ...packages].map(({ name, license, directory }) =>
+  JSON.stringify({ name, license, paragraphs: readLicenseParagraphs(directory) }),
+);
 mkdirSync(path.dirname(OUTPUT_FILE), { recursive: true });
 writeFileSync(OUTPUT_FILE, `[\n${lines.join(',\n')}\n]\n`);
-console.log(`${OUTPUT_FILE}: ${lines.length} packages`);
+console.log(`${OUTPUT_FILE}: ${packages.length} packages`);

@@ -1,7 +1,10 @@
 import { AppleButton } from '@invertase/react-native-apple-authentication';
 import { SOCIAL_BUTTON_HEIGHT } from '../components/account/SocialButton';
 
-/** iOS draws this button, with Apple's own logo and translations. */
+/**
+ * iOS draws this button, with Apple's own logo and translations. AppleButton imports prop-types
+ * without declaring it, so package.json does.
+ */
 export function AppleSignInButton({ onPress }) {
   return (
     <AppleButton
