@@ -19,35 +19,22 @@ const SCOPES = ['friends', 'all'];
 const PERIODS = ['month', 'all'];
 const PAGE_SIZE = 30;
 
-function NoFriendsCard() {
+function EmptyCard({ hasNoFriends }) {
   const { t } = useTranslation('battles');
   const navigation = useNavigation();
+
+  const context = hasNoFriends ? 'noFriends' : undefined;
+  const action = hasNoFriends
+    ? { label: t('findFriends'), onPress: () => navigation.navigate('Friends') }
+    : { label: t('seeChallenges'), onPress: () => navigation.setParams({ section: 'challenges' }) };
 
   return (
     <EmptyState
       variant="card"
-      illustration="friends"
-      title={t('leaderboard.noFriendsTitle')}
-      message={t('leaderboard.noFriendsMessage')}
-      action={{ label: t('findFriends'), onPress: () => navigation.navigate('Friends') }}
-    />
-  );
-}
-
-function NoPointsCard() {
-  const { t } = useTranslation('battles');
-  const navigation = useNavigation();
-
-  return (
-    <EmptyState
-      variant="card"
-      illustration="trophy"
-      title={t('leaderboard.emptyTitle')}
-      message={t('leaderboard.emptyMessage')}
-      action={{
-        label: t('seeChallenges'),
-        onPress: () => navigation.setParams({ section: 'challenges' }),
-      }}
+      illustration={hasNoFriends ? 'friends' : 'trophy'}
+      title={t('leaderboard.emptyTitle', { context })}
+      message={t('leaderboard.emptyMessage', { context })}
+      action={action}
     />
   );
 }
@@ -65,7 +52,6 @@ export function LeaderboardSection() {
   const rows = hasNoFriends ? [] : query.items;
   const podiumRows = rows.slice(0, PODIUM_SIZE).filter(row => row.points > 0);
   const scopeOptions = SCOPES.map(value => ({ value, label: t(`leaderboard.scopes.${value}`) }));
-  const EmptyCard = hasNoFriends ? NoFriendsCard : NoPointsCard;
 
   const header = (
     <>
@@ -95,7 +81,7 @@ export function LeaderboardSection() {
         header={header}
         renderItem={({ item }) => <LeaderboardRow row={item} />}
         skeleton={<PodiumSkeleton />}
-        empty={podiumRows.length === 0 && <EmptyCard />}
+        empty={podiumRows.length === 0 && <EmptyCard hasNoFriends={hasNoFriends} />}
         contentContainerStyle={ownRow && styles.list}
       />
       {ownRow && (

@@ -6,15 +6,18 @@ import { ChipRow } from '../../components/ChipRow';
 import { Column } from '../../components/Column';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { Row } from '../../components/Row';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { buildPeriodPresets, expandToWholeDays } from './battleForm';
 
 const FIELD_NAMES = ['startAt', 'endAt'];
 
 export function PeriodFields({ form: { control, setValue }, timeZone }) {
   const { t } = useTranslation('battles');
+  const isCompactWidth = useIsCompactWidth();
   const [startAt, endAt] = useWatch({ control, name: FIELD_NAMES });
 
   const period = expandToWholeDays({ startAt, endAt }, timeZone);
+  const FieldGroup = isCompactWidth ? Column : Row;
   const presets = buildPeriodPresets(timeZone);
 
   function applyPreset(preset) {
@@ -25,7 +28,7 @@ export function PeriodFields({ form: { control, setValue }, timeZone }) {
 
   return (
     <Column gap="xs">
-      <Row align="flex-start">
+      <FieldGroup align="stretch">
         {FIELD_NAMES.map(name => (
           <FormDateTimeField
             key={name}
@@ -35,10 +38,10 @@ export function PeriodFields({ form: { control, setValue }, timeZone }) {
             mode="date"
             timeZone={timeZone}
             minimumDate={new Date(presets.today.startAt)}
-            style={styles.field}
+            style={!isCompactWidth && styles.field}
           />
         ))}
-      </Row>
+      </FieldGroup>
       <ChipRow>
         {Object.entries(presets).map(([presetName, preset]) => (
           <Chip
