@@ -34,7 +34,8 @@ export function createApp(dependencies) {
     app[operation.method](
       convertToExpressPath(operation.path),
       createAccessGuard(operation, dependencies),
-      express.json({ limit: operation.maxBodyBytes }),
+      // By default, a body of another media type would be ignored and the write applied without it.
+      express.json({ limit: operation.maxBodyBytes, type: () => true }),
       createOperationHandler(operation, dependencies),
     );
   }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { battleChangeSchema } from './battleSchemas.js';
 import { challengeChangeSchema } from './challengeSchemas.js';
 import {
+  createMeasurementSchema,
   createPageQuerySchema,
   createPageSchema,
   dateTimeSchema,
@@ -66,7 +67,7 @@ const manualActivitySchema = z
     startedAt: dateTimeSchema,
     distanceKm: z.number().min(0.1).max(500),
     movingTimeS: z.int().min(60).max(86_400),
-    elevationGainM: z.number().min(0).max(10_000),
+    elevationGainM: createMeasurementSchema(0, 10_000),
   })
   .meta({ id: 'NewManualActivity' });
 

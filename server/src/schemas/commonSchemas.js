@@ -3,12 +3,22 @@ import { decodeCursor } from '../domain/page.js';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
+const MIN_MAGNITUDE = 1e-9;
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** A number in a range that includes 0. A tiny one becomes 0, since PostgreSQL rejects underflow. */
+export function createMeasurementSchema(min, max) {
+  return z
+    .number()
+    .min(min)
+    .max(max)
+    .overwrite(value => (Math.abs(value) < MIN_MAGNITUDE ? 0 : value));
+}
+
+export const latitudeSchema = createMeasurementSchema(-90, 90);
+export const longitudeSchema = createMeasurementSchema(-180, 180);
 export const positionSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 
 /** An instant in a response. */

@@ -29,9 +29,10 @@ const areaSchema = z
   .meta({ id: 'Prefecture' });
 const paragraphSchema = createTextSchema({ maxLength: 1000, isMultiline: true }).default('');
 
-function createSetSchema(itemSchema) {
+function createSetSchema(itemSchema, maxItemCount) {
   return z
     .array(itemSchema)
+    .max(maxItemCount)
     .refine(items => new Set(items).size === items.length, 'Must not repeat an item');
 }
 
@@ -63,9 +64,9 @@ const contentShape = {
       }),
     )
     .max(MAX_HIGHLIGHT_COUNT),
-  areas: createSetSchema(areaSchema),
-  tags: createSetSchema(routeTagSchema),
-  bestMonths: createSetSchema(z.int().min(1).max(12)).describe('1 is January'),
+  areas: createSetSchema(areaSchema, PREFECTURES.length),
+  tags: createSetSchema(routeTagSchema, routeTagSchema.options.length),
+  bestMonths: createSetSchema(z.int().min(1).max(12), 12).describe('1 is January'),
 };
 
 export const curatedRouteChangesSchema = z

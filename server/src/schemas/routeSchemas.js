@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createMeasurementSchema,
   createPageQuerySchema,
   createPageSchema,
   createTextSchema,
@@ -15,7 +16,7 @@ const MAX_COORDINATE_COUNT = 100_000;
 export const MAX_ROUTE_BODY_BYTES = 10 * 1024 * 1024;
 
 export const routeNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
-export const routeClimbingSchema = z.number().min(0).max(30_000);
+export const routeClimbingSchema = createMeasurementSchema(0, 30_000);
 export const difficultySchema = z.int().min(1).max(5);
 export const routeTagSchema = z
   .enum(['climb', 'coast', 'lake', 'river', 'island'])

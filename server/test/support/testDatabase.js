@@ -6,6 +6,7 @@ import {
   createLocalDatabase,
   dropLocalDatabase,
 } from '../../dev/localDatabases.js';
+import { unlockJobsLockedBefore } from '../../src/database/jobQueue.js';
 
 /** Creates an empty, migrated database. Resolves to `{databaseUrl, drop}`. */
 export async function createTestDatabase() {
@@ -16,6 +17,7 @@ export async function createTestDatabase() {
 }
 
 export async function deleteAllRows(database) {
+  await unlockJobsLockedBefore(database, 'infinity');
   const tables = await database.queryRows(sql`
     SELECT tablename AS name
     FROM pg_tables
