@@ -1,5 +1,6 @@
 import { buildPage } from '../../domain/page.js';
 import { HttpError } from '../../HttpError.js';
+import { lockAccount } from '../../repositories/accountRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
 import {
   findReport,
@@ -39,6 +40,7 @@ export async function listReports(database, { curatorId, status, cursor, limit }
 export async function resolveReport(transaction, { reportId, resolution, curatorId, now }) {
   const { authorId } = await loadOpenReport(transaction, { reportId, curatorId });
   if (resolution === 'suspended') {
+    await lockAccount(transaction, { userId: authorId, isExclusive: true });
     await withdrawFromPendingBattles(transaction, { userId: authorId, now });
   }
   const author = await lockProfile(transaction, authorId);

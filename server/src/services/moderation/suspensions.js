@@ -6,6 +6,7 @@ import {
   updateSuspension,
 } from '../../repositories/moderationRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { lockFutureRides } from '../../repositories/rideRepository.js';
 import { revokeRiderSessions } from '../auth/sessions.js';
 import { cancelFutureRides } from '../rides/cancelRide.js';
 import { leaveFutureRides } from '../rides/participation.js';
@@ -21,6 +22,7 @@ export async function suspendRider(transaction, { rider, now }) {
   await notifyOfDecision(transaction, { userId, kindName: 'account_suspended', now });
   await updateSuspension(transaction, { userId, suspendedAt: rider.suspendedAt ?? now });
   await revokeRiderSessions(transaction, userId);
+  await lockFutureRides(transaction, { userId, now });
   await cancelFutureRides(transaction, { organiserId: userId, now });
   await leaveFutureRides(transaction, { userId, now });
   await refreshLeaderboardTotals(transaction, { userId });
