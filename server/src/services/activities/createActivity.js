@@ -4,6 +4,7 @@ import {
   listOverlappingRecordings,
 } from '../../repositories/activityRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { buildActivity } from './buildActivity.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 
@@ -19,6 +20,7 @@ export async function createActivity(transaction, { user, input, now }) {
   if (input.source !== 'manual' && (await isDuplicateRecording(transaction, newActivity))) {
     throw new HttpError(409, 'DUPLICATE_ACTIVITY');
   }
+  await assertWithinQuota(transaction, QUOTAS.activities, { userId: user.id });
   const activity = await insertActivity(transaction, newActivity);
   const progress = await recomputeRiderProgress(transaction, { userId: user.id, activity, now });
   return { ...activity, progress };

@@ -5,6 +5,7 @@ import {
   insertInvitations,
   listParticipantStates,
 } from '../../repositories/rideParticipantRepository.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyRiders, RIDE_INVITATION } from './rideNotifications.js';
 
@@ -34,6 +35,11 @@ export async function inviteRiders(transaction, { rideId, userId, inviteeIds, no
       values: { maxCount: MAX_INVITATION_COUNT },
     });
   }
+  await assertWithinQuota(transaction, QUOTAS.invitations, {
+    userId,
+    addedCount: userIds.length,
+    now,
+  });
   const invitedCount = await insertInvitations(transaction, { ride, userIds, now });
   if (invitedCount < userIds.length) {
     throw new HttpError(422, 'INVITEE_UNAVAILABLE', { field: 'inviteeIds' });

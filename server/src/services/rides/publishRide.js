@@ -3,6 +3,7 @@ import { enqueueJob } from '../../database/jobQueue.js';
 import { computeUnpublishedFit } from '../../repositories/rideCardRepository.js';
 import { markParticipantJoined } from '../../repositories/rideParticipantRepository.js';
 import { insertRide } from '../../repositories/rideRepository.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, buildRide } from './buildRide.js';
 import { inviteRiders } from './inviteRiders.js';
@@ -14,6 +15,7 @@ export async function publishRide(
   { user, body: { inviteeIds = [], ...fields }, now },
 ) {
   assertValidRide(fields, now);
+  await assertWithinQuota(transaction, QUOTAS.rides, { userId: user.id, now });
   const route = await copyRouteForRide(transaction, { routeId: fields.routeId, user, now });
   const rideId = await insertRide(transaction, {
     ...buildRide(fields, route),

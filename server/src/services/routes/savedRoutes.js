@@ -11,6 +11,7 @@ import {
   lockSavedRoute,
   updateRouteFacts,
 } from '../../repositories/routeRepository.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { resolveRouteSource } from './resolveRouteSource.js';
 
 const DRAFT_RETENTION_DAYS = 90;
@@ -22,6 +23,7 @@ export async function previewRouteSource(dependencies, { userId, source }) {
 
 /** `roadRouter` is needed only when `body` has waypoints. */
 export async function saveRoute({ transaction, roadRouter }, { user, body, now }) {
+  await assertWithinQuota(transaction, QUOTAS.routes, { userId: user.id });
   const line = await resolveRouteSource(
     { database: transaction, roadRouter },
     { userId: user.id, source: body },

@@ -1,0 +1,32 @@
+import sql from 'sql-template-tag';
+
+async function countRows(database, source) {
+  const { count } = await database.queryRow(sql`SELECT count(*) FROM ${source}`);
+  return count;
+}
+
+export function countActivities(database, { userId }) {
+  return countRows(database, sql`activities WHERE owner_id = ${userId}`);
+}
+
+export function countSavedRoutes(database, { userId }) {
+  return countRows(database, sql`routes WHERE owner_id = ${userId} AND NOT is_copy`);
+}
+
+export function countUpcomingRides(database, { userId, now }) {
+  return countRows(
+    database,
+    sql`rides WHERE organiser_id = ${userId} AND start_at > ${now} AND cancelled_at IS NULL`,
+  );
+}
+
+export function countInvitationsInLastDay(database, { userId, now }) {
+  return countRows(
+    database,
+    sql`
+      ride_participants
+      JOIN rides ON rides.id = ride_id
+      WHERE organiser_id = ${userId} AND invited_at > ${now}::timestamptz - interval '24 hours'
+    `,
+  );
+}

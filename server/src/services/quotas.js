@@ -1,0 +1,28 @@
+import { HttpError } from '../HttpError.js';
+import {
+  countActivities,
+  countInvitationsInLastDay,
+  countSavedRoutes,
+  countUpcomingRides,
+} from '../repositories/quotaRepository.js';
+
+/** Bounds on what one rider stores or sends to others. Each is far above ordinary use. */
+export const QUOTAS = {
+  activities: { maxCount: 20_000, code: 'TOO_MANY_ACTIVITIES', countUses: countActivities },
+  routes: { maxCount: 2000, code: 'TOO_MANY_ROUTES', countUses: countSavedRoutes },
+  rides: { maxCount: 500, code: 'TOO_MANY_RIDES', countUses: countUpcomingRides },
+  // An invitation is mailed, and its recipient may be a stranger.
+  invitations: {
+    maxCount: 200,
+    code: 'TOO_MANY_DAILY_INVITATIONS',
+    countUses: countInvitationsInLastDay,
+  },
+};
+
+/** It takes no lock, so a rider's concurrent writes can exceed `quota` slightly. */
+export async function assertWithinQuota(transaction, quota, { userId, addedCount = 1, now }) {
+  const { maxCount, code, countUses } = quota;
+  if ((await countUses(transaction, { userId, now })) + addedCount > maxCount) {
+    throw new HttpError(409, code, { values: { maxCount } });
+  }
+}
