@@ -1,8 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
-import { MIN_MATCH_SCORE } from '../domain/fitBounds.js';
 import { computeClimbingSlowdown } from '../domain/ridePlan.js';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
-import { buildNearbyRiderSource } from './matchingRiderRepository.js';
+import { buildTravellingRiderSource, COARSE_HOME_POSITION } from './matchingRiderRepository.js';
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { buildRiderNamePredicate } from './riderNameSearch.js';
 
@@ -53,15 +52,17 @@ export function listNamedCandidates(database, search) {
   `);
 }
 
-/** Nearby riders who score 60 and whose public range suits the band. Their order reveals nothing. */
+/**
+ * Nearby riders whose public range suits the band. They are named, so neither the fit score nor the
+ * exact home may select them: an organiser could vary the ride and see where a rider drops out.
+ */
 export function listSuggestedCandidates(database, { ride, excludedIds, rowCount }) {
   const slowdown = computeClimbingSlowdown(ride);
   return database.queryRows(sql`
     SELECT ${CANDIDATE_COLUMNS}
-    FROM ${buildNearbyRiderSource(ride)}
+    FROM ${buildTravellingRiderSource(ride, COARSE_HOME_POSITION)}
     WHERE ${buildDiscoverableStrangerPredicate(ride.organiserId)}
       AND profiles.id <> ALL(${excludedIds})
-      AND fit.fit_score >= ${MIN_MATCH_SCORE}
       AND (public_pace_min_kmh + public_pace_max_kmh) / 2::float8
         BETWEEN ${ride.paceMinKmh * slowdown} AND ${ride.paceMaxKmh * slowdown}
     LIMIT ${rowCount}

@@ -9,8 +9,14 @@ import { buildFriendsPredicate, buildReachableProfilePredicate } from './relatio
 const MAX_GRID_RADIUS_KM = 300;
 const ANY_DISTANCE_CELL = -1;
 
-/** `profiles`, `fitness_profiles` and `fit` of the riders whose travel radius holds the ride. */
-export function buildNearbyRiderSource(ride) {
+const HOME_POSITION = sql`profiles.home_lat, profiles.home_lon`;
+/** The centre of the home's 0.5 degree grid cell, which is about as coarse as the public area. */
+export const COARSE_HOME_POSITION = sql`
+  floor(profiles.home_lat * 2) / 2 + 0.25, floor(profiles.home_lon * 2) / 2 + 0.25
+`;
+
+/** `profiles` and `fitness_profiles` of the riders who would travel from `homePosition` to the ride. */
+export function buildTravellingRiderSource(ride, homePosition) {
   const meetingPoint = { lat: ride.meetLat, lon: ride.meetLon };
   const cells = [ANY_DISTANCE_CELL, ...listGridCells(meetingPoint, MAX_GRID_RADIUS_KM)];
   return sql`
@@ -22,9 +28,16 @@ export function buildNearbyRiderSource(ride) {
       AND (
         profiles.home_lat IS NULL
         OR profiles.travel_radius_km IS NULL
-        OR compute_distance_km(profiles.home_lat, profiles.home_lon, ${ride.meetLat}, ${ride.meetLon})
+        OR compute_distance_km(${homePosition}, ${ride.meetLat}, ${ride.meetLon})
           <= profiles.travel_radius_km
       )
+  `;
+}
+
+/** `profiles`, `fitness_profiles` and `fit` of the riders whose travel radius holds the ride. */
+function buildNearbyRiderSource(ride) {
+  return sql`
+    ${buildTravellingRiderSource(ride, HOME_POSITION)}
     CROSS JOIN compute_fit(
       ftp_proxy_speed_kmh, typical_distance_km, preferred_days,
       ${ride.paceMidKmh}, ${ride.distanceKm}, ${ride.dayOfWeek}

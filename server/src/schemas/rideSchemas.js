@@ -124,7 +124,12 @@ export const rideDetailSchema = z
     canLeave: z.boolean(),
     canChat: z.boolean(),
     canManage: z.boolean().describe('Edit, invite, remove and cancel'),
-    notifiedCount: z.int().nullable().describe('For the organiser, once riders have been notified'),
+    notifiedCount: z
+      .int()
+      .nullable()
+      .describe(
+        'For the organiser, once riders have been notified. 0 if published as friends-only',
+      ),
   })
   .meta({ id: 'RideDetail' });
 

@@ -35,7 +35,9 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   // Another ride's job may have notified some of them during the search.
   const userIds = await lockRidersUnderQuota(transaction, matchingIds, buildQuota(now));
   const notifiedIds = await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
-  await updateNotifiedCount(transaction, { rideId, notifiedCount: notifiedIds.length });
+  // Among a few friends, a count would tell the organiser whose forecast and home suit the ride.
+  const notifiedCount = ride.visibility === 'friends' ? 0 : notifiedIds.length;
+  await updateNotifiedCount(transaction, { rideId, notifiedCount });
 }
 
 /** Resolves to the ids of the best-scoring riders whose forecast is inside the ride's band. */
