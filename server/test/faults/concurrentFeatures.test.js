@@ -14,7 +14,7 @@ import {
 import { createChallenge } from '../factories/challenges.js';
 import { createFriendship } from '../factories/relationships.js';
 import { postReport, resolveNewReport } from '../factories/reports.js';
-import { createCurator, createRider } from '../factories/riders.js';
+import { createCurator } from '../factories/riders.js';
 import { buildRideBody, createRide, createRiders } from '../factories/rides.js';
 import { createRoute } from '../factories/routes.js';
 import { advanceTime, getTimeFromNow } from '../support/clock.js';

@@ -15,7 +15,10 @@ import { CancelRideButton } from './CancelRideButton';
 
 const POLLING_INTERVAL_MS = 2000;
 
-function getNotifiedTextKey(notifiedCount) {
+function getNotifiedTextKey({ visibility, notifiedCount }) {
+  if (visibility === 'friends') {
+    return 'organiser.notifiedFriends';
+  }
   if (notifiedCount === null) {
     return 'organiser.notifying';
   }
@@ -41,7 +44,7 @@ export function OrganiserCard({ ride }) {
         <Column gap="none" isFlexible>
           <Text variant="cardTitle">{t('organiser.title')}</Text>
           <Text variant="secondary">
-            {t(getNotifiedTextKey(ride.notifiedCount), { count: ride.notifiedCount })}
+            {t(getNotifiedTextKey(ride), { count: ride.notifiedCount })}
           </Text>
         </Column>
       </Row>

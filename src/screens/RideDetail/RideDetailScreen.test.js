@@ -165,6 +165,12 @@ describe('the organiser', () => {
     expect(onNavigate).toHaveBeenCalledWith(screenName, { [parameterName]: ride.id });
   });
 
+  it('sees no notified count for a friends-only ride', async () => {
+    await renderRide({ ...ORGANISED_RIDE_FIELDS, visibility: 'friends' });
+
+    expect(screen.getByText('We tell any friends this ride suits.')).toBeOnTheScreen();
+  });
+
   it('sees the notified count once the job has set it', async () => {
     const { ride } = await renderRide({ ...ORGANISED_RIDE_FIELDS, notifiedCount: null });
 
