@@ -16,6 +16,14 @@ async function pressButtons(page, ...names) {
   }
 }
 
+async function dragRight(page, locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 60, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+}
+
 async function drawRoute(page) {
   await tapMap(page, [
     [0.2, 0.3],
@@ -137,6 +145,46 @@ test('redrawing a route before publishing leaves one route in My routes', async 
   const [{ distanceKm }] = await listUpcomingRides(organiser);
   expect(distanceKm).toBeLessThan(firstPlan.distanceKm);
   expect((await organiser.get('/v1/routes')).items).toMatchObject([{ distanceKm }]);
+});
+
+test('dragging the slider widens the published pace band', async ({ createRider, openApp }) => {
+  const organiser = await createRider();
+  const page = await openApp(organiser);
+  const { paceMinKmh, paceMaxKmh } = await planRide(page, pickCuratedRoute);
+  await pressButtons(page, /^Pace and group/);
+
+  await dragRight(page, page.getByLabel('Pace, maximum'));
+  await pressButtons(page, 'Review');
+  await publishPlan(page);
+
+  const [ride] = await listUpcomingRides(organiser);
+  expect(ride.paceMinKmh).toBe(paceMinKmh);
+  expect(ride.paceMaxKmh).toBeGreaterThan(paceMaxKmh);
+});
+
+test('a route with a dragged point is kept in My routes', async ({ createRider, openApp }) => {
+  const rider = await createRider();
+  const page = await openApp(rider, { screen: 'MyRoutes' });
+  await pressButtons(page, 'New route');
+  await tapMap(page, [
+    [0.5, 0.3],
+    [0.5, 0.7],
+  ]);
+
+  await dragRight(page, page.getByTestId('map-marker-1'));
+  await pressButtons(page, 'Save route');
+  await page.getByLabel('Name').fill('Diagonal');
+  await pressButtons(page, 'Save');
+  await expect(findButton(page, 'Use for new ride')).toBeVisible();
+  await pressButtons(page, 'Back');
+
+  await expect(findButton(page, /Diagonal/)).toBeVisible();
+  const {
+    items: [{ id }],
+  } = await rider.get('/v1/routes');
+  const { waypoints } = await rider.get(`/v1/routes/${id}`);
+  expect(waypoints).toHaveLength(2);
+  expect(waypoints[1].lon).toBeGreaterThan(waypoints[0].lon + 0.01);
 });
 
 test('a ride in Tokyo planned from Los Angeles starts at the entered time in Tokyo', async ({

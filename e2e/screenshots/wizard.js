@@ -105,6 +105,13 @@ export const scenarios = [
     name: '5-invitees',
     ...repeatRide('invitees', ({ page }) => page.getByRole('checkbox').nth(1).click()),
   },
+  { name: '5-pace-error', ...repeatRide('pace'), failing: ['getRideAudience'] },
+  { name: '5-preview-loading', ...repeatRide('preview'), loading: ['previewRide'] },
+  {
+    name: '5-publish-error',
+    ...repeatRide('preview', context => findButton(context, 'wizard:publish').click()),
+    failing: ['createRide'],
+  },
   { name: '5-preview', ...repeatRide('preview') },
   {
     name: '5-offline',

@@ -3,10 +3,14 @@ import { formatGpxRide } from '../../../test/factories/activityFiles';
 import { pressButton } from '../../../test/pressButton';
 import {
   advanceThrough,
+  publishDraft,
   renderWizard,
   restartWizard,
   WIZARD_ROUTE,
 } from '../../../test/rideWizard';
+
+// redux-persist stores each slice's fields as JSON inside JSON.
+const ERASED_DRAFT_TEXT = 'rideDraft\\":null';
 
 async function startDraft(title) {
   const phone = await renderWizard({ params: undefined });
@@ -81,7 +85,16 @@ describe('the ride draft', () => {
 
     await pressButton('Close');
     await pressButton('Discard draft');
-    await restartWizard(phone, 'rideDraft\\":null');
+    await restartWizard(phone, ERASED_DRAFT_TEXT);
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('is gone after publishing', async () => {
+    const phone = await renderWizard();
+
+    await publishDraft();
+    await restartWizard(phone, ERASED_DRAFT_TEXT);
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });

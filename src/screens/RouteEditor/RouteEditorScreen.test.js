@@ -79,6 +79,15 @@ describe('drawing a route', () => {
     expect((await saveRoute()).waypoints).toEqual([START, NORTH]);
   });
 
+  it('shows the measured climbing of a route on roads', async () => {
+    await drawWaypoints([START, EAST], {
+      line: { elevationGainM: 390, elevationProfile: [10, 400] },
+    });
+
+    expect(await screen.findByText('On roads')).toBeOnTheScreen();
+    expect(screen.getByText('390')).toBeOnTheScreen();
+  });
+
   it('dashes and labels a leg that follows no road', async () => {
     await drawWaypoints([START, NORTH, EAST], {
       line: { straightRanges: [{ startIndex: 1, endIndex: 2 }] },
