@@ -82,8 +82,8 @@ export async function seedActivities(transaction, { riders, now }) {
   const activeRiders = riders.filter(rider => rider.flatSpeedKmh !== null);
   for (const [riderIndex, rider] of activeRiders.entries()) {
     for (const input of createHistory({ rider, riderIndex, now })) {
-      const savedAt = moment(input.startedAt).add(input.movingTimeS, 'seconds').toDate();
-      await insertActivity(transaction, buildActivity({ user: rider, input, now: savedAt }));
+      const activity = buildActivity({ user: rider, input, now });
+      await insertActivity(transaction, { ...activity, createdAt: activity.endedAt });
     }
   }
   await refreshFitnessProfiles(transaction, { userIds: activeRiders.map(rider => rider.id), now });

@@ -20,7 +20,7 @@ import { findExactCuratedRoute } from './routes.js';
 const PAST_MONTH_COUNT = 2;
 const ROUTE_BASE_POINTS = 40;
 const ATTEMPTED_ROUTE_KEY = 'minoh';
-const ATTEMPTED_ROUTE_FRACTION = 0.62;
+const ATTEMPTED_ROUTE_FRACTION = 0.68;
 
 async function createRoutes(transaction, { curator, now }) {
   const firstRoute = await findExactCuratedRoute(transaction);

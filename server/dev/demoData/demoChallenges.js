@@ -8,7 +8,7 @@ const CHALLENGE_ROWS = [
   ['rally', 'time', 20 * SECONDS_PER_HOUR, 40, 2, 'Twenty hours', 'サドルの上で20時間'],
   ['rally', 'distance', 1000, 50, 5, 'Tokyo to Fukuoka', '東京から福岡まで'],
   ['sprint', 'distance', 20, 20, 1, 'First spin', '今月の走り初め'],
-  ['sprint', 'distance', 100, 35, 2, 'Metric century', 'メトリックセンチュリー'],
+  ['sprint', 'distance', 100, 35, 2, 'Metric century', '100 kmの壁'],
   ['sprint', 'elevation', 1000, 30, 3, 'Mountain day', '峠の一日'],
   ['sprint', 'time', 3 * SECONDS_PER_HOUR, 45, 1, 'The long morning', '朝のロングライド'],
 ];

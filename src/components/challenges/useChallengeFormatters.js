@@ -66,7 +66,10 @@ export function useChallengeFormatters() {
     formatGoal,
     formatStatus,
     formatProgress: challenge =>
-      t('progress', { value: formatCurrentValue(challenge), target: formatTarget(challenge) }),
+      t(challenge.kind === 'route' ? 'coverage' : 'progress', {
+        value: formatCurrentValue(challenge),
+        target: formatTarget(challenge),
+      }),
     formatDaysLeft: count => t(count === 0 ? 'lastDay' : 'daysLeft', { count }),
   };
 }

@@ -40,7 +40,9 @@ export function ChallengeHero({ challenge }) {
         <Row align="baseline" accessible>
           <Text variant="statisticLarge">{formatCurrentValue(challenge)}</Text>
           <Text variant="label" color="textSecondary">
-            {t('detail.ofTarget', { target: formatTarget(challenge) })}
+            {challenge.kind === 'route'
+              ? t('detail.covered')
+              : t('detail.ofTarget', { target: formatTarget(challenge) })}
           </Text>
         </Row>
         <Text variant="subheading" color="points">

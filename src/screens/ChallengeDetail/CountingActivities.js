@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { StatusPill } from '../../components/StatusPill';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 /** A rally lists the newest first; a sprint and a route challenge, the best. */
 export function CountingActivities({ challenge }) {
@@ -16,6 +17,7 @@ export function CountingActivities({ challenge }) {
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatDuration } = useFormatters();
   const { formatAmount } = useChallengeFormatters();
+  const isCompactWidth = useIsCompactWidth();
 
   const isRally = challenge.kind === 'rally';
   const activities = isRally
@@ -28,7 +30,9 @@ export function CountingActivities({ challenge }) {
       <ListRow
         key={activity.id}
         leading={
-          <RouteThumbnail polyline={activity.thumbnailPolyline} icon={PencilLine} size={44} />
+          !isCompactWidth && (
+            <RouteThumbnail polyline={activity.thumbnailPolyline} icon={PencilLine} size={44} />
+          )
         }
         title={formatDate(activity.startedAt, activity.timeZone)}
         subtitle={joinFacts([

@@ -63,7 +63,7 @@ export function refreshRiderChallenges(database, { userId, month, now }) {
  * Recomputes the rider's progress in the challenges of `month`, awards the completed ones, and
  * resolves to those available to the rider. The caller holds the lock on the rider's profile.
  */
-export async function evaluateChallenges(transaction, { user, month, now }) {
+async function evaluateChallenges(transaction, { user, month, now }) {
   const userId = user.id;
   const challenges = await lockAvailableChallenges(transaction, { user, month });
   if (challenges.length === 0) {
