@@ -3,6 +3,9 @@ import { buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { buildRiderNamePredicate } from './riderNameSearch.js';
 import { selectRiderSummaries } from './riderRepository.js';
 
+// Holds a full result for text that is in at least 1 name in 100.
+const SCANNED_PROFILE_COUNT = 3000;
+
 // A search is `{userId, area, query, searchText, excludedIds, rowCount}`, where `searchText` is the
 // normalised `query` and so holds no LIKE wildcard.
 
@@ -30,6 +33,16 @@ export function listLocalExactMatches(database, search) {
 export function listPrefixMatches(database, search) {
   // ~<~ is the order of profiles_search_name_index. An exact match sorts first in it.
   const matchClause = sql`search_name LIKE ${`${search.searchText}%`} ORDER BY search_name USING ~<~`;
+  return listDiscoverableRiders(database, search, matchClause);
+}
+
+/** The GIN index reads every match before it returns one, so a short scan is faster for common text. */
+export function listScannedMatches(database, search) {
+  const matchClause = sql`id = ANY(ARRAY(
+    SELECT id
+    FROM (SELECT id, search_name FROM profiles LIMIT ${SCANNED_PROFILE_COUNT}) AS scanned_profiles
+    WHERE strpos(search_name, ${search.searchText}) > 0
+  ))`;
   return listDiscoverableRiders(database, search, matchClause);
 }
 

@@ -1,8 +1,9 @@
+import sql from 'sql-template-tag';
 import { expect, it } from 'vitest';
 import { createFriendship } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
 import { createRiders } from '../factories/rides.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
 import { searchNames } from './listNames.js';
 
 setUpTestServer();
@@ -59,4 +60,15 @@ it('finds a rider who opted out only for their friends', async () => {
 
 it('leaves out the rider who searches', async () => {
   expect(await searchNames(await createRider({ displayName: 'Mika' }), 'mika')).toEqual([]);
+});
+
+it('finds a family name among more profiles than are scanned', async () => {
+  await testServer.database.executeStatement(sql`
+    INSERT INTO profiles (display_name, country_code, units, language, time_zone, created_at)
+    SELECT 'Rider', 'JP', 'metric', 'en', 'Asia/Tokyo', ${new Date()}
+    FROM generate_series(1, 4000)
+  `);
+  await createRider({ displayName: 'Mika Sato' });
+
+  expect(await searchNames(await createRider(), 'sato')).toEqual(['Mika Sato']);
 });

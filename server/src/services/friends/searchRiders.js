@@ -3,13 +3,20 @@ import { listFriendRows } from '../../repositories/riderRepository.js';
 import {
   listLocalExactMatches,
   listPrefixMatches,
+  listScannedMatches,
   listSubstringMatches,
 } from '../../repositories/riderSearchRepository.js';
 import { presentRider } from './presentRider.js';
 
 const MAX_RESULT_COUNT = 30;
 // Best first. A common name fills the result before the last and slowest lookup is needed.
-const LOOKUPS = [listFriendRows, listLocalExactMatches, listPrefixMatches, listSubstringMatches];
+const LOOKUPS = [
+  listFriendRows,
+  listLocalExactMatches,
+  listPrefixMatches,
+  listScannedMatches,
+  listSubstringMatches,
+];
 
 /** Finds friends, and riders who appear in search. `area` is the viewer's. */
 export async function searchRiders(database, { query, area }, viewer) {
