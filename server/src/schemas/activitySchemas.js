@@ -24,6 +24,7 @@ const rideTypeSchema = z.enum(['standard', 'virtual', 'ebike']);
 function createColumnSchema(valueSchema, type) {
   return z
     .array(z.unknown().meta({ type }))
+    .max(MAX_POINT_COUNT, { abort: true })
     .refine(
       values => values.every(value => valueSchema.safeParse(value).success),
       'Holds an invalid value',

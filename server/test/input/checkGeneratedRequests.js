@@ -6,7 +6,7 @@ import {
   createValidRequestArbitrary,
 } from './requestArbitraries.js';
 
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
+export const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 6);
 
 function countFields({ paramsSchema, querySchema, bodySchema = {} }) {

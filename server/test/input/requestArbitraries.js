@@ -11,11 +11,13 @@ import {
 } from './extremeValues.js';
 import { createMutationArbitrary, createValidArbitrary } from './schemaArbitraries.js';
 
+const id = fc.uuid();
+const text = fc.constantFrom(...ODD_TEXTS, ...INVALID_TEXTS);
 const instant = fc.constantFrom(...BOUNDARY_INSTANTS);
 const number = fc.constantFrom(...BOUNDARY_NUMBERS);
 const month = fc.constantFrom('2027-01', '2027-02', '2026-12', '2000-01', '2099-12');
 
-const line = fc
+export const extremeLine = fc
   .tuple(fc.constantFrom(...EXTREME_LINES), fc.constantFrom(null, 0, 1e-200, 9000, 100_000))
   .map(([positions, elevationM]) =>
     positions.map(([lat, lon], index) => ({
@@ -27,7 +29,7 @@ const line = fc
 
 const segment = fc
   .tuple(
-    line,
+    extremeLine,
     fc.constantFrom('1990-01-01T00:00:00Z', '2027-01-13T00:00:00Z', '2027-01-14T03:00:00Z'),
     fc.constantFrom(600_000, 3_600_000, 1, 0, -600_000),
   )
@@ -40,31 +42,36 @@ const segment = fc
     ),
   );
 
-// One sort key holds the fields of every list's cursor, since a list ignores those of the others.
-const sortKey = fc.record({
-  id: fc.uuid(),
-  userId: fc.uuid(),
-  at: instant,
-  createdAt: instant,
-  sortAt: instant,
-  startAt: instant,
-  startedAt: instant,
-  timestamp: instant,
-  points: number,
-  sectionIndex: number,
-  sequenceNumber: number,
-  sortIndex: number,
-  sortValue: number,
-  sortName: fc.constantFrom(...ODD_TEXTS, ...INVALID_TEXTS),
-  month,
-});
+// A list ignores the fields of other lists' sort keys, so a few shapes serve all of them.
+const sortKey = fc.oneof(
+  instant,
+  fc.record({
+    id,
+    createdAt: instant,
+    sortAt: instant,
+    startedAt: instant,
+    timestamp: instant,
+    sequenceNumber: number,
+  }),
+  fc.record({
+    id,
+    at: instant,
+    startAt: instant,
+    sectionIndex: number,
+    sequenceNumber: number,
+    sortValue: number,
+  }),
+  fc.record({ id, userId: id, points: number, month, sortIndex: number, sortName: text }),
+);
+
+export const forgedCursor = sortKey.map(encodeCursor);
 
 /** The fields whose valid values do not follow from their JSON Schema. */
 const FIELD_ARBITRARIES = {
-  coordinates: line,
-  waypoints: line,
+  coordinates: extremeLine,
+  waypoints: extremeLine,
   segments: fc.array(segment, { minLength: 1, maxLength: 2 }),
-  cursor: fc.oneof({ arbitrary: sortKey, weight: 4 }, instant).map(encodeCursor),
+  cursor: forgedCursor,
   countryCode: fc.constantFrom('JP', 'US', 'AQ', 'KI', 'VA'),
   timeZone: fc.constantFrom('Pacific/Kiritimati', 'Etc/GMT+12', 'Australia/Lord_Howe'),
   month,

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { difference, mapValues, pick } from 'es-toolkit';
 import fc from 'fast-check';
 import {
   BOUNDARY_INSTANTS,
@@ -40,6 +40,21 @@ function createStringArbitrary({ format, pattern, minLength = 0, maxLength = 100
   });
 }
 
+/** Optional fields often exclude or require each other, so it favours one of them, or all. */
+function createObjectArbitrary(arbitrariesByName, requiredNames) {
+  const optionalNames = difference(Object.keys(arbitrariesByName), requiredNames);
+  const singleNameCount = Math.min(1, optionalNames.length);
+  return fc
+    .oneof(
+      fc.subarray(optionalNames, { minLength: singleNameCount, maxLength: singleNameCount }),
+      fc.subarray(optionalNames),
+      fc.constant(difference(optionalNames, ['cursor'])),
+    )
+    .chain(names =>
+      fc.record(pick(arbitrariesByName, [...requiredNames, ...names]), { noNullPrototype: true }),
+    );
+}
+
 /**
  * Generates extreme values that the JSON Schema `schema` accepts.
  * `fieldArbitraries` replaces the generator of a property, by the property's name.
@@ -56,9 +71,9 @@ export function createValidArbitrary(schema, fieldArbitraries) {
   const { properties, required = [], items, minItems = 0 } = schema;
   switch (schema.type) {
     case 'object':
-      return fc.record(
+      return createObjectArbitrary(
         mapValues(properties, (property, name) => fieldArbitraries[name] ?? createChild(property)),
-        { requiredKeys: required, noNullPrototype: true },
+        required,
       );
     case 'array':
       return fc.array(createChild(items), {
