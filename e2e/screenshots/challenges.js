@@ -13,6 +13,7 @@ function pressText(key) {
   return ({ page, t }) =>
     page
       .getByText(t(`challenges:${key}`), { exact: true })
+      .filter({ visible: true })
       .first()
       .click();
 }
