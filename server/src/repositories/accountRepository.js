@@ -19,6 +19,12 @@ export async function anonymizeOrganisedRides(transaction, userId) {
     FROM rides
     WHERE rides.route_id = routes.id AND rides.organiser_id = ${userId}
   `);
+  await transaction.executeStatement(sql`
+    UPDATE notifications
+    SET text_values = text_values || '{"reason": ""}'
+    FROM rides
+    WHERE rides.id = subject_id AND kind = 'ride_cancelled' AND rides.organiser_id = ${userId}
+  `);
 }
 
 export function anonymizeProfile(transaction, { userId, displayName, now }) {

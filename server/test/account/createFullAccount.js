@@ -98,6 +98,10 @@ export async function createFullAccount() {
     activityId: activity.id,
   });
   const futureRide = await addOrganisedRide(rider, friend, getTimeFromNow({ days: 3 }));
+  const cancelledRide = await addOrganisedRide(rider, friend, getTimeFromNow({ days: 4 }));
+  await postSuccessfully(rider, `/v1/rides/${cancelledRide.id}/cancel`, {
+    reason: 'Zephyrine is ill',
+  });
   const friendRide = await createRide({ organiser: friend, participants: [rider], capacity: 2 });
   await createMessage(friend, friendRide, 'See you there');
   const message = await createMessage(rider, friendRide, 'My gate code is tangerine');

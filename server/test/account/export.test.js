@@ -25,7 +25,7 @@ it("holds the rider's data from every feature", async () => {
     notificationSettings: { rideMatches: false },
     activities: [{ trackPolylines: [activity.trackPolyline] }],
     routes: expect.arrayContaining([expect.objectContaining({ name: 'Commute' })]),
-    organisedRides: { length: 2 },
+    organisedRides: { length: 3 },
     joinedRides: [{ id: friendRide.id }],
     chatMessages: [{ text: 'My gate code is tangerine' }],
     friends: [{ displayName: 'Mika' }],
