@@ -35,6 +35,7 @@ export function MapboxMapView(props) {
   const { colorScheme, isInteractive, lines, markers, points, selectedPointId } = props;
   const cameraRef = useRef(null);
   const pointsSourceRef = useRef(null);
+  const hasUserMovedRef = useRef(false);
   const cameraTarget = useCameraTarget(props.camera);
   const [initialCameraStop] = useState(() => createCameraStop(cameraTarget, 0));
   const [isLoaded, setIsLoaded] = useState(false);
@@ -73,13 +74,19 @@ export function MapboxMapView(props) {
     });
   }
 
-  function handleMapIdle({ properties, gestures }) {
+  // On Android the idle event follows the end of the gesture, so its `isGestureActive` is false.
+  function handleCameraChanged({ gestures }) {
+    hasUserMovedRef.current ||= gestures.isGestureActive;
+  }
+
+  function handleMapIdle({ properties }) {
     props.onRegionChange?.({
       center: convertToCoordinate(properties.center),
       bounds: convertToBounds(properties.bounds.sw, properties.bounds.ne),
       zoom: properties.zoom,
-      isUserInteraction: gestures.isGestureActive,
+      isUserInteraction: hasUserMovedRef.current,
     });
+    hasUserMovedRef.current = false;
   }
 
   return (
@@ -101,6 +108,7 @@ export function MapboxMapView(props) {
         surfaceView={false}
         requestDisallowInterceptTouchEvent={isInteractive}
         onPress={({ geometry }) => props.onPress?.(convertToCoordinate(geometry.coordinates))}
+        onCameraChanged={handleCameraChanged}
         onMapIdle={handleMapIdle}
         onDidFinishLoadingStyle={() => setIsLoaded(true)}
         onMapLoadingError={() => props.onLoadError?.()}

@@ -27,6 +27,10 @@ const POINT_FEATURE = {
   properties: { pointId: 'ride-1' },
 };
 const MARKER = { id: 0, kind: 'numbered', label: '1', coordinate: { lat: 35, lon: 139 } };
+const IDLE_EVENT = {
+  properties: { center: [139.7, 35.6], bounds: { sw: [139, 35], ne: [140, 36] }, zoom: 9 },
+  gestures: { isGestureActive: false },
+};
 
 function TestMap(props) {
   return (
@@ -120,15 +124,28 @@ it('reports the visible region when movement ends', () => {
   const onRegionChange = jest.fn();
   renderLoadedMap({ onRegionChange });
 
-  fireEvent(screen.getByTestId('mapbox'), 'mapIdle', {
-    properties: { center: [139.7, 35.6], bounds: { sw: [139, 35], ne: [140, 36] }, zoom: 9 },
-    gestures: { isGestureActive: true },
-  });
+  fireEvent(screen.getByTestId('mapbox'), 'mapIdle', IDLE_EVENT);
 
   expect(onRegionChange).toHaveBeenCalledWith({
     center: TOKYO,
     bounds: { south: 35, west: 139, north: 36, east: 140 },
     zoom: 9,
-    isUserInteraction: true,
+    isUserInteraction: false,
   });
+});
+
+it('attributes only the first region after a gesture to the rider', () => {
+  const onRegionChange = jest.fn();
+  renderLoadedMap({ onRegionChange });
+  const map = screen.getByTestId('mapbox');
+
+  fireEvent(map, 'cameraChanged', { gestures: { isGestureActive: true } });
+  fireEvent(map, 'cameraChanged', { gestures: { isGestureActive: false } });
+  fireEvent(map, 'mapIdle', IDLE_EVENT);
+  fireEvent(map, 'mapIdle', IDLE_EVENT);
+
+  expect(onRegionChange.mock.calls.map(([region]) => region.isUserInteraction)).toEqual([
+    true,
+    false,
+  ]);
 });
