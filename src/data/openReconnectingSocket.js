@@ -13,6 +13,11 @@ function computeBackoffMs(failureCount) {
   return Math.min(FIRST_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS) * (1 - Math.random() / 2);
 }
 
+/** Android ignores `close` while a socket is connecting, and the socket then opens. */
+function closeOnOpen(event) {
+  event.target.close();
+}
+
 /**
  * Keeps a WebSocket of JSON frames open until `close` is called. It reconnects with backoff after
  * a close or a silence, and at once when the app returns to the foreground.
@@ -35,7 +40,7 @@ export function openReconnectingSocket({ url, protocols, onOpen, onFrame, onClos
   function discardSocket() {
     clearTimeout(timer);
     if (socket) {
-      Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+      Object.assign(socket, { onopen: closeOnOpen, onmessage: null, onclose: null }).close();
       socket = null;
     }
   }

@@ -71,3 +71,13 @@ it('does not reconnect after it is closed during a backoff', () => {
 
   expect(WebSocket).toHaveBeenCalledTimes(1);
 });
+
+it('closes a socket that opens after it was discarded', () => {
+  const socket = getLatestSocket();
+  client.close();
+  socket.close.mockClear();
+
+  socket.onopen({ target: socket });
+
+  expect(socket.close).toHaveBeenCalledTimes(1);
+});

@@ -23,11 +23,12 @@ export function createHttpClient(apiUrl) {
 }
 
 /** @returns {ApiError} */
-function convertToApiError({ code, response }) {
+function convertToApiError({ code, response }, elapsedMs) {
   if (response?.data?.code) {
     return { ...response.data, status: response.status };
   }
-  if (code === axios.AxiosError.ETIMEDOUT) {
+  // Android's XMLHttpRequest reports its timeout as a network error.
+  if (code === axios.AxiosError.ETIMEDOUT || (!response && elapsedMs >= REQUEST_TIMEOUT_MS)) {
     return { status: null, code: 'TIMEOUT', message: null };
   }
   if (!response || GATEWAY_STATUSES.includes(response.status)) {
@@ -38,11 +39,12 @@ function convertToApiError({ code, response }) {
 
 /** @returns {Promise<{data: unknown} | {error: ApiError}>} */
 export async function sendRequest(httpClient, requestConfig) {
+  const startedAtMs = Date.now();
   try {
     const response = await httpClient.request(requestConfig);
     return { data: response.data || null };
   } catch (error) {
-    return { error: convertToApiError(error) };
+    return { error: convertToApiError(error, Date.now() - startedAtMs) };
   }
 }
 
