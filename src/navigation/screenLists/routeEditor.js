@@ -1,12 +1,8 @@
 import { MyRoutesScreen } from '../../screens/MyRoutes/MyRoutesScreen';
 import { RouteEditorScreen } from '../../screens/RouteEditor/RouteEditorScreen';
+import { EDGE_SWIPE_OPTIONS } from '../screenOptions';
 
 export const routeEditorScreens = [
   { name: 'MyRoutes', component: MyRoutesScreen },
-  // A swipe across the screen pans the map, so only one from the edge goes back.
-  {
-    name: 'RouteEditor',
-    component: RouteEditorScreen,
-    options: { fullScreenGestureEnabled: false },
-  },
+  { name: 'RouteEditor', component: RouteEditorScreen, options: EDGE_SWIPE_OPTIONS },
 ];

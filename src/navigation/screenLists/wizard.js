@@ -1,8 +1,8 @@
 import { RideInviteScreen } from '../../screens/RideInvite/RideInviteScreen';
 import { RideWizardScreen } from '../../screens/RideWizard/RideWizardScreen';
+import { EDGE_SWIPE_OPTIONS } from '../screenOptions';
 
 export const wizardScreens = [
-  // A swipe across the screen moves a map or a slider, so only one from the edge goes back.
-  { name: 'RideWizard', component: RideWizardScreen, options: { fullScreenGestureEnabled: false } },
+  { name: 'RideWizard', component: RideWizardScreen, options: EDGE_SWIPE_OPTIONS },
   { name: 'RideInvite', component: RideInviteScreen },
 ];
