@@ -14,6 +14,7 @@ export function HeroDetailScreen({ title, hero, actions, footer, updatedAt, onRe
 
   return (
     <ScreenFrame footer={footer} hasDarkTop>
+      <View style={styles.overscrollBackground} />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <HeroScope>
           <StackHeader title={title} actions={actions} />
@@ -32,7 +33,14 @@ export function HeroDetailScreen({ title, hero, actions, footer, updatedAt, onRe
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   header: { backgroundColor: colors.heroSurface },
-  content: { paddingTop: 0 },
+  // Fills the gap that opens between the header and the hero when iOS pulls the content down.
+  overscrollBackground: {
+    position: 'absolute',
+    width: '100%',
+    height: '50%',
+    backgroundColor: colors.heroSurface,
+  },
+  content: { paddingTop: 0, backgroundColor: colors.background },
   hero: {
     gap: spacing.md,
     marginHorizontal: -spacing.gutter,

@@ -17,6 +17,8 @@ export function useScrollViewProps({ onRefresh, contentStyle }) {
   return {
     refreshControl,
     keyboardShouldPersistTaps: 'handled',
+    // FlatList's default on Android detaches off-screen views, which stops a map and blurs an input.
+    removeClippedSubviews: false,
     contentContainerStyle: [layout, contentStyle],
   };
 }
