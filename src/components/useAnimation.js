@@ -5,21 +5,29 @@ const ENTRANCE_DURATION_MS = 220;
 const BURST_DURATION_MS = 700;
 const PULSE_DURATION_MS = 1400;
 
-/** Animates a value from 0 to 1 on mount. With reduced motion, the value jumps to 1. */
+/**
+ * Returns a function that stops `animation`. With reduced motion, `value` jumps to `endValue`.
+ * `onEnd` is called when the animation finishes or is stopped.
+ */
+export function startAnimation(animation, { value, endValue, onEnd }) {
+  animation.start(onEnd);
+  AccessibilityInfo.isReduceMotionEnabled().then(isMotionReduced => {
+    if (isMotionReduced) {
+      animation.stop();
+      value.setValue(endValue);
+    }
+  });
+  return () => animation.stop();
+}
+
+/** Animates a value from 0 to 1 on mount. */
 function useAnimatedProgress(createAnimation) {
   const [progress] = useState(() => new Animated.Value(0));
 
-  useEffect(() => {
-    const animation = createAnimation(progress);
-    animation.start();
-    AccessibilityInfo.isReduceMotionEnabled().then(isMotionReduced => {
-      if (isMotionReduced) {
-        animation.stop();
-        progress.setValue(1);
-      }
-    });
-    return () => animation.stop();
-  }, [createAnimation, progress]);
+  useEffect(
+    () => startAnimation(createAnimation(progress), { value: progress, endValue: 1 }),
+    [createAnimation, progress],
+  );
 
   return progress;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../test/renderScreen';
 import { IosDatePicker } from './IosDatePicker';
 
@@ -27,6 +27,6 @@ it('discards the selected date on Close', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-  expect(onCancel).toHaveBeenCalled();
+  await waitFor(() => expect(onCancel).toHaveBeenCalled());
   expect(onConfirm).not.toHaveBeenCalled();
 });

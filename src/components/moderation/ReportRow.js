@@ -2,11 +2,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../ListRow';
-import { ReportSheet } from './ReportSheet';
+import { Sheet } from '../sheets/Sheet';
+import { useReportSheetProps } from './useReportSheetProps';
 
 export function ReportRow({ subjectType, subjectId }) {
   const { t } = useTranslation('moderation');
   const [isReporting, setIsReporting] = useState(false);
+  const closeSheet = () => setIsReporting(false);
+  const sheetProps = useReportSheetProps({ subjectType, subjectId, onSent: closeSheet });
 
   return (
     <>
@@ -16,12 +19,7 @@ export function ReportRow({ subjectType, subjectId }) {
         isDestructive
         onPress={() => setIsReporting(true)}
       />
-      <ReportSheet
-        isVisible={isReporting}
-        subjectType={subjectType}
-        subjectId={subjectId}
-        onClose={() => setIsReporting(false)}
-      />
+      <Sheet isVisible={isReporting} onClose={closeSheet} {...sheetProps} />
     </>
   );
 }

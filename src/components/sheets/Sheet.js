@@ -1,69 +1,109 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { useContext, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { useSlideInStyle } from '../useAnimation';
 import { useBottomInset } from '../useBottomInset';
+import { useSheetAnimation } from './useSheetAnimation';
 
-function SheetPanel({ title, footer, isScrollable = true, isFullHeight, onClose, children }) {
+function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
-  const slideInStyle = useSlideInStyle(160);
+  const navigation = useContext(NavigationContext);
+  const { dismissSheet, dragHandlers, panelStyle, scrimStyle } = useSheetAnimation(onClose);
+
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
+  // A link or a notification can open another screen, which the modal would cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-      <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
-      <Animated.View
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, isFullHeight && styles.flexible, { paddingBottom }, slideInStyle]}
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - paddingBottom}
+        style={[styles.container, { paddingTop: insets.top }]}
       >
-        <Row style={styles.header}>
-          <Text variant="subheading" role="heading" style={styles.flexible}>
-            {title}
-          </Text>
-          <IconButton icon={X} variant="control" label={t('actions.close')} onPress={onClose} />
-        </Row>
-        {isScrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </Animated.View>
-    </KeyboardAvoidingView>
-  );
-}
-
-/** A modal bottom sheet. Its content is mounted only while it is visible. */
-export function Sheet({ isVisible, onClose, ...panelProps }) {
-  if (!isVisible) {
-    return null;
-  }
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <ThemeProvider>
-        <SheetPanel onClose={onClose} {...panelProps} />
-      </ThemeProvider>
+        <Animated.View style={[styles.scrim, scrimStyle]}>
+          <Pressable aria-hidden onPress={dismissSheet} style={styles.backdrop} />
+        </Animated.View>
+        <Animated.View
+          onAccessibilityEscape={dismissSheet}
+          style={[styles.panel, isFullHeight && styles.flexible, { paddingBottom }, panelStyle]}
+        >
+          <View style={styles.handle} />
+          <Row style={styles.header} {...dragHandlers}>
+            <Text variant="subheading" role="heading" style={styles.flexible}>
+              {title}
+            </Text>
+            <IconButton
+              icon={X}
+              variant="control"
+              label={t('actions.close')}
+              onPress={dismissSheet}
+            />
+          </Row>
+          {isScrollable ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  backdrop: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
+/**
+ * A modal bottom sheet. Its content is mounted only while it is visible. It slides out when the
+ * rider dismisses it, and disappears at once when `isVisible` becomes false.
+ *
+ * iOS presents one modal at a time: change a sheet's props instead of replacing it with another.
+ */
+export function Sheet({ isVisible, ...modalProps }) {
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <ThemeProvider>
+      <SheetModal {...modalProps} />
+    </ThemeProvider>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     marginTop: spacing.xxl,
@@ -72,7 +112,16 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   flexible: { flex: 1 },
-  header: { padding: spacing.gutter, paddingBottom: spacing.sm },
+  handle: {
+    position: 'absolute',
+    top: 6,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.muted,
+  },
+  header: { padding: spacing.gutter, paddingBottom: spacing.sm, userSelect: 'none' },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 }));

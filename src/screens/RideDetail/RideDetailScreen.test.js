@@ -201,9 +201,11 @@ describe('sharing', () => {
     await pressButton('Share ride');
     await pressButton(/^Share link/);
 
-    expect(adapters.share.shareText).toHaveBeenCalledWith({
-      message: expect.stringContaining(`ashinami://rides/${ride.id}`),
-    });
+    await waitFor(() =>
+      expect(adapters.share.shareText).toHaveBeenCalledWith({
+        message: expect.stringContaining(`ashinami://rides/${ride.id}`),
+      }),
+    );
   });
 
   it.each([

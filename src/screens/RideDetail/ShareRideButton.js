@@ -4,7 +4,6 @@ import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useRideFormatters } from '../../components/rides/useRideFormatters';
@@ -16,59 +15,64 @@ import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useFileExport } from '../../data/useFileExport';
 
-const EXPORT_FORMATS = {
-  gpx: { endpoint: api.endpoints.exportRideGpx, icon: Download },
-  calendar: { endpoint: api.endpoints.exportRideCalendar, icon: CalendarPlus },
-};
+const MODAL_DISMISSAL_DELAY_MS = 150;
 
-function ExportRow({ format, rideId, onDone }) {
-  const { t } = useTranslation('rides');
-  const { endpoint, icon } = EXPORT_FORMATS[format];
-  const offlineReason = useOfflineReason();
-  const { exportFile, isExporting } = useFileExport(endpoint);
-
-  return (
-    <ListRow
-      icon={icon}
-      title={t(`share.${format}`)}
-      subtitle={offlineReason ?? t(`share.${format}Hint`)}
-      trailing={isExporting && <ActivityIndicator />}
-      disabled={Boolean(offlineReason) || isExporting}
-      onPress={() => exportFile({ id: rideId }).then(onDone)}
-    />
-  );
-}
-
-/** The sheet closes last, because iOS cannot present its share sheet from a closing modal. */
 export function ShareRideButton({ ride }) {
   const { t } = useTranslation('rides');
   const { share } = usePlatformAdapters();
   const { formatMeeting } = useRideFormatters();
   const { showErrorToast } = useToast();
+  const offlineReason = useOfflineReason();
+  const gpxExport = useFileExport(api.endpoints.exportRideGpx);
+  const calendarExport = useFileExport(api.endpoints.exportRideCalendar);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function closeSheet() {
+  const formats = [
+    { name: 'gpx', icon: Download, ...gpxExport },
+    { name: 'calendar', icon: CalendarPlus, ...calendarExport },
+  ];
+
+  // iOS can neither close a modal beneath its share sheet nor present one while a modal closes.
+  function shareAfterClosing(openShareSheet) {
     setIsSheetVisible(false);
+    setTimeout(openShareSheet, MODAL_DISMISSAL_DELAY_MS);
   }
 
   function shareLink() {
     const message = [ride.title, formatMeeting(ride), `ashinami://rides/${ride.id}`].join('\n');
-    share.shareText({ message }).catch(showErrorToast).finally(closeSheet);
+    share.shareText({ message }).catch(showErrorToast);
   }
 
   return (
     <>
-      <IconButton icon={Share} label={t('share.title')} onPress={() => setIsSheetVisible(true)} />
-      <Sheet isVisible={isSheetVisible} title={t('share.title')} onClose={closeSheet}>
+      <IconButton
+        icon={Share}
+        label={t('share.title')}
+        isBusy={formats.some(format => format.isExporting)}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('share.title')}
+        onClose={() => setIsSheetVisible(false)}
+      >
         <RowGroup>
           <ListRow
             icon={Link}
             title={t('share.link')}
             subtitle={t('share.linkHint')}
-            onPress={shareLink}
+            onPress={() => shareAfterClosing(shareLink)}
           />
-          <ExportRow format="gpx" rideId={ride.id} onDone={closeSheet} />
-          <ExportRow format="calendar" rideId={ride.id} onDone={closeSheet} />
+          {formats.map(({ name, icon, exportFile }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`share.${name}`)}
+              subtitle={offlineReason ?? t(`share.${name}Hint`)}
+              disabled={Boolean(offlineReason)}
+              onPress={() => shareAfterClosing(() => exportFile({ id: ride.id }))}
+            />
+          ))}
         </RowGroup>
       </Sheet>
     </>

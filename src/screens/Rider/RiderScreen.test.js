@@ -90,6 +90,7 @@ describe('a report', () => {
     await startReport();
 
     await pressButton('Close');
+    await waitFor(() => expect(screen.queryByLabelText('Details (optional)')).toBeNull());
     await pressButton('Report rider');
 
     expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Rude');

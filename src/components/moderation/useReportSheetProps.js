@@ -11,7 +11,6 @@ import { ChipRow } from '../ChipRow';
 import { Field } from '../form/Field';
 import { createTextSchema } from '../form/fieldSchemas';
 import { FormTextField } from '../form/FormTextField';
-import { Sheet } from '../sheets/Sheet';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { useOfflineReason } from '../states/useOfflineReason';
 import { Text } from '../Text';
@@ -42,8 +41,8 @@ function ReasonField({ control }) {
   );
 }
 
-/** The typed comment outlasts closing the sheet. */
-export function ReportSheet({ isVisible, subjectType, subjectId, onClose, onSent = onClose }) {
+/** The `title`, `footer` and `children` of a Sheet. The typed comment outlasts closing it. */
+export function useReportSheetProps({ subjectType, subjectId, onSent }) {
   const { t } = useTranslation('moderation');
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
@@ -75,13 +74,8 @@ export function ReportSheet({ isVisible, subjectType, subjectId, onClose, onSent
       />
     </>
   );
-  return (
-    <Sheet
-      isVisible={isVisible}
-      title={t(`report.title.${subjectType}`)}
-      footer={footer}
-      onClose={onClose}
-    >
+  const children = (
+    <>
       <Text color="textSecondary">{t('report.message')}</Text>
       <ReasonField control={control} />
       <FormTextField
@@ -91,6 +85,7 @@ export function ReportSheet({ isVisible, subjectType, subjectId, onClose, onSent
         maxCharacters={LIMITS.comment.maxLength}
         multiline
       />
-    </Sheet>
+    </>
   );
+  return { title: t(`report.title.${subjectType}`), footer, children };
 }
