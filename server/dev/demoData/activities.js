@@ -82,7 +82,7 @@ export async function seedActivities(transaction, { riders, now }) {
   const activeRiders = riders.filter(rider => rider.flatSpeedKmh !== null);
   for (const [riderIndex, rider] of activeRiders.entries()) {
     for (const input of createHistory({ rider, riderIndex, now })) {
-      const activity = buildActivity({ user: rider, input, now });
+      const activity = await buildActivity({ user: rider, input, now });
       await insertActivity(transaction, { ...activity, createdAt: activity.endedAt });
     }
   }

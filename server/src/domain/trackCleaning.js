@@ -30,9 +30,9 @@ export function measureStep(from, to) {
 
 /** Keeps the points that have valid coordinates and a time, and do not repeat an earlier point. */
 export function selectTimedPoints(segments) {
-  const seenKeys = new Set();
+  const isNewPoint = createRepeatFilter();
   return segments
-    .map(points => removeRepeats(points.filter(isTimedPoint), seenKeys))
+    .map(points => removeRepeats(points.filter(isTimedPoint), isNewPoint))
     .filter(points => points.length > 0);
 }
 
@@ -66,15 +66,29 @@ function isTimedPoint(point) {
   );
 }
 
+/** Returns a predicate that is false for a point with the time and position of an earlier one. */
+function createRepeatFilter() {
+  const firstPointsByTimeMs = new Map();
+  // Building a text key costs more than all other work on a point, so only a repeated time gets one.
+  const seenKeys = new Set();
+  const buildKey = ({ timeMs, lat, lon }) => `${timeMs},${lat},${lon}`;
+  return function isNewPoint(point) {
+    const firstPoint = firstPointsByTimeMs.get(point.timeMs);
+    if (!firstPoint) {
+      firstPointsByTimeMs.set(point.timeMs, point);
+      return true;
+    }
+    const key = buildKey(point);
+    const isRepeat = key === buildKey(firstPoint) || seenKeys.has(key);
+    seenKeys.add(key);
+    return !isRepeat;
+  };
+}
+
 // Some apps begin each segment by repeating the ride so far. A repeat stays only where it starts
 // the step to a new point and reaching it adds no distance.
-function removeRepeats(points, seenKeys) {
-  const isNew = points.map(({ timeMs, lat, lon }) => {
-    const key = `${timeMs},${lat},${lon}`;
-    const wasSeen = seenKeys.has(key);
-    seenKeys.add(key);
-    return !wasSeen;
-  });
+function removeRepeats(points, isNewPoint) {
+  const isNew = points.map(isNewPoint);
   const keptPoints = [];
   points.forEach((point, index) => {
     const previousPoint = keptPoints.at(-1) ?? point;

@@ -72,8 +72,9 @@ function computeLineTotals(lines) {
 }
 
 function computeMovingTimeS(points) {
-  const movingSteps = pairs(points, measureStep).filter(
-    step => step.speedKmh > MOVING_SPEED_THRESHOLD_KMH,
-  );
-  return sum(movingSteps, step => step.durationS);
+  const movingTimesS = pairs(points, (from, to) => {
+    const { speedKmh, durationS } = measureStep(from, to);
+    return speedKmh > MOVING_SPEED_THRESHOLD_KMH ? durationS : 0;
+  });
+  return sum(movingTimesS);
 }

@@ -20,20 +20,18 @@ export const MAX_ACTIVITY_BODY_BYTES = 10 * 1024 * 1024;
 const recordingSourceSchema = z.enum(['gpx', 'fit', 'tcx']);
 const rideTypeSchema = z.enum(['standard', 'virtual', 'ebike']);
 
-// An array of `valueSchema` would report an issue for each of up to millions of invalid values.
-function createColumnSchema(valueSchema, type) {
+// An item schema would take several times as long, and report an issue for each invalid value.
+function createColumnSchema(isValidValue, type) {
   return z
     .array(z.unknown().meta({ type }))
     .max(MAX_POINT_COUNT, { abort: true })
-    .refine(
-      values => values.every(value => valueSchema.safeParse(value).success),
-      'Holds an invalid value',
-    );
+    .refine(values => values.every(isValidValue), 'Holds an invalid value');
 }
 
-const deltaColumnSchema = createColumnSchema(z.int(), 'integer');
+const deltaColumnSchema = createColumnSchema(Number.isSafeInteger, 'integer');
 const elevationColumnSchema = createColumnSchema(
-  z.number().min(-MAX_ABSOLUTE_ELEVATION_M).max(MAX_ABSOLUTE_ELEVATION_M).nullable(),
+  value =>
+    value === null || (Number.isFinite(value) && Math.abs(value) <= MAX_ABSOLUTE_ELEVATION_M),
   ['number', 'null'],
 );
 

@@ -1,26 +1,20 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
+import { sum } from 'd3-array';
 import moment from 'moment-timezone';
-import {
-  createThumbnailPolyline,
-  encodePolyline,
-  limitPointCount,
-  simplifyLine,
-} from '../../domain/geometry.js';
-import { computeActivityTotals } from '../../domain/trackTotals.js';
-import { decodeUploadedSegment } from '../../domain/trackUpload.js';
+import { buildActivityTrack } from '../../domain/trackTasks.js';
 import { computeSpeedKmh, MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
+import { runTrackTask } from '../runTrackTask.js';
 
 const MAX_AVERAGE_SPEED_KMH = 100;
 // A phone's clock may run slightly ahead of the server's.
 const CLOCK_SKEW_TOLERANCE_MS = 2 * 60 * MS_PER_SECOND;
 const MAX_RECORDING_MOVING_HOURS = 1000;
-const TRACK_TOLERANCE_M = 3;
-const MAX_DISPLAYED_POINT_COUNT = 1500;
 
 /** Turns the body of `POST /v1/activities` into the row to insert, or throws its refusal. */
-export function buildActivity({ user, input, now }) {
-  const fields = input.source === 'manual' ? readManualEntry(input, user) : readRecording(input);
+export async function buildActivity({ user, input, now }) {
+  const fields =
+    input.source === 'manual' ? readManualEntry(input, user) : await readRecording(input);
   const { startedAt, timeZone, distanceKm, movingTimeS } = fields;
   if (startedAt - now > CLOCK_SKEW_TOLERANCE_MS) {
     throw new HttpError(422, 'ACTIVITY_IN_FUTURE', { field: 'startedAt' });
@@ -51,25 +45,11 @@ function readManualEntry(entry, user) {
   };
 }
 
-function readRecording({ source, rideType, segments }) {
-  const { errorCode, lines, ...totals } = computeActivityTotals(
-    segments.map(decodeUploadedSegment),
-  );
-  if (errorCode) {
-    throw new HttpError(422, errorCode);
-  }
-  if (totals.movingTimeS > MAX_RECORDING_MOVING_HOURS * SECONDS_PER_HOUR) {
+async function readRecording({ source, rideType, segments }) {
+  const pointCount = sum(segments, segment => segment.latDeltas.length);
+  const { startPoint, ...track } = await runTrackTask(buildActivityTrack, { segments }, pointCount);
+  if (track.movingTimeS > MAX_RECORDING_MOVING_HOURS * SECONDS_PER_HOUR) {
     throw new HttpError(422, 'IMPLAUSIBLE_DURATION');
   }
-  const simplifiedLines = lines.map(points => simplifyLine(points, TRACK_TOLERANCE_M));
-  const displayedPoints = limitPointCount(simplifiedLines.flat(), MAX_DISPLAYED_POINT_COUNT);
-  return {
-    ...totals,
-    source,
-    rideType,
-    timeZone: lookUpTimeZone(displayedPoints[0].lat, displayedPoints[0].lon),
-    trackPolyline: encodePolyline(displayedPoints),
-    riddenPolylines: simplifiedLines.map(encodePolyline),
-    thumbnailPolyline: createThumbnailPolyline(displayedPoints),
-  };
+  return { ...track, source, rideType, timeZone: lookUpTimeZone(startPoint.lat, startPoint.lon) };
 }

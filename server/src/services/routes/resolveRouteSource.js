@@ -3,17 +3,17 @@ import { computeLineLengthM, decodePolyline } from '../../domain/geometry.js';
 import { applyElevationProfile } from '../../domain/profileElevations.js';
 import {
   buildRouteLine,
-  connectLines,
   MAX_ROUTE_DISTANCE_KM,
   MIN_ROUTE_DISTANCE_KM,
 } from '../../domain/routeLine.js';
-import { trimRecordingEnds } from '../../domain/routeTrimming.js';
 import { hasValidCoordinates } from '../../domain/trackCleaning.js';
 import { computeElevationGainM } from '../../domain/trackElevation.js';
+import { buildRouteFromTrack } from '../../domain/trackTasks.js';
 import { METRES_PER_KM } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
 import { findActivityTrack } from '../../repositories/routeRepository.js';
 import { traceWaypoints } from '../routing/traceWaypoints.js';
+import { runTrackTask } from '../runTrackTask.js';
 
 /** Builds the line that a RouteSource describes, in its stored form, without storing it. */
 export async function resolveRouteSource({ database, roadRouter }, { userId, source }) {
@@ -58,7 +58,7 @@ async function buildActivityLine(database, { activityId, userId, trimEnds = true
     return buildTrackLine(flatLines, trimEnds);
   }
   const lines = applyElevationProfile(flatLines, activity.elevationProfile);
-  const line = buildTrackLine(lines, trimEnds);
+  const line = await buildTrackLine(lines, trimEnds);
   // The profile is too coarse to show small climbs, so it only measures what trimming removed.
   const trimmedGainM = Math.max(0, sum(lines, computeElevationGainM) - line.elevationGainM);
   return {
@@ -68,12 +68,9 @@ async function buildActivityLine(database, { activityId, userId, trimEnds = true
 }
 
 function buildTrackLine(lines, isTrimmed) {
-  assertRouteDistance(computeLineLengthM(lines.flat()) / METRES_PER_KM);
-  const keptLines = isTrimmed ? trimRecordingEnds(lines) : lines;
-  if (keptLines.length === 0) {
-    throw new HttpError(422, 'ROUTE_TOO_SHORT_TO_TRIM');
-  }
-  return { ...buildRouteLine(connectLines(keptLines)), isTrimmed };
+  const points = lines.flat();
+  assertRouteDistance(computeLineLengthM(points) / METRES_PER_KM);
+  return runTrackTask(buildRouteFromTrack, { lines, isTrimmed }, points.length);
 }
 
 function assertRouteDistance(distanceKm) {
