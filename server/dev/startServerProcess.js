@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { startSmtpListener } from './startSmtpListener.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../src/main.js', import.meta.url));
+const { scripts } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+const NODE_FLAGS = scripts.start.split(' ').filter(word => word.startsWith('--'));
 
 async function readListeningPort(stdout) {
   for await (const line of createInterface({ input: stdout })) {
@@ -22,7 +25,7 @@ async function readListeningPort(stdout) {
  */
 export async function startServerProcess(databaseUrl) {
   const smtpListener = await startSmtpListener();
-  const child = spawn(process.execPath, [MAIN_PATH], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, MAIN_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       NODE_ENV: 'production',
