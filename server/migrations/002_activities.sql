@@ -47,3 +47,15 @@ CREATE TABLE fitness_profiles (
 );
 CREATE INDEX fitness_profiles_refresh_at_index ON fitness_profiles (refresh_at)
   WHERE refresh_at IS NOT NULL;
+
+-- A copy of the activities that the pace forecast reads, so that a ride of 50 riders reads 50 rows
+-- and not 10,000. It is written before the fitness profile, which holds a forecast.
+CREATE TABLE forecast_inputs (
+  owner_id uuid PRIMARY KEY
+    REFERENCES fitness_profiles ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
+  -- See forecastInputRepository.js.
+  packed_activities bytea NOT NULL
+);
+
+-- The largest value, 6,400 bytes, fits in a page uncompressed.
+ALTER TABLE forecast_inputs ALTER COLUMN packed_activities SET STORAGE PLAIN;

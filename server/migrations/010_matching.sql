@@ -33,12 +33,20 @@ END;
 -- A minimum score bounds pace and distance, so each direction of matching is an index range.
 CREATE INDEX rides_nearby_fit_index ON rides (grid_cell, pace_mid_kmh, distance_km) WHERE is_listed;
 CREATE INDEX rides_fit_index ON rides (pace_mid_kmh, distance_km) WHERE is_listed;
-CREATE INDEX fitness_profiles_fit_index
-  ON fitness_profiles (ftp_proxy_speed_kmh, typical_distance_km, flat_speed_kmh);
 
--- Riders who travel over 300 km, or any distance, share cell -1, which every search includes.
+-- The home's cell, numbered apart for each class of travel radius, so that a search reads distant
+-- cells only for riders who travel far. Those who travel over 300 km share cell -1.
 ALTER TABLE profiles ADD COLUMN travel_grid_cell integer GENERATED ALWAYS AS (
-  COALESCE(CASE WHEN travel_radius_km <= 300 THEN compute_grid_cell(home_lat, home_lon) END, -1)
+  COALESCE(
+    compute_grid_cell(home_lat, home_lon)
+      + CASE WHEN travel_radius_km <= 100 THEN 0 WHEN travel_radius_km <= 300 THEN 1000000 END,
+    -1
+  )
 ) STORED;
+
+-- A copy of the profile's cell, so that one index covers location and fit.
+ALTER TABLE fitness_profiles ADD COLUMN travel_grid_cell integer NOT NULL;
+CREATE INDEX fitness_profiles_fit_index
+  ON fitness_profiles (travel_grid_cell, ftp_proxy_speed_kmh, typical_distance_km);
 -- Ids are random, so a range of them is a uniform sample of a cell's riders.
 CREATE INDEX profiles_travel_grid_cell_index ON profiles (travel_grid_cell, id);

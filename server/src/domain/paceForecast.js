@@ -2,7 +2,7 @@ import { median } from 'd3-array';
 import { computeAgeDays, computeSpeedKmh, SECONDS_PER_HOUR } from './units.js';
 
 /**
- * @typedef {{startedAt: Date, distanceKm: number, movingTimeS: number, elevationGainM: number}} PastActivity
+ * @typedef {{startedAt: Date|number, distanceKm: number, movingTimeS: number, elevationGainM: number}} PastActivity
  * @typedef {{distanceKm: number, elevationGainM: ?number}} RouteTotals
  * @typedef {{speedKmh: number, lowerSpeedKmh: number, upperSpeedKmh: number, movingTimeS: number}} Forecast
  */

@@ -1,6 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
 import { FITNESS_WINDOW_DAYS } from '../domain/fitnessProfile.js';
-import { FORECAST_ACTIVITY_COUNT } from '../domain/paceForecast.js';
 
 const SUMMARY_COLUMNS = sql`
   id, owner_id, source, ride_type, started_at, time_zone, day_of_week, start_hour, distance_km,
@@ -86,22 +85,6 @@ export function listActivitiesSince(database, { userId, since }) {
     FROM activities
     WHERE owner_id = ${userId} AND started_at >= ${since}
     ORDER BY started_at
-  `);
-}
-
-/** The inputs of the pace forecast, for each of `userIds`. */
-export function listForecastActivities(database, userIds) {
-  return database.queryRows(sql`
-    SELECT riders.id AS owner_id, latest.started_at, latest.distance_km, latest.moving_time_s,
-           latest.elevation_gain_m
-    FROM unnest(${userIds}::uuid[]) AS riders (id)
-    CROSS JOIN LATERAL (
-      SELECT started_at, distance_km, moving_time_s, elevation_gain_m
-      FROM activities
-      WHERE owner_id = riders.id AND NOT is_excluded_from_matching
-      ORDER BY started_at DESC
-      LIMIT ${FORECAST_ACTIVITY_COUNT}
-    ) AS latest
   `);
 }
 

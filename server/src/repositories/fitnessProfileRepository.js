@@ -28,13 +28,14 @@ export async function upsertFitnessProfiles(transaction, profiles) {
     profile => sql`(
       ${profile.ownerId}, ${profile.ftpProxySpeedKmh}, ${profile.typicalDistanceKm},
       ${profile.typicalElevationM}, ${profile.preferredDays}, ${profile.preferredStartHour},
-      ${profile.ridesLast28d}, ${profile.flatSpeedKmh}, ${profile.refreshAt}, ${profile.updatedAt}
+      ${profile.ridesLast28d}, ${profile.flatSpeedKmh}, ${profile.refreshAt}, ${profile.updatedAt},
+      (SELECT travel_grid_cell FROM profiles WHERE id = ${profile.ownerId})
     )`,
   );
   await transaction.executeStatement(sql`
     INSERT INTO fitness_profiles (
       owner_id, ftp_proxy_speed_kmh, typical_distance_km, typical_elevation_m, preferred_days,
-      preferred_start_hour, rides_last_28d, flat_speed_kmh, refresh_at, updated_at
+      preferred_start_hour, rides_last_28d, flat_speed_kmh, refresh_at, updated_at, travel_grid_cell
     )
     VALUES ${join(rows)}
     ON CONFLICT (owner_id) DO UPDATE
@@ -47,6 +48,15 @@ export async function upsertFitnessProfiles(transaction, profiles) {
         flat_speed_kmh = excluded.flat_speed_kmh,
         refresh_at = excluded.refresh_at,
         updated_at = excluded.updated_at
+  `);
+}
+
+/** Follows a change to the rider's home or travel radius. Their profile must be locked. */
+export async function refreshTravelGridCell(transaction, userId) {
+  await transaction.executeStatement(sql`
+    UPDATE fitness_profiles
+    SET travel_grid_cell = (SELECT travel_grid_cell FROM profiles WHERE id = owner_id)
+    WHERE owner_id = ${userId}
   `);
 }
 

@@ -6,7 +6,10 @@ import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
 
 // Both are part of the definition of profiles.travel_grid_cell.
-const MAX_GRID_RADIUS_KM = 300;
+const TRAVEL_CLASSES = [
+  { maxRadiusKm: 100, cellOffset: 0 },
+  { maxRadiusKm: 300, cellOffset: 1_000_000 },
+];
 const ANY_DISTANCE_CELL = -1;
 
 const HOME_POSITION = sql`profiles.home_lat, profiles.home_lon`;
@@ -15,16 +18,22 @@ export const COARSE_HOME_POSITION = sql`
   floor(profiles.home_lat * 2) / 2 + 0.25, floor(profiles.home_lon * 2) / 2 + 0.25
 `;
 
+/** The values of travel_grid_cell that a rider who would travel to the ride can have. */
+function listTravelCells({ meetLat: lat, meetLon: lon }) {
+  const cells = TRAVEL_CLASSES.flatMap(({ maxRadiusKm, cellOffset }) =>
+    listGridCells({ lat, lon }, maxRadiusKm).map(cell => cell + cellOffset),
+  );
+  return [ANY_DISTANCE_CELL, ...cells];
+}
+
 /** `profiles` and `fitness_profiles` of the riders who would travel from `homePosition` to the ride. */
 export function buildTravellingRiderSource(ride, homePosition) {
-  const meetingPoint = { lat: ride.meetLat, lon: ride.meetLon };
-  const cells = [ANY_DISTANCE_CELL, ...listGridCells(meetingPoint, MAX_GRID_RADIUS_KM)];
   return sql`
     fitness_profiles
     JOIN profiles ON profiles.id = fitness_profiles.owner_id
       AND profiles.id <> ${ride.organiserId}
       AND ${buildReachableProfilePredicate(ride.organiserId)}
-      AND profiles.travel_grid_cell = ANY(${cells})
+      AND profiles.travel_grid_cell = ANY(${listTravelCells(ride)})
       AND (
         profiles.home_lat IS NULL
         OR profiles.travel_radius_km IS NULL
@@ -64,7 +73,8 @@ function buildUnderQuotaPredicate({ kind, maxCount, since }) {
 function buildRiderMinScorePredicate(ride, minScore) {
   const ranges = computeRiderRanges(ride, minScore);
   return sql`
-    ftp_proxy_speed_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
+    fitness_profiles.travel_grid_cell = ANY(${listTravelCells(ride)})
+    AND ftp_proxy_speed_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
     AND typical_distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
     AND fit.fit_score >= ${minScore}
   `;

@@ -31,6 +31,8 @@ describe('publishing a ride', () => {
   it.each([
     ['is on the pace', {}],
     ['travels any distance', { settings: { area: 'Okinawa', travelRadiusKm: null } }],
+    ['lives 260 km away and travels 300', { settings: { area: 'Aichi' } }],
+    ['lives nearby and travels 50 km', { settings: { area: 'Tokyo', travelRadiusKm: 50 } }],
     ['lives 400 km away and travels 500', { settings: { area: 'Osaka', travelRadiusKm: 500 } }],
   ])('notifies a rider who %s', async (_description, riderOptions) => {
     const rider = await createActiveRider(riderOptions);
@@ -50,6 +52,15 @@ describe('publishing a ride', () => {
     await publishAndRunJobs();
 
     expect(await listMatchedRideIds(rider)).toEqual([]);
+  });
+
+  it('notifies a rider who has moved nearby since their last activity', async () => {
+    const rider = await createActiveRider({ settings: { area: 'Osaka' } });
+    await rider.patch('/v1/me', { area: 'Tokyo' });
+
+    const ride = await publishAndRunJobs();
+
+    expect(await listMatchedRideIds(rider)).toEqual([ride.id]);
   });
 
   it('does not notify a rider inside the band who scores under 60', async () => {

@@ -6,6 +6,7 @@ import {
   lockRidersDueForRefresh,
   upsertFitnessProfiles,
 } from '../../repositories/fitnessProfileRepository.js';
+import { refreshForecastInputs } from '../../repositories/forecastInputRepository.js';
 import { refreshSuggestibleRiders } from '../../repositories/similarRiderRepository.js';
 import { loadPaceEstimators } from './paceEstimators.js';
 
@@ -16,6 +17,7 @@ const BATCH_RIDER_COUNT = 100;
 export async function refreshFitnessProfiles(transaction, { userIds, now }) {
   const rows = await listFitnessActivities(transaction, userIds);
   const activitiesByUserId = group(rows, row => row.ownerId);
+  await refreshForecastInputs(transaction, userIds);
   const estimatorsByUserId = await loadPaceEstimators(transaction, { userIds, now });
 
   const profiles = [...activitiesByUserId].map(([ownerId, activities]) => {

@@ -1,5 +1,6 @@
 import { findArea } from '../../geodata/regions.js';
 import { HttpError } from '../../HttpError.js';
+import { refreshTravelGridCell } from '../../repositories/fitnessProfileRepository.js';
 import { lockProfile, updateProfileSettings } from '../../repositories/profileRepository.js';
 import { refreshSuggestibleRiders } from '../../repositories/similarRiderRepository.js';
 import { presentProfile } from './presentProfile.js';
@@ -61,5 +62,6 @@ export async function updateProfile(transaction, { userId, changes }) {
       : getDefaultTravelRadiusKm({ homeTown, area }),
   });
   await refreshSuggestibleRiders(transaction, [userId]);
+  await refreshTravelGridCell(transaction, userId);
   return updatedUser;
 }

@@ -1,0 +1,64 @@
+import sql from 'sql-template-tag';
+import { FORECAST_ACTIVITY_COUNT } from '../domain/paceForecast.js';
+
+const FIELD_BYTE_COUNT = 8;
+const ACTIVITY_BYTE_COUNT = 4 * FIELD_BYTE_COUNT;
+
+// Four big-endian doubles, in the order in which `unpackActivities` reads them.
+const PACKED_ACTIVITY = sql`
+  float8send(extract(epoch FROM started_at) * 1000) || float8send(distance_km)
+    || float8send(moving_time_s) || float8send(elevation_gain_m)
+`;
+
+function unpackActivities(bytes) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const activities = [];
+  for (let offset = 0; offset < bytes.length; offset += ACTIVITY_BYTE_COUNT) {
+    activities.push({
+      startedAt: view.getFloat64(offset),
+      distanceKm: view.getFloat64(offset + FIELD_BYTE_COUNT),
+      movingTimeS: view.getFloat64(offset + 2 * FIELD_BYTE_COUNT),
+      elevationGainM: view.getFloat64(offset + 3 * FIELD_BYTE_COUNT),
+    });
+  }
+  return activities;
+}
+
+/** A statement that stores the latest matching activities of the riders in the subquery `riderIds`. */
+export function buildForecastInputUpsert(riderIds) {
+  return sql`
+    INSERT INTO forecast_inputs (owner_id, packed_activities)
+    SELECT riders.id, packed_activities
+    FROM (${riderIds}) AS riders (id)
+    CROSS JOIN LATERAL (
+      SELECT string_agg(${PACKED_ACTIVITY}, '' ORDER BY started_at DESC) AS packed_activities
+      FROM (
+        SELECT started_at, distance_km, moving_time_s, elevation_gain_m
+        FROM activities
+        WHERE owner_id = riders.id AND NOT is_excluded_from_matching
+        ORDER BY started_at DESC
+        LIMIT ${FORECAST_ACTIVITY_COUNT}
+      ) AS latest
+    ) AS history
+    WHERE packed_activities IS NOT NULL
+    ON CONFLICT (owner_id) DO UPDATE
+    SET packed_activities = excluded.packed_activities
+    WHERE forecast_inputs.packed_activities <> excluded.packed_activities
+  `;
+}
+
+export async function refreshForecastInputs(transaction, userIds) {
+  await transaction.executeStatement(
+    buildForecastInputUpsert(sql`SELECT unnest(${userIds}::uuid[])`),
+  );
+}
+
+/** Resolves to a Map from each of `userIds` that has a matching activity to its `PastActivity` list. */
+export async function findForecastActivities(database, userIds) {
+  const rows = await database.queryRows(sql`
+    SELECT owner_id, packed_activities
+    FROM forecast_inputs
+    WHERE owner_id = ANY(${userIds})
+  `);
+  return new Map(rows.map(row => [row.ownerId, unpackActivities(row.packedActivities)]));
+}
