@@ -6,8 +6,15 @@ import {
   formatGpxRide,
 } from '../test/factories/activityFiles';
 import { chooseFiles, createFile, createRideFile, enterRide } from './support/activityControls';
-import { dropFirstResponse, openScreen, restartApp, setOffline } from './support/appControls';
+import {
+  dropFirstResponse,
+  openScreen,
+  restartApp,
+  setOffline,
+  waitUntilStored,
+} from './support/appControls';
 import { expect, test } from './support/fixtures';
+import { addMatchingActivity } from './support/rides';
 
 const MANUAL_ENTRY = {
   source: 'manual',
@@ -71,7 +78,7 @@ test('swiping deletes an activity after confirmation', async ({ createRider, ope
   expect(await listDistancesKm(rider)).toEqual([]);
 });
 
-test('a ride entered offline waits through a restart, and syncs at the next online start', async ({
+test('a ride entered offline waits through a restart, and syncs when the network returns', async ({
   createRider,
   openApp,
 }) => {
@@ -85,11 +92,28 @@ test('a ride entered offline waits through a restart, and syncs at the next onli
   await expect(page.getByText('Waiting to sync')).toBeVisible();
 
   await setOffline(page, false);
-  await restartApp(page);
-  await openScreen(page, 'Activities');
 
   await expect(page.getByRole('button', { name: /52.0\skm/ })).toBeVisible();
   expect(await listDistancesKm(rider)).toEqual([52]);
+});
+
+test('an activity that was never opened is readable after a restart offline', async ({
+  createRider,
+  openApp,
+}) => {
+  const rider = await createRider();
+  const activity = await addMatchingActivity(rider);
+  const page = await openApp(rider, { screen: 'Activities' });
+  await expect(page.getByRole('button', { name: /50.0\skm/ })).toBeVisible();
+  await waitUntilStored(page, activity.id);
+
+  await setOffline(page, true);
+  await restartApp(page);
+  await openScreen(page, 'Activities');
+  await page.getByRole('button', { name: /50.0\skm/ }).click();
+
+  await expect(page.getByText('25.0', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('offline-banner').last()).toContainText('updated');
 });
 
 test('a ride whose response was lost is stored once', async ({ createRider, openApp }) => {

@@ -1,5 +1,11 @@
 import { enterRide } from './support/activityControls';
-import { dropFirstResponse, openScreen, restartApp, setOffline } from './support/appControls';
+import {
+  dropFirstResponse,
+  openScreen,
+  restartApp,
+  setOffline,
+  waitUntilStored,
+} from './support/appControls';
 import { createChallenge } from './support/challenges';
 import { expect, test } from './support/fixtures';
 
@@ -106,6 +112,7 @@ test('challenges are readable after a restart offline', async ({ createRider, op
   const page = await openApp(rider, { screen: 'Compete' });
   await getChallengeCard(page, 'The Monthly 200').click();
   await expect(page.getByText('Rides that count')).toBeVisible();
+  await waitUntilStored(page, 'getChallenge(');
 
   await setOffline(page, true);
   await restartApp(page);

@@ -1,4 +1,4 @@
-import { restartApp, setOffline } from './support/appControls';
+import { openScreen, restartApp, setOffline, waitUntilStored } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
 
@@ -13,13 +13,6 @@ function publishImminentRide(organiser, fields) {
     startAt: new Date(Date.now() + 10 * MS_PER_MINUTE).toISOString(),
     ...fields,
   });
-}
-
-function waitUntilStored(page, text) {
-  return page.waitForFunction(
-    expected => Object.values(localStorage).some(value => value.includes(expected)),
-    text,
-  );
 }
 
 async function expectOfflineRide(page, ride) {
@@ -113,6 +106,40 @@ test.describe('offline', () => {
     await expectOfflineRide(page, ride);
     await expect(getJoinButton(page)).toBeDisabled();
     await expect(page.getByText("You're offline")).toBeVisible();
+  });
+
+  test('Join works once the network returns after an offline restart', async ({
+    createRider,
+    openApp,
+  }) => {
+    const ride = await publishImminentRide(await createRider());
+    const page = await openApp(await createRider(), { screen: 'Discover' });
+    await waitUntilStored(page, ride.title);
+    await setOffline(page, true);
+    await restartApp(page);
+    await openScreen(page, 'RideDetail', { rideId: ride.id });
+
+    await setOffline(page, false);
+    await getJoinButton(page).click();
+
+    await expect(page.getByRole('button', { name: 'Leave', exact: true })).toBeVisible();
+  });
+
+  test('an unreachable server disables Join until it answers again', async ({
+    backend,
+    createRider,
+    openApp,
+  }) => {
+    const ride = await publishImminentRide(await createRider());
+    const page = await openApp(await createRider(), { screen: 'Discover' });
+    await waitUntilStored(page, ride.title);
+
+    await page.route(`${backend.apiUrl}/**`, route => route.abort());
+    await getRideCard(page, ride).click();
+
+    await expect(page.getByText("You're offline")).toBeVisible();
+    await page.unrouteAll();
+    await expect(getJoinButton(page)).toBeEnabled();
   });
 
   test('a joined ride that was never opened is complete after a restart', async ({

@@ -1,10 +1,11 @@
 import { i18n } from '../../src/i18n/i18n';
 import { buildTrackpoints, formatGpxRide } from '../../test/factories/activityFiles';
+import { MS_PER_DAY } from './rides';
 
 /** A GPX file of 360 steps of 111.195 m, which is 40.03 km, ridden `ageDays` days ago. */
 export function createRideFile(name, ageDays = 1) {
   const points = buildTrackpoints(361);
-  const offsetMs = Date.now() - ageDays * 86_400_000 - points[0].timeMs;
+  const offsetMs = Date.now() - ageDays * MS_PER_DAY - points[0].timeMs;
   const text = formatGpxRide(points.map(point => ({ ...point, timeMs: point.timeMs + offsetMs })));
   return createFile(name, text);
 }

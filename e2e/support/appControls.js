@@ -28,10 +28,20 @@ export async function restartApp(page) {
   await waitForApp(page);
 }
 
+/** Waits until the app has persisted `text`, so that it survives `restartApp`. */
+export function waitUntilStored(page, text) {
+  return page.waitForFunction(
+    expected => Object.values(localStorage).some(value => value.includes(expected)),
+    text,
+  );
+}
+
 /** Airplane mode. The app's own files stay available, as on a phone, so `restartApp` works. */
 export async function setOffline(page, isOffline) {
   const appFiles = `${new URL(page.url()).origin}/{,configuration.json,preview.css,dev/**,fonts/**}`;
   if (isOffline) {
+    // Chromium treats a fulfilled page as a public site, which needs this to reach a loopback API.
+    await page.context().grantPermissions(['local-network-access']);
     await page.route(appFiles, async route => route.fulfill({ response: await route.fetch() }));
   } else {
     await page.unroute(appFiles);

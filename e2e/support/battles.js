@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { importDatabaseTools } from './databases';
-import { addMatchingActivity } from './rides';
+import { addMatchingActivity, MS_PER_DAY } from './rides';
 
-const BATTLE_DURATION_MS = 7 * 86_400_000;
+const BATTLE_DURATION_MS = 7 * MS_PER_DAY;
 
 /** Pays through the ledger itself, because a real challenge would also pay other tests' riders. */
 async function awardPoints(backend, rider, points) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 const START = { lat: 35.68, lon: 139.77 };
 
 /** Publishes a 50 km ride from Tokyo Station at 23 to 27 km/h, with a unique title. */
