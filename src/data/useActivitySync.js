@@ -1,5 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useToast } from '../components/useToast';
 import { isRetryable, useActivityQueue } from './activityQueue';
 import { api } from './api';
 import { useIsOffline } from './useIsOffline';
@@ -9,10 +11,16 @@ const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Sends the waiting manual entries, oldest first, whenever the app is online. */
 export function useActivitySync() {
+  const { t } = useTranslation('activities');
   const dispatch = useDispatch();
+  const { showErrorToast } = useToast();
   const isOffline = useIsOffline();
   const { entries, removeEntry, markRefused } = useActivityQueue();
   const nextEntry = entries.find(entry => !entry.refusal);
+
+  const announceRefusal = useEffectEvent(error =>
+    showErrorToast({ ...error, message: t('queue.refusedToast') }),
+  );
 
   useEffect(() => {
     if (!nextEntry || isOffline) {
@@ -30,6 +38,7 @@ export function useActivitySync() {
         removeEntry(id);
       } else if (!isRetryable(error)) {
         markRefused(id, error);
+        announceRefusal(error);
       } else if (isActive) {
         const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
         timeoutId = setTimeout(() => sendEntry(nextDelayMs), retryDelayMs);

@@ -1,6 +1,7 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildActivity } from '../../../test/factories/activities';
+import { waitUntilStored } from '../../../test/preparePhone';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useActivityQueue } from '../../data/activityQueue';
 import { useActivitySync } from '../../data/useActivitySync';
@@ -29,9 +30,7 @@ async function saveWhileOffline() {
 }
 
 async function restartApp({ adapters, profile, unmount }, options) {
-  await waitFor(async () =>
-    expect(await adapters.storage.getItem('persist:accountData')).toContain(BODY.startedAt),
-  );
+  await waitUntilStored(adapters, 'accountData', BODY.startedAt);
   unmount();
   adapters.networkStatus.emit(true);
   return renderAppHook(useQueueWithSync, { adapters, profile, ...options });
@@ -110,6 +109,12 @@ it('keeps a refused entry with its reason', async () => {
   expect(result.current.entries).toMatchObject([
     { body: BODY, refusal: { message: 'Too fast for a bicycle.' } },
   ]);
+});
+
+it('tells the rider that an entry was refused in the background', async () => {
+  await createRefusedEntry();
+
+  expect(await screen.findByText(/^A ride you entered could not be saved/)).toBeOnTheScreen();
 });
 
 it('removes a refused entry once its correction is saved', async () => {

@@ -12,7 +12,7 @@ import { FitnessSummaryCard } from '../../components/activities/FitnessSummaryCa
 import { IconButton } from '../../components/IconButton';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/screen/TabScreen';
-import { useUnsyncedActivityCount } from '../../data/activityQueue';
+import { useActivityQueue } from '../../data/activityQueue';
 import { useFriendRequestCount } from '../../data/friends/useFriendRequests';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useProfile } from '../../data/useSession';
@@ -22,9 +22,11 @@ export function YouScreen({ navigation }) {
   const { t } = useTranslation('account');
   const { role } = useProfile();
   const refetchAll = useRefetchAll();
-  const unsyncedCount = useUnsyncedActivityCount();
+  const { entries: queuedEntries } = useActivityQueue();
   const friendRequestCount = useFriendRequestCount();
 
+  const unsyncedCount = queuedEntries.length;
+  const refusedCount = queuedEntries.filter(entry => entry.refusal).length;
   const settingsButton = (
     <IconButton
       icon={Settings}
@@ -60,6 +62,7 @@ export function YouScreen({ navigation }) {
           screenName="Activities"
           icon={Activity}
           title={t('activities:list.title')}
+          badgeCount={refusedCount}
           subtitle={unsyncedCount > 0 && t('you.unsynced', { count: unsyncedCount })}
         />
         <NavigationRow screenName="Import" icon={Upload} title={t('activities:actions.import')} />
