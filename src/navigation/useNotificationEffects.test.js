@@ -5,6 +5,7 @@ import { buildNotification, CHAT_RIDE_ID } from '../../test/factories/messaging'
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { FAKE_PUSH_TOKEN } from '../../test/fakes/createFakePushGateway';
 import { getCurrentRoute, renderApp } from '../../test/renderApp';
+import { navigationRef } from './navigationRef';
 
 const CHAT_SUBJECT = { subjectType: 'chat', subjectId: CHAT_RIDE_ID };
 
@@ -76,6 +77,44 @@ describe('push', () => {
     await emitPush(adapters, CHAT_SUBJECT);
 
     expect(adapters.notifications.displayNotification).not.toHaveBeenCalled();
+  });
+});
+
+describe('opening a subject', () => {
+  const BATTLE_SUBJECT = { subjectType: 'battle', subjectId: crypto.randomUUID() };
+
+  function openBattle() {
+    act(() => navigationRef.navigate('BattleDetail', { battleId: BATTLE_SUBJECT.subjectId }));
+  }
+
+  function expectMarkedSubjects(expectedSubjects) {
+    return waitFor(() =>
+      expect(apiServer.listRequests('markNotificationsRead').map(({ body }) => body)).toEqual(
+        expectedSubjects,
+      ),
+    );
+  }
+
+  beforeEach(() => {
+    apiServer.stall('getBattle');
+    apiServer.stall('getChat');
+  });
+
+  it('marks its notifications as read', async () => {
+    await renderAppWithPermission('granted');
+
+    openBattle();
+
+    await expectMarkedSubjects([BATTLE_SUBJECT]);
+  });
+
+  it("leaves a chat's notifications to its read marker", async () => {
+    await renderAppWithPermission('granted');
+
+    act(() => navigationRef.navigate('RideChat', { rideId: CHAT_RIDE_ID }));
+    openBattle();
+
+    await expectMarkedSubjects([BATTLE_SUBJECT]);
   });
 });
 
