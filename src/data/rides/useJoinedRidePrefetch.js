@@ -14,6 +14,8 @@ const COMPARED_FIELDS = [
   'routeId',
   'paceMinKmh',
   'paceMaxKmh',
+  'capacity',
+  'status',
   'joinedCount',
   'participantState',
 ];

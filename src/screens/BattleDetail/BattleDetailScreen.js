@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ErrorState } from '../../components/states/ErrorState';
+import { isUnavailable } from '../../components/states/isUnavailable';
 import { BattleFooter } from './BattleFooter';
 import { BattleHero } from './BattleHero';
 import { BattleSkeleton } from './BattleSkeleton';
@@ -13,7 +14,7 @@ export function BattleDetailScreen({ route: { params } }) {
   const { t } = useTranslation('battles');
   const query = useBattleDetail(params.battleId);
 
-  const battle = query.currentData;
+  const battle = isUnavailable(query.error) ? undefined : query.currentData;
 
   if (!battle && (query.isFetching || !query.error)) {
     return <BattleSkeleton title={t('detail.title')} />;

@@ -50,6 +50,7 @@ export function Conversation({ chat, historyQuery }) {
         />
       }
       toolbar={!readOnlyCode && <MeetingBanner chat={chat} />}
+      updatedAt={historyQuery.updatedAt}
       isScrollable={messages.length === 0}
       footer={
         readOnlyCode ? (
