@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { api } from './api';
 import { OPERATIONS } from './generated/operations';
 import { useRefetch } from './useRefetch';
@@ -38,7 +38,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
 export function usePagedQuery(endpoint, args = {}, { skip = false } = {}) {
   const query = useListPagesInfiniteQuery({ operationId: endpoint.name, args }, { skip });
   const { currentData: cachedFirstPage } = endpoint.useQueryState(args, { skip });
-  const { refetch, isRefreshing } = useRefetch(query);
+  const refetch = useRefetch(query);
   const savedAt = useSavedAt(endpoint, args);
 
   const pages = query.currentData?.pages;
@@ -60,10 +60,23 @@ export function usePagedQuery(endpoint, args = {}, { skip = false } = {}) {
     isLoading: !firstPage && query.isFetching,
     error: query.isFetching ? undefined : query.error,
     refetch,
-    isRefreshing,
     fetchNextPage,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
     updatedAt: savedAt ?? query.fulfilledTimeStamp,
   };
+}
+
+/** `usePagedQuery` for a map or a picker, which has no end to scroll to: it loads every page. */
+export function useAllPages(endpoint, args) {
+  const query = usePagedQuery(endpoint, args);
+  const { error, fetchNextPage } = query;
+
+  useEffect(() => {
+    if (!error) {
+      fetchNextPage();
+    }
+  }, [error, fetchNextPage]);
+
+  return query;
 }

@@ -3,7 +3,7 @@ import { apiServer } from '../../test/apiServer';
 import { waitUntilStored } from '../../test/preparePhone';
 import { renderAppHook } from '../../test/renderAppHook';
 import { api, useDeleteActivityMutation } from './api';
-import { usePagedQuery } from './usePagedQuery';
+import { useAllPages, usePagedQuery } from './usePagedQuery';
 
 function useRideTitles() {
   const query = usePagedQuery(api.endpoints.listRides, { limit: 1 });
@@ -70,4 +70,12 @@ it('gives the saved first page after a restart, without waiting for the server',
   const { result } = await renderAppHook(useRideTitles, { adapters, profile });
 
   expect(result.current).toMatchObject({ titles: ['Arakawa'], isLoading: false });
+});
+
+it('loads every page without a fetchNextPage call in useAllPages', async () => {
+  seedPages(['Arakawa', 'Tamagawa', 'Okutama']);
+
+  const { result } = await renderAppHook(() => useAllPages(api.endpoints.listRides));
+
+  await waitFor(() => expect(result.current.items).toHaveLength(3));
 });

@@ -1,11 +1,11 @@
 import { useRefetch } from './useRefetch';
 import { useSavedAt } from './useSavedAt';
 
-/** The body of every generated query hook: RTK Query's result, `isRefreshing` and `updatedAt`. */
+/** The body of every generated query hook: RTK Query's result and `updatedAt`. */
 export function useScreenQuery(endpoint, args, options) {
   const query = endpoint.useQuery(args, options);
-  const { refetch, isRefreshing } = useRefetch(query);
+  const refetch = useRefetch(query);
   const savedAt = useSavedAt(endpoint, args);
 
-  return { ...query, refetch, isRefreshing, updatedAt: savedAt ?? query.fulfilledTimeStamp };
+  return { ...query, refetch, updatedAt: savedAt ?? query.fulfilledTimeStamp };
 }

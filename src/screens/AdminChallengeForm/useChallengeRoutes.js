@@ -1,17 +1,8 @@
-import { useEffect } from 'react';
 import { api } from '../../data/api';
-import { usePagedQuery } from '../../data/usePagedQuery';
+import { useAllPages } from '../../data/usePagedQuery';
 
 /** Loads every page of curated routes, and keeps those that can carry a challenge. */
 export function useChallengeRoutes() {
-  const query = usePagedQuery(api.endpoints.listAdminRoutes, { limit: 100 });
-  const { error, fetchNextPage } = query;
-
-  useEffect(() => {
-    if (!error) {
-      fetchNextPage();
-    }
-  }, [error, fetchNextPage]);
-
+  const query = useAllPages(api.endpoints.listAdminRoutes, { limit: 100 });
   return { ...query, items: query.items.filter(route => route.isPublished && !route.isOverview) };
 }

@@ -1,21 +1,14 @@
-import { useEffect } from 'react';
 import { api, useGetBattleQuery } from '../../data/api';
-import { usePagedQuery } from '../../data/usePagedQuery';
+import { useAllPages } from '../../data/usePagedQuery';
 
 const FRIEND_PAGE_SIZE = 100;
 
 /** Loads every friend, and the battle that a rematch repeats, as one result for QueryContent. */
 export function useBattleSetup(rematchBattleId) {
-  const friendsQuery = usePagedQuery(api.endpoints.listFriends, { limit: FRIEND_PAGE_SIZE });
+  const friendsQuery = useAllPages(api.endpoints.listFriends, { limit: FRIEND_PAGE_SIZE });
   const battleQuery = useGetBattleQuery({ id: rematchBattleId }, { skip: !rematchBattleId });
 
-  const { items: friends, firstPage, error, fetchNextPage } = friendsQuery;
-  useEffect(() => {
-    if (!error) {
-      fetchNextPage();
-    }
-  }, [error, fetchNextPage]);
-
+  const { items: friends, firstPage } = friendsQuery;
   const previousBattle = battleQuery.currentData;
   if (rematchBattleId && !previousBattle) {
     return battleQuery;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { computeBounds, decodeCoordinates } from '../../components/map/mapGeometry';
@@ -10,7 +10,7 @@ import { Skeleton } from '../../components/states/Skeleton';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
-import { usePagedQuery } from '../../data/usePagedQuery';
+import { useAllPages } from '../../data/usePagedQuery';
 import { spacing } from '../../theme/dimensions';
 
 const PAGE_SIZE = FIELD_LIMITS.listCuratedRoutes.limit.maximum;
@@ -19,8 +19,8 @@ const CAMERA_PADDING = 40;
 /** Every matching route. Selecting one zooms to it and shows its card. */
 export function CuratedRouteMap({ queryArgs, empty, onOpenRoute, onLoadError }) {
   const { t } = useTranslation('routes');
-  const query = usePagedQuery(api.endpoints.listCuratedRoutes, { ...queryArgs, limit: PAGE_SIZE });
-  const { items: routes, error, fetchNextPage } = query;
+  const query = useAllPages(api.endpoints.listCuratedRoutes, { ...queryArgs, limit: PAGE_SIZE });
+  const { items: routes, error } = query;
   const bottomClearance = useBottomClearance();
   const { height: cardHeight, onLayout } = useLayoutSize();
   const [selectedRouteId, setSelectedRouteId] = useState(null);
@@ -32,13 +32,6 @@ export function CuratedRouteMap({ queryArgs, empty, onOpenRoute, onLoadError }) 
     () => routes.map(({ id, start }) => ({ id, coordinate: start })),
     [routes],
   );
-
-  // A map has no end to scroll to, so it loads every page.
-  useEffect(() => {
-    if (!error) {
-      fetchNextPage();
-    }
-  }, [error, fetchNextPage]);
 
   const selectedIndex = routes.findIndex(route => route.id === selectedRouteId);
   const selectedRoute = routes[selectedIndex];
