@@ -1,4 +1,4 @@
-import { addTagTypes as knownTags, generatedApi } from './generated/endpoints';
+import { generatedApi } from './generated/endpoints';
 import { OPERATIONS } from './generated/operations';
 import { listInvalidatedTags } from './invalidatedTags';
 
@@ -14,9 +14,7 @@ function enhanceDefinition(definition, operationId) {
   }
   if (method !== 'get') {
     definition.invalidatesTags = (_result, _error, args) =>
-      args?.skipsInvalidation
-        ? []
-        : listInvalidatedTags({ operationId, tag }).filter(name => knownTags.includes(name));
+      args?.skipsInvalidation ? [] : listInvalidatedTags(operationId);
   }
 }
 
@@ -31,5 +29,5 @@ export const api = generatedApi.enhanceEndpoints({
 
 /** Dispatch this once after a batch of writes that each passed `skipsInvalidation`. */
 export function invalidateAfterWrite(operationId) {
-  return api.util.invalidateTags(listInvalidatedTags({ operationId, ...OPERATIONS[operationId] }));
+  return api.util.invalidateTags(listInvalidatedTags(operationId));
 }

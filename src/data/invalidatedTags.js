@@ -1,16 +1,11 @@
+import { OPERATIONS } from './generated/operations';
+
+export const ALL_TAGS = [...new Set(Object.values(OPERATIONS).map(operation => operation.tag))];
+
 /** A write invalidates its own OpenAPI tag, and the tags listed for it here. */
 const DEPENDENT_TAGS = {
-  Profile: [
-    'Activities',
-    'Challenges',
-    'CuratedRoutes',
-    'Fitness',
-    'Notifications',
-    'Points',
-    'Regions',
-    'Riders',
-    'Rides',
-  ],
+  // The server renders names and messages under almost every tag in the profile's language.
+  Profile: ALL_TAGS,
   Activities: [
     'Battles',
     'Challenges',
@@ -24,13 +19,12 @@ const DEPENDENT_TAGS = {
     'Routes',
   ],
   CuratedRoutes: ['Challenges', 'Routes'],
-  Rides: ['Chat', 'Notifications', 'Riders'],
-  Riders: ['Battles', 'Chat', 'Friends', 'Points', 'Rides'],
+  // A drawn route becomes a saved route once a ride uses it.
+  Rides: ['Chat', 'Notifications', 'Riders', 'Routes'],
   Friends: ['Battles', 'Chat', 'Notifications', 'Points', 'Profile', 'Riders', 'Rides'],
-  Chat: ['Notifications'],
   Challenges: ['CuratedRoutes', 'Points', 'Profile'],
   Battles: ['Notifications', 'Points', 'Profile'],
-  Moderation: ['Chat', 'Friends', 'Riders', 'Rides'],
+  Moderation: ['Battles', 'Chat', 'Friends', 'Notifications', 'Points', 'Riders', 'Rides'],
 };
 
 /** Writes that invalidate exactly these tags instead, by operation id. */
@@ -40,9 +34,13 @@ const OPERATION_OVERRIDES = {
   previewRide: [],
   previewRouteSource: [],
   markChatRead: ['Notifications'],
-  updateNotificationSettings: ['Rides'],
+  // Ride reminders follow the settings.
+  updateNotificationSettings: ['Notifications', 'Rides'],
+  // The pace suggestion and the audience of a planned ride follow its route's climbing.
+  updateRoute: ['Rides', 'Routes'],
 };
 
-export function listInvalidatedTags({ operationId, tag }) {
+export function listInvalidatedTags(operationId) {
+  const { tag } = OPERATIONS[operationId];
   return OPERATION_OVERRIDES[operationId] ?? [tag, ...(DEPENDENT_TAGS[tag] ?? [])];
 }

@@ -1,8 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { api } from './api';
-import { OPERATIONS } from './generated/operations';
-
-const ALL_TAGS = [...new Set(Object.values(OPERATIONS).map(operation => operation.tag))];
+import { ALL_TAGS } from './invalidatedTags';
 
 /** Pull to refresh for a screen whose sections own their queries. Refetches every mounted one. */
 export function useRefetchAll() {

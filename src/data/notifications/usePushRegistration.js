@@ -24,7 +24,8 @@ export function usePushRegistration() {
 
   useEffect(() => {
     if (shouldSaveToken) {
-      updateProfile({ body: { pushToken } });
+      // No screen depends on the token, and an invalidation would load Home twice after sign-in.
+      updateProfile({ body: { pushToken }, skipsInvalidation: true });
     }
   }, [shouldSaveToken, pushToken, updateProfile]);
 }
