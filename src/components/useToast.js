@@ -2,7 +2,10 @@ import { createContext, useContext } from 'react';
 
 export const ToastContext = createContext(null);
 
-/** Gives `showToast(message)` and `showErrorToast(error, onRetry)`. */
+/**
+ * Gives `showToast(message)`, which has a check mark and so confirms a success,
+ * `showInfoToast(message)` and `showErrorToast(error, onRetry)`.
+ */
 export function useToast() {
   return useContext(ToastContext);
 }

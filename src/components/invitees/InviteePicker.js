@@ -84,7 +84,7 @@ function SelectedInvitees({ invitees, onRemove }) {
  */
 export function InviteePicker({ ride, header, invitees, error, onChange }) {
   const { t } = useTranslation('wizard');
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const { searchText, setSearchText, query } = useSearchText();
   const candidates = usePagedQuery(
     api.endpoints.listInviteeCandidates,
@@ -103,7 +103,7 @@ export function InviteePicker({ ride, header, invitees, error, onChange }) {
     } else if (invitees.length < limit) {
       onChange([...invitees, { userId, displayName }]);
     } else {
-      showToast(t('invitees.limitReached', { limit: maxCount }));
+      showInfoToast(t('invitees.limitReached', { limit: maxCount }));
     }
   }
 

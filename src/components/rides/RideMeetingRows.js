@@ -19,12 +19,12 @@ function buildMapsAppUrl({ meetLat, meetLon, meetLabel }) {
 export function RideMeetingRows({ ride }) {
   const { t } = useTranslation('rides');
   const { formatLongDate, formatTime } = useFormatters();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
 
   const { startAt, timeZone, visibility } = ride;
 
   function openMapsApp() {
-    Linking.openURL(buildMapsAppUrl(ride)).catch(() => showToast(t('meeting.noMapsApp')));
+    Linking.openURL(buildMapsAppUrl(ride)).catch(() => showInfoToast(t('meeting.noMapsApp')));
   }
 
   return (

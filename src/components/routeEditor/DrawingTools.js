@@ -16,7 +16,7 @@ import { RouteShapeMenu } from './RouteShapeMenu';
 function LocateButton({ onLocate }) {
   const { t } = useTranslation('routeEditor');
   const { geolocation } = usePlatformAdapters();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const [isLocating, setIsLocating] = useState(false);
 
   async function locateRider() {
@@ -26,7 +26,7 @@ function LocateButton({ onLocate }) {
     if (position) {
       onLocate(position);
     } else {
-      showToast(t('draw.locationUnavailable'));
+      showInfoToast(t('draw.locationUnavailable'));
     }
   }
 

@@ -6,12 +6,12 @@ import { MAX_WAYPOINT_COUNT } from './waypointEdits';
 /** Adds undo and the waypoint limit to a controlled list of waypoints. */
 export function useWaypointHistory(waypoints, onChange) {
   const { t } = useTranslation('routeEditor');
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const [history, setHistory] = useState([]);
 
   function editWaypoints(nextWaypoints) {
     if (nextWaypoints.length > MAX_WAYPOINT_COUNT) {
-      showToast(t('draw.tooManyWaypoints', { limit: MAX_WAYPOINT_COUNT }));
+      showInfoToast(t('draw.tooManyWaypoints', { limit: MAX_WAYPOINT_COUNT }));
       return;
     }
     setHistory([...history, waypoints]);

@@ -31,7 +31,7 @@ export function CuratedRouteForm({ route, newLine }) {
   const { t, i18n } = useTranslation('routes');
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const { showToast } = useToast();
+  const { showInfoToast, showToast } = useToast();
   const offlineReason = useOfflineReason();
   const [language, setLanguage] = useState(i18n.language);
   const isNewRoute = !route.id;
@@ -68,7 +68,7 @@ export function CuratedRouteForm({ route, newLine }) {
 
   function handleInvalid(errors) {
     setLanguage(findLanguageWithError(errors) ?? language);
-    showToast(t('form.invalid'));
+    showInfoToast(t('form.invalid'));
   }
 
   function handleValid(values) {

@@ -16,7 +16,7 @@ import { ViewSwitch } from './ViewSwitch';
 export function DiscoverScreen() {
   const { t } = useTranslation('rides');
   const { homeTown, areaName, countryName } = useProfile();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const isOffline = useIsOffline();
   const search = useRideSearch();
   const [requestedView, setRequestedView] = useState('list');
@@ -27,7 +27,7 @@ export function DiscoverScreen() {
 
   function handleMapUnavailable() {
     setRequestedView('list');
-    showToast(t('routes:mapFailed'));
+    showInfoToast(t('routes:mapFailed'));
   }
 
   function changeView(nextView) {
