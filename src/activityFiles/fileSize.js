@@ -1,6 +1,6 @@
 import { ActivityFileError } from './ActivityFileError.js';
 
-export const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
+const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
 
 /** Call this with the size that the picker reports, so that an oversized file is never read. */
 export function assertFileSize(sizeBytes) {

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const CHEVRONS_PATH = 'M2 7l6 7-6 7M11 7l6 7-6 7M20 7l6 7-6 7';
 
-export function Logo({ size = 28, hasWordmark = true }) {
+export function Logo({ size = 28 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -16,11 +16,10 @@ export function Logo({ size = 28, hasWordmark = true }) {
       <Svg width={size} height={size} viewBox="0 0 28 28">
         <Path {...ROUND_STROKE} d={CHEVRONS_PATH} stroke={colors.accent} strokeWidth={3.6} />
       </Svg>
-      {hasWordmark && (
-        <Text variant="subheading" style={{ fontSize: size * 0.75, lineHeight: size }}>
-          {t('appName')}
-        </Text>
-      )}
+
+      <Text variant="subheading" style={{ fontSize: size * 0.75, lineHeight: size }}>
+        {t('appName')}
+      </Text>
     </Row>
   );
 }

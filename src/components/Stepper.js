@@ -7,7 +7,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** `label` names the value for screen readers. */
-export function Stepper({ label, value, min, max, step = 1, onChange, formatValue = String }) {
+export function Stepper({ label, value, min, max, onChange }) {
   const { t } = useTranslation();
 
   return (
@@ -17,17 +17,17 @@ export function Stepper({ label, value, min, max, step = 1, onChange, formatValu
         variant="control"
         label={t('stepper.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <Text variant="subheading" align="center" aria-live="polite" style={styles.value}>
-        {formatValue(value)}
+        {value}
       </Text>
       <IconButton
         icon={Plus}
         variant="control"
         label={t('stepper.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </Row>
   );

@@ -16,17 +16,17 @@ function prepareResponse(response) {
 }
 
 function limitResponses(responses) {
-  const keptResponses = [];
+  const retainedResponses = [];
   const remainingCounts = { ...OFFLINE_RESPONSE_LIMITS };
   let remainingBytes = MAX_CACHE_SIZE_BYTES;
   for (const response of responses) {
     if (remainingCounts[response.endpointName] > 0 && response.sizeBytes <= remainingBytes) {
       remainingCounts[response.endpointName] -= 1;
       remainingBytes -= response.sizeBytes;
-      keptResponses.push(response);
+      retainedResponses.push(response);
     }
   }
-  return keptResponses;
+  return retainedResponses;
 }
 
 function listOtherResponses(draftState, cacheKey) {

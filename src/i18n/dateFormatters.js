@@ -44,8 +44,6 @@ export function createDateFormatters({ language, phoneTimeZone, t }) {
     formatShortDate: (instant, timeZone) => formatPattern('shortDate', instant, timeZone),
     formatLongDate: (instant, timeZone) => formatPattern('longDate', instant, timeZone),
     formatTime: (instant, timeZone) => formatPatternWithZone('time', instant, timeZone),
-    formatWeekdayTime: (instant, timeZone) =>
-      formatPatternWithZone('weekdayTime', instant, timeZone),
     formatDateTime: (instant, timeZone) => formatPatternWithZone('dateTime', instant, timeZone),
     formatMonth: monthKey => formatPattern('month', `${monthKey}-01`),
     formatShortMonthName: month => moment.localeData(language).monthsShort()[month - 1],

@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
@@ -45,7 +46,7 @@ export function ActivityCard({ activity, fileName, ...cardProps }) {
         <Column gap="none" isFlexible>
           <Text variant="caption">{formatDateTime(activity.startedAt, activity.timeZone)}</Text>
           <Text variant="subheading">{formatDistance(activity.distanceKm)}</Text>
-          <Text variant="secondary">{details.join(' · ')}</Text>
+          <Text variant="secondary">{joinFacts(details)}</Text>
         </Column>
       </Row>
       {Boolean(fileName) && (

@@ -32,9 +32,10 @@ export function moveWaypoint(waypoints, index, position) {
 
 /** Removes every visit of the position at `index`, and any leg of zero length that this leaves. */
 export function removeWaypoint(waypoints, index) {
-  return waypoints
-    .filter(other => !isSamePosition(other, waypoints[index]))
-    .filter(
-      (other, keptIndex, kept) => keptIndex === 0 || !isSamePosition(other, kept[keptIndex - 1]),
-    );
+  const removedPosition = waypoints[index];
+  const remainingWaypoints = waypoints.filter(other => !isSamePosition(other, removedPosition));
+  return remainingWaypoints.filter(
+    (waypoint, remainingIndex) =>
+      remainingIndex === 0 || !isSamePosition(waypoint, remainingWaypoints[remainingIndex - 1]),
+  );
 }

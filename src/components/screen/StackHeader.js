@@ -8,7 +8,7 @@ import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
-export function StackHeader({ title, subtitle, actions, onBack }) {
+export function StackHeader({ title, subtitle, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -17,7 +17,7 @@ export function StackHeader({ title, subtitle, actions, onBack }) {
       <IconButton
         icon={ChevronLeft}
         label={t('actions.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <Column gap="none" isFlexible>
         {Boolean(title) && (

@@ -1,10 +1,10 @@
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
 
-export function StackScreen({ title, subtitle, actions, onBack, ...screenProps }) {
+export function StackScreen({ title, subtitle, actions, ...screenProps }) {
   return (
     <Screen
-      header={<StackHeader title={title} subtitle={subtitle} actions={actions} onBack={onBack} />}
+      header={<StackHeader title={title} subtitle={subtitle} actions={actions} />}
       {...screenProps}
     />
   );

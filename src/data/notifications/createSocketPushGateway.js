@@ -31,15 +31,15 @@ export function createSocketPushGateway({ apiUrl, storage, secureStorage }) {
     return pushToken;
   }
 
-  function unregister() {
+  function closeSocket() {
     socket?.close();
     socket = null;
   }
 
-  async function register() {
+  async function registerDevice() {
     const pushToken = await loadPushToken();
     const sessionToken = await secureStorage.getToken();
-    unregister();
+    closeSocket();
     socket = openReconnectingSocket({
       url: `${apiUrl}/v1/push`,
       protocols: [`bearer.${sessionToken}`, `push.${pushToken}`],
@@ -49,10 +49,10 @@ export function createSocketPushGateway({ apiUrl, storage, secureStorage }) {
     return pushToken;
   }
 
-  function onMessage(listener) {
+  function addListener(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
 
-  return { register, unregister, onMessage };
+  return { register: registerDevice, unregister: closeSocket, onMessage: addListener };
 }

@@ -9,7 +9,6 @@ import home from './en/home.json';
 import locations from './en/locations.json';
 import moderation from './en/moderation.json';
 import notifications from './en/notifications.json';
-import offline from './en/offline.json';
 import rides from './en/rides.json';
 import routeEditor from './en/routeEditor.json';
 import routes from './en/routes.json';
@@ -27,7 +26,6 @@ export const en = {
   locations,
   moderation,
   notifications,
-  offline,
   rides,
   routeEditor,
   routes,

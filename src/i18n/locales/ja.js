@@ -9,7 +9,6 @@ import home from './ja/home.json';
 import locations from './ja/locations.json';
 import moderation from './ja/moderation.json';
 import notifications from './ja/notifications.json';
-import offline from './ja/offline.json';
 import rides from './ja/rides.json';
 import routeEditor from './ja/routeEditor.json';
 import routes from './ja/routes.json';
@@ -27,7 +26,6 @@ export const ja = {
   locations,
   moderation,
   notifications,
-  offline,
   rides,
   routeEditor,
   routes,

@@ -1,14 +1,12 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
-import Upload from 'lucide-react-native/icons/upload';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { AddRideSheet } from '../../components/activities/AddRideSheet';
 import { DeleteActivitySheet } from '../../components/activities/DeleteActivitySheet';
 import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { PagedList } from '../../components/states/PagedList';
 import { useActivityList } from '../../data/activityQueries';
 import { useActivityQueue } from '../../data/activityQueue';
@@ -20,20 +18,15 @@ import { SwipeableActivityCard } from './SwipeableActivityCard';
 // Each row holds a gesture handler and an SVG line, so only two screens each way stay mounted.
 const MOUNTED_SCREEN_COUNT = 5;
 
-export function ActivitiesScreen({ navigation }) {
+export function ActivitiesScreen() {
   const { t } = useTranslation('activities');
   const { formatMonth, getMonthKey } = useFormatters();
   const query = useActivityList();
   const { entries: queuedEntries, removeEntry } = useActivityQueue();
   const [isAddMenuVisible, setIsAddMenuVisible] = useState(false);
-  const [deletion, setDeletion] = useState(null);
-  const handleDelete = useCallback(activity => setDeletion({ activity, isVisible: true }), []);
+  const [activityToDelete, setActivityToDelete] = useState(null);
 
   const hasQueuedEntries = queuedEntries.length > 0;
-  const addOptions = [
-    { value: 'Import', label: t('actions.import'), icon: Upload },
-    { value: 'ManualActivity', label: t('actions.enterManually'), icon: PencilLine },
-  ];
   const queueSection = (
     <>
       <SectionHeader title={t('queue.title')} />
@@ -68,20 +61,16 @@ export function ActivitiesScreen({ navigation }) {
         getSectionTitle={activity =>
           formatMonth(getMonthKey(activity.startedAt, activity.timeZone))
         }
-        renderItem={({ item }) => <SwipeableActivityCard activity={item} onDelete={handleDelete} />}
+        renderItem={({ item }) => (
+          <SwipeableActivityCard activity={item} onDelete={setActivityToDelete} />
+        )}
         windowSize={MOUNTED_SCREEN_COUNT}
       />
-      <OptionSheet
-        isVisible={isAddMenuVisible}
-        title={t('list.add')}
-        options={addOptions}
-        onSelect={screenName => navigation.navigate(screenName)}
-        onClose={() => setIsAddMenuVisible(false)}
-      />
-      {deletion && (
+      <AddRideSheet isVisible={isAddMenuVisible} onClose={() => setIsAddMenuVisible(false)} />
+      {activityToDelete && (
         <DeleteActivitySheet
-          {...deletion}
-          onClose={() => setDeletion({ ...deletion, isVisible: false })}
+          activity={activityToDelete}
+          onClose={() => setActivityToDelete(null)}
         />
       )}
     </StackScreen>

@@ -13,6 +13,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useProfile } from '../../data/useSession';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 
 export function QueuedActivityCard({ entry: { id, body, refusal }, onDiscard }) {
@@ -30,7 +31,7 @@ export function QueuedActivityCard({ entry: { id, body, refusal }, onDiscard }) 
         <Column gap="none" isFlexible>
           <Text variant="caption">{formatDateTime(body.startedAt, timeZone)}</Text>
           <Text variant="subheading">{formatDistance(body.distanceKm)}</Text>
-          <Text variant="secondary">{details.join(' · ')}</Text>
+          <Text variant="secondary">{joinFacts(details)}</Text>
         </Column>
         <IconButton
           variant="control"

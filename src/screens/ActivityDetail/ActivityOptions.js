@@ -50,12 +50,14 @@ export function ActivityOptions({ activity }) {
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </RowGroup>
-      <DeleteActivitySheet
-        activity={activity}
-        isVisible={isConfirmingDeletion}
-        onClose={() => setIsConfirmingDeletion(false)}
-        onDeleted={() => navigation.goBack()}
-      />
+      {isConfirmingDeletion && (
+        <DeleteActivitySheet
+          activity={activity}
+
+          onClose={() => setIsConfirmingDeletion(false)}
+          onDeleted={() => navigation.goBack()}
+        />
+      )}
     </>
   );
 }

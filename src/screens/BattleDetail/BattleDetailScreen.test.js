@@ -1,16 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { BATTLE_ID, buildBattle, INVITATION_FIELDS } from '../../../test/factories/battles';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { BattleDetailScreen } from './BattleDetailScreen';
 
 function renderBattle(fields, profile) {
   apiServer.respond('getBattle', buildBattle(fields));
   return renderScreen(BattleDetailScreen, { params: { battleId: BATTLE_ID }, profile });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('BattleDetailScreen', () => {

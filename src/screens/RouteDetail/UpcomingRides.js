@@ -12,6 +12,7 @@ import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 
 const PAGE_SIZE = 3;
@@ -26,7 +27,7 @@ function UpcomingRideRow({ ride }) {
     <ListRow
       leading={ride.fitScore !== null && <ScoreRing score={ride.fitScore} />}
       title={ride.title}
-      subtitle={`${startTime} · ${formatPaceBand(ride.paceMinKmh, ride.paceMaxKmh)}`}
+      subtitle={joinFacts([startTime, formatPaceBand(ride.paceMinKmh, ride.paceMaxKmh)])}
       onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
     />
   );

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRouteDetail, buildRouteSummary } from '../../../test/factories/routes';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RoutesScreen } from './RoutesScreen';
 
@@ -23,10 +24,6 @@ async function renderRoutes(options) {
   const result = await renderScreen(RoutesScreen, options);
   await screen.findByText('Biwaichi');
   return result;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function waitForQuery(expectedQuery) {

@@ -2,15 +2,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildProfile } from '../../../test/factories/profiles';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { SignInScreen } from './SignInScreen';
 
 function renderSignIn() {
   return renderScreen(SignInScreen, { profile: null });
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function submitEmail(text) {
