@@ -35,6 +35,37 @@ const IMPORT_ZONES = [
   },
 ];
 
+const HERMES_MESSAGE = 'Node and Chromium have this API, but Hermes or React Native may not.';
+const UNPORTABLE_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'navigator',
+  'process',
+  'structuredClone',
+  'URL',
+  'URLSearchParams',
+];
+const UNPORTABLE_METHODS = ['isWellFormed', 'throwIfAborted', 'toSorted', 'toWellFormed'];
+const UNPORTABLE_STATIC_MEMBERS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+};
+
 export default [
   { ignores: ['android/', 'ios/', 'dist/', 'src/data/generated/'] },
   js.configs.recommended,
@@ -82,6 +113,17 @@ export default [
     rules: {
       'i18next/no-literal-string': 'error',
       'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...UNPORTABLE_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...UNPORTABLE_METHODS.map(property => ({ property, message: HERMES_MESSAGE })),
+        ...Object.entries(UNPORTABLE_STATIC_MEMBERS).flatMap(([object, properties]) =>
+          properties.map(property => ({ object, property, message: HERMES_MESSAGE })),
+        ),
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'lucide-react-native', message: 'Import each icon from its own module.' },
