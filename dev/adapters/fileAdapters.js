@@ -17,19 +17,30 @@ export const documentPicker = {
   },
 };
 
+const temporaryUris = [];
+
+function createTemporaryUri(blob) {
+  const uri = URL.createObjectURL(blob);
+  temporaryUris.push(uri);
+  return uri;
+}
+
 export const fileSystem = {
   async readBytes({ uri }) {
     const response = await fetch(uri);
     return new Uint8Array(await response.arrayBuffer());
   },
   async writeTemporaryFile({ text }) {
-    return URL.createObjectURL(new Blob([text]));
+    return createTemporaryUri(new Blob([text]));
   },
   async appendToFile({ uri, text }) {
     const response = await fetch(uri);
     const blob = new Blob([await response.blob(), text]);
     URL.revokeObjectURL(uri);
-    return URL.createObjectURL(blob);
+    return createTemporaryUri(blob);
+  },
+  async deleteTemporaryFiles() {
+    temporaryUris.splice(0).forEach(uri => URL.revokeObjectURL(uri));
   },
 };
 

@@ -44,7 +44,7 @@ function createReducers({ storage, locale }) {
   };
 }
 
-function createSessionMiddleware() {
+function createSessionMiddleware(fileSystem) {
   const { middleware, startListening } = createListenerMiddleware();
   startListening({
     matcher: isAnyOf(
@@ -55,7 +55,11 @@ function createSessionMiddleware() {
   });
   startListening({
     actionCreator: sessionEnded,
-    effect: (_action, { dispatch }) => dispatch(api.util.resetApiState()),
+    effect: async (_action, { dispatch }) => {
+      dispatch(api.util.resetApiState());
+      // Exported files hold personal data.
+      await fileSystem.deleteTemporaryFiles();
+    },
   });
   return middleware;
 }
@@ -78,7 +82,7 @@ function restoreSession(store, token) {
 }
 
 /** Resolves to the store once the session and the offline cache have been restored. */
-export async function createStore({ configuration, locale, secureStorage, storage }) {
+export async function createStore({ configuration, fileSystem, locale, secureStorage, storage }) {
   const extraArgument = {
     httpClient: createHttpClient(configuration.apiUrl),
     idempotencyKeys: createIdempotencyKeyRegistry(),
@@ -93,7 +97,7 @@ export async function createStore({ configuration, locale, secureStorage, storag
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createSessionMiddleware())
+        .prepend(createSessionMiddleware(fileSystem))
         .concat(api.middleware),
   });
 

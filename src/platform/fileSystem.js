@@ -1,6 +1,16 @@
 import { byteLength, toByteArray } from 'base64-js';
-import { appendFile, CachesDirectoryPath, readFile, writeFile } from 'react-native-fs';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  readFile,
+  unlink,
+  writeFile,
+} from 'react-native-fs';
 
+// react-native-share's Android file provider exposes the cache directory.
+const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/exports`;
 // A multiple of 4, so that each slice is valid base64.
 const BASE64_SLICE_LENGTH = 256 * 1024;
 // react-native-fs parses a path as a URI on Android, so # and % are unsafe too.
@@ -26,9 +36,9 @@ export const fileSystem = {
     // pass on iOS. `readFile` runs on a native thread, so only the decoding needs slicing.
     return decodeBase64InSlices(await readFile(convertToPath(uri), 'base64'));
   },
-  /** Writes to the cache directory, which react-native-share's Android file provider exposes. */
   async writeTemporaryFile({ fileName, text }) {
-    const path = `${CachesDirectoryPath}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;
+    const path = `${TEMPORARY_DIRECTORY}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;
+    await mkdir(TEMPORARY_DIRECTORY);
     await writeFile(path, text, 'utf8');
     return `file://${encodeURI(path)}`;
   },
@@ -36,5 +46,10 @@ export const fileSystem = {
   async appendToFile({ uri, text }) {
     await appendFile(convertToPath(uri), text, 'utf8');
     return uri;
+  },
+  async deleteTemporaryFiles() {
+    if (await exists(TEMPORARY_DIRECTORY)) {
+      await unlink(TEMPORARY_DIRECTORY);
+    }
   },
 };

@@ -1,10 +1,13 @@
-import { appendFile, readFile, writeFile } from 'react-native-fs';
+import { appendFile, readFile, unlink, writeFile } from 'react-native-fs';
 import { fileSystem } from './fileSystem';
 
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   appendFile: jest.fn(async () => {}),
   readFile: jest.fn(async () => ''),
+  exists: jest.fn(async () => true),
+  mkdir: jest.fn(async () => {}),
+  unlink: jest.fn(async () => {}),
   writeFile: jest.fn(async () => {}),
 }));
 
@@ -46,7 +49,7 @@ it('leaves a content:// URI encoded', async () => {
 it('keeps a file name with path characters inside the cache directory', async () => {
   await fileSystem.writeTemporaryFile({ fileName: '../Loop #2.gpx', text: '<gpx/>' });
 
-  expect(writeFile).toHaveBeenLastCalledWith('/cache/.._Loop _2.gpx', '<gpx/>', 'utf8');
+  expect(writeFile).toHaveBeenLastCalledWith('/cache/exports/.._Loop _2.gpx', '<gpx/>', 'utf8');
 });
 
 it('appends to the file that it wrote', async () => {
@@ -54,11 +57,17 @@ it('appends to the file that it wrote', async () => {
 
   await fileSystem.appendToFile({ uri, text: ']' });
 
-  expect(appendFile).toHaveBeenLastCalledWith('/cache/my data.json', ']', 'utf8');
+  expect(appendFile).toHaveBeenLastCalledWith('/cache/exports/my data.json', ']', 'utf8');
 });
 
 it('returns an encoded URI for the written file', async () => {
   const uri = await fileSystem.writeTemporaryFile({ fileName: '朝 ride.gpx', text: '' });
 
-  expect(uri).toBe('file:///cache/%E6%9C%9D%20ride.gpx');
+  expect(uri).toBe('file:///cache/exports/%E6%9C%9D%20ride.gpx');
+});
+
+it('deletes the directory of the files that it wrote', async () => {
+  await fileSystem.deleteTemporaryFiles();
+
+  expect(unlink).toHaveBeenCalledWith('/cache/exports');
 });

@@ -23,6 +23,7 @@ export function createFakeFileAdapters() {
         bytesByUri.set(uri, Buffer.concat([bytesByUri.get(uri), Buffer.from(text)]));
         return uri;
       }),
+      deleteTemporaryFiles: jest.fn(async () => {}),
     },
   };
 }
