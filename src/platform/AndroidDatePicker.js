@@ -24,6 +24,7 @@ export function AndroidDatePicker({
     DateTimePickerAndroid.open({
       ...getOptions(),
       mode,
+      is24Hour: true,
       onValueChange: (_event, date) => reportConfirmation(date),
       onDismiss: () => reportCancellation(),
       onError: () => reportCancellation(),
