@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts';
@@ -30,7 +31,7 @@ function ActionButton({ rider, operationId, ...buttonProps }) {
 }
 
 /** Opens the rider's page, and offers the next step of their friend request. */
-export function RiderCard({ rider }) {
+export const RiderCard = memo(function RiderCard({ rider }) {
   const { t } = useTranslation('friends');
   const navigation = useNavigation();
   const { formatPaceBand } = useFormatters();
@@ -64,7 +65,7 @@ export function RiderCard({ rider }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingVertical: 2 },

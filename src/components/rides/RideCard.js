@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts';
@@ -62,7 +63,12 @@ function RideCardFooter({ ride, showsFit }) {
  * @param {boolean} [props.showsDate] false under a heading that names the day.
  * @param {boolean} [props.showsDistanceAway] Replaces the meeting point, where it is known.
  */
-export function RideCard({ ride, showsDate = true, showsDistanceAway = false, children }) {
+export const RideCard = memo(function RideCard({
+  ride,
+  showsDate = true,
+  showsDistanceAway = false,
+  children,
+}) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const { formatDateTime, formatDistance, formatTime } = useFormatters();
@@ -104,7 +110,7 @@ export function RideCard({ ride, showsDate = true, showsDistanceAway = false, ch
       {children && <View style={styles.actions}>{children}</View>}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
