@@ -1,7 +1,12 @@
 // In fast-xml-parser's `preserveOrder` form an element is `{[name]: children, ':@': attributes}`.
 
-const TIMESTAMP_PATTERN =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/;
+// The patterns bound each field, because Hermes's Date.parse reads month 13 as the next January.
+const DATE_PATTERN = /\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/;
+const TIME_PATTERN = /(?:[01]\d|2[0-4]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?/;
+const OFFSET_PATTERN = /Z|UTC|([+-]\d\d):?(\d\d)?/;
+const TIMESTAMP_PATTERN = new RegExp(
+  `^(${DATE_PATTERN.source})[T ](${TIME_PATTERN.source}) ?(?:${OFFSET_PATTERN.source})?$`,
+);
 
 /**
  * Calls `handleElement(name, children, attributes)` for each element, in document order, descending
