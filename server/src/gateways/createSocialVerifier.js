@@ -56,7 +56,8 @@ export function createSocialVerifier({
     }).catch(error => {
       throw convertVerificationError(error);
     });
-    if (provider === 'apple' && claims.nonce !== hashText(nonce).toString('hex')) {
+    const expectedNonceClaim = nonce && hashText(nonce).toString('hex');
+    if (provider === 'apple' && claims.nonce !== expectedNonceClaim) {
       throw new HttpError(401, 'INVALID_ID_TOKEN');
     }
     return { subject: claims.sub, email: readVerifiedEmail(claims), clientId: claims.aud };

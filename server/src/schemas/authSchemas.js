@@ -30,7 +30,12 @@ export const credentialsSchema = z
     z.object({
       provider: z.literal('apple'),
       idToken: idTokenSchema,
-      nonce: z.string().min(1).max(256).describe('The value whose SHA-256 is in idToken'),
+      nonce: z
+        .string()
+        .min(1)
+        .max(256)
+        .optional()
+        .describe('Required when idToken holds its SHA-256'),
       authorizationCode: z.string().max(1024).nullish().describe('Lets deletion revoke the grant'),
       locale,
     }),

@@ -81,6 +81,21 @@ describe('social verifier', () => {
     expect((await signIn('apple', { nonce: 'another' })).body.code).toBe('INVALID_ID_TOKEN');
   });
 
+  it.each([
+    [NONCE_SHA256, undefined, 401],
+    [undefined, NONCE, 401],
+    [undefined, undefined, 201],
+  ])(
+    'answers an Apple nonce claim of %s and a nonce of %s with %i',
+    async (nonceClaim, nonce, expectedStatus) => {
+      const credentials = await createCredentials('apple', { nonce: nonceClaim });
+
+      const response = await anonymousClient.post('/v1/auth/sessions', { ...credentials, nonce });
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
   it('reports the provider as unavailable when its key set cannot be loaded', async () => {
     const verifier = createVerifier({ keySetPath: '/missing' });
 
