@@ -5,21 +5,30 @@ import { decodeTrackFile, hasTime } from './decodeTrackFile.js';
  * Decodes a file's track or, when it has none, its `<rte>`. Timestamps are optional.
  * @param {Uint8Array} bytes
  * @param {{signal?: AbortSignal, onProgress?: (fraction: number) => void}} [options]
- * @returns {Promise<{coordinates: {lat: number, lon: number, elevationM?: number}[], isRecording: boolean}>}
+ * @returns {Promise<{coordinates: object[], isRecording: boolean}>} The fields of a RouteSource.
  *   `isRecording` is true when the points carry timestamps, so the ends may reveal a home.
  * @throws {ActivityFileError}
  */
 export async function decodeRouteFile(bytes, options = {}) {
   const { segments, routePoints } = await decodeTrackFile(bytes, options);
-  const trackPoints = segments.flatMap(segment => segment.points);
-  const points = trackPoints.length >= 2 ? trackPoints : routePoints;
+  const trackLines = segments.map(segment => segment.points).filter(line => line.length > 0);
+  const lines = trackLines.flat().length >= 2 ? trackLines : [routePoints];
+  const points = lines.flat();
   if (points.length < 2) {
     throw new ActivityFileError('TOO_FEW_POINTS');
   }
   return {
-    coordinates: points.map(({ lat, lon, elevationM }) =>
-      elevationM === null ? { lat, lon } : { lat, lon, elevationM },
-    ),
+    coordinates: lines.flatMap(buildCoordinates),
     isRecording: points.some(hasTime),
   };
+}
+
+function buildCoordinates(points, segmentIndex) {
+  return points.map((point, pointIndex) => ({
+    lat: point.lat,
+    lon: point.lon,
+    ...(point.elevationM !== null && { elevationM: point.elevationM }),
+    ...(hasTime(point) && { timeMs: point.timeMs }),
+    ...(segmentIndex > 0 && pointIndex === 0 && { isSegmentStart: true }),
+  }));
 }

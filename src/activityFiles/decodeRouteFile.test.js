@@ -23,6 +23,29 @@ it('marks a track with timestamps as a recording', async () => {
   expect((await decodeRouteFile(Buffer.from(formatGpxRide()))).isRecording).toBe(true);
 });
 
+it('gives a recorded point its time, from which the server finds gaps', async () => {
+  const trackpoint = '<trkpt lat="34" lon="135"><time>2001-09-09T01:46:40Z</time></trkpt>';
+  const content = formatGpx(`<trk><trkseg>${trackpoint}${trackpoint}</trkseg></trk>`);
+
+  const { coordinates } = await decodeRouteFile(Buffer.from(content));
+
+  expect(coordinates[0].timeMs).toBe(1_000_000_000_000);
+});
+
+it('marks the point that starts a second segment', async () => {
+  const segment = formatGpxSegment(buildTrackpoints(2));
+  const content = formatGpx(`<trk>${segment}${segment}</trk>`);
+
+  const { coordinates } = await decodeRouteFile(Buffer.from(content));
+
+  expect(coordinates.map(point => point.isSegmentStart === true)).toEqual([
+    false,
+    false,
+    true,
+    false,
+  ]);
+});
+
 it('prefers the track of a file that also has an <rte>', async () => {
   const content = formatGpx(`${ROUTE}<trk>${formatGpxSegment(buildTrackpoints(3))}</trk>`);
 

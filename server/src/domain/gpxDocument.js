@@ -8,14 +8,14 @@ const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, suppressEmptyNode: 
  * @param {object} route
  * @param {string} route.name
  * @param {boolean} route.isOverview Writes `<rte>`, which a device routes along roads, not `<trk>`.
- * @param {object[]} route.points
+ * @param {object[][]} route.lines A track has one `<trkseg>` for each.
  * @param {object[]} route.highlights Written as `<wpt>`.
  */
-export function writeGpxDocument({ name, isOverview, points, highlights }) {
-  const pointElements = points.map(buildPointElement);
+export function writeGpxDocument({ name, isOverview, lines, highlights }) {
+  const segments = lines.map(points => points.map(buildPointElement));
   const lineElement = isOverview
-    ? { rte: { name, rtept: pointElements } }
-    : { trk: { name, trkseg: { trkpt: pointElements } } };
+    ? { rte: { name, rtept: segments.flat() } }
+    : { trk: { name, trkseg: segments.map(trkpt => ({ trkpt })) } };
   const document = xmlBuilder.build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
     gpx: {

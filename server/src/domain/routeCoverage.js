@@ -41,8 +41,8 @@ export function isCoveredBySegment(sample, from, to) {
 }
 
 /** Resamples a route and puts the samples in a k-d tree, to measure any number of tracks against. */
-export function indexRoute(points) {
-  const samples = resampleRoute(points);
+export function indexRoute(lines) {
+  const samples = lines.flatMap(resampleRoute);
   const tree = new KDBush(samples.length);
   samples.forEach(sample => tree.add(sample.lon, sample.lat));
   return { samples, tree: tree.finish() };

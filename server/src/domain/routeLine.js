@@ -1,4 +1,4 @@
-import { pairs } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 import {
   computeDistanceM,
   computeLineLengthM,
@@ -10,12 +10,14 @@ import {
   simplifyLine,
 } from './geometry.js';
 import { FLAT_KM_PER_CLIMBED_M } from './paceForecast.js';
-import { computeRouteTotals } from './trackTotals.js';
+import { splitAtGaps } from './routeGaps.js';
+import { computeRouteTotalsOfLines } from './trackTotals.js';
 
 /**
  * @typedef {object} RouteSection
  * @property {import('./trackTotals.js').Trackpoint[]} points
  * @property {boolean} isStraight Whether the points are joined without following a road.
+ * @property {boolean} [isGap] Whether a straight section is not ridden.
  */
 
 export const MIN_ROUTE_DISTANCE_KM = 0.1;
@@ -34,16 +36,17 @@ const DIFFICULTY_THRESHOLDS_FLAT_KM = [40, 75, 115, 160];
 export function buildRouteLine(sections) {
   const storedPoints = [];
   const straightRanges = [];
-  for (const { points, isStraight } of sections) {
+  for (const { points, isStraight, isGap } of sections) {
     const startIndex = storedPoints.length;
     storedPoints.push(...selectStoredPoints(points));
     if (isStraight) {
-      straightRanges.push({ startIndex, endIndex: storedPoints.length - 1 });
+      straightRanges.push({ startIndex, endIndex: storedPoints.length - 1, isGap });
     }
   }
   const polyline = encodePolyline(storedPoints);
-  const { elevationGainM, elevationProfile } = computeRouteTotals(
-    sections.flatMap(section => section.points),
+  const storedLines = decodeRiddenLines({ polyline, straightRanges });
+  const { elevationGainM, elevationProfile } = computeRouteTotalsOfLines(
+    joinRiddenSections(sections),
   );
   return {
     polyline,
@@ -51,7 +54,7 @@ export function buildRouteLine(sections) {
     elevationsM: storedPoints.map(point => point.elevationM ?? null),
     elevationProfile,
     straightRanges,
-    distanceKm: computeRouteTotals(decodePolyline(polyline)).distanceKm,
+    distanceKm: computeRouteTotalsOfLines(storedLines).distanceKm,
     elevationGainM,
   };
 }
@@ -62,13 +65,9 @@ export function buildOverviewLine(waypoints) {
   return { ...line, waypoints, isOverview: true };
 }
 
-/** Joins the continuous parts of a recording with a straight section across each gap. */
-export function connectLines(lines) {
-  const laterSections = pairs(lines).flatMap(([previousPoints, points]) => [
-    { points: [previousPoints.at(-1), points[0]], isStraight: true },
-    { points, isStraight: false },
-  ]);
-  return [{ points: lines[0], isStraight: false }, ...laterSections];
+/** The lines of a stored route that are ridden. */
+export function decodeRiddenLines({ polyline, straightRanges }) {
+  return splitAtGaps(decodePolyline(polyline), straightRanges);
 }
 
 /** Rates a rider's route from 1 to 5. A curator chooses the difficulty of a curated route. */
@@ -77,17 +76,29 @@ export function estimateDifficulty({ distanceKm, elevationGainM }) {
   return 1 + DIFFICULTY_THRESHOLDS_FLAT_KM.filter(threshold => flatDistanceKm >= threshold).length;
 }
 
-/** The position at `ratio` (0 to 1) of the length of a line. */
-export function locateAlongLine(points, ratio) {
-  let remainingM = ratio * computeLineLengthM(points);
-  for (const [from, to] of pairs(points)) {
+/** The position at `ratio` (0 to 1) of the total length of `lines`. */
+export function locateAlongLines(lines, ratio) {
+  let remainingM = ratio * sum(lines, computeLineLengthM);
+  for (const [from, to] of lines.flatMap(points => pairs(points))) {
     const stepM = computeDistanceM(from, to);
     if (remainingM < stepM) {
       return interpolatePoint(from, to, remainingM / stepM);
     }
     remainingM -= stepM;
   }
-  return points.at(-1);
+  return lines.at(-1).at(-1);
+}
+
+function joinRiddenSections(sections) {
+  const lines = [[]];
+  for (const { points, isGap } of sections) {
+    if (isGap) {
+      lines.push([]);
+    } else {
+      points.forEach(point => lines.at(-1).push(point));
+    }
+  }
+  return lines;
 }
 
 // Simplification alone would erase a hill, or repeated laps, on a straight road.

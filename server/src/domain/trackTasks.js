@@ -6,7 +6,8 @@ import {
   limitPointCount,
   simplifyLine,
 } from './geometry.js';
-import { buildRouteLine, connectLines } from './routeLine.js';
+import { connectLines } from './routeGaps.js';
+import { buildRouteLine } from './routeLine.js';
 import { trimRecordingEnds } from './routeTrimming.js';
 import { computeActivityTotals } from './trackTotals.js';
 import { decodeUploadedSegment } from './trackUpload.js';
@@ -35,9 +36,9 @@ export function buildActivityTrack({ segments }) {
 
 /** The stored form of a route along a track's continuous `lines`, or `{errorCode}`. */
 export function buildRouteFromTrack({ lines, isTrimmed }) {
-  const keptLines = isTrimmed ? trimRecordingEnds(lines) : lines;
-  if (keptLines.length === 0) {
+  const remainingLines = isTrimmed ? trimRecordingEnds(lines) : lines;
+  if (remainingLines.length === 0) {
     return { errorCode: 'ROUTE_TOO_SHORT_TO_TRIM' };
   }
-  return { ...buildRouteLine(connectLines(keptLines)), isTrimmed };
+  return { ...buildRouteLine(connectLines(remainingLines)), isTrimmed };
 }

@@ -48,18 +48,17 @@ export function computeActivityTotals(segments) {
 
 /**
  * Totals of a route, which needs no timestamps.
- * @param {Trackpoint[]} routePoints
- * @returns The totals, and the `points` with valid coordinates. `elevationGainM` and
- *   `elevationProfile` are null when fewer than two points have an elevation.
+ * @param {Trackpoint[][]} lines Nothing is counted between two of them.
+ * @returns `elevationGainM` and `elevationProfile` are null when fewer than two points have an
+ *   elevation.
  */
-export function computeRouteTotals(routePoints) {
-  const points = routePoints.filter(hasValidCoordinates);
-  const totals = computeLineTotals([points]);
-  return {
-    ...totals,
-    elevationGainM: totals.elevationProfile ? totals.elevationGainM : null,
-    points,
-  };
+export function computeRouteTotalsOfLines(lines) {
+  const totals = computeLineTotals(lines.map(points => points.filter(hasValidCoordinates)));
+  return { ...totals, elevationGainM: totals.elevationProfile ? totals.elevationGainM : null };
+}
+
+export function computeRouteTotals(points) {
+  return computeRouteTotalsOfLines([points]);
 }
 
 function computeLineTotals(lines) {

@@ -12,7 +12,7 @@ import { expectedPaceSchema } from './fitnessSchemas.js';
 import { waypointsSchema } from './routePreviewSchemas.js';
 
 const MAX_COORDINATE_COUNT = 100_000;
-/** Holds MAX_COORDINATE_COUNT coordinates at full precision. */
+/** Holds MAX_COORDINATE_COUNT coordinates of up to 100 bytes each. */
 export const MAX_ROUTE_BODY_BYTES = 10 * 1024 * 1024;
 
 export const routeNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
@@ -22,12 +22,14 @@ export const routeTagSchema = z
   .enum(['climb', 'coast', 'lake', 'river', 'island'])
   .meta({ id: 'RouteTag' });
 
+const coordinateSchema = positionSchema.extend({
+  elevationM: z.number().min(-1e5).max(1e5).nullish(),
+  timeMs: z.int().optional().describe('From the Unix epoch. Reveals the gaps of a recording'),
+  isSegmentStart: z.boolean().optional().describe("Whether the point starts a file's segment"),
+});
+
 const routeSourceShape = {
-  coordinates: z
-    .array(positionSchema.extend({ elevationM: z.number().min(-1e5).max(1e5).nullish() }))
-    .min(2)
-    .max(MAX_COORDINATE_COUNT)
-    .optional(),
+  coordinates: z.array(coordinateSchema).min(2).max(MAX_COORDINATE_COUNT).optional(),
   isRecording: z.boolean().optional().describe('Whether the file of coordinates had timestamps'),
   waypoints: waypointsSchema.optional(),
   activityId: idSchema.optional(),
@@ -63,7 +65,13 @@ const lineShape = {
   polyline: z.string(),
   elevationProfile: z.array(z.int()).nullable().describe('Metres, at evenly spaced distances'),
   straightRanges: z
-    .array(z.object({ startIndex: z.int(), endIndex: z.int() }))
+    .array(
+      z.object({
+        startIndex: z.int(),
+        endIndex: z.int(),
+        isGap: z.boolean().optional().describe('Not ridden, as on a ferry, and not in the totals'),
+      }),
+    )
     .describe('The runs of points in polyline that do not follow a road'),
 };
 

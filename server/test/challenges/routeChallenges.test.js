@@ -57,6 +57,19 @@ describe('route challenges', () => {
     expect((await getProgress(rider, challenge)).value).toBeCloseTo(41, 0);
   });
 
+  it('does not require the gap in a route, such as a ferry crossing', async () => {
+    const challenge = await createRouteChallenge();
+    const curator = await createCurator();
+    const points = buildNorthboundCoordinates({ distanceKm: 10 }).toSpliced(21, 59);
+    const coordinates = points.with(21, { ...points[21], isSegmentStart: true });
+    await curator.patch(`/v1/admin/curated-routes/${challenge.routeId}`, { line: { coordinates } });
+    await curator.patch(`/v1/admin/challenges/${challenge.id}`, { routeId: challenge.routeId });
+
+    await createRecordedActivity(curator, { points });
+
+    expect((await getProgress(curator, challenge)).value).toBe(100);
+  });
+
   it('does not add up separate attempts', async () => {
     await createRouteChallenge();
     const rider = await createRider();

@@ -20,7 +20,7 @@ function buildNorthboundLine(fromM, toM, eastM = 0) {
 }
 
 // 100 samples, at 0, 25, ... 2,475 m.
-const ROUTE = indexRoute(buildNorthboundLine(0, 2480));
+const ROUTE = indexRoute([buildNorthboundLine(0, 2480)]);
 
 describe('resampleRoute', () => {
   it('keeps the 25 m spacing across unevenly spaced points', () => {
@@ -59,7 +59,7 @@ describe('computeRouteCoverage', () => {
   ])(
     'measures $offsetM m correctly along the whole of a 200 km route',
     ({ offsetM, expectedPercent }) => {
-      const route = indexRoute(buildNorthboundLine(0, 200_000));
+      const route = indexRoute([buildNorthboundLine(0, 200_000)]);
       const track = range(201).map(northKm => locatePoint(northKm * 1000, offsetM));
 
       expect(computeRouteCoverage(route, [track]).percent).toBe(expectedPercent);

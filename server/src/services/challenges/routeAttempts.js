@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { decodePolyline } from '../../domain/geometry.js';
 import { buildCoverageLine, computeRouteCoverage, indexRoute } from '../../domain/routeCoverage.js';
+import { decodeRiddenLines } from '../../domain/routeLine.js';
 import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
 import { findActivityTrack, findRouteDetail } from '../../repositories/routeRepository.js';
 
@@ -19,7 +20,7 @@ export async function measureRouteCoverages(database, { userId, challenge, activ
     return coverages;
   }
   const route = await findRouteDetail(database, challenge.routeCopyId);
-  const indexedRoute = indexRoute(decodePolyline(route.polyline));
+  const indexedRoute = indexRoute(decodeRiddenLines(route));
   for (const activityId of unmeasuredIds) {
     const trackLines = await loadTrackLines(database, { userId, activityId });
     coverages[activityId] = computeRouteCoverage(indexedRoute, trackLines).percent;
@@ -36,7 +37,7 @@ export async function describeRouteAttempt(database, { userId, challenge, activi
   ]);
   return {
     ...pick(route, ['distanceKm', 'elevationGainM']),
-    ...buildCoverageLine(indexRoute(decodePolyline(route.polyline)), trackLines),
+    ...buildCoverageLine(indexRoute(decodeRiddenLines(route)), trackLines),
     isPublished: curatedRoute?.isPublished ?? false,
   };
 }

@@ -1,6 +1,7 @@
 import { decodePolyline } from '../../domain/geometry.js';
 import { writeGpxDocument } from '../../domain/gpxDocument.js';
 import { buildFileName } from '../../domain/fileName.js';
+import { splitAtGaps } from '../../domain/routeGaps.js';
 import { findRouteElevations } from '../../repositories/routeRepository.js';
 import { loadVisibleRoute } from './routeAccess.js';
 
@@ -12,13 +13,13 @@ export async function exportRouteGpx(database, { routeId, user, language }) {
 export async function createGpxFile(database, route) {
   const { name, isOverview } = route;
   const highlights = route.guide?.highlights ?? [];
-  const points = isOverview
-    ? route.waypoints.map(waypoint => ({ ...waypoint, name: formatWaypointName(waypoint) }))
-    : await loadTrackpoints(database, route);
+  const lines = isOverview
+    ? [route.waypoints.map(waypoint => ({ ...waypoint, name: formatWaypointName(waypoint) }))]
+    : splitAtGaps(await loadTrackpoints(database, route), route.straightRanges);
   return {
     fileName: buildFileName(name, 'gpx'),
     mimeType: 'application/gpx+xml',
-    content: writeGpxDocument({ name, isOverview, points, highlights }),
+    content: writeGpxDocument({ name, isOverview, lines, highlights }),
   };
 }
 

@@ -1,6 +1,5 @@
 import { omit, pick, sortBy } from 'es-toolkit';
-import { decodePolyline } from '../../domain/geometry.js';
-import { locateAlongLine } from '../../domain/routeLine.js';
+import { decodeRiddenLines, locateAlongLines } from '../../domain/routeLine.js';
 
 const CURATED_FIELDS = [
   'isPublished',
@@ -33,10 +32,10 @@ export function presentCuratedRoute(route, language) {
 
 /** In riding order. A highlight beyond the end, as after a shorter line is uploaded, is at the end. */
 function presentHighlights(route, language) {
-  const points = decodePolyline(route.polyline);
+  const lines = decodeRiddenLines(route);
   return sortBy(route.highlights, ['distanceKm']).map(highlight => {
     const distanceKm = Math.min(highlight.distanceKm, route.distanceKm);
-    const position = locateAlongLine(points, distanceKm / route.distanceKm);
+    const position = locateAlongLines(lines, distanceKm / route.distanceKm);
     return { ...highlight[language], ...position, distanceKm };
   });
 }

@@ -1,12 +1,12 @@
 import { sum } from 'd3-array';
 import { computeLineLengthM, decodePolyline } from '../../domain/geometry.js';
 import { applyElevationProfile } from '../../domain/profileElevations.js';
+import { splitFileCoordinates } from '../../domain/routeGaps.js';
 import {
   buildRouteLine,
   MAX_ROUTE_DISTANCE_KM,
   MIN_ROUTE_DISTANCE_KM,
 } from '../../domain/routeLine.js';
-import { hasValidCoordinates } from '../../domain/trackCleaning.js';
 import { computeElevationGainM } from '../../domain/trackElevation.js';
 import { buildRouteFromTrack } from '../../domain/trackTasks.js';
 import { METRES_PER_KM } from '../../domain/units.js';
@@ -29,8 +29,8 @@ function buildSourceLine({ database, roadRouter }, { userId, source }) {
   if (source.activityId) {
     return buildActivityLine(database, { ...source, userId });
   }
-  const points = source.coordinates.filter(hasValidCoordinates);
-  return buildTrackLine([points], source.trimEnds ?? source.isRecording ?? false);
+  const lines = splitFileCoordinates(source.coordinates);
+  return buildTrackLine(lines, source.trimEnds ?? source.isRecording ?? false);
 }
 
 async function buildDrawnLine(roadRouter, waypoints) {
@@ -48,7 +48,7 @@ async function buildDrawnLine(roadRouter, waypoints) {
 async function buildActivityLine(database, { activityId, userId, trimEnds = true }) {
   const activity = await findActivityTrack(database, { activityId, userId });
   if (!activity) {
-    throw new HttpError(404, 'NOT_FOUND');
+    throw new HttpError(404, 'ACTIVITY_NOT_FOUND');
   }
   if (!activity.riddenPolylines) {
     throw new HttpError(422, 'ACTIVITY_HAS_NO_TRACK');
