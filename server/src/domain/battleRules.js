@@ -1,16 +1,12 @@
 import { cumsum, sum } from 'd3-array';
 import { round } from 'es-toolkit';
 import moment from 'moment-timezone';
+import { METRIC_GETTERS } from './activityMetrics.js';
 
-const ACTIVITY_FIELDS = {
-  distance: 'distanceKm',
-  elevation: 'elevationGainM',
-  time: 'movingTimeS',
-};
 // Without rounding, floating-point error would decide 10.1 + 20.2 km against 30.3 km.
-const VALUE_FRACTION_DIGITS = 3;
+const VALUE_DECIMAL_COUNT = 3;
 
-export const BATTLE_METRICS = Object.keys(ACTIVITY_FIELDS);
+export const BATTLE_METRICS = ['distance', 'elevation', 'time'];
 export const BATTLE_OUTCOMES = ['won', 'lost', 'tied', 'declined', 'cancelled', 'expired'];
 
 export function listRiderIds(battle) {
@@ -20,6 +16,11 @@ export function listRiderIds(battle) {
 /** A rider's rival is the other rider of the battle, whichever of the two created it. */
 export function getRivalId(battle, userId) {
   return battle.creatorId === userId ? battle.opponentId : battle.creatorId;
+}
+
+/** The winner takes both stakes. */
+export function getPrize(battle) {
+  return 2 * battle.stake;
 }
 
 /** The instant at which a pending battle expires or an active one is settled. */
@@ -55,9 +56,9 @@ export function getDayIndex({ startAt, timeZone }, instant) {
 
 /** `activities` are one rider's, and start within the battle's period. */
 export function computeBattleProgress(battle, activities) {
-  const getValue = activity => activity[ACTIVITY_FIELDS[battle.metric]];
+  const getValue = METRIC_GETTERS[battle.metric];
   const isManual = activity => activity.source === 'manual';
-  const roundValue = value => round(value, VALUE_FRACTION_DIGITS);
+  const roundValue = value => round(value, VALUE_DECIMAL_COUNT);
 
   const countedActivities = activities.filter(
     activity => !(battle.isRecordedOnly && isManual(activity)),

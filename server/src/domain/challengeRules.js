@@ -1,20 +1,14 @@
 import { max, sum } from 'd3-array';
 import { round } from 'es-toolkit';
 import moment from 'moment-timezone';
+import { METRIC_GETTERS } from './activityMetrics.js';
 
 export const CHALLENGE_KINDS = ['sprint', 'rally', 'route'];
-export const CHALLENGE_METRICS = ['distance', 'time', 'elevation', 'rides'];
+export const CHALLENGE_METRICS = Object.keys(METRIC_GETTERS);
 export const REQUIRED_COVERAGE_PERCENT = 90;
 // Values and targets are rounded, because 60.3 + 70.1 + 69.6 is under 200 in floating point.
 export const VALUE_DECIMAL_COUNT = 6;
 const LATE_ACTIVITY_DAYS = 7;
-
-const METRIC_GETTERS = {
-  distance: activity => activity.distanceKm,
-  time: activity => activity.movingTimeS,
-  elevation: activity => activity.elevationGainM,
-  rides: () => 1,
-};
 
 export function getPreviousMonth(month) {
   return moment.utc(month).subtract(1, 'month').format('YYYY-MM');

@@ -48,6 +48,15 @@ export function interpolatePoint(from, to, ratio) {
   };
 }
 
+/** As `interpolatePoint`, with an `elevationM` that is null unless both ends have one. */
+export function interpolateTrackpoint(from, to, ratio) {
+  const hasElevations = Number.isFinite(from.elevationM) && Number.isFinite(to.elevationM);
+  return {
+    ...interpolatePoint(from, to, ratio),
+    elevationM: hasElevations ? from.elevationM + ratio * (to.elevationM - from.elevationM) : null,
+  };
+}
+
 /** Google's encoded polyline format, with 5 decimals. */
 export function encodePolyline(points) {
   return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));

@@ -1,5 +1,5 @@
 import { pairs, range } from 'd3-array';
-import { computeDistanceM, interpolatePoint } from './geometry.js';
+import { computeDistanceM, interpolateTrackpoint } from './geometry.js';
 
 const TRIM_RADIUS_M = 500;
 const MAX_STEP_M = 50;
@@ -27,14 +27,6 @@ function subdivideLongSteps(points) {
     ];
   });
   return [points[0], ...laterPoints];
-}
-
-function interpolateTrackpoint(from, to, ratio) {
-  const hasElevations = Number.isFinite(from.elevationM) && Number.isFinite(to.elevationM);
-  return {
-    ...interpolatePoint(from, to, ratio),
-    elevationM: hasElevations ? from.elevationM + ratio * (to.elevationM - from.elevationM) : null,
-  };
 }
 
 function trimStart(lines, isOutsideRadius) {

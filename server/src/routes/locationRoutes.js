@@ -1,9 +1,8 @@
-import { createPageSchema } from '../schemas/commonSchemas.js';
+import { createPageSchema, positionQuerySchema } from '../schemas/commonSchemas.js';
 import {
   locationLabelSchema,
   locationSchema,
   locationSearchQuerySchema,
-  positionQuerySchema,
 } from '../schemas/locationSchemas.js';
 import { describePosition } from '../services/locations/describePosition.js';
 import { searchLocations } from '../services/locations/searchLocations.js';

@@ -35,6 +35,22 @@ export function createQueryNumberSchema(numberSchema) {
   return z.preprocess(text => (text === '' ? text : Number(text)), numberSchema);
 }
 
+export const positionQuerySchema = z.object({
+  lat: createQueryNumberSchema(latitudeSchema),
+  lon: createQueryNumberSchema(longitudeSchema),
+});
+
+/** A refinement that requires all of the optional parameters `keys`, or none of them. */
+export function requireAllOrNone(keys) {
+  return (query, context) => {
+    const missingKeys = keys.filter(key => query[key] === undefined);
+    if (missingKeys.length > 0 && missingKeys.length < keys.length) {
+      const message = `Send all or none of ${keys.join(', ')}`;
+      context.addIssue({ code: 'custom', path: [missingKeys[0]], message });
+    }
+  };
+}
+
 /** Text that a rider types. It is trimmed, and its length is counted in Unicode code points. */
 export function createTextSchema({ minLength = 0, maxLength, isMultiline = false }) {
   const forbiddenPattern = isMultiline ? /(?![\t\n\r])[\p{Cc}\p{Cs}]/u : /[\p{Cc}\p{Cs}]/u;

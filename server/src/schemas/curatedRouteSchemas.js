@@ -6,9 +6,9 @@ import {
   createQueryNumberSchema,
   createTextSchema,
   idSchema,
-  latitudeSchema,
-  longitudeSchema,
+  positionQuerySchema,
   positionSchema,
+  requireAllOrNone,
 } from './commonSchemas.js';
 import { expectedPaceSchema } from './fitnessSchemas.js';
 import {
@@ -107,13 +107,9 @@ export const curatedRouteListQuerySchema = createPageQuerySchema(cursorSchema)
       .enum(['featured', 'nearest'])
       .default('featured')
       .describe("nearest measures from lat and lon, or else from the rider's home"),
-    lat: createQueryNumberSchema(latitudeSchema).optional(),
-    lon: createQueryNumberSchema(longitudeSchema).optional(),
+    ...positionQuerySchema.partial().shape,
   })
-  .refine(
-    query => (query.lat === undefined) === (query.lon === undefined),
-    'Must have both lat and lon, or neither',
-  );
+  .superRefine(requireAllOrNone(['lat', 'lon']));
 
 const listingShape = { regionLabel: z.string(), tagline: z.string(), start: positionSchema };
 

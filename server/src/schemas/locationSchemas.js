@@ -1,18 +1,12 @@
 import { z } from 'zod';
 import { LOCATION_KINDS } from '../domain/locationKinds.js';
 import {
-  createQueryNumberSchema,
   createTextSchema,
-  latitudeSchema,
-  longitudeSchema,
+  positionQuerySchema,
   positionSchema,
+  requireAllOrNone,
 } from './commonSchemas.js';
 import { countryCodeSchema } from './regionSchemas.js';
-
-export const positionQuerySchema = z.object({
-  lat: createQueryNumberSchema(latitudeSchema),
-  lon: createQueryNumberSchema(longitudeSchema),
-});
 
 export const locationSearchQuerySchema = positionQuerySchema
   .partial()
@@ -21,10 +15,7 @@ export const locationSearchQuerySchema = positionQuerySchema
     kind: z.enum(['town']).optional(),
     countryCode: countryCodeSchema.optional(),
   })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
-    path: ['lat'],
-    message: 'Give both lat and lon, or neither',
-  });
+  .superRefine(requireAllOrNone(['lat', 'lon']));
 
 export const locationSchema = positionSchema
   .extend({

@@ -7,11 +7,9 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  requireAllOrNone,
 } from './commonSchemas.js';
 import { rideSummarySchema } from './rideSchemas.js';
-
-const BOUNDS_KEYS = ['south', 'west', 'north', 'east'];
-const POSITION_KEYS = ['lat', 'lon'];
 
 const amountSchema = createQueryNumberSchema(z.number().min(0).max(10_000));
 const queryLatitudeSchema = createQueryNumberSchema(latitudeSchema);
@@ -44,15 +42,9 @@ const filtersSchema = z
   .partial();
 
 function requireCompleteGroups(querySchema) {
-  return querySchema.superRefine((query, context) => {
-    for (const keys of [BOUNDS_KEYS, POSITION_KEYS]) {
-      const missingKeys = keys.filter(key => query[key] === undefined);
-      if (missingKeys.length > 0 && missingKeys.length < keys.length) {
-        const message = `Send all or none of ${keys.join(', ')}`;
-        context.addIssue({ code: 'custom', path: [missingKeys[0]], message });
-      }
-    }
-  });
+  return querySchema
+    .superRefine(requireAllOrNone(['south', 'west', 'north', 'east']))
+    .superRefine(requireAllOrNone(['lat', 'lon']));
 }
 
 export const ridePinQuerySchema = requireCompleteGroups(filtersSchema);

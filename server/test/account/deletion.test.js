@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getBalance } from '../factories/battles.js';
-import { createRider } from '../factories/riders.js';
+import { createRider, getPointsBalance } from '../factories/riders.js';
 import { createRide } from '../factories/rides.js';
 import { anonymousClient } from '../support/apiClient.js';
 import { advanceTime } from '../support/clock.js';
@@ -94,7 +93,7 @@ describe('another rider', () => {
   it('gets back the stake of a pending battle', async () => {
     const { friend } = await createDeletedAccount();
 
-    expect(await getBalance(friend)).toBe(50 - 10);
+    expect(await getPointsBalance(friend)).toBe(50 - 10);
   });
 
   it("wins an active battle at its end, against the deleted rider's 0", async () => {
@@ -105,7 +104,7 @@ describe('another rider', () => {
 
     const response = await friend.get(`/v1/battles/${activeBattle.id}`);
     expect(response.body).toMatchObject({ winnerId: friend.id, rivalValue: 0, rivalName: null });
-    expect(await getBalance(friend)).toBe(50 + 10);
+    expect(await getPointsBalance(friend)).toBe(50 + 10);
   });
 
   it("is told that the deleted rider's future ride is cancelled", async () => {

@@ -5,10 +5,10 @@ import { createActivity } from '../factories/activities.js';
 import {
   createActiveBattle,
   createPendingBattle,
-  getBalance,
   getBalances,
   logDistances,
 } from '../factories/battles.js';
+import { getPointsBalance } from '../factories/riders.js';
 import { advanceTime, getTimeFromNow, setTime } from '../support/clock.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
@@ -100,7 +100,7 @@ describe('expiry', () => {
 
     await runDueJobs();
 
-    expect(await getBalance(creator)).toBe(expectedBalance);
+    expect(await getPointsBalance(creator)).toBe(expectedBalance);
   });
 
   it('expires at the end of a period shorter than 72 hours', async () => {

@@ -5,11 +5,10 @@ import {
   createActiveBattle,
   createPendingBattle,
   createRivals,
-  getBalance,
   getBalances,
 } from '../factories/battles.js';
 import { createBlock } from '../factories/relationships.js';
-import { createRider } from '../factories/riders.js';
+import { createRider, getPointsBalance } from '../factories/riders.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -24,7 +23,7 @@ describe('POST /v1/battles', () => {
   it('accepts the whole balance as a stake', async () => {
     const { creator } = await createPendingBattle({ stake: 50 });
 
-    expect(await getBalance(creator)).toBe(0);
+    expect(await getPointsBalance(creator)).toBe(0);
   });
 
   it("accepts a start at today's midnight in the creator's zone", async () => {
@@ -47,7 +46,7 @@ describe('POST /v1/battles', () => {
     const response = await creator.post('/v1/battles', buildBattleBody(opponent, terms));
 
     expect(response.body.code).toBe(expectedCode);
-    expect(await getBalance(creator)).toBe(50);
+    expect(await getPointsBalance(creator)).toBe(50);
   });
 
   it('refuses an opponent who is not a friend', async () => {

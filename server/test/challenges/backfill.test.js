@@ -2,8 +2,8 @@ import { range } from 'd3-array';
 import { describe, expect, it } from 'vitest';
 import { BACKFILL_BATCH_SIZE } from '../../src/services/challenges/challengeBackfill.js';
 import { createActivity } from '../factories/activities.js';
-import { createChallenge, getPointsBalance } from '../factories/challenges.js';
-import { createCurator, createRider } from '../factories/riders.js';
+import { createChallenge } from '../factories/challenges.js';
+import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { runDueJobs, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();

@@ -5,10 +5,9 @@ import {
   buildChallengeBody,
   createChallenge,
   createRouteChallenge,
-  getPointsBalance,
   getProgress,
 } from '../factories/challenges.js';
-import { createCurator, createRider } from '../factories/riders.js';
+import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { createCuratedRoute } from '../factories/routes.js';
 import { setUpTestServer } from '../support/testServer.js';
 

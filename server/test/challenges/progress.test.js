@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createActivity } from '../factories/activities.js';
-import { createChallenge, getPointsBalance, getProgress } from '../factories/challenges.js';
-import { createRider } from '../factories/riders.js';
+import { createChallenge, getProgress } from '../factories/challenges.js';
+import { createRider, getPointsBalance } from '../factories/riders.js';
 import { getTimeFromNow, START_TIME } from '../support/clock.js';
 import { runDueJobs, setUpTestServer } from '../support/testServer.js';
 

@@ -1,12 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createActivity, createRecordedActivity } from '../factories/activities.js';
-import {
-  buildChallengeBody,
-  createRouteChallenge,
-  getPointsBalance,
-  getProgress,
-} from '../factories/challenges.js';
-import { createCurator, createRider } from '../factories/riders.js';
+import { buildChallengeBody, createRouteChallenge, getProgress } from '../factories/challenges.js';
+import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { buildNorthboundCoordinates, createCuratedRoute } from '../factories/routes.js';
 import { getTimeFromNow } from '../support/clock.js';
 import { runDueJobs, setUpTestServer } from '../support/testServer.js';

@@ -5,7 +5,7 @@ import { getTimeFromNow } from '../support/clock.js';
 import { testServer } from '../support/testServer.js';
 import { createActivity } from './activities.js';
 import { createFriendship } from './relationships.js';
-import { createRider } from './riders.js';
+import { createRider, getPointsBalance } from './riders.js';
 
 /** Pays `points` through the ledger, as a challenge does. */
 export function awardPoints(rider, points, { month = '2027-01', challengeId = randomUUID() } = {}) {
@@ -67,10 +67,6 @@ export async function logDistances({ creator, opponent }, creatorKm, opponentKm)
   await createActivity(opponent, { startedAt: new Date(), distanceKm: opponentKm });
 }
 
-export async function getBalance(rider) {
-  return (await rider.get('/v1/me')).body.pointsBalance;
-}
-
 export function getBalances({ creator, opponent }) {
-  return Promise.all([creator, opponent].map(getBalance));
+  return Promise.all([creator, opponent].map(getPointsBalance));
 }

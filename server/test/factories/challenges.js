@@ -31,8 +31,3 @@ export async function getProgress(rider, challenge) {
   const response = await rider.get(`/v1/challenges/${challenge.id}`);
   return response.body.progress;
 }
-
-export async function getPointsBalance(rider) {
-  const response = await rider.get('/v1/me');
-  return response.body.pointsBalance;
-}

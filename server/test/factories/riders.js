@@ -33,3 +33,7 @@ export async function createCurator(settings) {
   await grantCuratorRole(testServer.database, rider.email);
   return { ...rider, role: 'curator' };
 }
+
+export async function getPointsBalance(rider) {
+  return (await rider.get('/v1/me')).body.pointsBalance;
+}

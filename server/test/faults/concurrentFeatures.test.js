@@ -9,12 +9,11 @@ import {
   createActiveBattle,
   createRiderWithPoints,
   createRivals,
-  getBalance,
 } from '../factories/battles.js';
 import { createChallenge } from '../factories/challenges.js';
 import { createFriendship } from '../factories/relationships.js';
 import { postReport, resolveNewReport } from '../factories/reports.js';
-import { createCurator } from '../factories/riders.js';
+import { createCurator, getPointsBalance } from '../factories/riders.js';
 import { buildRideBody, createRide, createRiders } from '../factories/rides.js';
 import { createRoute } from '../factories/routes.js';
 import { advanceTime, getTimeFromNow } from '../support/clock.js';
@@ -68,7 +67,7 @@ it("releases the stake of a battle that was being created when its opponent's ac
   await releaseLock();
 
   await Promise.all([creation, deletion]);
-  expect(await getBalance(creator)).toBe(50);
+  expect(await getPointsBalance(creator)).toBe(50);
 });
 
 describe('joining, blocking, deleting, suspending, awarding and settling at once', () => {

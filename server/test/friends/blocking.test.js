@@ -1,14 +1,9 @@
 import { pick } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import {
-  awardPoints,
-  buildBattleBody,
-  createPendingBattle,
-  getBalance,
-} from '../factories/battles.js';
+import { awardPoints, buildBattleBody, createPendingBattle } from '../factories/battles.js';
 import { createMessage } from '../factories/chats.js';
 import { createFriendship } from '../factories/relationships.js';
-import { createRider } from '../factories/riders.js';
+import { createRider, getPointsBalance } from '../factories/riders.js';
 import { createActiveRider, createRide, createRiders } from '../factories/rides.js';
 import { openChatSocket } from '../support/sockets.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -140,7 +135,7 @@ describe.each(['blocker', 'blocked rider'])('for the %s', role => {
 
     await applyBlock();
 
-    expect(await getBalance(rider)).toBe(50);
+    expect(await getPointsBalance(rider)).toBe(50);
   });
 
   it('refuses a new battle', async () => {
@@ -156,7 +151,7 @@ describe.each(['blocker', 'blocked rider'])('for the %s', role => {
 
     await Promise.all([applyBlock(), rider.post('/v1/battles', buildBattleBody(other))]);
 
-    expect(await getBalance(rider)).toBe(50);
+    expect(await getPointsBalance(rider)).toBe(50);
   });
 });
 

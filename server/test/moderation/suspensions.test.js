@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createPendingBattle, createRiderWithPoints, getBalance } from '../factories/battles.js';
+import { createPendingBattle, createRiderWithPoints } from '../factories/battles.js';
 import { createChat } from '../factories/chats.js';
 import { createFriendship } from '../factories/relationships.js';
 import { listReports, resolveNewReport } from '../factories/reports.js';
-import { createCurator, createRider } from '../factories/riders.js';
+import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { createRiders } from '../factories/rides.js';
 import { anonymousClient } from '../support/apiClient.js';
 import { openChatSocket } from '../support/sockets.js';
@@ -92,7 +92,7 @@ describe('suspending', () => {
 
     await suspendRider(opponent);
 
-    expect(await getBalance(creator)).toBe(50);
+    expect(await getPointsBalance(creator)).toBe(50);
   });
 
   it('hides the rider from friends', async () => {

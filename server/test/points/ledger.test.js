@@ -10,11 +10,10 @@ import {
   createPendingBattle,
   createRiderWithPoints,
   createRivals,
-  getBalance,
   logDistances,
 } from '../factories/battles.js';
 import { createChallenge } from '../factories/challenges.js';
-import { createRider } from '../factories/riders.js';
+import { createRider, getPointsBalance } from '../factories/riders.js';
 import { setTime } from '../support/clock.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 
@@ -27,7 +26,7 @@ describe('the ledger', () => {
 
     await Promise.all(range(10).map(() => awardPoints(rider, 50, { challengeId })));
 
-    expect(await getBalance(rider)).toBe(50);
+    expect(await getPointsBalance(rider)).toBe(50);
   });
 
   it('refuses in the database an entry that overdraws the balance', async () => {

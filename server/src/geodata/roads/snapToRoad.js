@@ -2,7 +2,7 @@ import { clamp, range } from 'es-toolkit';
 import {
   computeBoundingBox,
   computeLineLengthM,
-  interpolatePoint,
+  interpolateTrackpoint,
   METRES_PER_DEGREE,
 } from '../../domain/geometry.js';
 import { getArcPoints, getForwardArc, getOppositeArc, toDegrees } from './roadTile.js';
@@ -58,20 +58,12 @@ function listProjections(tile, waypoint) {
     .filter(projection => projection.distanceM <= SNAP_RADIUS_M);
 }
 
-function interpolateRoadPoint(from, to, ratio) {
-  const hasElevation = from.elevationM !== null && to.elevationM !== null;
-  return {
-    ...interpolatePoint(from, to, ratio),
-    elevationM: hasElevation ? from.elevationM + ratio * (to.elevationM - from.elevationM) : null,
-  };
-}
-
 function createRoadPosition({ tile, edge, segmentIndex, ratio }) {
   const forwardArc = getForwardArc(edge);
   const edgePoints = getArcPoints(tile, forwardArc);
   const pointsAhead = edgePoints.slice(segmentIndex + 1);
   const pointsBehind = edgePoints.slice(0, segmentIndex + 1).reverse();
-  const point = interpolateRoadPoint(pointsBehind[0], pointsAhead[0], ratio);
+  const point = interpolateTrackpoint(pointsBehind[0], pointsAhead[0], ratio);
   const branches = [
     { arc: forwardArc, points: [point, ...pointsAhead] },
     { arc: getOppositeArc(forwardArc), points: [point, ...pointsBehind] },

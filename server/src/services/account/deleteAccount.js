@@ -12,7 +12,6 @@ import { eraseRiderChallengeProgress } from '../../repositories/challengeProgres
 import { deleteFitnessProfiles } from '../../repositories/fitnessProfileRepository.js';
 import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
-import { lockFutureRides } from '../../repositories/rideRepository.js';
 import { enqueueAppleGrantRevocation } from '../auth/appleGrants.js';
 import { revokeRiderSessions } from '../auth/sessions.js';
 import { withdrawFromBattles } from '../battles/withdrawFromBattles.js';
@@ -20,8 +19,7 @@ import { eraseRiderMessages } from '../chat/removeMessages.js';
 import { eraseRiderRelationships } from '../friends/eraseRiderRelationships.js';
 import { eraseRiderResponses } from '../idempotency.js';
 import { eraseRiderNotifications } from '../notifications/eraseRiderNotifications.js';
-import { cancelFutureRides } from '../rides/cancelRide.js';
-import { leaveFutureRides } from '../rides/participation.js';
+import { withdrawFromFutureRides } from '../rides/withdrawFromFutureRides.js';
 
 const REPEAT_ERASURE_DELAY_MINUTES = 1;
 
@@ -32,7 +30,8 @@ const REPEAT_ERASURE_DELAY_MINUTES = 1;
 export async function deleteAccount(transaction, { user, now }) {
   const userId = user.id;
   await withdrawFromBattles(transaction, { userId, now });
-  await withdrawFromRides(transaction, { userId, now });
+  await withdrawFromFutureRides(transaction, { userId, now });
+  await anonymizeOrganisedRides(transaction, userId);
   const displayName = translateText(user.language, 'deletedDisplayName');
   await anonymizeProfile(transaction, { userId, displayName, now });
 
@@ -45,14 +44,6 @@ export async function deleteAccount(transaction, { user, now }) {
     payload: { userId },
     runAt: moment(now).add(REPEAT_ERASURE_DELAY_MINUTES, 'minutes').toDate(),
   });
-}
-
-async function withdrawFromRides(transaction, { userId, now }) {
-  // Organised and joined rides are locked together, so that they are all locked in id order.
-  await lockFutureRides(transaction, { userId, now });
-  await cancelFutureRides(transaction, { organiserId: userId, now });
-  await leaveFutureRides(transaction, { userId, now });
-  await anonymizeOrganisedRides(transaction, userId);
 }
 
 /** Erases what belongs to an anonymised profile. Safe to repeat. */

@@ -1,6 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { sum } from 'd3-array';
 import moment from 'moment-timezone';
+import { getMonthKey } from '../../domain/monthKey.js';
 import { buildActivityTrack } from '../../domain/trackTasks.js';
 import { computeSpeedKmh, MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
@@ -30,7 +31,7 @@ export async function buildActivity({ user, input, now }) {
     avgSpeedKmh,
     dayOfWeek: localStart.day(),
     startHour: localStart.hour(),
-    month: localStart.format('YYYY-MM'),
+    month: getMonthKey(startedAt, timeZone),
     isExcludedFromMatching: fields.rideType !== 'standard',
     createdAt: now,
   };

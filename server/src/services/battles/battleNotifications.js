@@ -1,4 +1,4 @@
-import { getRivalId } from '../../domain/battleRules.js';
+import { getPrize, getRivalId } from '../../domain/battleRules.js';
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
 import { createNotification } from '../notifications/createNotification.js';
 
@@ -18,7 +18,7 @@ export function notifyBattleRider(transaction, { battle, userId, event, now }) {
     kind: getNotificationKind(event),
     subjectId: battle.id,
     actorId: getRivalId(battle, userId),
-    values: { metric: [battle.metric], prize: 2 * battle.stake },
+    values: { metric: [battle.metric], prize: getPrize(battle) },
     now,
   });
 }

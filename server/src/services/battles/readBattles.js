@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { getBattleOutcome, getDayIndex, getRivalId } from '../../domain/battleRules.js';
+import { getBattleOutcome, getDayIndex, getPrize, getRivalId } from '../../domain/battleRules.js';
 import { buildPage } from '../../domain/page.js';
 import { HttpError } from '../../HttpError.js';
 import { isEligibleRival } from '../../repositories/battleRepository.js';
@@ -32,7 +32,7 @@ function presentBattle(view, userId) {
   const rivalValue = isAccepted(view) ? view.rivalValue : null;
   return {
     ...pick(view, COPIED_FIELDS),
-    prize: 2 * view.stake,
+    prize: getPrize(view),
     creatorValue: isCreator ? view.ownValue : rivalValue,
     opponentValue: isCreator ? rivalValue : view.ownValue,
     rivalId: getRivalId(view, userId),

@@ -4,7 +4,6 @@ import {
   suggestPaceBand,
   summariseAudience,
 } from '../../domain/ridePlan.js';
-import { getAreaName } from '../../geodata/regions.js';
 import {
   listFriendCandidates,
   listNamedCandidates,
@@ -13,6 +12,7 @@ import {
 import { sampleNearbyRiders } from '../../repositories/matchingRiderRepository.js';
 import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { presentPublicProfile } from '../friends/presentRider.js';
 import { buildRide } from '../rides/buildRide.js';
 import { countRemainingInvitations, listUninvitableIds } from '../rides/inviteRiders.js';
 import { assertOrganiser, loadVisibleRide } from '../rides/rideAccess.js';
@@ -51,10 +51,7 @@ export async function listInviteeCandidates(database, { user, query, language })
   });
   return {
     items: candidates.map(candidate => ({
-      userId: candidate.userId,
-      displayName: candidate.displayName,
-      areaName: getAreaName(candidate, language),
-      paceRange: candidate.paceRange,
+      ...presentPublicProfile(candidate, language),
       paceStatus: getPublicPaceStatus(candidate.paceRange, ride),
       isFriend: candidate.isFriend,
     })),

@@ -6,10 +6,8 @@ import {
   updateSuspension,
 } from '../../repositories/moderationRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
-import { lockFutureRides } from '../../repositories/rideRepository.js';
 import { revokeRiderSessions } from '../auth/sessions.js';
-import { cancelFutureRides } from '../rides/cancelRide.js';
-import { leaveFutureRides } from '../rides/participation.js';
+import { withdrawFromFutureRides } from '../rides/withdrawFromFutureRides.js';
 import { notifyOfDecision } from './notifyOfDecision.js';
 
 /** `rider` is a locked profile. Their pending battles must be withdrawn before that lock is taken. */
@@ -22,9 +20,7 @@ export async function suspendRider(transaction, { rider, now }) {
   await notifyOfDecision(transaction, { userId, kindName: 'account_suspended', now });
   await updateSuspension(transaction, { userId, suspendedAt: rider.suspendedAt ?? now });
   await revokeRiderSessions(transaction, userId);
-  await lockFutureRides(transaction, { userId, now });
-  await cancelFutureRides(transaction, { organiserId: userId, now });
-  await leaveFutureRides(transaction, { userId, now });
+  await withdrawFromFutureRides(transaction, { userId, now });
   await refreshLeaderboardTotals(transaction, { userId });
 }
 

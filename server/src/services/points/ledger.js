@@ -1,3 +1,4 @@
+import { getPrize } from '../../domain/battleRules.js';
 import { HttpError } from '../../HttpError.js';
 import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
 import { insertLedgerEntry } from '../../repositories/ledgerRepository.js';
@@ -53,7 +54,7 @@ export async function releaseStake(transaction, { userId, battle, now }) {
 export async function payBattleWin(transaction, { userId, battle, month, now }) {
   await creditPoints(transaction, {
     userId,
-    delta: 2 * battle.stake,
+    delta: getPrize(battle),
     reason: 'battle_win',
     refId: battle.id,
     earnedPoints: battle.stake,

@@ -1,6 +1,6 @@
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
-import { getAreaName } from '../../geodata/regions.js';
 import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
+import { presentPublicProfile } from '../friends/presentRider.js';
 import { loadVisibleRide } from './rideAccess.js';
 
 /** The joined riders and, for the organiser alone, those who have yet to answer an invitation. */
@@ -12,10 +12,7 @@ export async function listRideParticipants(database, { rideId, userId, language,
   const items = participants
     .filter(participant => isOrganiser || participant.state === 'joined')
     .map(participant => ({
-      userId: participant.userId,
-      displayName: participant.displayName,
-      areaName: getAreaName(participant, language),
-      paceRange: participant.paceRange,
+      ...presentPublicProfile(participant, language),
       state: participant.state,
       joinedAt: participant.joinedAt,
       isOrganiser: participant.userId === ride.organiserId,
