@@ -1,11 +1,12 @@
 /**
  * Builds `{items, nextCursor}` from rows that were queried with a LIMIT of `limit + 1`.
  * `getCursor(row)` returns the row's sort key, in the shape of the operation's cursor schema.
+ * `presentRow(row)` returns its item.
  */
-export function buildPage(rows, { limit, getCursor }) {
-  const items = rows.slice(0, limit);
-  const nextCursor = rows.length > limit ? encodeCursor(getCursor(items.at(-1))) : null;
-  return { items, nextCursor };
+export function buildPage(rows, { limit, getCursor, presentRow = row => row }) {
+  const pageRows = rows.slice(0, limit);
+  const nextCursor = rows.length > limit ? encodeCursor(getCursor(pageRows.at(-1))) : null;
+  return { items: pageRows.map(presentRow), nextCursor };
 }
 
 export function encodeCursor(sortKey) {

@@ -72,24 +72,24 @@ export async function filterReaderSessionIds(database, { messageId, sessionIds }
 }
 
 /** Newest first. Without `sentAt`, it starts at the latest message. */
-export function listMessagesBefore(database, { rideId, userId, sentAt, limit }) {
+export function listMessagesBefore(database, { rideId, userId, sentAt, rowCount }) {
   return database.queryRows(sql`
     ${SELECT_MESSAGES}
     WHERE ride_id = ${rideId}
       AND ${buildSenderNotBlockedPredicate(userId)}
       ${sentAt ? sql`AND sent_at < ${sentAt}` : empty}
     ORDER BY sent_at DESC
-    LIMIT ${limit}
+    LIMIT ${rowCount}
   `);
 }
 
 /** Oldest first. */
-export function listMessagesAfter(database, { rideId, userId, sentAt, limit }) {
+export function listMessagesAfter(database, { rideId, userId, sentAt, rowCount }) {
   return database.queryRows(sql`
     ${SELECT_MESSAGES}
     WHERE ride_id = ${rideId} AND sent_at > ${sentAt} AND ${buildSenderNotBlockedPredicate(userId)}
     ORDER BY sent_at
-    LIMIT ${limit}
+    LIMIT ${rowCount}
   `);
 }
 

@@ -55,7 +55,7 @@ export function findNotification(database, notificationId) {
   `);
 }
 
-export function listInboxNotifications(database, { userId, cursor, limit }) {
+export function listInboxNotifications(database, { userId, cursor, rowCount }) {
   const cursorCondition = cursor
     ? sql`AND (notifications.created_at, sequence_number) < (${cursor.createdAt}, ${cursor.sequenceNumber})`
     : empty;
@@ -63,7 +63,7 @@ export function listInboxNotifications(database, { userId, cursor, limit }) {
     ${SELECT_NOTIFICATIONS}
     WHERE ${buildInboxPredicate(userId)} ${cursorCondition}
     ORDER BY notifications.created_at DESC, sequence_number DESC
-    LIMIT ${limit}
+    LIMIT ${rowCount}
   `);
 }
 

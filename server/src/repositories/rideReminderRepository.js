@@ -3,7 +3,7 @@ import { buildJoinedPredicate } from './chatRepository.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
-export function listRidesToRemind(database, { userId, now, limit }) {
+export function listRidesToRemind(database, { userId, now, rowCount }) {
   return database.queryRows(sql`
     SELECT id, title, start_at, time_zone, meet_label
     FROM rides
@@ -13,6 +13,6 @@ export function listRidesToRemind(database, { userId, now, limit }) {
       AND ${buildRideVisiblePredicate(userId)}
       AND ${buildCategoryEnabledPredicate(userId, 'rideReminders')}
     ORDER BY start_at
-    LIMIT ${limit}
+    LIMIT ${rowCount}
   `);
 }

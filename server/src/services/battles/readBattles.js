@@ -73,6 +73,9 @@ export async function loadBattleDetail(database, { battleId, user, now }) {
 
 export async function listBattles(database, { userId, section, cursor, limit }) {
   const views = await listBattleViews(database, { userId, section, cursor, rowCount: limit + 1 });
-  const page = buildPage(views, { limit, getCursor: ({ sortAt, id }) => ({ sortAt, id }) });
-  return { ...page, items: page.items.map(view => presentBattle(view, userId)) };
+  return buildPage(views, {
+    limit,
+    getCursor: ({ sortAt, id }) => ({ sortAt, id }),
+    presentRow: view => presentBattle(view, userId),
+  });
 }

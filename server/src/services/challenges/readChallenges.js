@@ -103,9 +103,10 @@ export async function listBadges(database, { userId, language, query: { cursor, 
     listBadgeRows(database, { userId, cursor, rowCount: limit + 1 }),
     sumBadges(database, userId),
   ]);
-  const { items, nextCursor } = buildPage(rows, {
+  const page = buildPage(rows, {
     limit,
     getCursor: ({ month, sortIndex }) => ({ month, sortIndex }),
+    presentRow: row => presentChallenge(row, language),
   });
-  return { ...totals, items: items.map(row => presentChallenge(row, language)), nextCursor };
+  return { ...totals, ...page };
 }

@@ -32,7 +32,7 @@ export async function listMessages(database, { rideId, userId, since, cursor, li
     rideId,
     userId,
     sentAt: cursor ?? since,
-    limit: limit + 1,
+    rowCount: limit + 1,
   });
   return buildPage(rows, { limit, getCursor: message => message.sentAt });
 }

@@ -10,23 +10,20 @@ export async function listFriends(database, { query = '', cursor, limit }, viewe
     cursor,
     rowCount: limit + 1,
   });
-  const { items, nextCursor } = buildPage(rows, {
+  const page = buildPage(rows, {
     limit,
     getCursor: row => ({ sortName: row.sortName, id: row.userId }),
+    presentRow: row => presentRider(row, viewer),
   });
-  return {
-    items: items.map(row => presentRider(row, viewer)),
-    nextCursor,
-    totalCount: rows[0]?.totalCount ?? 0,
-  };
+  return { ...page, totalCount: rows[0]?.totalCount ?? 0 };
 }
 
 export async function listFriendRequests(database, { direction, cursor, limit }, viewer) {
   const { userId } = viewer;
   const rows = await listRequestRows(database, { userId, direction, cursor, rowCount: limit + 1 });
-  const { items, nextCursor } = buildPage(rows, {
+  return buildPage(rows, {
     limit,
     getCursor: row => ({ timestamp: row.requestedAt, id: row.userId }),
+    presentRow: row => presentRider(row, viewer),
   });
-  return { items: items.map(row => presentRider(row, viewer)), nextCursor };
 }

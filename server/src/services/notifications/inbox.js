@@ -13,12 +13,12 @@ import { presentNotification } from './presentNotification.js';
 const RETENTION_DAYS = 90;
 
 export async function listNotifications(database, { userId, cursor, limit, language }) {
-  const rows = await listInboxNotifications(database, { userId, cursor, limit: limit + 1 });
-  const page = buildPage(rows, {
+  const rows = await listInboxNotifications(database, { userId, cursor, rowCount: limit + 1 });
+  return buildPage(rows, {
     limit,
     getCursor: ({ createdAt, sequenceNumber }) => ({ createdAt, sequenceNumber }),
+    presentRow: row => presentNotification(row, language),
   });
-  return { ...page, items: page.items.map(row => presentNotification(row, language)) };
 }
 
 export async function getUnreadCounts(database, userId) {

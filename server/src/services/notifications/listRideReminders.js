@@ -23,7 +23,7 @@ function buildReminders(ride, language) {
 }
 
 export async function listRideReminders(database, { userId, language, now }) {
-  const rides = await listRidesToRemind(database, { userId, now, limit: MAX_RIDE_COUNT });
+  const rides = await listRidesToRemind(database, { userId, now, rowCount: MAX_RIDE_COUNT });
   const reminders = rides.flatMap(ride => buildReminders(ride, language));
   return { items: reminders.filter(reminder => reminder.fireAt > now), nextCursor: null };
 }

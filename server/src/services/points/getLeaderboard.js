@@ -21,9 +21,10 @@ export async function getLeaderboard(
   });
   const [[ownRow], pageRows] = partition(rows, row => row.isPinned);
   const presentRow = row => omit(row, ['isPinned']);
-  const page = buildPage(pageRows.map(presentRow), {
+  const page = buildPage(pageRows, {
     limit,
     getCursor: ({ points, userId }) => ({ points, userId }),
+    presentRow,
   });
   return { ...page, month, ownRow: presentRow(ownRow) };
 }

@@ -37,10 +37,10 @@ export async function getPointsHistory(database, { user, query: { cursor, limit 
   const page = buildPage(rows, {
     limit,
     getCursor: ({ at, sequenceNumber }) => ({ at, sequenceNumber }),
+    presentRow: row => presentEntry(row, user.id),
   });
   return {
     ...page,
-    items: page.items.map(row => presentEntry(row, user.id)),
     pointsBalance: user.pointsBalance,
     pointsEarnedTotal: user.pointsEarnedTotal,
     pointsHeld,

@@ -44,8 +44,11 @@ export async function saveRoute({ transaction, roadRouter }, { user, body, now }
 
 export async function listSavedRoutes(database, { userId, cursor, limit }) {
   const rows = await listSavedRouteRows(database, { userId, cursor, rowCount: limit + 1 });
-  const page = buildPage(rows, { limit, getCursor: row => pick(row, ['createdAt', 'id']) });
-  return { ...page, items: page.items.map(row => omit(row, ['createdAt'])) };
+  return buildPage(rows, {
+    limit,
+    getCursor: row => pick(row, ['createdAt', 'id']),
+    presentRow: row => omit(row, ['createdAt']),
+  });
 }
 
 export async function updateSavedRoute(transaction, { routeId, userId, changes }) {
