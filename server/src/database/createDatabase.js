@@ -104,14 +104,20 @@ export function createDatabase({ databaseUrl, logger, timeoutMs }) {
     }
   }
 
-  return { ...createQueryMethods(pool), runTransaction, pool, close: () => pool.end() };
+  return {
+    ...createQueryMethods(pool),
+    runTransaction,
+    pool,
+    checkConnection: () => pool.query('SELECT 1'),
+    close: () => pool.end(),
+  };
 }
 
 /** Creates the database object, and throws a StartupError unless PostgreSQL answers. */
 export async function connectDatabase(options) {
   const database = createDatabase(options);
   try {
-    await database.pool.query('SELECT 1');
+    await database.checkConnection();
   } catch (error) {
     throw new StartupError(
       `Cannot connect to PostgreSQL (${error.message || error.code}): start it, or correct DATABASE_URL.`,

@@ -11,3 +11,7 @@ export function computeSpeedKmh(distanceKm, durationS) {
 export function computeAgeDays(date, now) {
   return Math.max(0, (now - date) / MS_PER_DAY);
 }
+
+export function subtractDays(date, dayCount) {
+  return new Date(date - dayCount * MS_PER_DAY);
+}

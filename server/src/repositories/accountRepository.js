@@ -47,15 +47,3 @@ export function anonymizeProfile(transaction, { userId, displayName, now }) {
     WHERE id = ${userId}
   `);
 }
-
-export function deleteActivitiesOfRider(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM activities WHERE owner_id = ${userId}`);
-}
-
-export function deleteRoutesOfRider(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM routes WHERE owner_id = ${userId}`);
-}
-
-export function deleteEmailCodeOfAddress(transaction, email) {
-  return transaction.executeStatement(sql`DELETE FROM email_codes WHERE email = ${email}`);
-}

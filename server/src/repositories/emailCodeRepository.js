@@ -35,3 +35,7 @@ export function deleteEmailCode(database, { email, codeHash }) {
 export function deleteExpiredEmailCodes(database, now) {
   return database.executeStatement(sql`DELETE FROM email_codes WHERE expires_at <= ${now}`);
 }
+
+export function deleteEmailCodeOfAddress(transaction, email) {
+  return transaction.executeStatement(sql`DELETE FROM email_codes WHERE email = ${email}`);
+}

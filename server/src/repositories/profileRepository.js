@@ -80,3 +80,10 @@ export function grantCuratorRole(database, email) {
     WHERE email = ${email}
   `);
 }
+
+/** Locks in id order, which rules out a deadlock. The caller must hold no profile lock yet. */
+export async function lockProfiles(transaction, userIds) {
+  for (const userId of [...new Set(userIds)].sort()) {
+    await lockProfile(transaction, userId);
+  }
+}

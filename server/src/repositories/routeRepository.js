@@ -153,10 +153,6 @@ export function deleteRoute(transaction, routeId) {
   return transaction.executeStatement(sql`DELETE FROM routes WHERE id = ${routeId}`);
 }
 
-export function findActivityTrack(database, { activityId, userId }) {
-  return database.queryRow(sql`
-    SELECT ridden_polylines, elevation_profile, elevation_gain_m
-    FROM activities
-    WHERE id = ${activityId} AND owner_id = ${userId}
-  `);
+export function deleteRoutesOfRider(transaction, userId) {
+  return transaction.executeStatement(sql`DELETE FROM routes WHERE owner_id = ${userId}`);
 }

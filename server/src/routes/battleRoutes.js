@@ -6,9 +6,8 @@ import {
 } from '../schemas/battleSchemas.js';
 import { idParamsSchema } from '../schemas/commonSchemas.js';
 import { acceptBattle, cancelBattle, declineBattle } from '../services/battles/answerBattle.js';
-import { closeDueBattles } from '../services/battles/closeBattle.js';
 import { createBattle } from '../services/battles/createBattle.js';
-import { listBattles, loadBattleDetail } from '../services/battles/readBattles.js';
+import { getBattle, listBattles, loadBattleDetail } from '../services/battles/readBattles.js';
 import { defineOperation } from './defineOperation.js';
 
 /** A write to a pending battle, which answers with the battle as it then stands. */
@@ -37,10 +36,7 @@ export const battleOperations = [
     summary: "List the rider's battles",
     query: battleQuerySchema,
     response: battlePageSchema,
-    async handle({ database, user, query, now }) {
-      await closeDueBattles(database, { user, now });
-      return listBattles(database, { ...query, userId: user.id });
-    },
+    handle: ({ database, user, query, now }) => listBattles(database, { user, query, now }),
   }),
   defineOperation({
     operationId: 'createBattle',
@@ -65,10 +61,8 @@ export const battleOperations = [
     summary: "Read a battle, with both sides' progress by day",
     params: idParamsSchema,
     response: battleDetailSchema,
-    async handle({ database, user, params, now }) {
-      const settledUser = await closeDueBattles(database, { user, now });
-      return loadBattleDetail(database, { battleId: params.id, user: settledUser, now });
-    },
+    handle: ({ database, user, params, now }) =>
+      getBattle(database, { battleId: params.id, user, now }),
   }),
   defineBattleAnswer({
     action: 'accept',

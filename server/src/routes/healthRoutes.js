@@ -1,11 +1,10 @@
-import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { HttpError } from '../HttpError.js';
 import { defineOperation } from './defineOperation.js';
 
 async function checkHealth({ database }) {
   try {
-    await database.queryRow(sql`SELECT 1`);
+    await database.checkConnection();
   } catch {
     throw new HttpError(503, 'SERVICE_UNAVAILABLE');
   }

@@ -4,7 +4,6 @@ import {
   pointsHistoryQuerySchema,
   pointsHistorySchema,
 } from '../schemas/pointsSchemas.js';
-import { closeDueBattles } from '../services/battles/closeBattle.js';
 import { getLeaderboard } from '../services/points/getLeaderboard.js';
 import { getPointsHistory } from '../services/points/getPointsHistory.js';
 import { defineOperation } from './defineOperation.js';
@@ -18,10 +17,7 @@ export const pointsOperations = [
     summary: "Rank riders by earned points, with the rider's own row",
     query: leaderboardQuerySchema,
     response: leaderboardSchema,
-    async handle({ database, user, query, now }) {
-      await closeDueBattles(database, { user, now });
-      return getLeaderboard(database, { user, query, now });
-    },
+    handle: ({ database, user, query, now }) => getLeaderboard(database, { user, query, now }),
   }),
   defineOperation({
     operationId: 'getPointsHistory',
@@ -31,9 +27,7 @@ export const pointsOperations = [
     summary: "List every change of the rider's balance, newest first",
     query: pointsHistoryQuerySchema,
     response: pointsHistorySchema,
-    async handle({ database, user, query, language, now }) {
-      const settledUser = await closeDueBattles(database, { user, now });
-      return getPointsHistory(database, { user: settledUser, query, language });
-    },
+    handle: ({ database, user, query, language, now }) =>
+      getPointsHistory(database, { user, query, language, now }),
   }),
 ];

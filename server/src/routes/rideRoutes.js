@@ -21,8 +21,7 @@ import {
   removeParticipant,
 } from '../services/rides/participation.js';
 import { publishRide } from '../services/rides/publishRide.js';
-import { loadVisibleRide } from '../services/rides/rideAccess.js';
-import { loadRideDetail } from '../services/rides/rideDetail.js';
+import { getRide, loadRideDetail } from '../services/rides/rideDetail.js';
 import { defineOperation } from './defineOperation.js';
 
 /** A write to one ride, which answers with the ride as it then stands. */
@@ -64,10 +63,8 @@ export const rideOperations = [
     summary: 'Read a ride, with the forecasts of the rider and of the group',
     params: idParamsSchema,
     response: rideDetailSchema,
-    async handle({ database, user, params: { id: rideId }, now }) {
-      await loadVisibleRide(database, { rideId, userId: user.id });
-      return loadRideDetail(database, { rideId, user, now });
-    },
+    handle: ({ database, user, params, now }) =>
+      getRide(database, { rideId: params.id, user, now }),
   }),
   defineOperation({
     operationId: 'updateRide',

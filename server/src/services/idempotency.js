@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { hashText } from '../domain/hashText.js';
+import { subtractDays } from '../domain/units.js';
 import { HttpError } from '../HttpError.js';
 import {
   deleteIdempotencyKeysBefore,
@@ -54,6 +54,5 @@ export async function eraseRiderResponses(transaction, userId) {
 }
 
 export function deleteExpiredIdempotencyKeys(database, now) {
-  const cutoff = moment.utc(now).subtract(KEY_RETENTION_DAYS, 'days').toDate();
-  return deleteIdempotencyKeysBefore(database, cutoff);
+  return deleteIdempotencyKeysBefore(database, subtractDays(now, KEY_RETENTION_DAYS));
 }

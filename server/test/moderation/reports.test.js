@@ -118,7 +118,7 @@ describe('the queue', () => {
     await resolveNewReport(await createRider(), 'rider', await createRider(), 'dismissed');
     advanceTime({ days: 366 });
 
-    await runScheduledJob('deleteOldReports');
+    await runScheduledJob('deleteExpiredReports');
 
     expect(await listReports('resolved')).toEqual([]);
   });

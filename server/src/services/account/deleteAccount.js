@@ -1,17 +1,14 @@
 import moment from 'moment-timezone';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { translateText } from '../../i18n/translate.js';
-import {
-  anonymizeOrganisedRides,
-  anonymizeProfile,
-  deleteActivitiesOfRider,
-  deleteEmailCodeOfAddress,
-  deleteRoutesOfRider,
-} from '../../repositories/accountRepository.js';
+import { anonymizeOrganisedRides, anonymizeProfile } from '../../repositories/accountRepository.js';
+import { deleteActivitiesOfRider } from '../../repositories/activityRepository.js';
 import { eraseRiderChallengeProgress } from '../../repositories/challengeProgressRepository.js';
+import { deleteEmailCodeOfAddress } from '../../repositories/emailCodeRepository.js';
 import { deleteFitnessProfiles } from '../../repositories/fitnessProfileRepository.js';
 import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { deleteRoutesOfRider } from '../../repositories/routeRepository.js';
 import { enqueueAppleGrantRevocation } from '../auth/appleGrants.js';
 import { revokeRiderSessions } from '../auth/sessions.js';
 import { withdrawFromBattles } from '../battles/withdrawFromBattles.js';

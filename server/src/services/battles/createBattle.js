@@ -7,7 +7,7 @@ import {
   isEligibleRival,
   listOpenBattles,
 } from '../../repositories/battleRepository.js';
-import { lockProfiles } from './battleLocks.js';
+import { lockProfiles } from '../../repositories/profileRepository.js';
 import { notifyBattleRider } from './battleNotifications.js';
 import { refreshBattleProgress } from './battleProgress.js';
 import { holdStake } from '../points/ledger.js';

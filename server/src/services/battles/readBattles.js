@@ -4,6 +4,7 @@ import { buildPage } from '../../domain/page.js';
 import { HttpError } from '../../HttpError.js';
 import { isEligibleRival } from '../../repositories/battleRepository.js';
 import { findBattleView, listBattleViews } from '../../repositories/battleViewRepository.js';
+import { closeDueBattles } from './closeBattle.js';
 
 const COPIED_FIELDS = [
   'id',
@@ -71,7 +72,14 @@ export async function loadBattleDetail(database, { battleId, user, now }) {
   };
 }
 
-export async function listBattles(database, { userId, section, cursor, limit }) {
+export async function getBattle(database, { battleId, user, now }) {
+  const settledUser = await closeDueBattles(database, { user, now });
+  return loadBattleDetail(database, { battleId, user: settledUser, now });
+}
+
+export async function listBattles(database, { user, query: { section, cursor, limit }, now }) {
+  await closeDueBattles(database, { user, now });
+  const userId = user.id;
   const views = await listBattleViews(database, { userId, section, cursor, rowCount: limit + 1 });
   return buildPage(views, {
     limit,

@@ -1,7 +1,7 @@
 import { computeBattleProgress, listRiderIds } from '../../domain/battleRules.js';
 import { upsertBattleProgress } from '../../repositories/battleProgressRepository.js';
 import { listOpenBattles } from '../../repositories/battleRepository.js';
-import { lockProfiles } from './battleLocks.js';
+import { lockProfiles } from '../../repositories/profileRepository.js';
 import { withdrawFromPendingBattle } from './closeBattle.js';
 
 /**

@@ -2,8 +2,9 @@ import { pick } from 'es-toolkit';
 import { decodePolyline } from '../../domain/geometry.js';
 import { buildCoverageLine, computeRouteCoverage, indexRoute } from '../../domain/routeCoverage.js';
 import { decodeRiddenLines } from '../../domain/routeLine.js';
+import { findActivityTrack } from '../../repositories/activityRepository.js';
 import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
-import { findActivityTrack, findRouteDetail } from '../../repositories/routeRepository.js';
+import { findRouteDetail } from '../../repositories/routeRepository.js';
 
 async function loadTrackLines(database, { userId, activityId }) {
   const track = await findActivityTrack(database, { userId, activityId });

@@ -6,9 +6,8 @@ import {
   listBlockedProfiles,
 } from '../../repositories/blockRepository.js';
 import { findFriendshipBetween } from '../../repositories/friendshipRepository.js';
-import { findProfile } from '../../repositories/profileRepository.js';
+import { findProfile, lockProfiles } from '../../repositories/profileRepository.js';
 import { lockFutureRides } from '../../repositories/rideRepository.js';
-import { lockProfiles } from '../battles/battleLocks.js';
 import { leaveFutureRides } from '../rides/participation.js';
 import { endFriendship } from './friendships.js';
 

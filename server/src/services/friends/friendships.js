@@ -11,8 +11,8 @@ import {
   updateFriendshipStatus,
 } from '../../repositories/friendshipRepository.js';
 import { deleteNotifications } from '../../repositories/notificationRepository.js';
+import { lockProfiles } from '../../repositories/profileRepository.js';
 import { findReachableRider } from '../../repositories/riderRepository.js';
-import { lockProfiles } from '../battles/battleLocks.js';
 import { withdrawFromPendingBattles } from '../battles/withdrawFromBattles.js';
 import { createNotification } from '../notifications/createNotification.js';
 

@@ -1,8 +1,10 @@
 import { buildPage } from '../../domain/page.js';
+import { subtractDays } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
 import { lockAccount } from '../../repositories/accountRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
 import {
+  deleteReportsResolvedBefore,
   findReport,
   listReportRows,
   markSubjectResolved,
@@ -12,6 +14,8 @@ import { withdrawFromPendingBattles } from '../battles/withdrawFromBattles.js';
 import { notifyOfDecision } from './notifyOfDecision.js';
 import { REPORT_SUBJECTS } from './reportSubjects.js';
 import { suspendRider } from './suspensions.js';
+
+const RESOLVED_REPORT_RETENTION_DAYS = 365;
 
 /** Resolves to the report's `{id}`. */
 export async function createReport(transaction, { userId, report, now }) {
@@ -54,6 +58,10 @@ export async function resolveReport(transaction, { reportId, resolution, curator
   if (resolution === 'suspended') {
     await suspendRider(transaction, { rider: author, now });
   }
+}
+
+export function deleteExpiredReports({ database, now }) {
+  return deleteReportsResolvedBefore(database, subtractDays(now, RESOLVED_REPORT_RETENTION_DAYS));
 }
 
 async function loadOpenReport(transaction, { reportId, curatorId }) {

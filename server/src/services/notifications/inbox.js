@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
-import moment from 'moment-timezone';
 import { TAB_BY_CATEGORY } from '../../domain/notificationKinds.js';
 import { buildPage } from '../../domain/page.js';
+import { subtractDays } from '../../domain/units.js';
 import {
   countUnreadByCategory,
   deleteNotificationsBefore,
@@ -36,6 +36,5 @@ export async function markNotificationsRead(transaction, { userId, filter, now }
 }
 
 export function deleteExpiredNotifications({ database, now }) {
-  const cutoff = moment.utc(now).subtract(RETENTION_DAYS, 'days').toDate();
-  return deleteNotificationsBefore(database, cutoff);
+  return deleteNotificationsBefore(database, subtractDays(now, RETENTION_DAYS));
 }

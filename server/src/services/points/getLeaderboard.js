@@ -6,11 +6,13 @@ import {
   listGlobalRankings,
 } from '../../repositories/leaderboardRepository.js';
 import { ALL_TIME_PERIOD } from '../../repositories/leaderboardTotalsRepository.js';
+import { closeDueBattles } from '../battles/closeBattle.js';
 
 export async function getLeaderboard(
   database,
   { user, query: { scope, period, cursor, limit }, now },
 ) {
+  await closeDueBattles(database, { user, now });
   const month = period === 'month' ? getMonthKey(now, user.timeZone) : null;
   const listRankings = scope === 'friends' ? listFriendRankings : listGlobalRankings;
   const rows = await listRankings(database, {

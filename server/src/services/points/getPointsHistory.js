@@ -3,6 +3,7 @@ import { getBattleOutcome } from '../../domain/battleRules.js';
 import { buildPage } from '../../domain/page.js';
 import { listOpenBattles } from '../../repositories/battleRepository.js';
 import { listPointsEntries } from '../../repositories/pointsHistoryRepository.js';
+import { closeDueBattles } from '../battles/closeBattle.js';
 
 function presentEntry(row, userId) {
   const entry = pick(row, [
@@ -29,7 +30,11 @@ async function sumHeldPoints(database, userId) {
   return sumBy(stakedBattles, battle => battle.stake);
 }
 
-export async function getPointsHistory(database, { user, query: { cursor, limit }, language }) {
+export async function getPointsHistory(
+  database,
+  { user, query: { cursor, limit }, language, now },
+) {
+  const { pointsBalance, pointsEarnedTotal } = await closeDueBattles(database, { user, now });
   const [rows, pointsHeld] = await Promise.all([
     listPointsEntries(database, { userId: user.id, language, cursor, rowCount: limit + 1 }),
     sumHeldPoints(database, user.id),
@@ -39,10 +44,5 @@ export async function getPointsHistory(database, { user, query: { cursor, limit 
     getCursor: ({ at, sequenceNumber }) => ({ at, sequenceNumber }),
     presentRow: row => presentEntry(row, user.id),
   });
-  return {
-    ...page,
-    pointsBalance: user.pointsBalance,
-    pointsEarnedTotal: user.pointsEarnedTotal,
-    pointsHeld,
-  };
+  return { ...page, pointsBalance, pointsEarnedTotal, pointsHeld };
 }

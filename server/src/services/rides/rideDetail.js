@@ -5,6 +5,12 @@ import { listRideCards } from '../../repositories/rideCardRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { loadPaceEstimators } from '../activities/paceEstimators.js';
 import { presentRideSummary } from './presentRide.js';
+import { loadVisibleRide } from './rideAccess.js';
+
+export async function getRide(database, { rideId, user, now }) {
+  await loadVisibleRide(database, { rideId, userId: user.id });
+  return loadRideDetail(database, { rideId, user, now });
+}
 
 /** The caller checks visibility, because leaving a ride can end it and must still get an answer. */
 export async function loadRideDetail(database, { rideId, user, now }) {

@@ -11,7 +11,7 @@ import { computeElevationGainM } from '../../domain/trackElevation.js';
 import { buildRouteFromTrack } from '../../domain/trackTasks.js';
 import { METRES_PER_KM } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
-import { findActivityTrack } from '../../repositories/routeRepository.js';
+import { findActivityTrack } from '../../repositories/activityRepository.js';
 import { traceWaypoints } from '../routing/traceWaypoints.js';
 import { runTrackTask } from '../runTrackTask.js';
 

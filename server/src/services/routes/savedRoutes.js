@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
-import moment from 'moment-timezone';
 import { buildPage } from '../../domain/page.js';
 import { estimateDifficulty } from '../../domain/routeLine.js';
+import { subtractDays } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
 import {
   deleteDraftRoutesBefore,
@@ -69,8 +69,7 @@ export async function deleteSavedRoute(transaction, { routeId, userId }) {
 }
 
 export function deleteExpiredDraftRoutes({ database, now }) {
-  const cutoff = moment.utc(now).subtract(DRAFT_RETENTION_DAYS, 'days').toDate();
-  return deleteDraftRoutesBefore(database, cutoff);
+  return deleteDraftRoutesBefore(database, subtractDays(now, DRAFT_RETENTION_DAYS));
 }
 
 async function lockOwnRoute(transaction, { routeId, userId }) {
