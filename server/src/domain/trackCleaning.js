@@ -89,14 +89,14 @@ function createRepeatFilter() {
 // the step to a new point and reaching it adds no distance.
 function removeRepeats(points, isNewPoint) {
   const isNew = points.map(isNewPoint);
-  const keptPoints = [];
+  const uniquePoints = [];
   points.forEach((point, index) => {
-    const previousPoint = keptPoints.at(-1) ?? point;
+    const previousPoint = uniquePoints.at(-1) ?? point;
     if (isNew[index] || (isNew[index + 1] && computeDistanceM(previousPoint, point) === 0)) {
-      keptPoints.push(point);
+      uniquePoints.push(point);
     }
   });
-  return keptPoints;
+  return uniquePoints;
 }
 
 function computeIntervalS(from, to) {

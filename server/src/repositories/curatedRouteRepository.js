@@ -100,7 +100,6 @@ export function upsertCuratedContent(transaction, content) {
   `);
 }
 
-/** Resolves to the number of routes that were deleted. */
 export function markCuratedRouteDeleted(transaction, { routeId, now }) {
   return transaction.executeStatement(sql`
     UPDATE curated_routes

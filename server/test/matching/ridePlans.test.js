@@ -131,7 +131,7 @@ describe('GET /v1/ride-plans/invitees', () => {
     ['森 健太', '森'],
   ])('finds %s by the query "%s"', async (displayName, query) => {
     await createRider({ displayName });
-    await createActiveRider({ displayName: 'Someone else' });
+    await createActiveRider({ settings: { displayName: 'Someone else' } });
 
     const { items } = await getPlanResource(await createRider(), 'invitees', { query });
 

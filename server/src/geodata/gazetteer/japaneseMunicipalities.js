@@ -28,7 +28,7 @@ const TOKYO = {
   pref: City.byCode('13101').pref,
 };
 
-function romanize(reading) {
+function romanizeReading(reading) {
   return capitalize(toRomaji(reading.normalize('NFKC')).replace(/o[ou]/g, 'o').replace(/uu/g, 'u'));
 }
 
@@ -87,12 +87,12 @@ function createLocationRecord(municipality, municipalities) {
   const isCapital = isPrefecturalCapital(municipality, municipalities);
   const isCity = /[市区]$/.test(name);
   const nameJa = isWard ? parent.name + name : name;
-  const prefectureNames = [pref.name, pref.kana, romanize(pref.kana)];
-  const parentNames = parent ? [parent.name, parent.reading, romanize(parent.reading)] : [];
+  const prefectureNames = [pref.name, pref.kana, romanizeReading(pref.kana)];
+  const parentNames = parent ? [parent.name, parent.reading, romanizeReading(parent.reading)] : [];
   return {
     id: getMunicipalityId(municipality.code),
     kind: 'town',
-    nameEn: isWard ? `${romanName}-ku, ${romanize(parent.reading.slice(0, -1))}` : romanName,
+    nameEn: isWard ? `${romanName}-ku, ${romanizeReading(parent.reading.slice(0, -1))}` : romanName,
     nameJa,
     searchNames: normalizeNames([
       nameJa,
@@ -100,7 +100,7 @@ function createLocationRecord(municipality, municipalities) {
       name.replace(/[市区町村]$/, ''),
       reading,
       reading.replace(SUFFIX_READING_PATTERN, ''),
-      romanize(reading),
+      romanizeReading(reading),
       romanName,
       // A prefecture's name finds its capital.
       ...(isCapital ? [...prefectureNames, romanPrefecture] : []),
@@ -124,7 +124,7 @@ export async function listJapaneseMunicipalities() {
     .map(splitParent);
 
   const municipalities = [TOKYO, ...listWardCities(entries), ...entries].map(entry => {
-    const romanName = romanize(entry.reading.replace(SUFFIX_READING_PATTERN, ''));
+    const romanName = romanizeReading(entry.reading.replace(SUFFIX_READING_PATTERN, ''));
     const romanPrefecture = PREFECTURES[entry.pref.code - 1].area;
     // Ward names such as Kita and Naka recur, so a match by name would often be another town.
     const isAmbiguous = entry.isWard || AMBIGUOUS_NAMES.has(entry.name);

@@ -69,10 +69,10 @@ export function createRoadRouter({ databaseUrl, logger }) {
     return legs;
   }
 
-  async function close() {
+  async function closeRouter() {
     await workers.destroy();
     await database.close();
   }
 
-  return { findLegs, close };
+  return { findLegs, close: closeRouter };
 }

@@ -6,7 +6,7 @@ import { isEligibleRival } from '../../repositories/battleRepository.js';
 import { findBattleView, listBattleViews } from '../../repositories/battleViewRepository.js';
 import { closeDueBattles } from './closeBattle.js';
 
-const COPIED_FIELDS = [
+const SUMMARY_FIELDS = [
   'id',
   'creatorId',
   'opponentId',
@@ -32,7 +32,7 @@ function presentBattle(view, userId) {
   const isCreator = view.creatorId === userId;
   const rivalValue = isAccepted(view) ? view.rivalValue : null;
   return {
-    ...pick(view, COPIED_FIELDS),
+    ...pick(view, SUMMARY_FIELDS),
     prize: getPrize(view),
     creatorValue: isCreator ? view.ownValue : rivalValue,
     opponentValue: isCreator ? rivalValue : view.ownValue,

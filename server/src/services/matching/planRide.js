@@ -21,8 +21,8 @@ import { widenUntilFull } from './widenUntilFull.js';
 
 const SAMPLE_WEIGHTS = [1024, 256, 64, 16, 4, 1];
 const MIN_SAMPLE_RIDER_COUNT = 400;
-const MAX_FRIEND_COUNT = 100;
-const MAX_STRANGER_COUNT = 20;
+const MAX_LISTED_FRIEND_COUNT = 100;
+const MAX_LISTED_STRANGER_COUNT = 20;
 
 export async function getPaceSuggestion(database, { user, query: { routeId }, now }) {
   const route = await loadVisibleRoute(database, { routeId, user });
@@ -63,8 +63,8 @@ export async function listInviteeCandidates(database, { user, query, language })
 async function listCandidates(database, search) {
   const listStrangers = search.name ? listNamedCandidates : listSuggestedCandidates;
   const [friends, strangers] = await Promise.all([
-    listFriendCandidates(database, { ...search, rowCount: MAX_FRIEND_COUNT }),
-    listStrangers(database, { ...search, rowCount: MAX_STRANGER_COUNT }),
+    listFriendCandidates(database, { ...search, rowCount: MAX_LISTED_FRIEND_COUNT }),
+    listStrangers(database, { ...search, rowCount: MAX_LISTED_STRANGER_COUNT }),
   ]);
   return [
     ...friends.map(rider => ({ ...rider, isFriend: true })),

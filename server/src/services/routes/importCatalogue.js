@@ -10,10 +10,10 @@ const CATALOGUE_DIRECTORY = new URL('../../../data/curatedRoutes/', import.meta.
 
 /**
  * Adds the starter catalogue's missing routes and refreshes those that no curator has edited or
- * deleted. Resolves to `{added, refreshed, kept}`, the number of routes with each outcome.
+ * deleted. Resolves to `{inserted, updated, skipped}`, the number of routes with each outcome.
  */
 export async function importCatalogue(transaction, now) {
-  const counts = { added: 0, refreshed: 0, kept: 0 };
+  const counts = { inserted: 0, updated: 0, skipped: 0 };
   for (const entry of await readCatalogue()) {
     counts[await importEntry(transaction, { ...entry, now })] += 1;
   }
@@ -36,14 +36,14 @@ async function importEntry(transaction, { content, line, now }) {
   const storedEntry = await lockCatalogueEntry(transaction, content.slug);
   if (!storedEntry) {
     await insertCuratedRoute(transaction, { content, line, now });
-    return 'added';
+    return 'inserted';
   }
   if (storedEntry.isEdited) {
-    return 'kept';
+    return 'skipped';
   }
   const route = await findCuratedRoute(transaction, storedEntry.routeId);
   await updateCuratedRoute(transaction, { route, changes: content, line });
-  return 'refreshed';
+  return 'updated';
 }
 
 function buildEntry(file) {

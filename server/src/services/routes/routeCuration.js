@@ -19,7 +19,7 @@ const SAME_WAYPOINT_RADIUS_M = 1;
 const EMPTY_CONTENT = { isPublished: false, highlights: [], areas: [], tags: [], bestMonths: [] };
 
 export async function getAdminRoute(database, routeId) {
-  return assertFound(await findCuratedRoute(database, routeId));
+  return requireRoute(await findCuratedRoute(database, routeId));
 }
 
 export async function createCuratedRoute({ transaction, roadRouter }, { user, body, now }) {
@@ -31,7 +31,7 @@ export async function createCuratedRoute({ transaction, roadRouter }, { user, bo
 }
 
 export async function editCuratedRoute({ transaction, roadRouter }, { routeId, user, changes }) {
-  const route = assertFound(await lockCuratedRoute(transaction, routeId));
+  const route = requireRoute(await lockCuratedRoute(transaction, routeId));
   const line =
     changes.line &&
     (await resolveCuratedLine(
@@ -42,7 +42,8 @@ export async function editCuratedRoute({ transaction, roadRouter }, { routeId, u
 }
 
 export async function deleteCuratedRoute(transaction, { routeId, now }) {
-  assertFound(await markCuratedRouteDeleted(transaction, { routeId, now }));
+  requireRoute(await lockCuratedRoute(transaction, routeId));
+  await markCuratedRouteDeleted(transaction, { routeId, now });
 }
 
 export async function insertCuratedRoute(transaction, { content, line, now }) {
@@ -106,9 +107,9 @@ async function resolveCuratedLine(dependencies, { userId, source, previousWaypoi
   );
 }
 
-function assertFound(result) {
-  if (!result) {
+function requireRoute(route) {
+  if (!route) {
     throw new HttpError(404, 'ROUTE_NOT_FOUND');
   }
-  return result;
+  return route;
 }
