@@ -44,6 +44,10 @@ function createReducers({ storage, locale }) {
   };
 }
 
+/**
+ * Must come after `api.middleware`. A changed profile is then stored before the refetches start,
+ * which read their `Accept-Language` from it.
+ */
 function createSessionMiddleware(fileSystem) {
   const { middleware, startListening } = createListenerMiddleware();
   startListening({
@@ -96,9 +100,7 @@ export async function createStore({ configuration, fileSystem, locale, secureSto
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      })
-        .prepend(createSessionMiddleware(fileSystem))
-        .concat(api.middleware),
+      }).concat(api.middleware, createSessionMiddleware(fileSystem)),
   });
 
   const [token] = await Promise.all([
