@@ -133,7 +133,7 @@ export default [
   },
   { files: ['dev/**/*.js', 'e2e/**/*.js'], languageOptions: { globals: globals.browser } },
   {
-    files: ['src/**/*.test.js', 'dev/**/*.test.js', 'test/**/*.js'],
+    files: ['src/**/*.test.js', 'scripts/**/*.test.js', 'test/**/*.js'],
     languageOptions: { globals: globals.jest },
     rules: { 'import/no-restricted-paths': 'off' },
   },
