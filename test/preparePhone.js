@@ -25,6 +25,13 @@ async function storeSession(adapters, profile) {
   );
 }
 
+function storeAccountValues({ storage }, accountId, accountValues) {
+  return storage.setItem(
+    'persist:accountData',
+    JSON.stringify({ valuesByAccountId: JSON.stringify({ [accountId]: accountValues }) }),
+  );
+}
+
 function seedProfileOperations(initialProfile) {
   let profile = initialProfile;
   apiServer.respondByDefault('getProfile', () => profile);
@@ -38,14 +45,23 @@ function seedProfileOperations(initialProfile) {
  * @param {object} options
  * @param {object | null} [options.profile] Fields of the signed-in rider; null stores no session.
  * @param {object} [options.adapters] Pass an earlier render's adapters to restart the same phone.
+ * @param {object} [options.accountValues] The rider's stored values, by `useAccountValue` key.
  */
-export async function preparePhone({ profile: profileFields, adapters = createFakeAdapters() }) {
+export async function preparePhone({
+  profile: profileFields,
+  accountValues,
+  adapters = createFakeAdapters(),
+}) {
   adapters.configuration.apiUrl = apiServer.getUrl();
   const profile = profileFields === null ? null : buildProfile(profileFields);
   if (profile) {
     await storeSession(adapters, profile);
     seedProfileOperations(profile);
   }
+  if (accountValues) {
+    await storeAccountValues(adapters, profile.id, accountValues);
+  }
+
   const appProps = { platformAdapters: adapters, InsetsProvider: TestInsetsProvider };
   return { adapters, profile, appProps };
 }

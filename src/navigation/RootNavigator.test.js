@@ -24,6 +24,27 @@ it('opens on Home from the stored session when the server is unreachable', async
   expect(getCurrentRoute().name).toBe('Home');
 });
 
+it('sends every request of Home before any of them is answered', async () => {
+  const operationIds = [
+    'getProfile',
+    'getUnreadCounts',
+    'listBattles',
+    'listChallenges',
+    'listMyRides',
+    'listRecommendations',
+    'listSimilarRiders',
+  ];
+  operationIds.forEach(operationId => apiServer.stall(operationId));
+
+  await renderApp();
+
+  await waitFor(() =>
+    expect(
+      operationIds.filter(operationId => apiServer.listRequests(operationId).length > 0),
+    ).toEqual(operationIds),
+  );
+});
+
 it('fetches the profile when only the token survived a reinstall', async () => {
   const adapters = createFakeAdapters();
   await adapters.secureStorage.setToken('surviving-token');

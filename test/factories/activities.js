@@ -19,3 +19,17 @@ export function buildActivity(fields) {
     ...fields,
   };
 }
+
+export const MANUAL_ACTIVITY_BODY = {
+  source: 'manual',
+  startedAt: '2026-05-01T22:00:00.000Z',
+  distanceKm: 40,
+  movingTimeS: 5760,
+  elevationGainM: 0,
+};
+
+export const REFUSED_QUEUE_ENTRY = {
+  id: 'entry-1',
+  body: MANUAL_ACTIVITY_BODY,
+  refusal: { status: 422, code: 'REFUSED', message: 'Too fast for a bicycle.' },
+};

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { ACTIVITY_ID, buildActivity } from '../../../test/factories/activities';
+import {
+  ACTIVITY_ID,
+  buildActivity,
+  REFUSED_QUEUE_ENTRY,
+} from '../../../test/factories/activities';
 import { renderScreen } from '../../../test/renderScreen';
 import { ActivitiesScreen } from './ActivitiesScreen';
 
@@ -63,4 +67,23 @@ it('shows why a deletion failed', async () => {
   fireEvent.press(screen.getByText('Delete'));
 
   expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen();
+});
+
+describe('a refused queue entry', () => {
+  const accountValues = { queuedActivities: [REFUSED_QUEUE_ENTRY] };
+
+  it("shows the server's reason", async () => {
+    await renderScreen(ActivitiesScreen, { accountValues });
+
+    expect(screen.getByText('Too fast for a bicycle.')).toBeOnTheScreen();
+  });
+
+  it('is discarded after a confirmation', async () => {
+    await renderScreen(ActivitiesScreen, { accountValues });
+
+    fireEvent.press(screen.getByLabelText('Discard this entry'));
+    fireEvent.press(screen.getByText('Discard'));
+
+    expect(await screen.findByText('No activities yet')).toBeOnTheScreen();
+  });
 });

@@ -68,6 +68,17 @@ describe('BattleDetailScreen', () => {
     expect(await screen.findByText('Already accepted.')).toBeOnTheScreen();
   });
 
+  it('hides a loaded battle once the server answers 404', async () => {
+    const { adapters } = await renderBattle();
+    await screen.findByText('You lead by 19.4 km');
+    apiServer.refuse('getBattle', { status: 404, message: 'Battle not found.' });
+
+    act(() => adapters.networkStatus.emit(false));
+    act(() => adapters.networkStatus.emit(true));
+
+    expect(await screen.findByText('Battle not found.')).toBeOnTheScreen();
+  });
+
   it('goes straight to Import when only recorded rides count', async () => {
     const { onNavigate } = await renderBattle({ isRecordedOnly: true });
 

@@ -59,9 +59,8 @@ describe('list', () => {
   });
 
   it('restores the rides when filters that match nothing are cleared', async () => {
-    apiServer.respond('listRides', ({ query }) => ({
-      items: query.paceStatus ? [] : [buildRideSummary()],
-    }));
+    const ride = buildRideSummary();
+    apiServer.respond('listRides', ({ query }) => ({ items: query.paceStatus ? [] : [ride] }));
     await renderScreen(DiscoverScreen);
     await userEvent.press(screen.getByRole('button', { name: 'On my pace' }));
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
+import { REFUSED_QUEUE_ENTRY } from '../../../test/factories/activities';
 import { buildChallenge } from '../../../test/factories/challenges';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { renderScreen } from '../../../test/renderScreen';
@@ -107,4 +108,16 @@ it('leaves the result without asking to discard the entry', async () => {
   fireEvent.press(await screen.findByText('Done'));
 
   expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
+});
+
+it('saves the correction of a refused queue entry with its other fields unchanged', async () => {
+  await submitForm(
+    { Distance: '4' },
+    {
+      accountValues: { queuedActivities: [REFUSED_QUEUE_ENTRY] },
+      params: { queuedActivityId: REFUSED_QUEUE_ENTRY.id },
+    },
+  );
+
+  expect(await waitForSavedBody()).toEqual({ ...REFUSED_QUEUE_ENTRY.body, distanceKm: 4 });
 });

@@ -1,19 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { buildActivity } from '../../../test/factories/activities';
+import { buildActivity, MANUAL_ACTIVITY_BODY } from '../../../test/factories/activities';
 import { waitUntilStored } from '../../../test/preparePhone';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useActivityQueue } from '../../data/activityQueue';
 import { useActivitySync } from '../../data/useActivitySync';
 import { useSaveManualActivity } from './useSaveManualActivity';
-
-const BODY = {
-  source: 'manual',
-  startedAt: '2026-05-01T22:00:00.000Z',
-  distanceKm: 40,
-  movingTimeS: 5760,
-  elevationGainM: 0,
-};
 
 function useQueueWithSync() {
   useActivitySync();
@@ -25,12 +17,12 @@ function useQueueWithSync() {
 async function saveWhileOffline() {
   const app = await renderAppHook(useQueueWithSync);
   act(() => app.adapters.networkStatus.emit(false));
-  await act(() => app.result.current.saveActivity(BODY));
+  await act(() => app.result.current.saveActivity(MANUAL_ACTIVITY_BODY));
   return app;
 }
 
 async function restartApp({ adapters, profile, unmount }, options) {
-  await waitUntilStored(adapters, 'accountData', BODY.startedAt);
+  await waitUntilStored(adapters, 'accountData', MANUAL_ACTIVITY_BODY.startedAt);
   unmount();
   adapters.networkStatus.emit(true);
   return renderAppHook(useQueueWithSync, { adapters, profile, ...options });
@@ -58,20 +50,20 @@ it('sends a waiting entry once when the network returns', async () => {
   act(() => app.adapters.networkStatus.emit(true));
 
   await waitForEmptyQueue(app);
-  expect(listSentBodies()).toEqual([BODY]);
+  expect(listSentBodies()).toEqual([MANUAL_ACTIVITY_BODY]);
 });
 
 it('sends a waiting entry after a restart', async () => {
   const app = await restartApp(await saveWhileOffline());
 
   await waitForEmptyQueue(app);
-  expect(listSentBodies()).toEqual([BODY]);
+  expect(listSentBodies()).toEqual([MANUAL_ACTIVITY_BODY]);
 });
 
 it('repeats an entry whose response was lost with the same idempotency key', async () => {
   apiServer.disconnect('createActivity');
   const app = await renderAppHook(useQueueWithSync);
-  await act(() => app.result.current.saveActivity(BODY));
+  await act(() => app.result.current.saveActivity(MANUAL_ACTIVITY_BODY));
 
   apiServer.respond('createActivity', buildActivity());
 
@@ -86,12 +78,12 @@ it('repeats an entry whose response was lost with the same idempotency key', asy
 it('keeps an entry through a 401, and sends it after the next sign-in', async () => {
   apiServer.refuse('createActivity', { status: 401, message: 'Please sign in again.' });
   const app = await renderAppHook(useQueueWithSync);
-  await act(() => app.result.current.saveActivity(BODY));
+  await act(() => app.result.current.saveActivity(MANUAL_ACTIVITY_BODY));
   apiServer.respond('createActivity', buildActivity());
 
   await waitForEmptyQueue(await restartApp(app));
 
-  expect(listSentBodies()).toEqual([BODY, BODY]);
+  expect(listSentBodies()).toEqual([MANUAL_ACTIVITY_BODY, MANUAL_ACTIVITY_BODY]);
 });
 
 it("hides an account's entries from the next account", async () => {
@@ -107,7 +99,7 @@ it('keeps a refused entry with its reason', async () => {
   const { result } = await createRefusedEntry();
 
   expect(result.current.entries).toMatchObject([
-    { body: BODY, refusal: { message: 'Too fast for a bicycle.' } },
+    { body: MANUAL_ACTIVITY_BODY, refusal: { message: 'Too fast for a bicycle.' } },
   ]);
 });
 
@@ -121,7 +113,7 @@ it('removes a refused entry once its correction is saved', async () => {
   const { result } = await createRefusedEntry();
   apiServer.respond('createActivity', buildActivity());
 
-  await act(() => result.current.saveActivity({ ...BODY, distanceKm: 4 }));
+  await act(() => result.current.saveActivity({ ...MANUAL_ACTIVITY_BODY, distanceKm: 4 }));
 
   expect(result.current.entries).toEqual([]);
 });

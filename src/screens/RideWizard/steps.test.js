@@ -174,7 +174,7 @@ describe('invitees', () => {
     }));
     // The list renders only its first rows here, so each search lists 7 of the riders.
     apiServer.respond('listInviteeCandidates', ({ query }) => ({
-      items: riders.slice(Number(query.query ?? 0)).slice(0, 7),
+      items: query.query ? riders.slice(Number(query.query)).slice(0, 7) : [],
       remainingInvitationCount: 20,
     }));
     await renderWizard();

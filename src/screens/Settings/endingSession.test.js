@@ -1,19 +1,12 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const DRAFT_VALUES = { rideDraft: { title: 'Draft title' } };
 
 async function openScreenWithValues(screenName, accountValues) {
-  const id = crypto.randomUUID();
-  const adapters = createFakeAdapters();
-  await adapters.storage.setItem(
-    'persist:accountData',
-    JSON.stringify({ valuesByAccountId: JSON.stringify({ [id]: accountValues }) }),
-  );
-  await renderApp({ profile: { id }, adapters });
+  const { adapters } = await renderApp({ accountValues });
   act(() => navigationRef.navigate(screenName));
   return adapters;
 }
