@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildActivity } from '../../../test/factories/activities';
 import { formatGpxRide } from '../../../test/factories/activityFiles';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { ImportScreen } from './ImportScreen';
 
@@ -11,7 +12,7 @@ const OTHER_RIDE_FILE = { ...RIDE_FILE, name: 'other.gpx' };
 async function importFiles(files) {
   const { adapters } = await renderScreen(ImportScreen);
   adapters.documentPicker.selectFiles(files);
-  fireEvent.press(screen.getByText('Choose files'));
+  await pressButton('Choose files');
   return adapters;
 }
 

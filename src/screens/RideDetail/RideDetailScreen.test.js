@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRide, JOINED_RIDE_FIELDS, UNSCORED_RIDE_FIELDS } from '../../../test/factories/rides';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RideDetailScreen } from './RideDetailScreen';
 
@@ -23,10 +24,6 @@ async function renderRide(fields) {
 function respondWithChangedRide(operationId, ride) {
   apiServer.respond(operationId, ride);
   apiServer.respond('getRide', ride);
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('forecast', () => {

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRider } from '../../../test/factories/friends';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RiderScreen } from './RiderScreen';
 
@@ -11,10 +12,6 @@ async function renderRider(fields) {
   const rendering = await renderScreen(RiderScreen, { params: { userId } });
   await screen.findByText('Mika');
   return rendering;
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 it('starts a battle with a friend', async () => {
