@@ -1,3 +1,5 @@
+import { inviteToLongNamedRide } from '../support/longNames';
+
 const CAMERA_ANIMATION_MS = 1500;
 
 const openMap = ({ page, t }) => page.getByRole('tab', { name: t('rides:discover.map') }).click();
@@ -26,9 +28,17 @@ async function selectWesternmostPin(context) {
   await mouse.click(32, 575);
 }
 
+async function sortByFit({ page, t }) {
+  await page.getByRole('button', { name: t('rides:discover.sort.title'), exact: true }).click();
+  await page.getByRole('radio', { name: t('rides:discover.sort.fit') }).click();
+}
+
 export const scenarios = [
   { name: 'list' },
   { name: 'no-activities', login: 'new' },
+  { name: 'imperial', login: 'us' },
+  { name: 'long-names', login: inviteToLongNamedRide, steps: sortByFit },
+  { name: 'none-nearby', login: ({ createRider }) => createRider({ area: 'Okinawa' }) },
   { name: 'map', steps: openMap },
   { name: 'map-selected', steps: selectWesternmostPin },
   { name: 'map-moved', steps: panMap },

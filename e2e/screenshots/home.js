@@ -1,3 +1,4 @@
+import { inviteToLongNamedRide } from '../support/longNames';
 import { addMatchingActivity } from '../support/rides';
 
 function createActiveLogin(settings, activityFields) {
@@ -16,6 +17,7 @@ export const scenarios = [
   { name: 'no-activities', login: 'new' },
   { name: 'eased-pace', login: 'returning' },
   { name: 'imperial', login: 'us' },
+  { name: 'long-names', login: inviteToLongNamedRide },
   { name: 'no-matches', login: createActiveLogin({}, { distanceKm: 10 }) },
   { name: 'outside-radius', login: remoteLogin },
   {

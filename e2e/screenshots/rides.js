@@ -1,4 +1,5 @@
-import { findRideParams, publishRide } from '../support/rides';
+import { inviteToLongNamedRide } from '../support/longNames';
+import { findRideParams } from '../support/rides';
 
 function openRide(title, screen = 'RideDetail') {
   return { screen, params: ({ rider }) => findRideParams(rider, title) };
@@ -8,15 +9,15 @@ function pressButton(textKey) {
   return ({ page, t }) => page.getByRole('button', { name: t(textKey) }).click();
 }
 
-async function publishLongNamedRide({ createRider }) {
-  const organiser = await createRider({ displayName: 'Maximiliana Featherstonehaughs' });
-  const ride = await publishRide(organiser, {
-    title: 'The very long way round to the bakery that everyone mentions',
-    meetLabel: 'Tokyo Station, Marunouchi North Exit, beside the taxi rank',
-    paceMinKmh: 38,
-    paceMaxKmh: 40,
-  });
-  return { rideId: ride.id };
+function openLongNamedRide(screen) {
+  return {
+    screen,
+    login: inviteToLongNamedRide,
+    params: async ({ rider }) => {
+      const { items } = await rider.get('/v1/me/rides', { section: 'invited' });
+      return { rideId: items[0].id };
+    },
+  };
 }
 
 export const scenarios = [
@@ -40,8 +41,27 @@ export const scenarios = [
   { name: 'loading', ...openRide('Miura tuna run'), loading: ['getRide'] },
   { name: 'error', ...openRide('Miura coast loop'), failing: ['getRide'] },
   { name: 'unavailable', screen: 'RideDetail', params: { rideId: 'unknown' } },
-  { name: 'long-names', screen: 'RideDetail', params: publishLongNamedRide, isFullHeight: true },
+  { name: 'long-names', ...openLongNamedRide('RideDetail'), isFullHeight: true },
+  { name: 'no-activities', ...openRide('Miura coast loop'), login: 'new' },
+  { name: 'eased-pace', ...openRide('Miura coast loop'), login: 'returning' },
+  { name: 'imperial', ...openRide('Miura coast loop'), login: 'us' },
+  {
+    name: 'joining',
+    ...openRide('Miura coast loop'),
+    loading: ['joinRide'],
+    steps: pressButton('rides:join.action'),
+  },
   { name: 'participants', ...openRide('Onekan before work', 'RideParticipants') },
+  { name: 'participants-long-names', ...openLongNamedRide('RideParticipants') },
+  {
+    name: 'participants-remove',
+    ...openRide('Onekan before work', 'RideParticipants'),
+    steps: ({ page, t }) => {
+      const name = new RegExp(t('rides:participants.removeLabel', { name: '.+' }));
+      return page.getByRole('button', { name }).first().click();
+    },
+  },
+  { name: 'my-loading', screen: 'MyRides', loading: ['listMyRides'] },
   { name: 'my-upcoming', screen: 'MyRides' },
   { name: 'my-invited', screen: 'MyRides', params: { section: 'invited' } },
   { name: 'my-past', screen: 'MyRides', params: { section: 'past' } },

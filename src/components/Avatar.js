@@ -1,23 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { avatarColors } from '../theme/colors';
 import { radii } from '../theme/dimensions';
+import { selectAvatarColors } from '../theme/selectAvatarColors';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
-function selectColor(seed) {
-  const checksum = Array.from(seed).reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return avatarColors[checksum % avatarColors.length];
-}
-
 /** A rider's initial, on a colour derived from `userId` unless `color` names a theme colour. */
-export function Avatar({ name, userId, size = 40, color }) {
+export function Avatar({ name, userId, size = 40, color, style }) {
   const { colors } = useTheme();
 
   const [initial] = name.toUpperCase();
-  const backgroundColor = color ? colors[color] : selectColor(userId ?? name);
+  const backgroundColor = color ? colors[color] : selectAvatarColors([userId ?? name])[0];
 
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor }, style]}
+    >
       <Text
         weight="bold"
         color="onFill"

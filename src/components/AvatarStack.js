@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { selectAvatarColors } from '../theme/selectAvatarColors';
 import { Avatar } from './Avatar';
 import { Row } from './Row';
 
@@ -8,11 +9,22 @@ const OUTLINE_WIDTH = 2;
 export function AvatarStack({ riders, maxCount = 4, size = 30 }) {
   const styles = useStyles();
 
+  const visibleRiders = riders.slice(0, maxCount);
+  const userIds = visibleRiders.map(({ id, userId = id }) => userId);
+  const fillColors = selectAvatarColors(userIds);
+
   return (
     <Row gap="none">
-      {riders.slice(0, maxCount).map(({ id, userId = id, displayName }, index) => (
-        <View key={userId} style={[styles.outline, index > 0 && { marginLeft: -size * 0.3 }]}>
-          <Avatar name={displayName} userId={userId} size={size - 2 * OUTLINE_WIDTH} />
+      {visibleRiders.map(({ displayName }, index) => (
+        <View
+          key={userIds[index]}
+          style={[styles.outline, index > 0 && { marginLeft: -size * 0.3 }]}
+        >
+          <Avatar
+            name={displayName}
+            size={size - 2 * OUTLINE_WIDTH}
+            style={{ backgroundColor: fillColors[index] }}
+          />
         </View>
       ))}
     </Row>

@@ -1,25 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { Avatar } from '../Avatar';
-import { Column } from '../Column';
-import { Divider } from '../Divider';
-import { Row } from '../Row';
-import { Text } from '../Text';
-import { InvitationButtons } from './InvitationButtons';
+import { InvitationPrompt } from './InvitationPrompt';
 import { RideCard } from './RideCard';
 
 export function InvitationCard({ ride, onJoined }) {
-  const { t } = useTranslation('rides');
-
   return (
     <RideCard ride={ride}>
-      <Divider />
-      <Row>
-        <Avatar name={ride.organiserName} userId={ride.organiserId} size={26} />
-        <Column isFlexible>
-          <Text variant="label">{t('invitation.title', { name: ride.organiserName })}</Text>
-        </Column>
-      </Row>
-      <InvitationButtons ride={ride} size="small" onJoined={onJoined} />
+      <InvitationPrompt ride={ride} onJoined={onJoined} />
     </RideCard>
   );
 }

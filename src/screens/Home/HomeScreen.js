@@ -6,6 +6,7 @@ import { RideCard } from '../../components/rides/RideCard';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { PagedList } from '../../components/states/PagedList';
 import { api } from '../../data/api';
+import { useMyRides } from '../../data/rides/useMyRides';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -15,19 +16,16 @@ import { BestMatchSection } from './BestMatchSection';
 import { HomeSection } from './HomeSection';
 import { JoinedRideSheet } from './JoinedRideSheet';
 import { NextRideSection } from './NextRideSection';
+import { partitionHomeRides } from './partitionHomeRides';
 import { RideInvitationsSection } from './RideInvitationsSection';
 import { SimilarRidersSection } from './SimilarRidersSection';
-
-// The remaining recommendations follow the other sections, because that list has no fixed length.
-const LEADING_RIDE_COUNT = 3;
 
 function renderRide(ride) {
   return <RideCard key={ride.id} ride={ride} showsDistanceAway />;
 }
 
 /** BestMatchSection shows the loading and error states of the first page. */
-function omitLeadingRides(query) {
-  const items = query.items.slice(LEADING_RIDE_COUNT);
+function replaceItems(query, items) {
   return { ...query, items, isLoading: false, error: items.length > 0 ? query.error : undefined };
 }
 
@@ -35,8 +33,14 @@ export function HomeScreen() {
   const { t } = useTranslation('home');
   const { formatLongDate } = useFormatters();
   const recommendations = usePagedQuery(api.endpoints.listRecommendations);
+  const { items: invitedRides } = useMyRides('invited');
   const refetchAll = useRefetchAll();
   const [joinedRide, setJoinedRide] = useState(null);
+
+  const { invitations, leadingRides, trailingRides } = partitionHomeRides({
+    recommendedRides: recommendations.items,
+    invitedRides,
+  });
 
   const actions = (
     <>
@@ -48,11 +52,9 @@ export function HomeScreen() {
     <>
       <NextRideSection />
       <BestMatchSection query={recommendations} onJoined={setJoinedRide} />
-      <RideInvitationsSection onJoined={setJoinedRide} />
+      <RideInvitationsSection rides={invitations} onJoined={setJoinedRide} />
       <BattleInvitationsSection />
-      <HomeSection title={t('alsoForYou')}>
-        {recommendations.items.slice(1, LEADING_RIDE_COUNT).map(renderRide)}
-      </HomeSection>
+      <HomeSection title={t('alsoForYou')}>{leadingRides.map(renderRide)}</HomeSection>
       <ActiveChallengesSection />
       <SimilarRidersSection />
     </>
@@ -66,7 +68,7 @@ export function HomeScreen() {
     >
       <PagedList
         testID="home-list"
-        query={omitLeadingRides(recommendations)}
+        query={replaceItems(recommendations, trailingRides)}
         header={sections}
         renderItem={({ item }) => renderRide(item)}
         getSectionTitle={() => t('moreRides')}

@@ -31,6 +31,24 @@ describe('recommendations', () => {
     expect(titleElements.map(element => element.props.children)).toEqual(titles);
   });
 
+  it.each([
+    ['best', 0],
+    ['second', 1],
+  ])('show the %s match once when the rider is invited to it', async (_rank, index) => {
+    const invitedRide = buildRideSummary({ title: 'Invited loop', participantState: 'invited' });
+    const items = [buildRideSummary()].toSpliced(index, 0, invitedRide);
+    apiServer.respond('listRecommendations', { items, heroPolyline: items[0].thumbnailPolyline });
+    apiServer.respond('listMyRides', ({ query }) => ({
+      items: query.section === 'invited' ? [invitedRide, buildRideSummary({ title: 'Other' })] : [],
+    }));
+    await renderScreen(HomeScreen);
+    await screen.findByText('Other');
+    await screen.findByText('Distance, km');
+
+    expect(screen.getAllByText('Invited loop')).toHaveLength(1);
+    expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(2);
+  });
+
   it('confirm a one-tap join and say where the ride went', async () => {
     const [{ id }] = recommendRides(['Loop A']);
     apiServer.respond('joinRide', buildRide({ id, ...JOINED_RIDE_FIELDS }));

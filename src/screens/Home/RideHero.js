@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AvatarStack } from '../../components/AvatarStack';
 import { HeroCard } from '../../components/HeroCard';
 import { RouteMap } from '../../components/map/RouteMap';
+import { InvitationPrompt } from '../../components/rides/InvitationPrompt';
 import { JoinButton } from '../../components/rides/JoinButton';
 import { PaceStatusPill } from '../../components/rides/PaceStatusPill';
 import { RideHeadline } from '../../components/rides/RideHeadline';
@@ -19,13 +20,29 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 // The top padding keeps the route clear of the pace status pill.
 const MAP_PADDING = { top: 52, bottom: spacing.lg };
 
+function JoinRow({ ride, onJoined }) {
+  const { t } = useTranslation('rides');
+
+  const { joinedCount, capacity } = ride;
+
+  return (
+    <Row gap="xl" align="flex-start" justify="space-between">
+      <Row style={styles.riders}>
+        <AvatarStack riders={ride.participants} maxCount={3} />
+        <Text variant="caption">{t('seats', { joinedCount, capacity })}</Text>
+      </Row>
+      <JoinButton ride={ride} onJoined={onJoined} style={styles.joinButton} />
+    </Row>
+  );
+}
+
 export function RideHero({ ride, polyline, onJoined }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const { formatFitReason } = useRideFormatters();
   const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
 
-  const { joinedCount, capacity } = ride;
+  const Actions = ride.participantState === 'invited' ? InvitationPrompt : JoinRow;
   const reasons = [formatFitReason(ride), ride.fit.isPreferredDay && t('reason.usualDay')];
 
   const map = (
@@ -52,13 +69,7 @@ export function RideHero({ ride, polyline, onJoined }) {
           <Text variant="secondary">{joinFacts(reasons)}</Text>
         </RideHeadline>
         <RideStatistics ride={ride} size="medium" />
-        <Row gap="xl" align="flex-start" justify="space-between">
-          <Row style={styles.riders}>
-            <AvatarStack riders={ride.participants} maxCount={3} />
-            <Text variant="caption">{t('seats', { joinedCount, capacity })}</Text>
-          </Row>
-          <JoinButton ride={ride} onJoined={onJoined} style={styles.joinButton} />
-        </Row>
+        <Actions ride={ride} onJoined={onJoined} />
       </HeroCard>
       {scoreSheet}
     </>
