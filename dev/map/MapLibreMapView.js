@@ -41,7 +41,7 @@ function getRegion(map) {
 export function MapLibreMapView(props) {
   const { colorScheme, languageCode, lines, markers, points, selectedPointId } = props;
   const containerRef = useRef(null);
-  const [hasSize, setHasSize] = useState(false);
+  const [width, setWidth] = useState(0);
   const [{ maplibre, map }, setInstance] = useState({});
   const [isDrawn, setIsDrawn] = useState(false);
   const cameraTarget = useCameraTarget(props.camera);
@@ -50,6 +50,7 @@ export function MapLibreMapView(props) {
     [colorScheme, languageCode, lines, points, selectedPointId],
   );
   const colors = mapColors[colorScheme];
+  const hasSize = width > 0;
 
   const handleClick = useEffectEvent(({ point, lngLat, originalEvent }) => {
     // A click on a marker bubbles up to the map.
@@ -121,14 +122,14 @@ export function MapLibreMapView(props) {
 
   useEffect(() => {
     if (map) {
-      moveCamera(map, cameraTarget);
+      moveCamera(map.resize(), cameraTarget);
     }
-  }, [map, cameraTarget]);
+  }, [map, cameraTarget, width]);
 
   // A screen under the top of a stack has no size, and no camera can be fitted to that.
   function handleLayout({ nativeEvent }) {
     if (nativeEvent.layout.height > 0) {
-      setHasSize(true);
+      setWidth(nativeEvent.layout.width);
     }
   }
 

@@ -3,7 +3,6 @@ import { appendBadgeCount } from '../i18n/appendBadgeCount';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { HeroScope } from '../theme/ThemeProvider';
 import { useIsCompactWidth } from '../theme/useIsCompactWidth';
-import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,7 +31,7 @@ function Tab({ label, icon, badgeCount, isActive, onPress }) {
       >
         {label}
       </Text>
-      <CountBadge count={badgeCount} style={styles.badge} />
+      {badgeCount > 0 && <View style={styles.badge} />}
     </Touchable>
   );
 }
@@ -76,5 +75,14 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   },
   activeTab: { backgroundColor: colors.control },
   compactLabel: { fontSize: 10 },
-  badge: { position: 'absolute', top: 2, left: '56%' },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    marginLeft: 9,
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.dangerFill,
+  },
 }));

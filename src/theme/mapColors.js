@@ -4,6 +4,7 @@ const markerColors = {
   marker: lightColors.accentFill,
   markerContrast: lightColors.inverseSurface,
   onMarker: lightColors.onFill,
+  clusterStroke: darkColors.accent,
 };
 
 /** By the map's own colour scheme, which is dark on a hero whatever the theme is. */

@@ -48,7 +48,7 @@ function createLineLayers(colors) {
   ];
 }
 
-function createDiscLayers({ id, filter, text, radius, fillColor, contentColor, fontStack }) {
+function createDiscLayers({ id, filter, text, radius, fillColor, textColor, stroke, fontStack }) {
   return [
     {
       id: `${id}-disc`,
@@ -57,8 +57,9 @@ function createDiscLayers({ id, filter, text, radius, fillColor, contentColor, f
       paint: {
         'circle-radius': radius,
         'circle-color': fillColor,
-        'circle-stroke-color': contentColor,
-        'circle-stroke-width': 2.5,
+        'circle-stroke-color': stroke.color,
+        'circle-stroke-width': stroke.width,
+        'circle-stroke-opacity': stroke.opacity ?? 1,
       },
     },
     {
@@ -72,7 +73,7 @@ function createDiscLayers({ id, filter, text, radius, fillColor, contentColor, f
         'text-allow-overlap': true,
         'text-padding': 10,
       },
-      paint: { 'text-color': contentColor },
+      paint: { 'text-color': textColor },
     },
   ];
 }
@@ -89,19 +90,21 @@ export function createMapSources({ lines, points, selectedPointId, colorScheme, 
     id: 'point',
     filter: ['!', IS_CLUSTER],
     text: ['get', 'label'],
-    radius: ['case', HAS_LABEL, 15, 8],
-    fillColor: colors.marker,
-    contentColor: colors.onMarker,
+    radius: ['case', HAS_LABEL, 14, 8],
+    fillColor: ['case', HAS_LABEL, colors.onMarker, colors.marker],
+    textColor: colors.markerContrast,
+    stroke: { color: ['case', HAS_LABEL, colors.marker, colors.onMarker], width: 3 },
     fontStack,
   };
-  // Inverted colours keep a cluster's count from being read as a point's label.
+  // A labelled point resembles a score ring, so a cluster is a solid disc with a translucent stroke.
   const clusterDisc = {
     id: 'cluster',
     filter: IS_CLUSTER,
-    text: ['concat', '×', ['to-string', ['get', 'point_count']]],
-    radius: 19,
-    fillColor: colors.onMarker,
-    contentColor: colors.marker,
+    text: ['to-string', ['get', 'point_count']],
+    radius: 15,
+    fillColor: colors.marker,
+    textColor: colors.onMarker,
+    stroke: { color: colors.clusterStroke, width: 6, opacity: 0.4 },
     fontStack,
   };
   const selectedDisc = {
@@ -109,6 +112,8 @@ export function createMapSources({ lines, points, selectedPointId, colorScheme, 
     id: 'selected',
     radius: ['case', HAS_LABEL, 20, 12],
     fillColor: colors.markerContrast,
+    textColor: colors.onMarker,
+    stroke: { color: colors.onMarker, width: 3 },
   };
   const drawableLines = lines.filter(line => line.coordinates.length >= 2);
   const selectedPoints = points.filter(point => point.id === selectedPointId);

@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { AvatarStack } from '../../components/AvatarStack';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
 import { RideStatePill } from '../../components/rides/RideStatePill';
-import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
 
 /** Confirms a join, since the ride then leaves the recommendations and invitations. */
 export function JoinedRideSheet({ ride, onClose }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { formatMeeting } = useRideFormatters();
+  const { formatDateTime } = useFormatters();
 
   function openScreen(screenName) {
     onClose();
@@ -41,7 +42,10 @@ export function JoinedRideSheet({ ride, onClose }) {
           <RouteThumbnail polyline={ride.thumbnailPolyline} />
           <Column gap="xs" isFlexible>
             <Text variant="subheading">{ride.title}</Text>
-            <Text variant="secondary">{formatMeeting(ride)}</Text>
+            <FactLine
+              variant="secondary"
+              facts={[formatDateTime(ride.startAt, ride.timeZone), ride.meetLabel]}
+            />
           </Column>
         </Row>
         <Row justify="space-between">

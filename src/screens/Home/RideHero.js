@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AvatarStack } from '../../components/AvatarStack';
+import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
 import { RouteMap } from '../../components/map/RouteMap';
 import { InvitationPrompt } from '../../components/rides/InvitationPrompt';
@@ -16,6 +17,7 @@ import { Text } from '../../components/Text';
 import { joinFacts } from '../../i18n/joinFacts';
 import { sizes, spacing } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 // The top padding keeps the route clear of the pace status pill.
 const MAP_PADDING = { top: 52, bottom: spacing.lg };
@@ -41,6 +43,7 @@ export function RideHero({ ride, polyline, onJoined }) {
   const navigation = useNavigation();
   const { formatFitReason } = useRideFormatters();
   const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
+  const isCompactWidth = useIsCompactWidth();
 
   const Actions = ride.participantState === 'invited' ? InvitationPrompt : JoinRow;
   const reasons = [formatFitReason(ride), ride.fit.isPreferredDay && t('reason.usualDay')];
@@ -51,7 +54,7 @@ export function RideHero({ ride, polyline, onJoined }) {
         polyline={polyline}
         meetingPoint={{ lat: ride.meetLat, lon: ride.meetLon }}
         padding={MAP_PADDING}
-        style={styles.map}
+        style={isCompactWidth ? styles.compactMap : styles.map}
       />
       <ThemeProvider>
         <PaceStatusPill paceStatus={ride.paceStatus} style={styles.pill} />
@@ -66,7 +69,7 @@ export function RideHero({ ride, polyline, onJoined }) {
         onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
       >
         <RideHeadline ride={ride} onScorePress={openScoreSheet}>
-          <Text variant="secondary">{joinFacts(reasons)}</Text>
+          <FactLine variant="secondary" facts={reasons} />
         </RideHeadline>
         <RideStatistics ride={ride} size="medium" />
         <Actions ride={ride} onJoined={onJoined} />
@@ -78,6 +81,7 @@ export function RideHero({ ride, polyline, onJoined }) {
 
 const styles = StyleSheet.create({
   map: { height: 216 },
+  compactMap: { height: 164 },
   pill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
   riders: { minHeight: sizes.button },
   joinButton: { flex: 1, maxWidth: 172 },
