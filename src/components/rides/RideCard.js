@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { AvatarStack } from '../AvatarStack';
 import { Card } from '../Card';
 import { Column } from '../Column';
-import { Icon } from '../Icon';
+import { FactLine } from '../FactLine';
 import { RouteThumbnail } from '../RouteThumbnail';
 import { Row } from '../Row';
 import { ScoreRing } from '../ScoreRing';
@@ -20,38 +17,30 @@ import { Touchable } from '../Touchable';
 import { isRideOver } from './isRideOver';
 import { PaceStatusPill } from './PaceStatusPill';
 import { RideStatePill } from './RideStatePill';
+import { SeatCount } from './SeatCount';
 import { useRideFormatters } from './useRideFormatters';
 
-function RideCardFooter({ ride, showsFit }) {
-  const { t } = useTranslation('rides');
+function FitRow({ ride }) {
   const { formatFitReason } = useRideFormatters();
-  const publicRideIcon = useIsCompactWidth() ? null : Users;
-
-  const { joinedCount, capacity } = ride;
-  const icon = ride.visibility === 'friends' ? Lock : publicRideIcon;
 
   return (
-    <Row>
-      {showsFit ? (
-        <Row style={styles.fit}>
-          <PaceStatusPill paceStatus={ride.paceStatus} />
-          <Text variant="caption">{formatFitReason(ride)}</Text>
-        </Row>
-      ) : (
-        <>
-          <AvatarStack riders={ride.participants} maxCount={3} size={26} />
-          <Text variant="caption" numberOfLines={1} style={styles.organiser}>
-            {t('ledBy', { name: ride.organiserName })}
-          </Text>
-        </>
-      )}
-      <Row gap="xs">
-        {icon && <Icon icon={icon} size={14} color="textSecondary" />}
-        <Text variant="caption">
-          {ride.status === 'full' ? t('state.full') : t('seats', { joinedCount, capacity })}
-        </Text>
-      </Row>
+    <Row style={styles.fit}>
+      <PaceStatusPill paceStatus={ride.paceStatus} />
+      <Text variant="caption">{formatFitReason(ride)}</Text>
     </Row>
+  );
+}
+
+function OrganiserRow({ ride }) {
+  const { t } = useTranslation('rides');
+
+  return (
+    <>
+      <AvatarStack riders={ride.participants} maxCount={3} size={26} />
+      <Text variant="caption" numberOfLines={2} style={styles.organiser}>
+        {t('ledBy', { name: ride.organiserName })}
+      </Text>
+    </>
   );
 }
 
@@ -73,6 +62,7 @@ export const RideCard = memo(function RideCard({
   const navigation = useNavigation();
   const { formatDateTime, formatDistance, formatTime } = useFormatters();
   const { formatTotals } = useRideFormatters();
+  const isCompactWidth = useIsCompactWidth();
 
   const showsFit = ride.fit !== null && !isRideOver(ride);
   const formatStart = showsDate ? formatDateTime : formatTime;
@@ -81,31 +71,48 @@ export const RideCard = memo(function RideCard({
       ? t('distanceAway', { distance: formatDistance(ride.distanceFromRiderKm, 0) })
       : ride.meetLabel;
 
+  const caption = (
+    <FactLine
+      variant="caption"
+      numberOfLines={1}
+      facts={[formatStart(ride.startAt, ride.timeZone), location]}
+    />
+  );
+  const badge =
+    isRideOver(ride) || ride.participantState === 'joined' ? (
+      <RideStatePill ride={ride} />
+    ) : (
+      <SeatCount ride={ride} />
+    );
   return (
     <Card style={styles.card}>
       <Touchable
         onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         style={styles.summary}
       >
+        {isCompactWidth && (
+          <Row>
+            <Column isFlexible>{caption}</Column>
+            {badge}
+          </Row>
+        )}
         <Row gap="md">
           <RouteThumbnail polyline={ride.thumbnailPolyline} />
           <Column gap="xs" isFlexible>
             <Row>
               <Column gap="none" isFlexible>
-                <RideStatePill ride={ride} style={styles.state} />
-                <Text variant="caption" numberOfLines={2}>
-                  {joinFacts([formatStart(ride.startAt, ride.timeZone), location])}
-                </Text>
-                <Text variant="cardTitle" numberOfLines={3}>
-                  {ride.title}
-                </Text>
+                {!isCompactWidth && caption}
+                <Text variant="cardTitle">{ride.title}</Text>
               </Column>
               {showsFit && <ScoreRing score={ride.fitScore} />}
             </Row>
             <Text variant="secondary">{formatTotals(ride)}</Text>
           </Column>
         </Row>
-        <RideCardFooter ride={ride} showsFit={showsFit} />
+        <Row>
+          {showsFit ? <FitRow ride={ride} /> : <OrganiserRow ride={ride} />}
+          {!isCompactWidth && badge}
+        </Row>
       </Touchable>
       {children && <View style={styles.actions}>{children}</View>}
     </Card>
@@ -115,7 +122,6 @@ export const RideCard = memo(function RideCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: spacing.md, padding: 14 },
-  state: { marginBottom: spacing.xs },
   organiser: { flex: 1 },
   fit: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
   actions: { gap: spacing.md, padding: 14, paddingTop: 0 },

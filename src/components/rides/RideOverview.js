@@ -4,7 +4,7 @@ import { Card } from '../Card';
 import { ElevationProfile } from '../charts/ElevationProfile';
 import { Column } from '../Column';
 import { ListRow } from '../ListRow';
-import { Notice } from '../Notice';
+import { RouteLineNotice } from '../routes/RouteLineNotice';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
 import { EffortNotice } from './EffortNotice';
@@ -55,8 +55,7 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
         </Card>
       )}
       <RideMeetingRows ride={ride} />
-      {route.isOverview && <Notice message={t('routes:line.overviewHint')} />}
-      {route.hasStraightLines && <Notice message={t('routes:line.straightHint')} tone="warning" />}
+      <RouteLineNotice route={route} />
       {scoreSheet}
     </Column>
   );

@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { MapView } from '../../components/map/MapView';
+import { BrowseMap } from '../../components/map/BrowseMap';
 import { useRouteLines } from '../../components/map/useRouteLines';
 import { useBottomClearance } from '../../components/screen/useBottomClearance';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { useGetRideQuery, useListRidePinsQuery } from '../../data/api';
 import { useProfile } from '../../data/useSession';
-import { radii, spacing } from '../../theme/dimensions';
+import { spacing } from '../../theme/dimensions';
 import { buildPinCamera } from './buildPinCamera';
 import { PinsNotice } from './PinsNotice';
 import { SelectedRideCard } from './SelectedRideCard';
@@ -59,21 +59,18 @@ export function RidePinMap({ search, onLoadError }) {
   }
 
   return (
-    <View style={styles.frame}>
-      <MapView
-        colorScheme="dark"
-        accessibilityLabel={t('discover.mapLabel')}
-        camera={camera}
-        points={points}
-        lines={lines}
-        selectedPointId={selectedId}
-        attributionInset={coveredHeight}
-        onPointPress={setPressedPinId}
-        onPress={() => setPressedPinId(null)}
-        onRegionChange={handleRegionChange}
-        onLoadError={onLoadError}
-        style={StyleSheet.absoluteFill}
-      />
+    <BrowseMap
+      accessibilityLabel={t('discover.mapLabel')}
+      camera={camera}
+      points={points}
+      lines={lines}
+      selectedPointId={selectedId}
+      attributionInset={coveredHeight}
+      onPointPress={setPressedPinId}
+      onPress={() => setPressedPinId(null)}
+      onRegionChange={handleRegionChange}
+      onLoadError={onLoadError}
+    >
       {(unsearchedBounds || isSearching) && (
         <Button
           label={t(isSearching ? 'common:loading' : 'discover.searchArea')}
@@ -87,17 +84,11 @@ export function RidePinMap({ search, onLoadError }) {
       <View onLayout={onLayout} style={[styles.overlay, { bottom: bottomClearance }]}>
         {selectedId ? <SelectedRideCard query={rideQuery} /> : <PinsNotice query={pinsQuery} />}
       </View>
-    </View>
+    </BrowseMap>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flex: 1,
-    overflow: 'hidden',
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
   searchButton: { alignSelf: 'center', marginTop: spacing.md },
   overlay: { position: 'absolute', right: spacing.gutter, left: spacing.gutter },
 });

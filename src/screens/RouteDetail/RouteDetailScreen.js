@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { RouteMap } from '../../components/map/RouteMap';
 import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
 import { ExpectedPaceCard } from '../../components/routes/ExpectedPaceCard';
+import { RouteLineNotice } from '../../components/routes/RouteLineNotice';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { DetailSkeleton } from '../../components/states/DetailSkeleton';
@@ -71,6 +72,7 @@ function LoadedRoute({ route, query }) {
     >
       <RouteFacts route={route} />
       <ExpectedPaceCard expectedPace={route.expectedPace} />
+      <RouteLineNotice route={route} />
       {route.guide && <RouteGuide guide={route.guide} safetyNotes={route.notes} />}
       <UpcomingRides routeId={routeId} />
       {route.canEdit && <OwnRouteActions route={route} />}

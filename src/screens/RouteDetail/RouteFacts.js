@@ -4,7 +4,6 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useTranslation } from 'react-i18next';
 import { ElevationProfile } from '../../components/charts/ElevationProfile';
 import { Column } from '../../components/Column';
-import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
 import { StatusPill } from '../../components/StatusPill';
@@ -57,8 +56,6 @@ export function RouteFacts({ route }) {
           </Text>
         </Column>
       )}
-      {isOverview && <Notice message={t('line.overviewHint')} />}
-      {hasStraightLines && <Notice message={t('line.straightHint')} tone="warning" />}
     </Column>
   );
 }

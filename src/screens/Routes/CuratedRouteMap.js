@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BrowseMap } from '../../components/map/BrowseMap';
 import { computeBounds, decodeCoordinates } from '../../components/map/mapGeometry';
-import { MapView } from '../../components/map/MapView';
 import { RouteCard } from '../../components/routes/RouteCard';
 import { useBottomClearance } from '../../components/screen/useBottomClearance';
 import { ErrorState } from '../../components/states/ErrorState';
@@ -11,7 +11,7 @@ import { useLayoutSize } from '../../components/useLayoutSize';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useAllPages } from '../../data/usePagedQuery';
-import { spacing } from '../../theme/dimensions';
+import { radii, spacing } from '../../theme/dimensions';
 
 const PAGE_SIZE = FIELD_LIMITS.listCuratedRoutes.limit.maximum;
 const CAMERA_PADDING = 40;
@@ -39,38 +39,36 @@ export function CuratedRouteMap({ queryArgs, empty, onOpenRoute, onLoadError }) 
   const coveredHeight = bottomClearance + (selectedRoute ? cardHeight : 0);
 
   if (query.isLoading) {
-    return <Skeleton radius={0} style={styles.map} />;
+    return <Skeleton radius={radii.sheet} style={styles.skeleton} />;
   }
   if (routes.length === 0) {
     return error ? <ErrorState error={error} onRetry={query.refetch} /> : empty;
   }
   return (
-    <View style={styles.map}>
-      <MapView
-        accessibilityLabel={t('title')}
-        camera={{
-          bounds: computeBounds(framedLines.flatMap(line => line.coordinates)),
-          padding: { bottom: coveredHeight + CAMERA_PADDING },
-        }}
-        lines={lines}
-        points={points}
-        selectedPointId={selectedRoute?.id}
-        attributionInset={coveredHeight}
-        onPointPress={setSelectedRouteId}
-        onPress={() => setSelectedRouteId(null)}
-        onLoadError={onLoadError}
-        style={styles.map}
-      />
+    <BrowseMap
+      accessibilityLabel={t('title')}
+      camera={{
+        bounds: computeBounds(framedLines.flatMap(line => line.coordinates)),
+        padding: { bottom: coveredHeight + CAMERA_PADDING },
+      }}
+      lines={lines}
+      points={points}
+      selectedPointId={selectedRoute?.id}
+      attributionInset={coveredHeight}
+      onPointPress={setSelectedRouteId}
+      onPress={() => setSelectedRouteId(null)}
+      onLoadError={onLoadError}
+    >
       {selectedRoute && (
         <View onLayout={onLayout} style={[styles.card, { bottom: bottomClearance }]}>
           <RouteCard route={selectedRoute} onPress={() => onOpenRoute(selectedRoute.id)} />
         </View>
       )}
-    </View>
+    </BrowseMap>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1 },
+  skeleton: { flex: 1 },
   card: { position: 'absolute', right: spacing.gutter, left: spacing.gutter },
 });
