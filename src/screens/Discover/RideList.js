@@ -15,6 +15,10 @@ function NoRides({ search, onChangeRadius }) {
 
   const { radiusKm } = search.queryArgs;
   const createRide = { label: t('createRide'), onPress: () => navigation.navigate('RideWizard') };
+  const importRides = {
+    label: t('activities:actions.import'),
+    onPress: () => navigation.navigate('Import'),
+  };
 
   if (search.hasFilters) {
     return (
@@ -27,7 +31,7 @@ function NoRides({ search, onChangeRadius }) {
             : 'discover.noMatches.message',
         )}
         action={{ label: t('discover.noMatches.action'), onPress: search.clearFilters }}
-        secondaryAction={createRide}
+        secondaryAction={search.filters.isOnMyPace ? importRides : createRide}
       />
     );
   }

@@ -32,11 +32,13 @@ function LoadedRide({ ride, query }) {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
 
+  const meetingPoint = { lat: ride.meetLat, lon: ride.meetLon };
+
   const map = (
     <Touchable
       aria-label={t('detail.openMap')}
       disabled={isOffline}
-      onPress={() => navigation.navigate('RouteFullMap', { routeId: ride.routeId })}
+      onPress={() => navigation.navigate('RouteFullMap', { routeId: ride.routeId, meetingPoint })}
       style={styles.map}
     >
       <RideMap

@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { useGetRouteQuery } from '../../data/api';
 import { radii, spacing } from '../../theme/dimensions';
 
-function InteractiveRouteMap({ route }) {
+function InteractiveRouteMap({ route, meetingPoint }) {
   const { t } = useTranslation('routes');
   const bottomClearance = useBottomClearance();
   const [selectedMarkerId, setSelectedMarkerId] = useState(null);
@@ -27,6 +27,7 @@ function InteractiveRouteMap({ route }) {
       <RouteMap
         polyline={route.polyline}
         straightRanges={route.straightRanges}
+        meetingPoint={meetingPoint}
         markers={markers}
         isInteractive
         onMarkerPress={setSelectedMarkerId}
@@ -52,7 +53,7 @@ export function RouteFullMapScreen({ route: { params } }) {
   return (
     <StackScreen title={query.currentData?.name} isScrollable={false}>
       <QueryContent query={query} skeleton={<Skeleton style={styles.map} />}>
-        {route => <InteractiveRouteMap route={route} />}
+        {route => <InteractiveRouteMap route={route} meetingPoint={params.meetingPoint} />}
       </QueryContent>
     </StackScreen>
   );
