@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { chooseFiles, createRideFile } from './support/activityControls';
-import { openScreen } from './support/appControls';
+import { getButton, openScreen } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function chooseSetting(page, settingName, optionName) {
   await page.getByRole('button', { name: settingName }).click();

@@ -1,16 +1,12 @@
-import { openScreen } from './support/appControls';
+import { getButton, openScreen } from './support/appControls';
 import { createBattle, createRivals, endBattle, logDistance } from './support/battles';
 import { expect, test } from './support/fixtures';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function expectBalance(page, points) {
   return expect(getButton(page, `${points} pts, points history`)).toBeVisible();
 }
 
-test('acceptance check 8: a stake of 30 leaves 20 of 50, and a decline returns it', async ({
+test('a stake of 30 leaves 20 of 50, and a decline returns it', async ({
   backend,
   createRider,
   openApp,
@@ -34,7 +30,7 @@ test('acceptance check 8: a stake of 30 leaves 20 of 50, and a decline returns i
   await expectBalance(creatorPage, 50);
 });
 
-test('acceptance check 9: winning 80 km to 60 pays both stakes and reorders the leaderboard', async ({
+test('winning 80 km to 60 pays both stakes and reorders the leaderboard', async ({
   backend,
   createRider,
   openApp,

@@ -23,10 +23,7 @@ async function openTwoPhones({ createRider, openApp }) {
   return { kenji, mika, kenjiPage, mikaPage, rideId: params.rideId, openMikasChat };
 }
 
-test('acceptance check 5: a message reaches the other participant within 3 s', async ({
-  createRider,
-  openApp,
-}) => {
+test('a message reaches the other participant within 3 s', async ({ createRider, openApp }) => {
   const { kenjiPage, mikaPage, openMikasChat } = await openTwoPhones({ createRider, openApp });
   await openMikasChat();
 

@@ -1,3 +1,4 @@
+import { chooseFiles, createFile } from './support/activityControls';
 import { expect, test } from './support/fixtures';
 
 // A tenth of a degree of latitude is 11.1 km.
@@ -8,14 +9,7 @@ const GPX_TEXT = `<gpx version="1.1"><trk><trkseg>
 
 async function uploadLine(page) {
   await page.getByText('Upload GPX').click();
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles({
-    name: 'pass.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(GPX_TEXT),
-  });
+  await chooseFiles(page, [createFile('pass.gpx', GPX_TEXT)], 'Choose a file');
   await page.getByRole('button', { name: 'Use this line' }).click();
 }
 

@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { interceptOperation, openScreen, restartApp } from './support/appControls';
+import { getButton, interceptOperation, openScreen, restartApp } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
 import { chooseLoopFile, tapMap } from './support/wizard';
 
 const TOKYO = { lat: 35.6, lon: 139.65 };
 
-function findButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function pressButtons(page, ...names) {
   for (const name of names) {
-    await findButton(page, name).click();
+    await getButton(page, name).click();
   }
 }
 
@@ -35,7 +31,7 @@ async function drawRoute(page) {
 
 async function uploadRoute(page) {
   await page.getByRole('tab', { name: 'GPX file' }).click();
-  await chooseLoopFile(page, { button: findButton(page, 'Choose a file'), start: TOKYO });
+  await chooseLoopFile(page, { button: getButton(page, 'Choose a file'), start: TOKYO });
   await expect(page.getByText('Sunday loop')).toBeVisible();
 }
 
@@ -46,7 +42,7 @@ async function pickCuratedRoute(page) {
 
 /** Goes from Home to the wizard's preview, and resolves to the previewed ride. */
 async function planRide(page, chooseRoute) {
-  await findButton(page, 'Create ride').first().click();
+  await getButton(page, 'Create ride').first().click();
   await page.getByLabel('Title').fill(`Ride ${randomUUID().slice(0, 8)}`);
   await pressButtons(page, 'Next: date and time');
   await page.getByRole('radio').last().click();
@@ -175,10 +171,10 @@ test('a route with a dragged point is kept in My routes', async ({ createRider, 
   await pressButtons(page, 'Save route');
   await page.getByLabel('Name').fill('Diagonal');
   await pressButtons(page, 'Save');
-  await expect(findButton(page, 'Use for new ride')).toBeVisible();
+  await expect(getButton(page, 'Use for new ride')).toBeVisible();
   await pressButtons(page, 'Back');
 
-  await expect(findButton(page, /Diagonal/)).toBeVisible();
+  await expect(getButton(page, /Diagonal/)).toBeVisible();
   const {
     items: [{ id }],
   } = await rider.get('/v1/routes');

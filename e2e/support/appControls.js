@@ -1,5 +1,9 @@
 import { getOperation, matchOperation } from '../../test/standIn/contract';
 
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Opens a screen of the current stack by name, as `navigation.navigate` does. */
 export async function openScreen(page, name, params) {
   await page.evaluate(
