@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { enterRide } from '../support/activityControls';
+import { openScreen } from '../support/appControls';
+import { LONGEST_NAME } from '../support/longestTexts';
 import { addMatchingActivity } from '../support/rides';
 
-const LONG_NAME = 'Maximiliana Featherstonehaughs';
+const createLongNamedRider = ({ createRider }) => createRider({ displayName: LONGEST_NAME });
 
 function pressRow(labelKey) {
   return ({ page, t }) => page.getByRole('button', { name: t(`account:${labelKey}`) }).click();
@@ -51,13 +54,29 @@ export const scenarios = [
   },
   { name: 'you', screen: 'You' },
   { name: 'you-curator', screen: 'You', login: 'curator', isFullHeight: true },
-  {
-    name: 'you-new',
-    screen: 'You',
-    login: ({ createRider }) => createRider({ displayName: LONG_NAME }),
-  },
+  { name: 'you-new', screen: 'You', login: createLongNamedRider },
+  { name: 'you-returning', screen: 'You', login: 'returning' },
+  { name: 'you-error', screen: 'You', failing: ['getFitnessProfile'] },
   { name: 'admin', screen: 'Admin', login: 'curator' },
   { name: 'settings', screen: 'Settings', isFullHeight: true },
+  { name: 'settings-us', screen: 'Settings', login: 'us', isFullHeight: true },
+  {
+    name: 'settings-units',
+    screen: 'Settings',
+    login: createLongNamedRider,
+    steps: pressRow('units.title'),
+  },
+  {
+    name: 'settings-sign-out',
+    screen: 'ManualActivity',
+    isOffline: true,
+    steps: async ({ page, t }) => {
+      await enterRide(page, { distance: '52', hours: '2' }, t);
+      await page.getByText(t('activities:manual.queued')).waitFor();
+      await openScreen(page, 'Settings');
+      await pressRow('signOut.action')({ page, t });
+    },
+  },
   { name: 'settings-offline', screen: 'Settings', isOffline: true },
   { name: 'settings-name', screen: 'Settings', steps: pressRow('name.change') },
   { name: 'settings-town', screen: 'Settings', steps: pressRow('region.homeTown') },

@@ -89,8 +89,22 @@ export const scenarios = [
     screen: 'ManualActivity',
     steps: ({ page, t }) => enterRide(page, { distance: '420', hours: '2' }, t),
   },
+  {
+    name: 'manual-saving',
+    screen: 'ManualActivity',
+    login: 'us',
+    loading: ['createActivity'],
+    steps: ({ page, t }) => enterRide(page, { distance: '31', hours: '2' }, t),
+  },
+  {
+    name: 'manual-saved',
+    screen: 'ManualActivity',
+    login: createNewRider,
+    steps: ({ page, t }) => enterRide(page, { distance: '48', hours: '2' }, t),
+  },
   { name: 'fitness', screen: 'Fitness', isFullHeight: true },
   { name: 'fitness-eased', screen: 'Fitness', login: 'returning', isFullHeight: true },
+  { name: 'fitness-us', screen: 'Fitness', login: 'us', isFullHeight: true },
   { name: 'fitness-empty', screen: 'Fitness', login: 'new' },
   { name: 'fitness-loading', screen: 'Fitness', loading: ['getFitnessProfile'] },
 ];

@@ -1,4 +1,6 @@
+import { openScreen } from '../support/appControls';
 import { createJoinedRide } from '../support/chats';
+import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
 
 function findRideParams(title, section = 'upcoming') {
   return async ({ rider }) => {
@@ -21,6 +23,18 @@ export const scenarios = [
     name: 'empty',
     login: ({ createRider }) => createRider(),
     params: ({ rider }) => createJoinedRide(rider, []),
+  },
+  {
+    name: 'long-names',
+    login: ({ createRider }) => createRider(),
+    steps: async ({ page, t, rider, language, createRider, openApp }) => {
+      const sender = await createRider({ displayName: LONGEST_NAME, language });
+      const params = await createJoinedRide(sender, [rider], LONGEST_TITLE);
+      const senderPage = await openApp(sender, { screen: 'RideChat', params });
+      await sendText({ page: senderPage, t }, 'Meet at the east exit');
+      await openScreen(page, 'RideChat', params);
+      await page.getByTestId('message-list').getByText('Meet at the east exit').waitFor();
+    },
   },
   { ...CHAT, name: 'loading', loading: ['listChatMessages'] },
   { ...CHAT, name: 'error', failing: ['getChat'] },

@@ -1,3 +1,5 @@
+import { LONGEST_NAME } from '../support/longestTexts';
+
 function findRiderParams(displayName) {
   return async ({ rider }) => {
     const { items } = await rider.get('/v1/riders', { query: displayName });
@@ -34,6 +36,16 @@ export const scenarios = [
     steps: ({ page, t }) =>
       page.getByText(t('friends:requests.sent.label'), { exact: true }).click(),
   },
+  {
+    ...FRIENDS,
+    name: 'requests-received',
+    login: createNewRider,
+    async params({ rider, createRider }) {
+      const requester = await createRider({ displayName: LONGEST_NAME });
+      await requester.post('/v1/friendships', { addresseeId: rider.id });
+      return { section: 'requests' };
+    },
+  },
   { ...FRIENDS, name: 'similar', params: { section: 'similar' } },
   { ...FRIENDS, name: 'similar-empty', params: { section: 'similar' }, login: createNewRider },
   {
@@ -51,10 +63,27 @@ export const scenarios = [
     name: 'rider-stranger',
     screen: 'Rider',
     async params({ createRider }) {
-      const stranger = await createRider({ displayName: 'Maximiliane Featherstonehaughs' });
+      const stranger = await createRider({ displayName: LONGEST_NAME });
       return { userId: stranger.id };
     },
   },
-  { name: 'blocked', screen: 'BlockedRiders' },
+  {
+    name: 'rider-own',
+    screen: 'Rider',
+    login: 'us',
+    params: ({ rider }) => ({ userId: rider.id }),
+  },
+  {
+    name: 'blocked',
+    screen: 'BlockedRiders',
+    async login({ createRider }) {
+      const rider = await createRider();
+      for (const displayName of ['Ken Mori', LONGEST_NAME]) {
+        const blockedRider = await createRider({ displayName });
+        await rider.put(`/v1/blocked-riders/${blockedRider.id}`);
+      }
+      return rider;
+    },
+  },
   { name: 'blocked-empty', screen: 'BlockedRiders', login: createNewRider },
 ];

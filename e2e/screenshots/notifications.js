@@ -1,5 +1,19 @@
+import { createJoinedRide } from '../support/chats';
+import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
+
 export const scenarios = [
   { name: 'inbox', screen: 'Inbox' },
+  {
+    name: 'inbox-long-names',
+    screen: 'Inbox',
+    async login({ createRider }) {
+      const rider = await createRider();
+      const participant = await createRider({ displayName: LONGEST_NAME });
+      await createJoinedRide(rider, [participant], LONGEST_TITLE);
+      await participant.post('/v1/friendships', { addresseeId: rider.id });
+      return rider;
+    },
+  },
   { name: 'inbox-empty', screen: 'Inbox', login: ({ createRider }) => createRider() },
   { name: 'inbox-loading', screen: 'Inbox', loading: ['listNotifications'] },
   { name: 'inbox-error', screen: 'Inbox', failing: ['listNotifications'] },

@@ -1,9 +1,9 @@
 import { publishRide } from './rides';
 
 /** Publishes a ride that only its riders can see. Resolves to the parameters of RideChat. */
-export async function createJoinedRide(organiser, participants) {
+export async function createJoinedRide(organiser, participants, title = 'Coast road to Misaki') {
   const { id: rideId } = await publishRide(organiser, {
-    title: 'Coast road to Misaki',
+    title,
     meetLabel: 'Zushi Station',
     visibility: 'friends',
     inviteeIds: participants.map(rider => rider.id),
