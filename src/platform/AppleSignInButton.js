@@ -9,7 +9,7 @@ export function AppleSignInButton({ onPress }) {
   return (
     <AppleButton
       buttonStyle={AppleButton.Style.WHITE}
-      buttonType={AppleButton.Type.CONTINUE}
+      buttonType={AppleButton.Type.SIGN_IN}
       cornerRadius={SOCIAL_BUTTON_HEIGHT / 2}
       onPress={onPress}
       style={{ height: SOCIAL_BUTTON_HEIGHT }}

@@ -48,7 +48,7 @@ function createFakeNetworkStatus() {
 }
 
 function FakeAppleSignInButton({ onPress }) {
-  return <Button title="Continue with Apple" onPress={onPress} />;
+  return <Button title="Sign in with Apple" onPress={onPress} />;
 }
 
 function FakeDatePicker(props) {

@@ -1,17 +1,21 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
+import { HexagonBadge } from '../../components/HexagonBadge';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { Text } from '../../components/Text';
 import { useSignIn } from '../../data/useSignIn';
 import { HeroScope } from '../../theme/ThemeProvider';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function EmailCodeScreen({ route }) {
   const { t } = useTranslation('account');
+  const isCompactWidth = useIsCompactWidth();
   const [code, setCode] = useState('');
   const [submitCredentials, { isLoading, error, reset }] = useSignIn({ showsErrorToast: false });
 
@@ -41,11 +45,15 @@ export function EmailCodeScreen({ route }) {
     <HeroScope>
       <StackScreen>
         <Column gap="xl">
+          {!isCompactWidth && <HexagonBadge icon={MailOpen} size={64} />}
           <Column gap="sm">
             <Text variant="title" role="heading">
               {t('emailCode.title')}
             </Text>
-            <Text color="textSecondary">{t('emailCode.message', { email })}</Text>
+            <Column gap="none">
+              <Text color="textSecondary">{t('emailCode.message')}</Text>
+              <Text weight="semiBold">{email}</Text>
+            </Column>
           </Column>
           <CodeInput
             code={code}

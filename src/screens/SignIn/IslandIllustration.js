@@ -27,7 +27,7 @@ export function IslandIllustration() {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="signInFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0.56} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={0.62} stopColor={colors.background} stopOpacity={0} />
             <Stop offset={0.97} stopColor={colors.background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
@@ -63,5 +63,5 @@ export function IslandIllustration() {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 120, marginBottom: -32 },
+  frame: { flexGrow: 1, minHeight: 120, marginBottom: -8 },
 });

@@ -47,7 +47,7 @@ it("sends Apple's credentials with the phone's locale", async () => {
   apiServer.respond('createSession', { token: 'new-token', profile: buildProfile() });
   const { adapters } = await renderSignIn();
 
-  await pressButton('Continue with Apple');
+  await pressButton('Sign in with Apple');
 
   await waitFor(() => expect(adapters.secureStorage.setToken).toHaveBeenCalledWith('new-token'));
   expect(apiServer.listRequests('createSession')[0].body).toMatchObject({
@@ -61,9 +61,9 @@ it('sends nothing when the rider cancels at Google', async () => {
   const { adapters } = await renderSignIn();
   adapters.socialSignIn.signIn.mockResolvedValue(null);
 
-  await pressButton('Continue with Google');
+  await pressButton('Sign in with Google');
 
-  await screen.findByRole('button', { name: 'Continue with Google' });
+  await screen.findByRole('button', { name: 'Sign in with Google' });
   expect(apiServer.listRequests('createSession')).toEqual([]);
 });
 
@@ -71,7 +71,7 @@ it("reports a failure of the provider's own sign-in", async () => {
   const { adapters } = await renderSignIn();
   adapters.socialSignIn.signIn.mockRejectedValue(new Error('PLAY_SERVICES_NOT_AVAILABLE'));
 
-  await pressButton('Continue with Google');
+  await pressButton('Sign in with Google');
 
   expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
 });
@@ -80,8 +80,8 @@ it('shows the other providers only while the keyboard is closed', async () => {
   await renderSignIn();
 
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
-  expect(screen.queryByText('Continue with Google')).toBeNull();
+  expect(screen.queryByText('Sign in with Google')).toBeNull();
 
   act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
-  expect(screen.getByText('Continue with Google')).toBeOnTheScreen();
+  expect(screen.getByText('Sign in with Google')).toBeOnTheScreen();
 });
