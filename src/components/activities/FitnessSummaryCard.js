@@ -49,11 +49,16 @@ export function FitnessSummaryCard() {
           <HeroCard>
             <FitnessHeadline profile={profile} hasChevron />
             {profile.ridesLast28d > 0 && (
-              <BarChart
-                label={t('fitness.weeklyDistance')}
-                bars={profile.weeklyDistances.map(week => ({ value: week.distanceKm }))}
-                height={36}
-              />
+              <Column gap="xs">
+                <Text variant="caption" aria-hidden>
+                  {t('fitness.weeklyDistance')}
+                </Text>
+                <BarChart
+                  label={t('fitness.weeklyDistance')}
+                  bars={profile.weeklyDistances.map(week => ({ value: week.distanceKm }))}
+                  height={36}
+                />
+              </Column>
             )}
           </HeroCard>
         </Touchable>

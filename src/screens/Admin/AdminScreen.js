@@ -10,7 +10,9 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { useOpenReportCount } from '../../data/moderation/useOpenReportCount';
 
 const SECTIONS = [
   { key: 'reports', screenName: 'AdminReports', icon: Flag, tone: 'danger' },
@@ -20,6 +22,7 @@ const SECTIONS = [
 
 export function AdminScreen({ navigation }) {
   const { t } = useTranslation('account');
+  const openReportCount = useOpenReportCount();
 
   return (
     <StackScreen title={t('admin.title')}>
@@ -33,9 +36,16 @@ export function AdminScreen({ navigation }) {
         <Card key={key} onPress={() => navigation.navigate(screenName)}>
           <Row gap="md">
             <HexagonBadge icon={icon} tone={tone} />
-            <Column gap="none" isFlexible>
+            <Column gap="xs" align="flex-start" isFlexible>
               <Text variant="cardTitle">{t(`admin.${key}.title`)}</Text>
-              <Text variant="secondary">{t(`admin.${key}.description`)}</Text>
+              {key === 'reports' && openReportCount > 0 ? (
+                <StatusPill
+                  tone="warning"
+                  label={t('admin.openReports', { count: openReportCount })}
+                />
+              ) : (
+                <Text variant="secondary">{t(`admin.${key}.description`)}</Text>
+              )}
             </Column>
             <Icon icon={ChevronRight} size={18} color="textSecondary" />
           </Row>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -7,12 +8,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useFormatters } from '../../i18n/useFormatters';
+import { sizes } from '../../theme/dimensions';
 import { useBubbleStyles } from './useBubbleStyles';
 
 export const AVATAR_SIZE = 32;
+const AVATAR_HIT_SLOP = (sizes.touchTarget - AVATAR_SIZE) / 2;
 
 export function IncomingMessage({ message, onSelect }) {
   const { t } = useTranslation('chat');
+  const navigation = useNavigation();
   const { formatTime } = useFormatters();
   const { haptics } = usePlatformAdapters();
   const bubbleStyles = useBubbleStyles();
@@ -26,9 +30,18 @@ export function IncomingMessage({ message, onSelect }) {
 
   return (
     <Row align="flex-start">
-      <View style={styles.avatar}>
-        {startsGroup && <Avatar name={senderName} userId={senderId} size={AVATAR_SIZE} />}
-      </View>
+      {startsGroup ? (
+        <Touchable
+          aria-label={senderName}
+          accessibilityHint={t('actions.viewRider')}
+          hitSlop={AVATAR_HIT_SLOP}
+          onPress={() => navigation.navigate('Rider', { userId: senderId })}
+        >
+          <Avatar name={senderName} userId={senderId} size={AVATAR_SIZE} />
+        </Touchable>
+      ) : (
+        <View style={styles.avatarSpacer} />
+      )}
       <Column gap="xs" align="flex-start" isFlexible>
         {startsGroup && (
           <Row style={styles.heading}>
@@ -62,7 +75,7 @@ export function IncomingMessage({ message, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { width: AVATAR_SIZE },
+  avatarSpacer: { width: AVATAR_SIZE },
   heading: { maxWidth: '100%' },
   name: { flexShrink: 1 },
 });

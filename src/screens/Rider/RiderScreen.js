@@ -1,5 +1,8 @@
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import { NavigationRow } from '../../components/account/NavigationRow';
 import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { DetailSkeleton } from '../../components/states/DetailSkeleton';
@@ -11,6 +14,7 @@ import { PaceComparisonCard } from './PaceComparisonCard';
 import { RiderActionMenu } from './RiderActionMenu';
 import { RiderFooter } from './RiderFooter';
 import { RiderHero } from './RiderHero';
+import { RiderSkeleton } from './RiderSkeleton';
 
 export function RiderScreen({ route: { params } }) {
   const { t } = useTranslation('friends');
@@ -18,6 +22,9 @@ export function RiderScreen({ route: { params } }) {
 
   const rider = query.currentData;
 
+  if (!rider && !query.error) {
+    return <RiderSkeleton title={t('rider.title')} />;
+  }
   if (!rider || isUnavailable(query.error)) {
     return (
       <StackScreen title={t('rider.title')}>
@@ -34,7 +41,17 @@ export function RiderScreen({ route: { params } }) {
       onRefresh={query.refetch}
     >
       {rider.isViewer ? (
-        <Notice title={t('rider.ownPageTitle')} message={t('rider.ownPageMessage')} />
+        <>
+          <Notice title={t('rider.ownPageTitle')} message={t('rider.ownPageMessage')} />
+          <RowGroup>
+            <NavigationRow
+              screenName="Settings"
+              icon={Settings}
+              title={t('rider.editProfile')}
+              subtitle={t('rider.editProfileHint')}
+            />
+          </RowGroup>
+        </>
       ) : (
         <>
           {rider.paceRange && rider.viewerPaceRange && <PaceComparisonCard rider={rider} />}

@@ -20,6 +20,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 const AVATAR_SIZE = 52;
+const COMPACT_AVATAR_SIZE = 44;
 
 export function ProfileCard() {
   const { t } = useTranslation('account');
@@ -31,13 +32,23 @@ export function ProfileCard() {
 
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={displayName} userId={id} size={AVATAR_SIZE} />
-        <Column gap="none" isFlexible>
-          <Text variant={isCompactWidth ? 'cardTitle' : 'subheading'}>{displayName}</Text>
-          <Text variant="secondary">{joinFacts([areaName, countryName])}</Text>
-        </Column>
-      </Row>
+      <Touchable
+        accessibilityHint={t('you.openProfileHint')}
+        onPress={() => navigation.navigate('Rider', { userId: id })}
+      >
+        <Row gap="md">
+          <Avatar
+            name={displayName}
+            userId={id}
+            size={isCompactWidth ? COMPACT_AVATAR_SIZE : AVATAR_SIZE}
+          />
+          <Column gap="none" isFlexible>
+            <Text variant={isCompactWidth ? 'cardTitle' : 'subheading'}>{displayName}</Text>
+            <Text variant="secondary">{joinFacts([areaName, countryName])}</Text>
+          </Column>
+          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        </Row>
+      </Touchable>
       <Divider />
       <Touchable onPress={() => navigation.navigate('PointsHistory')}>
         <Row gap="md">

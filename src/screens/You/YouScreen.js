@@ -3,7 +3,6 @@ import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { useActivityQueue } from '../../data/activityQueue';
 import { useFriendRequestCount } from '../../data/friends/useFriendRequests';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useProfile } from '../../data/useSession';
+import { AdminRow } from './AdminRow';
 import { ProfileCard } from './ProfileCard';
 
 export function YouScreen({ navigation }) {
@@ -39,12 +39,7 @@ export function YouScreen({ navigation }) {
       <ProfileCard />
       {role === 'curator' && (
         <RowGroup>
-          <NavigationRow
-            screenName="Admin"
-            icon={ShieldCheck}
-            title={t('admin.title')}
-            subtitle={t('admin.summary')}
-          />
+          <AdminRow />
         </RowGroup>
       )}
       <FitnessSummaryCard />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { renderScreen } from '../../../test/renderScreen';
 import { YouScreen } from './YouScreen';
@@ -24,4 +24,20 @@ it('counts the friend requests on the Friends row', async () => {
   await renderScreen(YouScreen);
 
   expect(await screen.findByRole('button', { name: 'Friends, 2 new' })).toBeOnTheScreen();
+});
+
+it("opens the rider's public page from their name", async () => {
+  const { profile, onNavigate } = await renderScreen(YouScreen);
+
+  await userEvent.press(screen.getByText(profile.displayName));
+
+  expect(onNavigate).toHaveBeenCalledWith('Rider', { userId: profile.id });
+});
+
+it('counts the open reports on the Admin row', async () => {
+  apiServer.respond('listReports', { items: [{}, {}, {}] });
+
+  await renderScreen(YouScreen, { profile: { role: 'curator' } });
+
+  expect(await screen.findByRole('button', { name: 'Admin, 3 new' })).toBeOnTheScreen();
 });
