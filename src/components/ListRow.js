@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/dimensions';
+import { useIsCompactWidth } from '../theme/useIsCompactWidth';
 import { useTheme } from '../theme/useTheme';
 import { Column } from './Column';
 import { HexagonBadge } from './HexagonBadge';
@@ -27,6 +28,8 @@ export function ListRow({
   ...contentProps
 }) {
   const { colors } = useTheme();
+  const isCompactWidth = useIsCompactWidth();
+  const hasValue = value !== undefined;
   const Content = onPress ? Touchable : View;
 
   return (
@@ -44,9 +47,10 @@ export function ListRow({
           <Text weight="semiBold" color={isDestructive ? 'danger' : 'text'}>
             {title}
           </Text>
+          {hasValue && isCompactWidth && <Text variant="secondary">{value}</Text>}
           {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
         </Column>
-        {value !== undefined && (
+        {hasValue && !isCompactWidth && (
           <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
             {value}
           </Text>

@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { BarChart } from '../charts/BarChart';
 import { Column } from '../Column';
 import { HeroCard } from '../HeroCard';
+import { ErrorNotice } from '../states/ErrorNotice';
 import { QueryContent } from '../states/QueryContent';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -34,6 +35,10 @@ export function FitnessSummaryCard() {
   const navigation = useNavigation();
   const query = useGetFitnessProfileQuery();
 
+  // The full error state would push the rest of the screen out of view.
+  if (query.error && !query.currentData && !query.isFetching) {
+    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  }
   return (
     <QueryContent
       query={query}

@@ -8,7 +8,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useProfile } from '../../data/useSession';
-import { joinFacts } from '../../i18n/joinFacts';
 import { NameRow } from './NameRow';
 import { PreferenceSettings } from './PreferenceSettings';
 import { PrivacySettings } from './PrivacySettings';
@@ -20,7 +19,9 @@ export function SettingsScreen() {
   const isOffline = useIsOffline();
 
   const [provider] = authSubject.split(':');
-  const signInMethod = joinFacts([t('settings.signedIn', { context: provider }), email]);
+  const signInMethod = [t('settings.signedIn', { context: provider }), email]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <StackScreen title={t('settings.title')}>
