@@ -6,6 +6,18 @@ export function lockAccount(transaction, { userId, isExclusive }) {
   return transaction.executeStatement(sql`SELECT ${lockFunction}(hashtextextended(${userId}, 0))`);
 }
 
+/** Deletes the organiser's rides that have no other joined rider, and their notifications. */
+export function deleteUnsharedRides(transaction, organiserId) {
+  return transaction.executeStatement(sql`
+    WITH deleted_rides AS (
+      DELETE FROM rides WHERE organiser_id = ${organiserId} AND joined_count = 1 RETURNING id
+    ), deleted_participants AS (
+      DELETE FROM ride_participants WHERE ride_id IN (SELECT id FROM deleted_rides)
+    )
+    DELETE FROM notifications WHERE subject_id IN (SELECT id FROM deleted_rides)
+  `);
+}
+
 /** The rides stay in other riders' history, with their titles and lines. */
 export async function anonymizeOrganisedRides(transaction, userId) {
   await transaction.executeStatement(sql`

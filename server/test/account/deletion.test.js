@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { createRider, getPointsBalance } from '../factories/riders.js';
 import { createRide } from '../factories/rides.js';
@@ -51,6 +52,17 @@ describe('the deleted rider', () => {
     ]);
   });
 
+  it('leaves no notification in their inbox', async () => {
+    const { rider } = await createFullAccount();
+    const listInboxRows = () =>
+      testServer.database.queryRows(sql`SELECT id FROM notifications WHERE user_id = ${rider.id}`);
+    expect(await listInboxRows()).not.toEqual([]);
+
+    await rider.delete('/v1/me');
+
+    expect(await listInboxRows()).toEqual([]);
+  });
+
   it('gets a 401 with their token', async () => {
     const { rider } = await createDeletedAccount();
 
@@ -86,6 +98,29 @@ describe('the deleted rider', () => {
     const response = await friend.get('/v1/leaderboard', { scope: 'all', period: 'all' });
 
     expect(response.body.items.map(row => row.displayName)).toEqual(['Mika']);
+  });
+});
+
+describe('an organised ride that no other rider has joined', () => {
+  it.each([
+    ['a future ride', 0],
+    ['a past ride', 7],
+  ])('leaves its line in no table, as %s', async (_description, days) => {
+    const { organiser, route } = await createRide();
+    advanceTime({ days });
+
+    await organiser.delete('/v1/me');
+
+    expect(await listTablesContaining(route.polyline)).toEqual([]);
+  });
+
+  it('leaves no invitation, notification or failed job', async () => {
+    const { id, organiser } = await createRide({ inviteeIds: [(await createRider()).id] });
+
+    await organiser.delete('/v1/me');
+    await runDueJobs();
+
+    expect(await listTablesContaining(id)).toEqual([]);
   });
 });
 

@@ -1,7 +1,11 @@
 import moment from 'moment-timezone';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { translateText } from '../../i18n/translate.js';
-import { anonymizeOrganisedRides, anonymizeProfile } from '../../repositories/accountRepository.js';
+import {
+  anonymizeOrganisedRides,
+  anonymizeProfile,
+  deleteUnsharedRides,
+} from '../../repositories/accountRepository.js';
 import { deleteActivitiesOfRider } from '../../repositories/activityRepository.js';
 import { eraseRiderChallengeProgress } from '../../repositories/challengeProgressRepository.js';
 import { deleteEmailCodeOfAddress } from '../../repositories/emailCodeRepository.js';
@@ -28,6 +32,7 @@ export async function deleteAccount(transaction, { user, now }) {
   const userId = user.id;
   await withdrawFromBattles(transaction, { userId, now });
   await withdrawFromFutureRides(transaction, { userId, now });
+  await deleteUnsharedRides(transaction, userId);
   await anonymizeOrganisedRides(transaction, userId);
   const displayName = translateText(user.language, 'deletedDisplayName');
   await anonymizeProfile(transaction, { userId, displayName, now });

@@ -7,7 +7,7 @@ import {
   listNotifiableRiders,
   lockRidersUnderQuota,
 } from '../../repositories/matchingRiderRepository.js';
-import { findRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
+import { findRide, lockRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
 import { loadPaceEstimators } from '../activities/paceEstimators.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
 import { widenUntilFull } from './widenUntilFull.js';
@@ -27,11 +27,15 @@ const SEARCH_PASSES = [
 /** Notifies the riders whom a newly published ride suits best. A second run does nothing. */
 export async function notifyMatchingRiders(transaction, { rideId, now }) {
   const ride = await findRide(transaction, rideId);
-  if (ride.notifiedCount !== null) {
+  if (!ride || ride.notifiedCount !== null) {
     return;
   }
   const isJoinable = getJoinRefusalCode(ride, now) === null;
   const matchingIds = isJoinable ? await findRidersToNotify(transaction, { ride, now }) : [];
+  // The organiser may have deleted their account, and with it the ride, during the search.
+  if (!(await lockRide(transaction, rideId))) {
+    return;
+  }
   // Another ride's job may have notified some of them during the search.
   const userIds = await lockRidersUnderQuota(transaction, matchingIds, buildQuota(now));
   const notifiedIds = await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
