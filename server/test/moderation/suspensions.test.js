@@ -71,6 +71,17 @@ describe('suspending', () => {
     );
   });
 
+  it('does not point the rider to an app that they cannot open', async () => {
+    await createSuspendedRider();
+
+    await runDueJobs();
+
+    const { text } = testServer.sentMail.find(
+      mail => mail.subject === 'Your account was suspended',
+    );
+    expect(text).toMatch(/until the suspension is lifted\.$/);
+  });
+
   it("cancels the rider's future rides", async () => {
     const { ride, organiser, participant } = await createChat();
 

@@ -12,7 +12,9 @@ export async function mailNotification({ database, mailer, payload }) {
   }
 
   const { title, body } = presentNotification(row, recipient.language);
-  const text = translateText(recipient.language, 'mail.notification', { title, body });
+  // A curator's decision has no setting, and a suspended rider cannot open the app.
+  const textKey = row.category === 'moderation' ? 'mail.decision' : 'mail.notification';
+  const text = translateText(recipient.language, textKey, { title, body });
   await mailer.sendMail({ to: recipient.email, subject: title, text }).catch(error => {
     // The job's error is logged and stored, and an SMTP error's message may quote the recipient.
     throw new Error(`Mail failed with code ${error.code}, responseCode ${error.responseCode}`);
