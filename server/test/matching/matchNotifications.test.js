@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
 import { notifyMatchingRiders } from '../../src/services/matching/notifyMatchingRiders.js';
 import { createBlock, createFriendship } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
@@ -7,6 +9,11 @@ import { createActiveRider, createRide, createRiders } from '../factories/rides.
 import { buildNorthboundCoordinates, createCuratedRoute } from '../factories/routes.js';
 import { advanceTime } from '../support/clock.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
+
+const ACTIVITY_COLUMNS = sql`
+  source, started_at, ended_at, time_zone, day_of_week, start_hour, month, distance_km,
+  moving_time_s, elevation_gain_m, avg_speed_kmh, created_at
+`;
 
 setUpTestServer();
 
@@ -24,6 +31,28 @@ async function publishAndRunJobs(fields) {
 function runMatchingJob({ id: rideId }) {
   return testServer.database.runTransaction(transaction =>
     notifyMatchingRiders(transaction, { rideId, now: new Date() }),
+  );
+}
+
+/** Inserts riders who each have a copy of the activity of `rider`. One at a time is too slow. */
+async function insertRiderCopies(rider, riderCount) {
+  const { database } = testServer;
+  const rows = await database.queryRows(sql`
+    WITH copies AS (
+      INSERT INTO profiles (display_name, country_code, units, language, time_zone, created_at)
+      SELECT 'Rider', 'JP', 'metric', 'en', 'Asia/Tokyo', ${new Date()}
+      FROM generate_series(1, ${riderCount})
+      RETURNING id
+    )
+    INSERT INTO activities (owner_id, ${ACTIVITY_COLUMNS})
+    SELECT copies.id, ${ACTIVITY_COLUMNS}
+    FROM copies
+    JOIN activities ON owner_id = ${rider.id}
+    RETURNING owner_id
+  `);
+  const userIds = rows.map(row => row.ownerId);
+  await database.runTransaction(transaction =>
+    refreshFitnessProfiles(transaction, { userIds, now: new Date() }),
   );
 }
 
@@ -98,6 +127,16 @@ describe('publishing a ride', () => {
 
     expect((await ride.organiser.get(`/v1/rides/${ride.id}`)).body.notifiedCount).toBe(200);
     expect(await Promise.all(lowerScoringRiders.map(listMatchedRideIds))).toEqual([[], [], []]);
+  });
+
+  it('finds the rider who suits a steep ride behind 1,100 higher scores that do not', async () => {
+    // The climbing slows every rider to 0.8: from 25 km/h (score 100) to 20, and from 31 (86) to 24.8.
+    await insertRiderCopies(await createActiveRider({ speedKmh: 25 }), 1099);
+    const climber = await createActiveRider({ speedKmh: 31 });
+
+    const ride = await publishAndRunJobs({ elevationGainM: 625 });
+
+    expect(await listMatchedRideIds(climber)).toEqual([ride.id]);
   });
 
   it('counts neither a blocked rider nor one who switched matches off', async () => {

@@ -61,6 +61,25 @@ describe('reporting', () => {
     expect((await postReport(await createRider(), 'message', message)).status).toBe(404);
   });
 
+  it('answers 404 for a message in a chat that the reporter has left', async () => {
+    const { ride, organiser, participant } = await createChat();
+    const message = await createMessage(organiser, ride);
+    await participant.post(`/v1/rides/${ride.id}/leave`);
+
+    expect((await postReport(participant, 'message', message)).status).toBe(404);
+  });
+
+  it('answers 404 for a message that a block hides from the reporter', async () => {
+    const [reporter, sender] = await createRiders(2);
+    const message = await createMessage(
+      sender,
+      await createRide({ participants: [reporter, sender] }),
+    );
+    await createBlock(sender, reporter);
+
+    expect((await postReport(reporter, 'message', message)).status).toBe(404);
+  });
+
   it('refuses a report of oneself', async () => {
     const rider = await createRider();
 
