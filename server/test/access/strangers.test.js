@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createPrivateResources } from '../factories/privateResources.js';
+import { postReport } from '../factories/reports.js';
 import { createCurator, createRider } from '../factories/riders.js';
 import { buildRideBody } from '../factories/rides.js';
 import { buildCuratedTexts, createRoute } from '../factories/routes.js';
@@ -48,9 +49,6 @@ describe('a stranger, even a curator, gets a 404 and changes nothing', () => {
 });
 
 describe('a stranger gets a 404 for a private id in a body or a query', () => {
-  const postReport = (stranger, subjectType, { id }) =>
-    stranger.post('/v1/reports', { subjectType, subjectId: id, reason: 'spam' });
-
   it.each(
     Object.entries({
       'previewing an activity as a route': (stranger, { activity }) =>

@@ -114,12 +114,17 @@ describe.each(['blocker', 'blocked rider'])('for the %s', role => {
     expect((await readFrame()).text).toBe('Visible');
   });
 
-  it("the history and the unread count omit the other rider's messages", async () => {
+  it("the history omits the other rider's messages", async () => {
     const { ride, reader } = await createChatWithBlock();
 
     expect((await reader.get(`/v1/rides/${ride.id}/messages`)).body.items).toMatchObject([
       { text: 'Visible' },
     ]);
+  });
+
+  it("the unread count omits the other rider's messages", async () => {
+    const { ride, reader } = await createChatWithBlock();
+
     expect((await reader.get(`/v1/rides/${ride.id}/chat`)).body.unreadCount).toBe(1);
   });
 });

@@ -62,7 +62,7 @@ it('leaves out the rider who searches', async () => {
   expect(await searchNames(await createRider({ displayName: 'Mika' }), 'mika')).toEqual([]);
 });
 
-it('finds a family name among more profiles than are scanned', async () => {
+it('finds a family name among 4,000 other profiles', async () => {
   await testServer.database.executeStatement(sql`
     INSERT INTO profiles (display_name, country_code, units, language, time_zone, created_at)
     SELECT 'Rider', 'JP', 'metric', 'en', 'Asia/Tokyo', ${new Date()}

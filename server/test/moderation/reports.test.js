@@ -121,7 +121,15 @@ describe('the queue', () => {
     expect(JSON.stringify(report)).not.toMatch(/@example|Setagaya|35\.646/);
   });
 
-  it('keeps a report from the curator whom it is about', async () => {
+  it('hides a report from the curator whom it is about', async () => {
+    const curator = await createCurator();
+
+    await postReport(await createRider(), 'rider', curator);
+
+    expect((await curator.get('/v1/admin/reports')).body.items).toEqual([]);
+  });
+
+  it('refuses a decision by the curator whom the report is about', async () => {
     const curator = await createCurator();
     const { body } = await postReport(await createRider(), 'rider', curator);
 
@@ -130,7 +138,6 @@ describe('the queue', () => {
     });
 
     expect(response.status).toBe(404);
-    expect((await curator.get('/v1/admin/reports')).body.items).toEqual([]);
   });
 
   it('drops a resolved report after a year', async () => {
