@@ -10,7 +10,7 @@ import {
 
 const MAX_EXTRA_ITEM_COUNT = 2;
 
-export const arbitraryJsonValue = fc.oneof(
+const arbitraryJsonValue = fc.oneof(
   fc.constantFrom(...INVALID_TEXTS, ...INVALID_INSTANTS),
   fc.constantFrom(...ODD_TEXTS, 'NaN', 'Infinity', '1e999', '0x10'),
   fc.constantFrom(...BOUNDARY_NUMBERS),
