@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
+import { buildRideVisiblePredicate } from './rideVisibility.js';
 
 // Names, ride titles and message texts are joined at read time, so erasing one leaves no copy.
 const SELECT_NOTIFICATIONS = sql`
@@ -16,13 +17,20 @@ const SELECT_NOTIFICATIONS = sql`
   LEFT JOIN chat_messages ON chat_messages.id = (notifications.text_values ->> 'messageId')::uuid
 `;
 
-/** A block also hides what the other rider caused before it. */
+/**
+ * A block also hides what the other rider caused before it. A match quotes the current title and
+ * time of its ride, so it is hidden along with the ride.
+ */
 function buildInboxPredicate(userId) {
   return sql`(
     notifications.user_id = ${userId}
     AND (
       notifications.actor_id IS NULL
       OR ${buildNotBlockedPredicate(userId, sql`notifications.actor_id`)}
+    )
+    AND (
+      notifications.category <> 'rideMatches'
+      OR (SELECT ${buildRideVisiblePredicate(userId)} FROM rides WHERE rides.id = subject_id)
     )
   )`;
 }

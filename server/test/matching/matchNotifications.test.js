@@ -111,6 +111,15 @@ describe('publishing a ride', () => {
     expect(await listMatchedRideIds(stranger)).toEqual([]);
   });
 
+  it("hides a stranger's notification once the ride becomes friends-only", async () => {
+    const stranger = await createActiveRider();
+    const ride = await publishAndRunJobs();
+
+    await ride.organiser.patch(`/v1/rides/${ride.id}`, { visibility: 'friends' });
+
+    expect(await listMatchedRideIds(stranger)).toEqual([]);
+  });
+
   it('does not notify an invitee twice', async () => {
     const invitee = await createActiveRider();
 
