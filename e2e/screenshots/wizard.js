@@ -19,7 +19,7 @@ function repeatRide(stepName, steps) {
   return {
     screen: 'RideWizard',
     params: async ({ rider }) => ({
-      repeatRideId: (await findRideParams(rider, 'Miura tuna run')).rideId,
+      repeatRideId: (await findRideParams(rider, 'Miura coast loop')).rideId,
     }),
     steps: async context => {
       await advanceTo(context, stepName);
@@ -101,6 +101,8 @@ export const scenarios = [
     }),
   },
   { name: '5-pace', ...repeatRide('pace') },
+  { name: '5-pace-imperial', ...repeatRide('pace'), login: 'us' },
+  { name: '5-pace-outside-band', ...repeatRide('pace'), login: 'returning' },
   {
     name: '5-invitees',
     ...repeatRide('invitees', ({ page }) => page.getByRole('checkbox').nth(1).click()),

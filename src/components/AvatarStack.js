@@ -18,7 +18,7 @@ export function AvatarStack({ riders, maxCount = 4, size = 30 }) {
       {visibleRiders.map(({ displayName }, index) => (
         <View
           key={userIds[index]}
-          style={[styles.outline, index > 0 && { marginLeft: -size * 0.3 }]}
+          style={[styles.outline, index > 0 && { marginLeft: -size * 0.24 }]}
         >
           <Avatar
             name={displayName}

@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
   // The negative margin moves the first separator of each line outside the frame.
   facts: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SEPARATOR_WIDTH },
   fact: { flexDirection: 'row', maxWidth: '100%' },
-  separator: { width: SEPARATOR_WIDTH },
+  separator: { flexShrink: 0, width: SEPARATOR_WIDTH },
   text: { flexShrink: 1 },
 });

@@ -1,5 +1,7 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
+import { typography } from '../theme/typography';
 import { Text } from './Text';
 
 const TEXT_VARIANTS = {
@@ -9,8 +11,12 @@ const TEXT_VARIANTS = {
   large: 'statisticLarge',
 };
 
-/** With a `quantity`, the label gains its unit and a numeric `value` is converted from API units. */
+/**
+ * With a `quantity`, the label gains its unit, a numeric `value` is converted from API units, and a
+ * null `value` is shown as unknown.
+ */
 export function Statistic({ label, value, quantity, size = 'small', align, color, style }) {
+  const { t } = useTranslation('routes');
   const { formatLabel, formatValue } = useFormatters();
 
   return (
@@ -18,9 +24,25 @@ export function Statistic({ label, value, quantity, size = 'small', align, color
       <Text variant="caption" align={align}>
         {quantity ? formatLabel(label, quantity) : label}
       </Text>
-      <Text variant={TEXT_VARIANTS[size]} color={color} align={align}>
-        {quantity && typeof value === 'number' ? formatValue(quantity, value) : value}
-      </Text>
+      {quantity && value === null ? (
+        <Text
+          variant={TEXT_VARIANTS[size]}
+          color="textSecondary"
+          align={align}
+          style={styles.unknown}
+        >
+          {t('unknown')}
+        </Text>
+      ) : (
+        <Text variant={TEXT_VARIANTS[size]} color={color} align={align}>
+          {quantity && typeof value === 'number' ? formatValue(quantity, value) : value}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The variant's line height stays, which keeps the labels of a row aligned.
+  unknown: { fontSize: typography.subheading.fontSize, letterSpacing: 0 },
+});

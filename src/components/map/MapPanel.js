@@ -24,6 +24,8 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   panel: {
     flexGrow: 0,
     marginTop: -MAP_PANEL_OVERLAP,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: MAP_PANEL_OVERLAP,
     borderTopRightRadius: MAP_PANEL_OVERLAP,
     backgroundColor: colors.surface,

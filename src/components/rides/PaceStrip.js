@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -29,6 +30,7 @@ export function PaceStrip({ ride }) {
   const { t } = useTranslation('rides');
   const styles = useStyles();
   const { formatPaceBand, formatPaceBandValue, formatSpeed, formatValue } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
 
   const { paceMinKmh, paceMaxKmh, otherRiderSpeedsKmh } = ride;
   const { speedKmh } = ride.expectedPace;
@@ -40,7 +42,8 @@ export function PaceStrip({ ride }) {
   ]);
   const bandPercent = getPercent(paceMaxKmh) - getPercent(paceMinKmh);
   const isBandNarrow = bandPercent < MIN_TWO_LABEL_BAND_PERCENT;
-  const maxLabel = isBandNarrow ? formatValue('speed', maxKmh, 0) : formatSpeed(maxKmh, 0);
+  const maxLabel =
+    isBandNarrow || isCompactWidth ? formatValue('speed', maxKmh, 0) : formatSpeed(maxKmh, 0);
   const bandLabels = isBandNarrow
     ? [{ kmh: (paceMinKmh + paceMaxKmh) / 2, text: formatPaceBandValue(paceMinKmh, paceMaxKmh) }]
     : [paceMinKmh, paceMaxKmh].map(kmh => ({ kmh, text: formatValue('speed', kmh, 0) }));

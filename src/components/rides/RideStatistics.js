@@ -7,14 +7,10 @@ export function RideStatistics({ ride, size }) {
   const { formatPaceBandValue } = useFormatters();
 
   const paceBand = formatPaceBandValue(ride.paceMinKmh, ride.paceMaxKmh);
-  const climbing =
-    ride.elevationGainM === null
-      ? { value: t('routes:unknown'), color: 'textSecondary', size: 'compact' }
-      : { value: ride.elevationGainM, quantity: 'elevation' };
   const statistics = [
     { label: t('statistics.distance'), quantity: 'distance', value: ride.distanceKm },
     { label: t('statistics.pace'), quantity: 'speed', value: paceBand },
-    { label: t('statistics.climb'), ...climbing },
+    { label: t('statistics.climb'), quantity: 'elevation', value: ride.elevationGainM },
   ];
 
   return <StatisticRow statistics={statistics} size={size} />;

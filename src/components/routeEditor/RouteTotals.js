@@ -49,9 +49,8 @@ export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...stat
   const climbProps = {
     label: t('common:statistics.climb'),
     quantity: 'elevation',
-    value: climbM ?? t('unknown'),
-    size: climbM === null ? 'compact' : size,
-    color: climbM === null ? 'textSecondary' : 'text',
+    value: climbM,
+    size,
   };
 
   return (

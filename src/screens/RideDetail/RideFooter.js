@@ -43,7 +43,7 @@ export function RideFooter({ ride }) {
       <Row>
         {hasJoined && <ChatButton rideId={ride.id} variant="secondary" />}
         <Button
-          label={t('detail.rideAgain')}
+          label={t('detail.rideAgain', { context: ride.status })}
           onPress={() => navigation.navigate('RideWizard', { repeatRideId: ride.id })}
           style={styles.button}
         />

@@ -8,18 +8,21 @@ import { StatusPill } from '../../components/StatusPill';
 import { useProfile } from '../../data/useSession';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 export function ParticipantRow({ participant, onRemove }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const profile = useProfile();
   const { formatPaceBand } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
 
   const { userId, displayName, areaName, paceRange, isOrganiser, canRemove } = participant;
   const isViewer = userId === profile.id;
   const pace = paceRange
     ? formatPaceBand(paceRange.minKmh, paceRange.maxKmh)
     : t('participants.noPace');
+  const roleLabel = isOrganiser && t('participants.organiser');
 
   const removeButton = canRemove && (
     <IconButton
@@ -33,13 +36,9 @@ export function ParticipantRow({ participant, onRemove }) {
     <ListRow
       leading={<Avatar name={displayName} userId={userId} />}
       title={isViewer ? t('you') : displayName}
-      subtitle={joinFacts([pace, areaName])}
+      subtitle={joinFacts([isCompactWidth && roleLabel, pace, areaName])}
       trailing={
-        isOrganiser ? (
-          <StatusPill label={t('participants.organiser')} tone="accent" />
-        ) : (
-          removeButton
-        )
+        roleLabel && !isCompactWidth ? <StatusPill label={roleLabel} tone="accent" /> : removeButton
       }
       onPress={isViewer ? undefined : () => navigation.navigate('Rider', { userId })}
     />

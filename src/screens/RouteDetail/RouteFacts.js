@@ -18,9 +18,7 @@ export function RouteFacts({ route }) {
   const caption = route.canEdit ? t('detail.yourRoute') : guide?.regionLabel;
   const statistics = [
     { label: t('common:statistics.distance'), quantity: 'distance', value: route.distanceKm },
-    route.elevationGainM === null
-      ? { label: t('common:statistics.climb'), value: t('unknown'), color: 'textSecondary' }
-      : { label: t('common:statistics.climb'), quantity: 'elevation', value: route.elevationGainM },
+    { label: t('common:statistics.climb'), quantity: 'elevation', value: route.elevationGainM },
     { label: t('difficulty'), value: t('difficultyOfFive', { difficulty }) },
   ];
 

@@ -3,7 +3,7 @@ import { FormTextField } from '../../../components/form/FormTextField';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { RIDE_LIMITS } from '../form/rideSteps';
 
-export function TitleStep({ wizard: { form }, heading }) {
+export function TitleStep({ wizard: { form, values }, heading }) {
   const { t } = useTranslation('wizard');
 
   return (
@@ -12,6 +12,7 @@ export function TitleStep({ wizard: { form }, heading }) {
       <FormTextField
         control={form.control}
         name="title"
+        autoFocus={values.title === ''}
         label={t('title.label')}
         placeholder={t('title.placeholder')}
         maxCharacters={RIDE_LIMITS.title.maxLength}
