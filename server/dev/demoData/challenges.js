@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { computeChallengeValue } from '../../src/domain/challengeRules.js';
 import { listRiderChallenges } from '../../src/repositories/challengeProgressRepository.js';
 import { createActivity } from '../../src/services/activities/createActivity.js';
+import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
 import { createChallenge } from '../../src/services/challenges/challengeCuration.js';
 import {
   listEligibleActivities,
@@ -39,7 +40,7 @@ async function createRoutes(transaction, { curator, now }) {
 }
 
 /** Even on the 1st, the rider then has a completed sprint and a partly covered route. */
-function addRouteAttempt(transaction, { rider, now }) {
+async function addRouteAttempt(transaction, { rider, now }) {
   const { coordinates } = getDemoRoute(ATTEMPTED_ROUTE_KEY);
   const pointCount = Math.round(coordinates.length * ATTEMPTED_ROUTE_FRACTION);
   const monthStart = moment.tz(now, rider.timeZone).startOf('month');
@@ -50,7 +51,9 @@ function addRouteAttempt(transaction, { rider, now }) {
     startedAt,
     flatSpeedKmh: rider.flatSpeedKmh,
   });
-  return createActivity(transaction, { user: rider, input, now: startedAt });
+  await createActivity(transaction, { user: rider, input, now: startedAt });
+  // createActivity computed the fitness profile as of `startedAt`.
+  await refreshFitnessProfiles(transaction, { userIds: [rider.id], now });
 }
 
 /** Evaluates a month, dating each award at the arrival of the activity that earned it. */
