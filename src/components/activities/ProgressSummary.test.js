@@ -33,3 +33,16 @@ it('celebrates a completion instead of listing the earlier progress', async () =
   expect(screen.getByRole('alert')).toHaveTextContent(/Challenge complete\+50\spts/);
   expect(screen.queryByText('120 of 200 km')).toBeNull();
 });
+
+it('lists only the three challenges closest to completion', async () => {
+  const challenges = [20, 180, 60, 140].map(value =>
+    buildChallenge({ id: crypto.randomUUID(), previousValue: 0, value }),
+  );
+
+  await renderScreen(() => (
+    <ProgressSummary progresses={[{ fitness: {}, battles: [], challenges }]} />
+  ));
+
+  const values = screen.getAllByText(/of 200/).map(text => parseInt(text.props.children, 10));
+  expect(values).toEqual([180, 140, 60]);
+});

@@ -40,6 +40,7 @@ export function ActivityDetailScreen({ route }) {
       <Card>
         <DetailRow label={t('manual.movingTime')} value={formatDuration(activity.movingTimeS)} />
         <DetailRow label={t('detail.source')} value={t(`detail.sources.${activity.source}`)} />
+        <DetailRow label={t('detail.visibility')} value={t('detail.onlyYou')} />
       </Card>
       <ActivityOptions activity={activity} />
     </>

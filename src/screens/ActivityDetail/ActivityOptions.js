@@ -42,7 +42,7 @@ export function ActivityOptions({ activity }) {
           onChange={handleExclusionChange}
         />
       </RowGroup>
-      <RowGroup footnote={t('detail.privacy')}>
+      <RowGroup>
         <ListRow
           icon={Trash}
           title={t('detail.delete')}

@@ -30,7 +30,7 @@ export function BlockedRidersScreen() {
         keyExtractor={rider => rider.userId}
         header={query.items.length > 0 && <Text variant="secondary">{t('explanation')}</Text>}
         renderItem={renderBlockedRider}
-        skeleton={<RowSkeleton count={3} />}
+        skeleton={<RowSkeleton isSeparated count={3} />}
         empty={
           <EmptyState illustration="shield" title={t('emptyTitle')} message={t('emptyMessage')} />
         }

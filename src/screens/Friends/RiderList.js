@@ -7,7 +7,7 @@ export function RiderList(listProps) {
     <PagedList
       keyExtractor={rider => rider.userId}
       renderItem={({ item }) => <RiderCard rider={item} />}
-      skeleton={<RowSkeleton />}
+      skeleton={<RowSkeleton isSeparated />}
       {...listProps}
     />
   );

@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ProgressSummary } from '../../components/activities/ProgressSummary';
 import { Column } from '../../components/Column';
 import { useScrollViewProps } from '../../components/screen/useScrollViewProps';
+import { SectionHeader } from '../../components/SectionHeader';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { ImportResultRow } from './ImportResultRow';
 import { ImportSummary } from './ImportSummary';
@@ -12,6 +14,7 @@ function listFailuresFirst(entries) {
 }
 
 export function ImportResults({ entries, progress, interruptionError }) {
+  const { t } = useTranslation('activities');
   const scrollViewProps = useScrollViewProps({});
 
   const header = (
@@ -23,6 +26,7 @@ export function ImportResults({ entries, progress, interruptionError }) {
           <ProgressSummary progresses={entries.flatMap(entry => entry.activity?.progress ?? [])} />
         </>
       )}
+      <SectionHeader title={t('import.files')} />
     </Column>
   );
 

@@ -73,7 +73,7 @@ export function InboxScreen({ navigation }) {
         renderItem={({ item }) => (
           <NotificationCard notification={item} onPress={() => openNotification(item)} />
         )}
-        skeleton={<RowSkeleton />}
+        skeleton={<RowSkeleton isSeparated />}
         empty={
           <EmptyState
             illustration="inbox"

@@ -46,6 +46,7 @@ export function ManualActivityFields({ form }) {
           name="distance"
           quantity="distance"
           label={t('manual.distance')}
+          placeholder="0"
           {...getNextFieldProps('elevationGain')}
         />
         <FormNumberField
