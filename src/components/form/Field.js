@@ -4,9 +4,12 @@ import { spacing } from '../../theme/dimensions';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { useErrorAnnouncement } from '../useErrorAnnouncement';
 
 /** Lays out a control with its label and `counter` above, and its error or hint below. */
 export function Field({ label, counter, hint, error, style, children }) {
+  useErrorAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { Notice } from '../Notice';
+import { useErrorAnnouncement } from '../useErrorAnnouncement';
 import { isRefusal } from '../../data/sendRequest';
 
 /** Shows a failed request beside content that stays on screen. Renders nothing without `error`. */
 export function ErrorNotice({ error, onRetry }) {
   const { t } = useTranslation();
+  const message = error && getErrorMessage(error);
+  useErrorAnnouncement(message);
 
   if (!error) {
     return null;
@@ -14,7 +17,7 @@ export function ErrorNotice({ error, onRetry }) {
   return (
     <Notice
       tone="danger"
-      message={getErrorMessage(error)}
+      message={message}
       action={canRetry && { label: t('actions.retry'), onPress: () => onRetry() }}
     />
   );
