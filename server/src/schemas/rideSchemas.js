@@ -127,9 +127,7 @@ export const rideDetailSchema = z
     notifiedCount: z
       .int()
       .nullable()
-      .describe(
-        'For the organiser, once riders have been notified. 0 if published as friends-only',
-      ),
+      .describe('For the organiser of a public ride, once riders have been notified'),
   })
   .meta({ id: 'RideDetail' });
 

@@ -69,7 +69,7 @@ it('the notified count does not tell whether a friends-only ride suits a friend'
   await runDueJobs();
 
   expect((await friend.get('/v1/notifications')).body.items).toHaveLength(1);
-  expect((await organiser.get(`/v1/rides/${ride.id}`)).body.notifiedCount).toBe(0);
+  expect((await organiser.get(`/v1/rides/${ride.id}`)).body.notifiedCount).toBeNull();
 });
 
 describe('invitee suggestions', () => {

@@ -29,10 +29,11 @@ export function OrganiserCard({ ride }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  // A job sets `notifiedCount` shortly after publishing.
+  // A job sets a public ride's `notifiedCount` shortly after publishing.
+  const isAwaitingCount = ride.visibility === 'public' && ride.notifiedCount === null;
   api.endpoints.getRide.useQuerySubscription(
     { id: ride.id },
-    { pollingInterval: POLLING_INTERVAL_MS, skip: ride.notifiedCount !== null || !isFocused },
+    { pollingInterval: POLLING_INTERVAL_MS, skip: !isAwaitingCount || !isFocused },
   );
 
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button };

@@ -43,6 +43,6 @@ export async function presentRideDetail(database, { card, user, now }) {
     canLeave: isJoined && isChangeable && !summary.isOrganiser,
     canChat: isJoined,
     canManage: summary.isOrganiser && isChangeable,
-    notifiedCount: summary.isOrganiser ? card.notifiedCount : null,
+    notifiedCount: summary.isOrganiser && card.visibility === 'public' ? card.notifiedCount : null,
   };
 }
