@@ -6,11 +6,21 @@ export function lockAccount(transaction, { userId, isExclusive }) {
   return transaction.executeStatement(sql`SELECT ${lockFunction}(hashtextextended(${userId}, 0))`);
 }
 
-/** Deletes the organiser's rides that have no other joined rider, and their notifications. */
-export function deleteUnsharedRides(transaction, organiserId) {
+/**
+ * Deletes the organiser's rides that have no other joined rider, and their notifications.
+ * A future ride with an open invitation stays, because the invitee's cancellation notice opens it.
+ */
+export function deleteUnsharedRides(transaction, { organiserId, now }) {
   return transaction.executeStatement(sql`
     WITH deleted_rides AS (
-      DELETE FROM rides WHERE organiser_id = ${organiserId} AND joined_count = 1 RETURNING id
+      DELETE FROM rides
+      WHERE organiser_id = ${organiserId}
+        AND joined_count = 1
+        AND (
+          start_at <= ${now}
+          OR NOT EXISTS (SELECT FROM ride_participants WHERE ride_id = rides.id AND state = 'invited')
+        )
+      RETURNING id
     ), deleted_participants AS (
       DELETE FROM ride_participants WHERE ride_id IN (SELECT id FROM deleted_rides)
     )

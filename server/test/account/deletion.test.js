@@ -114,8 +114,19 @@ describe('an organised ride that no other rider has joined', () => {
     expect(await listTablesContaining(route.polyline)).toEqual([]);
   });
 
-  it('leaves no invitation, notification or failed job', async () => {
+  it('is cancelled with notice to an invitee', async () => {
+    const invitee = await createRider();
+    const { organiser } = await createRide({ inviteeIds: [invitee.id] });
+
+    await organiser.delete('/v1/me');
+
+    const { body } = await invitee.get('/v1/notifications');
+    expect(body.items.map(({ kind }) => kind)).toContain('ride_cancelled');
+  });
+
+  it('leaves no invitation, notification or failed job once it is past', async () => {
     const { id, organiser } = await createRide({ inviteeIds: [(await createRider()).id] });
+    advanceTime({ days: 7 });
 
     await organiser.delete('/v1/me');
     await runDueJobs();

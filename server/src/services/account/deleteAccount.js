@@ -32,7 +32,7 @@ export async function deleteAccount(transaction, { user, now }) {
   const userId = user.id;
   await withdrawFromBattles(transaction, { userId, now });
   await withdrawFromFutureRides(transaction, { userId, now });
-  await deleteUnsharedRides(transaction, userId);
+  await deleteUnsharedRides(transaction, { organiserId: userId, now });
   await anonymizeOrganisedRides(transaction, userId);
   const displayName = translateText(user.language, 'deletedDisplayName');
   await anonymizeProfile(transaction, { userId, displayName, now });
