@@ -3,6 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { HttpError } from './HttpError.js';
 import { createRequestLogger } from './logger.js';
+import { assertBodyComplexity } from './middleware/assertBodyComplexity.js';
 import { createAccessGuard } from './middleware/createAccessGuard.js';
 import { createOperationHandler } from './middleware/createOperationHandler.js';
 import { handleError } from './middleware/handleError.js';
@@ -35,7 +36,11 @@ export function createApp(dependencies) {
       convertToExpressPath(operation.path),
       createAccessGuard(operation, dependencies),
       // By default, a body of another media type would be ignored and the write applied without it.
-      express.json({ limit: operation.maxBodyBytes, type: () => true }),
+      express.json({
+        limit: operation.maxBodyBytes,
+        type: () => true,
+        verify: assertBodyComplexity,
+      }),
       createOperationHandler(operation, dependencies),
     );
   }

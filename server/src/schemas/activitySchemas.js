@@ -8,6 +8,7 @@ import {
   createPageSchema,
   dateTimeSchema,
   idSchema,
+  limitArrayLength,
   timestampSchema,
 } from './commonSchemas.js';
 
@@ -54,7 +55,6 @@ const uploadedSegmentSchema = z
 
 const uploadedSegmentsSchema = z
   .array(uploadedSegmentSchema)
-  .max(MAX_SEGMENT_COUNT)
   .refine(
     segments => sum(segments, segment => segment.latDeltas.length) <= MAX_POINT_COUNT,
     `Must hold at most ${MAX_POINT_COUNT} points in total`,
@@ -74,11 +74,7 @@ const recordedActivitySchema = z
   .object({
     source: recordingSourceSchema,
     rideType: rideTypeSchema.default('standard'),
-    // zod checks every item before the length, so an overlong array is first cut to one too many.
-    segments: z.preprocess(
-      value => (Array.isArray(value) ? value.slice(0, MAX_SEGMENT_COUNT + 1) : value),
-      uploadedSegmentsSchema,
-    ),
+    segments: limitArrayLength(uploadedSegmentsSchema, MAX_SEGMENT_COUNT),
   })
   .meta({ id: 'NewRecordedActivity' });
 

@@ -6,6 +6,7 @@ import {
   createTextSchema,
   dateTimeSchema,
   idSchema,
+  limitArrayLength,
   positionSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema } from './fitnessSchemas.js';
@@ -29,7 +30,7 @@ const coordinateSchema = positionSchema.extend({
 });
 
 const routeSourceShape = {
-  coordinates: z.array(coordinateSchema).min(2).max(MAX_COORDINATE_COUNT).optional(),
+  coordinates: limitArrayLength(z.array(coordinateSchema).min(2), MAX_COORDINATE_COUNT).optional(),
   isRecording: z.boolean().optional().describe('Whether the file of coordinates had timestamps'),
   waypoints: waypointsSchema.optional(),
   activityId: idSchema.optional(),

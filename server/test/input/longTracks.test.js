@@ -44,3 +44,14 @@ describe('a track that is long enough for the worker thread', () => {
     expect(response.body.code).toBe('NO_MOVEMENT');
   });
 });
+
+describe('a body under the size limit', () => {
+  it('is refused when it holds more objects than any route', async () => {
+    const rider = await createRider();
+    const coordinates = Array(200_000).fill({});
+
+    const response = await rider.post('/v1/routes', { name: 'Empty', coordinates });
+
+    expect(response.body.code).toBe('BODY_TOO_LARGE');
+  });
+});
