@@ -44,6 +44,6 @@ function estimatePace(history, route) {
     upperSpeedKmh: round(forecast.upperSpeedKmh * factor, 1),
     movingTimeS: computeMovingTimeS(route, forecast.speedKmh * factor),
     isEased,
-    isRoughEstimate: history.samples.length < RELIABLE_ACTIVITY_COUNT || !hasKnownClimbing(route),
+    isRoughEstimate: history.activityCount < RELIABLE_ACTIVITY_COUNT || !hasKnownClimbing(route),
   };
 }

@@ -2,19 +2,12 @@
 // distance outside which it cannot reach a minimum, so that a search reads only an index range.
 
 export const MIN_MATCH_SCORE = 60;
+export const MAX_SCORE = 100;
 
-const MAX_SCORE = 100;
 const MAX_PACE_PENALTY = 60;
 const MAX_DISTANCE_PENALTY = 25;
 // Half a point rounds up to the minimum score. The rest absorbs floating-point error.
 const ROUNDING_ALLOWANCE = 0.501;
-const THRESHOLD_OFFSETS = [1, 5, 18, 40];
-
-/** The minimum scores to search with in turn, from just under `maxScore` down to `minScore`. */
-export function listScoreThresholds({ minScore, maxScore = MAX_SCORE }) {
-  const thresholds = THRESHOLD_OFFSETS.map(offset => maxScore - offset);
-  return [...thresholds.filter(threshold => threshold > minScore), minScore];
-}
 
 /** The ranges of a ride's mid pace and distance in which this rider can score `minScore`. */
 export function computeRideRanges({ ftpProxySpeedKmh, typicalDistanceKm }, minScore) {

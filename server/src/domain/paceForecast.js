@@ -42,25 +42,32 @@ export function prepareHistory({ activities, now }) {
   const latestActivities = activities
     .toSorted((first, second) => second.startedAt - first.startedAt)
     .slice(0, FORECAST_ACTIVITY_COUNT);
+  const nowMs = now.getTime();
+  const agesDays = latestActivities.map(({ startedAt }) => computeAgeDays(startedAt, nowMs));
+  const terrainFactors = latestActivities.map(computeTerrainFactor);
+  // Columns of numbers, because an object for each activity doubles the time of a forecast.
   return {
-    daysSinceLastActivity: computeAgeDays(latestActivities[0].startedAt, now),
-    samples: latestActivities.map(activity => ({
-      terrainFactor: computeTerrainFactor(activity),
-      logDistance: Math.log(activity.distanceKm),
-      logFlatSpeed: Math.log(computeFlatSpeedKmh(activity)),
-      recencyWeight: 1 / (1 + computeAgeDays(activity.startedAt, now) / HALF_WEIGHT_AGE_DAYS),
-    })),
+    activityCount: latestActivities.length,
+    daysSinceLastActivity: agesDays[0],
+    terrainFactors,
+    logDistances: latestActivities.map(({ distanceKm }) => Math.log(distanceKm)),
+    logFlatSpeeds: latestActivities.map(
+      ({ distanceKm, movingTimeS }, index) =>
+        Math.log(computeSpeedKmh(distanceKm, movingTimeS)) + terrainFactors[index],
+    ),
+    recencyWeights: agesDays.map(ageDays => 1 / (1 + ageDays / HALF_WEIGHT_AGE_DAYS)),
   };
 }
 
 /** @returns {Forecast} */
-export function forecastFromHistory({ samples, daysSinceLastActivity }, route) {
+export function forecastFromHistory(history, route) {
+  const { terrainFactors, logFlatSpeeds, daysSinceLastActivity } = history;
   const terrainFactor = hasKnownClimbing(route)
     ? computeTerrainFactor(route)
-    : median(samples, sample => sample.terrainFactor);
-  const weightedSamples = weighSamples(samples, terrainFactor, Math.log(route.distanceKm));
-  const meanLogSpeed = computeRobustMeanLogSpeed(weightedSamples);
-  const meanDeviation = computeMeanDeviation(weightedSamples, meanLogSpeed);
+    : median(terrainFactors);
+  const weights = computeWeights(history, terrainFactor, Math.log(route.distanceKm));
+  const meanLogSpeed = computeRobustMeanLogSpeed(logFlatSpeeds, weights);
+  const meanDeviation = computeMeanDeviation(logFlatSpeeds, weights, meanLogSpeed);
   const detrainingLoss =
     MAX_DETRAINING_LOSS * Math.min(1, daysSinceLastActivity / MAX_DETRAINING_DAYS);
   const speedKmh = Math.exp(meanLogSpeed - terrainFactor) * (1 - detrainingLoss);
@@ -91,48 +98,55 @@ function computeTerrainFactor({ distanceKm, elevationGainM }) {
   return Math.log1p((FLAT_KM_PER_CLIMBED_M * elevationGainM) / distanceKm);
 }
 
-function weighSamples(samples, terrainFactor, logDistance) {
-  return samples.map(sample => ({
-    logFlatSpeed: sample.logFlatSpeed,
-    weight:
-      sample.recencyWeight *
+function computeWeights(
+  { recencyWeights, terrainFactors, logDistances },
+  terrainFactor,
+  logDistance,
+) {
+  return recencyWeights.map(
+    (recencyWeight, index) =>
+      recencyWeight *
       Math.exp(
-        -TERRAIN_WEIGHT_DECAY * Math.abs(sample.terrainFactor - terrainFactor) -
-          DISTANCE_WEIGHT_DECAY * Math.abs(sample.logDistance - logDistance),
+        -TERRAIN_WEIGHT_DECAY * Math.abs(terrainFactors[index] - terrainFactor) -
+          DISTANCE_WEIGHT_DECAY * Math.abs(logDistances[index] - logDistance),
       ),
-  }));
+  );
 }
 
-function computeRobustMeanLogSpeed(samples) {
-  let meanLogSpeed = computeMeanLogSpeed(samples, sample => sample.weight);
+function computeRobustMeanLogSpeed(logFlatSpeeds, weights) {
+  let meanLogSpeed = computeMeanLogSpeed(logFlatSpeeds, weights);
   for (let passIndex = 0; passIndex < OUTLIER_PASS_COUNT; passIndex += 1) {
-    const previousMean = meanLogSpeed;
     meanLogSpeed = computeMeanLogSpeed(
-      samples,
-      ({ weight, logFlatSpeed }) =>
-        weight / (1 + ((logFlatSpeed - previousMean) / OUTLIER_LOG_SCALE) ** 2),
+      logFlatSpeeds,
+      reduceOutlierWeights(logFlatSpeeds, weights, meanLogSpeed),
     );
   }
   return meanLogSpeed;
 }
 
-function computeMeanLogSpeed(samples, getWeight) {
+function reduceOutlierWeights(logFlatSpeeds, weights, meanLogSpeed) {
+  return logFlatSpeeds.map((logFlatSpeed, index) => {
+    const deviation = (logFlatSpeed - meanLogSpeed) / OUTLIER_LOG_SCALE;
+    return weights[index] / (1 + deviation * deviation);
+  });
+}
+
+function computeMeanLogSpeed(logFlatSpeeds, weights) {
   let weightedSum = 0;
   let weightSum = 0;
-  for (const sample of samples) {
-    const weight = getWeight(sample);
-    weightedSum += weight * sample.logFlatSpeed;
-    weightSum += weight;
+  for (let index = 0; index < logFlatSpeeds.length; index += 1) {
+    weightedSum += weights[index] * logFlatSpeeds[index];
+    weightSum += weights[index];
   }
   return weightedSum / weightSum;
 }
 
-function computeMeanDeviation(samples, meanLogSpeed) {
+function computeMeanDeviation(logFlatSpeeds, weights, meanLogSpeed) {
   let deviationSum = PRIOR_DEVIATION_SUM;
   let weightSum = PRIOR_WEIGHT;
-  for (const { weight, logFlatSpeed } of samples) {
-    deviationSum += weight * Math.abs(logFlatSpeed - meanLogSpeed);
-    weightSum += weight;
+  for (let index = 0; index < logFlatSpeeds.length; index += 1) {
+    deviationSum += weights[index] * Math.abs(logFlatSpeeds[index] - meanLogSpeed);
+    weightSum += weights[index];
   }
   return deviationSum / weightSum;
 }

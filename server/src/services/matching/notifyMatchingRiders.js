@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { listScoreThresholds, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
+import { MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
 import { isForecastInBand } from '../../domain/rideFit.js';
 import { getJoinRefusalCode } from '../../domain/rideStatus.js';
 import { MS_PER_DAY } from '../../domain/units.js';
@@ -10,7 +10,7 @@ import {
 import { findRide, lockRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
 import { loadPaceEstimators } from '../activities/paceEstimators.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
-import { widenUntilFull } from './widenUntilFull.js';
+import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
 const MAX_NOTIFIED_RIDER_COUNT = 200;
 const MAX_DAILY_NOTIFICATION_COUNT = 3;
@@ -61,8 +61,9 @@ async function* generateCandidateBatches(database, { ride, now }) {
   let cursor;
   for (const pass of SEARCH_PASSES) {
     const search = { ...pass, ride, cursor, quota: buildQuota(now) };
-    const riders = await widenUntilFull({
-      steps: listScoreThresholds({ minScore: MIN_MATCH_SCORE, maxScore: cursor?.fitScore }),
+    const riders = await lowerScoreUntilFull({
+      minScore: MIN_MATCH_SCORE,
+      maxScore: cursor?.fitScore,
       rowCount: pass.rowCount,
       listRows: minScore => listNotifiableRiders(database, { ...search, minScore }),
     });

@@ -1,8 +1,8 @@
 import { pick } from 'es-toolkit';
-import { listScoreThresholds } from '../../domain/fitBounds.js';
 import { buildPage } from '../../domain/page.js';
 import { isForecastInBand } from '../../domain/rideFit.js';
 import { listUpcomingRides } from '../../repositories/rideSearchRepository.js';
+import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 import { widenUntilFull } from './widenUntilFull.js';
 
 const RADIUS_STEPS_KM = [3, 12, 50, 200];
@@ -10,18 +10,22 @@ const FIRST_BATCH_FACTOR = 5;
 const BATCH_GROWTH_FACTOR = 4;
 const MAX_FORECAST_RIDE_COUNT = 5000;
 
-/** For each order, the narrowing filters to try in turn. The last one excludes nothing. */
-const STEP_BUILDERS = {
-  date: () => [{}],
-  fit: ({ filters, cursor }) =>
-    listScoreThresholds({
+/** For each order, how to call `listRows(narrowingFilters)` until the result is full. */
+const SEARCH_STRATEGIES = {
+  date: (_search, listRows) => listRows({}),
+  fit: ({ filters, cursor, rowCount }, listRows) =>
+    lowerScoreUntilFull({
       minScore: filters.minScore ?? 0,
       maxScore: cursor && Math.round(-cursor.sortValue),
-    }).map(minScore => ({ minScore })),
-  nearest: ({ cursor }) => [
-    ...RADIUS_STEPS_KM.map(stepKm => ({ nearRadiusKm: (cursor?.sortValue ?? 0) + stepKm })),
-    {},
-  ],
+      rowCount,
+      listRows: minScore => listRows({ minScore }),
+    }),
+  nearest: ({ cursor, rowCount }, listRows) =>
+    widenUntilFull({
+      steps: [...RADIUS_STEPS_KM.map(stepKm => (cursor?.sortValue ?? 0) + stepKm), null],
+      rowCount,
+      listRows: nearRadiusKm => listRows({ nearRadiusKm }),
+    }),
 };
 
 /**
@@ -30,12 +34,9 @@ const STEP_BUILDERS = {
  * @param {import('../../repositories/rideSearchRepository.js').RideSearch} search
  */
 export function searchRides(database, search) {
-  return widenUntilFull({
-    steps: STEP_BUILDERS[search.sort](search),
-    rowCount: search.rowCount,
-    listRows: step =>
-      listUpcomingRides(database, { ...search, filters: { ...search.filters, ...step } }),
-  });
+  return SEARCH_STRATEGIES[search.sort](search, narrowingFilters =>
+    listUpcomingRides(database, { ...search, filters: { ...search.filters, ...narrowingFilters } }),
+  );
 }
 
 /** As `searchRides`, keeping those of its first 5,000 rides whose band holds the forecast. */
