@@ -61,8 +61,8 @@ export function createDatabase({ databaseUrl, logger, timeoutMs }) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
-    // Compiling a plan takes longer than any query of a request runs.
-    options: '-c jit=off',
+    // Compiling a plan, or starting parallel workers, takes longer than a request's query runs.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types,
   });
 

@@ -8,19 +8,17 @@ import { buildRiderNamePredicate } from './riderNameSearch.js';
 // Two letters can match a fifth of all riders, so only the first matches found are ranked.
 const MAX_RANKED_NAME_COUNT = 500;
 
+// As a subquery, the pace range is read only for the rows that remain after a limit.
 const CANDIDATE_COLUMNS = sql`
   profiles.id AS user_id, profiles.display_name, profiles.country_code, profiles.area,
-  ${PUBLIC_PACE_RANGE} AS pace_range
+  (SELECT ${PUBLIC_PACE_RANGE} FROM fitness_profiles WHERE owner_id = profiles.id) AS pace_range
 `;
 
-function selectReachableRiders({ ride, excludedIds, name }) {
+function buildInvitablePredicate({ ride, excludedIds, name }) {
   return sql`
-    SELECT ${CANDIDATE_COLUMNS}
-    FROM profiles
-    LEFT JOIN fitness_profiles ON fitness_profiles.owner_id = profiles.id
-    WHERE ${buildReachableProfilePredicate(ride.organiserId)}
-      AND profiles.id <> ALL(${[ride.organiserId, ...excludedIds]})
-      ${name ? sql`AND ${buildRiderNamePredicate(name)}` : empty}
+    ${buildReachableProfilePredicate(ride.organiserId)}
+    AND profiles.id <> ALL(${[ride.organiserId, ...excludedIds]})
+    ${name ? sql`AND ${buildRiderNamePredicate(name)}` : empty}
   `;
 }
 
@@ -31,7 +29,9 @@ function buildDiscoverableStrangerPredicate(userId) {
 /** The organiser's friends, narrowed by `search.name` unless it is empty. */
 export function listFriendCandidates(database, search) {
   return database.queryRows(sql`
-    ${selectReachableRiders(search)}
+    SELECT ${CANDIDATE_COLUMNS}
+    FROM profiles
+    WHERE ${buildInvitablePredicate(search)}
       AND ${buildFriendsPredicate(search.ride.organiserId, sql`profiles.id`)}
     ORDER BY profiles.display_name, profiles.id
     LIMIT ${search.rowCount}
@@ -41,12 +41,14 @@ export function listFriendCandidates(database, search) {
 /** Other riders whose name contains `search.name`. A shorter name is a closer match. */
 export function listNamedCandidates(database, search) {
   return database.queryRows(sql`
-    SELECT user_id, display_name, country_code, area, pace_range
+    SELECT ${CANDIDATE_COLUMNS}
     FROM (
-      ${selectReachableRiders(search)}
+      SELECT id, display_name, country_code, area
+      FROM profiles
+      WHERE ${buildInvitablePredicate(search)}
         AND ${buildDiscoverableStrangerPredicate(search.ride.organiserId)}
       LIMIT ${MAX_RANKED_NAME_COUNT}
-    ) AS matches
+    ) AS profiles
     ORDER BY length(display_name), user_id
     LIMIT ${search.rowCount}
   `);

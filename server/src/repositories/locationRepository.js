@@ -133,10 +133,9 @@ export function searchLocationRows(
           ELSE 55
         END + 50 * importance - ${buildDistancePenalty(position)} AS score
       FROM locations
-      WHERE (
-          (search_bigrams @> ${computeBigrams(substring)} AND ${containsQuery})
-          OR search_names && ${phrases}
-        )
+      -- The indexes alone decide the first condition, so no row's bigrams are compared again.
+      WHERE (search_bigrams @> ${computeBigrams(substring)} OR search_names && ${phrases})
+        AND (${containsQuery} OR search_names && ${phrases})
         AND (${kind}::text IS NULL OR kind = ${kind})
         AND (${countryCode}::text IS NULL OR country_code = ${countryCode})
       ORDER BY missing_length, score DESC, id

@@ -1,15 +1,15 @@
 import sql, { empty } from 'sql-template-tag';
 import { RIDE_DURATION_MS } from '../domain/rideStatus.js';
-import { buildRideVisiblePredicate } from './rideVisibility.js';
+import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
 function buildSectionPredicate(section, now) {
   const isOver = sql`(
     rides.cancelled_at IS NOT NULL OR rides.start_at <= ${new Date(now - RIDE_DURATION_MS)}
   )`;
   return {
-    upcoming: sql`viewer.state = 'joined' AND NOT ${isOver}`,
-    invited: sql`viewer.state = 'invited' AND NOT ${isOver} AND rides.start_at > ${now}`,
-    past: sql`viewer.state = 'joined' AND ${isOver}`,
+    upcoming: sql`NOT ${isOver}`,
+    invited: sql`NOT ${isOver} AND rides.start_at > ${now}`,
+    past: isOver,
   }[section];
 }
 
@@ -21,9 +21,8 @@ export function listMyRideKeys(database, { userId, section, cursor, rowCount, no
     : empty;
   return database.queryRows(sql`
     SELECT rides.id, rides.start_at
-    FROM ride_participants AS viewer
-    JOIN rides ON rides.id = viewer.ride_id
-    WHERE viewer.user_id = ${userId}
+    FROM rides
+    WHERE ${buildParticipationPredicate(userId, section === 'invited' ? 'invited' : 'joined')}
       AND ${buildSectionPredicate(section, now)}
       AND ${buildRideVisiblePredicate(userId)}
       ${cursorPredicate}

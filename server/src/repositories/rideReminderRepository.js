@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
-import { buildJoinedPredicate } from './chatRepository.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
-import { buildRideVisiblePredicate } from './rideVisibility.js';
+import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
 export function listRidesToRemind(database, { userId, now, rowCount }) {
   return database.queryRows(sql`
@@ -9,7 +8,7 @@ export function listRidesToRemind(database, { userId, now, rowCount }) {
     FROM rides
     WHERE start_at > ${now}
       AND cancelled_at IS NULL
-      AND ${buildJoinedPredicate(userId)}
+      AND ${buildParticipationPredicate(userId, 'joined')}
       AND ${buildRideVisiblePredicate(userId)}
       AND ${buildCategoryEnabledPredicate(userId, 'rideReminders')}
     ORDER BY start_at

@@ -18,3 +18,13 @@ export function buildRideVisiblePredicate(userId) {
     )
   )`;
 }
+
+/**
+ * True for a row of `rides` in which the rider has `state`. Written as a join beside the visibility
+ * predicate, it makes PostgreSQL scan every ride for a rider who has a few hundred.
+ */
+export function buildParticipationPredicate(userId, state) {
+  return sql`rides.id = ANY(ARRAY(
+    SELECT ride_id FROM ride_participants WHERE user_id = ${userId} AND state = ${state}
+  ))`;
+}

@@ -2,7 +2,7 @@ import sql, { empty } from 'sql-template-tag';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
 import { buildPairPredicate } from './friendshipRepository.js';
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
-import { buildRideVisiblePredicate } from './rideVisibility.js';
+import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
 /**
  * Adds to each row of `subquery` what `userId` may see of the rider in its `user_id` column.
@@ -76,11 +76,11 @@ export function listCommonRides(database, { userId, riderId, rowCount }) {
     SELECT common_rides.id, title, start_at, time_zone, total_count, routes.thumbnail_polyline
     FROM (
       SELECT rides.id, title, start_at, time_zone, route_id, count(*) OVER () AS total_count
-      FROM ride_participants AS viewer
-      JOIN ride_participants AS other ON other.ride_id = viewer.ride_id
-      JOIN rides ON rides.id = viewer.ride_id
-      WHERE viewer.user_id = ${userId} AND viewer.state = 'joined'
-        AND other.user_id = ${riderId} AND other.state = 'joined'
+      FROM rides
+      WHERE ${buildParticipationPredicate(userId, 'joined')}
+        AND rides.id IN (
+          SELECT ride_id FROM ride_participants WHERE user_id = ${riderId} AND state = 'joined'
+        )
         AND rides.cancelled_at IS NULL
         AND ${buildRideVisiblePredicate(userId)}
       ORDER BY start_at DESC, rides.id
