@@ -41,7 +41,7 @@ test('a new account signs in, onboards, imports a ride and joins its best match'
   await chooseFiles(page, [createRideFile('morning.gpx')]);
   await getButton(page, 'Done').click();
 
-  await getButton(page, 'Show my rides').click();
+  await getButton(page, 'See rides for you').click();
 
   const scoreRings = page.getByRole('img', { name: /^Fit score/ });
   await expect(scoreRings.nth(2)).toBeAttached();

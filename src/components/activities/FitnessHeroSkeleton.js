@@ -1,11 +1,20 @@
-import { radii } from '../../theme/dimensions';
+import { HeroCard } from '../HeroCard';
+import { Row } from '../Row';
 import { Skeleton } from '../states/Skeleton';
 import { SkeletonGroup } from '../states/SkeletonGroup';
 
 export function FitnessHeroSkeleton() {
   return (
-    <SkeletonGroup>
-      <Skeleton height={224} radius={radii.hero} />
-    </SkeletonGroup>
+    <HeroCard>
+      <SkeletonGroup>
+        <Skeleton width={100} height={60} />
+        <Row justify="space-between">
+          <Skeleton width={72} height={52} />
+          <Skeleton width={72} height={52} />
+          <Skeleton width={72} height={52} />
+        </Row>
+        <Skeleton height={44} />
+      </SkeletonGroup>
+    </HeroCard>
   );
 }

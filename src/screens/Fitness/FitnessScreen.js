@@ -4,17 +4,16 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
-import { FitnessHeroSkeleton } from '../../components/activities/FitnessHeroSkeleton';
 import { HeroCard } from '../../components/HeroCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { CardSkeleton } from '../../components/states/CardSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
 import { useGetFitnessProfileQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
+import { FitnessSkeleton } from './FitnessSkeleton';
 import { HabitsCard } from './HabitsCard';
 import { PaceTrendCard } from './PaceTrendCard';
 import { WeeklyDistanceCard } from './WeeklyDistanceCard';
@@ -54,6 +53,8 @@ function FitnessContent({ profile, onOpenActivities }) {
           title={t('fitness.publicRange')}
           value={formatPaceBand(paceRange.minKmh, paceRange.maxKmh)}
         />
+      </RowGroup>
+      <RowGroup>
         <ListRow
           icon={List}
           title={t('list.title')}
@@ -69,18 +70,11 @@ export function FitnessScreen({ navigation }) {
   const { t } = useTranslation('activities');
   const query = useGetFitnessProfileQuery();
 
-  const skeleton = (
-    <>
-      <FitnessHeroSkeleton />
-      <CardSkeleton />
-    </>
-  );
-
   return (
     <StackScreen title={t('fitness.title')} onRefresh={query.refetch}>
       <QueryContent
         query={query}
-        skeleton={skeleton}
+        skeleton={<FitnessSkeleton />}
         isEmpty={profile => profile.ftpProxySpeedKmh === null}
         empty={
           <AddRidesEmptyState title={t('fitness.emptyTitle')} message={t('fitness.emptyMessage')} />
