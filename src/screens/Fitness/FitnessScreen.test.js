@@ -32,7 +32,7 @@ it('tells a rider back from a break that their pace was eased, and why', async (
 
   expect(
     await screen.findByText(
-      /no rides in the last 28 days, so we match you at 17.0.* instead of 20.0/,
+      /haven't ridden for 28 days, so we match you at 17.0.* instead of 20.0/,
     ),
   ).toBeOnTheScreen();
 });
