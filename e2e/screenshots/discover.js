@@ -1,4 +1,4 @@
-import { inviteToLongNamedRide } from '../support/longNames';
+import { inviteToLongNamedRide } from '../support/longestTexts';
 
 const CAMERA_ANIMATION_MS = 1500;
 

@@ -1,4 +1,4 @@
-import { inviteToLongNamedRide } from '../support/longNames';
+import { inviteToLongNamedRide } from '../support/longestTexts';
 import { addMatchingActivity } from '../support/rides';
 
 function createActiveLogin(settings, activityFields) {

@@ -1,4 +1,4 @@
-import { inviteToLongNamedRide } from '../support/longNames';
+import { inviteToLongNamedRide } from '../support/longestTexts';
 import { findRideParams } from '../support/rides';
 
 function openRide(title, screen = 'RideDetail') {

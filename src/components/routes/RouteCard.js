@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Card } from '../Card';
 import { Column } from '../Column';
+import { FactLine } from '../FactLine';
 import { Icon } from '../Icon';
 import { RouteThumbnail } from '../RouteThumbnail';
 import { Row } from '../Row';
@@ -19,27 +19,27 @@ export function RouteCard({ route, trailing, children, ...cardProps }) {
   const { formatDistance, formatDuration, formatElevation } = useFormatters();
 
   const { expectedPace, elevationGainM, distanceFromRiderKm } = route;
-  const caption = joinFacts([
+  const captionFacts = [
     route.regionLabel,
     Number.isFinite(distanceFromRiderKm)
       ? t('distanceAway', { distance: formatDistance(distanceFromRiderKm, 0) })
       : t(`difficultyLevels.${route.difficulty}`),
-  ]);
-  const totals = joinFacts([
+  ];
+  const totals = [
     formatDistance(route.distanceKm, route.distanceKm < 20 ? 1 : 0),
     expectedPace
       ? t('timeForYou', { duration: formatDuration(roundExpectedTimeS(expectedPace)) })
       : elevationGainM !== null && t('climbing', { elevation: formatElevation(elevationGainM) }),
-  ]);
+  ];
 
   return (
     <Card {...cardProps}>
       <Row gap="md">
         <RouteThumbnail polyline={route.thumbnailPolyline} isDashed={route.hasStraightLines} />
         <Column gap="xs" isFlexible>
-          <Text variant="caption">{caption}</Text>
+          <FactLine variant="caption" facts={captionFacts} />
           <Text variant="cardTitle">{route.name}</Text>
-          <Text variant="secondary">{totals}</Text>
+          <FactLine variant="secondary" facts={totals} />
           {children}
         </Column>
         {trailing ?? <Icon icon={ChevronRight} size={18} color="textSecondary" />}

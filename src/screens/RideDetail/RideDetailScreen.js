@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RideMap } from '../../components/rides/RideMap';
+import { DetailMap } from '../../components/map/DetailMap';
 import { RideOverview } from '../../components/rides/RideOverview';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
@@ -10,10 +8,7 @@ import { DetailSkeleton } from '../../components/states/DetailSkeleton';
 import { EmptyState } from '../../components/states/EmptyState';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
-import { Touchable } from '../../components/Touchable';
 import { useRideDetail } from '../../data/rides/useRideDetail';
-import { useIsOffline } from '../../data/useIsOffline';
-import { radii, spacing } from '../../theme/dimensions';
 import { MissingDetail } from './MissingDetail';
 import { OrganiserCard } from './OrganiserCard';
 import { RideActionMenu } from './RideActionMenu';
@@ -21,38 +16,18 @@ import { RideFooter } from './RideFooter';
 import { RideStateNotice } from './RideStateNotice';
 import { ShareRideButton } from './ShareRideButton';
 
-// The side padding keeps the route clear of the header's buttons.
-const MAP_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl };
 // The answer to a link whose ride id is malformed.
 const INVALID_REQUEST_STATUS = 422;
 
 function LoadedRide({ ride, query }) {
-  const { t } = useTranslation('routes');
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
 
   const meetingPoint = { lat: ride.meetLat, lon: ride.meetLon };
 
-  const map = (
-    <Touchable
-      aria-label={t('detail.openMap')}
-      disabled={isOffline}
-      onPress={() => navigation.navigate('RouteFullMap', { routeId: ride.routeId, meetingPoint })}
-      style={styles.map}
-    >
-      <RideMap
-        ride={ride}
-        padding={{ ...MAP_PADDING, top: insets.top + spacing.lg }}
-        attributionInset={radii.sheet}
-        style={styles.map}
-      />
-    </Touchable>
-  );
   return (
     <MapDetailScreen
       title={ride.title}
-      map={map}
+      map={<DetailMap routeId={ride.routeId} line={ride.route} meetingPoint={meetingPoint} />}
       actions={<ShareRideButton ride={ride} />}
       footer={<RideFooter ride={ride} />}
       updatedAt={query.updatedAt}
@@ -98,7 +73,3 @@ export function RideDetailScreen({ navigation, route: { params } }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-});

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { RouteMap } from '../../components/map/RouteMap';
+import { DetailMap } from '../../components/map/DetailMap';
 import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
 import { ExpectedPaceCard } from '../../components/routes/ExpectedPaceCard';
 import { RouteLineNotice } from '../../components/routes/RouteLineNotice';
@@ -17,7 +14,6 @@ import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
 import { api, useGetRouteQuery } from '../../data/api';
 import { useFileExport } from '../../data/useFileExport';
-import { radii, sizes, spacing } from '../../theme/dimensions';
 import { OwnRouteActions } from './OwnRouteActions';
 import { RouteFacts } from './RouteFacts';
 import { RouteGuide } from './RouteGuide';
@@ -26,34 +22,17 @@ import { UpcomingRides } from './UpcomingRides';
 function LoadedRoute({ route, query }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { exportFile, isExporting } = useFileExport(api.endpoints.exportRouteGpx);
 
   const routeId = route.id;
-  const map = (
-    <RouteMap
-      polyline={route.polyline}
-      straightRanges={route.straightRanges}
-      markers={buildHighlightMarkers(route)}
-      padding={{ top: insets.top + sizes.touchTarget, bottom: radii.sheet + spacing.xl }}
-      attributionInset={radii.sheet}
-      style={styles.map}
-    />
-  );
+  const map = <DetailMap routeId={routeId} line={route} markers={buildHighlightMarkers(route)} />;
   const actions = (
-    <>
-      <IconButton
-        icon={Maximize2}
-        label={t('detail.openMap')}
-        onPress={() => navigation.navigate('RouteFullMap', { routeId })}
-      />
-      <IconButton
-        icon={Share}
-        label={t('detail.exportGpx')}
-        isBusy={isExporting}
-        onPress={() => exportFile({ id: routeId })}
-      />
-    </>
+    <IconButton
+      icon={Share}
+      label={t('detail.exportGpx')}
+      isBusy={isExporting}
+      onPress={() => exportFile({ id: routeId })}
+    />
   );
   const footer = (
     <Button
@@ -93,7 +72,3 @@ export function RouteDetailScreen({ route: { params } }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-});

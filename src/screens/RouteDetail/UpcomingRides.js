@@ -14,12 +14,14 @@ import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 const PAGE_SIZE = 3;
 
 function UpcomingRideRow({ ride }) {
   const navigation = useNavigation();
   const { formatDateTime, formatPaceBand } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
 
   const startTime = formatDateTime(ride.startAt, ride.timeZone);
 
@@ -28,6 +30,7 @@ function UpcomingRideRow({ ride }) {
       leading={ride.fitScore !== null && <ScoreRing score={ride.fitScore} />}
       title={ride.title}
       subtitle={joinFacts([startTime, formatPaceBand(ride.paceMinKmh, ride.paceMaxKmh)])}
+      hasChevron={!isCompactWidth}
       onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
     />
   );
