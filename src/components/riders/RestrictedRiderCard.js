@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import { spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
@@ -14,6 +17,7 @@ import { ConfirmWriteSheet } from '../sheets/ConfirmWriteSheet';
 export function RestrictedRiderCard({ rider, restrictedAt, liftEndpoint, textKey }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const { userId, displayName: name } = rider;
@@ -35,8 +39,9 @@ export function RestrictedRiderCard({ rider, restrictedAt, liftEndpoint, textKey
           leading={<Avatar name={name} userId={userId} />}
           title={name}
           subtitle={getText('since')}
-          trailing={liftButton}
+          trailing={!isCompactWidth && liftButton}
         />
+        {isCompactWidth && <View style={styles.footer}>{liftButton}</View>}
       </RowGroup>
       {isConfirming && (
         <ConfirmWriteSheet
@@ -52,3 +57,7 @@ export function RestrictedRiderCard({ rider, restrictedAt, liftEndpoint, textKey
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

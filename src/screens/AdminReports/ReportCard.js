@@ -40,12 +40,14 @@ export function ReportCard({ report }) {
         </Column>
       </Row>
       <View style={styles.content}>
-        <Text variant="caption">
-          {joinFacts([
-            report.authorName,
-            t('queue.authorReportCount', { count: report.authorReportCount }),
-          ])}
-        </Text>
+        <Row gap="xs" justify="space-between" style={styles.wrappingRow}>
+          <Text variant="label" style={styles.authorName}>
+            {report.authorName}
+          </Text>
+          <Text variant="caption" color={report.authorReportCount > 1 ? 'danger' : undefined}>
+            {t('queue.authorReportCount', { count: report.authorReportCount })}
+          </Text>
+        </Row>
         <Text selectable>{report.content}</Text>
       </View>
       <Column gap="none">
@@ -55,7 +57,7 @@ export function ReportCard({ report }) {
         {Boolean(report.comment) && <Text>{report.comment}</Text>}
       </Column>
       {resolution ? (
-        <Row style={styles.resolution}>
+        <Row style={styles.wrappingRow}>
           <StatusPill
             label={t(`decisions.${resolution}.done`, { context: subjectType })}
             tone={RESOLUTION_TONES[resolution]}
@@ -78,5 +80,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.background,
   },
-  resolution: { flexWrap: 'wrap' },
+  wrappingRow: { flexWrap: 'wrap' },
+  authorName: { flexShrink: 1 },
 }));

@@ -29,9 +29,7 @@ export function NotificationCard({ notification, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <HexagonBadge icon={CATEGORY_ICONS[category] ?? Bell} tone={tone} size={44} />
       <Column gap="none" isFlexible>
-        <Text weight={readAt ? 'semiBold' : 'bold'} numberOfLines={3}>
-          {title}
-        </Text>
+        <Text weight={readAt ? 'semiBold' : 'bold'}>{title}</Text>
         <Text variant="secondary" numberOfLines={category === 'chat' ? 2 : undefined}>
           {body}
         </Text>
