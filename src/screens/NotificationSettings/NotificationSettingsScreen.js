@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { Text } from '../../components/Text';
 import { useGetNotificationSettingsQuery } from '../../data/api';
+import { useIsOffline } from '../../data/useIsOffline';
 import { CategorySwitch } from './CategorySwitch';
 import { PermissionNotice } from './PermissionNotice';
 
@@ -16,6 +18,7 @@ const CATEGORY_GROUPS = {
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
+  const isOffline = useIsOffline();
   const query = useGetNotificationSettingsQuery();
 
   return (
@@ -23,7 +26,7 @@ export function NotificationSettingsScreen() {
       <QueryContent query={query} skeleton={<RowSkeleton count={9} />}>
         {settings => (
           <>
-            <PermissionNotice />
+            {isOffline ? <Notice message={t('account:settings.offline')} /> : <PermissionNotice />}
             {Object.entries(CATEGORY_GROUPS).map(([groupName, categories]) => (
               <RowGroup key={groupName} title={t(`settings.groups.${groupName}`)}>
                 {categories.map(category => (
