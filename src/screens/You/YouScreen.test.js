@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
+import { REFUSED_QUEUE_ENTRY } from '../../../test/factories/activities';
 import { renderScreen } from '../../../test/renderScreen';
 import { YouScreen } from './YouScreen';
 
@@ -40,4 +41,10 @@ it('counts the open reports on the Admin row', async () => {
   await renderScreen(YouScreen, { profile: { role: 'curator' } });
 
   expect(await screen.findByRole('button', { name: 'Admin, 3 new' })).toBeOnTheScreen();
+});
+
+it('counts the refused queue entries on the Activities row', async () => {
+  await renderScreen(YouScreen, { accountValues: { queuedActivities: [REFUSED_QUEUE_ENTRY] } });
+
+  expect(screen.getByLabelText('Activities, 1 new')).toBeOnTheScreen();
 });
