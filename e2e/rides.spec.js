@@ -17,6 +17,7 @@ function publishImminentRide(organiser, fields) {
 
 async function expectOfflineRide(page, ride) {
   await expect(page.getByRole('heading', { name: ride.title })).toBeVisible();
+  await expect(page.getByTestId('offline-banner').last()).toContainText('updated');
   await expect(page.getByTestId('route-line').last().locator('path').first()).toHaveAttribute(
     'd',
     /L/,

@@ -2,6 +2,7 @@ import { api, useGetActivityQuery } from './api';
 import { isUnanswered } from './sendRequest';
 import { useIsOffline } from './useIsOffline';
 import { usePagedQuery } from './usePagedQuery';
+import { useSavedResponse } from './useSavedResponse';
 
 // The first page is what stays readable offline.
 const LIST_ARGS = { limit: 100 };
@@ -13,15 +14,16 @@ export function useActivityList() {
 /** Offline, an activity that was never opened is shown from its row in the list. */
 export function useActivityDetail(id) {
   const query = useGetActivityQuery({ id });
-  const { currentData: firstPage } = api.endpoints.listActivities.useQueryState(LIST_ARGS);
+  const savedList = useSavedResponse(api.endpoints.listActivities, LIST_ARGS);
   const isUnreachable = useIsOffline() || isUnanswered(query.error);
 
-  const summary = firstPage?.items.find(activity => activity.id === id);
+  const summary = savedList?.data.items.find(activity => activity.id === id);
   if (query.currentData || !summary || !isUnreachable) {
     return query;
   }
   return {
     ...query,
+    updatedAt: savedList.updatedAt,
     currentData: { ...summary, trackPolyline: summary.thumbnailPolyline, elevationProfile: null },
   };
 }

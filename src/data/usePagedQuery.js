@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { api } from './api';
 import { OPERATIONS } from './generated/operations';
 import { useRefetch } from './useRefetch';
-import { useSavedAt } from './useSavedAt';
+import { useSavedResponse } from './useSavedResponse';
 
 /** Goes through the list's own endpoint, so that its first page is saved for offline use. */
 async function fetchPage({ queryArg: { operationId, args }, pageParam }, { dispatch }) {
@@ -39,7 +39,7 @@ export function usePagedQuery(endpoint, args = {}, { skip = false } = {}) {
   const query = useListPagesInfiniteQuery({ operationId: endpoint.name, args }, { skip });
   const { currentData: cachedFirstPage } = endpoint.useQueryState(args, { skip });
   const refetch = useRefetch(query);
-  const savedAt = useSavedAt(endpoint, args);
+  const savedAt = useSavedResponse(endpoint, args)?.updatedAt;
 
   const pages = query.currentData?.pages;
   const firstPage = pages?.[0] ?? cachedFirstPage;

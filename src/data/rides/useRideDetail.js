@@ -1,19 +1,28 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { api, useGetRideQuery } from '../api';
 
 const LIST_OPERATION_IDS = ['listMyRides', 'listRecommendations', 'listRides'];
 
 /** The offline cache holds only first pages; later ones are in memory. */
-function selectListedRides(state) {
+function selectListPages(state) {
   const savedPages = state.offlineCache.responses
     .filter(({ endpointName }) => LIST_OPERATION_IDS.includes(endpointName))
-    .map(response => response.data);
+    .map(({ data, updatedAt }) => ({ items: data.items, updatedAt }));
   const loadedPages = api.util
     .selectCachedArgsForQuery(state, 'listPages')
     .filter(({ operationId }) => LIST_OPERATION_IDS.includes(operationId))
-    .flatMap(args => api.endpoints.listPages.select(args)(state).data?.pages ?? []);
-  return [...savedPages, ...loadedPages].flatMap(page => page.items);
+    .flatMap(args => {
+      const { data, fulfilledTimeStamp } = api.endpoints.listPages.select(args)(state);
+      return data?.pages.map(({ items }) => ({ items, updatedAt: fulfilledTimeStamp })) ?? [];
+    });
+  return [...savedPages, ...loadedPages];
+}
+
+function selectListedRide(state, id) {
+  const isRide = ride => ride.id === id;
+  const page = selectListPages(state).find(({ items }) => items.some(isRide));
+  return { summary: page?.items.find(isRide), updatedAt: page?.updatedAt };
 }
 
 function convertSummaryToDetail(summary) {
@@ -31,10 +40,11 @@ function convertSummaryToDetail(summary) {
  */
 export function useRideDetail(id) {
   const query = useGetRideQuery({ id });
-  const summary = useSelector(state =>
-    query.currentData ? undefined : selectListedRides(state).find(ride => ride.id === id),
+  const { summary, updatedAt } = useSelector(
+    state => (query.currentData ? {} : selectListedRide(state, id)),
+    shallowEqual,
   );
   const summaryDetail = useMemo(() => summary && convertSummaryToDetail(summary), [summary]);
 
-  return { ...query, currentData: query.currentData ?? summaryDetail };
+  return summaryDetail ? { ...query, currentData: summaryDetail, updatedAt } : query;
 }

@@ -8,6 +8,7 @@ import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
 import { api, useGetChallengeQuery } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
+import { useSavedResponse } from '../../data/useSavedResponse';
 import { ChallengeChart } from './ChallengeChart';
 import { ChallengeHero } from './ChallengeHero';
 import { ChallengeRules } from './ChallengeRules';
@@ -18,14 +19,14 @@ export function ChallengeDetailScreen({ route: { params } }) {
   const { t } = useTranslation('challenges');
   const isOffline = useIsOffline();
   const query = useGetChallengeQuery({ id: params.challengeId });
-  const { data: cachedList } = api.endpoints.listChallenges.useQueryState({});
+  const savedList = useSavedResponse(api.endpoints.listChallenges);
 
   const challenge = query.currentData;
 
   if (!challenge || isUnavailable(query.error)) {
-    const summary = cachedList?.items.find(({ id }) => id === params.challengeId);
+    const summary = savedList?.data.items.find(({ id }) => id === params.challengeId);
     return (
-      <StackScreen title={t('detail.title')}>
+      <StackScreen title={t('detail.title')} updatedAt={summary && savedList.updatedAt}>
         {isOffline && summary && <ChallengeCard challenge={summary} isPressable={false} />}
         <QueryContent query={query} skeleton={<DetailSkeleton />} />
       </StackScreen>

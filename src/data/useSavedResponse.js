@@ -2,8 +2,8 @@ import { useSelector } from 'react-redux';
 import { computeCacheKey } from './baseApi';
 import { selectSavedResponse } from './offlineCacheSlice';
 
-/** When the offline cache last received this response, in epoch milliseconds, if it holds it. */
-export function useSavedAt(endpoint, args) {
+/** The offline cache's `{data, updatedAt}` for a read, if any. `updatedAt` is in epoch milliseconds. */
+export function useSavedResponse(endpoint, args) {
   const cacheKey = computeCacheKey({ endpointName: endpoint.name, queryArgs: args });
-  return useSelector(state => selectSavedResponse(state, cacheKey)?.updatedAt);
+  return useSelector(state => selectSavedResponse(state, cacheKey));
 }
