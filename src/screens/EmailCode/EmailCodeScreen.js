@@ -45,14 +45,18 @@ export function EmailCodeScreen({ route }) {
     <HeroScope>
       <StackScreen>
         <Column gap="xl">
-          {!isCompactWidth && <HexagonBadge icon={MailOpen} size={64} />}
-          <Column gap="sm">
-            <Text variant="title" role="heading">
+          <Column gap="sm" align="center">
+            {!isCompactWidth && <HexagonBadge icon={MailOpen} size={64} />}
+            <Text align="center" variant="title" role="heading">
               {t('emailCode.title')}
             </Text>
             <Column gap="none">
-              <Text color="textSecondary">{t('emailCode.message')}</Text>
-              <Text weight="semiBold">{email}</Text>
+              <Text align="center" color="textSecondary">
+                {t('emailCode.message')}
+              </Text>
+              <Text align="center" weight="semiBold">
+                {email}
+              </Text>
             </Column>
           </Column>
           <CodeInput
@@ -65,7 +69,9 @@ export function EmailCodeScreen({ route }) {
         {isLoading ? (
           <Button variant="ghost" label={t('emailCode.checking')} isBusy />
         ) : (
-          <Text variant="secondary">{t('emailCode.hint')}</Text>
+          <Text align="center" variant="secondary">
+            {t('emailCode.hint')}
+          </Text>
         )}
         <ResendCodeButton email={email} onSent={() => changeCode('')} />
       </StackScreen>
