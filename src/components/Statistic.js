@@ -44,5 +44,5 @@ export function Statistic({ label, value, quantity, size = 'small', align, color
 
 const styles = StyleSheet.create({
   // The variant's line height stays, which keeps the labels of a row aligned.
-  unknown: { fontSize: typography.subheading.fontSize, letterSpacing: 0 },
+  unknown: { fontSize: typography.cardTitle.fontSize, letterSpacing: 0 },
 });

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../../theme/useIsCompactWidth';
 
 function getStateName({ audience, isUnavailable }) {
   if (isUnavailable) {
@@ -21,6 +22,7 @@ function getStateName({ audience, isUnavailable }) {
 export function AudienceCard({ audience, isUnavailable, visibility }) {
   const { t } = useTranslation('wizard');
   const { formatNumber } = useFormatters();
+  const countVariant = useIsCompactWidth() ? 'statisticSmall' : 'statisticLarge';
 
   const stateName = getStateName({ audience, isUnavailable });
 
@@ -28,7 +30,7 @@ export function AudienceCard({ audience, isUnavailable, visibility }) {
     <HeroCard isCompact>
       <Row accessible aria-live="polite" gap="md">
         {stateName === 'matches' ? (
-          <Text variant="statisticLarge">
+          <Text variant={countVariant}>
             {t('audience.count', { value: formatNumber(audience.matchCount) })}
           </Text>
         ) : (
