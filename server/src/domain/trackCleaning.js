@@ -1,4 +1,4 @@
-import { median, pairs } from 'd3-array';
+import { bisector, median, pairs } from 'd3-array';
 import { computeDistanceM } from './geometry.js';
 import { computeSpeedKmh, METRES_PER_KM, MS_PER_SECOND } from './units.js';
 
@@ -10,6 +10,8 @@ const GAP_MIN_DURATION_S = 300;
 const GAP_MIN_MEDIAN_MULTIPLE = 20;
 const JUMP_MIN_DISTANCE_M = 200;
 const JUMP_MIN_SPEED_KMH = 120;
+
+const timeBisector = bisector(point => point.timeMs);
 
 export function hasValidCoordinates({ lat, lon }) {
   return (
@@ -68,18 +70,19 @@ function isTimedPoint(point) {
 
 /** Returns a predicate that is false for a point with the time and position of an earlier one. */
 function createRepeatFilter() {
-  const firstPointsByTimeMs = new Map();
-  // Building a text key costs more than all other work on a point, so only a repeated time gets one.
+  // A point that is later than all before it is new. Only the others need a text key, which costs
+  // more than all other work on a point.
+  const ascendingPoints = [];
   const seenKeys = new Set();
   const buildKey = ({ timeMs, lat, lon }) => `${timeMs},${lat},${lon}`;
   return function isNewPoint(point) {
-    const firstPoint = firstPointsByTimeMs.get(point.timeMs);
-    if (!firstPoint) {
-      firstPointsByTimeMs.set(point.timeMs, point);
+    if (point.timeMs > (ascendingPoints.at(-1)?.timeMs ?? -Infinity)) {
+      ascendingPoints.push(point);
       return true;
     }
     const key = buildKey(point);
-    const isRepeat = key === buildKey(firstPoint) || seenKeys.has(key);
+    const earlierPoint = ascendingPoints[timeBisector.left(ascendingPoints, point.timeMs)];
+    const isRepeat = key === buildKey(earlierPoint) || seenKeys.has(key);
     seenKeys.add(key);
     return !isRepeat;
   };
