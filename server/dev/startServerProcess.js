@@ -7,7 +7,11 @@ import { startSmtpListener } from './startSmtpListener.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../src/main.js', import.meta.url));
 const { scripts } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
-const NODE_FLAGS = scripts.start.split(' ').filter(word => word.startsWith('--'));
+const START_WORDS = scripts.start.split(' ');
+const NODE_FLAGS = START_WORDS.filter(word => word.startsWith('--'));
+const START_VARIABLES = Object.fromEntries(
+  START_WORDS.slice(0, START_WORDS.indexOf('node')).map(assignment => assignment.split('=')),
+);
 
 async function readListeningPort(stdout) {
   for await (const line of createInterface({ input: stdout })) {
@@ -28,6 +32,7 @@ export async function startServerProcess(databaseUrl) {
   const child = spawn(process.execPath, [...NODE_FLAGS, MAIN_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
+      ...START_VARIABLES,
       NODE_ENV: 'production',
       DATABASE_URL: databaseUrl,
       SMTP_URL: smtpListener.url,
