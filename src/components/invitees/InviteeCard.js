@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Column } from '../Column';
+import { FactLine } from '../FactLine';
 import { PaceStatusPill } from '../rides/PaceStatusPill';
 import { Row } from '../Row';
 import { SelectionMark } from '../SelectionMark';
@@ -36,7 +36,7 @@ export function InviteeCard({ candidate, isSelected, onPress }) {
               />
             )}
           </Row>
-          <Text variant="secondary">{joinFacts([pace, areaName])}</Text>
+          <FactLine variant="secondary" facts={[pace, areaName]} />
         </Column>
         <SelectionMark isSelected={isSelected} />
       </Row>

@@ -17,13 +17,14 @@ import { LOCATION_ICONS } from './locationIcons';
 function LocationRow({ location, onPress }) {
   const { formatDistance } = useFormatters();
   const { kind, name, description, distanceKm } = location;
+  const distance = distanceKm !== null && formatDistance(distanceKm, distanceKm < 10 ? 1 : 0);
 
   return (
     <ListRow
       icon={LOCATION_ICONS[kind]}
       title={name}
       subtitle={description}
-      value={distanceKm === null ? undefined : formatDistance(distanceKm, distanceKm < 10 ? 1 : 0)}
+      badge={distance && <Text color="textSecondary">{distance}</Text>}
       hasChevron={false}
       onPress={onPress}
       style={styles.row}
