@@ -5,6 +5,7 @@ import { loadPaceEstimators } from '../../src/services/activities/paceEstimators
 import { buildRecordingBody, createActivity } from '../factories/activities.js';
 import { createRider } from '../factories/riders.js';
 import { advanceTime, getTimeFromNow, START_TIME } from '../support/clock.js';
+import { repeatSequentially } from '../support/repeatSequentially.js';
 import { runScheduledJob, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -139,7 +140,7 @@ describe('the refreshFitnessProfiles job', () => {
   });
 
   it('continues past one batch of riders', async () => {
-    await Promise.all(range(105).map(() => createRiderWithActivity()));
+    await repeatSequentially(105, () => createRiderWithActivity());
     advanceTime({ days: 30 });
 
     await runScheduledJob('refreshFitnessProfiles');

@@ -49,7 +49,7 @@ describe('battle notifications', () => {
 
     await runDueJobs();
 
-    expect(await listTitles(creator)).toEqual(["Mika didn't answer your battle"]);
+    expect(await listTitles(creator)).toEqual(["Mika didn't answer your battle invitation"]);
   });
 
   it('reminds both riders 5 hours before the end', async () => {

@@ -9,6 +9,7 @@ import {
 } from '../factories/battles.js';
 import { createBlock } from '../factories/relationships.js';
 import { createRider, getPointsBalance } from '../factories/riders.js';
+import { repeatSequentially } from '../support/repeatSequentially.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -78,7 +79,7 @@ describe('POST /v1/battles', () => {
 
   it("refuses a rider's 101st open battle", async () => {
     const rivals = await createRivals({ creatorPoints: 200 });
-    await Promise.all(range(100).map(() => createPendingBattle({ rivals, stake: 1 })));
+    await repeatSequentially(100, () => createPendingBattle({ rivals, stake: 1 }));
 
     const response = await rivals.creator.post('/v1/battles', buildBattleBody(rivals.opponent));
 

@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createActivity } from '../factories/activities.js';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../factories/challenges.js';
 import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { createCuratedRoute } from '../factories/routes.js';
+import { repeatSequentially } from '../support/repeatSequentially.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const PATH = '/v1/admin/challenges';
@@ -57,7 +57,7 @@ describe('creating a challenge', () => {
   });
 
   it('refuses the 101st challenge of a month', async () => {
-    await Promise.all(range(100).map(() => createChallenge()));
+    await repeatSequentially(100, () => createChallenge());
 
     expect((await curator.post(PATH, buildChallengeBody())).body.code).toBe('TOO_MANY_CHALLENGES');
   });

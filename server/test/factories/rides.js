@@ -2,6 +2,7 @@ import { joinRide } from '../../src/services/rides/participation.js';
 import { publishRide } from '../../src/services/rides/publishRide.js';
 import { loadRideDetail } from '../../src/services/rides/rideDetail.js';
 import { getTimeFromNow } from '../support/clock.js';
+import { repeatSequentially } from '../support/repeatSequentially.js';
 import { testServer } from '../support/testServer.js';
 import { createActivity } from './activities.js';
 import { createRider } from './riders.js';
@@ -57,5 +58,5 @@ export async function createActiveRider({ settings, ...activity } = {}) {
 
 /** Creates `riderCount` riders, each with `create(index)`. */
 export function createRiders(riderCount, create = () => createRider()) {
-  return Promise.all(Array.from({ length: riderCount }, (_value, index) => create(index)));
+  return repeatSequentially(riderCount, create);
 }
