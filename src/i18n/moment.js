@@ -1,6 +1,6 @@
-// This build holds zone rules for five years either side of its release (60 KB instead of 750 KB),
-// so moment-timezone must be kept up to date.
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+// This build holds zone rules from 1970 to 2030 (150 KB instead of 750 KB). Imported activities
+// need the past years. Replace it before rides can be planned in 2031.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-1970-2030';
 import 'moment/locale/ja';
 
 // Loading a locale also makes it the default.
