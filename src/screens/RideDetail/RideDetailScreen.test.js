@@ -173,9 +173,7 @@ describe('the organiser', () => {
 
     apiServer.respond('getRide', { ...ride, notifiedCount: 12 });
 
-    expect(
-      await screen.findByText(/We told 12 matching riders/, { timeout: 10_000 }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/We told 12 matching riders/)).toBeOnTheScreen();
   });
 
   it('cancels the ride with a reason', async () => {
