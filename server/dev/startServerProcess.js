@@ -1,17 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { startSmtpListener } from './startSmtpListener.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../src/main.js', import.meta.url));
-const { scripts } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
-const START_WORDS = scripts.start.split(' ');
-const NODE_FLAGS = START_WORDS.filter(word => word.startsWith('--'));
-const START_VARIABLES = Object.fromEntries(
-  START_WORDS.slice(0, START_WORDS.indexOf('node')).map(assignment => assignment.split('=')),
-);
 
 async function readListeningPort(stdout) {
   for await (const line of createInterface({ input: stdout })) {
@@ -29,10 +22,9 @@ async function readListeningPort(stdout) {
  */
 export async function startServerProcess(databaseUrl) {
   const smtpListener = await startSmtpListener();
-  const child = spawn(process.execPath, [...NODE_FLAGS, MAIN_PATH], {
+  const child = spawn(process.execPath, [MAIN_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
-      ...START_VARIABLES,
       NODE_ENV: 'production',
       DATABASE_URL: databaseUrl,
       SMTP_URL: smtpListener.url,
