@@ -15,11 +15,20 @@ export const CHALLENGE_TABLES = sql`
   LEFT JOIN curated_routes ON curated_routes.route_id = routes.source_route_id
 `;
 
+// Counting every award would take time in proportion to the number of riders.
+const MAX_AWARD_COUNT = 500;
+
 const SELECT_ADMIN_CHALLENGES = sql`
-  SELECT ${CHALLENGE_COLUMNS},
-         (SELECT count(*) FROM challenge_progress WHERE challenge_id = challenges.id AND awarded)
-           AS award_count
+  SELECT ${CHALLENGE_COLUMNS}, award_count, award_count = ${MAX_AWARD_COUNT} AS is_award_count_capped
   FROM ${CHALLENGE_TABLES}
+  CROSS JOIN LATERAL (
+    SELECT count(*) AS award_count
+    FROM (
+      SELECT FROM challenge_progress
+      WHERE challenge_id = challenges.id AND awarded
+      LIMIT ${MAX_AWARD_COUNT}
+    ) AS awards
+  ) AS award_counts
   WHERE challenges.archived_at IS NULL
 `;
 

@@ -115,6 +115,7 @@ export const adminChallengeSchema = challengeSummarySchema
     basePoints: z.int(),
     difficulty: z.int(),
     awardCount: z.int(),
+    isAwardCountCapped: z.boolean().describe('Whether awardCount is only a lower bound'),
     isFrozen: z.boolean().describe('Only the titles can change, and deleting archives'),
   })
   .meta({ id: 'AdminChallenge' });

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createActivity } from '../factories/activities.js';
 import {
@@ -9,7 +10,7 @@ import {
 import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { createCuratedRoute } from '../factories/routes.js';
 import { repeatSequentially } from '../support/repeatSequentially.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
 
 const PATH = '/v1/admin/challenges';
 let curator;
@@ -96,6 +97,26 @@ describe('editing a challenge', () => {
     const { body } = await curator.patch(path, buildChallengeBody({ title: 'Winter 200' }));
 
     expect(body).toMatchObject({ title: 'Winter 200', awardCount: 1, isFrozen: true });
+  });
+
+  it('reports 501 awards as at least 500', async () => {
+    const { path } = await createAwardedChallenge();
+    await testServer.database.executeStatement(sql`
+      WITH riders AS (
+        INSERT INTO profiles (display_name, country_code, units, language, time_zone, created_at)
+        SELECT 'Rider', 'JP', 'metric', 'en', 'Asia/Tokyo', ${new Date()}
+        FROM generate_series(1, 500)
+        RETURNING id
+      )
+      INSERT INTO challenge_progress (user_id, challenge_id, revision, value, route_coverages, completed_at)
+      SELECT riders.id, challenge_id, revision, value, route_coverages, completed_at
+      FROM riders, challenge_progress
+      WHERE awarded
+    `);
+
+    const { body } = await curator.get(path);
+
+    expect(body).toMatchObject({ awardCount: 500, isAwardCountCapped: true });
   });
 });
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChallengeHeading } from '../../components/challenges/ChallengeHeading';
+import { useAwardCountText } from '../../components/challenges/useAwardCountText';
 import { DeleteRow } from '../../components/DeleteRow';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Notice } from '../../components/Notice';
@@ -22,14 +23,11 @@ import { TermsFields } from './TermsFields';
 
 function FrozenTerms({ challenge }) {
   const { t } = useTranslation('challenges');
+  const awardCountText = useAwardCountText(challenge);
 
   return (
     <>
-      <Notice
-        icon={Lock}
-        title={t('admin.awardCount', { count: challenge.awardCount })}
-        message={t('form.frozen')}
-      />
+      <Notice icon={Lock} title={awardCountText} message={t('form.frozen')} />
       <Card>
         <ChallengeHeading challenge={challenge} />
       </Card>

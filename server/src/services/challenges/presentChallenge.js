@@ -18,6 +18,7 @@ export function presentAdminChallenge(challenge) {
   return {
     ...pick(challenge, SUMMARY_FIELDS),
     ...pick(challenge, ['title', 'titleJa', 'routeName', 'basePoints', 'difficulty', 'awardCount']),
+    isAwardCountCapped: challenge.isAwardCountCapped,
     isFrozen: challenge.awardCount > 0,
   };
 }
