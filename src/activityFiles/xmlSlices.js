@@ -15,7 +15,6 @@ const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
   parseTagValue: false,
   processEntities: false,
   jPath: false,
@@ -48,7 +47,9 @@ export async function parseXmlSlices(bytes, options, handleElement) {
     const slice = pendingText + text.slice(0, cutIndex);
     if (isLast || (cutIndex >= 0 && !endsInsideComment(slice))) {
       pendingText = text.slice(cutIndex);
-      const nodes = await runDecoder(() => parser.parse(removeUnusedText(slice)));
+      const nodes = await runDecoder(() =>
+        parser.parse(removeTagPrefixes(removeUnusedText(slice))),
+      );
       visitElements(nodes, containerNames, handleElement);
     } else {
       pendingText += text;
@@ -83,4 +84,9 @@ function endsInsideComment(text) {
 // Sensor readings and indentation are most of a recording's text, and so of its parsing time.
 function removeUnusedText(slice) {
   return slice.replace(EXTENSIONS_PATTERN, '').replace(/>\s+</g, '><');
+}
+
+// The parser's own removeNSPrefix splits every name, which is slower than this one pass.
+function removeTagPrefixes(slice) {
+  return slice.replace(/(<\/?)[\w.-]+:/g, '$1');
 }
