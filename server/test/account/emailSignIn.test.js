@@ -153,6 +153,14 @@ describe('POST /v1/auth/sessions with an email code', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 401, 401]);
   });
 
+  it('accepts a code after the next one could not be sent', async () => {
+    const code = await requestCode();
+    smtpListener.isRefusing = true;
+    await postEmailCode(EMAIL);
+
+    expect((await submitCode(code)).status).toBe(201);
+  });
+
   it("refuses another address's code", async () => {
     const code = await requestCode('mika@example.com');
 

@@ -28,14 +28,6 @@ export async function sendEmailCode(
   await rateLimiter.enforceLimit(ADDRESS_DAILY_LIMIT, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const salt = randomBytes(16);
-  await upsertEmailCode(database, {
-    email,
-    salt,
-    codeHash: await hashCode(code, salt),
-    expiresAt: moment(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate(),
-  });
-
   try {
     await mailer.sendMail({
       to: email,
@@ -50,6 +42,15 @@ export async function sendEmailCode(
     logger.error({ code: error.code, responseCode: error.responseCode }, 'Sign-in mail failed');
     throw new HttpError(503, 'MAIL_UNAVAILABLE');
   }
+
+  // Stored last, so that a failure to send leaves the previous code valid.
+  const salt = randomBytes(16);
+  await upsertEmailCode(database, {
+    email,
+    salt,
+    codeHash: await hashCode(code, salt),
+    expiresAt: moment(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate(),
+  });
 }
 
 /** Uses up the code. Call it outside any transaction, so that a wrong attempt stays counted. */
