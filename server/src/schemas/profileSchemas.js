@@ -10,6 +10,11 @@ const timeZoneNames = new Set(moment.tz.names());
 const timeZoneSchema = z
   .string()
   .refine(name => timeZoneNames.has(name), 'Must be an IANA time zone');
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{M}\p{Default_Ignorable_Code_Point}]/u;
+const displayNameSchema = createTextSchema({ minLength: 2, maxLength: 30 }).refine(
+  name => name === '' || VISIBLE_CHARACTER_PATTERN.test(name),
+  'Must hold a visible character',
+);
 const homeTownSchema = positionSchema.extend({
   name: createTextSchema({ minLength: 1, maxLength: 120 }),
 });
@@ -24,7 +29,7 @@ export const deviceLocaleSchema = z.object({
 
 export const profileChangesSchema = z
   .strictObject({
-    displayName: createTextSchema({ minLength: 2, maxLength: 30 }),
+    displayName: displayNameSchema,
     countryCode: countryCodeSchema,
     area: createTextSchema({ maxLength: 80 }).nullable(),
     homeTown: homeTownSchema.nullable(),

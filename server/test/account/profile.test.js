@@ -20,7 +20,7 @@ describe('PATCH /v1/me', () => {
     expect((await patchProfile({}, { displayName: '🚲'.repeat(30) })).status).toBe(200);
   });
 
-  it.each(['A', 'A'.repeat(31), 'Aki\u0000', 'Aki\nTanaka', '   '])(
+  it.each(['A', 'A'.repeat(31), 'Aki\u0000', 'Aki\nTanaka', '   ', '\u200b\u3164'])(
     'refuses the display name %j',
     async displayName => {
       const response = await patchProfile({}, { displayName });
