@@ -27,3 +27,14 @@ export function useActivityDetail(id) {
     currentData: { ...summary, trackPolyline: summary.thumbnailPolyline, elevationProfile: null },
   };
 }
+
+/**
+ * Follows what the rider does to `activity` on its detail screen, and is null once it is deleted.
+ * It sends no request for an activity that was never opened.
+ */
+export function useLatestActivity(activity) {
+  const args = { id: activity.id };
+  const { isUninitialized } = api.endpoints.getActivity.useQueryState(args);
+  const { currentData, error } = useGetActivityQuery(args, { skip: isUninitialized });
+  return error?.status === 404 ? null : (currentData ?? activity);
+}

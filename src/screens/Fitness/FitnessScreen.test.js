@@ -31,9 +31,7 @@ it('tells a rider back from a break that their pace was eased, and why', async (
   await renderFitness({ ftpProxySpeedKmh: 17, speedBeforeBreakKmh: 20 });
 
   expect(
-    await screen.findByText(
-      /haven't ridden for 28 days, so we match you at 17.0.* instead of 20.0/,
-    ),
+    await screen.findByText(/in 28 days, so we match you at 17.0.* instead of 20.0/),
   ).toBeOnTheScreen();
 });
 

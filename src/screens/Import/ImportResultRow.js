@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
+import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import { memo } from 'react';
@@ -10,6 +11,7 @@ import { Column } from '../../components/Column';
 import { HexagonBadge } from '../../components/HexagonBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useLatestActivity } from '../../data/activityQueries';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 
 const BADGES_BY_STATUS = {
@@ -17,25 +19,19 @@ const BADGES_BY_STATUS = {
   pending: { icon: Clock, tone: 'neutral' },
   duplicate: { icon: CopyCheck, tone: 'success' },
   failed: { icon: TriangleAlert, tone: 'danger' },
+  deleted: { icon: Trash, tone: 'neutral' },
 };
 
-// Progress renders the list many times a second; a row changes only with its own entry.
-export const ImportResultRow = memo(function ImportResultRow({ entry, isActive }) {
+function FileStatusCard({ fileName, status, fileErrorCode, apiError }) {
   const { t } = useTranslation('activities');
 
-  const { file, activity, fileErrorCode, apiError } = entry;
-  const status = isActive ? 'active' : entry.status;
-
-  if (activity) {
-    return <ActivityCard activity={activity} fileName={file.name} />;
-  }
   return (
     <Card accessible>
       <Row gap="md">
         <HexagonBadge size={44} {...BADGES_BY_STATUS[status]} />
         <Column gap="none" isFlexible>
           <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {file.name}
+            {fileName}
           </Text>
           <Text variant="cardTitle">
             {t(fileErrorCode ? 'fileErrors.title' : `import.statuses.${status}`)}
@@ -48,5 +44,31 @@ export const ImportResultRow = memo(function ImportResultRow({ entry, isActive }
         </Column>
       </Row>
     </Card>
+  );
+}
+
+function ImportedActivityCard({ fileName, activity }) {
+  const latestActivity = useLatestActivity(activity);
+
+  if (!latestActivity) {
+    return <FileStatusCard fileName={fileName} status="deleted" />;
+  }
+  return <ActivityCard activity={latestActivity} fileName={fileName} />;
+}
+
+// Progress renders the list many times a second; a row changes only with its own entry.
+export const ImportResultRow = memo(function ImportResultRow({ entry, isActive }) {
+  const { file, status, activity, fileErrorCode, apiError } = entry;
+
+  if (activity) {
+    return <ImportedActivityCard fileName={file.name} activity={activity} />;
+  }
+  return (
+    <FileStatusCard
+      fileName={file.name}
+      status={isActive ? 'active' : status}
+      fileErrorCode={fileErrorCode}
+      apiError={apiError}
+    />
   );
 });

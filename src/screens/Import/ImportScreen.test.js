@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildActivity } from '../../../test/factories/activities';
 import { formatGpxRide } from '../../../test/factories/activityFiles';
 import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 import { ImportScreen } from './ImportScreen';
 
 const RIDE_FILE = { name: 'ride.GPX', text: formatGpxRide() };
@@ -78,4 +80,19 @@ it('resumes with the same idempotency key after a lost response', async () => {
   await screen.findByText('1 ride imported');
   const [first, second] = apiServer.listRequests('createActivity');
   expect(second.headers['idempotency-key']).toBe(first.headers['idempotency-key']);
+});
+
+it('marks an imported ride that is then deleted from its detail', async () => {
+  apiServer.respond('getActivity', buildActivity());
+  const { adapters } = await renderApp();
+  act(() => navigationRef.navigate('Import'));
+  adapters.documentPicker.selectFiles([RIDE_FILE]);
+  await pressButton('Choose files');
+  fireEvent.press(await screen.findByText('40.0 km'));
+  await pressButton('Delete activity');
+  apiServer.refuse('getActivity', { status: 404 });
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('You deleted this ride')).toBeOnTheScreen();
 });
