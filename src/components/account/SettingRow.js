@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useWrite } from '../../data/useWrite';
@@ -17,18 +16,13 @@ export function SettingRow({ title, renderSheet, ...rowProps }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
       <ListRow
         title={title}
         disabled={isOffline}
         isBusy={isLoading}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
         {...rowProps}
       />
       {renderSheet(

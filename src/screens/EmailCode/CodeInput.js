@@ -13,6 +13,12 @@ function extractCode(text) {
   return text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
+/** A whole code that is pasted or autofilled replaces the digits typed before it. */
+function computeNextCode(code, text) {
+  const insertedCode = text.startsWith(code) ? extractCode(text.slice(code.length)) : '';
+  return insertedCode.length === CODE_LENGTH ? insertedCode : extractCode(text);
+}
+
 /** One transparent input lies over the boxes, so paste, autofill and screen readers see one field. */
 export function CodeInput({ code, error, onChange }) {
   const { t } = useTranslation('account');
@@ -42,7 +48,7 @@ export function CodeInput({ code, error, onChange }) {
           aria-label={t('emailCode.label')}
           accessibilityHint={error}
           value={code}
-          onChangeText={text => onChange(extractCode(text))}
+          onChangeText={text => onChange(computeNextCode(code, text))}
           inputMode="numeric"
           autoComplete="one-time-code"
           keyboardAppearance="dark"

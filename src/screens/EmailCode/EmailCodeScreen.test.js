@@ -29,6 +29,16 @@ it.each(['048291', '０４８ ２９１', 'Your sign-in code is 048291. It works
   },
 );
 
+it('replaces the typed digits with a code that is autofilled after them', async () => {
+  apiServer.stall('createSession');
+  await renderEmailCode();
+  await pasteCode('04');
+
+  await pasteCode('04048291');
+
+  await waitFor(() => expect(listSubmittedCodes()).toEqual(['048291']));
+});
+
 it('empties the boxes after a wrong code, and says why', async () => {
   apiServer.refuse('createSession', { status: 401, code: 'INVALID_CODE', message: 'Wrong code.' });
   await renderEmailCode();

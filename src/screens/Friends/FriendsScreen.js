@@ -4,6 +4,7 @@ import { SearchField } from '../../components/form/SearchField';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useFriendRequestCount } from '../../data/friends/useFriendRequests';
+import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useSearchText } from '../../data/useSearchText';
 import { FriendsSection } from './FriendsSection';
 import { RequestsSection } from './RequestsSection';
@@ -31,6 +32,7 @@ export function FriendsScreen({ route: { params } }) {
         value={searchText}
         onChangeText={setSearchText}
         placeholder={t('search.placeholder')}
+        maxLength={FIELD_LIMITS.searchRiders.query.maxLength}
       />
       {!query && <UnderlineTabs options={tabs} value={section} onChange={setSection} />}
     </>

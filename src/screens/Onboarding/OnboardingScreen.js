@@ -6,6 +6,8 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
+import { useAccountValue } from '../../data/useAccountValue';
+import { useProfile } from '../../data/useSession';
 import { useWrite } from '../../data/useWrite';
 import { OnboardingStep } from './OnboardingStep';
 import { SkipOnboardingButton } from './SkipOnboardingButton';
@@ -13,13 +15,16 @@ import { SkipOnboardingButton } from './SkipOnboardingButton';
 export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation('account');
   const offlineReason = useOfflineReason();
-  const { control, formState, handleSubmit, reset } = useDisplayNameForm('');
+  const { displayName } = useProfile();
+  // Stored, because the phone may close the app while the rider fetches files for the next step.
+  const [hasChosenName, setHasChosenName] = useAccountValue('hasChosenName');
+  const { control, formState, handleSubmit } = useDisplayNameForm(hasChosenName ? displayName : '');
   const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile, {
     onSuccess: handleNameSaved,
   });
 
-  function handleNameSaved({ displayName }) {
-    reset({ displayName });
+  function handleNameSaved() {
+    setHasChosenName(true);
     navigation.navigate('OnboardingRides');
   }
 

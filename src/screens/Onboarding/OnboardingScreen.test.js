@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
+import { waitUntilStored } from '../../../test/preparePhone';
 import { renderScreen } from '../../../test/renderScreen';
 import { OnboardingScreen } from './OnboardingScreen';
 
@@ -21,6 +22,16 @@ it('saves the trimmed name before the import step', async () => {
 
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('OnboardingRides', undefined));
   expect(listSavedChanges()).toEqual([{ displayName: 'Aiko' }]);
+});
+
+it('shows the saved name after a restart', async () => {
+  const { adapters, profile } = await submitName('Aiko', 'Continue');
+  await waitUntilStored(adapters, 'accountData', 'hasChosenName');
+  screen.unmount();
+
+  await renderScreen(OnboardingScreen, { adapters, profile: { ...profile, displayName: 'Aiko' } });
+
+  expect(await screen.findByDisplayValue('Aiko')).toBeOnTheScreen();
 });
 
 it('refuses a one-character name', async () => {

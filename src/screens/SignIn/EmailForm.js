@@ -11,13 +11,16 @@ import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useWrite } from '../../data/useWrite';
 
+// Japanese carriers have issued addresses with consecutive dots, which zod's own pattern refuses.
+const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/i;
+
 // NFKC turns the full-width characters of a Japanese keyboard into ASCII.
 const formSchema = z.object({
   email: z
     .string()
     .normalize('NFKC')
     .trim()
-    .pipe(z.email({ pattern: z.regexes.html5Email })),
+    .pipe(z.email({ pattern: EMAIL_PATTERN })),
 });
 
 export function EmailForm() {

@@ -25,10 +25,20 @@ it('opens code entry for an address typed in full-width characters', async () =>
   );
 });
 
-it('explains an invalid address without calling the server', async () => {
+it("accepts a carrier's address with consecutive dots", async () => {
+  const { onNavigate } = await renderSignIn();
+
+  await submitEmail('aiko..t.@example.jp');
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('EmailCode', { email: 'aiko..t.@example.jp' }),
+  );
+});
+
+it.each(['aiko', 'aiko@example'])('explains that "%s" is not an address', async text => {
   await renderSignIn();
 
-  await submitEmail('aiko');
+  await submitEmail(text);
 
   expect(await screen.findByText('Enter an address like you@example.com.')).toBeOnTheScreen();
   expect(apiServer.listRequests('createEmailCode')).toEqual([]);
