@@ -37,10 +37,29 @@ export const scenarios = [
     steps: pressRow('signIn.google'),
   },
   { name: 'sign-in-offline', login: null, isOffline: true },
+  {
+    name: 'sign-in-expired',
+    login: createLongNamedRider,
+    steps: async ({ page, rider }) => {
+      await rider.delete('/v1/auth/sessions/current');
+      await page.getByRole('textbox').waitFor();
+    },
+  },
   { name: 'code', login: null, steps: enterCode('482') },
   { name: 'code-busy', login: null, loading: ['createSession'], steps: enterCode('482913') },
   { name: 'code-wrong', login: null, steps: enterCode('482913') },
+  { name: 'code-error', login: null, failing: ['createSession'], steps: enterCode('482913') },
   { name: 'onboarding', login: createNewRider },
+  { name: 'onboarding-invalid', login: createNewRider, steps: pressRow('onboarding.continue') },
+  {
+    name: 'onboarding-skip',
+    login: createNewRider,
+    steps: async ({ page, t }) => {
+      await page.getByRole('textbox').fill('Aiko');
+      await pressRow('onboarding.skip.action')({ page, t });
+    },
+  },
+  { name: 'onboarding-offline', login: createNewRider, isOffline: true },
   { name: 'onboarding-area', login: createNewRider, steps: pressRow('region.area_JP') },
   { name: 'onboarding-rides', login: createNewRider, screen: 'OnboardingRides' },
   {
@@ -56,6 +75,7 @@ export const scenarios = [
   { name: 'you-curator', screen: 'You', login: 'curator', isFullHeight: true },
   { name: 'you-new', screen: 'You', login: createLongNamedRider },
   { name: 'you-returning', screen: 'You', login: 'returning' },
+  { name: 'you-loading', screen: 'You', loading: ['getFitnessProfile'] },
   { name: 'you-error', screen: 'You', failing: ['getFitnessProfile'] },
   { name: 'admin', screen: 'Admin', login: 'curator' },
   { name: 'settings', screen: 'Settings', isFullHeight: true },
@@ -93,8 +113,9 @@ export const scenarios = [
     steps: pressRow('export.title'),
   },
   { name: 'about', screen: 'About', isFullHeight: true },
+  { name: 'licenses', screen: 'Licenses' },
   {
-    name: 'licenses',
+    name: 'licenses-text',
     screen: 'Licenses',
     steps: ({ page }) => page.getByText('@babel/runtime').click(),
   },

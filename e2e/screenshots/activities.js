@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { chooseFiles, createFile, createRideFile, enterRide } from '../support/activityControls';
-import { openScreen, setOffline } from '../support/appControls';
+import { getButton, openScreen, setOffline } from '../support/appControls';
+import { addMatchingActivity } from '../support/rides';
 
 const createNewRider = ({ createRider }) => createRider();
 
@@ -33,6 +35,11 @@ export const scenarios = [
   { name: 'list-loading', screen: 'Activities', loading: ['listActivities'] },
   { name: 'list-error', screen: 'Activities', failing: ['listActivities'] },
   {
+    name: 'list-add',
+    screen: 'Activities',
+    steps: ({ page, t }) => getButton(page, t('activities:list.add')).click(),
+  },
+  {
     name: 'list-queue',
     screen: 'Activities',
     steps: async ({ page, t }) => {
@@ -49,6 +56,13 @@ export const scenarios = [
     isFullHeight: true,
   },
   { name: 'detail-manual', screen: 'ActivityDetail', params: createParamsFinder('manual') },
+  {
+    name: 'detail-loading',
+    screen: 'ActivityDetail',
+    params: createParamsFinder('fit'),
+    loading: ['getActivity'],
+  },
+  { name: 'detail-deleted', screen: 'ActivityDetail', params: { activityId: randomUUID() } },
   {
     name: 'detail-offline',
     screen: 'ActivityDetail',
@@ -68,6 +82,16 @@ export const scenarios = [
     loading: ['createActivity'],
     steps: importMixedFiles,
   },
+  {
+    name: 'import-stopped',
+    screen: 'Import',
+    failing: ['createActivity'],
+    steps: async ({ page, t }) => {
+      await importMixedFiles({ page, t });
+      await page.getByText(t('activities:import.stopped')).waitFor();
+    },
+  },
+  { name: 'import-offline', screen: 'Import', isOffline: true },
   {
     name: 'import-result',
     screen: 'Import',
@@ -105,6 +129,16 @@ export const scenarios = [
   { name: 'fitness', screen: 'Fitness', isFullHeight: true },
   { name: 'fitness-eased', screen: 'Fitness', login: 'returning', isFullHeight: true },
   { name: 'fitness-us', screen: 'Fitness', login: 'us', isFullHeight: true },
+  {
+    name: 'fitness-first-ride',
+    screen: 'Fitness',
+    isFullHeight: true,
+    login: async ({ createRider }) => {
+      const rider = await createRider();
+      await addMatchingActivity(rider);
+      return rider;
+    },
+  },
   { name: 'fitness-empty', screen: 'Fitness', login: 'new' },
   { name: 'fitness-loading', screen: 'Fitness', loading: ['getFitnessProfile'] },
 ];

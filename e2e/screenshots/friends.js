@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LONGEST_NAME } from '../support/longestTexts';
 
 function findRiderParams(displayName) {
@@ -46,6 +47,7 @@ export const scenarios = [
       return { section: 'requests' };
     },
   },
+  { ...FRIENDS, name: 'requests-empty', params: { section: 'requests' }, login: createNewRider },
   { ...FRIENDS, name: 'similar', params: { section: 'similar' } },
   { ...FRIENDS, name: 'similar-empty', params: { section: 'similar' }, login: createNewRider },
   {
@@ -56,6 +58,7 @@ export const scenarios = [
   { ...FRIENDS, name: 'search-empty', steps: searchByName('Zebedee') },
   { ...FRIEND_PAGE, name: 'rider-friend', isFullHeight: true },
   { ...FRIEND_PAGE, name: 'rider-loading', loading: ['getRider'] },
+  { ...FRIEND_PAGE, name: 'rider-remove', steps: pressButton('friends:remove.action') },
   { ...FRIEND_PAGE, name: 'rider-block', steps: pressButton('friends:block.action') },
   { ...FRIEND_PAGE, name: 'rider-report', steps: pressButton('moderation:report.title.rider') },
   { name: 'rider-request', screen: 'Rider', params: findRiderParams('Lucas Meyer') },
@@ -67,6 +70,18 @@ export const scenarios = [
       return { userId: stranger.id };
     },
   },
+  {
+    name: 'rider-declined',
+    screen: 'Rider',
+    login: createNewRider,
+    async params({ rider, createRider }) {
+      const addressee = await createRider({ displayName: 'Ken Mori' });
+      const { id } = await rider.post('/v1/friendships', { addresseeId: addressee.id });
+      await addressee.post(`/v1/friendships/${id}/decline`);
+      return { userId: addressee.id };
+    },
+  },
+  { name: 'rider-unavailable', screen: 'Rider', params: { userId: randomUUID() } },
   {
     name: 'rider-own',
     screen: 'Rider',
