@@ -31,8 +31,3 @@ export function useActivityQueue() {
   );
   return { entries, ...actions };
 }
-
-/** The number of waiting and refused entries, all of which signing out would erase. */
-export function useUnsyncedActivityCount() {
-  return useActivityQueue().entries.length;
-}

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ActivityCard } from '../../components/activities/ActivityCard';
 import { Icon } from '../../components/Icon';
@@ -11,6 +11,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activity, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const swipeable = useRef(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -32,6 +33,8 @@ export const SwipeableActivityCard = memo(function SwipeableActivityCard({ activ
     <Swipeable
       ref={swipeable}
       overshootFriction={8}
+      // A swipe to the right is left to iOS, which goes back with it.
+      dragOffsetFromLeft={width}
       renderRightActions={renderDeleteAction}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleSwipe}

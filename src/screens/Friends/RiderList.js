@@ -8,6 +8,7 @@ export function RiderList(listProps) {
       keyExtractor={rider => rider.userId}
       renderItem={({ item }) => <RiderCard rider={item} />}
       skeleton={<RowSkeleton isSeparated />}
+      keyboardDismissMode="on-drag"
       {...listProps}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useUnsyncedActivityCount } from '../../data/activityQueue';
+import { useActivityQueue } from '../../data/activityQueue';
 import { useAccountValue } from '../../data/useAccountValue';
 import { useSession } from '../../data/useSession';
 
@@ -12,7 +12,7 @@ import { useSession } from '../../data/useSession';
 export function SignOutRow() {
   const { t } = useTranslation('account');
   const { signOut } = useSession();
-  const unsyncedCount = useUnsyncedActivityCount();
+  const unsyncedCount = useActivityQueue().entries.length;
   const [rideDraft] = useAccountValue('rideDraft');
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
