@@ -81,6 +81,8 @@ export function createMapStyle({ languageCode, ...content }) {
   ];
   const style = {
     version: 8,
+    // A screenshot would catch the colours halfway between two schemes.
+    transition: { duration: 0 },
     sources: {
       base: {
         type: 'vector',
