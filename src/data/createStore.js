@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware, createReducer, isAnyOf } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { createMigrate, persistReducer, persistStore } from 'redux-persist';
 import { accountDataSlice } from './accountDataSlice';
 import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
@@ -18,6 +18,14 @@ import {
 
 const CACHE_WRITE_THROTTLE_MS = 100;
 
+const SESSION_MIGRATIONS = {
+  // Version 1 derived `hasCuratedRoutes` from the country. The next fetched profile replaces it.
+  2: ({ profile, ...session }) => ({
+    ...session,
+    profile: profile && { hasCuratedRoutes: profile.countryCode === 'JP', ...profile },
+  }),
+};
+
 async function discardOtherVersions(storedState, currentVersion) {
   return storedState?._persist.version === currentVersion ? storedState : undefined;
 }
@@ -33,7 +41,11 @@ function createReducers({ storage, locale }) {
     deviceLocale: createReducer(locale.getDeviceLocale(), builder =>
       builder.addCase(deviceLocaleRead, (_state, { payload }) => payload),
     ),
-    session: persistSlice(sessionSlice, { version: 1, whitelist: ['profile'] }),
+    session: persistSlice(sessionSlice, {
+      version: 2,
+      migrate: createMigrate(SESSION_MIGRATIONS),
+      whitelist: ['profile'],
+    }),
     accountData: persistSlice(accountDataSlice, { version: 1 }),
     // Responses saved under another API contract may lack fields that the screens now read.
     offlineCache: persistSlice(offlineCacheSlice, {

@@ -10,6 +10,7 @@ export function buildProfile(overrides) {
     area: 'Tokyo',
     areaName: 'Tokyo',
     homeCentre: { lat: 35.68, lon: 139.76 },
+    hasCuratedRoutes: true,
     units: 'metric',
     language: 'en',
     timeZone: 'Asia/Tokyo',

@@ -56,6 +56,9 @@ export const profileSchema = z
     areaName: z.string().nullable(),
     homeTown: homeTownSchema.nullable(),
     homeCentre: positionSchema.describe("The home town, or else the area's or country's centre"),
+    hasCuratedRoutes: z
+      .boolean()
+      .describe("Whether curated routes and their challenges are offered in the rider's country"),
     travelRadiusKm: travelRadiusSchema,
     units: unitsSchema,
     language: languageSchema,

@@ -25,6 +25,15 @@ describe('access to curated routes', () => {
     expect([status, body.message]).toEqual([403, 'Not available in your region']);
   });
 
+  it.each([
+    ['JP', true],
+    ['US', false],
+  ])('is stated in a %s profile as hasCuratedRoutes %s', async (countryCode, expected) => {
+    const rider = await createRider({ countryCode });
+
+    expect((await rider.get('/v1/me')).body.hasCuratedRoutes).toBe(expected);
+  });
+
   it('opens once the profile switches to JP', async () => {
     await createCuratedRoute({ name: 'Lake loop' });
     const rider = await createRider({ countryCode: 'US' });

@@ -13,10 +13,10 @@ import { SearchableOptionSheet } from '../../components/sheets/SearchableOptionS
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { Text } from '../../components/Text';
 import { useListAreasQuery } from '../../data/api';
-import { CURATED_COUNTRY_CODE } from '../../data/useIsCuratedRegion';
 import { useFormatters } from '../../i18n/useFormatters';
 import { isClimbingMeasured } from './routeForm';
 
+const PREFECTURE_QUERY = { countryCode: 'JP' };
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 /** Chips that each add their value to, or remove it from, the array in `field`. */
@@ -47,7 +47,7 @@ function ToggleChips({ label, options, field, children }) {
 function PrefectureField({ control }) {
   const { t } = useTranslation('routes');
   const { field } = useController({ control, name: 'areas' });
-  const { data, error, refetch } = useListAreasQuery({ countryCode: CURATED_COUNTRY_CODE });
+  const { data, error, refetch } = useListAreasQuery(PREFECTURE_QUERY);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const options = data?.items.map(({ area, name }) => ({ value: area, label: name })) ?? [];

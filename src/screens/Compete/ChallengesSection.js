@@ -9,7 +9,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { CHALLENGE_KINDS, useChallenges } from '../../data/useChallenges';
-import { useIsCuratedRegion } from '../../data/useIsCuratedRegion';
 import { useProfile } from '../../data/useSession';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -33,9 +32,9 @@ function LateEntryNotice({ lateEntry: { month, closesAt } }) {
 function NoChallenges({ kind }) {
   const { t } = useTranslation('challenges');
   const navigation = useNavigation();
-  const isCuratedRegion = useIsCuratedRegion();
+  const { hasCuratedRoutes } = useProfile();
 
-  if (kind === 'route' && !isCuratedRegion) {
+  if (kind === 'route' && !hasCuratedRoutes) {
     return (
       <EmptyState
         illustration="map"

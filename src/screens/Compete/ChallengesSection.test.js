@@ -69,7 +69,7 @@ it("names the last day on which the previous month's rides count", async () => {
 });
 
 it('explains that route challenges are unavailable outside Japan', async () => {
-  await renderChallenges([], { profile: { countryCode: 'US' } });
+  await renderChallenges([], { profile: { hasCuratedRoutes: false } });
 
   fireEvent.press(screen.getByText('Routes'));
 

@@ -56,7 +56,7 @@ describe('moving between steps', () => {
   });
 
   it('offers no curated routes outside Japan', async () => {
-    await renderWizard({ profile: { countryCode: 'US' } });
+    await renderWizard({ profile: { hasCuratedRoutes: false } });
 
     await advanceThrough('Next: route');
 

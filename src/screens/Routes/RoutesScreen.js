@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useToast } from '../../components/useToast';
-import { useIsCuratedRegion } from '../../data/useIsCuratedRegion';
+import { useProfile } from '../../data/useSession';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { CuratedRouteList } from './CuratedRouteList';
@@ -81,13 +81,13 @@ function RouteCatalogue({ onOpenMyRoutes }) {
 
 export function RoutesScreen({ navigation }) {
   const { t } = useTranslation('routes');
-  const isCuratedRegion = useIsCuratedRegion();
+  const { hasCuratedRoutes } = useProfile();
 
   function openMyRoutes() {
     navigation.navigate('MyRoutes');
   }
 
-  if (isCuratedRegion) {
+  if (hasCuratedRoutes) {
     return <RouteCatalogue onOpenMyRoutes={openMyRoutes} />;
   }
   return (

@@ -34,14 +34,16 @@ function waitForQuery(expectedQuery) {
 
 describe('outside Japan', () => {
   it('says that routes are unavailable, without asking the server', async () => {
-    await renderScreen(RoutesScreen, { profile: { countryCode: 'US' } });
+    await renderScreen(RoutesScreen, { profile: { hasCuratedRoutes: false } });
 
     expect(screen.getByText('Not available in your region')).toBeOnTheScreen();
     expect(apiServer.listRequests('listCuratedRoutes')).toEqual([]);
   });
 
   it('leads to My routes', async () => {
-    const { onNavigate } = await renderScreen(RoutesScreen, { profile: { countryCode: 'US' } });
+    const { onNavigate } = await renderScreen(RoutesScreen, {
+      profile: { hasCuratedRoutes: false },
+    });
 
     await pressButton('My routes');
 

@@ -1,4 +1,5 @@
 import { getAreaName, getCountryCentre, getCountryName } from '../../geodata/regions.js';
+import { isCuratedRegion } from '../routes/routeAccess.js';
 
 /** Returns the position of the rider's home town, or else of their area or country. */
 export function getHomeCentre(user) {
@@ -22,6 +23,7 @@ export function presentProfile(user) {
     areaName: getAreaName(user, user.language),
     homeTown: user.homeTownName === null ? null : { name: user.homeTownName, ...homeCentre },
     homeCentre,
+    hasCuratedRoutes: isCuratedRegion(user),
     travelRadiusKm: user.travelRadiusKm,
     units: user.units,
     language: user.language,

@@ -5,7 +5,7 @@ import { Field } from '../../../components/form/Field';
 import { RouteEditor } from '../../../components/routeEditor/RouteEditor';
 import { Row } from '../../../components/Row';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useIsCuratedRegion } from '../../../data/useIsCuratedRegion';
+import { useProfile } from '../../../data/useSession';
 import { RoutePicker } from './RoutePicker';
 import { StepHeader } from './StepHeader';
 import { StoredRoute } from './StoredRoute';
@@ -17,13 +17,13 @@ const LIST_MODES = ['curated', 'saved'];
 
 export function RouteStep({ wizard: { route, errors }, heading }) {
   const { t } = useTranslation('wizard');
-  const isCuratedRegion = useIsCuratedRegion();
+  const { hasCuratedRoutes } = useProfile();
   const [replacedRouteId, setReplacedRouteId] = useState(null);
 
   const { editor, routeId } = route;
   const { mode, setMode } = editor;
   const isOwnMode = OWN_MODES.includes(mode);
-  const tabModes = TAB_MODES.filter(tabMode => isCuratedRegion || tabMode !== 'curated');
+  const tabModes = TAB_MODES.filter(tabMode => hasCuratedRoutes || tabMode !== 'curated');
   const showsStoredRoute = Boolean(routeId) && !editor.source && routeId !== replacedRouteId;
 
   function pickRoute(pickedRouteId) {
