@@ -40,8 +40,11 @@ export function buildRide(fields) {
     canJoin: true,
     fitScore: 94,
     fit: {
-      pacePenalty: 1.5,
-      distancePenalty: 4.7,
+      scoreParts: {
+        pace: { points: 59, maxPoints: 60 },
+        distance: { points: 20, maxPoints: 25 },
+        day: { points: 15, maxPoints: 15 },
+      },
       paceDifferencePercent: 3,
       riderSpeedKmh: 24.6,
       typicalDistanceKm: 65,

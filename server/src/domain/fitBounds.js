@@ -3,9 +3,9 @@
 
 export const MIN_MATCH_SCORE = 60;
 export const MAX_SCORE = 100;
+export const MAX_PACE_PENALTY = 60;
+export const MAX_DISTANCE_PENALTY = 25;
 
-const MAX_PACE_PENALTY = 60;
-const MAX_DISTANCE_PENALTY = 25;
 // Half a point rounds up to the minimum score. The rest absorbs floating-point error.
 const ROUNDING_ALLOWANCE = 0.501;
 

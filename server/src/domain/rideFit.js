@@ -1,7 +1,9 @@
 import { max, sort } from 'd3-array';
 import { round } from 'es-toolkit';
 import { getPaceStatus } from './expectedPace.js';
+import { MAX_DISTANCE_PENALTY, MAX_PACE_PENALTY, MAX_SCORE } from './fitBounds.js';
 
+const MAX_DAY_PENALTY = MAX_SCORE - MAX_PACE_PENALTY - MAX_DISTANCE_PENALTY;
 const STEEP_CLIMB_M_PER_KM = 12;
 const WELL_BEYOND_RATIO = 1.25;
 // Without it, 130 m of climbing would be well beyond a rider whose most is 100 m.
@@ -11,6 +13,17 @@ const MIN_ANONYMOUS_FORECAST_COUNT = 3;
 export function isForecastInBand(estimatePace, ride) {
   const expectedPace = estimatePace(ride);
   return expectedPace !== null && getPaceStatus(expectedPace.speedKmh, ride) === 'in_band';
+}
+
+/** Whole points for each part of the score. Pace takes the rounding, so they sum to `score`. */
+function splitFitScore({ score, distancePenalty, dayPenalty }) {
+  const distancePoints = Math.round(MAX_DISTANCE_PENALTY - distancePenalty);
+  const dayPoints = MAX_DAY_PENALTY - dayPenalty;
+  return {
+    pace: { points: score - distancePoints - dayPoints, maxPoints: MAX_PACE_PENALTY },
+    distance: { points: distancePoints, maxPoints: MAX_DISTANCE_PENALTY },
+    day: { points: dayPoints, maxPoints: MAX_DAY_PENALTY },
+  };
 }
 
 /** The score and the forecast as a rider is shown them. `ride.fit` is null without activities. */
@@ -26,6 +39,7 @@ export function describeFit(ride, expectedPace) {
       pacePenalty: round(fit.pacePenalty, 1),
       distancePenalty: round(fit.distancePenalty, 1),
       dayPenalty: fit.dayPenalty,
+      scoreParts: splitFitScore(fit),
       // Rounded up, so that "within 8%" is true.
       paceDifferencePercent: Math.max(1, Math.ceil(round(paceDifference * 100, 6))),
       riderSpeedKmh: fit.riderSpeedKmh,

@@ -55,11 +55,16 @@ export const rideInvitationsSchema = z
 
 export const participantParamsSchema = z.object({ id: idSchema, userId: idSchema });
 
+const scorePartSchema = z.object({ points: z.int(), maxPoints: z.int() }).meta({ id: 'ScorePart' });
+
 const rideFitSchema = z
   .object({
     pacePenalty: z.number().describe('Up to 60'),
     distancePenalty: z.number().describe('Up to 25'),
     dayPenalty: z.int().describe('0 or 15'),
+    scoreParts: z
+      .object({ pace: scorePartSchema, distance: scorePartSchema, day: scorePartSchema })
+      .describe('Their points sum to fitScore'),
     paceDifferencePercent: z.int().describe('Between riderSpeedKmh and the middle of the band'),
     riderSpeedKmh: z.number(),
     typicalDistanceKm: z.number(),

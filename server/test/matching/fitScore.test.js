@@ -76,6 +76,31 @@ describe('fit score', () => {
   });
 });
 
+describe('score parts', () => {
+  it('subtract each penalty from the maximum of its part', async () => {
+    const sunday = new Date('2027-01-17T07:00:00+09:00');
+
+    const ride = await viewRide({
+      paceMinKmh: 28,
+      paceMaxKmh: 32,
+      distanceKm: 125,
+      startAt: sunday,
+    });
+
+    expect(ride.fit.scoreParts).toEqual({
+      pace: { points: 50, maxPoints: 60 },
+      distance: { points: 10, maxPoints: 25 },
+      day: { points: 0, maxPoints: 15 },
+    });
+  });
+
+  it('sum to 97 where rounding 57.6 and 24.6 separately would give 98', async () => {
+    const ride = await viewRide({}, { speedKmh: 24, distanceKm: 49.2 });
+
+    expect(Object.values(ride.fit.scoreParts).map(part => part.points)).toEqual([57, 25, 15]);
+  });
+});
+
 describe('forecast beside the score', () => {
   it.each([
     [20, 24, 'above_band'],

@@ -8,7 +8,6 @@ import { ScoreRing } from '../ScoreRing';
 import { Sheet } from '../sheets/Sheet';
 import { Text } from '../Text';
 import { EffortNotice } from './EffortNotice';
-import { splitFitScore } from './splitFitScore';
 
 function ScorePart({ title, explanation, points, maxPoints }) {
   const { t } = useTranslation('rides');
@@ -31,7 +30,6 @@ export function FitScoreSheet({ ride, onClose }) {
   const { formatDistance, formatSpeed } = useFormatters();
 
   const { fit } = ride;
-  const parts = splitFitScore(ride);
 
   return (
     <Sheet isVisible title={t('score.title')} onClose={onClose}>
@@ -42,7 +40,7 @@ export function FitScoreSheet({ ride, onClose }) {
         </Column>
       </Row>
       <ScorePart
-        {...parts.pace}
+        {...fit.scoreParts.pace}
         title={t('common:statistics.pace')}
         explanation={t(ride.expectedPace.isEased ? 'score.easedPace' : 'score.pace', {
           riderSpeed: formatSpeed(fit.riderSpeedKmh),
@@ -50,7 +48,7 @@ export function FitScoreSheet({ ride, onClose }) {
         })}
       />
       <ScorePart
-        {...parts.distance}
+        {...fit.scoreParts.distance}
         title={t('common:statistics.distance')}
         explanation={t('score.distance', {
           typicalDistance: formatDistance(fit.typicalDistanceKm, 0),
@@ -58,7 +56,7 @@ export function FitScoreSheet({ ride, onClose }) {
         })}
       />
       <ScorePart
-        {...parts.day}
+        {...fit.scoreParts.day}
         title={t('score.day')}
         explanation={t(fit.isPreferredDay ? 'score.usualDay' : 'score.unusualDay')}
       />
