@@ -2,6 +2,7 @@ import { formatNumber, formatTrimmedNumber, roundDown, roundUp } from './numbers
 import { getDisplayUnit } from './units';
 
 const FRACTION_DIGITS = { distance: 1, speed: 1, elevation: 0, time: 1, rides: 0 };
+const NO_BREAK_SPACE = '\u00A0';
 
 function splitDuration(durationS) {
   const totalMinutes = Math.round(durationS / 60);
@@ -22,9 +23,11 @@ export function createMeasurementFormatters({ units, t }) {
     return displayValue * getDisplayUnit(quantity, units).apiUnitCount;
   }
 
+  /** A unit stays on the line of its value. One written in Japanese follows without a space. */
   function appendUnit(quantity, text) {
     const isSingleRide = quantity === 'rides' && text === '1';
-    return `${text} ${isSingleRide ? t('units.ride') : getUnitLabel(quantity)}`;
+    const unit = isSingleRide ? t('units.ride') : getUnitLabel(quantity);
+    return [text, unit].join(/^[a-z]/.test(unit) ? NO_BREAK_SPACE : '');
   }
 
   function formatValue(quantity, apiValue, fractionDigits = FRACTION_DIGITS[quantity]) {

@@ -7,15 +7,15 @@ const japanese = createFormatters({ units: 'metric', language: 'ja', timeZone })
 
 describe('unit conversion', () => {
   it('formats a marathon as 26.2 miles', () => {
-    expect(imperial.formatDistance(42.195)).toBe('26.2 mi');
+    expect(imperial.formatDistance(42.195)).toBe('26.2\u00A0mi');
   });
 
   it('formats the height of Mount Fuji as 12,388 feet', () => {
-    expect(imperial.formatElevation(3776)).toBe('12,388 ft');
+    expect(imperial.formatElevation(3776)).toBe('12,388\u00A0ft');
   });
 
   it('converts both ends of a pace band', () => {
-    expect(imperial.formatPaceBand(24, 32)).toBe('15–20 mph');
+    expect(imperial.formatPaceBand(24, 32)).toBe('15–20\u00A0mph');
   });
 
   it('converts 100 entered miles to kilometres', () => {
@@ -23,7 +23,7 @@ describe('unit conversion', () => {
   });
 
   it('keeps the decimal of a whole distance', () => {
-    expect(metric.formatDistance(61)).toBe('61.0 km');
+    expect(metric.formatDistance(61)).toBe('61.0\u00A0km');
   });
 
   it('omits the sign of a value that rounds to zero', () => {
@@ -33,7 +33,7 @@ describe('unit conversion', () => {
 
 describe('targets and progress', () => {
   it('rounds a target of 62.14 miles up', () => {
-    expect(imperial.formatTarget('distance', 100)).toBe('62.2 mi');
+    expect(imperial.formatTarget('distance', 100)).toBe('62.2\u00A0mi');
   });
 
   it('rounds progress just short of a target down', () => {
@@ -45,11 +45,15 @@ describe('targets and progress', () => {
   });
 
   it('formats a time target in hours', () => {
-    expect(metric.formatTarget('time', 72_000)).toBe('20 h');
+    expect(metric.formatTarget('time', 72_000)).toBe('20\u00A0h');
   });
 
   it('uses the singular for one ride', () => {
-    expect(metric.formatTarget('rides', 1)).toBe('1 ride');
+    expect(metric.formatTarget('rides', 1)).toBe('1\u00A0ride');
+  });
+
+  it('puts no space before a Japanese unit', () => {
+    expect(japanese.formatTarget('time', 10_800)).toBe('3時間');
   });
 });
 

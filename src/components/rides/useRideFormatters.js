@@ -4,7 +4,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 
 // Beyond this difference, "within" would present a poor match as a good one.
 const MAX_CLOSE_PACE_PERCENT = 20;
-const NO_BREAK_SPACE = '\u00A0';
 
 export function useRideFormatters() {
   const { t } = useTranslation('rides');
@@ -15,12 +14,11 @@ export function useRideFormatters() {
   }
 
   function formatTotals({ distanceKm, paceMinKmh, paceMaxKmh, elevationGainM }) {
-    const totals = [
+    return joinFacts([
       formatDistance(distanceKm, 0),
       formatPaceBand(paceMinKmh, paceMaxKmh),
-      elevationGainM === null ? '' : formatElevation(elevationGainM),
-    ];
-    return joinFacts(totals.map(total => total.replace(' ', NO_BREAK_SPACE)));
+      elevationGainM !== null && formatElevation(elevationGainM),
+    ]);
   }
 
   function formatFitReason({ fit }) {
