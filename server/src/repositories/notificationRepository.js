@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildJoinedPredicate } from './chatRepository.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
@@ -13,13 +14,16 @@ const SELECT_NOTIFICATIONS = sql`
          rides.time_zone AS ride_time_zone, chat_messages.text AS message_text
   FROM notifications
   LEFT JOIN profiles AS actors ON actors.id = notifications.actor_id AND actors.deleted_at IS NULL
-  LEFT JOIN rides ON rides.id = notifications.subject_id
+  LEFT JOIN rides
+    ON rides.id = notifications.subject_id
+    AND ${buildRideVisiblePredicate(sql`notifications.user_id`)}
   LEFT JOIN chat_messages ON chat_messages.id = (notifications.text_values ->> 'messageId')::uuid
 `;
 
 /**
- * A block also hides what the other rider caused before it. A match quotes the current title and
- * time of its ride, so it is hidden along with the ride.
+ * A block also hides what the other rider caused before it. A notification about a ride or a chat
+ * quotes the ride's current title and time, so it is hidden along with its subject. The notice of
+ * a removal stays, and omits the title of a ride that the removal has hidden.
  */
 function buildInboxPredicate(userId) {
   return sql`(
@@ -29,8 +33,14 @@ function buildInboxPredicate(userId) {
       OR ${buildNotBlockedPredicate(userId, sql`notifications.actor_id`)}
     )
     AND (
-      notifications.category <> 'rideMatches'
-      OR (SELECT ${buildRideVisiblePredicate(userId)} FROM rides WHERE rides.id = subject_id)
+      subject_type NOT IN ('ride', 'chat')
+      OR notifications.kind = 'ride_removed'
+      OR (
+        SELECT ${buildRideVisiblePredicate(userId)}
+               AND (subject_type = 'ride' OR ${buildJoinedPredicate(userId)})
+        FROM rides
+        WHERE rides.id = subject_id
+      )
     )
   )`;
 }
@@ -97,13 +107,12 @@ export function updateNotificationsRead(transaction, { userId, ids, subjectType,
   `);
 }
 
-/** Deletes the notifications about a subject, narrowed to `kind` and `userIds` when given. */
-export function deleteNotifications(transaction, { subjectId, kind, userIds }) {
+/** Deletes the notifications about a subject, narrowed to `kind` when given. */
+export function deleteNotifications(transaction, { subjectId, kind }) {
   return transaction.executeStatement(sql`
     DELETE FROM notifications
     WHERE subject_id = ${subjectId}
       ${kind ? sql`AND kind = ${kind.name}` : empty}
-      ${userIds ? sql`AND user_id = ANY(${userIds})` : empty}
   `);
 }
 

@@ -5,6 +5,7 @@ import { createNotification } from '../../src/services/notifications/createNotif
 import { createChat, createMessage } from '../factories/chats.js';
 import { createBlock } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
+import { createRide } from '../factories/rides.js';
 import { advanceTime } from '../support/clock.js';
 import { runScheduledJob, setUpTestServer, testServer } from '../support/testServer.js';
 
@@ -68,6 +69,26 @@ describe('the inbox', () => {
     await createBlock(rider, actor);
 
     expect((await getPage(rider)).items).toEqual([]);
+  });
+
+  it('quotes nothing of a friends-only ride after the rider is removed from it', async () => {
+    const [organiser, rider] = [await createRider({ displayName: 'Kenji' }), await createRider()];
+    const ride = await createRide({ organiser, visibility: 'friends', inviteeIds: [rider.id] });
+
+    await organiser.delete(`/v1/rides/${ride.id}/participants/${rider.id}`);
+
+    expect((await getPage(rider)).items).toMatchObject([
+      { title: "You're no longer on a private ride", body: 'Kenji removed you from the ride.' },
+    ]);
+  });
+
+  it('hides the chat of a ride that the rider has left', async () => {
+    const { ride, organiser, participant } = await createChat();
+    await createMessage(organiser, ride);
+
+    await participant.post(`/v1/rides/${ride.id}/leave`);
+
+    expect((await getPage(participant)).items).toEqual([]);
   });
 
   it("renders the actor's current name in the reader's current language", async () => {

@@ -33,7 +33,7 @@ function buildTextValues(row, language) {
   return {
     ...translateStoredValues(row, language),
     actorName: row.actorName ?? translateText(language, 'notifications.deletedRider'),
-    rideTitle: row.rideTitle,
+    rideTitle: row.rideTitle ?? translateText(language, 'notifications.hiddenRide'),
     rideTime: rideStartAt && getRideTimeFormat({ language, timeZone }).format(rideStartAt),
     messageText: row.messageText ?? translateText(language, 'notifications.removedMessage'),
   };
