@@ -14,9 +14,9 @@ async function renderAppWithPermission(status) {
   adapters.notifications.getPermissionStatus.mockResolvedValue(status);
   AppState.addEventListener.mockClear();
   apiServer.respond('getUnreadCounts', { total: 1 });
-  await renderApp({ adapters });
+  const { profile } = await renderApp({ adapters });
   await screen.findByLabelText(/^Inbox.*1/);
-  return { adapters };
+  return { adapters, profile };
 }
 
 function emitPush({ pushGateway }, notification) {
@@ -58,6 +58,17 @@ describe('push', () => {
 
     expect(await screen.findByLabelText(/^Compete.*3/)).toBeOnTheScreen();
     expect(adapters.notifications.displayNotification).not.toHaveBeenCalled();
+  });
+
+  it("shows the rider's new name after a curator has reset it", async () => {
+    const { adapters, profile } = await renderAppWithPermission('granted');
+    act(() => navigationRef.navigate('Tabs', { screen: 'You' }));
+    await screen.findByText(profile.displayName);
+    apiServer.respond('getProfile', { ...profile, displayName: 'Rider 4821' });
+
+    await emitPush(adapters, { subjectType: 'rider', subjectId: profile.id });
+
+    expect(await screen.findByText('Rider 4821')).toBeOnTheScreen();
   });
 
   it('opens the subject of a pressed notification', async () => {

@@ -5,10 +5,10 @@ import { usePlatformAdapters } from '../PlatformAdaptersContext';
 
 /** The cached data that a notification about each type of subject makes stale. */
 const STALE_TAGS = {
-  ride: ['Rides'],
+  ride: ['Chat', 'Rides'],
   chat: ['Chat'],
   friendship: ['Friends', 'Riders'],
-  rider: ['Friends', 'Points', 'Riders', 'Rides'],
+  rider: ['Friends', 'Points', 'Profile', 'Riders', 'Rides'],
   challenge: ['Challenges', 'Points', 'Profile'],
   battle: ['Battles', 'Points', 'Profile'],
 };
