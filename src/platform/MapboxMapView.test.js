@@ -89,7 +89,7 @@ it('gives layers their style in camel case', () => {
 
   expect(screen.getByTestId('solid-line').props.style).toMatchObject({
     lineCap: 'round',
-    lineColor: '#FFFFFF',
+    lineWidth: 3.5,
   });
 });
 

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentMonth } from '../../data/useChallenges';
 import { useFormatters } from '../../i18n/useFormatters';
 
+const COVERAGE_RADIUS_M = 50;
+
 /** Progress is rounded down and targets up, so an unfinished challenge never looks finished. */
 export function useChallengeFormatters() {
   const { t } = useTranslation('challenges');
@@ -70,6 +72,8 @@ export function useChallengeFormatters() {
         value: formatCurrentValue(challenge),
         target: formatTarget(challenge),
       }),
+    formatRule: kind =>
+      t(`kinds.${kind}.rule`, { radius: formatters.formatElevation(COVERAGE_RADIUS_M) }),
     formatDaysLeft: count => t(count === 0 ? 'lastDay' : 'daysLeft', { count }),
   };
 }

@@ -13,7 +13,7 @@ const EMPTY_LIST = [];
  *   returns it to an unchanged target.
  * @param {'dark' | 'light'} [props.colorScheme] Defaults to that of the theme.
  * @param {boolean} [props.isInteractive] When false, touches reach the parent.
- * @param {{coordinates: object[], isDashed?: boolean}[]} [props.lines]
+ * @param {{coordinates: object[], color?: string, isDashed?: boolean}[]} [props.lines]
  * @param {object[]} [props.markers] `{id, coordinate, kind: 'start' | 'pin' | 'numbered'}`, with
  *   optional `label`, `isSelected`, `isDraggable` and `accessibilityLabel`.
  * @param {{id: string, coordinate: object, label?: string}[]} [props.points] Drawn in clusters.

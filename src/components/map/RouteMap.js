@@ -44,9 +44,9 @@ function OnlineMap(props) {
   return (
     <MapView
       accessibilityLabel={t('routeMap')}
+      lines={lines}
       {...mapProps}
       camera={{ bounds: computeBounds([start, ...coordinates]), padding }}
-      lines={lines}
       markers={[{ id: 'start', kind: 'start', coordinate: start }, ...markers]}
       style={StyleSheet.absoluteFill}
       onLoadError={() => setHasLoadError(true)}

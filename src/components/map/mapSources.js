@@ -12,10 +12,10 @@ function createFeatureCollection(features) {
   return { type: 'FeatureCollection', features };
 }
 
-function createLineFeature({ coordinates, isDashed = false }) {
+function createLineFeature({ coordinates, color, isDashed = false }, colors) {
   return {
     type: 'Feature',
-    properties: { isDashed },
+    properties: { color: color ?? colors.line, isDashed },
     geometry: { type: 'LineString', coordinates: coordinates.map(convertToPosition) },
   };
 }
@@ -30,7 +30,7 @@ function createPointFeature({ id, coordinate, label }) {
 
 function createLineLayers(colors) {
   const layer = { type: 'line', layout: { 'line-cap': 'round', 'line-join': 'round' } };
-  const paint = { 'line-color': colors.line, 'line-width': 3.5 };
+  const paint = { 'line-color': ['get', 'color'], 'line-width': 3.5 };
   return [
     {
       ...layer,
@@ -121,7 +121,7 @@ export function createMapSources({ lines, points, selectedPointId, colorScheme, 
   return [
     {
       id: 'lines',
-      data: createFeatureCollection(drawableLines.map(createLineFeature)),
+      data: createFeatureCollection(drawableLines.map(line => createLineFeature(line, colors))),
       layers: createLineLayers(colors),
     },
     {

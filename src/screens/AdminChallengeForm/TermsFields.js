@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -21,6 +22,7 @@ function listOfferedMonths(currentMonth, selectedMonth) {
 export function TermsFields({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
+  const { formatRule } = useChallengeFormatters();
   const currentMonth = useCurrentMonth();
   const [kind, month] = useWatch({ control, name: ['kind', 'month'] });
 
@@ -47,7 +49,7 @@ export function TermsFields({ form: { control, getValues, setValue } }) {
         options={monthOptions}
       />
       <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
-      <Text variant="secondary">{t(`kinds.${kind}.rule`)}</Text>
+      <Text variant="secondary">{formatRule(kind)}</Text>
       {kind === 'route' ? <RouteFields control={control} /> : <MetricFields control={control} />}
     </>
   );

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildChallenge, buildRouteChallenge } from '../../../test/factories/challenges';
 import { renderScreen } from '../../../test/renderScreen';
+import { darkColors } from '../../theme/colors';
 import { ChallengeDetailScreen } from './ChallengeDetailScreen';
 
 // Three points, of which the last two bound the missed part.
@@ -10,9 +11,9 @@ const PARTLY_COVERED_ROUTE = {
   missedRanges: [{ startIndex: 1, endIndex: 2 }],
 };
 
-function renderChallenge(challenge) {
+function renderChallenge(challenge, profile) {
   apiServer.respond('getChallenge', { daysLeft: 17, ...challenge });
-  return renderScreen(ChallengeDetailScreen, { params: { challengeId: challenge.id } });
+  return renderScreen(ChallengeDetailScreen, { params: { challengeId: challenge.id }, profile });
 }
 
 it('opens an activity that counts', async () => {
@@ -29,12 +30,23 @@ it('opens an activity that counts', async () => {
   expect(onNavigate).toHaveBeenCalledWith('ActivityDetail', { activityId: activity.id });
 });
 
-it('draws the covered part of a route solid and the missed part dashed', async () => {
+it('draws the missed part of a route dashed and in another colour', async () => {
   await renderChallenge(buildRouteChallenge({ value: 62, route: PARTLY_COVERED_ROUTE }));
 
   const { lines } = (await screen.findByTestId('map')).props;
 
-  expect(lines.map(line => Boolean(line.isDashed))).toEqual([false, true]);
+  expect(lines).toMatchObject([
+    { color: darkColors.accent, isDashed: false },
+    { color: darkColors.opponent, isDashed: true },
+  ]);
+});
+
+it("gives a route challenge's tolerance in the rider's units", async () => {
+  await renderChallenge(buildRouteChallenge({ route: PARTLY_COVERED_ROUTE }), {
+    units: 'imperial',
+  });
+
+  expect(await screen.findByText(/must pass within 164 ft of/)).toBeOnTheScreen();
 });
 
 it('offers only Import for a route challenge', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
 import { Text } from '../../components/Text';
@@ -8,13 +9,14 @@ import { useFormatters } from '../../i18n/useFormatters';
 export function ChallengeRules({ challenge: { kind, basePoints, difficulty, points } }) {
   const { t } = useTranslation('challenges');
   const { formatPoints } = useFormatters();
+  const { formatRule } = useChallengeFormatters();
 
   return (
     <Card>
       <Text variant="overline" role="heading">
         {t('detail.rules')}
       </Text>
-      <Text>{t(`kinds.${kind}.rule`)}</Text>
+      <Text>{formatRule(kind)}</Text>
       <Text variant="secondary">{t('detail.lateRule')}</Text>
       <Divider />
       <DetailRow
