@@ -6,6 +6,8 @@ import { METRIC_GETTERS } from './activityMetrics.js';
 // Without rounding, floating-point error would decide 10.1 + 20.2 km against 30.3 km.
 const VALUE_DECIMAL_COUNT = 3;
 
+/** The winner takes both stakes. */
+export const PRIZE_MULTIPLIER = 2;
 export const BATTLE_METRICS = ['distance', 'elevation', 'time'];
 export const BATTLE_OUTCOMES = ['won', 'lost', 'tied', 'declined', 'cancelled', 'expired'];
 
@@ -18,9 +20,8 @@ export function getRivalId(battle, userId) {
   return battle.creatorId === userId ? battle.opponentId : battle.creatorId;
 }
 
-/** The winner takes both stakes. */
 export function getPrize(battle) {
-  return 2 * battle.stake;
+  return PRIZE_MULTIPLIER * battle.stake;
 }
 
 /** The instant at which a pending battle expires or an active one is settled. */

@@ -64,7 +64,9 @@ export const battleSchema = z
   })
   .meta({ id: 'Battle' });
 
-export const battlePageSchema = createPageSchema(battleSchema);
+export const battlePageSchema = createPageSchema(battleSchema).extend({
+  prizeMultiplier: z.int().describe("A new battle's prize is its stake times this"),
+});
 
 export const battleDetailSchema = battleSchema
   .extend({

@@ -112,6 +112,7 @@ export const badgePageSchema = createPageSchema(challengeSchema)
 export const adminChallengeSchema = challengeSummarySchema
   .extend({
     titleJa: z.string().nullable(),
+    routeNameJa: z.string().nullable(),
     basePoints: z.int(),
     difficulty: z.int(),
     awardCount: z.int(),

@@ -154,6 +154,12 @@ describe('GET /v1/battles', () => {
     expect(response.body.items.map(battle => battle.stake)).toEqual(expectedStakes);
   });
 
+  it("gives the multiplier of a new battle's prize", async () => {
+    const { creator } = await createRivals();
+
+    expect((await creator.get('/v1/battles')).body.prizeMultiplier).toBe(2);
+  });
+
   it('pages active battles by their end', async () => {
     const rivals = await createRivals();
     for (const days of [3, 1, 2]) {

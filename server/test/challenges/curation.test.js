@@ -36,6 +36,14 @@ describe('creating a challenge', () => {
     expect(response.body).toMatchObject({ difficulty: 1, points: 50, isFrozen: false });
   });
 
+  it('names its route in both languages', async () => {
+    const { id } = await createRouteChallenge();
+
+    const { body } = await curator.get(`${PATH}/${id}`);
+
+    expect(body).toMatchObject({ routeName: 'Lake loop', routeNameJa: '湖一周' });
+  });
+
   it('answers 403 to a rider', async () => {
     const rider = await createRider();
 

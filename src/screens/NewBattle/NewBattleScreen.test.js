@@ -30,6 +30,15 @@ describe('NewBattleScreen', () => {
     expect(await screen.findByText('15 pts')).toBeOnTheScreen();
   });
 
+  it("shows the prize by the server's multiplier", async () => {
+    apiServer.respond('listBattles', { prizeMultiplier: 3 });
+    await renderNewBattle();
+
+    fireEvent.changeText(await screen.findByLabelText('Stake'), '35');
+
+    expect(await screen.findByText('105 pts')).toBeOnTheScreen();
+  });
+
   it('sends the chosen friend and metric', async () => {
     await renderNewBattle();
 

@@ -6,6 +6,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/Row';
 import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
+import { useBattles } from '../../data/battles/useBattles';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createStakeSchema } from './battleForm';
 
@@ -13,6 +14,7 @@ export function StakeFields({ control, balance }) {
   const { t } = useTranslation('battles');
   const { formatPoints } = useFormatters();
   const stakeText = useWatch({ control, name: 'stake' });
+  const { prizeMultiplier } = useBattles('pending').firstPage ?? {};
 
   const { data: stake = 0 } = createStakeSchema(balance).safeParse(stakeText);
 
@@ -29,11 +31,13 @@ export function StakeFields({ control, balance }) {
       />
       <HeroCard isCompact>
         <Row justify="space-between">
-          <Statistic
-            label={t('detail.headlines.open')}
-            value={formatPoints(2 * stake)}
-            color="points"
-          />
+          {prizeMultiplier > 0 && (
+            <Statistic
+              label={t('detail.headlines.open')}
+              value={formatPoints(prizeMultiplier * stake)}
+              color="points"
+            />
+          )}
           <Statistic
             label={t('new.remainingBalance')}
             value={formatPoints(balance - stake)}

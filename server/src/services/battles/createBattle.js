@@ -8,9 +8,9 @@ import {
   listOpenBattles,
 } from '../../repositories/battleRepository.js';
 import { lockProfiles } from '../../repositories/profileRepository.js';
+import { holdStake } from '../points/ledger.js';
 import { notifyBattleRider } from './battleNotifications.js';
 import { refreshBattleProgress } from './battleProgress.js';
-import { holdStake } from '../points/ledger.js';
 import { scheduleClosing } from './closeBattle.js';
 
 const ANSWER_TIMEOUT_HOURS = 72;

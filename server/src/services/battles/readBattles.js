@@ -1,5 +1,11 @@
 import { pick } from 'es-toolkit';
-import { getBattleOutcome, getDayIndex, getPrize, getRivalId } from '../../domain/battleRules.js';
+import {
+  getBattleOutcome,
+  getDayIndex,
+  getPrize,
+  getRivalId,
+  PRIZE_MULTIPLIER,
+} from '../../domain/battleRules.js';
 import { buildPage } from '../../domain/page.js';
 import { HttpError } from '../../HttpError.js';
 import { isEligibleRival } from '../../repositories/battleRepository.js';
@@ -81,9 +87,10 @@ export async function listBattles(database, { user, query: { section, cursor, li
   await closeDueBattles(database, { user, now });
   const userId = user.id;
   const views = await listBattleViews(database, { userId, section, cursor, rowCount: limit + 1 });
-  return buildPage(views, {
+  const page = buildPage(views, {
     limit,
     getCursor: ({ sortAt, id }) => ({ sortAt, id }),
     presentRow: view => presentBattle(view, userId),
   });
+  return { ...page, prizeMultiplier: PRIZE_MULTIPLIER };
 }

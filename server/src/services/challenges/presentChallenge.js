@@ -1,6 +1,8 @@
 import { pick } from 'es-toolkit';
 
 const SUMMARY_FIELDS = ['id', 'kind', 'month', 'metric', 'target', 'points', 'routeId'];
+const TEXT_FIELDS = ['title', 'titleJa', 'routeName', 'routeNameJa'];
+const ADMIN_FIELDS = ['basePoints', 'difficulty', 'awardCount', 'isAwardCountCapped'];
 
 /** Presents a challenge with the rider's progress. */
 export function presentChallenge(challenge, language) {
@@ -16,9 +18,7 @@ export function presentChallenge(challenge, language) {
 
 export function presentAdminChallenge(challenge) {
   return {
-    ...pick(challenge, SUMMARY_FIELDS),
-    ...pick(challenge, ['title', 'titleJa', 'routeName', 'basePoints', 'difficulty', 'awardCount']),
-    isAwardCountCapped: challenge.isAwardCountCapped,
+    ...pick(challenge, [...SUMMARY_FIELDS, ...TEXT_FIELDS, ...ADMIN_FIELDS]),
     isFrozen: challenge.awardCount > 0,
   };
 }

@@ -27,7 +27,7 @@ export async function holdStake(transaction, { userId, battle, now }) {
   const { pointsBalance } = await lockProfile(transaction, userId);
   if (pointsBalance < battle.stake) {
     throw new HttpError(409, 'INSUFFICIENT_POINTS', {
-      values: { shortfall: battle.stake - pointsBalance },
+      values: { count: battle.stake - pointsBalance },
       field: 'stake',
     });
   }
