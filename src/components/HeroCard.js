@@ -9,7 +9,6 @@ export function HeroCard({
   isCompact,
   onPress,
   'aria-label': label,
-  style,
   children,
   ...containerProps
 }) {
@@ -28,7 +27,7 @@ export function HeroCard({
       <Container
         {...accessibilityProps}
         onPress={onPress}
-        style={[styles.card, isCompact && styles.compactCard, style]}
+        style={[styles.card, isCompact && styles.compactCard]}
         {...containerProps}
       >
         {hasMediaButton ? (

@@ -14,7 +14,7 @@ import { TextAction } from './TextAction';
 
 const TONE_ICONS = { success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
-export function Notice({ title, message, tone = 'accent', icon, action, style }) {
+export function Notice({ title, message, tone = 'accent', icon, action }) {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
 
@@ -24,7 +24,7 @@ export function Notice({ title, message, tone = 'accent', icon, action, style })
       aria-live="polite"
       gap="md"
       align="flex-start"
-      style={[styles.notice, { backgroundColor: colors[fill] }, style]}
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <Icon icon={icon ?? TONE_ICONS[tone] ?? Info} size={19} color={content} />
       <Column gap="xs" align="flex-start" isFlexible>

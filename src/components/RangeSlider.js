@@ -7,15 +7,14 @@ import { useLayoutSize } from './useLayoutSize';
 /** The distance from each edge of the slider to the positions of `min` and `max`. */
 export const THUMB_INSET = THUMB_SIZE / 2;
 
+/** Selects two different whole numbers. */
 export function RangeSlider({
   label,
   min,
   max,
-  step = 1,
-  minGap = step,
   values: [lowerValue, upperValue],
   onChange,
-  formatValue = String,
+  formatValue,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,9 +34,8 @@ export function RangeSlider({
         value={lowerValue}
         valueText={formatValue(lowerValue)}
         min={min}
-        max={upperValue - minGap}
-        step={step}
-        stepWidth={step * unitWidth}
+        max={upperValue - 1}
+        unitWidth={unitWidth}
         centerX={lowerX}
         onChange={value => onChange([value, upperValue])}
       />
@@ -45,10 +43,9 @@ export function RangeSlider({
         label={t('rangeSlider.upper', { label })}
         value={upperValue}
         valueText={formatValue(upperValue)}
-        min={lowerValue + minGap}
+        min={lowerValue + 1}
         max={max}
-        step={step}
-        stepWidth={step * unitWidth}
+        unitWidth={unitWidth}
         centerX={upperX}
         onChange={value => onChange([lowerValue, value])}
       />

@@ -5,7 +5,16 @@ import { RangeSlider } from './RangeSlider';
 /** The track is 200 points long, so each unit is 10 points. */
 function renderSlider(values) {
   const onChange = jest.fn();
-  render(<RangeSlider label="Pace" min={15} max={35} values={values} onChange={onChange} />);
+  render(
+    <RangeSlider
+      label="Pace"
+      min={15}
+      max={35}
+      values={values}
+      formatValue={String}
+      onChange={onChange}
+    />,
+  );
   fireThumbEvent('Pace, minimum', 'layout', { layout: { width: 228, height: 44 } });
   return onChange;
 }
@@ -19,7 +28,7 @@ function dragThumb(label, offsetX) {
   fireThumbEvent(label, 'responderMove', { pageX: 100 + offsetX });
 }
 
-it('snaps a drag to the nearest step', () => {
+it('snaps a drag to the nearest whole number', () => {
   const onChange = renderSlider([22, 26]);
 
   dragThumb('Pace, maximum', 27);

@@ -3,14 +3,7 @@ import { RouteSvg } from './RouteSvg';
 import { useLayoutSize } from './useLayoutSize';
 
 /** Draws an encoded polyline to fit the space that the view is given. */
-export function RouteLine({
-  polyline,
-  color = 'text',
-  strokeWidth = 3,
-  padding = 24,
-  isDashed = false,
-  style,
-}) {
+export function RouteLine({ polyline, color, padding, isDashed, style }) {
   const { width, height, onLayout } = useLayoutSize();
 
   return (
@@ -23,7 +16,7 @@ export function RouteLine({
             height={height}
             padding={padding}
             color={color}
-            strokeWidth={strokeWidth}
+            strokeWidth={3}
             isDashed={isDashed}
           />
         </View>

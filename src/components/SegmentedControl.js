@@ -5,12 +5,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Segments share the full width; a compact control is only as wide as its labels. */
-export function SegmentedControl({ options, value, onChange, isCompact = false, style }) {
+export function SegmentedControl({ options, value, onChange, isCompact = false }) {
   const styles = useStyles();
   const widthStyle = useIsCompactWidth() ? styles.proportionalWidth : styles.equalWidth;
 
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <View role="tablist" style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

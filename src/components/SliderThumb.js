@@ -8,25 +8,14 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * One handle of a RangeSlider, moved by dragging or by a screen reader's adjust gesture.
- * `centerX` is its position in the parent, and `stepWidth` the drag distance of one `step`.
+ * `centerX` is its position in the parent, and `unitWidth` the drag distance that adds 1.
  */
-export function SliderThumb({
-  label,
-  value,
-  valueText,
-  min,
-  max,
-  step,
-  stepWidth,
-  centerX,
-  onChange,
-}) {
+export function SliderThumb({ label, value, valueText, min, max, unitWidth, centerX, onChange }) {
   const styles = useStyles();
   const dragStart = useRef(null);
 
-  function moveBySteps(startValue, stepCount) {
-    const steppedValue = Math.round(startValue / step + stepCount) * step;
-    const nextValue = Math.min(max, Math.max(min, steppedValue));
+  function changeValue(requestedValue) {
+    const nextValue = Math.min(max, Math.max(min, Math.round(requestedValue)));
     if (nextValue !== value) {
       onChange(nextValue);
     }
@@ -39,11 +28,12 @@ export function SliderThumb({
   }
 
   function handleMove({ nativeEvent }) {
-    moveBySteps(dragStart.current.value, (nativeEvent.pageX - dragStart.current.pageX) / stepWidth);
+    const dragDistance = nativeEvent.pageX - dragStart.current.pageX;
+    changeValue(dragStart.current.value + dragDistance / unitWidth);
   }
 
   function handleAccessibilityAction({ nativeEvent }) {
-    moveBySteps(value, nativeEvent.actionName === 'increment' ? 1 : -1);
+    changeValue(nativeEvent.actionName === 'increment' ? value + 1 : value - 1);
   }
 
   return (

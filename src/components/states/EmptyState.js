@@ -7,8 +7,21 @@ import { HeroCard } from '../HeroCard';
 import { Text } from '../Text';
 import { Illustration } from './Illustration';
 
+function CenteredColumn({ children }) {
+  return (
+    <Column gap="xl" style={styles.centered}>
+      {children}
+    </Column>
+  );
+}
+
 const LAYOUTS = {
-  plain: { Container: Column, titleVariant: 'subheading', align: 'center', drawingWidth: 270 },
+  plain: {
+    Container: CenteredColumn,
+    titleVariant: 'subheading',
+    align: 'center',
+    drawingWidth: 270,
+  },
   card: { Container: Card, titleVariant: 'cardTitle', align: 'center', drawingWidth: 230 },
   hero: { Container: HeroCard, titleVariant: 'heading', align: 'left' },
 };
@@ -25,7 +38,7 @@ export function EmptyState({
   const { Container, titleVariant, align, drawingWidth } = LAYOUTS[variant];
 
   return (
-    <Container style={variant === 'plain' && styles.plain}>
+    <Container>
       <Illustration name={illustration} maxWidth={drawingWidth} />
       <Column gap="sm">
         <Text variant={titleVariant} role="heading" align={align}>
@@ -48,10 +61,9 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  plain: {
+  centered: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.xl,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
     paddingBottom: spacing.xxxl,
