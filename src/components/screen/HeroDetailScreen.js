@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { HeroScope } from '../../theme/ThemeProvider';
 import { OfflineBanner } from './OfflineBanner';
+import { OverscrollBackground } from './OverscrollBackground';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
 import { StackHeader } from './StackHeader';
@@ -14,7 +15,7 @@ export function HeroDetailScreen({ title, hero, actions, footer, updatedAt, onRe
 
   return (
     <ScreenFrame footer={footer} hasDarkTop>
-      <View style={styles.overscrollBackground} />
+      <OverscrollBackground />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <HeroScope>
           <StackHeader title={title} actions={actions} />
@@ -33,13 +34,6 @@ export function HeroDetailScreen({ title, hero, actions, footer, updatedAt, onRe
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   header: { backgroundColor: colors.heroSurface },
-  // Fills the gap that opens between the header and the hero when iOS pulls the content down.
-  overscrollBackground: {
-    position: 'absolute',
-    width: '100%',
-    height: '50%',
-    backgroundColor: colors.heroSurface,
-  },
   content: { paddingTop: 0, backgroundColor: colors.background },
   hero: {
     gap: spacing.md,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { OfflineBanner } from './OfflineBanner';
+import { OverscrollBackground } from './OverscrollBackground';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
 import { StackHeader } from './StackHeader';
@@ -23,11 +24,13 @@ export function MapDetailScreen({ map, title, actions, footer, updatedAt, onRefr
 
   return (
     <ScreenFrame footer={footer} hasDarkTop={!isCollapsed}>
+      <OverscrollBackground />
       <View style={[styles.header, isCollapsed && styles.opaqueHeader, { paddingTop: insets.top }]}>
         <StackHeader title={isCollapsed ? title : undefined} actions={actions} />
       </View>
       <ScreenScrollView
         onRefresh={onRefresh}
+        refreshOffset={insets.top}
         onScroll={handleScroll}
         scrollEventThrottle={32}
         contentStyle={styles.content}
@@ -46,7 +49,7 @@ export function MapDetailScreen({ map, title, actions, footer, updatedAt, onRefr
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   header: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
   opaqueHeader: { backgroundColor: colors.background, ...shadows.raised },
-  content: { paddingTop: 0 },
+  content: { paddingTop: 0, backgroundColor: colors.background },
   map: {
     marginHorizontal: -spacing.gutter,
     marginBottom: -spacing.xl,

@@ -6,13 +6,14 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
 
 /**
- * `header`, `toolbar` and `footer` stay fixed. Content that scrolls or pans by itself, such as a
- * list or a map, sets `isScrollable` to false and gets the remaining space without padding.
+ * `header`, `toolbar`, `overlay` and `footer` stay fixed. Content that scrolls or pans by itself,
+ * such as a list or a map, sets `isScrollable` to false and gets the remaining space unpadded.
  */
 export function Screen({
   header,
   toolbar,
   footer,
+  overlay,
   hasTabBar,
   isScrollable = true,
   updatedAt,
@@ -34,6 +35,7 @@ export function Screen({
       ) : (
         <View style={styles.content}>{children}</View>
       )}
+      {overlay}
     </ScreenFrame>
   );
 }

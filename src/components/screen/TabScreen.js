@@ -5,8 +5,10 @@ import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { Screen } from './Screen';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
-export function TabScreen({ title, caption, actions, ...screenProps }) {
+/** `showsMap` keeps the content visible down to the bottom edge. */
+export function TabScreen({ title, caption, actions, showsMap = false, ...screenProps }) {
   const titleVariant = useIsCompactWidth() ? 'heading' : 'title';
 
   const header = (
@@ -20,7 +22,9 @@ export function TabScreen({ title, caption, actions, ...screenProps }) {
       {actions}
     </Row>
   );
-  return <Screen header={header} hasTabBar {...screenProps} />;
+  return (
+    <Screen header={header} overlay={!showsMap && <TabBarBackdrop />} hasTabBar {...screenProps} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,9 @@ import { useTheme } from '../../theme/useTheme';
 
 /**
  * The `refreshControl` of a scroll view. It spins until the promise from `onRefresh` settles, and
- * never for a refetch that the rider did not ask for.
+ * never for a refetch that the rider did not ask for. `topOffset` moves the spinner down.
  */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, topOffset) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -26,6 +26,7 @@ export function useRefreshControl(onRefresh) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={topOffset}
       tintColor={colors.textSecondary}
       colors={[colors.accent]}
       progressBackgroundColor={colors.raisedSurface}

@@ -59,6 +59,7 @@ export function DiscoverScreen() {
       title={t('common:tabs.discover')}
       actions={actions}
       toolbar={toolbar}
+      showsMap={view === 'map'}
       isScrollable={false}
     >
       {view === 'map' ? (

@@ -1,6 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRide, buildRideSummary, JOINED_RIDE_FIELDS } from '../../../test/factories/rides';
+import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
@@ -106,6 +108,35 @@ describe('without recommendations', () => {
       expect(apiServer.listRequests('updateProfile')[0].body).toEqual({ travelRadiusKm: 161 }),
     );
   });
+});
+
+it('sends all of its requests before any is answered', async () => {
+  const operationIds = [
+    'listRecommendations',
+    'listMyRides',
+    'listBattles',
+    'listChallenges',
+    'listSimilarRiders',
+    'getUnreadCounts',
+  ];
+  operationIds.forEach(operationId => apiServer.stall(operationId));
+
+  await renderScreen(HomeScreen);
+
+  await waitFor(() =>
+    expect(
+      operationIds.filter(operationId => apiServer.listRequests(operationId).length === 0),
+    ).toEqual([]),
+  );
+});
+
+it('scrolls to the top when its tab is pressed again', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await renderApp();
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Home' }));
+
+  await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
 });
 
 describe('other sections', () => {
