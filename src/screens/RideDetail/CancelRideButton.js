@@ -23,19 +23,19 @@ export function CancelRideButton({ ride }) {
   const offlineReason = useOfflineReason();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: '' } });
   const [isConfirming, setIsConfirming] = useState(false);
-  const [cancelRide, { isLoading, error }] = useRideWrite(api.endpoints.cancelRide, {
+  const [cancelRide, { isLoading, error, reset }] = useRideWrite(api.endpoints.cancelRide, {
     showsErrorToast: false,
     onSuccess: cancelledRide => showToast(t('cancel.done', getAudience(cancelledRide))),
   });
 
+  function openSheet() {
+    reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      <Button
-        label={t('cancel.action')}
-        variant="dangerSubtle"
-        size="small"
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button label={t('cancel.action')} variant="dangerSubtle" size="small" onPress={openSheet} />
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('cancel.title')}

@@ -12,19 +12,19 @@ export function LeaveRideButton({ rideId, style }) {
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [leaveRide, { isLoading, error }] = useRideWrite(api.endpoints.leaveRide, {
+  const [leaveRide, { isLoading, error, reset }] = useRideWrite(api.endpoints.leaveRide, {
     showsErrorToast: false,
     onSuccess: () => showToast(t('leave.done')),
   });
 
+  function openSheet() {
+    reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      <Button
-        label={t('leave.action')}
-        variant="secondary"
-        onPress={() => setIsConfirming(true)}
-        style={style}
-      />
+      <Button label={t('leave.action')} variant="secondary" onPress={openSheet} style={style} />
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('leave.title')}

@@ -78,11 +78,16 @@ describe('Join', () => {
     expect(await screen.findByText('You’re going')).toBeOnTheScreen();
   });
 
-  it('triggers haptics and requests the notification permission', async () => {
-    const { haptics, notifications } = await joinRide();
+  it('triggers haptics', async () => {
+    const { haptics } = await joinRide();
+
+    await waitFor(() => expect(haptics.triggerSuccess).toHaveBeenCalledTimes(1));
+  });
+
+  it('requests the notification permission', async () => {
+    const { notifications } = await joinRide();
 
     await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
-    expect(haptics.triggerSuccess).toHaveBeenCalledTimes(1);
   });
 
   it("shows the server's refusal", async () => {
@@ -133,6 +138,19 @@ describe('a participant', () => {
     await pressButton('Leave ride');
 
     expect(await screen.findByRole('button', { name: 'Join' })).toBeEnabled();
+  });
+
+  it('sees no earlier failure on reopening the confirmation', async () => {
+    apiServer.refuse('leaveRide', { code: 'RIDE_STARTED', message: 'The ride has started.' });
+    await renderRide(JOINED_RIDE_FIELDS);
+    await pressButton('Leave');
+    await pressButton('Leave ride');
+    await screen.findByText('The ride has started.');
+    await pressButton('Stay in');
+
+    await pressButton('Leave');
+
+    expect(screen.queryByText('The ride has started.')).toBeNull();
   });
 
   it("has none of the organiser's actions", async () => {
