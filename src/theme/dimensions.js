@@ -17,5 +17,7 @@ export const sizes = {
   button: 54,
   thumbnail: 76,
   compactThumbnail: 56,
+  heroMap: 216,
+  compactHeroMap: 164,
   tabBar: 66,
 };

@@ -22,6 +22,18 @@ it('gives climbing as the reason when it slows the rider below the band', async 
   expect(screen.getByText('Steep route')).toBeOnTheScreen();
 });
 
+it('does not call the pace close when the ride is too fast', async () => {
+  await renderCard({ fit: { paceDifferencePercent: 15 }, paceStatus: 'far_below_band' });
+
+  expect(screen.getByText('Pace 15% apart')).toBeOnTheScreen();
+});
+
+it('tells screen readers that a ride is for friends only', async () => {
+  await renderCard({ visibility: 'friends' });
+
+  expect(screen.getByLabelText('Friends only · 4 of 8 riders')).toBeOnTheScreen();
+});
+
 it('shows no score to a rider without activities', async () => {
   await renderCard(UNSCORED_RIDE_FIELDS);
 

@@ -21,14 +21,13 @@ export function useRideFormatters() {
     ]);
   }
 
-  function formatFitReason({ fit }) {
+  function formatFitReason({ fit, paceStatus }) {
     if (fit.isSlowedByClimbing) {
       return t('reason.steep');
     }
     const percent = fit.paceDifferencePercent;
-    return t(percent > MAX_CLOSE_PACE_PERCENT ? 'reason.paceDiffers' : 'reason.paceWithin', {
-      percent,
-    });
+    const isClose = percent <= MAX_CLOSE_PACE_PERCENT && paceStatus !== 'far_below_band';
+    return t(isClose ? 'reason.paceWithin' : 'reason.paceDiffers', { percent });
   }
 
   function formatTravelRadius(radiusKm) {

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { RowGroup } from '../../components/RowGroup';
+import { TextAction } from '../../components/TextAction';
 import { useMyRides } from '../../data/rides/useMyRides';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -21,12 +20,7 @@ export function NextRideSection() {
     return null;
   }
   const myRidesButton = (
-    <IconButton
-      icon={CalendarDays}
-      label={t('rides:myRides.title')}
-      variant="control"
-      onPress={() => navigation.navigate('MyRides')}
-    />
+    <TextAction label={t('allRides')} onPress={() => navigation.navigate('MyRides')} />
   );
   return (
     <RowGroup>

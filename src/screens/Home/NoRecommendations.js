@@ -39,7 +39,7 @@ export function NoRecommendations({ reason }) {
         <ListRow
           leading={<HexagonBadge icon={Flag} />}
           title={t('rides:createRide')}
-          subtitle={t('rides:discover.none.message')}
+          subtitle={t('empty.createRideHint')}
           onPress={() => navigation.navigate('RideWizard')}
         />
       </RowGroup>

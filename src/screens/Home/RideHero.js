@@ -19,8 +19,8 @@ import { sizes, spacing } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
-// The top padding keeps the route clear of the pace status pill.
-const MAP_PADDING = { top: 52, bottom: spacing.lg };
+// Keeps the route clear of the pace status pill and of the map's attribution.
+const MAP_PADDING = { top: 52, bottom: 28 };
 
 function JoinRow({ ride, onJoined }) {
   const { t } = useTranslation('rides');
@@ -54,7 +54,7 @@ export function RideHero({ ride, polyline, onJoined }) {
         polyline={polyline}
         meetingPoint={{ lat: ride.meetLat, lon: ride.meetLon }}
         padding={MAP_PADDING}
-        style={isCompactWidth ? styles.compactMap : styles.map}
+        style={{ height: isCompactWidth ? sizes.compactHeroMap : sizes.heroMap }}
       />
       <ThemeProvider>
         <PaceStatusPill paceStatus={ride.paceStatus} style={styles.pill} />
@@ -80,8 +80,6 @@ export function RideHero({ ride, polyline, onJoined }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 216 },
-  compactMap: { height: 164 },
   pill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
   riders: { minHeight: sizes.button },
   joinButton: { flex: 1, maxWidth: 172 },
