@@ -83,6 +83,10 @@ describe('GPX', () => {
     ['<ele>NaN</ele>', null],
     ['<ele>-32768</ele>', null],
     ['<ele>0</ele>', 0],
+    ['<ele xmlns=""> 7 </ele>', 7],
+    ['<ele><![CDATA[7]]></ele>', 7],
+    ['<!-- <ele>5</ele> --><ele>7</ele>', 7],
+    ['<elevation>5</elevation>', null],
     ['<ele>12,5</ele>', 12.5],
   ])('reads %s as %s', async (element, expectedElevationM) => {
     expect((await decodePoint(element)).elevationM).toBe(expectedElevationM);
@@ -147,11 +151,14 @@ describe('failures', () => {
     ).rejects.toMatchObject({ code: 'FILE_TOO_LARGE' });
   });
 
-  it('yields to the event loop, where it can be cancelled', async () => {
+  it.each([
+    ['GPX', formatGpxRide(MANY_POINTS)],
+    ['FIT', encodeFit([{ sport: FIT_SPORTS.cycling, points: MANY_POINTS }])],
+  ])('yields to the event loop, where decoding %s can be cancelled', async (_format, content) => {
     const controller = new AbortController();
     setTimeout(() => controller.abort(), 0);
 
-    const decoding = decodeSegments(formatGpxRide(MANY_POINTS), { signal: controller.signal });
+    const decoding = decodeSegments(content, { signal: controller.signal });
 
     await expect(decoding).rejects.toMatchObject({ code: 'CANCELLED' });
   });

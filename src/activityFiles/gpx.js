@@ -1,5 +1,5 @@
 import { createTrackBuilder } from './trackBuilder.js';
-import { findText, getText, parseNumber, parseTimeMs } from './xmlNodes.js';
+import { createTextFinder, getText, parseNumber, parseTimeMs } from './xmlNodes.js';
 import { hasRootElement, parseXmlSlices } from './xmlSlices.js';
 
 const GPX_LAYOUT = {
@@ -7,6 +7,9 @@ const GPX_LAYOUT = {
   containerNames: ['gpx', 'trk', 'trkseg', 'rte'],
   pointNames: ['trkpt', 'rtept', 'wpt'],
 };
+
+const findElevation = createTextFinder('ele');
+const findTime = createTextFinder('time');
 
 export function isGpx(bytes) {
   return hasRootElement(bytes, GPX_LAYOUT.rootName);
@@ -33,10 +36,11 @@ export async function decodeGpx(bytes, options) {
 }
 
 function readPoint(children, attributes = {}) {
+  const markup = getText(children);
   return {
     lat: parseNumber(attributes.lat),
     lon: parseNumber(attributes.lon),
-    elevationM: parseNumber(findText(children, 'ele')),
-    timeMs: parseTimeMs(findText(children, 'time')),
+    elevationM: parseNumber(findElevation(markup)),
+    timeMs: parseTimeMs(findTime(markup)),
   };
 }

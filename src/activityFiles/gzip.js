@@ -1,5 +1,6 @@
 import { Gunzip } from 'fflate';
 import { runDecoder } from './ActivityFileError.js';
+import { concatenateBytes } from './concatenateBytes.js';
 import { assertFileSize } from './fileSize.js';
 import { forEachChunk } from './forEachChunk.js';
 
@@ -15,15 +16,12 @@ export async function decompressGzip(bytes, { signal }) {
   const outputChunks = [];
   let sizeBytes = 0;
   const gunzip = new Gunzip(chunk => {
-    outputChunks.push({ chunk, offset: sizeBytes });
+    outputChunks.push(chunk);
     sizeBytes += chunk.length;
   });
   await forEachChunk(bytes, { chunkSizeBytes: CHUNK_SIZE_BYTES, signal }, async (chunk, isLast) => {
     await runDecoder(() => gunzip.push(chunk, isLast));
     assertFileSize(sizeBytes);
   });
-
-  const output = new Uint8Array(sizeBytes);
-  outputChunks.forEach(({ chunk, offset }) => output.set(chunk, offset));
-  return output;
+  return concatenateBytes(outputChunks);
 }

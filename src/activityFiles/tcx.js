@@ -1,5 +1,5 @@
 import { createTrackBuilder } from './trackBuilder.js';
-import { findChildren, findText, parseNumber, parseTimeMs } from './xmlNodes.js';
+import { createTextFinder, getText, parseNumber, parseTimeMs } from './xmlNodes.js';
 import { hasRootElement, parseXmlSlices } from './xmlSlices.js';
 
 const TCX_LAYOUT = {
@@ -18,6 +18,11 @@ const TCX_LAYOUT = {
   ],
   pointNames: ['Trackpoint'],
 };
+
+const findLatitude = createTextFinder('LatitudeDegrees');
+const findLongitude = createTextFinder('LongitudeDegrees');
+const findElevation = createTextFinder('AltitudeMeters');
+const findTime = createTextFinder('Time');
 
 export function isTcx(bytes) {
   return hasRootElement(bytes, TCX_LAYOUT.rootName);
@@ -39,18 +44,17 @@ export async function decodeTcx(bytes, options) {
       }
       isStartOfLap = false;
     } else if (name === 'Trackpoint') {
-      track.addPoint(readPoint(children));
+      track.addPoint(readPoint(getText(children)));
     }
   });
   return { segments: track.getSegments() };
 }
 
-function readPoint(children) {
-  const position = findChildren(children, 'Position');
+function readPoint(markup) {
   return {
-    lat: parseNumber(findText(position, 'LatitudeDegrees')),
-    lon: parseNumber(findText(position, 'LongitudeDegrees')),
-    elevationM: parseNumber(findText(children, 'AltitudeMeters')),
-    timeMs: parseTimeMs(findText(children, 'Time')),
+    lat: parseNumber(findLatitude(markup)),
+    lon: parseNumber(findLongitude(markup)),
+    elevationM: parseNumber(findElevation(markup)),
+    timeMs: parseTimeMs(findTime(markup)),
   };
 }

@@ -22,16 +22,14 @@ export function visitElements(nodes, containerNames, handleElement) {
   }
 }
 
-export function findChildren(nodes, name) {
-  return nodes.find(node => name in node)?.[name] ?? [];
-}
-
 export function getText(children) {
   return children[0]?.['#text'];
 }
 
-export function findText(nodes, name) {
-  return getText(findChildren(nodes, name));
+/** Returns a function that finds the text of the element `name` in a point's unparsed markup. */
+export function createTextFinder(name) {
+  const pattern = new RegExp(`<${name}(?:\\s[^<>]*)?>(?:<!\\[CDATA\\[)?([^<\\]]*)`);
+  return markup => pattern.exec(markup)?.[1].trim();
 }
 
 /** Null for missing, blank or non-numeric text. Some exporters write their locale's decimal comma. */

@@ -8,17 +8,17 @@ const CHUNK_SIZE_BYTES = 32 * 1024;
 // Text without a point in it cannot be sliced, and parsing more at once would freeze the screen.
 const MAX_SLICE_LENGTH = 2 * 1024 * 1024;
 
-// The length bound keeps the search linear when end tags are missing.
-const EXTENSIONS_PATTERN = /<[Ee]xtensions>[^]{0,1000}?<\/[Ee]xtensions>/g;
+// Extensions and comments. The length bounds keep the search linear when their ends are missing.
+const UNUSED_MARKUP_PATTERN = /<(?:[Ee]xtensions>[^]{0,1000}?<\/[Ee]xtensions|!--[^]{0,1000}?--)>/g;
 
-const parser = new XMLParser({
+const PARSER_OPTIONS = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
   parseTagValue: false,
   processEntities: false,
   jPath: false,
-});
+};
 
 export function hasRootElement(bytes, rootName) {
   return createStartTagPattern([rootName]).test(decodeText(bytes.subarray(0, CHUNK_SIZE_BYTES)));
@@ -28,15 +28,18 @@ export function hasRootElement(bytes, rootName) {
  * Parses a document in slices, each cut just before a point element. fast-xml-parser accepts the
  * unbalanced tags that this leaves: every element is reported once, in the slice where it starts.
  * @param {Uint8Array} bytes
- * @param {object} options Also takes the `signal` and `onProgress` of `forEachChunk`.
+ * @param {object} options Also takes the `signal` and `onProgress` of `createCheckpoint`.
  * @param {string} options.rootName
  * @param {string[]} options.containerNames
- * @param {string[]} options.pointNames
+ * @param {string[]} options.pointNames The content of these elements is left as one text node.
  * @param {Function} handleElement See `visitElements`.
  */
 export async function parseXmlSlices(bytes, options, handleElement) {
   const { rootName, containerNames, pointNames, signal, onProgress } = options;
   assertRootIsClosed(bytes, rootName);
+  // The wildcard path does not match an element at the top level of a slice.
+  const stopNodes = pointNames.flatMap(name => [name, `..${name}`]);
+  const parser = new XMLParser({ ...PARSER_OPTIONS, stopNodes });
   const pointPattern = createStartTagPattern(pointNames);
   const chunkOptions = { chunkSizeBytes: CHUNK_SIZE_BYTES, signal, onProgress };
   let pendingText = '';
@@ -83,7 +86,7 @@ function endsInsideComment(text) {
 
 // Sensor readings and indentation are most of a recording's text, and so of its parsing time.
 function removeUnusedText(slice) {
-  return slice.replace(EXTENSIONS_PATTERN, '').replace(/>\s+</g, '><');
+  return slice.replace(UNUSED_MARKUP_PATTERN, '').replace(/>\s+</g, '><');
 }
 
 // The parser's own removeNSPrefix splits every name, which is slower than this one pass.
