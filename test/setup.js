@@ -2,8 +2,6 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-
 // Screens wait for real HTTP responses, which can exceed the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -17,11 +15,25 @@ beforeEach(() => {
   Linking.addEventListener.mockClear().mockReturnValue({ remove() {} });
 });
 
-// A store's timers outlive its test. They must neither keep Jest running nor fire after teardown.
+// A store's timers outlive its test: RTK Query's cache expiry and redux-persist's write interval.
+// They are cleared after each test file, as are those that a late response starts after that.
+const timers = [];
 let isTornDown = false;
-const setNodeTimeout = globalThis.setTimeout;
-globalThis.setTimeout = (callback, delayMs, ...args) =>
-  setNodeTimeout(() => isTornDown || callback(...args), delayMs).unref();
+
+function trackTimer(timer) {
+  timers.push(timer);
+  if (isTornDown) {
+    clearTimeout(timer);
+  }
+  return timer;
+}
+
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...args) => trackTimer(startTimer(...args));
+}
+
 afterAll(() => {
   isTornDown = true;
+  timers.forEach(timer => clearTimeout(timer));
 });
