@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which must be transformed before the worklets plugin runs.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // zod uses `export * as`, which the preset does not transform.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
 };

@@ -45,6 +45,7 @@ const UNPORTABLE_GLOBALS = [
   'navigator',
   'process',
   'structuredClone',
+  'TextDecoder',
   'URL',
   'URLSearchParams',
 ];

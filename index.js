@@ -1,5 +1,5 @@
-// First, because other modules read these globals while they load.
-import './src/platform/polyfills';
+// Hermes has no crypto.getRandomValues, which uuid calls.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';

@@ -18,7 +18,6 @@ const UNCOMPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/scripts'],
-  resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   transform: { ...reactNativePreset.transform, '\\.mjs$': 'babel-jest' },

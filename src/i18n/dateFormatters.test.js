@@ -29,6 +29,10 @@ it('applies daylight saving time to an activity from many years ago', () => {
   expect(tokyo.formatTime('2011-08-11T12:52:00Z', 'Europe/Paris')).toBe('14:52 CEST');
 });
 
+it('applies daylight saving time decades ahead', () => {
+  expect(tokyo.formatTime('2060-07-03T05:00:00Z', 'Europe/Paris')).toBe('7:00 CEST');
+});
+
 it('names a zone without an abbreviation by its offset', () => {
   expect(tokyo.formatTime(SATURDAY_0700_IN_TOKYO, 'Asia/Bangkok')).toBe('5:00 GMT+07');
 });
