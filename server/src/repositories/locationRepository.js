@@ -1,13 +1,11 @@
 import sql from 'sql-template-tag';
-import { METRES_PER_DEGREE } from '../domain/geometry.js';
 import { computeBigrams } from '../domain/searchText.js';
 
-const NAME_SEPARATOR = '|';
-const SHORT_QUERY_PATTERN = /^(.|[a-z\d]{2,3})$/u;
+export const NAME_SEPARATOR = '|';
 // Without boundaries, the municipality of a location is one of the few nearest.
 const SURROUNDING_TOWN_COUNT = 4;
 
-const LOCATION_COLUMNS = sql`
+export const LOCATION_COLUMNS = sql`
   location.id, location.kind, location.name_en, location.name_ja, location.country_code,
   location.lat, location.lon, location.is_approximate,
   town.name_en AS town_en,
@@ -16,7 +14,7 @@ const LOCATION_COLUMNS = sql`
   coalesce(location.area_en, town.area_en) AS area_en,
   coalesce(location.area_ja, town.area_ja) AS area_ja
 `;
-const TOWN_JOIN = sql`LEFT JOIN locations AS town ON town.id = location.town_id`;
+export const TOWN_JOIN = sql`LEFT JOIN locations AS town ON town.id = location.town_id`;
 
 function buildLocationRow({ areaSearchNames = [], isApproximate = false, ...record }) {
   const searchText = record.searchNames.map(name => NAME_SEPARATOR + name).join('');
@@ -85,66 +83,11 @@ export async function optimizeLocationIndexes(transaction) {
   await transaction.executeStatement(sql`
     SELECT
       gin_clean_pending_list('locations_search_names_index'),
-      gin_clean_pending_list('locations_search_bigrams_index')
+      gin_clean_pending_list('locations_search_bigrams_index'),
+      gin_clean_pending_list('locations_sample_bigrams_index'),
+      gin_clean_pending_list('locations_town_bigrams_index')
   `);
   await transaction.executeStatement(sql`ANALYZE locations`);
-}
-
-/** 0 at `position`, 14 at 50 km and 32 at 1,000 km. */
-function buildDistancePenalty(position) {
-  if (!position) {
-    return sql`0`;
-  }
-  return sql`
-    6 * ln(1 + ${METRES_PER_DEGREE}::float8 / 5000 * sqrt(
-      (lat - ${position.lat}) ^ 2 + ((lon - ${position.lon}) * cosd(${position.lat})) ^ 2
-    ))
-  `;
-}
-
-/**
- * Finds locations with a name that contains the query, or that is one of its phrases. They are
- * ordered by `missingLength`, the length of the query's terms that are in neither their names nor
- * their area's, and then by match, importance and nearness.
- */
-export function searchLocationRows(
-  database,
-  { parsedQuery, position, kind = null, countryCode = null, limit },
-) {
-  const { text, phrases, terms } = parsedQuery;
-  const prefix = NAME_SEPARATOR + text;
-  // A short query is inside too many names, so it matches only their start.
-  const substring = SHORT_QUERY_PATTERN.test(text) ? prefix : text;
-  const containsQuery = sql`strpos(search_text, ${substring}) > 0`;
-
-  return database.queryRows(sql`
-    SELECT ${LOCATION_COLUMNS}, match.missing_length
-    FROM (
-      SELECT
-        id,
-        CASE WHEN ${containsQuery} THEN 0 ELSE (
-          SELECT coalesce(sum(length(term)), 0)
-          FROM unnest(${terms}::text[]) AS term
-          WHERE strpos(search_text, term) = 0 AND strpos(area_search_text, term) = 0
-        ) END AS missing_length,
-        CASE
-          WHEN ${text} = ANY (search_names) THEN 100
-          WHEN strpos(search_text, ${prefix}) > 0 THEN 75
-          ELSE 55
-        END + 50 * importance - ${buildDistancePenalty(position)} AS score
-      FROM locations
-      -- The indexes alone decide the first condition, so no row's bigrams are compared again.
-      WHERE (search_bigrams @> ${computeBigrams(substring)} OR search_names && ${phrases})
-        AND (${containsQuery} OR search_names && ${phrases})
-        AND (${kind}::text IS NULL OR kind = ${kind})
-        AND (${countryCode}::text IS NULL OR country_code = ${countryCode})
-      ORDER BY missing_length, score DESC, id
-      LIMIT ${limit}
-    ) AS match
-    JOIN locations AS location USING (id)
-    ${TOWN_JOIN}
-    ORDER BY match.missing_length, match.score DESC, location.id
-  `);
 }
 
 export function listLocationsById(database, ids) {

@@ -1,0 +1,64 @@
+import { range } from 'd3-array';
+import { randomLcg } from 'd3-random';
+import { sortBy } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import { insertLocations } from '../../src/repositories/locationRepository.js';
+import { createRider } from '../factories/riders.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
+
+setUpTestServer();
+
+const TOKYO = { lat: 35.68, lon: 139.76 };
+// Enough for the search to treat the name as common.
+const STORE_COUNT = 3000;
+const MATCH_SCORES_BY_NAME = { mart: 100, martin: 75, minimart: 55 };
+const POSITIONS = [
+  ...range(12).map(index => ({ lat: 30 + index, lon: 134 + index })),
+  { lat: 45.5, lon: -122.6 },
+  { lat: 90, lon: 0 },
+  null,
+];
+
+/** `selectName(index)` gives a key of MATCH_SCORES_BY_NAME. */
+async function insertStores(selectName) {
+  const random = randomLcg(0.5);
+  const records = range(STORE_COUNT).map(index => ({
+    id: `store:${index}`,
+    kind: 'convenience_store',
+    nameEn: `Store ${index}`,
+    nameJa: `Store ${index}`,
+    searchNames: [selectName(index)],
+    lat: TOKYO.lat + 10 * (random() - 0.5),
+    lon: TOKYO.lon + 10 * (random() - 0.5),
+    importance: Math.floor(random() * 17) / 16,
+  }));
+  await insertLocations(testServer.database, { records });
+  return records;
+}
+
+function computeExpectedScore({ searchNames: [name], lat, lon, importance }, position) {
+  const lonScale = position && Math.cos((position.lat * Math.PI) / 180);
+  const distanceKm = position
+    ? 111.195 * Math.hypot(lat - position.lat, (lon - position.lon) * lonScale)
+    : 0;
+  return MATCH_SCORES_BY_NAME[name] + 50 * importance - 6 * Math.log(1 + distanceKm / 5);
+}
+
+describe('GET /v1/locations with thousands of matches', () => {
+  it.each([
+    ['every name is the query', () => 'mart'],
+    ['a few names are the query', index => (index % 100 === 0 ? 'mart' : 'martin')],
+    ['a few names start with the query', index => (index % 100 === 0 ? 'martin' : 'minimart')],
+    ['no name starts with the query', () => 'minimart'],
+  ])('gives the best 10 of all matches when %s', async (_description, selectName) => {
+    const stores = await insertStores(selectName);
+    const rider = await createRider();
+
+    for (const position of POSITIONS) {
+      const { body } = await rider.get('/v1/locations', { query: 'mart', ...position });
+
+      const rankedStores = sortBy(stores, [store => -computeExpectedScore(store, position), 'id']);
+      expect(body.items.map(({ id }) => id)).toEqual(rankedStores.slice(0, 10).map(({ id }) => id));
+    }
+  });
+});
