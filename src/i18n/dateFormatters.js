@@ -42,6 +42,8 @@ export function createDateFormatters({ language, phoneTimeZone, t }) {
   return {
     formatDate: (instant, timeZone) => formatPattern('date', instant, timeZone),
     formatShortDate: (instant, timeZone) => formatPattern('shortDate', instant, timeZone),
+    formatDayAndMonth: (instant, timeZone) =>
+      createLocalMoment(instant, timeZone).format(t('datePatterns.shortDate')),
     formatLongDate: (instant, timeZone) => formatPattern('longDate', instant, timeZone),
     formatTime: (instant, timeZone) => formatPatternWithZone('time', instant, timeZone),
     formatDateTime: (instant, timeZone) => formatPatternWithZone('dateTime', instant, timeZone),

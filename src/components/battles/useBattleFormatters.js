@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
+import { isBattleUpcoming } from './battleStatus';
 
 const TIME_LEFT_UNITS = ['days', 'hours', 'minutes'];
 
@@ -38,9 +39,9 @@ export function useBattleFormatters() {
   }
 
   function formatTimeLeft(deadline) {
-    const countUnits = unit => moment(deadline).diff(Date.now(), unit, true);
+    const countUnits = unit => moment(deadline).diff(Date.now(), unit);
     const unit = TIME_LEFT_UNITS.find(name => countUnits(name) >= 1) ?? 'minutes';
-    return t(`timeLeft.${unit}`, { count: Math.max(1, Math.round(countUnits(unit))) });
+    return t(`timeLeft.${unit}`, { count: Math.max(1, countUnits(unit)) });
   }
 
   function formatPeriod({ startAt, endAt, timeZone }) {
@@ -48,15 +49,15 @@ export function useBattleFormatters() {
     return start === end ? start : t('period', { start, end });
   }
 
-  /** The battle's next deadline or, once it is closed, its period. */
+  /** The battle's next deadline or, once it is closed, the date of closing. */
   function formatTiming(battle) {
     if (battle.status === 'pending') {
       return t('timing.pending', { timeLeft: formatTimeLeft(battle.expiresAt) });
     }
     if (battle.status !== 'active') {
-      return formatPeriod(battle);
+      return formatShortDate(battle.closedAt, battle.timeZone);
     }
-    return moment().isBefore(battle.startAt)
+    return isBattleUpcoming(battle)
       ? t('timing.upcoming', { date: formatDate(battle.startAt, battle.timeZone) })
       : t('timing.active', { timeLeft: formatTimeLeft(battle.endAt) });
   }

@@ -2,22 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { mergeChanges } from '../activities/mergeChanges';
 import { SectionHeader } from '../SectionHeader';
 import { ChallengeCard } from './ChallengeCard';
+import { selectClosestChallenges } from './challengeProgress';
 import { useChallengeFormatters } from './useChallengeFormatters';
 
 // One ride advances nearly every challenge of the month.
 const MAX_CHALLENGE_COUNT = 3;
-
-const getCompletedFraction = ({ progress, target }) => progress.value / target;
 
 /** The challenges closest to completion among `changes`, saved activities' `progress.challenges`. */
 export function ChallengeChanges({ changes }) {
   const { t } = useTranslation('challenges');
   const { formatAmount } = useChallengeFormatters();
 
-  const advancedChallenges = mergeChanges(changes, 'id')
-    .filter(change => !change.isNewlyCompleted)
-    .sort((first, second) => getCompletedFraction(second) - getCompletedFraction(first))
-    .slice(0, MAX_CHALLENGE_COUNT);
+  const advancedChallenges = selectClosestChallenges(
+    mergeChanges(changes, 'id'),
+    MAX_CHALLENGE_COUNT,
+  );
 
   function formatIncrease(change) {
     const amount = formatAmount(change, change.progress.value - change.previousValue);

@@ -1,11 +1,12 @@
 import { ProgressBar } from '../charts/ProgressBar';
+import { getProgressFraction } from './challengeProgress';
 
-export function ChallengeProgressBar({ challenge: { title, target, progress } }) {
+export function ChallengeProgressBar({ challenge }) {
   return (
     <ProgressBar
-      label={title}
-      fraction={progress.completedAt ? 1 : progress.value / target}
-      color={progress.completedAt ? 'success' : 'accent'}
+      label={challenge.title}
+      fraction={getProgressFraction(challenge)}
+      color={challenge.progress.completedAt ? 'success' : 'accent'}
     />
   );
 }

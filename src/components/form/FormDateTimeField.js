@@ -15,6 +15,7 @@ export function FormDateTimeField({
   timeZone,
   minimumDate,
   maximumDate,
+  onChange,
   ...fieldProps
 }) {
   const { DatePicker } = usePlatformAdapters();
@@ -27,6 +28,7 @@ export function FormDateTimeField({
   function handleConfirm(date) {
     setIsPickerOpen(false);
     field.onChange(date.toISOString());
+    onChange?.(date.toISOString());
   }
 
   return (

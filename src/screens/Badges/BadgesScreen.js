@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
 import { HeroCard } from '../../components/HeroCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -40,14 +41,12 @@ function BadgeTotals({ totals: { badgeCount, pointsTotal } }) {
   );
 }
 
-export function BadgesScreen({ navigation }) {
+export function BadgesScreen() {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
   const columnCount = useIsCompactWidth() ? 2 : 3;
   const query = usePagedQuery(api.endpoints.listBadges);
-
-  const openChallenges = () =>
-    navigation.popTo('Tabs', { screen: 'Compete', params: { section: 'challenges' } });
+  const openChallengesAction = useOpenChallengesAction();
 
   return (
     <StackScreen title={t('badges.title')} isScrollable={false}>
@@ -63,7 +62,7 @@ export function BadgesScreen({ navigation }) {
             illustration="trophy"
             title={t('badges.emptyTitle')}
             message={t('badges.emptyMessage')}
-            action={{ label: t('badges.seeChallenges'), onPress: openChallenges }}
+            action={openChallengesAction}
           />
         }
       />

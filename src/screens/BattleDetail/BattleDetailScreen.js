@@ -1,4 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { isBattleUpcoming } from '../../components/battles/battleStatus';
+import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
+import { Notice } from '../../components/Notice';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ErrorState } from '../../components/states/ErrorState';
@@ -13,6 +16,7 @@ import { useBattleDetail } from './useBattleDetail';
 export function BattleDetailScreen({ route: { params } }) {
   const { t } = useTranslation('battles');
   const query = useBattleDetail(params.battleId);
+  const openChallengesAction = useOpenChallengesAction();
 
   const battle = isUnavailable(query.error) ? undefined : query.currentData;
 
@@ -26,8 +30,8 @@ export function BattleDetailScreen({ route: { params } }) {
       </StackScreen>
     );
   }
-  const hasActions = !battle.outcome || battle.canRematch;
-  const hasRides = battle.rivalValue !== null && battle.ownValue + battle.rivalValue > 0;
+  const hasActions = battle.outcome ? battle.canRematch : !isBattleUpcoming(battle);
+  const hasChart = battle.rivalDailyTotals.length > 1 && battle.ownValue + battle.rivalValue > 0;
   return (
     <HeroDetailScreen
       title={t(`titles.${battle.metric}`)}
@@ -36,7 +40,10 @@ export function BattleDetailScreen({ route: { params } }) {
       updatedAt={query.updatedAt}
       onRefresh={query.refetch}
     >
-      {hasRides && battle.dayCount > 1 && <DayByDayCard battle={battle} />}
+      {battle.shortfall > 0 && (
+        <Notice tone="warning" message={t('accept.howToEarn')} action={openChallengesAction} />
+      )}
+      {hasChart && <DayByDayCard battle={battle} />}
       <BattleTerms battle={battle} />
     </HeroDetailScreen>
   );

@@ -3,6 +3,7 @@ import { apiServer } from '../../../test/apiServer';
 import { BATTLE_ID, buildBattle, INVITATION_FIELDS } from '../../../test/factories/battles';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
+import { moment } from '../../i18n/moment';
 import { BattleDetailScreen } from './BattleDetailScreen';
 
 function renderBattle(fields, profile) {
@@ -46,6 +47,25 @@ describe('BattleDetailScreen', () => {
 
     expect(await screen.findByRole('button', { name: 'Accept' })).toBeDisabled();
     expect(screen.getByText('You need 12 pts more to accept')).toBeOnTheScreen();
+  });
+
+  it('points an invitee with a shortfall to the challenges', async () => {
+    await renderBattle({ ...INVITATION_FIELDS, shortfall: 12 });
+
+    expect(await screen.findByRole('button', { name: 'See challenges' })).toBeOnTheScreen();
+  });
+
+  it('rounds the time left down', async () => {
+    await renderBattle({ endAt: moment().add(47, 'hours').toISOString() });
+
+    expect(await screen.findByText(/1 day left/)).toBeOnTheScreen();
+  });
+
+  it('does not offer to add a ride before the period begins', async () => {
+    await renderBattle({ startAt: moment().add(1, 'day').toISOString() });
+    await screen.findByText(/^Starts /);
+
+    expect(screen.queryByRole('button', { name: 'Add a ride' })).toBeNull();
   });
 
   it('disables both answers while offline', async () => {

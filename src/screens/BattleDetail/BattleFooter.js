@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddRideButton } from '../../components/activities/AddRideButton';
+import { isBattleVoid } from '../../components/battles/battleStatus';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -111,7 +112,7 @@ export function BattleFooter({ battle }) {
   }
   return (
     <Button
-      label={t('detail.rematch')}
+      label={t(isBattleVoid(battle) ? 'detail.inviteAgain' : 'detail.rematch')}
       icon={Swords}
       disabledReason={offlineReason}
       onPress={() => navigation.navigate('NewBattle', { rematchBattleId: battle.id })}

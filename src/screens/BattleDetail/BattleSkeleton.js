@@ -1,8 +1,9 @@
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
-import { CardSkeleton } from '../../components/states/CardSkeleton';
 import { Skeleton } from '../../components/states/Skeleton';
+import { SkeletonGroup } from '../../components/states/SkeletonGroup';
+import { radii } from '../../theme/dimensions';
 
 export function BattleSkeleton({ title }) {
   const hero = (
@@ -12,8 +13,13 @@ export function BattleSkeleton({ title }) {
         <Skeleton width={210} height={14} />
       </Column>
       <Row justify="space-between">
-        <Skeleton width={90} height={108} />
-        <Skeleton width={90} height={108} />
+        {['flex-start', 'flex-end'].map(align => (
+          <Column key={align} gap="sm" align={align}>
+            <Skeleton width={46} height={46} radius={radii.pill} />
+            <Skeleton width={56} height={12} />
+            <Skeleton width={88} height={34} />
+          </Column>
+        ))}
       </Row>
       <Column align="center">
         <Skeleton width="100%" height={12} />
@@ -23,7 +29,10 @@ export function BattleSkeleton({ title }) {
   );
   return (
     <HeroDetailScreen title={title} hero={hero}>
-      <CardSkeleton count={2} />
+      <SkeletonGroup>
+        <Skeleton height={232} radius={radii.card} />
+        <Skeleton height={116} radius={radii.card} />
+      </SkeletonGroup>
     </HeroDetailScreen>
   );
 }

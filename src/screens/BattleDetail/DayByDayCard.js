@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useBattleFormatters } from '../../components/battles/useBattleFormatters';
-import { Card } from '../../components/Card';
+import { ChartCard } from '../../components/charts/ChartCard';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
-import { Text } from '../../components/Text';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -11,14 +10,14 @@ const DAYS_PER_WEEK = 7;
 const DATE_LABEL_COUNT = 4;
 
 /** Weekdays for a battle of up to a week; otherwise a few evenly spaced dates. */
-function listDayLabels({ startAt, timeZone, dayCount }, { formatShortDate, formatShortWeekday }) {
+function listDayLabels({ startAt, timeZone, dayCount }, { formatDayAndMonth, formatShortWeekday }) {
   const labelInterval = Math.ceil(dayCount / DATE_LABEL_COUNT);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const day = moment.tz(startAt, timeZone).add(dayIndex, 'days');
     if (dayCount <= DAYS_PER_WEEK) {
       return formatShortWeekday(day.day());
     }
-    return dayIndex % labelInterval === 0 ? formatShortDate(day.valueOf(), timeZone) : '';
+    return dayIndex % labelInterval === 0 ? formatDayAndMonth(day.valueOf(), timeZone) : '';
   });
 }
 
@@ -46,10 +45,7 @@ export function DayByDayCard({ battle }) {
     .join('. ');
 
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {formatters.formatLabel(t('detail.dayByDay'), metric)}
-      </Text>
+    <ChartCard title={t('detail.dayByDay')} quantity={metric}>
       <LineChart
         series={series}
         labels={listDayLabels(battle, formatters)}
@@ -58,6 +54,6 @@ export function DayByDayCard({ battle }) {
         label={description}
       />
       <ChartLegend entries={sides} />
-    </Card>
+    </ChartCard>
   );
 }

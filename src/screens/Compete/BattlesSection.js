@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Swords from 'lucide-react-native/icons/swords';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BattleCard } from '../../components/battles/BattleCard';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { useBattles } from '../../data/battles/useBattles';
+import { ProgressCardSkeleton } from './ProgressCardSkeleton';
 import { SectionToolbar } from './SectionToolbar';
 
 const LIST_NAMES = ['pending', 'active', 'finished'];
@@ -15,17 +15,19 @@ const LIST_NAMES = ['pending', 'active', 'finished'];
 export function BattlesSection() {
   const { t } = useTranslation('battles');
   const navigation = useNavigation();
-  const [chosenListName, setChosenListName] = useState(null);
+  // Navigating to this section replaces the route's params, and so clears the chosen list.
+  const { params } = useRoute();
   const hasPendingBattles = useBattles('pending').items.length > 0;
-  const listName = chosenListName ?? (hasPendingBattles ? 'pending' : 'active');
+  const listName = params.listName ?? (hasPendingBattles ? 'pending' : 'active');
   const query = useBattles(listName);
 
   const options = LIST_NAMES.map(value => ({ value, label: t(`lists.${value}.tab`) }));
+  const selectList = value => navigation.setParams({ listName: value });
   const newBattleAction = {
     label: t('new.title'),
     icon: Swords,
     onPress: () => {
-      setChosenListName(null);
+      selectList(null);
       navigation.navigate('NewBattle');
     },
   };
@@ -41,13 +43,14 @@ export function BattlesSection() {
   return (
     <>
       <SectionToolbar>
-        <SegmentedControl options={options} value={listName} onChange={setChosenListName} />
+        <SegmentedControl options={options} value={listName} onChange={selectList} />
       </SectionToolbar>
       <PagedList
         key={listName}
         query={query}
         header={query.items.length > 0 && <Button size="small" {...newBattleAction} />}
         renderItem={({ item }) => <BattleCard battle={item} />}
+        skeleton={<ProgressCardSkeleton />}
         empty={empty}
       />
     </>

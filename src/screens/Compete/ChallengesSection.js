@@ -12,7 +12,14 @@ import { CHALLENGE_KINDS, useChallenges } from '../../data/useChallenges';
 import { useProfile } from '../../data/useSession';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
+import { ProgressCardSkeleton } from './ProgressCardSkeleton';
 import { SectionToolbar } from './SectionToolbar';
+
+/** Rallies, unless the month has other challenges only. */
+function selectDefaultKind(challenges) {
+  const kinds = challenges.map(challenge => challenge.kind);
+  return kinds.length === 0 || kinds.includes('rally') ? 'rally' : kinds[0];
+}
 
 function LateEntryNotice({ lateEntry: { month, closesAt } }) {
   const { t } = useTranslation('challenges');
@@ -61,16 +68,17 @@ export function ChallengesSection() {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
   const { formatDaysLeft } = useChallengeFormatters();
-  const [kind, setKind] = useState('rally');
+  const [chosenKind, setChosenKind] = useState(null);
   const query = useChallenges();
 
+  const kind = chosenKind ?? selectDefaultKind(query.items);
   const { month, daysLeft, lateEntry } = query.firstPage ?? {};
   const options = CHALLENGE_KINDS.map(value => ({ value, label: t(`kinds.${value}.tab`) }));
 
   return (
     <>
       <SectionToolbar>
-        <SegmentedControl options={options} value={kind} onChange={setKind} />
+        <SegmentedControl options={options} value={kind} onChange={setChosenKind} />
       </SectionToolbar>
       <PagedList
         key={kind}
@@ -79,6 +87,7 @@ export function ChallengesSection() {
         header={lateEntry && <LateEntryNotice lateEntry={lateEntry} />}
         getSectionTitle={() => joinFacts([formatMonth(month), formatDaysLeft(daysLeft)])}
         renderItem={({ item }) => <ChallengeCard challenge={item} />}
+        skeleton={<ProgressCardSkeleton />}
         empty={<NoChallenges kind={kind} />}
       />
     </>

@@ -44,6 +44,12 @@ it('rounds route coverage down', async () => {
   expect(await screen.findByText('89% covered')).toBeOnTheScreen();
 });
 
+it('opens on the sprints in a month without rallies', async () => {
+  await renderChallenges([buildChallenge({ kind: 'sprint', title: 'Century' })]);
+
+  expect(await screen.findByText('Century')).toBeOnTheScreen();
+});
+
 it('lists only the selected kind', async () => {
   await renderChallenges([buildChallenge(), buildChallenge({ kind: 'sprint', title: 'Century' })]);
 

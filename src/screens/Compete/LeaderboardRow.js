@@ -4,12 +4,12 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useRankedRider } from './useRankedRider';
 
-export function LeaderboardRow({ row }) {
+export function LeaderboardRow({ row, isPinned = false }) {
   const styles = useStyles();
   const { isOwn, texts, buttonProps } = useRankedRider(row);
 
   return (
-    <Card style={[styles.row, isOwn && styles.ownRow]} {...buttonProps}>
+    <Card style={[styles.row, isPinned && styles.pinnedRow]} {...buttonProps}>
       <Text
         weight="extraBold"
         color={isOwn ? 'accent' : 'textSecondary'}
@@ -18,8 +18,13 @@ export function LeaderboardRow({ row }) {
       >
         {texts.rank}
       </Text>
-      <Avatar name={row.displayName} userId={row.userId} size={36} />
-      <Text weight="semiBold" numberOfLines={2} style={styles.name}>
+      <Avatar name={row.displayName} userId={row.userId} size={32} />
+      <Text
+        weight="semiBold"
+        color={isOwn ? 'accent' : 'text'}
+        numberOfLines={2}
+        style={styles.name}
+      >
         {texts.name}
       </Text>
       <Text weight="extraBold">{texts.points}</Text>
@@ -34,7 +39,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
   },
-  ownRow: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
+  pinnedRow: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
   rank: { minWidth: 24 },
   name: { flex: 1 },
 }));

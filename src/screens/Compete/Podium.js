@@ -11,9 +11,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { useRankedRider } from './useRankedRider';
 
-const STEP_HEIGHTS = { 1: 78, 2: 58, 3: 44 };
+const STEP_HEIGHTS = { 1: 52, 2: 40, 3: 30 };
 /** Indexes into `rows`, from left to right. */
 const DISPLAY_ORDER = [1, 0, 2];
 export const PODIUM_SIZE = DISPLAY_ORDER.length;
@@ -21,24 +22,32 @@ export const PODIUM_SIZE = DISPLAY_ORDER.length;
 function PodiumStep({ row }) {
   const styles = useStyles();
   const { texts, buttonProps } = useRankedRider(row);
+  const isCompactWidth = useIsCompactWidth();
+
   const isFirst = row.rank === 1;
+  // A blocked rider is omitted without changing any rank, so a lower rank can reach the podium.
+  const minHeight = STEP_HEIGHTS[Math.min(row.rank, PODIUM_SIZE)];
 
   return (
     <Touchable style={styles.column} {...buttonProps}>
-      {isFirst && <Icon icon={Crown} size={20} color="points" />}
-      <Avatar name={row.displayName} userId={row.userId} size={isFirst ? 58 : 48} />
+      {isFirst && <Icon icon={Crown} size={18} color="points" />}
+      <Avatar name={row.displayName} userId={row.userId} size={isCompactWidth ? 40 : 48} />
       <Column gap="none" style={styles.texts}>
-        <Text variant="label" weight="bold" align="center" numberOfLines={2}>
+        <Text
+          variant={isCompactWidth ? 'caption' : 'label'}
+          weight="bold"
+          color="text"
+          align="center"
+          numberOfLines={1}
+        >
           {texts.name}
         </Text>
         <Text variant="caption" weight="bold" color="points" align="center">
           {texts.points}
         </Text>
       </Column>
-      <View
-        style={[styles.step, isFirst && styles.firstStep, { minHeight: STEP_HEIGHTS[row.rank] }]}
-      >
-        <Text variant="heading" color={isFirst ? 'onPoints' : 'text'} align="center">
+      <View style={[styles.step, isFirst && styles.firstStep, { minHeight }]}>
+        <Text variant="subheading" color={isFirst ? 'onPoints' : 'text'} align="center">
           {texts.rank}
         </Text>
       </View>
@@ -67,15 +76,15 @@ export function Podium({ rows }) {
 export function PodiumSkeleton() {
   return (
     <Column>
-      <Skeleton height={228} radius={radii.hero} />
-      <RowSkeleton />
+      <Skeleton height={184} radius={radii.hero} />
+      <RowSkeleton isSeparated />
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   // The steps stand on the card's bottom edge.
-  steps: { marginBottom: -spacing.xl, marginHorizontal: spacing.sm },
+  steps: { marginTop: -spacing.xs, marginBottom: -spacing.xl },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   texts: { alignSelf: 'stretch', marginBottom: spacing.xs },
   step: {

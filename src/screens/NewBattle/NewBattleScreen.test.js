@@ -48,6 +48,18 @@ describe('NewBattleScreen', () => {
     expect(await submitAndGetBody()).toMatchObject({ opponentId: MIKA_ID, metric: 'elevation' });
   });
 
+  it('moves the last day along with a first day that passes it', async () => {
+    await renderNewBattle({ params: { opponentId: MIKA_ID } });
+
+    await userEvent.press(await screen.findByRole('button', { name: /First day/ }));
+    fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date('2090-03-05T12:00+09:00'));
+
+    expect(await submitAndGetBody()).toMatchObject({
+      startAt: '2090-03-04T15:00:00.000Z',
+      endAt: '2090-03-05T14:59:59.999Z',
+    });
+  });
+
   it('asks for a friend before sending', async () => {
     await renderNewBattle();
 

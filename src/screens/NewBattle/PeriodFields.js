@@ -20,10 +20,16 @@ export function PeriodFields({ form: { control, setValue }, timeZone }) {
   const FieldGroup = isCompactWidth ? Column : Row;
   const presets = buildPeriodPresets(timeZone);
 
-  function applyPreset(preset) {
-    FIELD_NAMES.forEach(name =>
-      setValue(name, preset[name], { shouldDirty: true, shouldValidate: true }),
-    );
+  function setPeriod(values) {
+    FIELD_NAMES.forEach(name => setValue(name, values[name], { shouldDirty: true }));
+  }
+
+  /** A date that passes the other one moves it too, so the period is never reversed. */
+  function handleDateChange(name, instant) {
+    const newPeriod = expandToWholeDays({ ...period, [name]: instant }, timeZone);
+    if (newPeriod.endAt < newPeriod.startAt) {
+      setPeriod({ startAt: instant, endAt: instant });
+    }
   }
 
   return (
@@ -38,6 +44,7 @@ export function PeriodFields({ form: { control, setValue }, timeZone }) {
             mode="date"
             timeZone={timeZone}
             minimumDate={new Date(presets.today.startAt)}
+            onChange={instant => handleDateChange(name, instant)}
             style={!isCompactWidth && styles.field}
           />
         ))}
@@ -48,7 +55,7 @@ export function PeriodFields({ form: { control, setValue }, timeZone }) {
             key={presetName}
             label={t(`new.presets.${presetName}`)}
             isSelected={FIELD_NAMES.every(name => preset[name] === period[name])}
-            onPress={() => applyPreset(preset)}
+            onPress={() => setPeriod(preset)}
           />
         ))}
       </ChipRow>

@@ -53,11 +53,7 @@ export function createBattleSchema({ balance, timeZone }) {
       stake: createStakeSchema(balance),
       isRecordedOnly: z.boolean(),
     })
-    .transform(values => ({ ...values, ...expandToWholeDays(values, timeZone) }))
-    .refine(({ startAt, endAt }) => startAt < endAt, {
-      message: i18n.t('battles:new.endBeforeStart'),
-      path: ['endAt'],
-    });
+    .transform(values => ({ ...values, ...expandToWholeDays(values, timeZone) }));
 }
 
 /** A rematch repeats the terms of `previousBattle` from today. */

@@ -39,7 +39,7 @@ function useEntryDescription({ reason, battle, challengeTitle, earnedPoints }) {
 
 export function PointsEntryRow({ entry }) {
   const navigation = useNavigation();
-  const { formatNumber, formatShortDate } = useFormatters();
+  const { formatDayAndMonth, formatNumber } = useFormatters();
   const { title, explanation } = useEntryDescription(entry);
 
   const { delta, refId } = entry;
@@ -65,7 +65,7 @@ export function PointsEntryRow({ entry }) {
         >
           {amount}
         </Text>
-        <Text variant="caption">{formatShortDate(entry.at)}</Text>
+        <Text variant="caption">{formatDayAndMonth(entry.at)}</Text>
       </Column>
     </Card>
   );

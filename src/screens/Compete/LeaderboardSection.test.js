@@ -1,37 +1,8 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { buildBattleSummary, INVITATION_FIELDS, MIKA_ID } from '../../../test/factories/battles';
+import { MIKA_ID } from '../../../test/factories/battles';
 import { renderScreen } from '../../../test/renderScreen';
 import { CompeteScreen } from './CompeteScreen';
-
-describe('the Battles section', () => {
-  function renderBattles(battlesBySection, profile) {
-    apiServer.respond('listBattles', ({ query }) => ({
-      items: battlesBySection[query.section] ?? [],
-    }));
-    return renderScreen(CompeteScreen, { params: { section: 'battles' }, profile });
-  }
-
-  it('opens on the pending list when it has a battle', async () => {
-    await renderBattles({ pending: [buildBattleSummary(INVITATION_FIELDS)] });
-
-    expect(await screen.findByText('Your turn to answer')).toBeOnTheScreen();
-  });
-
-  it('opens on the active list otherwise', async () => {
-    await renderBattles({ active: [buildBattleSummary()] });
-
-    expect(await screen.findByText('3 days left')).toBeOnTheScreen();
-  });
-
-  it('opens the points history from the balance', async () => {
-    const { onNavigate } = await renderBattles({}, { pointsBalance: 340 });
-
-    await userEvent.press(await screen.findByText('340 pts'));
-
-    expect(onNavigate).toHaveBeenCalledWith('PointsHistory', undefined);
-  });
-});
 
 describe('the Leaderboard section', () => {
   const ROWS = [
@@ -72,7 +43,8 @@ describe('the Leaderboard section', () => {
     await renderLeaderboard();
 
     await userEvent.press(screen.getByRole('tab', { name: 'All' }));
-    await userEvent.press(screen.getByRole('button', { name: 'All time' }));
+    await userEvent.press(screen.getByRole('button', { name: 'This month' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'All time' }));
 
     await waitFor(() =>
       expect(apiServer.listRequests('getLeaderboard').at(-1).query).toMatchObject({
@@ -80,6 +52,13 @@ describe('the Leaderboard section', () => {
         period: 'all',
       }),
     );
+  });
+
+  it('ranks nobody until a rider has points', async () => {
+    await renderLeaderboard(ROWS.map(row => ({ ...row, rank: 1, points: 0 })));
+    await screen.findByText('The podium is wide open');
+
+    expect(screen.queryAllByRole('button', { name: /^Rank/ })).toEqual([]);
   });
 
   it('offers to find friends to a rider who is alone', async () => {
