@@ -49,6 +49,16 @@ export function findBattleView(database, { battleId, userId }) {
   `);
 }
 
+export function listOpenBattleViews(database, userId) {
+  return database.queryRows(sql`
+    SELECT ${VIEW_COLUMNS}
+    FROM battles
+    ${buildViewJoins(userId)}
+    WHERE closed_at IS NULL AND ${buildOwnBattlePredicate(userId)}
+    ORDER BY battles.end_at, battles.id
+  `);
+}
+
 export function listBattleViews(database, { userId, section, cursor, rowCount }) {
   const { condition, sortColumn, direction, comparison } = SECTIONS[section];
   return database.queryRows(sql`

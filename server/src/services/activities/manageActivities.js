@@ -6,7 +6,9 @@ import {
   listActivityRows,
   updateActivityExclusion,
 } from '../../repositories/activityRepository.js';
+import { lockProfile } from '../../repositories/profileRepository.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
+import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 export async function listActivities(database, { userId, kind, cursor, limit }) {
   const rows = await listActivityRows(database, { userId, kind, cursor, rowCount: limit + 1 });
@@ -22,7 +24,9 @@ export async function updateActivity(transaction, { activityId, userId, changes,
   const activity = requireActivity(
     await updateActivityExclusion(transaction, { activityId, userId, ...changes }),
   );
-  await recomputeRiderProgress(transaction, { userId, activity, now });
+  // An activity that is left out of matching still counts for challenges and battles.
+  await lockProfile(transaction, userId);
+  await refreshFitnessProfiles(transaction, { userIds: [userId], now });
   return activity;
 }
 

@@ -6,11 +6,11 @@ import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 /**
  * Brings everything that is derived from a rider's activities up to date, and resolves to what
- * changed. Every addition, change and deletion of an activity ends here.
+ * changed. Every addition and deletion of an activity ends here.
  * @param {object} transaction
  * @param {object} change
  * @param {string} change.userId
- * @param {object} change.activity The activity that was added, changed or deleted.
+ * @param {object} change.activity The activity that was added or deleted.
  * @param {Date} change.now
  */
 export async function recomputeRiderProgress(transaction, change) {

@@ -1,41 +1,52 @@
+import { min } from 'd3-array';
 import { computeBattleProgress, getRivalId } from '../../domain/battleRules.js';
 import {
   listBattleActivities,
   upsertBattleProgress,
 } from '../../repositories/battleProgressRepository.js';
-import { listOpenBattles } from '../../repositories/battleRepository.js';
-import { findBattleView } from '../../repositories/battleViewRepository.js';
+import { listOpenBattleViews } from '../../repositories/battleViewRepository.js';
 
-/** The profile of `userId` must be locked. */
-export async function refreshBattleProgress(transaction, { battle, userId }) {
-  const activities = await listBattleActivities(transaction, { battle, userId });
-  const progress = computeBattleProgress(battle, activities);
-  await upsertBattleProgress(transaction, { battleId: battle.id, userId, progress });
-  return progress;
+/** The activities that start within the battle's period and arrived by its end. */
+function selectBattleActivities({ startAt, endAt }, activities) {
+  return activities.filter(
+    ({ startedAt, createdAt }) => startAt <= startedAt && startedAt < endAt && createdAt < endAt,
+  );
+}
+
+/** Resolves to a Map from battle id to progress. The profile of `userId` must be locked. */
+export async function refreshBattleProgress(transaction, { battles, userId }) {
+  const since = min(battles, battle => battle.startAt);
+  const activities = await listBattleActivities(transaction, { userId, since });
+  const progressByBattleId = new Map(
+    battles.map(battle => [
+      battle.id,
+      computeBattleProgress(battle, selectBattleActivities(battle, activities)),
+    ]),
+  );
+  await upsertBattleProgress(transaction, { userId, progressByBattleId });
+  return progressByBattleId;
 }
 
 /** Updates the battles in which `activity` counts, and resolves to the active ones that moved. */
 export async function recomputeBattles(transaction, { userId, activity, now }) {
-  const openBattles = await listOpenBattles(transaction, { userId });
-  const affectedBattles = openBattles.filter(
+  const openBattles = await listOpenBattleViews(transaction, userId);
+  const battles = openBattles.filter(
     battle => battle.startAt <= activity.startedAt && now < battle.endAt,
   );
-  const changes = [];
-  for (const { id: battleId } of affectedBattles) {
-    const battle = await findBattleView(transaction, { battleId, userId });
-    const { value } = await refreshBattleProgress(transaction, { battle, userId });
-    if (battle.status === 'active' && value !== battle.ownValue) {
-      const { metric, rivalName, rivalValue } = battle;
-      changes.push({
-        battleId,
-        metric,
-        rivalId: getRivalId(battle, userId),
-        rivalName,
-        rivalValue,
-        previousValue: battle.ownValue,
-        value,
-      });
-    }
+  if (battles.length === 0) {
+    return [];
   }
-  return changes;
+  const progressByBattleId = await refreshBattleProgress(transaction, { battles, userId });
+  return battles
+    .filter(battle => battle.status === 'active')
+    .map(battle => ({
+      battleId: battle.id,
+      metric: battle.metric,
+      rivalId: getRivalId(battle, userId),
+      rivalName: battle.rivalName,
+      rivalValue: battle.rivalValue,
+      previousValue: battle.ownValue,
+      value: progressByBattleId.get(battle.id).value,
+    }))
+    .filter(change => change.value !== change.previousValue);
 }

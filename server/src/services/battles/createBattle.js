@@ -36,7 +36,7 @@ export async function createBattle(transaction, { user, terms, now }) {
   });
   await holdStake(transaction, { userId: user.id, battle, now });
   for (const userId of listRiderIds(battle)) {
-    await refreshBattleProgress(transaction, { battle, userId });
+    await refreshBattleProgress(transaction, { battles: [battle], userId });
   }
   await scheduleClosing(transaction, battle);
   await notifyBattleRider(transaction, {

@@ -28,6 +28,7 @@ export async function withdrawFromBattles(transaction, { userId, now }) {
   const openBattles = await listOpenBattles(transaction, { userId });
   for (const battle of openBattles.filter(({ endAt }) => now < endAt)) {
     const progress = computeBattleProgress(battle, []);
-    await upsertBattleProgress(transaction, { battleId: battle.id, userId, progress });
+    const progressByBattleId = new Map([[battle.id, progress]]);
+    await upsertBattleProgress(transaction, { userId, progressByBattleId });
   }
 }
