@@ -60,7 +60,20 @@ function NumberedShape({ colors, label, isSelected }) {
   );
 }
 
-const SHAPES = { start: StartShape, pin: PinShape, numbered: NumberedShape };
+function DotShape({ colors, isSelected }) {
+  return (
+    <Circle
+      cx={CENTER}
+      cy={CENTER}
+      r={isSelected ? 7 : 4.5}
+      fill={isSelected ? colors.marker : colors.markerContrast}
+      stroke={colors.onMarker}
+      strokeWidth={1.5}
+    />
+  );
+}
+
+const SHAPES = { start: StartShape, pin: PinShape, numbered: NumberedShape, dot: DotShape };
 
 /** Gives the point of a marker's box that stands on its coordinate, as fractions of the box. */
 export function getMarkerAnchor({ kind }) {

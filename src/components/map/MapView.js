@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useTheme } from '../../theme/useTheme';
+import { declutterMarkers } from './declutterMarkers';
+import { MAX_ZOOM } from './mapCamera';
 
 const EMPTY_LIST = [];
 
@@ -15,7 +18,8 @@ const EMPTY_LIST = [];
  * @param {boolean} [props.isInteractive] When false, touches reach the parent.
  * @param {{coordinates: object[], color?: string, isDashed?: boolean}[]} [props.lines]
  * @param {object[]} [props.markers] `{id, coordinate, kind: 'start' | 'pin' | 'numbered'}`, with
- *   optional `label`, `isSelected`, `isDraggable` and `accessibilityLabel`.
+ *   optional `label`, `isSelected`, `isDraggable` and `accessibilityLabel`. Numbered markers that
+ *   would overlap are reduced by declutterMarkers.
  * @param {{id: string, coordinate: object, label?: string}[]} [props.points] Drawn in clusters.
  * @param {string} [props.selectedPointId]
  * @param {number} [props.attributionInset] Height of whatever covers the map's bottom edge.
@@ -33,11 +37,18 @@ export function MapView({
   markers = EMPTY_LIST,
   points = EMPTY_LIST,
   attributionInset = 0,
+  onRegionChange,
   ...props
 }) {
   const { MapView: PlatformMapView } = usePlatformAdapters();
   const { isDark } = useTheme();
   const { i18n } = useTranslation();
+  const [zoom, setZoom] = useState(MAX_ZOOM);
+
+  function handleRegionChange(region) {
+    setZoom(region.zoom);
+    onRegionChange?.(region);
+  }
 
   return (
     <PlatformMapView
@@ -46,9 +57,10 @@ export function MapView({
       languageCode={i18n.language}
       isInteractive={isInteractive}
       lines={lines}
-      markers={markers}
+      markers={declutterMarkers(markers, zoom)}
       points={points}
       attributionInset={attributionInset}
+      onRegionChange={handleRegionChange}
     />
   );
 }

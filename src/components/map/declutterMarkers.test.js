@@ -1,0 +1,34 @@
+import { declutterMarkers } from './declutterMarkers';
+
+// At this zoom, 0.001 degrees along the equator is one point on the screen.
+const ZOOM = Math.log2(360_000 / 512);
+
+function listKinds(offsets, { zoom = ZOOM, isDraggable = false } = {}) {
+  const markers = offsets.map(offset => ({
+    id: offset,
+    kind: 'numbered',
+    coordinate: { lat: 0, lon: offset / 1000 },
+    isDraggable,
+  }));
+  return declutterMarkers(markers, zoom).map(({ id, kind }) => `${kind} at ${id}`);
+}
+
+it('draws a dot for a marker whose number would overlap another', () => {
+  expect(listKinds([0, 22, 100])).toEqual(['numbered at 0', 'dot at 22', 'numbered at 100']);
+});
+
+it('leaves out a marker that lies under another', () => {
+  expect(listKinds([0, 10, 100])).toEqual(['numbered at 0', 'numbered at 100']);
+});
+
+it('keeps the number of the last marker', () => {
+  expect(listKinds([0, 78, 100])).toEqual(['numbered at 0', 'dot at 78', 'numbered at 100']);
+});
+
+it('gives each draggable number a whole touch target', () => {
+  expect(listKinds([0, 40, 100], { isDraggable: true })).toContain('dot at 40');
+});
+
+it('numbers a marker again when the map is zoomed in', () => {
+  expect(listKinds([0, 10, 100], { zoom: ZOOM + 2 })).toContain('numbered at 10');
+});
