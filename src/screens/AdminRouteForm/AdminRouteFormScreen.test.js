@@ -1,19 +1,20 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRouteDetail } from '../../../test/factories/routes';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { AdminRouteFormScreen } from './AdminRouteFormScreen';
 
-async function renderForm(fields, profile) {
+async function renderForm(fields, { profile, newLine } = {}) {
   const texts = { en: { name: 'Lake loop' }, ja: { name: '湖一周' } };
   const route = buildRouteDetail({ texts, isOverview: true, ...fields });
   apiServer.respond('getAdminRoute', route);
-  await renderScreen(AdminRouteFormScreen, { params: { routeId: route.id }, profile });
+  await renderScreen(AdminRouteFormScreen, { params: { routeId: route.id, newLine }, profile });
   await screen.findByDisplayValue('Lake loop');
 }
 
 async function saveForm() {
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   await screen.findByText('Route saved');
   return apiServer.listRequests('updateCuratedRoute')[0].body;
 }
@@ -30,11 +31,32 @@ it('saves an edit in one language and keeps the other', async () => {
 });
 
 it('converts a published distance that is typed in miles', async () => {
-  await renderForm({}, { units: 'imperial' });
+  await renderForm({}, { profile: { units: 'imperial' } });
 
   fireEvent.changeText(screen.getByLabelText(/^Published distance/), '100');
 
   expect((await saveForm()).distanceKm).toBeCloseTo(160.93, 2);
+});
+
+it('leaves an unedited distance out, so that rounding to miles does not alter it', async () => {
+  await renderForm({ distanceKm: 71.5 }, { profile: { units: 'imperial' } });
+
+  expect(await saveForm()).not.toHaveProperty('distanceKm');
+});
+
+it('takes the climbing that was entered with a new line', async () => {
+  const waypoints = [
+    { lat: 35.6, lon: 139.7 },
+    { lat: 35.7, lon: 139.7 },
+  ];
+  const newLine = {
+    source: { waypoints, elevationGainM: 640 },
+    preview: { polyline: buildRouteDetail().polyline, waypoints, isOverview: true },
+  };
+
+  await renderForm({ elevationGainM: 300 }, { newLine });
+
+  expect((await saveForm()).elevationGainM).toBe(640);
 });
 
 it('toggles months of the best season', async () => {
@@ -57,7 +79,7 @@ it('switches to the language in which a field is missing', async () => {
   await userEvent.press(screen.getByText('Add highlight'));
   fireEvent.changeText(screen.getByLabelText('Place'), 'Bakery');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByDisplayValue('湖一周')).toBeOnTheScreen();
 });
@@ -66,7 +88,7 @@ it('asks before an edit is discarded', async () => {
   await renderForm();
   fireEvent.changeText(screen.getByLabelText('Tagline'), 'Flat and fast.');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

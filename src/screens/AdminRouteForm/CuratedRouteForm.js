@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -35,7 +35,7 @@ export function CuratedRouteForm({ route, newLine }) {
   const offlineReason = useOfflineReason();
   const [language, setLanguage] = useState(i18n.language);
   const isNewRoute = !route.id;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(createFormSchema(formatters)),
     // A cached route is shown first. Its refetch updates the fields that have not been edited.
     values: buildFormValues(route, formatters),
@@ -51,14 +51,28 @@ export function CuratedRouteForm({ route, newLine }) {
   );
 
   const line = newLine?.preview ?? route;
+  const enteredClimbText = formatters.formatFieldText(
+    'elevation',
+    newLine?.source.elevationGainM ?? null,
+  );
+  const isDistanceEdited = formState.dirtyFields.distanceKm;
   const languageOptions = TEXT_LANGUAGES.map(value => ({
     value,
     label: t(`form.languages.${value}`),
   }));
 
+  useEffect(() => {
+    if (enteredClimbText) {
+      setValue('elevationGainM', enteredClimbText, { shouldDirty: true });
+    }
+  }, [enteredClimbText, setValue]);
+
   function closeForm() {
     allowLeaving();
-    navigation.goBack();
+    // A save can finish after the curator has left.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   function handleSaved() {
@@ -72,8 +86,9 @@ export function CuratedRouteForm({ route, newLine }) {
   }
 
   function handleValid(values) {
-    const elevationGainM = values.elevationGainM ?? newLine?.source.elevationGainM ?? null;
-    saveRoute({ id: route.id, body: { ...values, elevationGainM, line: newLine?.source } });
+    // The field is rounded to 0.1 mi or km, so sending it back unedited would alter the distance.
+    const distanceKm = isDistanceEdited ? values.distanceKm : undefined;
+    saveRoute({ id: route.id, body: { ...values, distanceKm, line: newLine?.source } });
   }
 
   return (
