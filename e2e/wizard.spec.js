@@ -240,9 +240,9 @@ test('an edited meeting point is saved, and a participant is told', async ({
   await participant.post(`/v1/rides/${ride.id}/join`);
   const page = await openApp(organiser, { screen: 'RideDetail', params: { rideId: ride.id } });
 
-  await pressButtons(page, 'Edit', 'Review', /^Meeting point/, 'Search for a place');
+  await pressButtons(page, 'Edit', /^Meeting point/, 'Search for a place');
   await page.getByLabel('Station, park or address').fill('しぶや駅');
-  await pressButtons(page, /^Shibuya Station/, 'Review', 'Save changes');
+  await pressButtons(page, /^Shibuya Station/, 'Done', 'Save changes');
 
   await expect(page.getByText('Ride updated')).toBeVisible();
   expect(await participant.get(`/v1/rides/${ride.id}`)).toMatchObject({

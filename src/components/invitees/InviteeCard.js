@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -14,6 +15,7 @@ import { Text } from '../Text';
 export function InviteeCard({ candidate, isSelected, onPress }) {
   const { t } = useTranslation('wizard');
   const { formatPaceBand } = useFormatters();
+  const isCompact = useIsCompactWidth();
 
   const { userId, displayName, areaName, paceRange, paceStatus } = candidate;
   const pace = paceRange
@@ -36,7 +38,7 @@ export function InviteeCard({ candidate, isSelected, onPress }) {
               />
             )}
           </Row>
-          <FactLine variant="secondary" facts={[pace, areaName]} />
+          <FactLine variant="secondary" facts={[pace, !isCompact && areaName]} />
         </Column>
         <SelectionMark isSelected={isSelected} />
       </Row>

@@ -1,11 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { pickRidePlan } from '../../data/rides/pickRidePlan';
 import { useIsOffline } from '../../data/useIsOffline';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useSearchText } from '../../data/useSearchText';
+import { sizes, spacing } from '../../theme/dimensions';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { SearchField } from '../form/SearchField';
@@ -16,8 +18,6 @@ import { RowSkeleton } from '../states/RowSkeleton';
 import { Text } from '../Text';
 import { useToast } from '../useToast';
 import { InviteeCard } from './InviteeCard';
-import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../theme/dimensions';
 
 function NoCandidates({ query, isWaiting }) {
   const { t } = useTranslation('wizard');
@@ -54,7 +54,7 @@ function SelectedInvitees({ invitees, onRemove }) {
   if (invitees.length === 0) {
     return (
       <View style={styles.prompt}>
-        <Text color="textSecondary">{t('invitees.prompt')}</Text>
+        <Text variant="secondary">{t('invitees.prompt')}</Text>
       </View>
     );
   }
@@ -141,5 +141,5 @@ export function InviteePicker({ ride, header, invitees, error, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  prompt: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
 });

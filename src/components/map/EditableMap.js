@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import { StatusPill } from '../StatusPill';
-import { MAP_PANEL_OVERLAP } from './MapPanel';
+import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
+import { MAP_PANEL_OVERLAP, MIN_MAP_HEIGHT } from './MapPanel';
 import { MapView } from './MapView';
 
 /**
@@ -12,10 +13,14 @@ import { MapView } from './MapView';
  */
 export function EditableMap({ children, ...mapProps }) {
   const { t } = useTranslation('locations');
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [hasLoadError, setHasLoadError] = useState(false);
 
+  // Above the keyboard, a field in the panel may need all the space.
+  const minHeight = isKeyboardVisible ? MAP_PANEL_OVERLAP : MIN_MAP_HEIGHT;
+
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { minHeight }]}>
       <MapView
         attributionInset={MAP_PANEL_OVERLAP}
         onLoadError={() => setHasLoadError(true)}
@@ -29,6 +34,6 @@ export function EditableMap({ children, ...mapProps }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, minHeight: MAP_PANEL_OVERLAP, overflow: 'hidden' },
+  frame: { flex: 1, overflow: 'hidden' },
   notice: { position: 'absolute', alignSelf: 'center', bottom: MAP_PANEL_OVERLAP + spacing.xxxl },
 });

@@ -4,6 +4,9 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 /** How much of the map the panel covers, and so the map's `attributionInset`. */
 export const MAP_PANEL_OVERLAP = 24;
 
+/** The least height of the map above the panel, which scrolls instead of covering more. */
+export const MIN_MAP_HEIGHT = 150;
+
 /** The rounded panel between a screen-filling map and the screen's footer. */
 export function MapPanel({ children }) {
   const styles = useStyles();

@@ -8,6 +8,10 @@ export function decodeCoordinates(encodedPolyline) {
   return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
 }
 
+export function isSameCoordinate(first, second) {
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
 /** Splits a route into MapView lines, dashing each of its `straightRanges`. */
 export function splitRouteLines(coordinates, straightRanges) {
   const lines = [];

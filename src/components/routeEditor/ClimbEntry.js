@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useFormatters } from '../../i18n/useFormatters';
-import { sizes, spacing } from '../../theme/dimensions';
+import { sizes } from '../../theme/dimensions';
 import { Button } from '../Button';
 import { FormNumberField } from '../form/FormNumberField';
 import { HexagonBadge } from '../HexagonBadge';
@@ -39,7 +39,7 @@ export function ClimbEntry({ climbM, onChange, children }) {
         style={styles.button}
       >
         {children}
-        <HexagonBadge icon={Pencil} size={28} tone="accent" />
+        <HexagonBadge icon={Pencil} size={24} tone="accent" />
       </Touchable>
       <Sheet
         isVisible={isOpen}
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: spacing.xs,
+    gap: 2,
   },
 });

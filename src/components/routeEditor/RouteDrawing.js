@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../data/useIsOffline';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
-import { ErrorNotice } from '../states/ErrorNotice';
-import { useOfflineReason } from '../states/useOfflineReason';
-import { StatusPill } from '../StatusPill';
 import { Column } from '../Column';
 import { MapPanel } from '../map/MapPanel';
+import { ErrorNotice } from '../states/ErrorNotice';
 import { Text } from '../Text';
 import { DrawingMap } from './DrawingMap';
 import { RouteTotals, RouteTotalsSkeleton } from './RouteTotals';
@@ -25,8 +23,7 @@ function DrawingHint({ name }) {
 }
 
 function DrawingSummary({ source, preview, onChange }) {
-  const { t } = useTranslation('routeEditor');
-  const offlineReason = useOfflineReason();
+  const isOffline = useIsOffline();
 
   const waypointCount = source?.waypoints.length ?? 0;
 
@@ -34,7 +31,7 @@ function DrawingSummary({ source, preview, onChange }) {
     return <DrawingHint name={waypointCount === 0 ? 'start' : 'next'} />;
   }
   if (preview.error) {
-    return offlineReason ? (
+    return isOffline ? (
       <DrawingHint name="offline" />
     ) : (
       <ErrorNotice error={preview.error} onRetry={preview.refetch} />
@@ -48,7 +45,7 @@ function DrawingSummary({ source, preview, onChange }) {
       line={preview.data}
       enteredClimbM={source.elevationGainM}
       isUpdating={preview.isFetching}
-      defaultStatus={<StatusPill tone="success" icon={Check} label={t('onRoads')} />}
+      isDrawn
       onClimbChange={elevationGainM => onChange({ ...source, elevationGainM })}
     />
   );
@@ -57,12 +54,17 @@ function DrawingSummary({ source, preview, onChange }) {
 export function RouteDrawing({ source, preview, onChange }) {
   const isCompact = useIsCompactWidth();
 
+  // Entered climbing outlasts an adjustment, but must not pass from a cleared route to the next.
+  function changeWaypoints(waypoints) {
+    onChange(waypoints.length > 0 ? { ...source, waypoints } : { waypoints });
+  }
+
   return (
     <>
       <DrawingMap
         waypoints={source?.waypoints ?? NO_WAYPOINTS}
         line={preview.data}
-        onChange={waypoints => onChange({ ...source, waypoints })}
+        onChange={changeWaypoints}
       />
       <MapPanel>
         <Column gap="sm" style={!isCompact && styles.summary}>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAP_PANEL_OVERLAP, MapPanel } from '../map/MapPanel';
+import { useTheme } from '../../theme/useTheme';
+import { MAP_PANEL_OVERLAP, MapPanel, MIN_MAP_HEIGHT } from '../map/MapPanel';
 import { RouteMap } from '../map/RouteMap';
 import { Row } from '../Row';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { Illustration } from '../states/Illustration';
 import { Text } from '../Text';
 import { TextAction } from '../TextAction';
-import { useTheme } from '../../theme/useTheme';
 import { RouteTotals, RouteTotalsSkeleton } from './RouteTotals';
 
 const MAP_PADDING = { top: 24, bottom: MAP_PANEL_OVERLAP + 24 };
@@ -30,7 +30,7 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
           colorScheme={isDark ? 'dark' : 'light'}
           padding={MAP_PADDING}
           attributionInset={MAP_PANEL_OVERLAP}
-          style={styles.flexible}
+          style={styles.map}
         />
       ) : (
         <View style={styles.placeholder}>
@@ -39,7 +39,7 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
       )}
       <MapPanel>
         <Row>
-          <Text variant="cardTitle" numberOfLines={1} style={styles.flexible}>
+          <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
           <TextAction label={t('change')} onPress={onReplace} />
@@ -54,6 +54,7 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
 }
 
 const styles = StyleSheet.create({
-  flexible: { flex: 1 },
+  map: { flex: 1, minHeight: MIN_MAP_HEIGHT },
+  title: { flex: 1 },
   placeholder: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
 });

@@ -1,30 +1,32 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { useTheme } from '../../theme/useTheme';
 import { ElevationProfile } from '../charts/ElevationProfile';
+import { RouteLinePill } from '../routes/RouteLinePill';
 import { Row } from '../Row';
 import { Skeleton } from '../states/Skeleton';
 import { Statistic } from '../Statistic';
-import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
 import { ClimbEntry } from './ClimbEntry';
 
 const PROFILE_HEIGHT = 40;
 
-function LineStatus({ line, isUpdating, defaultStatus = null }) {
-  const { t } = useTranslation('routes');
+function LineStatus({ line, isUpdating, isDrawn }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
 
   if (isUpdating) {
-    return <ActivityIndicator aria-label={t('common:loading')} color={colors.textSecondary} />;
+    return <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />;
   }
   if (line.straightRanges.length > 0) {
-    return <StatusPill tone="warning" icon={Ellipsis} label={t('line.straight')} />;
+    return <RouteLinePill kind="straight" />;
   }
-  return line.isOverview ? <StatusPill label={t('line.overview')} /> : defaultStatus;
+  if (line.isOverview) {
+    return <RouteLinePill kind="overview" />;
+  }
+  return isDrawn && <RouteLinePill kind="onRoads" />;
 }
 
 export function RouteTotalsSkeleton() {
@@ -56,7 +58,7 @@ export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...stat
   return (
     <>
       <Row justify="space-between" style={styles.wrappingRow}>
-        <Row gap="lg" align="flex-start">
+        <Row gap={isCompact ? 'md' : 'xl'} align="flex-start">
           <Statistic
             label={t('common:statistics.distance')}
             quantity="distance"
@@ -84,5 +86,5 @@ export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...stat
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  wrappingRow: { flexWrap: 'wrap', gap: spacing.xs },
 });

@@ -1,8 +1,9 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
+import { isSameCoordinate } from '../map/mapGeometry';
 import { OptionSheet } from '../sheets/OptionSheet';
-import { isSamePosition, removeWaypoint } from './waypointEdits';
+import { removeWaypoint } from './waypointEdits';
 
 /** The actions on the waypoint at `index`. Each option's value is the edited list. */
 export function WaypointMenu({ waypoints, index, onEdit, onClose }) {
@@ -10,7 +11,7 @@ export function WaypointMenu({ waypoints, index, onEdit, onClose }) {
 
   const waypoint = waypoints[index];
   const options = [
-    !isSamePosition(waypoint, waypoints.at(-1)) && {
+    !isSameCoordinate(waypoint, waypoints.at(-1)) && {
       value: [...waypoints, waypoint],
       label: t('draw.returnHere'),
       icon: Repeat,

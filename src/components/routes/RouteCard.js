@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { FactLine } from '../FactLine';
@@ -17,6 +18,7 @@ import { roundExpectedTimeS } from './roundExpectedTimeS';
 export function RouteCard({ route, trailing, children, ...cardProps }) {
   const { t } = useTranslation('routes');
   const { formatDistance, formatDuration, formatElevation } = useFormatters();
+  const isCompact = useIsCompactWidth();
 
   const { expectedPace, elevationGainM, distanceFromRiderKm } = route;
   const captionFacts = [
@@ -32,6 +34,7 @@ export function RouteCard({ route, trailing, children, ...cardProps }) {
       : elevationGainM !== null && t('climbing', { elevation: formatElevation(elevationGainM) }),
   ];
 
+  const chevron = !isCompact && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
   return (
     <Card {...cardProps}>
       <Row gap="md">
@@ -42,7 +45,7 @@ export function RouteCard({ route, trailing, children, ...cardProps }) {
           <FactLine variant="secondary" facts={totals} />
           {children}
         </Column>
-        {trailing ?? <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+        {trailing || chevron}
       </Row>
     </Card>
   );

@@ -49,7 +49,7 @@ export function EditRideWizard({ ride }) {
   return (
     <Wizard
       wizard={wizard}
-      status={t('edit.status')}
+      title={t('edit.title')}
       submission={submission}
       onClose={exit.requestClose}
     >

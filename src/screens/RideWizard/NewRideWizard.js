@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useToast } from '../../components/useToast';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { joinFacts } from '../../i18n/joinFacts';
+import { STEP_COUNT } from './form/rideSteps';
 import { useWizard } from './form/useWizard';
 import { usePublishRide } from './usePublishRide';
 import { useSavedDraft } from './useSavedDraft';
@@ -27,6 +29,8 @@ export function NewRideWizard({ createDraft }) {
     onSuccess: handlePublished,
     onError: error => setPublishError(wizard.showRefusal(error) ? null : error),
   });
+
+  const progress = t('progress', { number: wizard.step.number, total: STEP_COUNT });
 
   function handleSubmit() {
     setPublishError(null);
@@ -56,7 +60,7 @@ export function NewRideWizard({ createDraft }) {
   return (
     <Wizard
       wizard={wizard}
-      status={draft.isSaved && t('draft.saved')}
+      subtitle={joinFacts([progress, draft.isSaved && t('draft.saved')])}
       submission={{
         label: t('publish'),
         isBusy: isPublishing,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useGetRideQuery, useGetRouteQuery } from '../../data/api';
@@ -13,6 +14,7 @@ import { NewRideWizard } from './NewRideWizard';
 export function RideWizardScreen({
   route: { params: { routeId, repeatRideId, editRideId } = {} },
 }) {
+  const { t } = useTranslation('wizard');
   const { timeZone } = useFormatters();
   const [storedDraft, setStoredDraft] = useAccountValue('rideDraft');
   const [isChoosingDraft, setIsChoosingDraft] = useState(storedDraft !== null && !editRideId);
@@ -53,7 +55,7 @@ export function RideWizardScreen({
   }
   if (isPrefilled && !resumedDraft && !prefillQuery.currentData) {
     return (
-      <StackScreen>
+      <StackScreen title={t(editRideId ? 'edit.title' : 'rides:createRide')}>
         <QueryContent query={prefillQuery} />
       </StackScreen>
     );

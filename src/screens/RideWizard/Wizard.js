@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { StepIndicator } from '../../components/StepIndicator';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../data/useIsOffline';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { STEP_COUNT } from './form/rideSteps';
 import { InviteesStep } from './steps/InviteesStep';
@@ -28,30 +29,37 @@ const STEP_COMPONENTS = {
   preview: PreviewStep,
 };
 
-/** The frame around the current step. `status` follows the step number in the header. */
-export function Wizard({ wizard, status, submission, onClose, children }) {
+/** The frame around the current step. `title` and `subtitle` are those of the header. */
+export function Wizard({ wizard, title, subtitle, submission, onClose, children }) {
   const { t } = useTranslation('wizard');
   const isCompact = useIsCompactWidth();
   const isOffline = useIsOffline();
 
   const { name, number } = wizard.step;
   const Step = STEP_COMPONENTS[name];
+  const headingText = t(`${name}.heading`, { context: wizard.editedRide && 'edit' });
   const failedQuery = !isOffline && wizard.backgroundQueries.find(query => query.error);
+
+  // All steps share one screen, so a screen reader announces no change of step by itself.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(headingText);
+  }, [headingText]);
 
   const toolbar = (
     <>
-      <StepIndicator stepCount={STEP_COUNT} completedCount={number} />
+      {!wizard.editedRide && <StepIndicator stepCount={STEP_COUNT} completedCount={number} />}
       {failedQuery && <ErrorNotice error={failedQuery.error} onRetry={failedQuery.refetch} />}
     </>
   );
   const heading = (
-    <Text variant={isCompact ? 'heading' : 'title'} role="heading" aria-live="polite">
-      {t(`${name}.heading`)}
+    <Text variant={isCompact ? 'heading' : 'title'} role="heading">
+      {headingText}
     </Text>
   );
   return (
     <StackScreen
-      subtitle={joinFacts([t('progress', { number, total: STEP_COUNT }), status])}
+      title={title}
+      subtitle={subtitle}
       actions={<IconButton icon={X} label={t('common:actions.close')} onPress={onClose} />}
       toolbar={toolbar}
       footer={<WizardFooter wizard={wizard} submission={submission} />}

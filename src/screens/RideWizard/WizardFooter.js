@@ -14,14 +14,8 @@ export function WizardFooter({ wizard, submission }) {
   const { t } = useTranslation('wizard');
   const offlineReason = useOfflineReason();
 
-  const { step, nextStep, paceSuggestion, canSkipToPreview, validateSteps, openStep } = wizard;
+  const { step, nextStep, paceSuggestion, canSkipToPreview, validateSteps, advanceTo } = wizard;
   const isPreparing = wizard.backgroundQueries.some(query => query.isFetching);
-
-  async function advanceTo(stepName) {
-    if (await validateSteps()) {
-      openStep(stepName);
-    }
-  }
 
   async function submitRide() {
     if (await validateSteps()) {
@@ -29,13 +23,14 @@ export function WizardFooter({ wizard, submission }) {
     }
   }
 
+  // Waiting for the preview also keeps a double tap on the previous step's button from submitting.
   if (!nextStep) {
     return (
       <>
         {!offlineReason && <ErrorNotice error={submission.error} />}
         <Button
           label={submission.label}
-          isBusy={submission.isBusy || isPreparing}
+          isBusy={submission.isBusy || isPreparing || wizard.preview.isFetching}
           isDisabled={!wizard.areFieldsComplete}
           disabledReason={offlineReason ?? submission.disabledReason}
           onPress={submitRide}
@@ -47,6 +42,15 @@ export function WizardFooter({ wizard, submission }) {
   const isBusy =
     (step.name === 'meeting' && isPreparing) ||
     (step.name === 'pace' && paceSuggestion.isFetching && !paceSuggestion.currentData);
+  if (wizard.editedRide) {
+    return (
+      <Button
+        label={t('common:actions.done')}
+        isBusy={isBusy}
+        onPress={() => advanceTo('preview')}
+      />
+    );
+  }
   if (!canSkipToPreview || nextStep.name === 'preview') {
     return (
       <Button

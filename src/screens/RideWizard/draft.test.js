@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { formatGpxRide } from '../../../test/factories/activityFiles';
+import { waitUntilStored } from '../../../test/preparePhone';
 import { pressButton } from '../../../test/pressButton';
 import {
   advanceThrough,
@@ -15,6 +16,15 @@ const ERASED_DRAFT_TEXT = 'rideDraft\\":null';
 async function startDraft(title) {
   const phone = await renderWizard({ params: undefined });
   fireEvent.changeText(await screen.findByLabelText('Title'), title);
+  return phone;
+}
+
+async function startDraftWithFile() {
+  const phone = await startDraft('Dawn patrol');
+  phone.adapters.documentPicker.selectFiles([{ name: 'loop.gpx', text: formatGpxRide() }]);
+  await advanceThrough('Next: route');
+  await userEvent.press(await screen.findByRole('tab', { name: 'GPX file' }));
+  await pressButton('Choose a file');
   return phone;
 }
 
@@ -38,20 +48,20 @@ describe('the ride draft', () => {
     expect(screen.getByLabelText('Point 1')).toBeOnTheScreen();
   });
 
-  it('keeps an uploaded route without storing its points on the phone', async () => {
-    const phone = await startDraft('Dawn patrol');
-    phone.adapters.documentPicker.selectFiles([{ name: 'loop.gpx', text: formatGpxRide() }]);
-    await advanceThrough('Next: route');
-    await userEvent.press(await screen.findByRole('tab', { name: 'GPX file' }));
-    await pressButton('Choose a file');
-    await restartWizard(phone, WIZARD_ROUTE.id);
+  it('keeps an uploaded route', async () => {
+    await restartWizard(await startDraftWithFile(), WIZARD_ROUTE.id);
 
     await pressButton('Resume draft');
 
     expect(await screen.findByText('Lake loop')).toBeOnTheScreen();
-    expect(await phone.adapters.storage.getItem('persist:accountData')).not.toContain(
-      'coordinates',
-    );
+  });
+
+  it("stores none of an uploaded route's points on the phone", async () => {
+    const { adapters } = await startDraftWithFile();
+
+    await waitUntilStored(adapters, 'accountData', WIZARD_ROUTE.id);
+
+    expect(await adapters.storage.getItem('persist:accountData')).not.toContain('coordinates');
   });
 
   it('is not offered to another account on the same phone', async () => {
@@ -71,7 +81,7 @@ describe('the ride draft', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dawn patrol');
   });
 
-  it('gives way to the route once it is discarded', async () => {
+  it('is replaced by the route once it is discarded', async () => {
     const phone = await startDraft('Dawn patrol');
     await restartWizard(phone, 'Dawn patrol', { params: { routeId: WIZARD_ROUTE.id } });
 

@@ -11,9 +11,14 @@ function seedRide(fields) {
   return ride;
 }
 
+async function typeTitle(title) {
+  await pressButton(/^Title/);
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+}
+
 async function saveTitle(title) {
-  fireEvent.changeText(await screen.findByLabelText('Title'), title);
-  await pressButton('Review');
+  await typeTitle(title);
+  await pressButton('Done');
   await pressButton('Save changes');
   await screen.findByText('Ride updated');
 }
@@ -40,7 +45,6 @@ describe('editing a ride', () => {
 
   it('cannot lower the capacity under the joined count', async () => {
     await renderWizard({ params: { editRideId: seedRide({ capacity: 5, joinedCount: 4 }).id } });
-    await pressButton('Review');
     await pressButton(/^Pace and group/);
 
     await pressButton('Decrease Group size');
@@ -48,9 +52,29 @@ describe('editing a ride', () => {
     expect(screen.getByRole('button', { name: 'Decrease Group size' })).toBeDisabled();
   });
 
+  it('returns from a step to the summary on Back, keeping the change', async () => {
+    await renderWizard({ params: { editRideId: seedRide({ capacity: 5 }).id } });
+    await pressButton(/^Pace and group/);
+    await pressButton('Increase Group size');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/up to 6/)).toBeOnTheScreen();
+  });
+
+  it('previews the riders who have joined', async () => {
+    apiServer.respond('previewRide', buildRide({ capacity: 5, joinedCount: 1 }));
+
+    await renderWizard({ params: { editRideId: seedRide({ capacity: 5, joinedCount: 4 }).id } });
+
+    expect(await screen.findByText('4 of 5 riders')).toBeOnTheScreen();
+  });
+
   it('asks before closing with changes', async () => {
     await renderWizard({ params: { editRideId: seedRide().id } });
-    fireEvent.changeText(await screen.findByLabelText('Title'), 'Miura in the sun');
+    await typeTitle('Miura in the sun');
+    await pressButton('Done');
+    await screen.findByText('What’s changing?');
 
     await pressButton('Back');
 

@@ -45,6 +45,15 @@ describe('Publish', () => {
     expect(apiServer.listRequests('createRide')).toHaveLength(1);
   });
 
+  it('is not reached by a double tap on the button that opens the preview', async () => {
+    apiServer.stall('previewRide');
+    await renderWizard();
+
+    await advanceThrough('Next: preview');
+
+    expect(await screen.findByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
   it.each([
     ['startAt', 'When do you set off?'],
     ['meetLabel', 'Where do you meet?'],

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
 import { pressButton } from '../../../test/pressButton';
 import {
@@ -55,6 +56,17 @@ describe('moving between steps', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dawn patrol');
   });
 
+  it('announces the new step to a screen reader', async () => {
+    await renderWizard();
+
+    await advanceThrough('Next: date and time');
+
+    await screen.findByText('When do you set off?');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'When do you set off?',
+    );
+  });
+
   it('offers no curated routes outside Japan', async () => {
     await renderWizard({ profile: { hasCuratedRoutes: false } });
 
@@ -84,7 +96,7 @@ describe('the meeting point', () => {
     // 0.1 degrees of latitude south of the start is 11.1 km.
     fireEvent(screen.getByTestId('map'), 'press', { lat: 35.5, lon: 139.7 });
 
-    expect(await screen.findByText('This is about 11 km from the route.')).toBeOnTheScreen();
+    expect(await screen.findByText('You meet 11 km from the route.')).toBeOnTheScreen();
   });
 
   it('keeps a typed label when its pin moves', async () => {
@@ -132,14 +144,14 @@ describe('the pace band', () => {
     expect(await screen.findByText('25–29 km/h')).toBeOnTheScreen();
   });
 
-  it('warns when it leaves the organiser behind', async () => {
+  it("warns when it is above the organiser's forecast", async () => {
     await renderWizard();
     await advanceThrough('Next: pace and group');
     await screen.findByText('25–29 km/h');
 
     stepSlider('Pace, minimum', 'increment', 3);
 
-    expect(screen.getByText(/^This band is faster than you/)).toBeOnTheScreen();
+    expect(screen.getByText('Faster than your pace')).toBeOnTheScreen();
   });
 
   it('updates the count of matching riders as it moves', async () => {

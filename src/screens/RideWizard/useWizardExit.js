@@ -7,16 +7,16 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
  * Makes every way of going back (the header, Android's button, the iOS swipe) open the previous
  * step. Closing asks first when `hasChanges`.
  */
-export function useWizardExit({ previousStep, openStep }, hasChanges) {
+export function useWizardExit({ canGoBack, goBack }, hasChanges) {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  usePreventRemove(Boolean(previousStep) || hasChanges, ({ data: { action } }) => {
+  usePreventRemove(canGoBack || hasChanges, ({ data: { action } }) => {
     if (isLeavingAllowed.current || !BACK_ACTION_TYPES.includes(action.type)) {
       navigation.dispatch(action);
-    } else if (previousStep) {
-      openStep(previousStep.name);
+    } else if (canGoBack) {
+      goBack();
     } else {
       setIsConfirming(true);
     }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRouteDetail } from '../../../test/factories/routes';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RouteDetailScreen } from './RouteDetailScreen';
 
@@ -16,7 +17,7 @@ describe('any route', () => {
   it('starts the ride wizard', async () => {
     const { onNavigate, route } = await renderRoute();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Use for new ride' }));
+    await pressButton('Use for new ride');
 
     expect(onNavigate).toHaveBeenCalledWith('RideWizard', { routeId: route.id });
   });
@@ -38,7 +39,7 @@ describe('any route', () => {
     apiServer.respond('exportRouteGpx', { ...file, content: '<gpx/>' });
     const { fileSystem, share } = (await renderRoute()).adapters;
 
-    await userEvent.press(screen.getByRole('button', { name: 'Export GPX' }));
+    await pressButton('Export GPX');
 
     await waitFor(() =>
       expect(share.shareFile).toHaveBeenCalledWith(expect.objectContaining(file)),
@@ -98,11 +99,11 @@ describe('a curated route', () => {
 describe("the rider's own route", () => {
   it('saves a new name and entered climbing', async () => {
     await renderRoute({ canEdit: true, elevationGainM: null });
-    await userEvent.press(screen.getByRole('button', { name: 'Edit route' }));
+    await pressButton('Edit route');
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Home loop');
     fireEvent.changeText(screen.getByLabelText(/^Climb/), '1,200');
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     await screen.findByText('Route saved');
     const [{ body }] = apiServer.listRequests('updateRoute');
@@ -112,8 +113,8 @@ describe("the rider's own route", () => {
   it('is deleted after a confirmation', async () => {
     const { route } = await renderRoute({ canEdit: true });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Delete route' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete route');
+    await pressButton('Delete');
 
     await screen.findByText('Route deleted');
     expect(apiServer.listRequests('deleteRoute')[0].params).toEqual({ id: route.id });

@@ -1,12 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import Spline from 'lucide-react-native/icons/spline';
-import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useTranslation } from 'react-i18next';
 import { ElevationProfile } from '../../components/charts/ElevationProfile';
 import { Column } from '../../components/Column';
+import { RouteLinePill } from '../../components/routes/RouteLinePill';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
-import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -29,13 +26,9 @@ export function RouteFacts({ route }) {
           <Column isFlexible>
             <Text variant="caption">{caption}</Text>
           </Column>
-          {isOverview && <StatusPill label={t('line.overview')} icon={Waypoints} tone="accent" />}
-          {route.curated && !isOverview && (
-            <StatusPill label={t('line.exact')} icon={Check} tone="success" />
-          )}
-          {hasStraightLines && (
-            <StatusPill label={t('line.straight')} icon={Spline} tone="warning" />
-          )}
+          {isOverview && <RouteLinePill kind="overview" />}
+          {route.curated && !isOverview && <RouteLinePill kind="exact" />}
+          {hasStraightLines && <RouteLinePill kind="straight" />}
         </Row>
         <Text variant="heading" role="heading">
           {route.name}

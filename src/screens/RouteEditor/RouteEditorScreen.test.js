@@ -2,8 +2,8 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { apiServer } from '../../../test/apiServer';
 import { formatGpxRide } from '../../../test/factories/activityFiles';
 import { buildRouteDetail } from '../../../test/factories/routes';
-import { renderScreen } from '../../../test/renderScreen';
 import { pressButton } from '../../../test/pressButton';
+import { renderScreen } from '../../../test/renderScreen';
 import { RouteEditorScreen } from './RouteEditorScreen';
 
 const START = { lat: 35.6, lon: 139.7 };
@@ -19,9 +19,24 @@ function renderEditor({ line, ...options } = {}) {
   return renderScreen(RouteEditorScreen, options);
 }
 
+function tapMap(waypoints) {
+  waypoints.forEach(waypoint => fireEvent(screen.getByTestId('map'), 'press', waypoint));
+}
+
 async function drawWaypoints(waypoints, options) {
   await renderEditor(options);
-  waypoints.forEach(waypoint => fireEvent(screen.getByTestId('map'), 'press', waypoint));
+  tapMap(waypoints);
+}
+
+async function enterClimb(text) {
+  await userEvent.press(await screen.findByText('Unknown'));
+  fireEvent.changeText(screen.getByLabelText('Climb'), text);
+  await pressButton('Done');
+}
+
+async function clearRoute() {
+  await pressButton('Finish the route');
+  await pressButton('Clear the route');
 }
 
 async function uploadFile(text) {
@@ -71,21 +86,25 @@ describe('drawing a route', () => {
 
   it('restores a cleared route with Undo', async () => {
     await drawWaypoints([START, NORTH]);
-    await pressButton('Finish the route');
-    await pressButton('Clear the route');
+    await clearRoute();
 
     await pressButton('Undo');
 
     expect((await saveRoute()).waypoints).toEqual([START, NORTH]);
   });
 
-  it('shows the measured climbing of a route on roads', async () => {
+  it('labels a route without straight legs as on roads', async () => {
+    await drawWaypoints([START, EAST]);
+
+    expect(await screen.findByText('On roads')).toBeOnTheScreen();
+  });
+
+  it('shows measured climbing', async () => {
     await drawWaypoints([START, EAST], {
       line: { elevationGainM: 390, elevationProfile: [10, 400] },
     });
 
-    expect(await screen.findByText('On roads')).toBeOnTheScreen();
-    expect(screen.getByText('390')).toBeOnTheScreen();
+    expect(await screen.findByText('390')).toBeOnTheScreen();
   });
 
   it('dashes and labels a leg that follows no road', async () => {
@@ -93,7 +112,7 @@ describe('drawing a route', () => {
       line: { straightRanges: [{ startIndex: 1, endIndex: 2 }] },
     });
 
-    expect(await screen.findByText('Straight lines')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Straight/)).toBeOnTheScreen();
     expect(screen.getByTestId('map').props.lines).toEqual([
       { coordinates: [START, NORTH], isDashed: false },
       { coordinates: [NORTH, EAST], isDashed: true },
@@ -102,21 +121,37 @@ describe('drawing a route', () => {
 
   it("takes unknown climbing in the rider's units", async () => {
     await drawWaypoints([START, NORTH], { profile: { units: 'imperial' } });
-    await userEvent.press(await screen.findByText('Unknown'));
 
-    fireEvent.changeText(screen.getByLabelText('Climb'), '1,000');
-    await pressButton('Done');
+    await enterClimb('1,000');
 
     expect((await saveRoute()).elevationGainM).toBeCloseTo(304.8);
   });
 
-  it("shows the server's refusal, and cannot save", async () => {
+  it('forgets entered climbing when the route is cleared', async () => {
+    await drawWaypoints([START, NORTH]);
+    await enterClimb('800');
+
+    await clearRoute();
+    tapMap([START, EAST]);
+
+    expect(await saveRoute()).not.toHaveProperty('elevationGainM');
+  });
+
+  it("disables Save with the server's reason when the line is refused", async () => {
     apiServer.refuse('previewRouteSource', { status: 422, message: 'This route is too short.' });
 
     await drawWaypoints([START, NORTH]);
 
     expect(await screen.findByText('This route is too short.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save route' })).toBeDisabled();
+  });
+
+  it('hides a point that lies under another at the current zoom', async () => {
+    await drawWaypoints([START, { lat: 35.601, lon: 139.7 }, NORTH]);
+
+    fireEvent(screen.getByTestId('map'), 'regionChange', { zoom: 10 });
+
+    await waitFor(() => expect(screen.queryByLabelText('Point 2')).toBeNull());
   });
 
   it('moves the map to a searched location', async () => {

@@ -4,8 +4,8 @@ import { Column } from '../../components/Column';
 import { HeroCard } from '../../components/HeroCard';
 import { RouteMap } from '../../components/map/RouteMap';
 import { roundExpectedTimeS } from '../../components/routes/roundExpectedTimeS';
+import { RouteLinePill } from '../../components/routes/RouteLinePill';
 import { StatisticRow } from '../../components/StatisticRow';
-import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useGetCuratedRouteQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -33,7 +33,7 @@ export function RouteHero({ route, onPress }) {
         padding={spacing.xxl}
         style={styles.map}
       />
-      {route.isOverview && <StatusPill label={t('line.overview')} style={styles.overviewPill} />}
+      {route.isOverview && <RouteLinePill kind="overview" style={styles.overviewPill} />}
     </View>
   );
   return (

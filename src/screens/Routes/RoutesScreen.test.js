@@ -62,6 +62,11 @@ describe('the list', () => {
     await renderRoutes({ profile: { units: 'imperial' } });
 
     expect(screen.getByText('124 mi')).toBeOnTheScreen();
+  });
+
+  it("shows a card's expected time", async () => {
+    await renderRoutes();
+
     expect(screen.getByText('8 h for you')).toBeOnTheScreen();
   });
 

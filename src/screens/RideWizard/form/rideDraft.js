@@ -65,7 +65,7 @@ export function createRouteDraft(route, { now, timeZone }) {
 export function createEditDraft(ride) {
   const { title, description, startAt, timeZone, meetLabel, capacity, visibility } = ride;
   return {
-    stepName: 'title',
+    stepName: 'preview',
     route: buildRouteChoice(ride.route),
     values: {
       title,
@@ -85,5 +85,6 @@ export function createEditDraft(ride) {
 }
 
 export function createRepeatDraft(ride, now) {
-  return createEditDraft({ ...ride, startAt: computeRepeatStart(ride, now) });
+  const draft = createEditDraft({ ...ride, startAt: computeRepeatStart(ride, now) });
+  return { ...draft, stepName: 'title' };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { isSamePosition } from '../../../components/routeEditor/waypointEdits';
+import { isSameCoordinate } from '../../../components/map/mapGeometry';
 import { useGetLocationLabelQuery } from '../../../data/api';
 import { keepLocalTime } from './startTimes';
 
@@ -50,14 +50,17 @@ export function useMeetingPoint(form, routeStart) {
     const current = form.getValues('meetingPoint');
     if (
       routeStart &&
-      (!current || (current.isRouteStart && !isSamePosition(current, routeStart)))
+      (!current || (current.isRouteStart && !isSameCoordinate(current, routeStart)))
     ) {
       moveMeetingPin(form, routeStart, { isRouteStart: true });
     }
   }, [form, routeStart]);
 
   useEffect(() => {
-    if (lookup.currentData && isSamePosition(lookup.originalArgs, form.getValues('meetingPoint'))) {
+    if (
+      lookup.currentData &&
+      isSameCoordinate(lookup.originalArgs, form.getValues('meetingPoint'))
+    ) {
       applyLookup(form, lookup.currentData);
     }
   }, [form, lookup.currentData, lookup.originalArgs]);

@@ -10,24 +10,27 @@ import {
 } from './rideSteps';
 import { useMeetingPoint } from './useMeetingPoint';
 import { usePaceSuggestion } from './usePaceSuggestion';
+import { useRidePreview } from './useRidePreview';
 import { useRouteChoice } from './useRouteChoice';
 
-// The riders of a published ride are invited on a screen of their own.
-const EDIT_STEPS = RIDE_STEPS.filter(step => step.name !== 'invitees');
+function findStepIndex(stepName) {
+  return RIDE_STEPS.findIndex(step => step.name === stepName);
+}
 
 /**
- * The state that the wizard's steps share.
+ * The state that the wizard's steps share. A new ride takes the steps in order. An edited ride
+ * starts on the preview, from which each step opens and to which it returns.
  *
  * @param {import('./rideDraft').RideDraft} initialDraft
  * @param {object} [editedRide] The RideDetail that is being edited.
  */
 export function useWizard(initialDraft, editedRide) {
-  const steps = editedRide ? EDIT_STEPS : RIDE_STEPS;
   const [stepName, setStepName] = useState(initialDraft.stepName);
-  const [canSkipToPreview, setCanSkipToPreview] = useState(Boolean(editedRide));
-  const stepIndex = steps.findIndex(step => step.name === stepName);
-  const validatedSteps = canSkipToPreview ? steps : steps.slice(0, stepIndex + 1);
-  const isPastStep = name => stepIndex > steps.findIndex(step => step.name === name);
+  const [canSkipToPreview, setCanSkipToPreview] = useState(false);
+  const stepIndex = findStepIndex(stepName);
+  const isPreviewOpen = stepName === 'preview';
+  const validatedSteps = canSkipToPreview ? RIDE_STEPS : RIDE_STEPS.slice(0, stepIndex + 1);
+  const isPastStep = name => stepIndex > findStepIndex(name);
 
   const form = useForm({
     resolver: zodResolver(createStepsSchema(validatedSteps)),
@@ -44,6 +47,9 @@ export function useWizard(initialDraft, editedRide) {
     isConfirmed: isPastStep('pace'),
   });
   const fields = useMemo(() => buildRideFields(values, route.routeId), [values, route.routeId]);
+  // The start time is final only once the meeting point's time zone is known.
+  const areFieldsComplete = Boolean(route.routeId && values.meetingPoint?.isLookedUp);
+  const preview = useRidePreview(isPreviewOpen && areFieldsComplete ? fields : null, showRefusal);
 
   useEffect(() => {
     form.setValue('hasRoute', route.hasRoute);
@@ -58,7 +64,7 @@ export function useWizard(initialDraft, editedRide) {
   }
 
   function openStep(nextStepName) {
-    setCanSkipToPreview(canSkipToPreview || stepName === 'preview');
+    setCanSkipToPreview(canSkipToPreview || isPreviewOpen);
     setStepName(nextStepName);
   }
 
@@ -73,6 +79,20 @@ export function useWizard(initialDraft, editedRide) {
       },
     )();
     return !invalidStep;
+  }
+
+  async function advanceTo(nextStepName) {
+    if (await validateSteps()) {
+      openStep(nextStepName);
+    }
+  }
+
+  function goBack() {
+    if (editedRide) {
+      advanceTo('preview');
+    } else {
+      openStep(RIDE_STEPS[stepIndex - 1].name);
+    }
   }
 
   /** Shows an API error at its field. Returns false when it is about no field. */
@@ -95,17 +115,19 @@ export function useWizard(initialDraft, editedRide) {
     values,
     errors: form.formState.errors,
     fields,
-    // The start time is final only once the meeting point's time zone is known.
-    areFieldsComplete: Boolean(route.routeId && values.meetingPoint?.isLookedUp),
+    areFieldsComplete,
     route,
     paceSuggestion,
+    preview,
     backgroundQueries: [route.saving, meetingLookup],
     editedRide,
-    step: steps[stepIndex],
-    previousStep: steps[stepIndex - 1],
-    nextStep: steps[stepIndex + 1],
+    step: RIDE_STEPS[stepIndex],
+    nextStep: RIDE_STEPS[stepIndex + 1],
+    canGoBack: editedRide ? !isPreviewOpen : stepIndex > 0,
     canSkipToPreview,
     openStep,
+    advanceTo,
+    goBack,
     validateSteps,
     showRefusal,
   };

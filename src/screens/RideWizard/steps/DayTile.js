@@ -20,13 +20,13 @@ export function DayTile({ instant, timeZone, isSelected, onPress }) {
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <Text variant="overline" color={color}>
-        {formatShortWeekday(day.day())}
+        {formatShortMonthName(day.month() + 1)}
       </Text>
       <Text variant="statistic" color={color}>
         {day.date()}
       </Text>
-      <Text variant="caption" color={color}>
-        {formatShortMonthName(day.month() + 1)}
+      <Text variant="label" color={color}>
+        {formatShortWeekday(day.day())}
       </Text>
     </Touchable>
   );

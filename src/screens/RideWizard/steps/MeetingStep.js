@@ -8,13 +8,13 @@ import { LocationSearchSheet } from '../../../components/locations/LocationSearc
 import { EditableMap } from '../../../components/map/EditableMap';
 import { MapPanel } from '../../../components/map/MapPanel';
 import { useRouteLines } from '../../../components/map/useRouteLines';
+import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 import { useProfile } from '../../../data/useSession';
 import { RIDE_LIMITS } from '../form/rideSteps';
 import { moveMeetingPin, selectMeetingLocation } from '../form/useMeetingPoint';
 import { MeetingDistanceNotice } from './MeetingDistanceNotice';
 import { StepHeader } from './StepHeader';
 import { TimeZoneNotice } from './TimeZoneNotice';
-import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 
 const MEETING_ZOOM = 13;
 

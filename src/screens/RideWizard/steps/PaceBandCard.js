@@ -18,18 +18,16 @@ function OwnPace({ expectedPace, band }) {
     return <Text variant="secondary">{t('pace.noForecast')}</Text>;
   }
   const { speedKmh, isRoughEstimate } = expectedPace;
-  const speed = formatSpeed(speedKmh);
+  const forecast = t(isRoughEstimate ? 'pace.roughForecast' : 'pace.forecast', {
+    speed: formatSpeed(speedKmh),
+  });
   if (speedKmh < band.minKmh) {
-    return <Notice tone="warning" message={t('pace.organiserSlower', { speed })} />;
+    return <Notice tone="warning" title={t('pace.organiserSlower')} message={forecast} />;
   }
   if (speedKmh > band.maxKmh) {
-    return <Notice tone="warning" message={t('pace.organiserFaster', { speed })} />;
+    return <Notice tone="warning" title={t('pace.organiserFaster')} message={forecast} />;
   }
-  return (
-    <Text variant="secondary">
-      {t(isRoughEstimate ? 'pace.roughForecast' : 'pace.forecast', { speed })}
-    </Text>
-  );
+  return <Text variant="secondary">{forecast}</Text>;
 }
 
 /** `bins` is undefined while the audience loads, and empty when there is no histogram to show. */

@@ -31,7 +31,7 @@ export function RoutePicker({ mode, selectedRouteId, onPick }) {
           route={item}
           role="radio"
           aria-checked={item.id === selectedRouteId}
-          trailing={<SelectionMark isSelected={item.id === selectedRouteId} />}
+          trailing={item.id === selectedRouteId && <SelectionMark isSelected />}
           onPress={() => onPick(item.id)}
         />
       )}

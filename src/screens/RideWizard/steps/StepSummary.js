@@ -11,7 +11,7 @@ import { joinFacts } from '../../../i18n/joinFacts';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 /** A row for each earlier step, which opens it. It needs no request, so it also shows offline. */
-export function StepSummary({ wizard: { values, route, editedRide, openStep } }) {
+export function StepSummary({ wizard: { values, route, editedRide, openStep }, ...groupProps }) {
   const { t } = useTranslation('wizard');
   const { formatDateTime, formatDistance, formatPaceBand } = useFormatters();
 
@@ -27,6 +27,7 @@ export function StepSummary({ wizard: { values, route, editedRide, openStep } })
     { stepName: 'route', icon: Route, text: route.line && formatDistance(route.line.distanceKm) },
     { stepName: 'meeting', icon: MapPin, text: values.meetLabel },
     { stepName: 'pace', icon: Gauge, text: group },
+    // The riders of a published ride are invited on a screen of their own.
     !editedRide && {
       stepName: 'invitees',
       icon: UserPlus,
@@ -35,7 +36,7 @@ export function StepSummary({ wizard: { values, route, editedRide, openStep } })
   ];
 
   return (
-    <RowGroup title={t('preview.change')}>
+    <RowGroup {...groupProps}>
       {rows.filter(Boolean).map(({ stepName, icon, text }) => (
         <ListRow
           key={stepName}
