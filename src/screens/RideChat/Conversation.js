@@ -30,6 +30,7 @@ export function Conversation({ chat, historyQuery }) {
   const [selectedMessage, setSelectedMessage] = useState(null);
   const { discardSheet } = useDiscardConfirmation(
     !readOnlyCode && (hasDraft || messages.some(message => message.status !== 'sent')),
+    'chat:discard',
   );
   useMarkChatRead(rideId, messages.find(message => message.senderId !== profile.id)?.sentAt);
 

@@ -58,7 +58,8 @@ export function IncomingMessage({ message, onSelect }) {
           </Row>
         )}
         <Touchable
-          accessibilityActions={[{ name: 'longpress', label: t('actions.open') }]}
+          aria-label={`${senderName}, ${text}`}
+          accessibilityActions={[{ name: 'activate', label: t('actions.open') }]}
           onAccessibilityAction={handleLongPress}
           onLongPress={handleLongPress}
           style={[

@@ -138,6 +138,12 @@ describe('receiving', () => {
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   });
 
+  it('names the sender of a message to screen readers', async () => {
+    await openChat({ history: [buildChatMessage()] });
+
+    expect(screen.getByLabelText('Kenji, Meet at 7')).toBeOnTheScreen();
+  });
+
   it("opens the sender's page from a long press", async () => {
     const { onNavigate } = await openChat({ history: [buildChatMessage()] });
 
