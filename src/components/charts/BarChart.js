@@ -1,16 +1,17 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { ChartAxes } from './ChartAxes';
-import { BARE_PLOT_PROPS, computeAxisMaximum } from './plotLayout';
+import { BARE_PLOT_PROPS, computeAxisMaximum, PLOT_TOP_PADDING } from './plotLayout';
 
 const GAP_FRACTION = 0.22;
 
 /** @param {{bars: {value: number, label?: string, isMuted?: boolean}[]}} props */
-export function BarChart({ bars, height = 120, hasValueAxis = false, label }) {
+export function BarChart({ bars, height = 120, hasValueAxis = false, targetValue = 0, label }) {
   const { colors } = useTheme();
 
-  const values = bars.map(bar => bar.value);
+  const values = [targetValue, ...bars.map(bar => bar.value)];
   const maxValue = hasValueAxis ? computeAxisMaximum(values) : Math.max(1, ...values);
   const data = bars.map(({ value, isMuted }) => ({
     value,
@@ -20,6 +21,7 @@ export function BarChart({ bars, height = 120, hasValueAxis = false, label }) {
   function renderPlot(plotWidth) {
     const columnWidth = plotWidth / bars.length;
     const gap = columnWidth * GAP_FRACTION;
+    const targetY = PLOT_TOP_PADDING + height * (1 - targetValue / maxValue);
     return (
       <View style={{ marginLeft: gap / 2 }}>
         <GiftedBarChart
@@ -33,6 +35,16 @@ export function BarChart({ bars, height = 120, hasValueAxis = false, label }) {
           minHeight={2}
           barBorderRadius={4}
         />
+        {targetValue > 0 && (
+          <Svg width={plotWidth} height={PLOT_TOP_PADDING + height} style={StyleSheet.absoluteFill}>
+            <Path
+              d={`M0 ${targetY}H${plotWidth}`}
+              stroke={colors.success}
+              strokeWidth={2}
+              strokeDasharray={[6, 5]}
+            />
+          </Svg>
+        )}
       </View>
     );
   }

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ChallengeHeading } from '../../components/challenges/ChallengeHeading';
+import { AdminChallengeHeading } from '../../components/challenges/AdminChallengeHeading';
 import { useAwardCountText } from '../../components/challenges/useAwardCountText';
 import { DeleteRow } from '../../components/DeleteRow';
 import { FormTextField } from '../../components/form/FormTextField';
@@ -29,7 +29,7 @@ function FrozenTerms({ challenge }) {
     <>
       <Notice icon={Lock} title={awardCountText} message={t('form.frozen')} />
       <Card>
-        <ChallengeHeading challenge={challenge} />
+        <AdminChallengeHeading challenge={challenge} />
       </Card>
     </>
   );

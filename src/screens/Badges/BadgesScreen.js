@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
+import { Column } from '../../components/Column';
 import { HeroCard } from '../../components/HeroCard';
+import { Row } from '../../components/Row';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { Skeleton } from '../../components/states/Skeleton';
+import { SkeletonGroup } from '../../components/states/SkeletonGroup';
 import { StatisticRow } from '../../components/StatisticRow';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useFormatters } from '../../i18n/useFormatters';
+import { radii } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { BadgeRow } from './BadgeRow';
 
@@ -41,6 +46,21 @@ function BadgeTotals({ totals: { badgeCount, pointsTotal } }) {
   );
 }
 
+function BadgesSkeleton({ columnCount }) {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={100} radius={radii.hero} />
+      <Row gap="md">
+        {Array.from({ length: columnCount }, (_, index) => (
+          <Column key={index} isFlexible>
+            <Skeleton height={150} radius={radii.card} />
+          </Column>
+        ))}
+      </Row>
+    </SkeletonGroup>
+  );
+}
+
 export function BadgesScreen() {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
@@ -57,6 +77,7 @@ export function BadgesScreen() {
         renderItem={({ item }) => (
           <BadgeRow challenges={item.challenges} columnCount={columnCount} />
         )}
+        skeleton={<BadgesSkeleton columnCount={columnCount} />}
         empty={
           <EmptyState
             illustration="trophy"

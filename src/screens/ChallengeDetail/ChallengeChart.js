@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
 import { BarChart } from '../../components/charts/BarChart';
+import { ChartCard } from '../../components/charts/ChartCard';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { LineChart } from '../../components/charts/LineChart';
-import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { listCumulativeTotals, listDailyMaximums } from './dailyValues';
 
@@ -45,6 +44,7 @@ function RallyChart({ challenge, ...chartProps }) {
 }
 
 function SprintChart({ challenge, ...chartProps }) {
+  const { t } = useTranslation('challenges');
   const { convertToDisplay } = useFormatters();
 
   const maximums = listDailyMaximums(challenge);
@@ -54,29 +54,39 @@ function SprintChart({ challenge, ...chartProps }) {
     label: formatDayLabel(dayIndex),
     isMuted: value < bestValue,
   }));
+  const legendEntries = [
+    { name: t('detail.bestRide'), color: 'accent' },
+    { name: t('form.target'), color: 'success', isDashed: true },
+  ];
 
-  return <BarChart bars={bars} {...chartProps} />;
+  return (
+    <>
+      <BarChart
+        bars={bars}
+        targetValue={convertToDisplay(challenge.metric, challenge.target)}
+        {...chartProps}
+      />
+      <ChartLegend entries={legendEntries} />
+    </>
+  );
 }
 
 export function ChallengeChart({ challenge }) {
   const { t } = useTranslation('challenges');
-  const { formatLabel, formatMonth } = useFormatters();
+  const { formatMonth } = useFormatters();
   const { formatProgress } = useChallengeFormatters();
 
   const Chart = challenge.kind === 'rally' ? RallyChart : SprintChart;
   const title = t('detail.dayByDay', { month: formatMonth(challenge.month) });
 
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {formatLabel(title, challenge.metric)}
-      </Text>
+    <ChartCard title={title} quantity={challenge.metric}>
       <Chart
         challenge={challenge}
         height={112}
         hasValueAxis
         label={`${title}: ${formatProgress(challenge)}`}
       />
-    </Card>
+    </ChartCard>
   );
 }

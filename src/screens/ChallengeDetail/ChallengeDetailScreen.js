@@ -3,7 +3,6 @@ import { AddRideButton } from '../../components/activities/AddRideButton';
 import { ChallengeCard } from '../../components/challenges/ChallengeCard';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { DetailSkeleton } from '../../components/states/DetailSkeleton';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
 import { api, useGetChallengeQuery } from '../../data/api';
@@ -12,6 +11,7 @@ import { useSavedResponse } from '../../data/useSavedResponse';
 import { ChallengeChart } from './ChallengeChart';
 import { ChallengeHero } from './ChallengeHero';
 import { ChallengeRules } from './ChallengeRules';
+import { ChallengeSkeleton } from './ChallengeSkeleton';
 import { CountingActivities } from './CountingActivities';
 import { RouteCoverageCard } from './RouteCoverageCard';
 
@@ -23,12 +23,15 @@ export function ChallengeDetailScreen({ route: { params } }) {
 
   const challenge = query.currentData;
 
+  if (!challenge && !query.error && !isOffline) {
+    return <ChallengeSkeleton title={t('detail.title')} />;
+  }
   if (!challenge || isUnavailable(query.error)) {
     const summary = savedList?.data.items.find(({ id }) => id === params.challengeId);
     return (
       <StackScreen title={t('detail.title')} updatedAt={summary && savedList.updatedAt}>
         {isOffline && summary && <ChallengeCard challenge={summary} isPressable={false} />}
-        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+        <QueryContent query={query} />
       </StackScreen>
     );
   }
@@ -44,7 +47,7 @@ export function ChallengeDetailScreen({ route: { params } }) {
     >
       {kind === 'route' && <RouteCoverageCard challenge={challenge} />}
       {kind !== 'route' && activities.length > 0 && <ChallengeChart challenge={challenge} />}
-      <CountingActivities challenge={challenge} />
+      {(isOpen || activities.length > 0) && <CountingActivities challenge={challenge} />}
       <ChallengeRules challenge={challenge} />
     </HeroDetailScreen>
   );

@@ -59,6 +59,13 @@ it('offers only Import for a route challenge', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Import', undefined);
 });
 
+it('does not ask for rides when those of a completed challenge were deleted', async () => {
+  await renderChallenge(buildChallenge({ completedAt: '2025-01-11T03:00:00Z', activities: [] }));
+  await screen.findByText('Completed 11 Jan 2025');
+
+  expect(screen.queryByText('No rides count yet')).toBeNull();
+});
+
 it('does not offer to add a ride after the month has ended', async () => {
   await renderChallenge(buildChallenge({ month: '2024-12', daysLeft: null }));
 
