@@ -1,8 +1,9 @@
 import { createBattle, createRivals, endBattle, logDistance } from '../support/battles';
+import { LONGEST_NAME } from '../support/longestTexts';
+import { MS_PER_DAY } from '../support/rides';
 
 const BATTLES = { screen: 'Compete', params: { section: 'battles' } };
 const LEADERBOARD = { screen: 'Compete', params: { section: 'leaderboard' } };
-const LONG_NAME = 'Maximiliana Featherstonehaughs';
 
 function pressControl(role, textKey) {
   return ({ page, t }) =>
@@ -20,7 +21,7 @@ function openBattle(section, isMatch = () => true) {
 /** Without `distancesKm`, the invitation is never answered. */
 function openEndedBattle(distancesKm) {
   async function signInCreator(fixtures) {
-    const { creator, opponent } = await createRivals(fixtures, { opponentName: LONG_NAME });
+    const { creator, opponent } = await createRivals(fixtures, { opponentName: LONGEST_NAME });
     const battleId = await createBattle({ creator, opponent });
     if (distancesKm) {
       await opponent.post(`/v1/battles/${battleId}/accept`);
@@ -39,12 +40,29 @@ async function signInShortInvitee(fixtures) {
   return rivals.opponent;
 }
 
+async function signInWithUpcomingBattle(fixtures) {
+  const rivals = await createRivals(fixtures, {
+    opponentName: LONGEST_NAME,
+    opponentPoints: 12_480,
+  });
+  const battleId = await createBattle(rivals, { startAt: new Date(Date.now() + MS_PER_DAY) });
+  await rivals.opponent.post(`/v1/battles/${battleId}/accept`);
+  return rivals.creator;
+}
+
+async function signInWithoutPoints(fixtures) {
+  const rivals = await createRivals(fixtures, { opponentName: LONGEST_NAME });
+  await createBattle(rivals, { stake: 50 });
+  return rivals.creator;
+}
+
 export const scenarios = [
   { name: 'list-pending', ...BATTLES },
   { name: 'list-active', ...BATTLES, steps: pressControl('tab', 'lists.active.tab') },
   { name: 'list-finished', ...BATTLES, steps: pressControl('tab', 'lists.finished.tab') },
   { name: 'list-empty', ...BATTLES, login: 'new' },
   { name: 'list-loading', ...BATTLES, loading: ['listBattles'] },
+  { name: 'list-long-name', ...BATTLES, login: signInWithUpcomingBattle },
   { name: 'detail-active', ...openBattle('active') },
   {
     name: 'detail-time',
@@ -59,6 +77,8 @@ export const scenarios = [
     steps: pressControl('button', 'cancel.action'),
   },
   { name: 'detail-shortfall', ...openBattle('pending'), login: signInShortInvitee },
+  { name: 'detail-upcoming', ...openBattle('active'), login: signInWithUpcomingBattle },
+  { name: 'detail-finished', ...openBattle('finished', battle => battle.status === 'finished') },
   { name: 'detail-won', ...openEndedBattle([80, 60]) },
   { name: 'detail-lost', ...openEndedBattle([42, 60]) },
   { name: 'detail-tied', ...openEndedBattle([60, 60]) },
@@ -71,16 +91,31 @@ export const scenarios = [
   { name: 'detail-loading', ...openBattle('active'), loading: ['getBattle'] },
   { name: 'detail-error', ...openBattle('active'), failing: ['getBattle'] },
   { name: 'new', screen: 'NewBattle', steps: ({ page }) => page.getByRole('radio').nth(1).click() },
+  {
+    name: 'new-invalid',
+    screen: 'NewBattle',
+    async steps(context) {
+      await context.page.getByRole('textbox').fill('99999');
+      await pressControl('button', 'new.send')(context);
+    },
+  },
+  { name: 'new-no-points', screen: 'NewBattle', login: signInWithoutPoints },
   { name: 'new-no-friends', screen: 'NewBattle', login: 'new' },
   { name: 'leaderboard-friends', ...LEADERBOARD },
   { name: 'leaderboard-all', ...LEADERBOARD, steps: pressControl('tab', 'leaderboard.scopes.all') },
   {
     name: 'leaderboard-all-time',
     ...LEADERBOARD,
-    steps: pressControl('button', 'leaderboard.periods.all'),
+    async steps(context) {
+      await pressControl('button', 'leaderboard.periods.month')(context);
+      await pressControl('radio', 'leaderboard.periods.all')(context);
+    },
   },
+  { name: 'leaderboard-long-name', ...LEADERBOARD, login: signInWithUpcomingBattle },
+  { name: 'leaderboard-offline', ...LEADERBOARD, isOffline: true },
   { name: 'leaderboard-empty', ...LEADERBOARD, login: 'new' },
   { name: 'leaderboard-loading', ...LEADERBOARD, loading: ['getLeaderboard'] },
   { name: 'points', screen: 'PointsHistory' },
+  { name: 'points-loading', screen: 'PointsHistory', loading: ['getPointsHistory'] },
   { name: 'points-empty', screen: 'PointsHistory', login: 'new' },
 ];

@@ -1,4 +1,6 @@
 import { enterRide } from '../support/activityControls';
+import { createChallenge } from '../support/challenges';
+import { LONGEST_TITLE } from '../support/longestTexts';
 
 function findChallengeParams(title) {
   return async ({ signInDemoRider }) => {
@@ -27,6 +29,24 @@ function buildDetailScenario(name, title) {
   };
 }
 
+/** Alone in a month that no other scenario shows, and earned by 500 new riders. */
+async function createPopularChallenge({ rider: curator, backend }) {
+  const { id, month } = await createChallenge(curator, { title: LONGEST_TITLE, month: '2020-09' });
+  await backend.queryRows(
+    `WITH riders AS (
+       INSERT INTO profiles (display_name, country_code, units, language, time_zone, created_at)
+       SELECT 'Rider', 'JP', 'metric', 'en', 'Asia/Tokyo', now() FROM generate_series(1, 500)
+       RETURNING id
+     )
+     INSERT INTO challenge_progress (
+       user_id, challenge_id, revision, value, route_coverages, completed_at
+     )
+     SELECT id, $1, 1, 200, '{}', now() FROM riders`,
+    [id],
+  );
+  return { month };
+}
+
 const LIST = { screen: 'Compete' };
 const ADMIN_LIST = { login: 'curator', screen: 'AdminChallenges' };
 const ADMIN_FORM = { login: 'curator', screen: 'AdminChallengeForm', params: { month: '2030-04' } };
@@ -41,9 +61,13 @@ export const scenarios = [
   { ...LIST, name: 'list-error', failing: ['listChallenges'] },
   { ...LIST, name: 'list-offline', isOffline: true },
   buildDetailScenario('detail-rally', 'Climb Fuji'),
+  buildDetailScenario('detail-sprint', 'Metric century'),
   buildDetailScenario('detail-completed', 'First spin'),
   buildDetailScenario('detail-route', 'Minoh Hills'),
   buildDetailScenario('detail-untouched', 'Yodo River'),
+  { ...buildDetailScenario('detail-imperial', 'Climb Fuji'), login: 'us' },
+  { ...buildDetailScenario('detail-loading', 'Climb Fuji'), loading: ['getChallenge'] },
+  { ...buildDetailScenario('detail-offline', 'Minoh Hills'), isOffline: true },
   {
     name: 'celebration',
     login: ({ createRider }) => createRider(),
@@ -55,9 +79,28 @@ export const scenarios = [
   },
   { name: 'badges', screen: 'Badges' },
   { name: 'badges-empty', login: ({ createRider }) => createRider(), screen: 'Badges' },
+  { name: 'badges-loading', screen: 'Badges', loading: ['listBadges'] },
   { ...ADMIN_LIST, name: 'admin' },
+  { ...ADMIN_LIST, name: 'admin-popular', params: createPopularChallenge },
   { ...ADMIN_LIST, name: 'admin-empty', params: { month: '2030-04' } },
-  { ...ADMIN_FORM, name: 'form' },
+  {
+    ...ADMIN_LIST,
+    name: 'admin-copy',
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: t('challenges:copy.action', { month: '' }) }).click(),
+  },
+  { ...ADMIN_FORM, name: 'form', isFullHeight: true },
+  {
+    ...ADMIN_FORM,
+    name: 'form-invalid',
+    steps: ({ page, t }) => page.getByRole('button', { name: t('actions.save') }).click(),
+  },
   { ...ADMIN_FORM, name: 'form-route', steps: pressText('form.kinds.route') },
   { ...ADMIN_FORM, name: 'form-frozen', params: findChallengeParams('First spin') },
+  {
+    ...ADMIN_FORM,
+    name: 'form-delete',
+    params: findChallengeParams('First spin'),
+    steps: pressText('archive.action'),
+  },
 ];

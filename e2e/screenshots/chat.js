@@ -51,4 +51,12 @@ export const scenarios = [
     name: 'message-actions',
     steps: ({ page }) => page.getByText('Is there a coffee stop?').click({ delay: 900 }),
   },
+  {
+    ...CHAT,
+    name: 'discard',
+    async steps({ page, t }) {
+      await page.getByRole('textbox').fill('On my way');
+      await page.getByRole('button', { name: t('actions.back'), exact: true }).click();
+    },
+  },
 ];

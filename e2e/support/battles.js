@@ -30,13 +30,14 @@ export async function createRivals(
 }
 
 /** Invites the opponent to a distance battle for 30 points. Resolves to the battle's id. */
-export async function createBattle({ creator, opponent }) {
+export async function createBattle({ creator, opponent }, terms) {
   const battle = await creator.post('/v1/battles', {
     opponentId: opponent.id,
     metric: 'distance',
     startAt: new Date().toISOString(),
     endAt: new Date(Date.now() + BATTLE_DURATION_MS).toISOString(),
     stake: 30,
+    ...terms,
   });
   return battle.id;
 }
