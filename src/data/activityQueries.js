@@ -1,7 +1,7 @@
 import { api, useGetActivityQuery } from './api';
 import { isUnanswered } from './sendRequest';
 import { useIsOffline } from './useIsOffline';
-import { usePagedQuery } from './usePagedQuery';
+import { removePagedItem, usePagedQuery } from './usePagedQuery';
 import { useSavedResponse } from './useSavedResponse';
 
 // The first page is what stays readable offline.
@@ -9,6 +9,10 @@ const LIST_ARGS = { limit: 100 };
 
 export function useActivityList() {
   return usePagedQuery(api.endpoints.listActivities, LIST_ARGS);
+}
+
+export function removeListedActivity(id) {
+  return removePagedItem(api.endpoints.listActivities, LIST_ARGS, id);
 }
 
 /** Offline, an activity that was never opened is shown from its row in the list. */

@@ -28,6 +28,19 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
   }),
 });
 
+/** An action that drops the item `id` from a list now, since refetching many pages is slow. */
+export function removePagedItem(endpoint, args, id) {
+  return api.util.updateQueryData(
+    'listPages',
+    { operationId: endpoint.name, args },
+    ({ pages }) => {
+      for (const page of pages) {
+        page.items = page.items.filter(item => item.id !== id);
+      }
+    },
+  );
+}
+
 /**
  * Reads an `{items, nextCursor}` list page by page. A refetch reloads every loaded page.
  *

@@ -1,11 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { removeListedActivity } from '../../data/activityQueries';
 import { api } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ConfirmWriteSheet } from '../sheets/ConfirmWriteSheet';
 
 export function DeleteActivitySheet({ activity, onClose, onDeleted }) {
   const { t } = useTranslation('activities');
+  const dispatch = useDispatch();
   const { formatDate, formatDistance } = useFormatters();
+
+  function handleDeleted() {
+    dispatch(removeListedActivity(activity.id));
+    onDeleted?.();
+  }
 
   return (
     <ConfirmWriteSheet
@@ -19,7 +27,7 @@ export function DeleteActivitySheet({ activity, onClose, onDeleted }) {
       confirmLabel={t('common:actions.delete')}
       successMessage={t('deletion.done')}
       isDestructive
-      onSuccess={onDeleted}
+      onSuccess={handleDeleted}
       onClose={onClose}
     />
   );

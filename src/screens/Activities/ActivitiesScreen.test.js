@@ -60,6 +60,15 @@ it("deletes an activity through the screen reader's action, after confirmation",
   expect(apiServer.listRequests('deleteActivity')).toMatchObject([{ params: { id: ACTIVITY_ID } }]);
 });
 
+it('drops a deleted activity before the list has been fetched again', async () => {
+  await requestDeletion();
+  apiServer.stall('listActivities');
+
+  fireEvent.press(screen.getByText('Delete'));
+
+  expect(await screen.findByText('No activities yet')).toBeOnTheScreen();
+});
+
 it('shows why a deletion failed', async () => {
   apiServer.refuse('deleteActivity', { status: 429, message: 'Too many attempts.' });
   await requestDeletion();
