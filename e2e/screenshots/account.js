@@ -99,7 +99,18 @@ export const scenarios = [
   },
   { name: 'settings-offline', screen: 'Settings', isOffline: true },
   { name: 'settings-name', screen: 'Settings', steps: pressRow('name.change') },
-  { name: 'settings-town', screen: 'Settings', steps: pressRow('region.homeTown') },
+  {
+    name: 'settings-town',
+    screen: 'Settings',
+    steps: async ({ page, t }) => {
+      await pressRow('region.homeTown')({ page, t });
+      await page.getByRole('textbox').fill('Kama');
+      await page
+        .getByText(/Kamakura|鎌倉/)
+        .first()
+        .waitFor();
+    },
+  },
   {
     name: 'settings-country-loading',
     screen: 'Settings',

@@ -47,10 +47,12 @@ function AreaRow() {
   const areasQuery = useListAreasQuery({ countryCode: profile.countryCode });
 
   function listOptions(areas) {
-    return [
-      { value: null, label: t('region.notSet') },
-      ...areas.map(({ area, name }) => ({ value: area, label: name, keywords: area })),
-    ];
+    const options = areas.map(({ area, name }) => ({ value: area, label: name, keywords: area }));
+    // Prefectures arrive in north-to-south order, which only Japanese readers expect.
+    if (profile.language !== 'ja') {
+      options.sort((first, second) => first.label.localeCompare(second.label));
+    }
+    return [{ value: null, label: t('region.notSet') }, ...options];
   }
 
   return (

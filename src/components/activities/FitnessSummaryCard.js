@@ -37,7 +37,9 @@ export function FitnessSummaryCard() {
 
   // The full error state would push the rest of the screen out of view.
   if (query.error && !query.currentData && !query.isFetching) {
-    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+    return (
+      <ErrorNotice title={t('fitness.loadFailed')} error={query.error} onRetry={query.refetch} />
+    );
   }
   return (
     <QueryContent

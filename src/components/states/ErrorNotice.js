@@ -5,7 +5,7 @@ import { useErrorAnnouncement } from '../useErrorAnnouncement';
 import { isRefusal } from '../../data/sendRequest';
 
 /** Shows a failed request beside content that stays on screen. Renders nothing without `error`. */
-export function ErrorNotice({ error, onRetry }) {
+export function ErrorNotice({ error, title, onRetry }) {
   const { t } = useTranslation();
   const message = error && getErrorMessage(error);
   useErrorAnnouncement(message);
@@ -17,6 +17,7 @@ export function ErrorNotice({ error, onRetry }) {
   return (
     <Notice
       tone="danger"
+      title={title}
       message={message}
       action={canRetry && { label: t('actions.retry'), onPress: () => onRetry() }}
     />

@@ -66,9 +66,8 @@ export function EmailCodeScreen({ route }) {
           />
         </Column>
         {!isCodeInvalid && <ErrorNotice error={error} onRetry={() => submitCode(code)} />}
-        {isLoading ? (
-          <Button variant="ghost" label={t('emailCode.checking')} isBusy />
-        ) : (
+        {isLoading && <Button variant="ghost" label={t('emailCode.checking')} isBusy />}
+        {!isLoading && !error && (
           <Text align="center" variant="secondary">
             {t('emailCode.hint')}
           </Text>

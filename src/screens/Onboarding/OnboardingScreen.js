@@ -9,12 +9,15 @@ import { api } from '../../data/api';
 import { useAccountValue } from '../../data/useAccountValue';
 import { useProfile } from '../../data/useSession';
 import { useWrite } from '../../data/useWrite';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { OnboardingStep } from './OnboardingStep';
+import { ProfilePreview } from './ProfilePreview';
 import { SkipOnboardingButton } from './SkipOnboardingButton';
 
 export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation('account');
   const offlineReason = useOfflineReason();
+  const isCompactWidth = useIsCompactWidth();
   const { displayName } = useProfile();
   // Stored, because the phone may close the app while the rider fetches files for the next step.
   const [hasChosenName, setHasChosenName] = useAccountValue('hasChosenName');
@@ -43,6 +46,7 @@ export function OnboardingScreen({ navigation }) {
       action={<SkipOnboardingButton hasUnsavedName={formState.isDirty} />}
       footer={footer}
     >
+      {!isCompactWidth && <ProfilePreview control={control} />}
       <DisplayNameField control={control} placeholder={t('name.placeholder')} />
       <RegionSettings />
       <RowGroup>

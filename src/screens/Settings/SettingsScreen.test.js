@@ -24,6 +24,18 @@ it.each([
   await waitFor(() => expect(apiServer.listRequests('updateProfile')).toMatchObject([{ body }]));
 });
 
+it('lists prefectures alphabetically in English', async () => {
+  apiServer.respond('listAreas', {
+    items: ['Hokkaido', 'Aomori'].map(name => ({ area: name, name })),
+  });
+  await renderScreen(SettingsScreen);
+
+  await pressTexts('Prefecture');
+
+  const [firstOption] = await screen.findAllByText(/Hokkaido|Aomori/);
+  expect(firstOption).toHaveTextContent('Aomori');
+});
+
 it('keeps the typed name when saving it fails', async () => {
   apiServer.refuse('updateProfile', { status: 429, message: 'Too many attempts.' });
   await renderScreen(SettingsScreen);

@@ -1,14 +1,17 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { NavigationRow } from '../../components/account/NavigationRow';
+import { StyleSheet } from 'react-native';
 import { FitnessSummaryCard } from '../../components/activities/FitnessSummaryCard';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { useActivityQueue } from '../../data/activityQueue';
@@ -16,6 +19,7 @@ import { useFriendRequestCount } from '../../data/friends/useFriendRequests';
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { useProfile } from '../../data/useSession';
 import { AdminRow } from './AdminRow';
+import { NavigationTile } from './NavigationTile';
 import { ProfileCard } from './ProfileCard';
 
 export function YouScreen({ navigation }) {
@@ -43,27 +47,35 @@ export function YouScreen({ navigation }) {
         </RowGroup>
       )}
       <FitnessSummaryCard />
-      <RowGroup>
-        <NavigationRow
+      {unsyncedCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={CloudUpload}
+          message={t('you.unsynced', { count: unsyncedCount })}
+        />
+      )}
+      <Row align="stretch" style={styles.tiles}>
+        <NavigationTile
+          screenName="Activities"
+          icon={Activity}
+          title={t('activities:list.title')}
+          badgeCount={refusedCount}
+        />
+        <NavigationTile
           screenName="Friends"
           icon={Users}
           title={t('friends:title')}
           badgeCount={friendRequestCount}
         />
-        <NavigationRow screenName="Badges" icon={Award} title={t('you.badges')} />
-      </RowGroup>
-      <RowGroup title={t('you.riding')}>
-        <NavigationRow
-          screenName="Activities"
-          icon={Activity}
-          title={t('activities:list.title')}
-          badgeCount={refusedCount}
-          subtitle={unsyncedCount > 0 && t('you.unsynced', { count: unsyncedCount })}
-        />
-        <NavigationRow screenName="Import" icon={Upload} title={t('activities:actions.import')} />
-        <NavigationRow screenName="MyRides" icon={CalendarDays} title={t('rides:myRides.title')} />
-        <NavigationRow screenName="MyRoutes" icon={Route} title={t('routes:myRoutes')} />
-      </RowGroup>
+        <NavigationTile screenName="Import" icon={Upload} title={t('you.import')} />
+        <NavigationTile screenName="MyRides" icon={CalendarDays} title={t('rides:myRides.title')} />
+        <NavigationTile screenName="MyRoutes" icon={Route} title={t('routes:myRoutes')} />
+        <NavigationTile screenName="Badges" icon={Award} title={t('you.badges')} />
+      </Row>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexWrap: 'wrap' },
+});
