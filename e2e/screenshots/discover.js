@@ -2,6 +2,7 @@ import { inviteToLongNamedRide } from '../support/longestTexts';
 
 const CAMERA_ANIMATION_MS = 1500;
 
+const remoteLogin = ({ createRider }) => createRider({ area: 'Okinawa' });
 const openMap = ({ page, t }) => page.getByRole('tab', { name: t('rides:discover.map') }).click();
 
 async function openSettledMap({ page, t }) {
@@ -28,9 +29,21 @@ async function selectWesternmostPin(context) {
   await mouse.click(32, 575);
 }
 
+function openDateFilter({ page, t }) {
+  return page.getByRole('button', { name: t('rides:discover.date.title'), exact: true }).click();
+}
+
 async function sortByFit({ page, t }) {
   await page.getByRole('button', { name: t('rides:discover.sort.title'), exact: true }).click();
   await page.getByRole('radio', { name: t('rides:discover.sort.fit') }).click();
+}
+
+async function filterNearMe({ page, t }) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 35.44, longitude: 139.64 });
+  await page.getByRole('button', { name: t('rides:discover.nearMe') }).click();
+  await openDateFilter({ page, t });
+  await page.getByRole('radio', { name: t('rides:discover.date.nextWeekend') }).click();
 }
 
 export const scenarios = [
@@ -38,19 +51,19 @@ export const scenarios = [
   { name: 'no-activities', login: 'new' },
   { name: 'imperial', login: 'us' },
   { name: 'long-names', login: inviteToLongNamedRide, steps: sortByFit },
-  { name: 'none-nearby', login: ({ createRider }) => createRider({ area: 'Okinawa' }) },
+  { name: 'none-nearby', login: remoteLogin },
   { name: 'map', steps: openMap },
   { name: 'map-selected', steps: selectWesternmostPin },
   { name: 'map-moved', steps: panMap },
+  { name: 'map-empty', login: remoteLogin, steps: openMap },
+  { name: 'map-loading', loading: ['listRidePins'], steps: openMap },
+  { name: 'map-error', failing: ['listRidePins'], steps: openMap },
   {
     name: 'location-denied',
     steps: ({ page, t }) => page.getByRole('button', { name: t('rides:discover.nearMe') }).click(),
   },
-  {
-    name: 'date-filter',
-    steps: ({ page, t }) =>
-      page.getByRole('button', { name: t('rides:discover.date.title'), exact: true }).click(),
-  },
+  { name: 'date-filter', steps: openDateFilter },
+  { name: 'filtered', steps: filterNearMe },
   {
     name: 'no-matches',
     login: 'new',

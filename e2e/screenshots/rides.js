@@ -1,5 +1,6 @@
+import { openScreen } from '../support/appControls';
 import { inviteToLongNamedRide } from '../support/longestTexts';
-import { findRideParams } from '../support/rides';
+import { addMatchingActivity, findRideParams, publishRide } from '../support/rides';
 
 function openRide(title, screen = 'RideDetail') {
   return { screen, params: ({ rider }) => findRideParams(rider, title) };
@@ -20,9 +21,51 @@ function openLongNamedRide(screen) {
   };
 }
 
+/** Opens a new friends-only ride as its invitee, once `prepareRide` has changed it. */
+function openPreparedRide(prepareRide, rideFields) {
+  return {
+    screen: 'RideDetail',
+    login: ({ createRider }) => createRider(),
+    params: async context => {
+      const { rider, createRider } = context;
+      const organiser = await createRider({ displayName: 'Kenji' });
+      await addMatchingActivity(rider);
+      const ride = await publishRide(organiser, {
+        title: 'North and back',
+        visibility: 'friends',
+        inviteeIds: [rider.id],
+        ...rideFields,
+      });
+      await prepareRide({ ...context, organiser, ride });
+      return { rideId: ride.id };
+    },
+  };
+}
+
+async function joinAndStart({ rider, ride, backend }) {
+  await rider.post(`/v1/rides/${ride.id}/join`);
+  await backend.queryRows('UPDATE rides SET start_at = now() WHERE id = $1', [ride.id]);
+}
+
+function removeInvitee({ organiser, rider, ride }) {
+  return organiser.delete(`/v1/rides/${ride.id}/participants/${rider.id}`);
+}
+
+async function fillLastSeat({ organiser, ride, createRider }) {
+  const otherRider = await createRider({ displayName: 'Mika' });
+  await organiser.post(`/v1/rides/${ride.id}/invite`, { inviteeIds: [otherRider.id] });
+  await otherRider.post(`/v1/rides/${ride.id}/join`);
+}
+
 export const scenarios = [
   { name: 'detail', ...openRide('Miura coast loop') },
   { name: 'detail-whole', ...openRide('Around Kasumigaura'), isFullHeight: true },
+  {
+    name: 'detail-scrolled',
+    ...openRide('Miura coast loop'),
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: t('rides:detail.planOnRoute') }).scrollIntoViewIfNeeded(),
+  },
   {
     name: 'score',
     ...openRide('Yabitsu Pass and Miyagase'),
@@ -33,11 +76,20 @@ export const scenarios = [
   { name: 'leave', ...openRide('Tama River to Hamura'), steps: pressButton('rides:leave.action') },
   { name: 'invited', ...openRide('Kazahari Pass day out') },
   { name: 'full', ...openRide('Tama Hills hill repeats') },
+  { name: 'invited-full', ...openPreparedRide(fillLastSeat, { capacity: 2 }) },
+  { name: 'removed', ...openPreparedRide(removeInvitee) },
+  { name: 'under-way', ...openPreparedRide(joinAndStart) },
   { name: 'organiser', ...openRide('Onekan before work') },
   { name: 'cancel', ...openRide('Onekan before work'), steps: pressButton('rides:cancel.action') },
   { name: 'cancelled', ...openRide('Okutama early start') },
   { name: 'past', ...openRide('Miura tuna run') },
   { name: 'offline', ...openRide('Miura coast loop'), isOffline: true },
+  {
+    name: 'offline-summary',
+    isOffline: true,
+    steps: async ({ page, rider }) =>
+      openScreen(page, 'RideDetail', await findRideParams(rider, 'Miura coast loop')),
+  },
   { name: 'loading', ...openRide('Miura tuna run'), loading: ['getRide'] },
   { name: 'error', ...openRide('Miura coast loop'), failing: ['getRide'] },
   { name: 'unavailable', screen: 'RideDetail', params: { rideId: 'unknown' } },
@@ -61,9 +113,23 @@ export const scenarios = [
       return page.getByRole('button', { name }).first().click();
     },
   },
+  {
+    name: 'participants-loading',
+    ...openRide('Onekan before work', 'RideParticipants'),
+    loading: ['listRideParticipants'],
+  },
+  {
+    name: 'participants-error',
+    ...openRide('Onekan before work', 'RideParticipants'),
+    failing: ['listRideParticipants'],
+  },
+  { name: 'my-error', screen: 'MyRides', failing: ['listMyRides'] },
+  { name: 'my-offline', screen: 'MyRides', params: { section: 'invited' }, isOffline: true },
   { name: 'my-loading', screen: 'MyRides', loading: ['listMyRides'] },
   { name: 'my-upcoming', screen: 'MyRides' },
   { name: 'my-invited', screen: 'MyRides', params: { section: 'invited' } },
   { name: 'my-past', screen: 'MyRides', params: { section: 'past' } },
   { name: 'my-empty', screen: 'MyRides', login: 'new' },
+  { name: 'my-invited-empty', screen: 'MyRides', login: 'new', params: { section: 'invited' } },
+  { name: 'my-past-empty', screen: 'MyRides', login: 'new', params: { section: 'past' } },
 ];
