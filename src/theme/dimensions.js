@@ -15,7 +15,7 @@ export const radii = { hero: 32, sheet: 28, card: 20, thumbnail: 14, pill: 999 }
 export const sizes = {
   touchTarget: 44,
   button: 54,
-  thumbnail: 76,
+  thumbnail: 68,
   compactThumbnail: 56,
   heroMap: 216,
   compactHeroMap: 164,

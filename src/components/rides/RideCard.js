@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
@@ -19,6 +20,21 @@ import { PaceStatusPill } from './PaceStatusPill';
 import { RideStatePill } from './RideStatePill';
 import { SeatCount } from './SeatCount';
 import { useRideFormatters } from './useRideFormatters';
+
+// On a narrower phone, the totals do not fit between the thumbnail and the score ring.
+const MIN_REGULAR_WIDTH = 375;
+
+function RideTotals({ ride: { distanceKm, paceMinKmh, paceMaxKmh, elevationGainM } }) {
+  const { formatDistance, formatElevation, formatPaceBand } = useFormatters();
+
+  const totals = [
+    formatDistance(distanceKm, 0),
+    formatPaceBand(paceMinKmh, paceMaxKmh),
+    elevationGainM !== null && formatElevation(elevationGainM),
+  ];
+
+  return <Text variant="secondary">{joinFacts(totals)}</Text>;
+}
 
 function FitRow({ ride }) {
   const { formatFitReason } = useRideFormatters();
@@ -61,8 +77,7 @@ export const RideCard = memo(function RideCard({
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const { formatDateTime, formatDistance, formatTime } = useFormatters();
-  const { formatTotals } = useRideFormatters();
-  const isCompactWidth = useIsCompactWidth();
+  const isCompactWidth = useIsCompactWidth(MIN_REGULAR_WIDTH);
 
   const showsFit = ride.fit !== null && !isRideOver(ride);
   const formatStart = showsDate ? formatDateTime : formatTime;
@@ -96,19 +111,16 @@ export const RideCard = memo(function RideCard({
             {badge}
           </Row>
         )}
-        <Row gap="md">
+        <Row>
           <RouteThumbnail polyline={ride.thumbnailPolyline} />
-          <Column gap="xs" isFlexible>
-            <Row>
-              <Column gap="none" isFlexible>
-                {!isCompactWidth && caption}
-                <Text variant="cardTitle">{ride.title}</Text>
-              </Column>
-              {showsFit && <ScoreRing score={ride.fitScore} />}
-            </Row>
-            <Text variant="secondary">{formatTotals(ride)}</Text>
-          </Column>
+          <View style={styles.texts}>
+            {!isCompactWidth && caption}
+            <Text variant="cardTitle">{ride.title}</Text>
+            {!isCompactWidth && <RideTotals ride={ride} />}
+          </View>
+          {showsFit && <ScoreRing score={ride.fitScore} size={44} />}
         </Row>
+        {isCompactWidth && <RideTotals ride={ride} />}
         <Row>
           {showsFit ? <FitRow ride={ride} /> : <OrganiserRow ride={ride} />}
           {!isCompactWidth && badge}
@@ -121,7 +133,8 @@ export const RideCard = memo(function RideCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  summary: { gap: spacing.md, padding: 14 },
+  summary: { gap: 10, padding: 14 },
+  texts: { flex: 1, gap: 2, marginLeft: spacing.xs },
   organiser: { flex: 1 },
   fit: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
   actions: { gap: spacing.md, padding: 14, paddingTop: 0 },

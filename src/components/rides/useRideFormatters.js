@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 
 // Beyond this difference, "within" would present a poor match as a good one.
@@ -7,19 +6,7 @@ const MAX_CLOSE_PACE_PERCENT = 20;
 
 export function useRideFormatters() {
   const { t } = useTranslation('rides');
-  const { formatDateTime, formatDistance, formatElevation, formatPaceBand } = useFormatters();
-
-  function formatMeeting({ startAt, timeZone, meetLabel }) {
-    return joinFacts([formatDateTime(startAt, timeZone), meetLabel]);
-  }
-
-  function formatTotals({ distanceKm, paceMinKmh, paceMaxKmh, elevationGainM }) {
-    return joinFacts([
-      formatDistance(distanceKm, 0),
-      formatPaceBand(paceMinKmh, paceMaxKmh),
-      elevationGainM !== null && formatElevation(elevationGainM),
-    ]);
-  }
+  const { formatDistance } = useFormatters();
 
   function formatFitReason({ fit, paceStatus }) {
     if (fit.isSlowedByClimbing) {
@@ -36,5 +23,5 @@ export function useRideFormatters() {
       : t('travelRadius.within', { distance: formatDistance(radiusKm, 0) });
   }
 
-  return { formatMeeting, formatTotals, formatFitReason, formatTravelRadius };
+  return { formatFitReason, formatTravelRadius };
 }

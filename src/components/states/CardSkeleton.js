@@ -5,7 +5,7 @@ import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
 import { TextSkeleton } from './TextSkeleton';
 
-export function CardSkeleton({ count = 3 }) {
+export function CardSkeleton({ count = 4 }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (

@@ -85,7 +85,7 @@ export function RideList({ search, onChangeRadius }) {
       header={query.items[0]?.fitScore === null && <NoScoresNotice />}
       getSectionTitle={isByDate ? ride => formatLongDate(ride.startAt, ride.timeZone) : undefined}
       renderItem={({ item }) => (
-        <RideCard ride={item} showsDate={!isByDate} showsDistanceAway={search.sort === 'nearest'} />
+        <RideCard ride={item} showsDate={!isByDate} showsDistanceAway={!isByDate} />
       )}
       empty={<NoRides search={search} onChangeRadius={onChangeRadius} />}
     />

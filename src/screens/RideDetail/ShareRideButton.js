@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
@@ -14,13 +13,15 @@ import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useFileExport } from '../../data/useFileExport';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useFormatters } from '../../i18n/useFormatters';
 
 const MODAL_DISMISSAL_DELAY_MS = 150;
 
 export function ShareRideButton({ ride }) {
   const { t } = useTranslation('rides');
   const { share } = usePlatformAdapters();
-  const { formatMeeting } = useRideFormatters();
+  const { formatDateTime } = useFormatters();
   const { showErrorToast } = useToast();
   const offlineReason = useOfflineReason();
   const gpxExport = useFileExport(api.endpoints.exportRideGpx);
@@ -39,7 +40,8 @@ export function ShareRideButton({ ride }) {
   }
 
   function shareLink() {
-    const message = [ride.title, formatMeeting(ride), `ashinami://rides/${ride.id}`].join('\n');
+    const meeting = joinFacts([formatDateTime(ride.startAt, ride.timeZone), ride.meetLabel]);
+    const message = [ride.title, meeting, `ashinami://rides/${ride.id}`].join('\n');
     share.shareText({ message }).catch(showErrorToast);
   }
 
