@@ -5,9 +5,9 @@ import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
 const MAX_SCORE = 100;
-const STROKE_WIDTH = 5;
+const STROKE_WIDTH = 4.5;
 
-export function ScoreRing({ score, size = 48 }) {
+export function ScoreRing({ score, size = 44 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 

@@ -13,5 +13,5 @@ it('describes a timeout', () => {
 it("hides an exception's own message", () => {
   const error = new TypeError('undefined is not a function');
 
-  expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
+  expect(getErrorMessage(error)).toBe('Something went wrong. Please\u00A0try\u00A0again.');
 });

@@ -118,7 +118,7 @@ export const RideCard = memo(function RideCard({
             <Text variant="cardTitle">{ride.title}</Text>
             {!isCompactWidth && <RideTotals ride={ride} />}
           </View>
-          {showsFit && <ScoreRing score={ride.fitScore} size={44} />}
+          {showsFit && <ScoreRing score={ride.fitScore} />}
         </Row>
         {isCompactWidth && <RideTotals ride={ride} />}
         <Row>

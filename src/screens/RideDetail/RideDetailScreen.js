@@ -4,10 +4,10 @@ import { DetailMap } from '../../components/map/DetailMap';
 import { RideOverview } from '../../components/rides/RideOverview';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { DetailSkeleton } from '../../components/states/DetailSkeleton';
 import { EmptyState } from '../../components/states/EmptyState';
+import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
-import { QueryContent } from '../../components/states/QueryContent';
+import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
 import { useRideDetail } from '../../data/rides/useRideDetail';
 import { MissingDetail } from './MissingDetail';
 import { OrganiserCard } from './OrganiserCard';
@@ -55,6 +55,9 @@ export function RideDetailScreen({ navigation, route: { params } }) {
   if (query.currentData && !isMissing) {
     return <LoadedRide ride={query.currentData} query={query} />;
   }
+  if (!query.error || query.isFetching) {
+    return <MapDetailSkeleton />;
+  }
   return (
     <StackScreen title={t('title')}>
       {isMissing ? (
@@ -68,7 +71,7 @@ export function RideDetailScreen({ navigation, route: { params } }) {
           }}
         />
       ) : (
-        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+        <ErrorState error={query.error} onRetry={query.refetch} />
       )}
     </StackScreen>
   );

@@ -1,0 +1,18 @@
+import { radii } from '../../theme/dimensions';
+import { MapDetailScreen } from '../screen/MapDetailScreen';
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
+import { SummarySkeleton } from './SummarySkeleton';
+
+/** A whole MapDetailScreen while it loads. */
+export function MapDetailSkeleton() {
+  return (
+    <MapDetailScreen>
+      <SkeletonGroup>
+        <SummarySkeleton />
+        <Skeleton height={200} radius={radii.card} />
+        <Skeleton height={64} radius={radii.card} />
+      </SkeletonGroup>
+    </MapDetailScreen>
+  );
+}
