@@ -73,7 +73,7 @@ function createSessionMiddleware(fileSystem) {
     actionCreator: sessionEnded,
     effect: async (_action, { dispatch }) => {
       dispatch(api.util.resetApiState());
-      // Exported files hold personal data.
+      // Picked and exported files hold personal data.
       await fileSystem.deleteTemporaryFiles();
     },
   });

@@ -1,5 +1,6 @@
 import { errorCodes, isKnownType, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
+import { cachePickedFiles } from './fileSystem';
 
 const FILE_EXTENSIONS = ['gpx', 'fit', 'tcx', 'gz'];
 
@@ -12,12 +13,18 @@ function getFileTypes() {
   return FILE_EXTENSIONS.map(value => isKnownType({ kind: 'extension', value }).UTType);
 }
 
+function describeFile({ uri, name, size }) {
+  return { uri, name: name ?? '', sizeBytes: size ?? 0 };
+}
+
 export const documentPicker = {
   /** Gives `[{uri, name, sizeBytes}]`, empty when cancelled. `sizeBytes` is 0 when unknown. */
   async pickFiles({ allowMultiple = false }) {
     try {
-      const files = await pick({ type: getFileTypes(), allowMultiSelection: allowMultiple });
-      return files.map(({ uri, name, size }) => ({ uri, name: name ?? '', sizeBytes: size ?? 0 }));
+      const results = await pick({ type: getFileTypes(), allowMultiSelection: allowMultiple });
+      const files = results.map(describeFile);
+      // iOS deletes its copies of the picked files after about a minute, and an import can take longer.
+      return Platform.OS === 'ios' ? await cachePickedFiles(files) : files;
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) {
         return [];

@@ -8,13 +8,24 @@ jest.mock('@react-native-documents/picker', () => ({
   isKnownType: ({ value }) => ({ UTType: `com.example.${value}` }),
   pick: jest.fn(),
 }));
+jest.mock('./fileSystem', () => ({
+  cachePickedFiles: async files => files.map(file => ({ ...file, uri: 'file:///cache/copy' })),
+}));
 
 beforeEach(() => {
   jest.restoreAllMocks();
   pick.mockResolvedValue([{ uri: 'content://downloads/7', name: 'ride.fit', size: 2048 }]);
 });
 
-it('describes each picked file', async () => {
+it('gives the cached copy of each picked file on iOS', async () => {
+  expect(await documentPicker.pickFiles({ allowMultiple: true })).toEqual([
+    { uri: 'file:///cache/copy', name: 'ride.fit', sizeBytes: 2048 },
+  ]);
+});
+
+it("gives the provider's own URI of each picked file on Android", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
   expect(await documentPicker.pickFiles({ allowMultiple: true })).toEqual([
     { uri: 'content://downloads/7', name: 'ride.fit', sizeBytes: 2048 },
   ]);

@@ -4,13 +4,16 @@ import {
   CachesDirectoryPath,
   exists,
   mkdir,
+  moveFile,
   readFile,
   unlink,
   writeFile,
 } from 'react-native-fs';
+import { v4 as generateUuid } from 'uuid';
 
 // react-native-share's Android file provider exposes the cache directory.
-const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/exports`;
+const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+const IMPORT_DIRECTORY = `${CachesDirectoryPath}/imports`;
 // A multiple of 4, so that each slice is valid base64.
 const BASE64_SLICE_LENGTH = 256 * 1024;
 // react-native-fs parses a path as a URI on Android, so # and % are unsafe too.
@@ -19,6 +22,10 @@ const UNSAFE_FILE_NAME_PATTERN = /[/\\:*?"<>|#%]/g;
 /** react-native-fs opens a content:// URI as it stands, but does not decode a file:// URI. */
 function convertToPath(uri) {
   return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+}
+
+function convertToUri(path) {
+  return `file://${encodeURI(path)}`;
 }
 
 async function decodeBase64InSlices(base64) {
@@ -30,6 +37,30 @@ async function decodeBase64InSlices(base64) {
   return bytes;
 }
 
+async function deleteDirectory(path) {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
+/** A file that cannot be moved keeps its `uri`, so that it fails alone when it is read. */
+async function moveFileToImportDirectory(file) {
+  const path = `${IMPORT_DIRECTORY}/${generateUuid()}`;
+  try {
+    await moveFile(convertToPath(file.uri), path);
+    return { ...file, uri: convertToUri(path) };
+  } catch {
+    return file;
+  }
+}
+
+/** Replaces the previous selection in the cache directory. Gives `files` with their new `uri`. */
+export async function cachePickedFiles(files) {
+  await deleteDirectory(IMPORT_DIRECTORY);
+  await mkdir(IMPORT_DIRECTORY);
+  return Promise.all(files.map(moveFileToImportDirectory));
+}
+
 export const fileSystem = {
   async readBytes({ uri }) {
     // The library's ranged `read` declares NSInteger pointers, which the New Architecture cannot
@@ -37,10 +68,10 @@ export const fileSystem = {
     return decodeBase64InSlices(await readFile(convertToPath(uri), 'base64'));
   },
   async writeTemporaryFile({ fileName, text }) {
-    const path = `${TEMPORARY_DIRECTORY}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;
-    await mkdir(TEMPORARY_DIRECTORY);
+    const path = `${EXPORT_DIRECTORY}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;
+    await mkdir(EXPORT_DIRECTORY);
     await writeFile(path, text, 'utf8');
-    return `file://${encodeURI(path)}`;
+    return convertToUri(path);
   },
   /** Resolves to the uri of the longer file. */
   async appendToFile({ uri, text }) {
@@ -48,8 +79,6 @@ export const fileSystem = {
     return uri;
   },
   async deleteTemporaryFiles() {
-    if (await exists(TEMPORARY_DIRECTORY)) {
-      await unlink(TEMPORARY_DIRECTORY);
-    }
+    await Promise.all([EXPORT_DIRECTORY, IMPORT_DIRECTORY].map(deleteDirectory));
   },
 };

@@ -1,5 +1,5 @@
-import { appendFile, readFile, unlink, writeFile } from 'react-native-fs';
-import { fileSystem } from './fileSystem';
+import { appendFile, moveFile, readFile, unlink, writeFile } from 'react-native-fs';
+import { cachePickedFiles, fileSystem } from './fileSystem';
 
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
@@ -7,9 +7,12 @@ jest.mock('react-native-fs', () => ({
   readFile: jest.fn(async () => ''),
   exists: jest.fn(async () => true),
   mkdir: jest.fn(async () => {}),
+  moveFile: jest.fn(async () => {}),
   unlink: jest.fn(async () => {}),
   writeFile: jest.fn(async () => {}),
 }));
+
+beforeEach(() => jest.clearAllMocks());
 
 // One slice of base64 holds 196,608 bytes.
 it.each([0, 1, 196_607, 196_608, 196_609, 500_000])(
@@ -66,8 +69,31 @@ it('returns an encoded URI for the written file', async () => {
   expect(uri).toBe('file:///cache/exports/%E6%9C%9D%20ride.gpx');
 });
 
-it('deletes the directory of the files that it wrote', async () => {
+it('deletes exported and picked files', async () => {
   await fileSystem.deleteTemporaryFiles();
 
-  expect(unlink).toHaveBeenCalledWith('/cache/exports');
+  expect(unlink.mock.calls).toEqual([['/cache/exports'], ['/cache/imports']]);
+});
+
+describe('cachePickedFiles', () => {
+  const FILE = { uri: 'file:///inbox/my%20ride.gpx', name: 'my ride.gpx', sizeBytes: 7 };
+
+  it('moves a file to the URI that it returns', async () => {
+    const [{ uri }] = await cachePickedFiles([FILE]);
+
+    expect(uri).toMatch('file:///cache/imports/');
+    expect(moveFile).toHaveBeenCalledWith('/inbox/my ride.gpx', uri.replace('file://', ''));
+  });
+
+  it('deletes the previous selection', async () => {
+    await cachePickedFiles([FILE]);
+
+    expect(unlink.mock.calls).toEqual([['/cache/imports']]);
+  });
+
+  it('leaves a file that cannot be moved where it is', async () => {
+    moveFile.mockRejectedValueOnce(new Error('ENOENT'));
+
+    expect(await cachePickedFiles([FILE])).toEqual([FILE]);
+  });
 });
