@@ -1,3 +1,5 @@
+import { getTimeZone } from 'react-native-localize';
+import { moment } from '../i18n/moment';
 import { locale } from './locale';
 
 jest.mock('react-native-localize', () => ({
@@ -7,7 +9,7 @@ jest.mock('react-native-localize', () => ({
   ],
   getCountry: () => 'JP',
   usesMetricSystem: () => true,
-  getTimeZone: () => 'Asia/Tokyo',
+  getTimeZone: jest.fn(() => 'Asia/Tokyo'),
 }));
 
 it("combines the first preferred language with the phone's region settings", () => {
@@ -17,4 +19,11 @@ it("combines the first preferred language with the phone's region settings", () 
     usesMetricSystem: true,
     timeZone: 'Asia/Tokyo',
   });
+});
+
+it("replaces a zone that has no rules with the one that matches the phone's clock", () => {
+  getTimeZone.mockReturnValueOnce('GMT+09:00');
+  jest.spyOn(moment.tz, 'guess').mockReturnValueOnce('Asia/Seoul');
+
+  expect(locale.getDeviceLocale().timeZone).toBe('Asia/Seoul');
 });
