@@ -20,6 +20,7 @@ const PUSH_TOKEN_KEY = 'pushToken';
 export function createSocketPushGateway({ apiUrl, storage, secureStorage }) {
   const listeners = new Set();
   let socket = null;
+  let isRegistered = false;
 
   function emitMessage(message) {
     listeners.forEach(listener => listener(message));
@@ -31,22 +32,31 @@ export function createSocketPushGateway({ apiUrl, storage, secureStorage }) {
     return pushToken;
   }
 
-  function closeSocket() {
+  function openSocket(sessionToken, pushToken) {
     socket?.close();
-    socket = null;
-  }
-
-  async function registerDevice() {
-    const pushToken = await loadPushToken();
-    const sessionToken = await secureStorage.getToken();
-    closeSocket();
     socket = openReconnectingSocket({
       url: `${apiUrl}/v1/push`,
       protocols: [`bearer.${sessionToken}`, `push.${pushToken}`],
       onOpen: () => emitMessage({ type: 'connected' }),
       onFrame: emitMessage,
     });
+  }
+
+  async function registerDevice() {
+    isRegistered = true;
+    const pushToken = await loadPushToken();
+    const sessionToken = await secureStorage.getToken();
+    // The session can end while the tokens are read.
+    if (isRegistered) {
+      openSocket(sessionToken, pushToken);
+    }
     return pushToken;
+  }
+
+  function unregisterDevice() {
+    isRegistered = false;
+    socket?.close();
+    socket = null;
   }
 
   function addListener(listener) {
@@ -54,5 +64,5 @@ export function createSocketPushGateway({ apiUrl, storage, secureStorage }) {
     return () => listeners.delete(listener);
   }
 
-  return { register: registerDevice, unregister: closeSocket, onMessage: addListener };
+  return { register: registerDevice, unregister: unregisterDevice, onMessage: addListener };
 }

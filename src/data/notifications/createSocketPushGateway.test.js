@@ -54,3 +54,14 @@ it('disconnects on unregister', async () => {
 
   await waitForClientCount(0);
 });
+
+it('opens no socket when unregister is called before register has finished', async () => {
+  const socketConstructor = jest.spyOn(global, 'WebSocket');
+  const registration = gateway.register();
+
+  gateway.unregister();
+  await registration;
+
+  expect(socketConstructor).not.toHaveBeenCalled();
+  socketConstructor.mockRestore();
+});
