@@ -11,15 +11,20 @@ function listIdempotencyKeys(operationId) {
 }
 
 describe('requests', () => {
-  it("sends the stored token and the rider's language", async () => {
+  it('sends the stored token', async () => {
+    const { callApi } = await createTestStore();
+
+    await callApi('getRide', RIDE);
+
+    expect(apiServer.listRequests('getRide')[0].headers.authorization).toBe('Bearer test-token');
+  });
+
+  it("sends the rider's language", async () => {
     const { callApi } = await createTestStore({ profile: { language: 'ja' } });
 
     await callApi('getRide', RIDE);
 
-    expect(apiServer.listRequests('getRide')[0].headers).toMatchObject({
-      authorization: 'Bearer test-token',
-      'accept-language': 'ja',
-    });
+    expect(apiServer.listRequests('getRide')[0].headers['accept-language']).toBe('ja');
   });
 
   it('sends no Authorization header while signed out', async () => {
@@ -99,13 +104,21 @@ describe('errors', () => {
 });
 
 describe('sessions', () => {
-  it("removes the token on a 401, and keeps the server's message for Sign-in", async () => {
+  it('removes the stored token on a 401', async () => {
     apiServer.refuse('getRide', { status: 401, message: 'Please sign in again.' });
-    const { adapters, callApi, store } = await createTestStore();
+    const { adapters, callApi } = await createTestStore();
 
     await callApi('getRide', RIDE);
 
     expect(await adapters.secureStorage.getToken()).toBeNull();
+  });
+
+  it("ends the session with the server's message on a 401", async () => {
+    apiServer.refuse('getRide', { status: 401, message: 'Please sign in again.' });
+    const { callApi, store } = await createTestStore();
+
+    await callApi('getRide', RIDE);
+
     expect(store.getState().session).toMatchObject({
       token: null,
       profile: null,

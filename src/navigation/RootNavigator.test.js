@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../test/apiServer';
 import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { buildProfile } from '../../test/factories/profiles';
+import { pressButton } from '../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../test/renderApp';
+import { navigationRef } from './navigationRef';
 
 it('opens on Sign-in without a session', async () => {
   await renderApp({ profile: null });
@@ -67,6 +69,18 @@ it('returns to Sign-in on a 401', async () => {
   apiServer.refuse('getProfile', { status: 401, message: 'Please sign in again.' });
 
   await renderApp();
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
+});
+
+it('returns to Sign-in on a 401 from a form with unsaved changes', async () => {
+  apiServer.refuse('createActivity', { status: 401, message: 'Please sign in again.' });
+  await renderApp();
+  act(() => navigationRef.navigate('ManualActivity'));
+  fireEvent.changeText(await screen.findByLabelText(/^Distance/), '40');
+  fireEvent.changeText(screen.getByLabelText(/Hours/), '2');
+
+  await pressButton('Save ride');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('SignIn'));
 });
