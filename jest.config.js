@@ -24,4 +24,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
   // React Native loads its modules lazily, so the first test of a run also compiles them.
   testTimeout: 60_000,
+  // A worker would grow past 1 GB, and freeing that can exceed the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '512MB',
 };
