@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
 import { formatGpxRide } from '../../../test/factories/activityFiles';
 import { waitUntilStored } from '../../../test/preparePhone';
 import { pressButton } from '../../../test/pressButton';
@@ -12,6 +13,7 @@ import {
 
 // redux-persist stores each slice's fields as JSON inside JSON.
 const ERASED_DRAFT_TEXT = 'rideDraft\\":null';
+const PACE_STEP_TEXT = 'stepName\\":\\"pace';
 
 async function startDraft(title) {
   const phone = await renderWizard({ params: undefined });
@@ -62,6 +64,18 @@ describe('the ride draft', () => {
     await waitUntilStored(adapters, 'accountData', WIZARD_ROUTE.id);
 
     expect(await adapters.storage.getItem('persist:accountData')).not.toContain('coordinates');
+  });
+
+  it('resumes on the route step when its route has been deleted', async () => {
+    const phone = await renderWizard();
+    await advanceThrough('Next: pace and group');
+    await waitUntilStored(phone.adapters, 'accountData', PACE_STEP_TEXT);
+    apiServer.refuse('getRoute', { status: 404, message: 'That route is gone.' });
+    await restartWizard(phone, PACE_STEP_TEXT);
+
+    await pressButton('Resume draft');
+
+    expect(await screen.findByText('That route is gone.')).toBeOnTheScreen();
   });
 
   it('is not offered to another account on the same phone', async () => {

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { decodeCoordinates } from '../../../components/map/mapGeometry';
 import { useRouteEditor } from '../../../components/routeEditor/useRouteEditor';
 import { isSourceComplete } from '../../../components/routeEditor/useRoutePreview';
+import { isUnavailable } from '../../../components/states/isUnavailable';
 import { api, useGetRouteQuery } from '../../../data/api';
 import { usePostResult } from '../../../data/usePostResult';
 
@@ -19,9 +20,10 @@ export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   });
   const { mode, source, preview } = editor;
   const [routeIds, setRouteIds] = useState(initialChoice.routeIds);
-  const routeId = routeIds[mode];
-  const routeQuery = useGetRouteQuery({ id: routeId }, { skip: !routeId });
+  const routeQuery = useGetRouteQuery({ id: routeIds[mode] }, { skip: !routeIds[mode] });
 
+  // A draft can outlast its route. A source is then stored again, and a picked route is missing.
+  const routeId = isUnavailable(routeQuery.error) ? undefined : routeIds[mode];
   const isSourceUsable = isSourceComplete(source) && preview.error?.status !== UNPROCESSABLE_STATUS;
   const isFileReady = mode === 'upload' && Boolean(preview.currentData);
   const needsSaving = !routeId && isSourceUsable && (isConfirmed || isFileReady);

@@ -20,8 +20,9 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
   const { hasCuratedRoutes } = useProfile();
   const [replacedRouteId, setReplacedRouteId] = useState(null);
 
-  const { editor, routeId } = route;
+  const { editor } = route;
   const { mode, setMode } = editor;
+  const routeId = route.routeIds[mode];
   const isOwnMode = OWN_MODES.includes(mode);
   const tabModes = TAB_MODES.filter(tabMode => hasCuratedRoutes || tabMode !== 'curated');
   const showsStoredRoute = Boolean(routeId) && !editor.source && routeId !== replacedRouteId;

@@ -1,4 +1,5 @@
 import { RouteReview } from '../../../components/routeEditor/RouteReview';
+import { isUnavailable } from '../../../components/states/isUnavailable';
 import { api } from '../../../data/api';
 import { useWrite } from '../../../data/useWrite';
 
@@ -6,7 +7,7 @@ import { useWrite } from '../../../data/useWrite';
 export function StoredRoute({ query, onReplace }) {
   const [updateRoute, { isLoading }] = useWrite(api.endpoints.updateRoute);
 
-  const route = query.currentData;
+  const route = isUnavailable(query.error) ? undefined : query.currentData;
 
   function saveClimb(elevationGainM) {
     updateRoute({ id: route.id, body: { elevationGainM } });
