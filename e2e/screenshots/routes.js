@@ -1,3 +1,5 @@
+import { getButton } from '../support/appControls';
+
 /** Returns the `params` of a scenario: the first route of a list that `isMatch` accepts. */
 function selectRoute(path, isMatch = () => true) {
   return async ({ rider }) => {
@@ -9,7 +11,7 @@ function selectRoute(path, isMatch = () => true) {
 function pressButtons(...labelKeys) {
   return async ({ page, t }) => {
     for (const labelKey of labelKeys) {
-      await page.getByRole('button', { name: t(labelKey), exact: true }).click();
+      await getButton(page, t(labelKey)).click();
     }
   };
 }
@@ -53,6 +55,11 @@ export const scenarios = [
   },
   { name: 'area-filter', screen: 'Routes', steps: pressButtons('routes:filters.area') },
   { name: 'map', screen: 'Routes', steps: pressButtons('routes:showMap') },
+  {
+    name: 'map-near-me',
+    screen: 'Routes',
+    steps: pressButtons('routes:filters.nearMe', 'routes:showMap'),
+  },
   { name: 'unavailable', screen: 'Routes', login: 'us' },
   { name: 'detail', screen: 'RouteDetail', params: selectOverview },
   { name: 'detail-full', screen: 'RouteDetail', params: selectOverview, isFullHeight: true },
@@ -77,7 +84,7 @@ export const scenarios = [
     name: 'own-edit',
     screen: 'RouteDetail',
     params: selectOwnRoute,
-    steps: pressButtons('routes:edit.title'),
+    steps: pressButtons('routes:edit.rename'),
   },
   {
     name: 'own-delete',
@@ -93,6 +100,13 @@ export const scenarios = [
     login: 'curator',
     params: selectAdminRoute,
     isFullHeight: true,
+  },
+  {
+    name: 'admin-form-invalid',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
+    steps: pressButtons('routes:form.addHighlight', 'common:actions.save'),
   },
   {
     name: 'admin-line',

@@ -54,6 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: radii.sheet + 2 * spacing.xl,
     padding: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.heroSurface,
   },
 }));

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { ListRow } from '../ListRow';
+import { Column } from '../Column';
+import { Row } from '../Row';
 import { Text } from '../Text';
 
 const NUMBER_SIZE = 28;
@@ -10,24 +11,28 @@ export function HighlightRow({ highlight, index }) {
   const styles = useStyles();
   const { formatDistance } = useFormatters();
 
-  const number = (
-    <View style={styles.number}>
-      <Text variant="label" color="onInverse">
-        {index + 1}
-      </Text>
-    </View>
-  );
   return (
-    <ListRow
-      leading={number}
-      title={highlight.name}
-      subtitle={highlight.description}
-      value={formatDistance(highlight.distanceKm, 0)}
-    />
+    <Row accessible gap="md" align="flex-start" style={styles.row}>
+      <View style={styles.number}>
+        <Text variant="label" color="onInverse">
+          {index + 1}
+        </Text>
+      </View>
+      <Column gap="none" isFlexible>
+        <Row align="baseline">
+          <Text weight="semiBold" style={styles.name}>
+            {highlight.name}
+          </Text>
+          <Text variant="caption">{formatDistance(highlight.distanceKm, 0)}</Text>
+        </Row>
+        {Boolean(highlight.description) && <Text variant="secondary">{highlight.description}</Text>}
+      </Column>
+    </Row>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   number: {
     minWidth: NUMBER_SIZE,
     minHeight: NUMBER_SIZE,
@@ -36,4 +41,5 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.inverseSurface,
   },
+  name: { flex: 1 },
 }));

@@ -110,7 +110,7 @@ export function CuratedRouteForm({ route, newLine }) {
       <RowGroup>
         <SwitchRow
           title={t('form.publish')}
-          subtitle={t('form.publishHint')}
+          subtitle={t(publishedField.value ? 'form.publishHint' : 'form.draftHint')}
           value={publishedField.value}
           onChange={publishedField.onChange}
         />

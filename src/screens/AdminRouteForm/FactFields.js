@@ -4,14 +4,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { Column } from '../../components/Column';
+import { Field } from '../../components/form/Field';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { useRouteOptions } from '../../components/routes/useRouteOptions';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SearchableOptionSheet } from '../../components/sheets/SearchableOptionSheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
-import { Text } from '../../components/Text';
 import { useListAreasQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
 import { isClimbingMeasured } from './routeForm';
@@ -27,8 +26,7 @@ function ToggleChips({ label, options, field, children }) {
   }
 
   return (
-    <Column gap="xs">
-      <Text variant="label">{label}</Text>
+    <Field label={label}>
       <ChipRow isWrapping>
         {options.map(({ value, label: optionLabel }) => (
           <Chip
@@ -40,7 +38,7 @@ function ToggleChips({ label, options, field, children }) {
         ))}
         {children}
       </ChipRow>
-    </Column>
+    </Field>
   );
 }
 

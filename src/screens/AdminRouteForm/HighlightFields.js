@@ -34,6 +34,7 @@ export function HighlightFields({ control, language }) {
             control={control}
             name={`highlights.${index}.${language}.name`}
             label={t('form.highlightName')}
+            maxCharacters={LIMITS[`highlights.${language}.name`].maxLength}
           />
           <FormTextField
             control={control}

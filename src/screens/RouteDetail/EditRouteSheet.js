@@ -26,7 +26,7 @@ function createFormSchema(formatters) {
 }
 
 /** Stays mounted while it is closed, so that dismissing it does not lose typed text. */
-export function EditRouteSheet({ route, isVisible, onClose }) {
+export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, onClose }) {
   const { t } = useTranslation('routes');
   const formatters = useFormatters();
   const { showToast } = useToast();
@@ -42,8 +42,6 @@ export function EditRouteSheet({ route, isVisible, onClose }) {
     showsErrorToast: false,
     onSuccess: handleSaved,
   });
-
-  const isClimbingEditable = route.elevationProfile === null;
 
   const submitForm = handleSubmit(values =>
     updateRoute({ id: route.id, body: isClimbingEditable ? values : { name: values.name } }),
@@ -63,7 +61,7 @@ export function EditRouteSheet({ route, isVisible, onClose }) {
     />
   );
   return (
-    <Sheet isVisible={isVisible} title={t('edit.title')} footer={footer} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
 import { DeleteRow } from '../../components/DeleteRow';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { api } from '../../data/api';
 import { EditRouteSheet } from './EditRouteSheet';
@@ -13,10 +13,13 @@ export function OwnRouteActions({ route }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
 
+  const isClimbingEditable = route.elevationProfile === null;
+  const editTitle = t(isClimbingEditable ? 'edit.nameAndClimb' : 'edit.rename');
+
   return (
     <>
       <RowGroup title={t('detail.yourRoute')}>
-        <ListRow icon={Pencil} title={t('edit.title')} onPress={() => setIsEditing(true)} />
+        <ListRow icon={Pencil} title={editTitle} onPress={() => setIsEditing(true)} />
         <DeleteRow
           endpoint={api.endpoints.deleteRoute}
           id={route.id}
@@ -24,7 +27,13 @@ export function OwnRouteActions({ route }) {
           onDeleted={navigation.goBack}
         />
       </RowGroup>
-      <EditRouteSheet route={route} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+      <EditRouteSheet
+        route={route}
+        title={editTitle}
+        isClimbingEditable={isClimbingEditable}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
     </>
   );
 }

@@ -9,9 +9,9 @@ import { ExpectedPaceCard } from '../../components/routes/ExpectedPaceCard';
 import { RouteLineNotice } from '../../components/routes/RouteLineNotice';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
-import { QueryContent } from '../../components/states/QueryContent';
+import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
 import { api, useGetRouteQuery } from '../../data/api';
 import { useFileExport } from '../../data/useFileExport';
 import { OwnRouteActions } from './OwnRouteActions';
@@ -51,8 +51,8 @@ function LoadedRoute({ route, query }) {
     >
       <RouteFacts route={route} />
       <ExpectedPaceCard expectedPace={route.expectedPace} />
-      <RouteLineNotice route={route} />
       {route.guide && <RouteGuide guide={route.guide} safetyNotes={route.notes} />}
+      <RouteLineNotice route={route} />
       <UpcomingRides routeId={routeId} />
       {route.canEdit && <OwnRouteActions route={route} />}
     </MapDetailScreen>
@@ -66,9 +66,12 @@ export function RouteDetailScreen({ route: { params } }) {
   if (query.currentData && !isUnavailable(query.error)) {
     return <LoadedRoute route={query.currentData} query={query} />;
   }
+  if (!query.error || query.isFetching) {
+    return <MapDetailSkeleton />;
+  }
   return (
     <StackScreen title={t('detail.title')}>
-      <QueryContent query={query} skeleton={<DetailSkeleton />} />
+      <ErrorState error={query.error} onRetry={query.refetch} />
     </StackScreen>
   );
 }

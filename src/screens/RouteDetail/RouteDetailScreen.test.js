@@ -99,7 +99,7 @@ describe('a curated route', () => {
 describe("the rider's own route", () => {
   it('saves a new name and entered climbing', async () => {
     await renderRoute({ canEdit: true, elevationGainM: null });
-    await pressButton('Edit route');
+    await pressButton('Edit name and climbing');
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Home loop');
     fireEvent.changeText(screen.getByLabelText(/^Climb/), '1,200');

@@ -6,10 +6,12 @@ import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 export function RouteFacts({ route }) {
   const { t } = useTranslation('routes');
   const { formatElevation } = useFormatters();
+  const isCompact = useIsCompactWidth();
 
   const { guide, difficulty, elevationProfile, isOverview, hasStraightLines } = route;
   const caption = route.canEdit ? t('detail.yourRoute') : guide?.regionLabel;
@@ -30,10 +32,10 @@ export function RouteFacts({ route }) {
           {route.curated && !isOverview && <RouteLinePill kind="exact" />}
           {hasStraightLines && <RouteLinePill kind="straight" />}
         </Row>
-        <Text variant="heading" role="heading">
+        <Text variant={isCompact ? 'subheading' : 'heading'} role="heading">
           {route.name}
         </Text>
-        {Boolean(guide?.tagline) && <Text color="textSecondary">{guide.tagline}</Text>}
+        {Boolean(guide?.tagline) && <Text variant="secondary">{guide.tagline}</Text>}
       </Column>
       <StatisticRow statistics={statistics} />
       {elevationProfile && (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
 import { RouteMap } from '../../components/map/RouteMap';
@@ -10,17 +9,14 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { useBottomClearance } from '../../components/screen/useBottomClearance';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Skeleton } from '../../components/states/Skeleton';
-import { Text } from '../../components/Text';
 import { useGetRouteQuery } from '../../data/api';
 import { radii, spacing } from '../../theme/dimensions';
 
 function InteractiveRouteMap({ route, meetingPoint }) {
-  const { t } = useTranslation('routes');
   const bottomClearance = useBottomClearance();
-  const [selectedMarkerId, setSelectedMarkerId] = useState(null);
+  const [selectedIndex, setSelectedIndex] = useState(0);
 
-  const markers = buildHighlightMarkers(route, selectedMarkerId);
-  const highlight = route.guide?.highlights[selectedMarkerId];
+  const highlight = route.guide?.highlights[selectedIndex];
 
   return (
     <Column isFlexible style={[styles.content, { paddingBottom: bottomClearance }]}>
@@ -28,20 +24,15 @@ function InteractiveRouteMap({ route, meetingPoint }) {
         polyline={route.polyline}
         straightRanges={route.straightRanges}
         meetingPoint={meetingPoint}
-        markers={markers}
+        markers={buildHighlightMarkers(route, selectedIndex)}
         isInteractive
-        onMarkerPress={setSelectedMarkerId}
+        onMarkerPress={markerId => setSelectedIndex(Number(markerId))}
         style={styles.map}
       />
       {highlight && (
         <RowGroup>
-          <HighlightRow highlight={highlight} index={Number(selectedMarkerId)} />
+          <HighlightRow highlight={highlight} index={selectedIndex} />
         </RowGroup>
-      )}
-      {!highlight && markers.length > 0 && (
-        <Text variant="secondary" align="center">
-          {t('detail.tapHighlight')}
-        </Text>
       )}
     </Column>
   );

@@ -1,11 +1,10 @@
 import { Column } from '../../components/Column';
 import { RouteCard } from '../../components/routes/RouteCard';
 import { CardSkeleton } from '../../components/states/CardSkeleton';
-import { HeroSkeleton } from '../../components/states/HeroSkeleton';
 import { PagedList } from '../../components/states/PagedList';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
-import { RouteHero } from './RouteHero';
+import { RouteHero, RouteHeroSkeleton } from './RouteHero';
 
 export function CuratedRouteList({ queryArgs, empty, onOpenRoute }) {
   const query = usePagedQuery(api.endpoints.listCuratedRoutes, queryArgs);
@@ -17,18 +16,9 @@ export function CuratedRouteList({ queryArgs, empty, onOpenRoute }) {
 
   const skeleton = (
     <Column>
-      <HeroSkeleton />
+      <RouteHeroSkeleton />
       <CardSkeleton />
     </Column>
   );
-  // The key returns the list to its top when the filters change.
-  return (
-    <PagedList
-      key={JSON.stringify(queryArgs)}
-      query={query}
-      renderItem={renderRoute}
-      skeleton={skeleton}
-      empty={empty}
-    />
-  );
+  return <PagedList query={query} renderItem={renderRoute} skeleton={skeleton} empty={empty} />;
 }

@@ -15,15 +15,21 @@ import { radii, spacing } from '../../theme/dimensions';
 
 const PAGE_SIZE = FIELD_LIMITS.listCuratedRoutes.limit.maximum;
 const CAMERA_PADDING = 40;
+const NEAREST_ROUTE_COUNT = 5;
+// Below this zoom a line is no larger than the point that stands for it.
+const MIN_LINE_ZOOM = 5.5;
 
-/** Every matching route. Selecting one zooms to it and shows its card. */
+/** Every matching route. Pressing one zooms to it and shows its card. Near me frames the nearest. */
 export function CuratedRouteMap({ queryArgs, empty, onOpenRoute, onLoadError }) {
   const { t } = useTranslation('routes');
   const query = useAllPages(api.endpoints.listCuratedRoutes, { ...queryArgs, limit: PAGE_SIZE });
   const { items: routes, error } = query;
   const bottomClearance = useBottomClearance();
   const { height: cardHeight, onLayout } = useLayoutSize();
-  const [selectedRouteId, setSelectedRouteId] = useState(null);
+  const [pressedRouteId, setPressedRouteId] = useState(null);
+  const isNearestFirst = queryArgs.sort === 'nearest';
+  const [isCardShown, setIsCardShown] = useState(isNearestFirst);
+  const [areLinesShown, setAreLinesShown] = useState(false);
   const lines = useMemo(
     () => routes.map(route => ({ coordinates: decodeCoordinates(route.thumbnailPolyline) })),
     [routes],
@@ -33,10 +39,16 @@ export function CuratedRouteMap({ queryArgs, empty, onOpenRoute, onLoadError }) 
     [routes],
   );
 
-  const selectedIndex = routes.findIndex(route => route.id === selectedRouteId);
-  const selectedRoute = routes[selectedIndex];
-  const framedLines = selectedRoute ? [lines[selectedIndex]] : lines;
+  const pressedIndex = routes.findIndex(route => route.id === pressedRouteId);
+  const selectedRoute = isCardShown ? (routes[pressedIndex] ?? routes[0]) : undefined;
+  const initialLines = isNearestFirst ? lines.slice(0, NEAREST_ROUTE_COUNT) : lines;
+  const framedLines = pressedIndex >= 0 ? [lines[pressedIndex]] : initialLines;
   const coveredHeight = bottomClearance + (selectedRoute ? cardHeight : 0);
+
+  function selectRoute(routeId) {
+    setPressedRouteId(routeId);
+    setIsCardShown(true);
+  }
 
   if (query.isLoading) {
     return <Skeleton radius={radii.sheet} style={styles.skeleton} />;
@@ -51,12 +63,13 @@ export function CuratedRouteMap({ queryArgs, empty, onOpenRoute, onLoadError }) 
         bounds: computeBounds(framedLines.flatMap(line => line.coordinates)),
         padding: { bottom: coveredHeight + CAMERA_PADDING },
       }}
-      lines={lines}
+      lines={areLinesShown ? lines : undefined}
       points={points}
       selectedPointId={selectedRoute?.id}
       attributionInset={coveredHeight}
-      onPointPress={setSelectedRouteId}
-      onPress={() => setSelectedRouteId(null)}
+      onPointPress={selectRoute}
+      onPress={() => setIsCardShown(false)}
+      onRegionChange={({ zoom }) => setAreLinesShown(zoom >= MIN_LINE_ZOOM)}
       onLoadError={onLoadError}
     >
       {selectedRoute && (

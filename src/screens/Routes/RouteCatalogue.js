@@ -25,8 +25,11 @@ export function RouteCatalogue({ onOpenMyRoutes }) {
   const formatters = useFormatters();
 
   const isMapShown = isMapRequested && !isOffline;
+  const queryArgs = buildQueryArgs(filters, formatters);
+  // A change of filters resets the list's scroll offset and the map's selection.
+  const contentKey = JSON.stringify(queryArgs);
   const contentProps = {
-    queryArgs: buildQueryArgs(filters, formatters),
+    queryArgs,
     onOpenRoute: routeId => navigation.navigate('RouteDetail', { routeId }),
     empty: hasActiveFilter(filters) ? (
       <EmptyState
@@ -71,9 +74,9 @@ export function RouteCatalogue({ onOpenMyRoutes }) {
       showsMap={isMapShown}
     >
       {isMapShown ? (
-        <CuratedRouteMap {...contentProps} onLoadError={handleMapError} />
+        <CuratedRouteMap key={contentKey} {...contentProps} onLoadError={handleMapError} />
       ) : (
-        <CuratedRouteList {...contentProps} />
+        <CuratedRouteList key={contentKey} {...contentProps} />
       )}
     </TabScreen>
   );

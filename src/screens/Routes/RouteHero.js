@@ -1,23 +1,49 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../components/Column';
+import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
 import { RouteMap } from '../../components/map/RouteMap';
 import { roundExpectedTimeS } from '../../components/routes/roundExpectedTimeS';
 import { RouteLinePill } from '../../components/routes/RouteLinePill';
+import { Row } from '../../components/Row';
+import { Skeleton } from '../../components/states/Skeleton';
+import { TextSkeleton } from '../../components/states/TextSkeleton';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
 import { useGetCuratedRouteQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme/dimensions';
+import { sizes, spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
+
+function useMapHeight() {
+  return useIsCompactWidth() ? sizes.compactHeroMap : sizes.heroMap;
+}
+
+export function RouteHeroSkeleton() {
+  const mapHeight = useMapHeight();
+
+  return (
+    <HeroCard media={<Skeleton height={mapHeight} radius={0} />}>
+      <Row>
+        <TextSkeleton />
+      </Row>
+      <Skeleton height={60} />
+    </HeroCard>
+  );
+}
 
 export function RouteHero({ route, onPress }) {
   const { t } = useTranslation('routes');
-  const { formatDurationValue } = useFormatters();
+  const { formatDistance, formatDurationValue } = useFormatters();
+  const mapHeight = useMapHeight();
   // The list holds only a thumbnail's line, which is too coarse for a map.
   const { currentData: routeDetail } = useGetCuratedRouteQuery({ id: route.id });
 
-  const { distanceKm, elevationGainM, expectedPace, difficulty } = route;
+  const { distanceKm, elevationGainM, expectedPace, difficulty, distanceFromRiderKm } = route;
+  const distanceAway =
+    Number.isFinite(distanceFromRiderKm) &&
+    t('distanceAway', { distance: formatDistance(distanceFromRiderKm, 0) });
   const statistics = [
     { label: t('common:statistics.distance'), quantity: 'distance', value: distanceKm },
     expectedPace
@@ -31,7 +57,7 @@ export function RouteHero({ route, onPress }) {
       <RouteMap
         polyline={routeDetail?.polyline ?? route.thumbnailPolyline}
         padding={spacing.xxl}
-        style={styles.map}
+        style={{ height: mapHeight }}
       />
       {route.isOverview && <RouteLinePill kind="overview" style={styles.overviewPill} />}
     </View>
@@ -39,7 +65,7 @@ export function RouteHero({ route, onPress }) {
   return (
     <HeroCard media={map} aria-label={route.name} onPress={onPress}>
       <Column gap="xs">
-        {Boolean(route.regionLabel) && <Text variant="caption">{route.regionLabel}</Text>}
+        <FactLine variant="caption" facts={[route.regionLabel, distanceAway]} />
         <Text variant="heading">{route.name}</Text>
         {Boolean(route.tagline) && <Text variant="secondary">{route.tagline}</Text>}
       </Column>
@@ -49,6 +75,5 @@ export function RouteHero({ route, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 230 },
   overviewPill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
 });

@@ -141,6 +141,27 @@ describe('the map', () => {
     expect(screen.queryByText('Shimanami Kaido')).toBeNull();
   });
 
+  it('shows the card of the nearest route after Near me', async () => {
+    await renderRoutes();
+    await pressButton('Show map');
+
+    await pressButton('Near me');
+
+    expect(await screen.findByText('Shimanami Kaido')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [4, 0],
+    [8, 2],
+  ])('draws at zoom %i the lines of %i routes', async (zoom, expectedCount) => {
+    await renderRoutes();
+    await pressButton('Show map');
+
+    fireEvent(await screen.findByTestId('map'), 'regionChange', { zoom });
+
+    expect(screen.getByTestId('map').props.lines).toHaveLength(expectedCount);
+  });
+
   it('returns to the list when tiles fail', async () => {
     await renderRoutes();
     await pressButton('Show map');
