@@ -6,7 +6,7 @@ export const TAB_BY_CATEGORY = {
   rideUpdates: 'home',
   rideParticipants: 'home',
   chat: 'home',
-  rideMatches: 'discover',
+  rideMatches: 'home',
   challenges: 'compete',
   battles: 'compete',
   friends: 'you',

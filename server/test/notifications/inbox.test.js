@@ -128,7 +128,7 @@ describe('the inbox', () => {
 describe('unread counts', () => {
   it("count each notification on its category's tab", async () => {
     const rider = await createRider();
-    for (const category of ['battles', 'challenges', 'friends', 'chat']) {
+    for (const category of ['battles', 'challenges', 'friends', 'rideMatches']) {
       await notifyRider(rider, { category });
     }
 
