@@ -1,4 +1,5 @@
 import { enterRide } from '../support/activityControls';
+import { interceptOperation, openScreen } from '../support/appControls';
 import { createChallenge } from '../support/challenges';
 import { LONGEST_TITLE } from '../support/longestTexts';
 
@@ -26,6 +27,18 @@ function buildDetailScenario(name, title) {
     screen: 'ChallengeDetail',
     params: findChallengeParams(title),
     isFullHeight: true,
+  };
+}
+
+/** For states that depend on the date, or on a month without the demo challenges. */
+function openListWithFields(fields) {
+  return async ({ page }) => {
+    await interceptOperation(page, 'listChallenges', async route => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+    });
+    await page.waitForLoadState('networkidle');
+    await openScreen(page, 'Compete');
   };
 }
 
@@ -57,6 +70,13 @@ export const scenarios = [
   { ...LIST, name: 'routes', steps: pressText('kinds.route.tab') },
   { ...LIST, name: 'list-imperial', login: 'us' },
   { ...LIST, name: 'list-outside-japan', login: 'us', steps: pressText('kinds.route.tab') },
+  { name: 'list-empty', steps: openListWithFields({ items: [], lateEntry: null }) },
+  {
+    name: 'list-late-entry',
+    steps: openListWithFields({
+      lateEntry: { month: '2030-03', closesAt: '2030-04-07T15:00:00Z' },
+    }),
+  },
   { ...LIST, name: 'list-loading', loading: ['listChallenges'] },
   { ...LIST, name: 'list-error', failing: ['listChallenges'] },
   { ...LIST, name: 'list-offline', isOffline: true },

@@ -3,7 +3,7 @@ import { SECONDS_PER_HOUR } from '../../src/domain/units.js';
 /** [kind, metric, target, basePoints, difficulty, title, titleJa] */
 const CHALLENGE_ROWS = [
   ['rally', 'distance', 200, 50, 1, 'The Monthly 200', '月間200'],
-  ['rally', 'elevation', 3776, 40, 3, 'Climb Fuji', '富士山を登ろう'],
+  ['rally', 'elevation', 3776, 40, 3, 'Climb Fuji', '富士山に登ろう'],
   ['rally', 'rides', 12, 30, 2, 'Keep rolling', 'コツコツ走ろう'],
   ['rally', 'time', 20 * SECONDS_PER_HOUR, 40, 2, 'Twenty hours', 'サドルの上で20時間'],
   ['rally', 'distance', 1000, 50, 5, 'Tokyo to Fukuoka', '東京から福岡まで'],

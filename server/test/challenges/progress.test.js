@@ -120,8 +120,8 @@ describe('challenge awards', () => {
     expect(await getPointsBalance(rider)).toBe(120);
   });
 
-  it('pays and notifies once when activities arrive concurrently', async () => {
-    const challenge = await createChallenge();
+  it('pays once when activities arrive concurrently', async () => {
+    await createChallenge();
     const rider = await createRider();
 
     await Promise.all(
@@ -129,6 +129,14 @@ describe('challenge awards', () => {
     );
 
     expect(await getPointsBalance(rider)).toBe(50);
+  });
+
+  it('notifies the rider of an award once', async () => {
+    const challenge = await createChallenge();
+    const rider = await createRider();
+
+    await logDistances(rider, [200, 200]);
+
     expect((await rider.get('/v1/notifications')).body.items).toMatchObject([
       {
         subjectId: challenge.id,
@@ -163,7 +171,9 @@ describe('challenge awards', () => {
 
     expect(await getPointsBalance(rider)).toBe(50);
   });
+});
 
+describe('GET /v1/me/badges', () => {
   it('counts the badges and points beyond the page', async () => {
     await Promise.all([10, 20].map(target => createChallenge({ target })));
     const rider = await createRider();

@@ -12,6 +12,7 @@ export function ChallengeCelebration({ changes }) {
   const { formatPoints } = useFormatters();
 
   const challenges = changes.filter(change => change.isNewlyCompleted);
+  const isSingle = challenges.length === 1;
   const points = challenges.reduce((total, challenge) => total + challenge.points, 0);
 
   if (challenges.length === 0) {
@@ -21,16 +22,22 @@ export function ChallengeCelebration({ changes }) {
     <HeroCard>
       <Column gap="xs" accessible role="alert">
         <BadgeBurst challenge={challenges[0]} />
-        <Text variant="cardTitle" align="center">
-          {t('celebration', { count: challenges.length })}
+        <Text variant="cardTitle" color={isSingle ? 'textSecondary' : 'text'} align="center">
+          {t(isSingle ? 'celebration.single' : 'celebration.several', {
+            challengeCount: challenges.length,
+          })}
         </Text>
+        {isSingle && (
+          <Text variant="heading" align="center">
+            {challenges[0].title}
+          </Text>
+        )}
         <Text variant="display" color="points" align="center">
           {t('increase', { amount: formatPoints(points) })}
         </Text>
       </Column>
-      {challenges.map(challenge => (
-        <ChallengeHeading key={challenge.id} challenge={challenge} />
-      ))}
+      {!isSingle &&
+        challenges.map(challenge => <ChallengeHeading key={challenge.id} challenge={challenge} />)}
     </HeroCard>
   );
 }

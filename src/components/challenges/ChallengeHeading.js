@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Column } from '../Column';
@@ -15,23 +16,31 @@ export function ChallengeHeading({ challenge }) {
   const isCompactWidth = useIsCompactWidth();
 
   const isCompleted = Boolean(challenge.progress?.completedAt);
-  const goal = <Text variant="secondary">{formatGoal(challenge)}</Text>;
+  const pointsPill = (
+    <StatusPill
+      label={formatPoints(challenge.points)}
+      tone={isCompleted ? 'success' : 'warning'}
+      icon={isCompleted && Check}
+    />
+  );
 
   return (
-    <Column gap="xs">
-      <Row gap="md">
-        <ChallengeBadge challenge={challenge} size={isCompactWidth ? 40 : 50} />
-        <Column gap="none" isFlexible>
-          <Text variant="cardTitle">{challenge.title}</Text>
-          {!isCompactWidth && goal}
-        </Column>
-        <StatusPill
-          label={formatPoints(challenge.points)}
-          tone={isCompleted ? 'success' : 'warning'}
-          icon={isCompleted && Check}
-        />
-      </Row>
-      {isCompactWidth && goal}
-    </Column>
+    <Row gap={isCompactWidth ? 'sm' : 'md'}>
+      <ChallengeBadge challenge={challenge} size={isCompactWidth ? 40 : 50} />
+      <Column gap="none" isFlexible>
+        <Row>
+          <Text variant="cardTitle" style={styles.title}>
+            {challenge.title}
+          </Text>
+          {isCompactWidth && pointsPill}
+        </Row>
+        <Text variant="secondary">{formatGoal(challenge)}</Text>
+      </Column>
+      {!isCompactWidth && pointsPill}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

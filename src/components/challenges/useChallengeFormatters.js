@@ -50,13 +50,14 @@ export function useChallengeFormatters() {
   }
 
   function formatStatus(challenge) {
-    const { kind, target, progress } = challenge;
+    const { kind, metric, target, progress } = challenge;
     if (progress.completedAt) {
       return t('status.completed', { date: formatters.formatShortDate(progress.completedAt) });
     }
     if (kind === 'rally') {
-      const amount = formatTarget({ ...challenge, target: target - progress.value });
-      return t('status.remaining', { amount });
+      // Measured from the displayed target, so that the three displayed figures add up.
+      const remainder = formatters.roundUpTarget(metric, target) - progress.value;
+      return t('status.remaining', { amount: formatters.formatTarget(metric, remainder) });
     }
     return t(progress.value > 0 ? 'status.bestRide' : 'status.notStarted');
   }

@@ -3,7 +3,12 @@ import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { ChartAxes } from './ChartAxes';
-import { BARE_PLOT_PROPS, computeAxisMaximum, PLOT_TOP_PADDING } from './plotLayout';
+import {
+  BARE_PLOT_PROPS,
+  computeAxisMaximum,
+  PLOT_TOP_PADDING,
+  TARGET_DASH_PATTERN,
+} from './plotLayout';
 
 const GAP_FRACTION = 0.22;
 
@@ -41,7 +46,7 @@ export function BarChart({ bars, height = 120, hasValueAxis = false, targetValue
               d={`M0 ${targetY}H${plotWidth}`}
               stroke={colors.success}
               strokeWidth={2}
-              strokeDasharray={[6, 5]}
+              strokeDasharray={TARGET_DASH_PATTERN}
             />
           </Svg>
         )}

@@ -1,12 +1,13 @@
 import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 import { useTheme } from '../../theme/useTheme';
 import { ChartAxes } from './ChartAxes';
-import { BARE_PLOT_PROPS, computeAxisMaximum } from './plotLayout';
+import { BARE_PLOT_PROPS, computeAxisMaximum, TARGET_DASH_PATTERN } from './plotLayout';
 
 /**
  * Lines that end in a dot. A series with fewer values than `labels` stops early.
  *
- * @param {{series: {values: number[], color?: string}[], labels: string[]}} props
+ * @param {object} props
+ * @param {{values: number[], color?: string, isDashed?: boolean}[]} props.series
  */
 export function LineChart({
   series,
@@ -23,13 +24,14 @@ export function LineChart({
   );
   const dataSet = series
     .filter(({ values }) => values.length > 0)
-    .map(({ values, color = 'accent' }) => ({
+    .map(({ values, color = 'accent', isDashed }) => ({
       data: values.map((value, index) => ({
         value: value - minValue,
         hideDataPoint: index < values.length - 1,
       })),
       color: colors[color],
-      thickness: 3,
+      thickness: isDashed ? 2 : 3,
+      strokeDashArray: isDashed ? TARGET_DASH_PATTERN : undefined,
       dataPointsColor: colors[color],
       dataPointsRadius: 5,
     }));

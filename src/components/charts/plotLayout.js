@@ -1,6 +1,8 @@
 /** Room above the plot for a data point at the maximum value. */
 export const PLOT_TOP_PADDING = 10;
 
+export const TARGET_DASH_PATTERN = [6, 5];
+
 /** gifted-charts props that draw the data alone, exactly as wide as `width`. */
 export const BARE_PLOT_PROPS = {
   disablePress: true,

@@ -40,6 +40,15 @@ it('converts a target typed in hours', async () => {
   expect(await saveForm('createChallenge')).toMatchObject({ metric: 'time', target: 9000 });
 });
 
+it('refuses a fractional number of rides beside the field', async () => {
+  await renderSavedChallenge({ metric: 'rides', target: 12 });
+
+  fireEvent.changeText(screen.getByLabelText('Target'), '2.5');
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(await screen.findByText(/whole number/)).toBeOnTheScreen();
+});
+
 it('offers only published exact routes', async () => {
   apiServer.respond('listAdminRoutes', {
     items: [

@@ -79,6 +79,7 @@ export function ChallengeEditor({ challenge }) {
           control={form.control}
           name={name}
           label={t(`form.${name}`)}
+          placeholder={t(`form.examples.${name}`)}
           maxCharacters={LIMITS[name].maxLength}
         />
       ))}

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
+import { Field } from '../../components/form/Field';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import { CHALLENGE_KINDS, useCurrentMonth } from '../../data/useChallenges';
 import { addMonths } from '../../i18n/addMonths';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -48,8 +48,9 @@ export function TermsFields({ form: { control, getValues, setValue } }) {
         hint={t(month > currentMonth ? 'form.plannedHint' : 'form.liveHint')}
         options={monthOptions}
       />
-      <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
-      <Text variant="secondary">{formatRule(kind)}</Text>
+      <Field label={t('form.kind')} hint={formatRule(kind)}>
+        <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
+      </Field>
       {kind === 'route' ? <RouteFields control={control} /> : <MetricFields control={control} />}
     </>
   );

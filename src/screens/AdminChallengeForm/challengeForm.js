@@ -39,11 +39,10 @@ export function buildFormValues(challenge, { formatFieldText }) {
 function buildMetricSchemas({ values, challenge, formatters }) {
   const savedValues = buildFormValues(challenge, formatters);
   const isTargetUnchanged = ['metric', 'target'].every(name => values[name] === savedValues[name]);
-  const targetSchema = createMeasurementSchema({
-    ...LIMITS.target,
-    quantity: values.metric,
-    formatters,
-  });
+  const targetSchema =
+    values.metric === 'rides'
+      ? createNumberSchema({ ...LIMITS.target, minimum: 1, isInteger: true })
+      : createMeasurementSchema({ ...LIMITS.target, quantity: values.metric, formatters });
   return {
     metric: z.string(),
     // The field shows a rounded value: saving "124.3" mi again must not turn 200 km into 200.04.

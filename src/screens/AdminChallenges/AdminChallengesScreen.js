@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { api } from '../../data/api';
 import { CHALLENGE_KINDS, useCurrentMonth } from '../../data/useChallenges';
 import { usePagedQuery } from '../../data/usePagedQuery';
@@ -55,6 +56,7 @@ export function AdminChallengesScreen({ navigation, route: { params } }) {
         }
         getSectionTitle={challenge => t(`kinds.${challenge.kind}.tab`)}
         renderItem={({ item }) => <AdminChallengeCard challenge={item} />}
+        skeleton={<RowSkeleton isSeparated />}
         empty={
           <EmptyState
             illustration="calendar"

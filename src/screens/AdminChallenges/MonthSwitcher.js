@@ -6,28 +6,48 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { addMonths } from '../../i18n/addMonths';
 import { useFormatters } from '../../i18n/useFormatters';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { HeroScope } from '../../theme/ThemeProvider';
 
 export function MonthSwitcher({ month, onChange }) {
   const { t } = useTranslation('challenges');
+  const styles = useStyles();
   const { formatMonth } = useFormatters();
 
   return (
-    <Row justify="space-between">
-      <IconButton
-        icon={ChevronLeft}
-        variant="control"
-        label={t('admin.previousMonth')}
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <Text variant="heading" role="heading" aria-live="polite">
-        {formatMonth(month)}
-      </Text>
-      <IconButton
-        icon={ChevronRight}
-        variant="control"
-        label={t('admin.nextMonth')}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
+    <Row style={styles.switcher}>
+      <HeroScope>
+        <IconButton
+          icon={ChevronLeft}
+          variant="control"
+          label={t('admin.previousMonth')}
+          onPress={() => onChange(addMonths(month, -1))}
+        />
+        <Text
+          variant="cardTitle"
+          role="heading"
+          align="center"
+          style={styles.month}
+          aria-live="polite"
+        >
+          {formatMonth(month)}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          variant="control"
+          label={t('admin.nextMonth')}
+          onPress={() => onChange(addMonths(month, 1))}
+        />
+      </HeroScope>
     </Row>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  switcher: {
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.heroSurface,
+  },
+  month: { flex: 1 },
+}));

@@ -18,7 +18,7 @@ function BadgeTile({ challenge }) {
       style={styles.tile}
     >
       <ChallengeBadge challenge={challenge} size={64} />
-      <Text variant="secondary" weight="bold" color="text" align="center">
+      <Text variant="caption" weight="bold" color="text" align="center" style={styles.title}>
         {challenge.title}
       </Text>
       <Text variant="caption">{formatPoints(challenge.points)}</Text>
@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
+  title: { flexGrow: 1, alignSelf: 'stretch', marginTop: spacing.xs },
 });

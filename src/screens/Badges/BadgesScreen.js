@@ -36,7 +36,12 @@ function BadgeTotals({ totals: { badgeCount, pointsTotal } }) {
 
   const statistics = [
     { label: t('badges.count'), value: formatNumber(badgeCount) },
-    { label: t('badges.points'), value: formatNumber(pointsTotal), color: 'points' },
+    {
+      label: t('badges.points'),
+      value: formatNumber(pointsTotal),
+      color: 'points',
+      align: 'right',
+    },
   ];
 
   return (

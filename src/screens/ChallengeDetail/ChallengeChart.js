@@ -22,7 +22,8 @@ function RallyChart({ challenge, ...chartProps }) {
   const dailyTarget = convertToDisplay(metric, target) / totals.length;
   const targetSeries = {
     name: t('detail.evenPace'),
-    color: 'muted',
+    color: 'success',
+    isDashed: true,
     values: totals.map((_, dayIndex) => dailyTarget * (dayIndex + 1)),
   };
   const riderSeries = {

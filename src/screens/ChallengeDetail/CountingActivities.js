@@ -20,6 +20,7 @@ export function CountingActivities({ challenge }) {
   const isCompactWidth = useIsCompactWidth();
 
   const isRally = challenge.kind === 'rally';
+  const pillMetric = challenge.kind === 'route' ? null : challenge.metric;
   const activities = isRally
     ? [...challenge.activities].reverse()
     : [...challenge.activities].sort((first, second) => second.value - first.value);
@@ -36,8 +37,8 @@ export function CountingActivities({ challenge }) {
         }
         title={formatDate(activity.startedAt, activity.timeZone)}
         subtitle={joinFacts([
-          formatDistance(activity.distanceKm),
-          formatDuration(activity.movingTimeS),
+          pillMetric !== 'distance' && formatDistance(activity.distanceKm),
+          pillMetric !== 'time' && formatDuration(activity.movingTimeS),
         ])}
         trailing={
           <StatusPill

@@ -28,6 +28,13 @@ it.each([
   expect(screen.getByText(remainder)).toBeOnTheScreen();
 });
 
+it('shows a remainder in miles that adds up to the target', async () => {
+  await renderChallenges([buildChallenge({ value: 191.8 })], { profile: { units: 'imperial' } });
+
+  expect(await screen.findByText('119.1 of 124.3 mi')).toBeOnTheScreen();
+  expect(screen.getByText('5.2 mi to go')).toBeOnTheScreen();
+});
+
 it('does not show a completed challenge as short of its target in miles', async () => {
   const challenge = buildChallenge({ value: 200, completedAt: '2025-01-11T03:00:00Z' });
   await renderChallenges([challenge], { profile: { units: 'imperial' } });
