@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import List from 'lucide-react-native/icons/list';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
+import { NavigationRow } from '../../components/account/NavigationRow';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { HeroCard } from '../../components/HeroCard';
@@ -18,8 +20,9 @@ import { HabitsCard } from './HabitsCard';
 import { PaceTrendCard } from './PaceTrendCard';
 import { WeeklyDistanceCard } from './WeeklyDistanceCard';
 
-function FitnessContent({ profile, onOpenActivities }) {
+function FitnessContent({ profile }) {
   const { t } = useTranslation('activities');
+  const navigation = useNavigation();
   const { formatPaceBand, formatSpeed } = useFormatters();
 
   const { speedBeforeBreakKmh, paceRange, paceTrend } = profile;
@@ -39,6 +42,7 @@ function FitnessContent({ profile, onOpenActivities }) {
             previousSpeed: formatSpeed(speedBeforeBreakKmh),
             speed: formatSpeed(profile.ftpProxySpeedKmh),
           })}
+          action={{ label: t('actions.import'), onPress: () => navigation.navigate('Import') }}
         />
       )}
       <WeeklyDistanceCard weeklyDistances={profile.weeklyDistances} />
@@ -55,18 +59,18 @@ function FitnessContent({ profile, onOpenActivities }) {
         />
       </RowGroup>
       <RowGroup>
-        <ListRow
+        <NavigationRow
+          screenName="Activities"
           icon={List}
           title={t('list.title')}
           subtitle={t('fitness.activitiesHint')}
-          onPress={onOpenActivities}
         />
       </RowGroup>
     </>
   );
 }
 
-export function FitnessScreen({ navigation }) {
+export function FitnessScreen() {
   const { t } = useTranslation('activities');
   const query = useGetFitnessProfileQuery();
 
@@ -80,12 +84,7 @@ export function FitnessScreen({ navigation }) {
           <AddRidesEmptyState title={t('fitness.emptyTitle')} message={t('fitness.emptyMessage')} />
         }
       >
-        {profile => (
-          <FitnessContent
-            profile={profile}
-            onOpenActivities={() => navigation.navigate('Activities')}
-          />
-        )}
+        {profile => <FitnessContent profile={profile} />}
       </QueryContent>
     </StackScreen>
   );

@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ChartCard } from './ChartCard';
+import { interpolateMissingMonths } from './interpolateMissingMonths';
 
 const MAX_LABEL_COUNT = 6;
 
@@ -12,10 +13,11 @@ export function PaceTrendCard({ paceTrend }) {
   const { convertToDisplay, formatMonth, formatSpeed, language } = useFormatters();
 
   const latestEntry = paceTrend.at(-1);
-  const values = paceTrend.map(entry => convertToDisplay('speed', entry.flatSpeedKmh));
-  const monthsPerLabel = Math.ceil(paceTrend.length / MAX_LABEL_COUNT);
-  const labels = paceTrend.map(({ month }, index) =>
-    (paceTrend.length - 1 - index) % monthsPerLabel === 0
+  const months = interpolateMissingMonths(paceTrend);
+  const values = months.map(entry => convertToDisplay('speed', entry.flatSpeedKmh));
+  const monthsPerLabel = Math.ceil(months.length / MAX_LABEL_COUNT);
+  const labels = months.map(({ month }, index) =>
+    (months.length - 1 - index) % monthsPerLabel === 0
       ? moment(month, 'YYYY-MM').locale(language).format('MMM')
       : '',
   );

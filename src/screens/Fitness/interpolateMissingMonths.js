@@ -1,0 +1,19 @@
+import { addMonths } from '../../i18n/addMonths';
+import { moment } from '../../i18n/moment';
+
+/** The months after `previous`, up to and including `next`, on the straight line between them. */
+function interpolateMonths(previous, next) {
+  const monthCount = moment.utc(next.month).diff(moment.utc(previous.month), 'months');
+  const stepKmh = (next.flatSpeedKmh - previous.flatSpeedKmh) / monthCount;
+  return Array.from({ length: monthCount }, (_, index) => ({
+    month: addMonths(previous.month, index + 1),
+    flatSpeedKmh: previous.flatSpeedKmh + stepKmh * (index + 1),
+  }));
+}
+
+/** Gives months without a ride their width on the chart, so that a break does not look like a drop. */
+export function interpolateMissingMonths(paceTrend) {
+  return paceTrend.flatMap((entry, index) =>
+    index === 0 ? [entry] : interpolateMonths(paceTrend[index - 1], entry),
+  );
+}
