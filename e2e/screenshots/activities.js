@@ -45,8 +45,9 @@ export const scenarios = [
     steps: async ({ page, t }) => {
       await queueRide({ page, t }, '420');
       await setOffline(page, false);
-      await page.getByText(t('activities:queue.refused')).waitFor();
+      await page.getByText(t('activities:queue.refused'), { exact: true }).waitFor();
       await queueRide({ page, t }, '52');
+      await page.getByText(t('activities:manual.queued')).waitFor({ state: 'hidden' });
     },
   },
   {

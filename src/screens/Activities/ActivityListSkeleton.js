@@ -11,6 +11,7 @@ const ROW_COUNT = 6;
 export function ActivityListSkeleton() {
   return (
     <SkeletonGroup>
+      <Skeleton width={80} height={12} style={styles.month} />
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton
@@ -26,5 +27,6 @@ export function ActivityListSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  month: { marginTop: spacing.sm },
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
 });

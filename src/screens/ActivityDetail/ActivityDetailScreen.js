@@ -6,9 +6,9 @@ import { RouteMap } from '../../components/map/RouteMap';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
-import { QueryContent } from '../../components/states/QueryContent';
+import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
 import { useActivityDetail } from '../../data/activityQueries';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme/dimensions';
@@ -27,9 +27,11 @@ export function ActivityDetailScreen({ route }) {
   const screenProps = { updatedAt: query.updatedAt, onRefresh: query.refetch };
 
   if (!activity || isUnavailable(query.error)) {
-    return (
+    return !query.error || query.isFetching ? (
+      <MapDetailSkeleton />
+    ) : (
       <StackScreen title={t('detail.title')}>
-        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+        <ErrorState error={query.error} onRetry={query.refetch} />
       </StackScreen>
     );
   }

@@ -13,13 +13,13 @@ function listFailuresFirst(entries) {
   return [...entries.filter(isFailure), ...entries.filter(entry => !isFailure(entry))];
 }
 
-export function ImportResults({ entries, progress, interruptionError }) {
+export function ImportResults({ entries, progress, interruptionError, onChooseFiles }) {
   const { t } = useTranslation('activities');
   const scrollViewProps = useScrollViewProps({});
 
   const header = (
     <Column>
-      <ImportSummary entries={entries} progress={progress} />
+      <ImportSummary entries={entries} progress={progress} onChooseFiles={onChooseFiles} />
       {!progress && (
         <>
           <ErrorNotice error={interruptionError} />

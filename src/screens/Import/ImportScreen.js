@@ -33,24 +33,15 @@ export function ImportScreen({ navigation }) {
     if (progress) {
       return <Button variant="secondary" label={t('import.cancel')} onPress={cancelImport} />;
     }
+    if (pendingEntries.length === 0) {
+      return <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />;
+    }
     return (
-      <>
-        {pendingEntries.length > 0 ? (
-          <Button
-            label={t('import.resume', { count: pendingEntries.length })}
-            disabledReason={offlineReason}
-            onPress={resumeImport}
-          />
-        ) : (
-          <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
-        )}
-        <Button
-          variant="ghost"
-          label={t('import.chooseMore')}
-          isDisabled={Boolean(offlineReason)}
-          onPress={handleChooseFiles}
-        />
-      </>
+      <Button
+        label={t('import.resume', { count: pendingEntries.length })}
+        disabledReason={offlineReason}
+        onPress={resumeImport}
+      />
     );
   }
 
@@ -70,6 +61,7 @@ export function ImportScreen({ navigation }) {
         entries={entries}
         progress={progress}
         interruptionError={pendingEntries[0]?.apiError}
+        onChooseFiles={handleChooseFiles}
       />
       {discardSheet}
     </StackScreen>

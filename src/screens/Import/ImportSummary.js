@@ -1,21 +1,30 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { HeroCard } from '../../components/HeroCard';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 
 const COUNTED_STATUSES = ['imported', 'duplicate', 'failed'];
 
-export function ImportSummary({ entries, progress }) {
+export function ImportSummary({ entries, progress, onChooseFiles }) {
   const { t } = useTranslation('activities');
   const { formatNumber } = useFormatters();
+  const offlineReason = useOfflineReason();
 
   const countEntries = status => entries.filter(entry => entry.status === status).length;
   const statistics = COUNTED_STATUSES.map(status => ({
     label: t(`import.counts.${status}`),
     value: formatNumber(countEntries(status)),
   }));
+  const hasCompletedChallenge = entries.some(entry =>
+    entry.activity?.progress.challenges.some(change => change.isNewlyCompleted),
+  );
+  // A screen has one hero card, and a celebration takes precedence.
+  const Container = hasCompletedChallenge && !progress ? Card : HeroCard;
 
   function formatHeading() {
     if (progress) {
@@ -29,7 +38,7 @@ export function ImportSummary({ entries, progress }) {
   }
 
   return (
-    <HeroCard>
+    <Container>
       <Text variant="heading" role="heading" aria-live="polite">
         {formatHeading()}
       </Text>
@@ -40,6 +49,15 @@ export function ImportSummary({ entries, progress }) {
         />
       )}
       <StatisticRow statistics={statistics} />
-    </HeroCard>
+      {!progress && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('import.chooseMore')}
+          disabledReason={offlineReason}
+          onPress={onChooseFiles}
+        />
+      )}
+    </Container>
   );
 }

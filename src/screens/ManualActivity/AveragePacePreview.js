@@ -18,7 +18,8 @@ export function AveragePacePreview({ control, schema }) {
         <Statistic
           label={t('common:statistics.pace')}
           quantity="speed"
-          value={body ? computeAverageSpeedKmh(body) : '–'}
+          value={body ? computeAverageSpeedKmh(body) : 0}
+          color={body ? 'text' : 'textSecondary'}
           size="medium"
         />
         <Column isFlexible>

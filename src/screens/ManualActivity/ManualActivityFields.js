@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Column } from '../../components/Column';
+import { Field } from '../../components/form/Field';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { Row } from '../../components/Row';
-import { SectionHeader } from '../../components/SectionHeader';
 import { useProfile } from '../../data/useSession';
 
 export function ManualActivityFields({ form }) {
@@ -12,7 +13,7 @@ export function ManualActivityFields({ form }) {
 
   const { control, setFocus } = form;
   const startProps = { control, name: 'startedAt', timeZone };
-  const numberProps = { control, style: styles.field };
+  const numberProps = { control, placeholder: '0', style: styles.field };
 
   function getNextFieldProps(name) {
     return {
@@ -23,7 +24,7 @@ export function ManualActivityFields({ form }) {
   }
 
   return (
-    <>
+    <Column gap="lg">
       <Row gap="md" align="flex-start">
         <FormDateTimeField
           {...startProps}
@@ -46,7 +47,6 @@ export function ManualActivityFields({ form }) {
           name="distance"
           quantity="distance"
           label={t('manual.distance')}
-          placeholder="0"
           {...getNextFieldProps('elevationGain')}
         />
         <FormNumberField
@@ -54,30 +54,32 @@ export function ManualActivityFields({ form }) {
           name="elevationGain"
           quantity="elevation"
           label={t('manual.elevationGain')}
-          placeholder="0"
           {...getNextFieldProps('movingTime.hours')}
         />
       </Row>
-      <SectionHeader title={t('manual.movingTime')} />
-      <Row gap="md" align="flex-start">
-        <FormNumberField
-          {...numberProps}
-          name="movingTime.hours"
-          label={t('manual.hours')}
-          placeholder="0"
-          isInteger
-          {...getNextFieldProps('movingTime.minutes')}
-        />
-        <FormNumberField
-          {...numberProps}
-          name="movingTime.minutes"
-          label={t('manual.minutes')}
-          placeholder="0"
-          isInteger
-          rules={{ deps: ['movingTime.hours'] }}
-        />
-      </Row>
-    </>
+      <Field label={t('manual.movingTime')} hint={t('manual.movingTimeHint')}>
+        <Row gap="md" align="flex-start">
+          <FormNumberField
+            {...numberProps}
+            name="movingTime.hours"
+            label={t('manual.hours')}
+            isLabelHidden
+            suffix={t('manual.hoursUnit')}
+            isInteger
+            {...getNextFieldProps('movingTime.minutes')}
+          />
+          <FormNumberField
+            {...numberProps}
+            name="movingTime.minutes"
+            label={t('manual.minutes')}
+            isLabelHidden
+            suffix={t('manual.minutesUnit')}
+            isInteger
+            rules={{ deps: ['movingTime.hours'] }}
+          />
+        </Row>
+      </Field>
+    </Column>
   );
 }
 

@@ -5,9 +5,8 @@ import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { DetailSkeleton } from '../../components/states/DetailSkeleton';
+import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
-import { QueryContent } from '../../components/states/QueryContent';
 import { useGetRiderQuery } from '../../data/api';
 import { CommonRides } from './CommonRides';
 import { PaceComparisonCard } from './PaceComparisonCard';
@@ -22,13 +21,12 @@ export function RiderScreen({ route: { params } }) {
 
   const rider = query.currentData;
 
-  if (!rider && !query.error) {
-    return <RiderSkeleton title={t('rider.title')} />;
-  }
   if (!rider || isUnavailable(query.error)) {
-    return (
+    return !query.error || query.isFetching ? (
+      <RiderSkeleton title={t('rider.title')} />
+    ) : (
       <StackScreen title={t('rider.title')}>
-        <QueryContent query={query} skeleton={<DetailSkeleton />} />
+        <ErrorState error={query.error} onRetry={query.refetch} />
       </StackScreen>
     );
   }
