@@ -1,9 +1,12 @@
+import { extent } from 'd3-array';
 import { round } from 'es-toolkit';
 import { RECENT_WINDOW_DAYS } from './fitnessProfile.js';
 import {
+  computeFlatSpeedKmh,
   computeMovingTimeS,
   forecastFromHistory,
   hasKnownClimbing,
+  MAX_DETRAINING_LOSS,
   prepareHistory,
 } from './paceForecast.js';
 
@@ -13,6 +16,8 @@ export const PACE_STATUSES = ['above_band', 'in_band', 'below_band', 'far_below_
 const BREAK_FORECAST_FACTOR = 0.95;
 const RELIABLE_ACTIVITY_COUNT = 4;
 const BELOW_BAND_MIN_RATIO = 0.9;
+// Rounding to 0.1 km/h changes a speed inside a band by less than this ratio.
+const MAX_ROUNDING_RATIO = 1.02;
 
 /**
  * Prepares a rider's history once, for any number of routes.
@@ -22,6 +27,18 @@ const BELOW_BAND_MIN_RATIO = 0.9;
 export function createPaceEstimator({ activities, now }) {
   const history = prepareHistory({ activities, now });
   return route => history && estimatePace(history, route);
+}
+
+/**
+ * Holds the rider's expected speed on any route, converted to a flat speed, because the forecast
+ * is a weighted mean of the flat speeds of `activities`.
+ */
+export function computeFlatSpeedRange(activities) {
+  const [slowestKmh, fastestKmh] = extent(activities, computeFlatSpeedKmh);
+  return {
+    minKmh: (slowestKmh * (1 - MAX_DETRAINING_LOSS) * BREAK_FORECAST_FACTOR) / MAX_ROUNDING_RATIO,
+    maxKmh: fastestKmh * MAX_ROUNDING_RATIO,
+  };
 }
 
 export function getPaceStatus(speedKmh, { paceMinKmh, paceMaxKmh }) {

@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 // The fit score is the SQL function compute_fit. These functions give the ranges of pace and
 // distance outside which it cannot reach a minimum, so that a search reads only an index range.
 
@@ -5,26 +7,37 @@ export const MIN_MATCH_SCORE = 60;
 export const MAX_SCORE = 100;
 export const MAX_PACE_PENALTY = 60;
 export const MAX_DISTANCE_PENALTY = 25;
+export const MAX_DAY_PENALTY = 15;
 
 // Half a point rounds up to the minimum score. The rest absorbs floating-point error.
 const ROUNDING_ALLOWANCE = 0.501;
+const DISTANCE_PENALTY_STEP = 9;
 
-/** The ranges of a ride's mid pace and distance in which this rider can score `minScore`. */
-export function computeRideRanges({ ftpProxySpeedKmh, typicalDistanceKm }, minScore) {
-  const pace = computeRatioRange(minScore, MAX_PACE_PENALTY);
-  const distance = computeRatioRange(minScore, MAX_DISTANCE_PENALTY);
-  return {
-    minSpeedKmh: ftpProxySpeedKmh / pace.max,
-    maxSpeedKmh: ftpProxySpeedKmh / pace.min,
-    minDistanceKm: typicalDistanceKm / distance.max,
-    maxDistanceKm: typicalDistanceKm / distance.min,
-  };
+/**
+ * Ranges of a ride's mid pace and distance, one of which holds every ride on which this rider can
+ * score `minScore`. The more a range allows the distance to cost, the less it allows the pace.
+ */
+export function listRideRanges({ ftpProxySpeedKmh, typicalDistanceKm }, minScore) {
+  const penalty = computeAllowedPenalty(minScore);
+  const maxDistancePenalty = Math.min(penalty, MAX_DISTANCE_PENALTY);
+  return range(0, maxDistancePenalty, DISTANCE_PENALTY_STEP).map(minDistancePenalty => {
+    const distancePenalty = Math.min(penalty, minDistancePenalty + DISTANCE_PENALTY_STEP);
+    const pace = computeRatioRange(penalty - minDistancePenalty, MAX_PACE_PENALTY);
+    const distance = computeRatioRange(distancePenalty, MAX_DISTANCE_PENALTY);
+    return {
+      minSpeedKmh: ftpProxySpeedKmh / pace.max,
+      maxSpeedKmh: ftpProxySpeedKmh / pace.min,
+      minDistanceKm: typicalDistanceKm / distance.max,
+      maxDistanceKm: typicalDistanceKm / distance.min,
+    };
+  });
 }
 
 /** The ranges of a rider's speed and typical distance in which they can score `minScore`. */
 export function computeRiderRanges({ paceMidKmh, distanceKm }, minScore) {
-  const pace = computeRatioRange(minScore, MAX_PACE_PENALTY);
-  const distance = computeRatioRange(minScore, MAX_DISTANCE_PENALTY);
+  const penalty = computeAllowedPenalty(minScore);
+  const pace = computeRatioRange(penalty, MAX_PACE_PENALTY);
+  const distance = computeRatioRange(penalty, MAX_DISTANCE_PENALTY);
   return {
     minSpeedKmh: paceMidKmh * pace.min,
     maxSpeedKmh: paceMidKmh * pace.max,
@@ -33,9 +46,17 @@ export function computeRiderRanges({ paceMidKmh, distanceKm }, minScore) {
   };
 }
 
-/** The range of the rider's value divided by the ride's. */
-function computeRatioRange(minScore, maxPenalty) {
-  const tolerance = (MAX_SCORE - minScore + ROUNDING_ALLOWANCE) / maxPenalty;
+export function isPreferredDayRequired(minScore) {
+  return computeAllowedPenalty(minScore) < MAX_DAY_PENALTY;
+}
+
+function computeAllowedPenalty(minScore) {
+  return MAX_SCORE - minScore + ROUNDING_ALLOWANCE;
+}
+
+/** The range of the rider's value divided by the ride's that costs at most `penalty`. */
+function computeRatioRange(penalty, maxPenalty) {
+  const tolerance = penalty / maxPenalty;
   // The penalty is capped, so a minimum that allows all of it excludes nothing.
   return tolerance >= 1 ? { min: 0, max: Infinity } : { min: 1 - tolerance, max: 1 + tolerance };
 }

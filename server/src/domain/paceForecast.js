@@ -16,7 +16,7 @@ const DISTANCE_WEIGHT_DECAY = 3.4;
 const HALF_WEIGHT_AGE_DAYS = 5;
 const OUTLIER_LOG_SCALE = 0.19;
 const OUTLIER_PASS_COUNT = 2;
-const MAX_DETRAINING_LOSS = 0.031;
+export const MAX_DETRAINING_LOSS = 0.031;
 const MAX_DETRAINING_DAYS = 90;
 const PRIOR_DEVIATION_SUM = 0.03;
 const PRIOR_WEIGHT = 0.2;
@@ -103,40 +103,35 @@ function computeWeights(
   terrainFactor,
   logDistance,
 ) {
-  return recencyWeights.map(
-    (recencyWeight, index) =>
-      recencyWeight *
-      Math.exp(
-        -TERRAIN_WEIGHT_DECAY * Math.abs(terrainFactors[index] - terrainFactor) -
-          DISTANCE_WEIGHT_DECAY * Math.abs(logDistances[index] - logDistance),
-      ),
-  );
+  // A loop over a copy, because map() boxes each number.
+  const weights = recencyWeights.slice();
+  for (let index = 0; index < weights.length; index += 1) {
+    weights[index] *= Math.exp(
+      -TERRAIN_WEIGHT_DECAY * Math.abs(terrainFactors[index] - terrainFactor) -
+        DISTANCE_WEIGHT_DECAY * Math.abs(logDistances[index] - logDistance),
+    );
+  }
+  return weights;
 }
 
 function computeRobustMeanLogSpeed(logFlatSpeeds, weights) {
   let meanLogSpeed = computeMeanLogSpeed(logFlatSpeeds, weights);
   for (let passIndex = 0; passIndex < OUTLIER_PASS_COUNT; passIndex += 1) {
-    meanLogSpeed = computeMeanLogSpeed(
-      logFlatSpeeds,
-      reduceOutlierWeights(logFlatSpeeds, weights, meanLogSpeed),
-    );
+    meanLogSpeed = computeMeanLogSpeed(logFlatSpeeds, weights, meanLogSpeed);
   }
   return meanLogSpeed;
 }
 
-function reduceOutlierWeights(logFlatSpeeds, weights, meanLogSpeed) {
-  return logFlatSpeeds.map((logFlatSpeed, index) => {
-    const deviation = (logFlatSpeed - meanLogSpeed) / OUTLIER_LOG_SCALE;
-    return weights[index] / (1 + deviation * deviation);
-  });
-}
-
-function computeMeanLogSpeed(logFlatSpeeds, weights) {
+/** With a `previousMean`, the speeds that are far from it weigh less. */
+function computeMeanLogSpeed(logFlatSpeeds, weights, previousMean = null) {
   let weightedSum = 0;
   let weightSum = 0;
   for (let index = 0; index < logFlatSpeeds.length; index += 1) {
-    weightedSum += weights[index] * logFlatSpeeds[index];
-    weightSum += weights[index];
+    const logSpeed = logFlatSpeeds[index];
+    const deviation = previousMean === null ? 0 : (logSpeed - previousMean) / OUTLIER_LOG_SCALE;
+    const weight = weights[index] / (1 + deviation * deviation);
+    weightedSum += weight * logSpeed;
+    weightSum += weight;
   }
   return weightedSum / weightSum;
 }

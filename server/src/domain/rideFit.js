@@ -1,9 +1,8 @@
 import { max, sort } from 'd3-array';
 import { round } from 'es-toolkit';
 import { getPaceStatus } from './expectedPace.js';
-import { MAX_DISTANCE_PENALTY, MAX_PACE_PENALTY, MAX_SCORE } from './fitBounds.js';
+import { MAX_DAY_PENALTY, MAX_DISTANCE_PENALTY, MAX_PACE_PENALTY } from './fitBounds.js';
 
-const MAX_DAY_PENALTY = MAX_SCORE - MAX_PACE_PENALTY - MAX_DISTANCE_PENALTY;
 const STEEP_CLIMB_M_PER_KM = 12;
 const WELL_BEYOND_RATIO = 1.25;
 // Without it, 130 m of climbing would be well beyond a rider whose most is 100 m.

@@ -1,9 +1,12 @@
 import { cross, range } from 'd3-array';
-import { computeBoundingBox } from './geometry.js';
+import { uniq } from 'es-toolkit';
+import { computeBoundingBox, computeDistanceM } from './geometry.js';
 import { METRES_PER_KM } from './units.js';
 
 const CELLS_PER_DEGREE = 2;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
+// From a cell's centre to its corner, at the equator.
+const MAX_CELL_RADIUS_KM = 39.4;
 
 /** Bounds that hold the whole circle. Their longitudes may pass the antimeridian. */
 export function computeEnclosingBounds(centre, radiusKm) {
@@ -15,14 +18,32 @@ export function computeEnclosingBounds(centre, radiusKm) {
   return { south, west, north, east };
 }
 
-/** The cells, numbered as by the SQL function compute_grid_cell, that cover the circle. */
+/** The cells, numbered as by the SQL function compute_grid_cell, that cover the circle, nearest first. */
 export function listGridCells(centre, radiusKm) {
   const { south, west, north, east } = computeEnclosingBounds(centre, radiusKm);
-  return cross(
-    listCellIndexes(south + 90, north + 90),
+  const cells = cross(
+    listCellIndexes(Math.max(0, south + 90), Math.min(180, north + 90)),
     listCellIndexes(west + 180, east + 180),
     (row, column) => row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT),
   );
+  return measureCells(centre, uniq(cells))
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .map(({ cell }) => cell);
+}
+
+/** Gives each `cell` a `distanceKm` that no part of it is nearer than, and sorts them by it. */
+export function measureCells(origin, cells) {
+  return cells
+    .map(cell => ({ cell, distanceKm: computeMinDistanceKm(origin, cell) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
+function computeMinDistanceKm(origin, cell) {
+  const cellCentre = {
+    lat: (Math.floor(cell / COLUMN_COUNT) + 0.5) / CELLS_PER_DEGREE - 90,
+    lon: ((cell % COLUMN_COUNT) + 0.5) / CELLS_PER_DEGREE - 180,
+  };
+  return computeDistanceM(origin, cellCentre) / METRES_PER_KM - MAX_CELL_RADIUS_KM;
 }
 
 function listCellIndexes(minDegrees, maxDegrees) {

@@ -1,12 +1,17 @@
 import sql, { empty } from 'sql-template-tag';
 import { computeClimbingSlowdown } from '../domain/ridePlan.js';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
-import { buildTravellingRiderSource, COARSE_HOME_POSITION } from './matchingRiderRepository.js';
+import {
+  buildTravellingRiderPredicate,
+  COARSE_HOME_POSITION,
+  listTravelCells,
+} from './matchingRiderRepository.js';
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { buildRiderNamePredicate } from './riderNameSearch.js';
 
 // Two letters can match a fifth of all riders, so only the first matches found are ranked.
 const MAX_RANKED_NAME_COUNT = 500;
+const PUBLIC_RANGE_HALF_WIDTH_KMH = 1.5;
 
 // As a subquery, the pace range is read only for the rows that remain after a limit.
 const CANDIDATE_COLUMNS = sql`
@@ -60,13 +65,24 @@ export function listNamedCandidates(database, search) {
  */
 export function listSuggestedCandidates(database, { ride, excludedIds, rowCount }) {
   const slowdown = computeClimbingSlowdown(ride);
+  const computeRangeStartKmh = speedKmh => speedKmh * slowdown - PUBLIC_RANGE_HALF_WIDTH_KMH;
+  // The cells are searched nearest first, until the limit is reached.
   return database.queryRows(sql`
     SELECT ${CANDIDATE_COLUMNS}
-    FROM ${buildTravellingRiderSource(ride, COARSE_HOME_POSITION)}
-    WHERE ${buildDiscoverableStrangerPredicate(ride.organiserId)}
-      AND profiles.id <> ALL(${excludedIds})
-      AND (public_pace_min_kmh + public_pace_max_kmh) / 2::float8
-        BETWEEN ${ride.paceMinKmh * slowdown} AND ${ride.paceMaxKmh * slowdown}
+    FROM unnest(${listTravelCells(ride)}::integer[]) AS cell
+    CROSS JOIN LATERAL (
+      SELECT id, display_name, country_code, area
+      FROM fitness_profiles
+      JOIN profiles ON profiles.id = owner_id
+      WHERE fitness_profiles.travel_grid_cell = cell
+        AND public_pace_min_kmh >= ${Math.ceil(computeRangeStartKmh(ride.paceMinKmh))}::bigint
+        AND public_pace_min_kmh <= ${Math.floor(computeRangeStartKmh(ride.paceMaxKmh))}::bigint
+        AND ${buildTravellingRiderPredicate(ride, COARSE_HOME_POSITION)}
+        AND ${buildDiscoverableStrangerPredicate(ride.organiserId)}
+        AND profiles.id <> ALL(${excludedIds})
+      ORDER BY public_pace_min_kmh
+      LIMIT ${rowCount}
+    ) AS profiles
     LIMIT ${rowCount}
   `);
 }

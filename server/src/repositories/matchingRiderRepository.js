@@ -19,34 +19,30 @@ export const COARSE_HOME_POSITION = sql`
 `;
 
 /** The values of travel_grid_cell that a rider who would travel to the ride can have. */
-function listTravelCells({ meetLat: lat, meetLon: lon }) {
+export function listTravelCells({ meetLat: lat, meetLon: lon }) {
   const cells = TRAVEL_CLASSES.flatMap(({ maxRadiusKm, cellOffset }) =>
     listGridCells({ lat, lon }, maxRadiusKm).map(cell => cell + cellOffset),
   );
-  return [ANY_DISTANCE_CELL, ...cells];
+  return [...cells, ANY_DISTANCE_CELL];
 }
 
-/** `profiles` and `fitness_profiles` of the riders who would travel from `homePosition` to the ride. */
-export function buildTravellingRiderSource(ride, homePosition) {
+/** True for a row of `profiles` whose rider would travel from `homePosition` to the ride. */
+export function buildTravellingRiderPredicate(ride, homePosition) {
   return sql`
-    fitness_profiles
-    JOIN profiles ON profiles.id = fitness_profiles.owner_id
-      AND profiles.id <> ${ride.organiserId}
-      AND ${buildReachableProfilePredicate(ride.organiserId)}
-      AND profiles.travel_grid_cell = ANY(${listTravelCells(ride)})
-      AND (
-        profiles.home_lat IS NULL
-        OR profiles.travel_radius_km IS NULL
-        OR compute_distance_km(${homePosition}, ${ride.meetLat}, ${ride.meetLon})
-          <= profiles.travel_radius_km
-      )
+    profiles.id <> ${ride.organiserId}
+    AND ${buildReachableProfilePredicate(ride.organiserId)}
+    AND (
+      profiles.home_lat IS NULL
+      OR profiles.travel_radius_km IS NULL
+      OR compute_distance_km(${homePosition}, ${ride.meetLat}, ${ride.meetLon})
+        <= profiles.travel_radius_km
+    )
   `;
 }
 
-/** `profiles`, `fitness_profiles` and `fit` of the riders whose travel radius holds the ride. */
-function buildNearbyRiderSource(ride) {
+/** Joins `fit` to `fitness_profiles`. */
+function buildFitJoin(ride) {
   return sql`
-    ${buildTravellingRiderSource(ride, HOME_POSITION)}
     CROSS JOIN compute_fit(
       ftp_proxy_speed_kmh, typical_distance_km, preferred_days,
       ${ride.paceMidKmh}, ${ride.distanceKm}, ${ride.dayOfWeek}
@@ -70,13 +66,27 @@ function buildUnderQuotaPredicate({ kind, maxCount, since }) {
   )`;
 }
 
-function buildRiderMinScorePredicate(ride, minScore) {
+/** A subquery of the riders in the ride's cells who suit it, best first. It reads only an index. */
+function selectRankedRiders({ ride, minScore, maxScore, speedMargin, cursor }) {
   const ranges = computeRiderRanges(ride, minScore);
+  // Invitees have been notified already, so only friends remain of a friends-only ride's viewers.
+  const visibilityPredicate =
+    ride.visibility === 'friends'
+      ? sql`AND ${buildFriendsPredicate(ride.organiserId, sql`owner_id`)}`
+      : empty;
   return sql`
-    fitness_profiles.travel_grid_cell = ANY(${listTravelCells(ride)})
-    AND ftp_proxy_speed_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
-    AND typical_distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
-    AND fit.fit_score >= ${minScore}
+    SELECT owner_id, fit_score
+    FROM fitness_profiles
+    ${buildFitJoin(ride)}
+    WHERE travel_grid_cell = ANY(${listTravelCells(ride)})
+      AND ftp_proxy_speed_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
+      AND typical_distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
+      AND fit_score BETWEEN ${minScore} AND ${maxScore}
+      AND ${buildApproximateSpeedKmh(ride)}
+        BETWEEN ${ride.paceMinKmh * (1 - speedMargin)} AND ${ride.paceMaxKmh * (1 + speedMargin)}
+      ${visibilityPredicate}
+      ${cursor ? sql`AND (fit_score, owner_id) < (${cursor.fitScore}, ${cursor.id})` : empty}
+    ORDER BY fit_score DESC, owner_id DESC
   `;
 }
 
@@ -87,33 +97,27 @@ function buildRiderMinScorePredicate(ride, minScore) {
  * @param {object} search
  * @param {object} search.ride
  * @param {number} search.minScore
+ * @param {number} search.maxScore
  * @param {number} search.speedMargin The share by which an approximate speed may miss the band.
  * @param {{kind: object, maxCount: number, since: Date}} search.quota
  * @param {{fitScore: number, id: string}} [search.cursor] The row to continue after.
  * @param {number} search.rowCount
  */
 export function listNotifiableRiders(database, search) {
-  const { ride, minScore, speedMargin, quota, cursor, rowCount } = search;
-  // Invitees have been notified already, so only friends remain of a friends-only ride's viewers.
-  const visibilityPredicate =
-    ride.visibility === 'friends'
-      ? sql`AND ${buildFriendsPredicate(ride.organiserId, sql`profiles.id`)}`
-      : empty;
-  const cursorPredicate = cursor
-    ? sql`AND (fit.fit_score, profiles.id) < (${cursor.fitScore}, ${cursor.id})`
-    : empty;
+  const { ride, quota, rowCount } = search;
+  // Unlike a join, the subquery of `profiles` runs in rank order and stops at the limit.
   return database.queryRows(sql`
-    SELECT profiles.id, fit.fit_score
-    FROM ${buildNearbyRiderSource(ride)}
-    WHERE ${buildRiderMinScorePredicate(ride, minScore)}
-      AND ${buildApproximateSpeedKmh(ride)}
-        BETWEEN ${ride.paceMinKmh * (1 - speedMargin)} AND ${ride.paceMaxKmh * (1 + speedMargin)}
-      AND profiles.id NOT IN (SELECT user_id FROM ride_participants WHERE ride_id = ${ride.id})
-      AND ${buildCategoryEnabledPredicate(sql`profiles.id`, quota.kind.category)}
-      AND ${buildUnderQuotaPredicate(quota)}
-      ${visibilityPredicate}
-      ${cursorPredicate}
-    ORDER BY fit.fit_score DESC, profiles.id DESC
+    SELECT owner_id AS id, fit_score
+    FROM (${selectRankedRiders(search)}) AS ranked_riders
+    WHERE (
+      SELECT ${buildTravellingRiderPredicate(ride, HOME_POSITION)}
+        AND id NOT IN (SELECT user_id FROM ride_participants WHERE ride_id = ${ride.id})
+        AND ${buildCategoryEnabledPredicate(sql`profiles.id`, quota.kind.category)}
+        AND ${buildUnderQuotaPredicate(quota)}
+      FROM profiles
+      WHERE id = owner_id
+    )
+    ORDER BY fit_score DESC, owner_id DESC
     LIMIT ${rowCount}
   `);
 }
@@ -121,11 +125,20 @@ export function listNotifiableRiders(database, search) {
 /** The approximate speed and the score of one in `weight` nearby riders, chosen by id. */
 export function sampleNearbyRiders(database, { ride, weight }) {
   const maxId = (2n ** 128n / BigInt(weight) - 1n).toString(16).padStart(32, '0');
+  // The limit makes the join one lookup for each rider, whatever number PostgreSQL expects.
   return database.queryRows(sql`
-    SELECT ${buildApproximateSpeedKmh(ride)} AS speed_kmh, fit.fit_score,
-           ${weight}::integer AS weight
-    FROM ${buildNearbyRiderSource(ride)}
-    WHERE profiles.id <= ${maxId} AND fitness_profiles.owner_id <= ${maxId}
+    SELECT speed_kmh, fit_score, ${weight}::integer AS weight
+    FROM profiles
+    CROSS JOIN LATERAL (
+      SELECT ${buildApproximateSpeedKmh(ride)} AS speed_kmh, fit_score
+      FROM fitness_profiles
+      ${buildFitJoin(ride)}
+      WHERE owner_id = profiles.id
+      LIMIT 1
+    ) AS fitness
+    WHERE profiles.travel_grid_cell = ANY(${listTravelCells(ride)})
+      AND profiles.id <= ${maxId}
+      AND ${buildTravellingRiderPredicate(ride, HOME_POSITION)}
   `);
 }
 

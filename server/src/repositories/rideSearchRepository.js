@@ -1,5 +1,6 @@
-import sql, { join } from 'sql-template-tag';
-import { computeRideRanges } from '../domain/fitBounds.js';
+import sql, { empty, join } from 'sql-template-tag';
+import { isPreferredDayRequired, listRideRanges } from '../domain/fitBounds.js';
+import { FLAT_KM_PER_CLIMBED_M } from '../domain/paceForecast.js';
 import { computeEnclosingBounds, listGridCells, wrapBounds } from '../domain/searchArea.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
@@ -15,6 +16,8 @@ import { buildRideVisiblePredicate } from './rideVisibility.js';
  * @property {Date} now
  */
 
+const MIN_CELL_SEARCH_RADIUS_KM = 10;
+
 const FILTERS = {
   startFrom: instant => sql`rides.start_at >= ${instant}`,
   startBefore: instant => sql`rides.start_at < ${instant}`,
@@ -26,17 +29,30 @@ const FILTERS = {
     sql`rides.route_id IN (SELECT id FROM routes WHERE source_route_id = ${routeId})`,
   bounds: buildBoundsPredicate,
   joinableByUserId: buildJoinablePredicate,
-  minScore: buildMinScorePredicate,
+  scoreRange: buildScorePredicate,
+  flatSpeedRange: buildFlatSpeedPredicate,
+  gridCells: buildCellPredicate,
   // Two forms of one condition: cells combine with the fit index, and bounds suit a small circle.
-  radiusKm: (radiusKm, { origin }) => sql`
-    rides.grid_cell = ANY(${listGridCells(origin, radiusKm)})
-    AND ${buildDistanceKm(origin)} <= ${radiusKm}
-  `,
-  nearRadiusKm: (radiusKm, { origin }) => sql`
+  radiusKm: (radiusKm, search) =>
+    radiusKm < MIN_CELL_SEARCH_RADIUS_KM
+      ? buildCirclePredicate(radiusKm, search)
+      : sql`
+          ${buildCellPredicate(listGridCells(search.origin, radiusKm))}
+          AND ${buildDistanceKm(search.origin)} <= ${radiusKm}
+        `,
+  nearRadiusKm: buildCirclePredicate,
+};
+
+function buildCellPredicate(cells) {
+  return sql`rides.grid_cell = ANY(${cells})`;
+}
+
+function buildCirclePredicate(radiusKm, { origin }) {
+  return sql`
     ${buildBoundsPredicate(computeEnclosingBounds(origin, radiusKm))}
     AND ${buildDistanceKm(origin)} <= ${radiusKm}
-  `,
-};
+  `;
+}
 
 function buildDistanceKm({ lat, lon }) {
   return sql`compute_distance_km(${lat}, ${lon}, rides.meet_lat, rides.meet_lon)`;
@@ -62,12 +78,27 @@ function buildJoinablePredicate(userId) {
   `;
 }
 
-function buildMinScorePredicate(minScore, { fitness }) {
-  const ranges = computeRideRanges(fitness, minScore);
+function buildScorePredicate({ minScore, maxScore }, { fitness }) {
+  const rangePredicates = listRideRanges(fitness, minScore).map(
+    ranges => sql`
+      rides.pace_mid_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
+      AND rides.distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
+    `,
+  );
+  const dayPredicate = sql`AND rides.day_of_week = ANY(${fitness.preferredDays})`;
   return sql`
-    rides.pace_mid_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
-    AND rides.distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
-    AND fit.fit_score >= ${minScore}
+    (${join(rangePredicates, ' OR ')})
+    ${isPreferredDayRequired(minScore) ? dayPredicate : empty}
+    AND fit.fit_score BETWEEN ${minScore} AND ${maxScore}
+  `;
+}
+
+/** True when the band, as flat speeds, meets the range. rides_flat_pace_band_index holds both ends. */
+function buildFlatSpeedPredicate({ minKmh, maxKmh }) {
+  const slowdown = sql`(1 + ${FLAT_KM_PER_CLIMBED_M} * rides.elevation_gain_m / rides.distance_km)`;
+  return sql`
+    COALESCE(rides.pace_max_kmh * ${slowdown}, 'Infinity') >= ${minKmh}
+    AND COALESCE(rides.pace_min_kmh * ${slowdown}, rides.pace_min_kmh) <= ${maxKmh}
   `;
 }
 
@@ -120,4 +151,19 @@ export function listUpcomingRides(database, search) {
     ORDER BY sort_value, rides.start_at, rides.id
     LIMIT ${search.rowCount}
   `);
+}
+
+/** The grid cells that hold a listed ride. Each costs one index lookup, however many it holds. */
+export async function listOccupiedCells(database) {
+  const rows = await database.queryRows(sql`
+    WITH RECURSIVE cells (cell) AS (
+      SELECT min(grid_cell) FROM rides WHERE is_listed
+      UNION ALL
+      SELECT (SELECT min(grid_cell) FROM rides WHERE is_listed AND grid_cell > cell)
+      FROM cells
+      WHERE cell IS NOT NULL
+    )
+    SELECT cell FROM cells WHERE cell IS NOT NULL
+  `);
+  return rows.map(row => row.cell);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { computeRideRanges, computeRiderRanges } from '../../src/domain/fitBounds.js';
+import { computeRiderRanges, listRideRanges } from '../../src/domain/fitBounds.js';
 import { computeExpectedScore } from './bruteForce.js';
 
 const drawInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
@@ -30,7 +30,9 @@ describe('the ranges for a minimum score', () => {
   it('exclude no ride that has exactly that score', () => {
     const excludedPair = pairs.find(
       ({ fitness, ride, score }) =>
-        !isInsideRanges(computeRideRanges(fitness, score), ride.paceMidKmh, ride.distanceKm),
+        !listRideRanges(fitness, score).some(ranges =>
+          isInsideRanges(ranges, ride.paceMidKmh, ride.distanceKm),
+        ),
     );
 
     expect(excludedPair).toBeUndefined();

@@ -104,6 +104,15 @@ describe('GET /v1/ride-plans/invitees', () => {
     ]);
   });
 
+  it('suggests riders of the nearest area first', async () => {
+    const [shizuokaRider] = await createRidersAt([25], { area: 'Shizuoka' });
+    const [tokyoRider] = await createRidersAt([25]);
+
+    const { items } = await getPlanResource(await createRider(), 'invitees');
+
+    expect(items.map(item => item.userId)).toEqual([tokyoRider.id, shizuokaRider.id]);
+  });
+
   it('gives riders of one public range one status, whatever their own speeds', async () => {
     await createRidersAt([24.1, 26.9]);
 

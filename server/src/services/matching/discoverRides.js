@@ -24,7 +24,8 @@ export async function listRidePins(database, { user, query, now }) {
 
 async function runQuery(database, { user, criteria, rowCount, now }) {
   const { sort, cursor, paceStatus, lat, lon, south, west, north, east, ...filters } = criteria;
-  const { fitness, estimatePace } = await loadMatchingInputs(database, { userId: user.id, now });
+  const inputs = await loadMatchingInputs(database, { userId: user.id, now });
+  const { fitness, estimatePace } = inputs;
   const position = lat === undefined ? undefined : { lat, lon };
   const search = {
     userId: user.id,
@@ -38,7 +39,7 @@ async function runQuery(database, { user, criteria, rowCount, now }) {
     now,
   };
   const rides = paceStatus
-    ? await searchRidesOnPace(database, search, estimatePace)
+    ? await searchRidesOnPace(database, search, inputs)
     : await searchRides(database, search);
   return { rides, viewer: { user, estimatePace, position, now } };
 }

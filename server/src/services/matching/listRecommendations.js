@@ -1,4 +1,4 @@
-import { MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
+import { MAX_SCORE, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { getHomeCentre } from '../profile/presentProfile.js';
 import { presentRidePage } from '../rides/presentRide.js';
@@ -23,7 +23,11 @@ export async function listRecommendations(database, { user, query: { cursor, lim
     userId: user.id,
     fitness,
     origin: getHomeCentre(user),
-    filters: { minScore: MIN_MATCH_SCORE, joinableByUserId: user.id, radiusKm: getRadiusKm(user) },
+    filters: {
+      scoreRange: { minScore: MIN_MATCH_SCORE, maxScore: MAX_SCORE },
+      joinableByUserId: user.id,
+      radiusKm: getRadiusKm(user),
+    },
     sort: 'fit',
     cursor,
     rowCount: limit + 1,
@@ -50,6 +54,11 @@ function getRadiusKm(user) {
 
 async function findEmptyReason(database, search) {
   const filters = { ...search.filters, radiusKm: null };
-  const distantRides = await searchRides(database, { ...search, filters, rowCount: 1 });
+  const distantRides = await searchRides(database, {
+    ...search,
+    filters,
+    sort: 'date',
+    rowCount: 1,
+  });
   return distantRides.length > 0 ? 'outside_radius' : 'no_matches';
 }

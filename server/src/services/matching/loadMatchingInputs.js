@@ -1,11 +1,13 @@
+import { createPaceEstimator } from '../../domain/expectedPace.js';
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
-import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { findForecastActivities } from '../../repositories/forecastInputRepository.js';
 
 /** What the score and the forecast need. `fitness` is null for a rider without activities. */
 export async function loadMatchingInputs(database, { userId, now }) {
-  const [fitness, estimatePace] = await Promise.all([
+  const [fitness, activitiesByUserId] = await Promise.all([
     findFitnessProfile(database, userId),
-    loadPaceEstimator(database, { userId, now }),
+    findForecastActivities(database, [userId]),
   ]);
-  return { fitness, estimatePace };
+  const activities = activitiesByUserId.get(userId) ?? [];
+  return { fitness, activities, estimatePace: createPaceEstimator({ activities, now }) };
 }

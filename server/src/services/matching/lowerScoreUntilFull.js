@@ -1,24 +1,36 @@
 import { MAX_SCORE } from '../../domain/fitBounds.js';
 
+const FIRST_SCORE_MARGIN = 3;
 // Aiming at twice the rows that are needed makes a further query rare.
 const TARGET_ROW_FACTOR = 2;
-const EMPTY_RESULT_ROW_ESTIMATE = 0.25;
+// No range passes one of these, because an estimate from a few rows can be far too low a score.
+const RANGE_LIMITS = [92, 80, 70, 55, 0];
 
 /**
- * Resolves to the `rowCount` best rows that score `minScore`, by calling `listRows(threshold)` with
- * a threshold that starts just under `maxScore` and falls until the result is full.
+ * Resolves to the `rowCount` best rows whose `fitScore` is `minScore` to `maxScore`. It calls
+ * `listRows({minScore, maxScore, rowCount})` for ever lower ranges of scores until it has enough.
  */
 export async function lowerScoreUntilFull({ minScore, maxScore = MAX_SCORE, rowCount, listRows }) {
-  let scoreMargin = 1.5;
-  for (;;) {
-    const threshold = Math.max(minScore, Math.ceil(Math.min(maxScore, MAX_SCORE) - scoreMargin));
-    const rows = await listRows(threshold);
-    if (rows.length >= rowCount || threshold === minScore) {
-      return rows;
-    }
-    // The margin widens the ranges of both pace and distance, so rows grow with its square.
-    scoreMargin *= Math.sqrt(
-      (TARGET_ROW_FACTOR * rowCount) / (rows.length || EMPTY_RESULT_ROW_ESTIMATE),
-    );
+  const rows = [];
+  let upperScore = maxScore;
+  let estimatedScore = maxScore - FIRST_SCORE_MARGIN;
+  while (rows.length < rowCount && upperScore >= minScore) {
+    const rangeLimit = RANGE_LIMITS.find(score => score <= upperScore);
+    const lowerScore = Math.max(minScore, rangeLimit, estimatedScore);
+    const range = { minScore: lowerScore, maxScore: upperScore, rowCount: rowCount - rows.length };
+    rows.push(...(await listRows(range)));
+    upperScore = lowerScore - 1;
+    estimatedScore = estimateLowestScore({ rows, lowerScore, rowCount });
   }
+  return rows;
+}
+
+/** A lower score widens the ranges of both pace and distance, so rows grow with the margin's square. */
+function estimateLowestScore({ rows, lowerScore, rowCount }) {
+  if (rows.length === 0) {
+    return 0;
+  }
+  const topScore = rows[0].fitScore + 1;
+  const growth = Math.sqrt((TARGET_ROW_FACTOR * rowCount) / rows.length);
+  return Math.floor(topScore - (topScore - lowerScore) * growth);
 }

@@ -16,11 +16,12 @@ const MAX_NOTIFIED_RIDER_COUNT = 200;
 const MAX_DAILY_NOTIFICATION_COUNT = 3;
 const FORECAST_BATCH_SIZE = 100;
 
-// The stored flat speed only approximates the forecast, so the first pass allows it a margin.
-// On a steep ride, thousands of high scores may lie in that margin and miss the band. The second
+// The stored flat speed only approximates the forecast, so the first passes allow it a margin.
+// On a steep ride, thousands of high scores may lie in that margin and miss the band. The last
 // pass therefore takes only riders whose approximate speed is inside it.
 const SEARCH_PASSES = [
-  { speedMargin: 0.25, rowCount: 1000 },
+  { speedMargin: 0.25, rowCount: 500 },
+  { speedMargin: 0.25, rowCount: 500 },
   { speedMargin: 0, rowCount: 2000 },
 ];
 
@@ -65,7 +66,7 @@ async function* generateCandidateBatches(database, { ride, now }) {
       minScore: MIN_MATCH_SCORE,
       maxScore: cursor?.fitScore,
       rowCount: pass.rowCount,
-      listRows: minScore => listNotifiableRiders(database, { ...search, minScore }),
+      listRows: scoreRange => listNotifiableRiders(database, { ...search, ...scoreRange }),
     });
     const userIds = riders.map(rider => rider.id);
     yield* chunk(userIds, FORECAST_BATCH_SIZE);

@@ -1,32 +1,16 @@
 import { pick } from 'es-toolkit';
+import { computeFlatSpeedRange } from '../../domain/expectedPace.js';
 import { buildPage } from '../../domain/page.js';
 import { isForecastInBand } from '../../domain/rideFit.js';
-import { listUpcomingRides } from '../../repositories/rideSearchRepository.js';
+import { measureCells } from '../../domain/searchArea.js';
+import { listOccupiedCells, listUpcomingRides } from '../../repositories/rideSearchRepository.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
-import { widenUntilFull } from './widenUntilFull.js';
 
-const RADIUS_STEPS_KM = [3, 12, 50, 200];
-const FIRST_BATCH_FACTOR = 5;
+const RADIUS_STEPS_KM = [3, 12, 40, 80, 130];
+const CELL_COUNT_STEPS = [4, 16, 64];
+const FIRST_BATCH_FACTOR = 4;
 const BATCH_GROWTH_FACTOR = 4;
 const MAX_FORECAST_RIDE_COUNT = 5000;
-
-/** For each order, how to call `listRows(narrowingFilters)` until the result is full. */
-const SEARCH_STRATEGIES = {
-  date: (_search, listRows) => listRows({}),
-  fit: ({ filters, cursor, rowCount }, listRows) =>
-    lowerScoreUntilFull({
-      minScore: filters.minScore ?? 0,
-      maxScore: cursor && Math.round(-cursor.sortValue),
-      rowCount,
-      listRows: minScore => listRows({ minScore }),
-    }),
-  nearest: ({ cursor, rowCount }, listRows) =>
-    widenUntilFull({
-      steps: [...RADIUS_STEPS_KM.map(stepKm => (cursor?.sortValue ?? 0) + stepKm), null],
-      rowCount,
-      listRows: nearRadiusKm => listRows({ nearRadiusKm }),
-    }),
-};
 
 /**
  * Gives the rows of `listUpcomingRides` without sorting every ride.
@@ -34,19 +18,63 @@ const SEARCH_STRATEGIES = {
  * @param {import('../../repositories/rideSearchRepository.js').RideSearch} search
  */
 export function searchRides(database, search) {
-  return SEARCH_STRATEGIES[search.sort](search, narrowingFilters =>
-    listUpcomingRides(database, { ...search, filters: { ...search.filters, ...narrowingFilters } }),
-  );
+  const listRides = { date: listUpcomingRides, fit: listBestRides, nearest: listNearestRides };
+  return listRides[search.sort](database, search);
 }
 
-/** As `searchRides`, keeping those of its first 5,000 rides whose band holds the forecast. */
-export async function searchRidesOnPace(database, search, estimatePace) {
+function listBestRides(database, search) {
+  const { filters, cursor } = search;
+  return lowerScoreUntilFull({
+    minScore: filters.scoreRange?.minScore ?? 0,
+    maxScore: cursor && Math.round(-cursor.sortValue),
+    rowCount: search.rowCount,
+    listRows: ({ rowCount, ...scoreRange }) =>
+      listUpcomingRides(database, { ...search, filters: { ...filters, scoreRange }, rowCount }),
+  });
+}
+
+async function listNearestRides(database, search) {
+  for await (const circle of generateCircles(database, search)) {
+    if (circle.nearRadiusKm >= (search.filters.radiusKm ?? Infinity)) {
+      break;
+    }
+    const filters = { ...search.filters, ...circle };
+    const rides = await listUpcomingRides(database, { ...search, filters });
+    if (rides.length === search.rowCount) {
+      return rides;
+    }
+  }
+  return listUpcomingRides(database, search);
+}
+
+/** Yields filters for ever wider circles. Bounds exclude little of a wide one, so it lists cells. */
+async function* generateCircles(database, { origin, cursor }) {
+  const radiiKm = RADIUS_STEPS_KM.map(stepKm => (cursor?.sortValue ?? 0) + stepKm);
+  yield* radiiKm.map(nearRadiusKm => ({ nearRadiusKm }));
+
+  const cells = measureCells(origin, await listOccupiedCells(database));
+  const searchedCount = cells.filter(({ distanceKm }) => distanceKm <= radiiKm.at(-1)).length;
+  const cellCounts = CELL_COUNT_STEPS.map(step => searchedCount + step);
+  yield* cellCounts
+    .filter(cellCount => cellCount < cells.length)
+    .map(cellCount => ({
+      nearRadiusKm: cells[cellCount].distanceKm,
+      gridCells: cells.slice(0, cellCount).map(({ cell }) => cell),
+    }));
+}
+
+/** As `searchRides`, keeping the rides whose band holds the forecast. It forecasts at most 5,000. */
+export async function searchRidesOnPace(database, search, { estimatePace, activities }) {
+  if (activities.length === 0) {
+    return [];
+  }
+  const filters = { flatSpeedRange: computeFlatSpeedRange(activities), ...search.filters };
   const matches = [];
   let { cursor } = search;
   let remainingCount = MAX_FORECAST_RIDE_COUNT;
   let rowCount = search.rowCount * FIRST_BATCH_FACTOR;
   while (matches.length < search.rowCount && rowCount > 0) {
-    const rides = await searchRides(database, { ...search, cursor, rowCount });
+    const rides = await searchRides(database, { ...search, filters, cursor, rowCount });
     matches.push(...rides.filter(ride => isForecastInBand(estimatePace, ride)));
     cursor = rides.at(-1);
     remainingCount = rides.length < rowCount ? 0 : remainingCount - rowCount;
