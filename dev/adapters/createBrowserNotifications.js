@@ -42,8 +42,7 @@ export function createBrowserNotifications() {
     async cancelReminder(id) {
       remindersById.delete(id);
     },
-    listReminders: async () =>
-      [...remindersById.values()].map(({ id, fireAt }) => ({ id, fireAt })),
+    listReminderIds: async () => [...remindersById.keys()],
     subscribeToPresses(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

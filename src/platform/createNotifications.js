@@ -73,13 +73,7 @@ export function createNotifications() {
       });
     },
     cancelReminder: id => notifee.cancelTriggerNotification(id),
-    async listReminders() {
-      const reminders = await notifee.getTriggerNotifications();
-      return reminders.map(({ notification, trigger }) => ({
-        id: notification.id,
-        fireAt: new Date(trigger.timestamp),
-      }));
-    },
+    listReminderIds: () => notifee.getTriggerNotificationIds(),
     subscribeToPresses: presses.subscribe,
   };
 }

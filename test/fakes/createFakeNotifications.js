@@ -20,8 +20,9 @@ export function createFakeNotifications() {
     cancelReminder: jest.fn(async id => {
       remindersById.delete(id);
     }),
-    listReminders: jest.fn(async () => [...remindersById.values()]),
+    listReminderIds: jest.fn(async () => [...remindersById.keys()]),
     subscribeToPresses: jest.fn(presses.subscribe),
     emitPress: presses.emit,
+    listScheduledReminders: () => [...remindersById.values()],
   };
 }

@@ -5,7 +5,7 @@ import { usePlatformAdapters } from '../PlatformAdaptersContext';
 import { selectToken } from '../sessionSlice';
 
 async function replaceReminders(notifications, reminders) {
-  for (const { id } of await notifications.listReminders()) {
+  for (const id of await notifications.listReminderIds()) {
     if (!reminders.some(reminder => reminder.id === id)) {
       await notifications.cancelReminder(id);
     }
