@@ -1,7 +1,7 @@
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 /** The box that text inputs and pickers share. */
-export const useFieldStyles = createThemedStyles(({ colors, sizes, spacing, isDark }) => ({
+export const useFieldStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   box: {
     minHeight: sizes.button,
     flexDirection: 'row',
@@ -10,7 +10,7 @@ export const useFieldStyles = createThemedStyles(({ colors, sizes, spacing, isDa
     paddingHorizontal: spacing.lg,
     borderWidth: 1.5,
     borderRadius: sizes.button / 2,
-    borderColor: isDark ? colors.border : colors.muted,
+    borderColor: colors.muted,
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.accent },

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useLayoutEffect } from 'react';
+import { useContext, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -17,9 +17,27 @@ import { spacing } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { useFocusedInputReveal } from '../screen/useFocusedInputReveal';
 import { Text } from '../Text';
 import { useBottomInset } from '../useBottomInset';
 import { useSheetAnimation } from './useSheetAnimation';
+
+function SheetScrollView({ children }) {
+  const styles = useStyles();
+  const ref = useRef(null);
+  useFocusedInputReveal(ref);
+
+  return (
+    <ScrollView
+      ref={ref}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose, children }) {
   const { t } = useTranslation();
@@ -65,17 +83,7 @@ function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose,
               onPress={dismissSheet}
             />
           </Row>
-          {isScrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
