@@ -92,6 +92,7 @@ export const scenarios = [
   },
   { name: 'loading', ...openRide('Miura tuna run'), loading: ['getRide'] },
   { name: 'error', ...openRide('Miura coast loop'), failing: ['getRide'] },
+  { name: 'error-unlisted', ...openRide('Miura tuna run'), failing: ['getRide'] },
   { name: 'unavailable', screen: 'RideDetail', params: { rideId: 'unknown' } },
   { name: 'long-names', ...openLongNamedRide('RideDetail'), isFullHeight: true },
   { name: 'no-activities', ...openRide('Miura coast loop'), login: 'new' },

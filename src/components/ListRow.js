@@ -4,16 +4,21 @@ import { spacing } from '../theme/dimensions';
 import { useIsCompactWidth } from '../theme/useIsCompactWidth';
 import { useTheme } from '../theme/useTheme';
 import { Column } from './Column';
+import { FactLine } from './FactLine';
 import { HexagonBadge } from './HexagonBadge';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `trailing` lies outside the row's own touch target, so it may hold controls. */
+/**
+ * `facts` form a subtitle that wraps between its parts. `trailing` lies outside the row's own touch
+ * target, so it may hold controls.
+ */
 export function ListRow({
   title,
   subtitle,
+  facts,
   value,
   icon,
   leading,
@@ -49,6 +54,7 @@ export function ListRow({
           </Text>
           {hasValue && isCompactWidth && <Text variant="secondary">{value}</Text>}
           {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+          {facts && <FactLine variant="secondary" facts={facts} />}
         </Column>
         {hasValue && !isCompactWidth && (
           <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>

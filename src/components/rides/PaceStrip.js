@@ -54,7 +54,7 @@ export function PaceStrip({ ride }) {
   const getOffset = kmh => ({ left: `${getPercent(kmh)}%` });
 
   return (
-    <Column accessible role="img" aria-label={description} gap="xs">
+    <Column accessible role="img" aria-label={description} gap="xs" style={styles.strip}>
       <ScaleLabel percent={getPercent(speedKmh)} color="accent" weight="bold">
         {t('you')}
       </ScaleLabel>
@@ -89,7 +89,8 @@ function createDotStyle(size) {
   };
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  strip: { marginVertical: -spacing.xs },
   label: { width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2 },
   bandLabel: { position: 'absolute' },
   plot: { height: 28, justifyContent: 'center' },

@@ -37,7 +37,7 @@ export function RideMeetingRows({ ride }) {
       <ListRow
         icon={MapPin}
         title={ride.meetLabel}
-        subtitle={t('meeting.openInMaps')}
+        facts={[t('meeting.point'), t('meeting.openInMaps')]}
         onPress={openMapsApp}
       />
       <ListRow

@@ -29,8 +29,10 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
     <Column>
       <RideHeadline ride={ride} onScorePress={openScoreSheet} />
       {notice}
-      <RideStatistics ride={ride} />
-      {route.elevationProfile && <ElevationProfile elevationsM={route.elevationProfile} />}
+      <Column gap="none">
+        <RideStatistics ride={ride} />
+        <ElevationProfile elevationsM={route.elevationProfile} height={40} />
+      </Column>
       {children}
       {!isRideOver(ride) && (
         <>
@@ -46,6 +48,7 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
           onPress={onOpenParticipants}
         />
       </RowGroup>
+      <RideMeetingRows ride={ride} />
       {Boolean(ride.description) && (
         <Card>
           <Text variant="overline" role="heading">
@@ -54,7 +57,6 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
           <Text selectable>{ride.description}</Text>
         </Card>
       )}
-      <RideMeetingRows ride={ride} />
       <RouteLineNotice route={route} />
       {scoreSheet}
     </Column>

@@ -8,9 +8,9 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
 import { StackHeader } from './StackHeader';
 
-const MAP_HEIGHT = 250;
+const MAP_HEIGHT = 230;
 // The scroll offset at which the content's top edge reaches the header.
-const COLLAPSE_OFFSET = 162;
+const COLLAPSE_OFFSET = 142;
 
 /** Content that overlaps a map. The header gains a background and `title` once the map is gone. */
 export function MapDetailScreen({ map, title, actions, footer, updatedAt, onRefresh, children }) {

@@ -5,7 +5,6 @@ import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { RowGroup } from '../../components/RowGroup';
 import { TextAction } from '../../components/TextAction';
 import { useMyRides } from '../../data/rides/useMyRides';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
@@ -27,7 +26,7 @@ export function NextRideSection() {
       <ListRow
         leading={!isCompactWidth && <RouteThumbnail polyline={ride.thumbnailPolyline} size={46} />}
         title={ride.title}
-        subtitle={joinFacts([t('nextRide'), formatDateTime(ride.startAt, ride.timeZone)])}
+        facts={[t('nextRide'), formatDateTime(ride.startAt, ride.timeZone)]}
         trailing={myRidesButton}
         onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
       />

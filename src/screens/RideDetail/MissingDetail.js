@@ -15,5 +15,5 @@ export function MissingDetail({ query }) {
   if (query.error && !query.isFetching) {
     return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }
-  return <Skeleton height={48} />;
+  return <Skeleton height={28} />;
 }

@@ -11,7 +11,6 @@ import { HexagonBadge } from '../../components/HexagonBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
-import { CancelRideButton } from './CancelRideButton';
 
 const POLLING_INTERVAL_MS = 2000;
 
@@ -63,7 +62,6 @@ export function OrganiserCard({ ride }) {
           onPress={() => navigation.navigate('RideInvite', { rideId: ride.id })}
         />
       </Row>
-      <CancelRideButton ride={ride} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { ReportRow } from '../../components/moderation/ReportRow';
 import { RowGroup } from '../../components/RowGroup';
+import { CancelRideRow } from './CancelRideRow';
 
 /** The ride's less frequent actions. */
 export function RideActionMenu({ ride }) {
@@ -17,6 +18,7 @@ export function RideActionMenu({ ride }) {
         title={t('detail.planOnRoute')}
         onPress={() => navigation.navigate('RideWizard', { routeId: ride.routeId })}
       />
+      {ride.canManage && <CancelRideRow ride={ride} />}
       {!ride.isOrganiser && <ReportRow subjectType="ride" subjectId={ride.id} />}
     </RowGroup>
   );

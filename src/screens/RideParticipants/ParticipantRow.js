@@ -6,7 +6,6 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
 import { useProfile } from '../../data/useSession';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
@@ -36,10 +35,9 @@ export function ParticipantRow({ participant, onRemove }) {
     <ListRow
       leading={<Avatar name={displayName} userId={userId} />}
       title={isViewer ? t('you') : displayName}
-      subtitle={joinFacts([isCompactWidth && roleLabel, pace, areaName])}
-      trailing={
-        roleLabel && !isCompactWidth ? <StatusPill label={roleLabel} tone="accent" /> : removeButton
-      }
+      facts={[isCompactWidth && roleLabel, pace, areaName]}
+      badge={isOrganiser && !isCompactWidth && <StatusPill label={roleLabel} tone="accent" />}
+      trailing={removeButton}
       onPress={isViewer ? undefined : () => navigation.navigate('Rider', { userId })}
     />
   );

@@ -1,11 +1,13 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { Text } from '../../components/Text';
-import { useListRideParticipantsQuery } from '../../data/api';
+import { useGetRideQuery, useListRideParticipantsQuery } from '../../data/api';
 import { joinFacts } from '../../i18n/joinFacts';
 import { ParticipantRow } from './ParticipantRow';
 import { RemoveParticipantSheet } from './RemoveParticipantSheet';
@@ -26,13 +28,26 @@ function ParticipantGroup({ state, participants, onRemove }) {
   );
 }
 
-export function RideParticipantsScreen({ route: { params } }) {
+export function RideParticipantsScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('rides');
   const query = useListRideParticipantsQuery({ id: params.rideId });
+  const { currentData: ride } = useGetRideQuery({ id: params.rideId });
   const [participantToRemove, setParticipantToRemove] = useState(null);
 
+  const inviteButton = ride?.canManage && (
+    <Button
+      label={t('participants.invite')}
+      icon={UserPlus}
+      onPress={() => navigation.navigate('RideInvite', { rideId: ride.id })}
+    />
+  );
   return (
-    <StackScreen title={t('participants.title')} onRefresh={query.refetch}>
+    <StackScreen
+      title={t('participants.title')}
+      subtitle={ride?.title}
+      footer={inviteButton}
+      onRefresh={query.refetch}
+    >
       <QueryContent query={query} skeleton={<RowSkeleton />}>
         {({ items }) => (
           <>

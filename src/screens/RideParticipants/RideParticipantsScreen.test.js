@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
+import { buildRide } from '../../../test/factories/rides';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RideParticipantsScreen } from './RideParticipantsScreen';
 
@@ -10,14 +12,25 @@ async function renderParticipant(fields) {
   apiServer.respond('listRideParticipants', {
     items: [{ userId, displayName: 'Mika', state: 'joined', ...fields }],
   });
-  await renderScreen(RideParticipantsScreen, { params: { rideId } });
+  const result = await renderScreen(RideParticipantsScreen, { params: { rideId } });
   await screen.findByText('Mika');
+  return result;
 }
 
 it("shows a rider's public pace range and area", async () => {
   await renderParticipant({ paceRange: { minKmh: 24, maxKmh: 27 }, areaName: 'Kanagawa' });
 
-  expect(screen.getByText('24–27 km/h · Kanagawa')).toBeOnTheScreen();
+  expect(screen.getByText('24–27 km/h')).toBeOnTheScreen();
+  expect(screen.getByText('Kanagawa')).toBeOnTheScreen();
+});
+
+it('lets the organiser invite more riders', async () => {
+  apiServer.respond('getRide', buildRide({ id: rideId, canManage: true }));
+  const { onNavigate } = await renderParticipant();
+
+  await pressButton('Invite riders');
+
+  expect(onNavigate).toHaveBeenCalledWith('RideInvite', { rideId });
 });
 
 it('offers no removal without canRemove', async () => {

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
+import { ListRow } from '../../components/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useToast } from '../../components/useToast';
@@ -17,7 +18,7 @@ const REASON_LIMITS = FIELD_LIMITS.cancelRide.reason;
 const resolver = zodResolver(z.object({ reason: createTextSchema(REASON_LIMITS) }));
 
 /** The typed reason outlasts closing the sheet. */
-export function CancelRideButton({ ride }) {
+export function CancelRideRow({ ride }) {
   const { t } = useTranslation('rides');
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
@@ -35,7 +36,7 @@ export function CancelRideButton({ ride }) {
 
   return (
     <>
-      <Button label={t('cancel.action')} variant="dangerSubtle" size="small" onPress={openSheet} />
+      <ListRow icon={Ban} title={t('cancel.action')} isDestructive onPress={openSheet} />
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('cancel.title')}
