@@ -1,5 +1,5 @@
 import { readEnvironment } from '../src/configuration.js';
-import { migrateDatabase } from '../src/database/migrations.js';
+import { migrateDatabase } from '../src/database/migrateDatabase.js';
 import { createDependencies } from '../src/dependencies.js';
 import { runServer } from '../src/runServer.js';
 import { runEntryPoint } from '../src/StartupError.js';

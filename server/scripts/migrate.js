@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../src/database/migrations.js';
+import { migrateDatabase } from '../src/database/migrateDatabase.js';
 import { runDatabaseScript } from './runDatabaseScript.js';
 
 await runDatabaseScript(async database => {

@@ -3,7 +3,6 @@ import express from 'express';
 import helmet from 'helmet';
 import { HttpError } from './HttpError.js';
 import { createRequestLogger } from './logger.js';
-import { assertBodyComplexity } from './middleware/assertBodyComplexity.js';
 import { createAccessGuard } from './middleware/createAccessGuard.js';
 import { createOperationHandler } from './middleware/createOperationHandler.js';
 import { handleError } from './middleware/handleError.js';
@@ -35,12 +34,6 @@ export function createApp(dependencies) {
     app[operation.method](
       convertToExpressPath(operation.path),
       createAccessGuard(operation, dependencies),
-      // By default, a body of another media type would be ignored and the write applied without it.
-      express.json({
-        limit: operation.maxBodyBytes,
-        type: () => true,
-        verify: assertBodyComplexity,
-      }),
       createOperationHandler(operation, dependencies),
     );
   }

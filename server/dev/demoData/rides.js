@@ -10,6 +10,7 @@ import { cancelRide } from '../../src/services/rides/cancelRide.js';
 import { joinRide } from '../../src/services/rides/participation.js';
 import { publishRide } from '../../src/services/rides/publishRide.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
+import { replaceCoordinates } from '../../src/uploads/uploadBodies.js';
 import { getDemoRoute } from './demoRoutes.js';
 import { EXACT_CURATED_ROUTE_KEY, findExactCuratedRoute } from './routes.js';
 
@@ -53,7 +54,10 @@ async function publishPlan(transaction, { plan, user, inviteeIds, startAt, now }
   const isCurated = plan.routeKey === EXACT_CURATED_ROUTE_KEY;
   const route = isCurated
     ? await findExactCuratedRoute(transaction)
-    : await saveRoute({ transaction }, { user, body: { name, coordinates }, now });
+    : await saveRoute(
+        { transaction },
+        { user, body: replaceCoordinates({ name, coordinates }), now },
+      );
   const body = {
     title: plan.title,
     description: plan.description,

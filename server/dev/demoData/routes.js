@@ -5,6 +5,7 @@ import {
 import { importCatalogue } from '../../src/services/routes/importCatalogue.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
+import { replaceCoordinates } from '../../src/uploads/uploadBodies.js';
 import { getDemoRoute } from './demoRoutes.js';
 
 export const EXACT_CURATED_ROUTE_KEY = 'onekan';
@@ -56,7 +57,7 @@ export async function seedRoutes(transaction, { riders, now }) {
   );
 
   for (const { name, coordinates } of REGULAR_RIDER_ROUTE_KEYS.map(getDemoRoute)) {
-    const body = { name, coordinates };
+    const body = replaceCoordinates({ name, coordinates });
     await saveRoute({ transaction }, { user: findRider('regular'), body, now });
   }
 }

@@ -1,29 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { runMigrations } from 'graphile-worker';
-import { runner } from 'node-pg-migrate';
 import sql from 'sql-template-tag';
 import { StartupError } from '../StartupError.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-
-/** Applies the job queue's migrations and then ours. Resolves to the names of ours that ran. */
-export async function migrateDatabase(database) {
-  await runMigrations({ pgPool: database.pool });
-  const client = await database.pool.connect();
-  try {
-    const migrations = await runner({
-      dbClient: client,
-      dir: MIGRATIONS_DIRECTORY,
-      migrationsTable: 'migrations',
-      direction: 'up',
-      log: () => {},
-    });
-    return migrations.map(migration => migration.name);
-  } finally {
-    client.release();
-  }
-}
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 async function countAppliedMigrations(database) {
   const { hasTable } = await database.queryRow(

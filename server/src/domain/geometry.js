@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import { pairs, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import { chunk } from 'es-toolkit';
 import simplify from 'simplify-js';
 
@@ -24,8 +24,13 @@ export function computeDistanceM(from, to) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Sums `measureStep(from, to)` over each pair of neighbouring `points`. */
+export function sumSteps(points, measureStep) {
+  return sum(points, (point, index) => (index === 0 ? 0 : measureStep(points[index - 1], point)));
+}
+
 export function computeLineLengthM(points) {
-  return sum(pairs(points, computeDistanceM));
+  return sumSteps(points, computeDistanceM);
 }
 
 /** A box, in degrees, around the circle of `radiusM`. It does not wrap at the antimeridian. */

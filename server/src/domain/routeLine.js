@@ -70,6 +70,14 @@ export function decodeRiddenLines({ polyline, straightRanges }) {
   return splitAtGaps(decodePolyline(polyline), straightRanges);
 }
 
+/** The error code that refuses a route of `distanceKm`, or null. */
+export function getDistanceErrorCode(distanceKm) {
+  if (distanceKm < MIN_ROUTE_DISTANCE_KM) {
+    return 'ROUTE_TOO_SHORT';
+  }
+  return distanceKm > MAX_ROUTE_DISTANCE_KM ? 'ROUTE_TOO_LONG' : null;
+}
+
 /** Rates a rider's route from 1 to 5. A curator chooses the difficulty of a curated route. */
 export function estimateDifficulty({ distanceKm, elevationGainM }) {
   const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_M * (elevationGainM ?? 0);

@@ -1,4 +1,4 @@
-import { bisector, median, pairs } from 'd3-array';
+import { median, pairs } from 'd3-array';
 import { computeDistanceM } from './geometry.js';
 import { computeSpeedKmh, METRES_PER_KM, MS_PER_SECOND } from './units.js';
 
@@ -10,8 +10,6 @@ const GAP_MIN_DURATION_S = 300;
 const GAP_MIN_MEDIAN_MULTIPLE = 20;
 const JUMP_MIN_DISTANCE_M = 200;
 const JUMP_MIN_SPEED_KMH = 120;
-
-const timeBisector = bisector(point => point.timeMs);
 
 export function hasValidCoordinates({ lat, lon }) {
   return (
@@ -32,9 +30,10 @@ export function measureStep(from, to) {
 
 /** Keeps the points that have valid coordinates and a time, and do not repeat an earlier point. */
 export function selectTimedPoints(segments) {
-  const isNewPoint = createRepeatFilter();
-  return segments
-    .map(points => removeRepeats(points.filter(isTimedPoint), isNewPoint))
+  const timedSegments = segments.map(points => points.filter(isTimedPoint));
+  const repeats = findRepeats(timedSegments.flat());
+  return timedSegments
+    .map(points => removeRepeats(points, repeats))
     .filter(points => points.length > 0);
 }
 
@@ -68,30 +67,24 @@ function isTimedPoint(point) {
   );
 }
 
-/** Returns a predicate that is false for a point with the time and position of an earlier one. */
-function createRepeatFilter() {
-  // A point that is later than all before it is new. Only the others need a text key, which costs
-  // more than all other work on a point.
-  const ascendingPoints = [];
-  const seenKeys = new Set();
-  const buildKey = ({ timeMs, lat, lon }) => `${timeMs},${lat},${lon}`;
-  return function isNewPoint(point) {
-    if (point.timeMs > (ascendingPoints.at(-1)?.timeMs ?? -Infinity)) {
-      ascendingPoints.push(point);
-      return true;
-    }
-    const key = buildKey(point);
-    const earlierPoint = ascendingPoints[timeBisector.left(ascendingPoints, point.timeMs)];
-    const isRepeat = key === buildKey(earlierPoint) || seenKeys.has(key);
-    seenKeys.add(key);
-    return !isRepeat;
-  };
+function comparePoints(first, second) {
+  return first.timeMs - second.timeMs || first.lat - second.lat || first.lon - second.lon;
+}
+
+/** The set of `points` that have the time and position of an earlier one. */
+function findRepeats(points) {
+  const sortedPoints = points.toSorted(comparePoints);
+  return new Set(
+    sortedPoints.filter(
+      (point, index) => index > 0 && comparePoints(sortedPoints[index - 1], point) === 0,
+    ),
+  );
 }
 
 // Some apps begin each segment by repeating the ride so far. A repeat stays only where it starts
 // the step to a new point and reaching it adds no distance.
-function removeRepeats(points, isNewPoint) {
-  const isNew = points.map(isNewPoint);
+function removeRepeats(points, repeats) {
+  const isNew = points.map(point => !repeats.has(point));
   const uniquePoints = [];
   points.forEach((point, index) => {
     const previousPoint = uniquePoints.at(-1) ?? point;

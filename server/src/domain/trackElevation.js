@@ -1,12 +1,10 @@
-import { bisector, range } from 'd3-array';
+import { bisectLeft, range } from 'd3-array';
 import { computeDistanceM } from './geometry.js';
 
 const ELEVATION_THRESHOLD_M = 2;
 // 4.4 - 2.4 exceeds 2 in floating point, but is not a delta of over 2 m.
 const ROUNDING_TOLERANCE_M = 1e-6;
 const PROFILE_SAMPLE_COUNT = 100;
-
-const distanceBisector = bisector(sample => sample.distanceM);
 
 function hasElevation(point) {
   return Number.isFinite(point.elevationM);
@@ -17,10 +15,10 @@ function hasElevation(point) {
  * neighbouring points of a 1 Hz recording almost never differ by the threshold.
  */
 export function computeElevationGainM(points) {
-  const elevationsM = points.filter(hasElevation).map(point => point.elevationM);
-  let acceptedElevationM = elevationsM[0];
+  const pointsWithElevation = points.filter(hasElevation);
+  let acceptedElevationM = pointsWithElevation[0]?.elevationM;
   let gainM = 0;
-  for (const elevationM of elevationsM) {
+  for (const { elevationM } of pointsWithElevation) {
     const deltaM = elevationM - acceptedElevationM;
     if (Math.abs(deltaM) > ELEVATION_THRESHOLD_M + ROUNDING_TOLERANCE_M) {
       gainM += Math.max(0, deltaM);
@@ -35,17 +33,18 @@ export function computeElevationGainM(points) {
  * @returns {number[] | null} null when fewer than two points have an elevation.
  */
 export function computeElevationProfile(lines) {
-  const samples = [];
+  const samples = { distancesM: [], elevationsM: [] };
   let distanceM = 0;
   for (const points of lines) {
     points.forEach((point, index) => {
       distanceM += index === 0 ? 0 : computeDistanceM(points[index - 1], point);
       if (hasElevation(point)) {
-        samples.push({ distanceM, elevationM: point.elevationM });
+        samples.distancesM.push(distanceM);
+        samples.elevationsM.push(point.elevationM);
       }
     });
   }
-  if (samples.length < 2) {
+  if (samples.distancesM.length < 2) {
     return null;
   }
   const spacingM = distanceM / (PROFILE_SAMPLE_COUNT - 1);
@@ -54,14 +53,13 @@ export function computeElevationProfile(lines) {
   );
 }
 
-/** @param {Array<{distanceM: number, elevationM: number}>} samples In order of distance. */
-export function interpolateElevationM(samples, distanceM) {
-  const nextIndex = distanceBisector.left(samples, distanceM);
-  const previous = samples[nextIndex - 1];
-  const next = samples[nextIndex];
-  if (!previous || !next) {
-    return (previous ?? next).elevationM;
+/** `elevationsM` are known at the ascending `distancesM`. Beyond them, the nearest one applies. */
+export function interpolateElevationM({ distancesM, elevationsM }, distanceM) {
+  const index = bisectLeft(distancesM, distanceM);
+  if (index === 0 || index === distancesM.length) {
+    return elevationsM[index] ?? elevationsM[index - 1];
   }
-  const fraction = (distanceM - previous.distanceM) / (next.distanceM - previous.distanceM);
-  return previous.elevationM + fraction * (next.elevationM - previous.elevationM);
+  const fraction =
+    (distanceM - distancesM[index - 1]) / (distancesM[index] - distancesM[index - 1]);
+  return elevationsM[index - 1] + fraction * (elevationsM[index] - elevationsM[index - 1]);
 }

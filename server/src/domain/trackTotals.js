@@ -1,6 +1,6 @@
-import { max, pairs, sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 import { round } from 'es-toolkit';
-import { computeLineLengthM } from './geometry.js';
+import { computeLineLengthM, sumSteps } from './geometry.js';
 import {
   hasValidCoordinates,
   measureStep,
@@ -71,9 +71,8 @@ function computeLineTotals(lines) {
 }
 
 function computeMovingTimeS(points) {
-  const movingTimesS = pairs(points, (from, to) => {
+  return sumSteps(points, (from, to) => {
     const { speedKmh, durationS } = measureStep(from, to);
     return speedKmh > MOVING_SPEED_THRESHOLD_KMH ? durationS : 0;
   });
-  return sum(movingTimesS);
 }

@@ -1,23 +1,8 @@
-import { HttpError } from '../HttpError.js';
 import { idempotencyHeadersSchema } from '../schemas/commonSchemas.js';
+import { parseInput } from '../schemas/parseInput.js';
 import { runIdempotentWrite } from '../services/idempotency.js';
+import { createBodyReader } from './createBodyReader.js';
 import { getRequestLanguage } from './getRequestLanguage.js';
-
-const MAX_DETAIL_COUNT = 20;
-
-function parseInput(schema, input) {
-  if (!schema) {
-    return undefined;
-  }
-  const result = schema.safeParse(input);
-  if (!result.success) {
-    const details = result.error.issues
-      .slice(0, MAX_DETAIL_COUNT)
-      .map(issue => ({ path: issue.path.join('.'), message: issue.message }));
-    throw new HttpError(422, 'VALIDATION_FAILED', { details });
-  }
-  return result.data;
-}
 
 function runWrite(operation, request, { database, ...context }) {
   const headers = parseInput(idempotencyHeadersSchema, request.headers);
@@ -37,16 +22,17 @@ function runWrite(operation, request, { database, ...context }) {
 
 /** Validates the request, calls `operation.handle`, and sends its result. */
 export function createOperationHandler(operation, dependencies) {
+  const readBody = createBodyReader(operation);
   return async function handleOperation(request, response) {
     const context = {
-      ...dependencies,
+      params: parseInput(operation.params, request.params),
+      query: parseInput(operation.query, request.query),
+      body: await readBody(request, response),
       user: request.user,
       sessionId: request.sessionId,
       language: getRequestLanguage(request),
       now: new Date(),
-      params: parseInput(operation.params, request.params),
-      query: parseInput(operation.query, request.query),
-      body: parseInput(operation.body, request.body ?? {}),
+      ...dependencies,
     };
 
     const result = operation.isIdempotentWrite

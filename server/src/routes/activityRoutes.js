@@ -4,8 +4,6 @@ import {
   activityPageQuerySchema,
   activityPageSchema,
   createdActivitySchema,
-  MAX_ACTIVITY_BODY_BYTES,
-  newActivitySchema,
 } from '../schemas/activitySchemas.js';
 import { idParamsSchema } from '../schemas/commonSchemas.js';
 import { fitnessProfileSchema } from '../schemas/fitnessSchemas.js';
@@ -17,7 +15,7 @@ import {
   listActivities,
   updateActivity,
 } from '../services/activities/manageActivities.js';
-import { defineOperation } from './defineOperation.js';
+import { defineOperation, defineUploadOperation } from './defineOperation.js';
 
 export const activityOperations = [
   defineOperation({
@@ -30,14 +28,12 @@ export const activityOperations = [
     response: activityPageSchema,
     handle: ({ database, user, query }) => listActivities(database, { userId: user.id, ...query }),
   }),
-  defineOperation({
+  defineUploadOperation({
     operationId: 'createActivity',
     method: 'post',
     path: '/v1/activities',
     tag: 'Activities',
     summary: 'Save a manual entry or the trackpoints of a recording',
-    body: newActivitySchema,
-    maxBodyBytes: MAX_ACTIVITY_BODY_BYTES,
     // Enough to import about ten years of daily rides in one sitting.
     rateLimit: { name: 'createActivity', maxCount: 4000, windowS: 3600 },
     status: 201,

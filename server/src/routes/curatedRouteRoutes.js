@@ -3,12 +3,10 @@ import {
   adminRouteListQuerySchema,
   adminRoutePageSchema,
   adminRouteSchema,
-  curatedRouteChangesSchema,
   curatedRouteListQuerySchema,
   curatedRoutePageSchema,
-  newCuratedRouteSchema,
 } from '../schemas/curatedRouteSchemas.js';
-import { MAX_ROUTE_BODY_BYTES, viewedRouteSchema } from '../schemas/routeSchemas.js';
+import { viewedRouteSchema } from '../schemas/routeSchemas.js';
 import {
   getCuratedRoute,
   listAdminRoutes,
@@ -20,7 +18,7 @@ import {
   editCuratedRoute,
   getAdminRoute,
 } from '../services/routes/routeCuration.js';
-import { defineOperation } from './defineOperation.js';
+import { defineOperation, defineUploadOperation } from './defineOperation.js';
 
 export const curatedRouteOperations = [
   defineOperation({
@@ -56,7 +54,7 @@ export const curatedRouteOperations = [
     response: adminRoutePageSchema,
     handle: ({ database, language, query }) => listAdminRoutes(database, { language, query }),
   }),
-  defineOperation({
+  defineUploadOperation({
     operationId: 'createCuratedRoute',
     method: 'post',
     path: '/v1/admin/curated-routes',
@@ -64,8 +62,6 @@ export const curatedRouteOperations = [
     summary: 'Create a curated route, as a draft unless isPublished is true',
     access: 'curator',
     status: 201,
-    maxBodyBytes: MAX_ROUTE_BODY_BYTES,
-    body: newCuratedRouteSchema,
     response: adminRouteSchema,
     handle: ({ transaction, roadRouter, user, body, now }) =>
       createCuratedRoute({ transaction, roadRouter }, { user, body, now }),
@@ -81,16 +77,14 @@ export const curatedRouteOperations = [
     response: adminRouteSchema,
     handle: ({ database, params }) => getAdminRoute(database, params.id),
   }),
-  defineOperation({
+  defineUploadOperation({
     operationId: 'updateCuratedRoute',
     method: 'patch',
     path: '/v1/admin/curated-routes/{id}',
     tag: 'CuratedRoutes',
     summary: 'Edit, publish or unpublish a curated route, or replace its line',
     access: 'curator',
-    maxBodyBytes: MAX_ROUTE_BODY_BYTES,
     params: idParamsSchema,
-    body: curatedRouteChangesSchema,
     response: adminRouteSchema,
     handle: ({ transaction, roadRouter, user, params, body }) =>
       editCuratedRoute({ transaction, roadRouter }, { routeId: params.id, user, changes: body }),

@@ -1,4 +1,6 @@
-const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
+import { MAX_UPLOAD_BYTES, UPLOAD_BODIES } from '../uploads/uploadBodies.js';
+
+const MAX_BODY_BYTES = 64 * 1024;
 const READ_RATE_LIMIT = { name: 'read', maxCount: 6000, windowS: 60, isPerProcess: true };
 const WRITE_RATE_LIMIT = { name: 'write', maxCount: 1200, windowS: 60 };
 
@@ -23,7 +25,6 @@ const WRITE_RATE_LIMIT = { name: 'write', maxCount: 1200, windowS: 60 };
  * @param {number} [operation.status]
  * @param {boolean} [operation.isReadOnly] Marks a POST that stores nothing.
  * @param {boolean} [operation.isExclusive] No other write by the same rider runs concurrently.
- * @param {number} [operation.maxBodyBytes]
  * @param {import('../services/createRateLimiter.js').RateLimit} [operation.rateLimit] For each
  *   rider, or for each IP address when the operation is public.
  * @param {(context: object) => unknown} operation.handle
@@ -33,9 +34,18 @@ export function defineOperation(operation) {
   return {
     access,
     status: operation.response ? 200 : 204,
-    maxBodyBytes: DEFAULT_MAX_BODY_BYTES,
+    maxBodyBytes: MAX_BODY_BYTES,
     rateLimit: isReadOnly ? READ_RATE_LIMIT : WRITE_RATE_LIMIT,
     isIdempotentWrite: !isReadOnly && access !== 'public',
     ...operation,
+  };
+}
+
+/** As `defineOperation`, for an operation whose body is declared in UPLOAD_BODIES. */
+export function defineUploadOperation(operation) {
+  return {
+    ...defineOperation(operation),
+    body: UPLOAD_BODIES[operation.operationId].schema,
+    maxBodyBytes: MAX_UPLOAD_BYTES,
   };
 }

@@ -1,14 +1,11 @@
 import { idParamsSchema } from '../schemas/commonSchemas.js';
 import {
   exportedFileSchema,
-  MAX_ROUTE_BODY_BYTES,
-  newRouteSchema,
   routeChangesSchema,
   routeDetailSchema,
   routeLineSchema,
   routeListQuerySchema,
   routePageSchema,
-  routeSourceSchema,
   viewedRouteSchema,
 } from '../schemas/routeSchemas.js';
 import { exportRouteGpx } from '../services/routes/exportRouteGpx.js';
@@ -20,33 +17,29 @@ import {
   saveRoute,
   updateSavedRoute,
 } from '../services/routes/savedRoutes.js';
-import { defineOperation } from './defineOperation.js';
+import { defineOperation, defineUploadOperation } from './defineOperation.js';
 
 export const routeOperations = [
-  defineOperation({
+  defineUploadOperation({
     operationId: 'previewRouteSource',
     method: 'post',
     path: '/v1/routes/preview',
     tag: 'Routes',
     summary: 'Compute the line that a file, a drawing or an activity would be saved as',
     isReadOnly: true,
-    maxBodyBytes: MAX_ROUTE_BODY_BYTES,
     rateLimit: { name: 'routeSourcePreview', maxCount: 120, windowS: 60 },
-    body: routeSourceSchema,
     response: routeLineSchema,
     handle: ({ database, roadRouter, user, body }) =>
       previewRouteSource({ database, roadRouter }, { userId: user.id, source: body }),
   }),
-  defineOperation({
+  defineUploadOperation({
     operationId: 'createRoute',
     method: 'post',
     path: '/v1/routes',
     tag: 'Routes',
     summary: 'Save a route from coordinates, drawn waypoints or an activity',
     status: 201,
-    maxBodyBytes: MAX_ROUTE_BODY_BYTES,
     rateLimit: { name: 'routeCreation', maxCount: 600, windowS: 3600 },
-    body: newRouteSchema,
     response: routeDetailSchema,
     handle: ({ transaction, roadRouter, user, body, now }) =>
       saveRoute({ transaction, roadRouter }, { user, body, now }),

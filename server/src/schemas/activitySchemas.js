@@ -8,7 +8,6 @@ import {
   createPageSchema,
   dateTimeSchema,
   idSchema,
-  limitArrayLength,
   timestampSchema,
 } from './commonSchemas.js';
 
@@ -16,7 +15,6 @@ import {
 const MAX_POINT_COUNT = 300_000;
 const MAX_SEGMENT_COUNT = 5000;
 const MAX_ABSOLUTE_ELEVATION_M = 9000;
-export const MAX_ACTIVITY_BODY_BYTES = 10 * 1024 * 1024;
 
 const recordingSourceSchema = z.enum(['gpx', 'fit', 'tcx']);
 const rideTypeSchema = z.enum(['standard', 'virtual', 'ebike']);
@@ -55,6 +53,7 @@ const uploadedSegmentSchema = z
 
 const uploadedSegmentsSchema = z
   .array(uploadedSegmentSchema)
+  .max(MAX_SEGMENT_COUNT, { abort: true })
   .refine(
     segments => sum(segments, segment => segment.latDeltas.length) <= MAX_POINT_COUNT,
     `Must hold at most ${MAX_POINT_COUNT} points in total`,
@@ -74,7 +73,7 @@ const recordedActivitySchema = z
   .object({
     source: recordingSourceSchema,
     rideType: rideTypeSchema.default('standard'),
-    segments: limitArrayLength(uploadedSegmentsSchema, MAX_SEGMENT_COUNT),
+    segments: uploadedSegmentsSchema,
   })
   .meta({ id: 'NewRecordedActivity' });
 

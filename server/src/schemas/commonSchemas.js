@@ -97,11 +97,3 @@ export const errorSchema = z
     details: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
   })
   .meta({ id: 'ApiError' });
-
-/** zod checks every item before the length, so an overlong array is first cut to one too many. */
-export function limitArrayLength(arraySchema, maxLength) {
-  return z.preprocess(
-    value => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
-    arraySchema.max(maxLength),
-  );
-}

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { limitArrayLength, positionSchema } from './commonSchemas.js';
+import { positionSchema } from './commonSchemas.js';
 
 const MAX_WAYPOINT_COUNT = 100;
 
-export const waypointsSchema = limitArrayLength(z.array(positionSchema).min(2), MAX_WAYPOINT_COUNT);
+export const waypointsSchema = z.array(positionSchema).min(2).max(MAX_WAYPOINT_COUNT);
 
 export const routePreviewRequestSchema = z
   .object({ waypoints: waypointsSchema })

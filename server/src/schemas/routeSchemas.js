@@ -6,15 +6,13 @@ import {
   createTextSchema,
   dateTimeSchema,
   idSchema,
-  limitArrayLength,
   positionSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema } from './fitnessSchemas.js';
+import { MAX_DETAIL_COUNT } from './parseInput.js';
 import { waypointsSchema } from './routePreviewSchemas.js';
 
 const MAX_COORDINATE_COUNT = 100_000;
-/** Holds MAX_COORDINATE_COUNT coordinates of up to 100 bytes each. */
-export const MAX_ROUTE_BODY_BYTES = 10 * 1024 * 1024;
 
 export const routeNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
 export const routeClimbingSchema = createMeasurementSchema(0, 30_000);
@@ -29,8 +27,22 @@ const coordinateSchema = positionSchema.extend({
   isSegmentStart: z.boolean().optional().describe("Whether the point starts a file's segment"),
 });
 
+// zod builds an issue for every invalid coordinate, which can take hundreds of megabytes.
+function cutAfterInvalidCoordinate(value) {
+  if (!Array.isArray(value) || value.length > MAX_COORDINATE_COUNT) {
+    return value;
+  }
+  const invalidIndex = value.findIndex(item => !coordinateSchema.validate(item));
+  return invalidIndex === -1 ? value : value.slice(0, invalidIndex + MAX_DETAIL_COUNT);
+}
+
+const coordinatesSchema = z.preprocess(
+  cutAfterInvalidCoordinate,
+  z.array(coordinateSchema).min(2).max(MAX_COORDINATE_COUNT),
+);
+
 const routeSourceShape = {
-  coordinates: limitArrayLength(z.array(coordinateSchema).min(2), MAX_COORDINATE_COUNT).optional(),
+  coordinates: coordinatesSchema.optional(),
   isRecording: z.boolean().optional().describe('Whether the file of coordinates had timestamps'),
   waypoints: waypointsSchema.optional(),
   activityId: idSchema.optional(),

@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 import { encodeUploadedSegment } from '../../dev/encodeUploadedSegment.js';
 import { createActivity as saveActivity } from '../../src/services/activities/createActivity.js';
+import { replaceSegments } from '../../src/uploads/uploadBodies.js';
 import { getTimeFromNow } from '../support/clock.js';
 import { testServer } from '../support/testServer.js';
 
@@ -27,7 +28,7 @@ export function createActivity(rider, fields = {}) {
 
 /** Saves a recording through the real service; see `buildRecordingBody` for `options`. */
 export function createRecordedActivity(rider, options) {
-  return saveInput(rider, buildRecordingBody(options));
+  return saveInput(rider, replaceSegments(buildRecordingBody(options)));
 }
 
 /**

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createLocalDatabase, dropLocalDatabase, withDatabase } from '../../dev/localDatabases.js';
-import { migrateDatabase } from '../../src/database/migrations.js';
+import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 
 /** Migrates one template database, which each test file then copies. */
 export async function setup(project) {

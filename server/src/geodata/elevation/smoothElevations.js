@@ -1,4 +1,4 @@
-import { cumsum, mean, pairs } from 'd3-array';
+import { cumsum, mean, pairs, range } from 'd3-array';
 import { round } from 'es-toolkit';
 import { computeDistanceM } from '../../domain/geometry.js';
 import { interpolateElevationM } from '../../domain/trackElevation.js';
@@ -11,12 +11,12 @@ const MAX_END_GAP_M = 2000;
 const WINDOW_RADIUS_M = 400;
 const WINDOW_OFFSETS = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75, 1];
 
-function isLineCovered(samples, lengthM) {
+function isLineCovered({ distancesM }, lengthM) {
   return (
-    samples.length > 0 &&
-    samples[0].distanceM <= MAX_END_GAP_M &&
-    lengthM - samples.at(-1).distanceM <= MAX_END_GAP_M &&
-    pairs(samples).every(([previous, next]) => next.distanceM - previous.distanceM <= MAX_GAP_M)
+    distancesM.length > 0 &&
+    distancesM[0] <= MAX_END_GAP_M &&
+    lengthM - distancesM.at(-1) <= MAX_END_GAP_M &&
+    pairs(distancesM).every(([previousM, nextM]) => nextM - previousM <= MAX_GAP_M)
   );
 }
 
@@ -28,9 +28,11 @@ function isLineCovered(samples, lengthM) {
 export function smoothElevations(points) {
   const distancesM = [0, ...cumsum(pairs(points, computeDistanceM))];
   const lengthM = distancesM.at(-1);
-  const samples = points
-    .map(({ elevationM }, index) => ({ distanceM: distancesM[index], elevationM }))
-    .filter(sample => sample.elevationM !== null);
+  const indexes = range(points.length).filter(index => points[index].elevationM !== null);
+  const samples = {
+    distancesM: indexes.map(index => distancesM[index]),
+    elevationsM: indexes.map(index => points[index].elevationM),
+  };
   if (!isLineCovered(samples, lengthM)) {
     return null;
   }

@@ -1,21 +1,20 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import { sum } from 'd3-array';
 import moment from 'moment-timezone';
 import { getMonthKey } from '../../domain/monthKey.js';
-import { buildActivityTrack } from '../../domain/trackTasks.js';
 import { computeSpeedKmh, MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
-import { runTrackTask } from '../runTrackTask.js';
 
 const MAX_AVERAGE_SPEED_KMH = 100;
 // A phone's clock may run slightly ahead of the server's.
 const CLOCK_SKEW_TOLERANCE_MS = 2 * 60 * MS_PER_SECOND;
 const MAX_RECORDING_MOVING_HOURS = 1000;
 
-/** Turns the body of `POST /v1/activities` into the row to insert, or throws its refusal. */
-export async function buildActivity({ user, input, now }) {
-  const fields =
-    input.source === 'manual' ? readManualEntry(input, user) : await readRecording(input);
+/**
+ * Turns the body of `POST /v1/activities` into the row to insert, or throws its refusal.
+ * A recorded `input` has `track` in place of `segments`: see uploads/uploadBodies.js.
+ */
+export function buildActivity({ user, input, now }) {
+  const fields = input.source === 'manual' ? readManualEntry(input, user) : readRecording(input);
   const { startedAt, timeZone, distanceKm, movingTimeS } = fields;
   if (startedAt - now > CLOCK_SKEW_TOLERANCE_MS) {
     throw new HttpError(422, 'ACTIVITY_IN_FUTURE', { field: 'startedAt' });
@@ -46,9 +45,10 @@ function readManualEntry(entry, user) {
   };
 }
 
-async function readRecording({ source, rideType, segments }) {
-  const pointCount = sum(segments, segment => segment.latDeltas.length);
-  const { startPoint, ...track } = await runTrackTask(buildActivityTrack, { segments }, pointCount);
+function readRecording({ source, rideType, track: { errorCode, startPoint, ...track } }) {
+  if (errorCode) {
+    throw new HttpError(422, errorCode);
+  }
   if (track.movingTimeS > MAX_RECORDING_MOVING_HOURS * SECONDS_PER_HOUR) {
     throw new HttpError(422, 'IMPLAUSIBLE_DURATION');
   }

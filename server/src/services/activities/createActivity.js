@@ -11,7 +11,7 @@ import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 const DUPLICATE_OVERLAP_RATIO = 0.8;
 
 export async function createActivity(transaction, { user, input, now }) {
-  const newActivity = await buildActivity({ user, input, now });
+  const newActivity = buildActivity({ user, input, now });
   // Taken before the duplicate check, so that of two concurrent uploads one sees the other.
   const { deletedAt } = await lockProfile(transaction, user.id);
   if (deletedAt) {

@@ -4,8 +4,8 @@ import { HttpError } from '../HttpError.js';
 // largest route, which has the most objects and keys, and the largest recording.
 const MAX_COUNTS_BY_CHARACTER = { '{': 110_000, '[': 110_000, ':': 550_000, ',': 1_300_000 };
 
-/** The `verify` option of express.json: refuses a body with too many values before it is parsed. */
-export function assertBodyComplexity(_request, _response, bytes) {
+/** Refuses a body with too many values before it is parsed. */
+export function assertBodyComplexity(bytes) {
   const countsByByte = new Uint32Array(256);
   for (let index = 0; index < bytes.length; index += 1) {
     countsByByte[bytes[index]] += 1;

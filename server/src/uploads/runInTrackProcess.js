@@ -1,0 +1,59 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { finished } from 'node:stream';
+import { Semaphore } from 'async-mutex';
+import { HttpError } from '../HttpError.js';
+
+const ENTRY_POINT_URL = new URL('trackProcess.js', import.meta.url);
+// With two, one slow upload does not delay the others.
+const MAX_PROCESS_COUNT = 2;
+// Reached only by an upload that has stalled.
+const TIMEOUT_MS = 60_000;
+
+const processSemaphore = new Semaphore(MAX_PROCESS_COUNT);
+
+// `pipeline` would destroy the request, and with it the response, when the child refuses it early.
+function forwardBody(request, stdin) {
+  request.pipe(stdin);
+  finished(request, () => stdin.end());
+  finished(stdin, () => request.resume());
+}
+
+async function runProcess(task, input, request) {
+  const child = fork(ENTRY_POINT_URL, {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: [request ? 'pipe' : 'ignore', 'inherit', 'inherit', 'ipc'],
+    timeout: TIMEOUT_MS,
+  });
+  await once(child, 'spawn');
+  const replies = [];
+  child.on('message', reply => replies.push(reply));
+  child.send({ taskName: task.name, input });
+  if (request) {
+    forwardBody(request, child.stdin);
+  }
+  const [exitCode, signal] = await once(child, 'close');
+  if (child.killed) {
+    throw new HttpError(400, 'MALFORMED_REQUEST');
+  }
+  if (replies.length === 0) {
+    throw new Error(`The track process ended with ${signal ?? exitCode} during ${task.name}`);
+  }
+  return replies[0];
+}
+
+/**
+ * Resolves to `task(input)`, where `task` is one of the TASKS of trackProcess.js. A long track takes
+ * seconds and over 100 MB, so it gets a process of its own, which returns that memory on exit.
+ * The body of `request` becomes the standard input, and stays unread while the task is queued.
+ */
+export async function runInTrackProcess(task, input, request) {
+  const { result, refusal } = await processSemaphore.runExclusive(() =>
+    runProcess(task, input, request),
+  );
+  if (refusal) {
+    throw new HttpError(refusal.status, refusal.code, refusal);
+  }
+  return result;
+}
