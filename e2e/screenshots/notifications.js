@@ -19,5 +19,16 @@ export const scenarios = [
   { name: 'inbox-error', screen: 'Inbox', failing: ['listNotifications'] },
   { name: 'inbox-offline', screen: 'Inbox', isOffline: true },
   { name: 'settings', screen: 'NotificationSettings', isFullHeight: true },
+  {
+    name: 'settings-denied',
+    screen: 'NotificationSettings',
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: t('notifications:permission.undetermined.action') }).click(),
+  },
+  {
+    name: 'settings-loading',
+    screen: 'NotificationSettings',
+    loading: ['getNotificationSettings'],
+  },
   { name: 'settings-offline', screen: 'NotificationSettings', isOffline: true },
 ];

@@ -4,10 +4,12 @@ import { RestrictedRiderCard } from '../../components/riders/RestrictedRiderCard
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { ReportCard } from './ReportCard';
+import { ReportSkeleton } from './ReportSkeleton';
 
 function renderReport({ item: report }) {
   return <ReportCard report={report} />;
@@ -41,6 +43,7 @@ function QueueSection({ section }) {
       query={query}
       keyExtractor={item => item.id ?? item.userId}
       renderItem={renderItem}
+      skeleton={section === 'suspended' ? <RowSkeleton isSeparated /> : <ReportSkeleton />}
       empty={
         <EmptyState illustration="shield" title={t('emptyTitle')} message={t('emptyMessage')} />
       }

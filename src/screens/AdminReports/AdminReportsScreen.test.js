@@ -8,7 +8,7 @@ async function renderReport(fields) {
     items: [{ subjectType: 'message', content: 'Buy my wheels', canSuspend: true, ...fields }],
   });
   await renderScreen(AdminReportsScreen, { profile: { role: 'curator' } });
-  await screen.findByText('Buy my wheels');
+  await screen.findByText(/Buy my wheels/);
 }
 
 it.each([
@@ -24,6 +24,12 @@ it.each([
 
   await screen.findByText('No open reports');
   expect(apiServer.listRequests('resolveReport')[0].body).toEqual({ resolution });
+});
+
+it('shows the reported name of a rider who has since changed it', async () => {
+  await renderReport({ subjectType: 'rider', authorName: 'Kenji' });
+
+  expect(screen.getByText('Name when reported: Buy my wheels')).toBeOnTheScreen();
 });
 
 it('offers no suspension without canSuspend', async () => {

@@ -22,7 +22,7 @@ export function ReportCard({ report }) {
   const styles = useStyles();
   const { formatRelativeTime } = useFormatters();
 
-  const { subjectType, reporterName, resolution } = report;
+  const { subjectType, content, reporterName, resolution } = report;
 
   return (
     <Card role="article">
@@ -48,7 +48,10 @@ export function ReportCard({ report }) {
             {t('queue.authorReportCount', { count: report.authorReportCount })}
           </Text>
         </Row>
-        <Text selectable>{report.content}</Text>
+        {subjectType !== 'rider' && <Text selectable>{content}</Text>}
+        {subjectType === 'rider' && content !== report.authorName && (
+          <Text variant="secondary">{t('queue.formerName', { name: content })}</Text>
+        )}
       </View>
       <Column gap="none">
         <Text variant="caption">

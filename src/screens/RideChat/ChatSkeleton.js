@@ -18,7 +18,7 @@ export function ChatSkeleton() {
     <View style={styles.container}>
       <SkeletonGroup>
         {BUBBLES.map(({ width, height, isOwn }) => (
-          <Row key={width} align="flex-end" justify={isOwn ? 'flex-end' : 'flex-start'}>
+          <Row key={width} align="flex-start" justify={isOwn ? 'flex-end' : 'flex-start'}>
             {!isOwn && <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />}
             <Skeleton width={width} height={height} radius={radii.card} />
           </Row>

@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { useChatMessages } from '../../data/chat/useChatMessages';
 import { useMarkChatRead } from '../../data/chat/useMarkChatRead';
 import { useProfile } from '../../data/useSession';
@@ -21,6 +22,7 @@ export function Conversation({ chat, historyQuery }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const profile = useProfile();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { messages, isReconnecting, sendText, retryMessage, discardMessage } = useChatMessages(
     rideId,
     historyQuery,
@@ -50,7 +52,7 @@ export function Conversation({ chat, historyQuery }) {
           onPress={() => navigation.navigate('RideDetail', { rideId }, { pop: true })}
         />
       }
-      toolbar={!readOnlyCode && <MeetingBanner chat={chat} />}
+      toolbar={!readOnlyCode && !isKeyboardVisible && <MeetingBanner chat={chat} />}
       updatedAt={historyQuery.updatedAt}
       isScrollable={messages.length === 0}
       footer={
