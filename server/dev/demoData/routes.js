@@ -50,7 +50,9 @@ export async function seedRoutes(transaction, { riders, now }) {
   const findRider = key => riders.find(rider => rider.key === key);
   await importCatalogue(transaction, now);
 
-  const line = { coordinates: getDemoRoute(EXACT_CURATED_ROUTE_KEY).coordinates };
+  const line = replaceCoordinates({
+    coordinates: getDemoRoute(EXACT_CURATED_ROUTE_KEY).coordinates,
+  });
   await createCuratedRoute(
     { transaction },
     { user: findRider('curator'), body: { ...EXACT_ROUTE_CONTENT, line }, now },
