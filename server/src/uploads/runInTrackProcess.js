@@ -1,16 +1,14 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { finished } from 'node:stream';
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import { HttpError } from '../HttpError.js';
 
 const ENTRY_POINT_URL = new URL('trackProcess.js', import.meta.url);
-// With two, one slow upload does not delay the others.
-const MAX_PROCESS_COUNT = 2;
 // Reached only by an upload that has stalled.
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 30_000;
 
-const processSemaphore = new Semaphore(MAX_PROCESS_COUNT);
+const processMutex = new Mutex();
 
 // `pipeline` would destroy the request, and with it the response, when the child refuses it early.
 function forwardBody(request, stdin) {
@@ -46,10 +44,11 @@ async function runProcess(task, input, request) {
 /**
  * Resolves to `task(input)`, where `task` is one of the TASKS of trackProcess.js. A long track takes
  * seconds and over 100 MB, so it gets a process of its own, which returns that memory on exit.
- * The body of `request` becomes the standard input, and stays unread while the task is queued.
+ * Tasks run one at a time. The body of `request` becomes the standard input, and stays unread
+ * while the task is queued.
  */
 export async function runInTrackProcess(task, input, request) {
-  const { result, refusal } = await processSemaphore.runExclusive(() =>
+  const { result, refusal } = await processMutex.runExclusive(() =>
     runProcess(task, input, request),
   );
   if (refusal) {
