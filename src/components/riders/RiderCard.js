@@ -39,23 +39,24 @@ export const RiderCard = memo(function RiderCard({ rider }) {
   const { userId, displayName, areaName, paceRange, relationship, reasons } = rider;
   const action = ACTIONS_BY_RELATIONSHIP[relationship];
   const pace = paceRange && formatPaceBand(paceRange.minKmh, paceRange.maxKmh);
+  // Among suggestions, nothing else says what Accept and Decline answer.
+  const namesRequest =
+    relationship === 'request_sent' || (relationship === 'request_received' && reasons);
+  // The subtitle shows the area.
+  const shownReasons = reasons?.filter(reason => reason !== 'same_area');
 
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Avatar name={displayName} userId={userId} size={44} />}
+        leading={<Avatar name={displayName} userId={userId} />}
         title={displayName}
-        subtitle={
-          relationship === 'request_sent'
-            ? t('relationships.request_sent')
-            : joinFacts([pace, areaName])
-        }
+        subtitle={namesRequest ? t(`relationships.${relationship}`) : joinFacts([pace, areaName])}
         trailing={action && <ActionButton key={relationship} rider={rider} {...action} />}
         onPress={() => navigation.navigate('Rider', { userId })}
       />
-      {reasons && (
+      {shownReasons && (
         <Row gap="xs" style={[styles.footer, styles.reasons]}>
-          {reasons.map(reason => (
+          {shownReasons.map(reason => (
             <StatusPill key={reason} label={t(`reasons.${reason}`)} tone={REASON_TONES[reason]} />
           ))}
         </Row>

@@ -15,11 +15,15 @@ export function FriendsSection({ onSelectSection }) {
   const friends = usePagedQuery(api.endpoints.listFriends);
   const requests = useFriendRequests('received');
 
+  const seeAllAction = {
+    label: t('common:actions.seeAll'),
+    onPress: () => onSelectSection('requests'),
+  };
   const header = requests.items.length > 0 && (
     <>
       <SectionHeader
         title={t('requests.title')}
-        action={{ label: t('common:actions.seeAll'), onPress: () => onSelectSection('requests') }}
+        action={requests.items.length > MAX_LEADING_REQUEST_COUNT && seeAllAction}
       />
       {requests.items.slice(0, MAX_LEADING_REQUEST_COUNT).map(rider => (
         <RiderCard key={rider.userId} rider={rider} />

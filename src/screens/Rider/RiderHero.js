@@ -50,11 +50,18 @@ export function RiderHero({ rider }) {
         {Boolean(areaName) && <StatusPill icon={MapPin} label={areaName} />}
         {pill && <StatusPill {...pill} label={t(`relationships.${relationship}`)} />}
       </Row>
-      <StatisticRow statistics={statistics.map(statistic => ({ ...statistic, align: 'center' }))} />
+      <StatisticRow
+        statistics={statistics.map(statistic => ({
+          ...statistic,
+          align: 'center',
+          style: styles.statistic,
+        }))}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  statistic: { flexGrow: 1, minWidth: '30%' },
   pills: { flexWrap: 'wrap', marginBottom: spacing.sm },
 });
