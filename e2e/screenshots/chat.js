@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openScreen } from '../support/appControls';
 import { createJoinedRide } from '../support/chats';
 import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
@@ -38,6 +39,7 @@ export const scenarios = [
   },
   { ...CHAT, name: 'loading', loading: ['listChatMessages'] },
   { ...CHAT, name: 'error', failing: ['getChat'] },
+  { ...CHAT, name: 'unavailable', params: { rideId: randomUUID() } },
   { ...CHAT, name: 'offline', isOffline: true },
   { ...CHAT, name: 'cancelled', params: findRideParams('Okutama early start', 'past') },
   { ...CHAT, name: 'refused', steps: context => sendText(context, 'On my way\u0007') },

@@ -43,6 +43,9 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
+    // In the light theme, a hero surface behind the toast has the toast's own colour.
+    borderWidth: 1,
+    borderColor: colors.background,
     borderRadius: radii.card,
     backgroundColor: colors.inverseSurface,
     ...shadows.floating,

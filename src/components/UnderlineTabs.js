@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { appendBadgeCount } from '../i18n/appendBadgeCount';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -8,11 +9,24 @@ import { Touchable } from './Touchable';
 
 export function UnderlineTabs({ options, value: selectedValue, onChange }) {
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
+
+  const isLastSelected = options.at(-1).value === selectedValue;
+
+  // Large text on a narrow phone pushes the last tab past the edge.
+  useEffect(() => {
+    if (isLastSelected) {
+      scrollViewRef.current.scrollToEnd();
+    } else {
+      scrollViewRef.current.scrollTo({ x: 0 });
+    }
+  }, [isLastSelected]);
 
   return (
     <View role="tablist">
       <Divider style={styles.baseline} />
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}

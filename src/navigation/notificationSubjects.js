@@ -8,6 +8,8 @@ const SUBJECT_SCREENS = [
   { subjectType: 'battle', name: 'BattleDetail', idParam: 'battleId' },
 ];
 
+const SUBJECT_TYPE_BY_COMPETE_SECTION = { challenges: 'challenge', battles: 'battle' };
+
 /** A type that only a newer server knows leads to the inbox. */
 export function getSubjectRoute({ subjectType, subjectId }) {
   const { name = 'Inbox', idParam } =
@@ -15,8 +17,12 @@ export function getSubjectRoute({ subjectType, subjectId }) {
   return { name, params: idParam && { [idParam]: subjectId } };
 }
 
-/** Returns null unless `route` shows a subject. */
+/** Returns null unless `route` shows a subject. A list shows every subject of its type. */
 export function getRouteSubject(route) {
+  if (route?.name === 'Compete') {
+    const subjectType = SUBJECT_TYPE_BY_COMPETE_SECTION[route.params?.section ?? 'challenges'];
+    return subjectType ? { subjectType } : null;
+  }
   const { subjectType, idParam } = SUBJECT_SCREENS.find(({ name }) => name === route?.name) ?? {};
   return subjectType ? { subjectType, subjectId: idParam && route.params[idParam] } : null;
 }

@@ -111,6 +111,17 @@ describe('opening a subject', () => {
     apiServer.stall('getChat');
   });
 
+  it.each([
+    ['challenges', 'challenge'],
+    ['battles', 'battle'],
+  ])('marks the notifications of all %s as read on their list', async (section, subjectType) => {
+    await renderAppWithPermission('granted');
+
+    act(() => navigationRef.navigate('Compete', { section }));
+
+    await expectMarkedSubjects([{ subjectType }]);
+  });
+
   it('marks its notifications as read', async () => {
     await renderAppWithPermission('granted');
 

@@ -3,6 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -30,6 +31,7 @@ export function BattleCard({ battle }) {
   const { t } = useTranslation('battles');
   const navigation = useNavigation();
   const { formatRivalName, formatStanding, formatTiming } = useBattleFormatters();
+  const isCompactWidth = useIsCompactWidth();
 
   const rivalName = formatRivalName(battle);
 
@@ -44,7 +46,7 @@ export function BattleCard({ battle }) {
           <Row gap="xs">
             <Icon icon={METRIC_ICONS[battle.metric]} size={14} color="textSecondary" />
             <Text variant="secondary" style={styles.shrinking}>
-              {t(`titles.${battle.metric}`)}
+              {t(`${isCompactWidth ? 'metrics' : 'titles'}.${battle.metric}`)}
             </Text>
           </Row>
         </Column>

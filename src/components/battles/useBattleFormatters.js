@@ -20,7 +20,8 @@ function getStandingKey({ status, canDecline, ownValue, rivalValue, outcome }) {
 
 export function useBattleFormatters() {
   const { t } = useTranslation('battles');
-  const { formatDate, formatDuration, formatMeasurement, formatShortDate } = useFormatters();
+  const { formatDate, formatDateTime, formatDuration, formatMeasurement, formatShortDate } =
+    useFormatters();
 
   function formatRivalName({ rivalName }) {
     return rivalName ?? t('formerRider');
@@ -44,7 +45,12 @@ export function useBattleFormatters() {
     return t(`timeLeft.${unit}`, { count: Math.max(1, countUnits(unit)) });
   }
 
+  /** The creator's whole days begin and end at other hours in another time zone. */
   function formatPeriod({ startAt, endAt, timeZone }) {
+    const isInOtherZone = formatDateTime(endAt, timeZone) !== formatDateTime(endAt);
+    if (isInOtherZone) {
+      return t('timedPeriod', { start: formatDateTime(startAt), end: formatDateTime(endAt) });
+    }
     const [start, end] = [startAt, endAt].map(instant => formatShortDate(instant, timeZone));
     return start === end ? start : t('period', { start, end });
   }

@@ -55,6 +55,16 @@ describe('BattleDetailScreen', () => {
     expect(await screen.findByRole('button', { name: 'See challenges' })).toBeOnTheScreen();
   });
 
+  it("gives a period from another time zone in the phone's", async () => {
+    await renderBattle({
+      timeZone: 'America/Los_Angeles',
+      startAt: '2025-01-08T08:00:00.000Z',
+      endAt: '2025-01-09T07:59:59.999Z',
+    });
+
+    expect(await screen.findByText(/^Wed 8 Jan.*17:00 to Thu 9 Jan.*16:59$/)).toBeOnTheScreen();
+  });
+
   it('rounds the time left down', async () => {
     await renderBattle({ endAt: moment().add(47, 'hours').toISOString() });
 

@@ -24,7 +24,9 @@ function SideTotal({ label, metric, value, isOwn }) {
         <Text variant="caption" numberOfLines={1} style={styles.name}>
           {label}
         </Text>
-        <Text variant="caption">{formatLabel('', metric)}</Text>
+        <Text variant="caption" style={styles.unit}>
+          {formatLabel('', metric)}
+        </Text>
       </Row>
       <Text
         variant="statisticLarge"
@@ -65,4 +67,5 @@ export function BattleSide({ battle, name, isOwn = false }) {
 const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   name: { flexShrink: 1 },
+  unit: { flexShrink: 0 },
 });

@@ -45,7 +45,7 @@ export function ChallengeHero({ challenge }) {
               : t('detail.ofTarget', { target: formatTarget(challenge) })}
           </Text>
         </Row>
-        <Text variant="subheading" color="points">
+        <Text variant="subheading" color="points" style={styles.points}>
           {formatPoints(challenge.points)}
         </Text>
       </Row>
@@ -67,4 +67,5 @@ export function ChallengeHero({ challenge }) {
 
 const styles = StyleSheet.create({
   wrappingRow: { flexWrap: 'wrap', columnGap: spacing.sm },
+  points: { marginLeft: 'auto' },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
@@ -18,12 +18,13 @@ export function LeaderboardFilters({ filters, onChange }) {
 
   return (
     <Row>
-      <SegmentedControl
-        options={scopeOptions}
-        value={filters.scope}
-        onChange={scope => onChange({ ...filters, scope })}
-        style={styles.scopes}
-      />
+      <Column isFlexible>
+        <SegmentedControl
+          options={scopeOptions}
+          value={filters.scope}
+          onChange={scope => onChange({ ...filters, scope })}
+        />
+      </Column>
       <Chip
         label={t(`leaderboard.periods.${filters.period}`)}
         hasMenu
@@ -40,7 +41,3 @@ export function LeaderboardFilters({ filters, onChange }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  scopes: { flex: 1 },
-});

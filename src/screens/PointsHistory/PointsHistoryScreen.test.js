@@ -35,7 +35,7 @@ describe('PointsHistoryScreen', () => {
       battle: { rivalName: null },
     });
 
-    await userEvent.press(await screen.findByText(/former rider/));
+    await userEvent.press(await screen.findByText('You beat Former rider'));
 
     expect(onNavigate).toHaveBeenCalledWith('BattleDetail', { battleId: BATTLE_ID });
   });

@@ -14,7 +14,9 @@ export function MeetingBanner({ chat }) {
     <Row style={styles.banner}>
       <HeroScope>
         <Icon icon={MapPin} size={16} color="accent" />
-        <Text variant="label">{formatDateTime(chat.startAt, chat.timeZone)}</Text>
+        <Text variant="label" style={styles.startTime}>
+          {formatDateTime(chat.startAt, chat.timeZone)}
+        </Text>
         <Text variant="secondary" numberOfLines={1} style={styles.meetLabel}>
           {chat.meetLabel}
         </Text>
@@ -31,5 +33,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.heroSurface,
   },
+  startTime: { flexShrink: 0 },
   meetLabel: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/screen/StackScreen';
+import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { api, useGetChatQuery } from '../../data/api';
@@ -9,7 +10,7 @@ import { Conversation } from './Conversation';
 
 const PAGE_SIZE = 40;
 
-export function RideChatScreen({ route }) {
+export function RideChatScreen({ navigation, route }) {
   const { rideId } = route.params;
   const { t } = useTranslation('chat');
   const chatQuery = useGetChatQuery({ id: rideId });
@@ -18,7 +19,7 @@ export function RideChatScreen({ route }) {
     limit: PAGE_SIZE,
   });
 
-  const chat = isUnavailable(chatQuery.error) ? undefined : chatQuery.currentData;
+  const chat = chatQuery.currentData;
   const error = chatQuery.isFetching ? undefined : (chatQuery.error ?? historyQuery.error);
 
   function refetchQueries() {
@@ -26,6 +27,21 @@ export function RideChatScreen({ route }) {
     historyQuery.refetch();
   }
 
+  if (isUnavailable(chatQuery.error)) {
+    return (
+      <StackScreen title={t('title')}>
+        <EmptyState
+          illustration="chat"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+          action={{
+            label: t('notifications:inbox.empty.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+          }}
+        />
+      </StackScreen>
+    );
+  }
   if (chat && historyQuery.firstPage) {
     return <Conversation key={rideId} chat={chat} historyQuery={historyQuery} />;
   }

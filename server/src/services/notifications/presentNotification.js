@@ -32,7 +32,7 @@ function buildTextValues(row, language) {
   const { rideStartAt, rideTimeZone: timeZone } = row;
   return {
     ...translateStoredValues(row, language),
-    actorName: row.actorName ?? translateText(language, 'notifications.deletedRider'),
+    actorName: row.actorName ?? translateText(language, 'deletedDisplayName'),
     rideTitle: row.rideTitle ?? translateText(language, 'notifications.hiddenRide'),
     rideTime: rideStartAt && getRideTimeFormat({ language, timeZone }).format(rideStartAt),
     messageText: row.messageText ?? translateText(language, 'notifications.removedMessage'),
