@@ -12,6 +12,7 @@ import {
   saveProgress,
 } from '../../src/services/challenges/evaluateChallenges.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
+import { replaceCoordinates } from '../../src/uploads/uploadBodies.js';
 import { discardQueuedJobs } from '../discardQueuedJobs.js';
 import { CHALLENGE_ROUTES, MONTHLY_CHALLENGES } from './demoChallenges.js';
 import { buildDemoRecording } from './demoRecordings.js';
@@ -32,7 +33,7 @@ async function createRoutes(transaction, { curator, now }) {
       en: { ...firstRoute.texts.en, ...emptyTexts, ...en },
       ja: { ...firstRoute.texts.ja, ...emptyTexts, ...ja },
     };
-    const line = { coordinates: getDemoRoute(content.slug).coordinates };
+    const line = replaceCoordinates({ coordinates: getDemoRoute(content.slug).coordinates });
     const body = { ...content, texts, line, areas: ['Osaka'], isPublished: true };
     routes.push(await createCuratedRoute({ transaction }, { user: curator, body, now }));
   }
