@@ -12,7 +12,7 @@ import {
   saveProgress,
 } from '../../src/services/challenges/evaluateChallenges.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
-import { replaceCoordinates } from '../../src/uploads/uploadBodies.js';
+import { replaceCoordinates, replaceSegments } from '../../src/uploads/uploadBodies.js';
 import { discardQueuedJobs } from '../discardQueuedJobs.js';
 import { CHALLENGE_ROUTES, MONTHLY_CHALLENGES } from './demoChallenges.js';
 import { buildDemoRecording } from './demoRecordings.js';
@@ -47,12 +47,16 @@ async function addRouteAttempt(transaction, { rider, now }) {
   const monthStart = moment.tz(now, rider.timeZone).startOf('month');
   // The rider's other activities are in the morning, so this one overlaps none.
   const startedAt = moment.min(monthStart.hour(14), moment(now)).toDate();
-  const input = buildDemoRecording({
+  const upload = buildDemoRecording({
     route: { coordinates: coordinates.slice(0, pointCount) },
     startedAt,
     flatSpeedKmh: rider.flatSpeedKmh,
   });
-  await createActivity(transaction, { user: rider, input, now: startedAt });
+  await createActivity(transaction, {
+    user: rider,
+    input: replaceSegments(upload),
+    now: startedAt,
+  });
   // createActivity computed the fitness profile as of `startedAt`.
   await refreshFitnessProfiles(transaction, { userIds: [rider.id], now });
 }
