@@ -9,11 +9,14 @@ CREATE INDEX fitness_profiles_fit_index
 CREATE INDEX fitness_profiles_public_pace_index
   ON fitness_profiles (travel_grid_cell, public_pace_min_kmh);
 
--- One suits a rider of unusual distance, and the other one of unusual speed.
-CREATE INDEX rides_nearby_fit_index ON rides (grid_cell, distance_km, pace_mid_kmh, day_of_week)
+-- A score over 85 needs a preferred day.
+CREATE INDEX rides_nearby_fit_index ON rides (grid_cell, day_of_week, distance_km, pace_mid_kmh)
   WHERE is_listed;
-CREATE INDEX rides_fit_index ON rides (pace_mid_kmh, distance_km, day_of_week) WHERE is_listed;
+CREATE INDEX rides_fit_index ON rides (day_of_week, pace_mid_kmh, distance_km) WHERE is_listed;
 
+-- For filters and riders that few rides suit.
+CREATE INDEX rides_distance_index ON rides (distance_km, pace_mid_kmh, pace_min_kmh, pace_max_kmh)
+  WHERE is_listed;
 CREATE INDEX rides_pace_band_index ON rides (pace_max_kmh, pace_min_kmh) WHERE is_listed;
 -- The band as speeds on the flat. Unknown climbing may be any amount.
 CREATE INDEX rides_flat_pace_band_index ON rides (

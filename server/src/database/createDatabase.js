@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, memoize } from 'es-toolkit';
 import pg from 'pg';
 import { StartupError } from '../StartupError.js';
 import { isDatabaseUnavailableError, isDeadlockError } from './databaseErrors.js';
@@ -12,9 +12,9 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-function convertToCamelCase(columnName) {
-  return columnName.replace(/_(.)/g, (_match, character) => character.toUpperCase());
-}
+const convertToCamelCase = memoize(columnName =>
+  columnName.replace(/_(.)/g, (_match, character) => character.toUpperCase()),
+);
 
 function buildRows({ fields, rows }) {
   const keys = fields.map(field => convertToCamelCase(field.name));
@@ -27,10 +27,18 @@ function buildRows({ fields, rows }) {
   });
 }
 
+/**
+ * Has each connection plan a query once. Its text must never vary under one `name`, and one plan
+ * must suit all of its values.
+ */
+export function prepareQuery(name, { text, values }) {
+  return { name, text, values };
+}
+
 /** Each method takes a statement made with the `sql` template tag. */
 function createQueryMethods(client) {
-  async function queryRows({ text, values }) {
-    return buildRows(await client.query({ text, values, rowMode: 'array' }));
+  async function queryRows({ name, text, values }) {
+    return buildRows(await client.query({ name, text, values, rowMode: 'array' }));
   }
 
   async function queryRow(statement) {

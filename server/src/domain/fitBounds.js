@@ -12,6 +12,7 @@ export const MAX_DAY_PENALTY = 15;
 // Half a point rounds up to the minimum score. The rest absorbs floating-point error.
 const ROUNDING_ALLOWANCE = 0.501;
 const DISTANCE_PENALTY_STEP = 9;
+const ALL_DAYS = range(7);
 
 /**
  * Ranges of a ride's mid pace and distance, one of which holds every ride on which this rider can
@@ -46,8 +47,9 @@ export function computeRiderRanges({ paceMidKmh, distanceKm }, minScore) {
   };
 }
 
-export function isPreferredDayRequired(minScore) {
-  return computeAllowedPenalty(minScore) < MAX_DAY_PENALTY;
+/** The days of the week on which this rider can score `minScore`. */
+export function listRideDays({ preferredDays }, minScore) {
+  return computeAllowedPenalty(minScore) < MAX_DAY_PENALTY ? preferredDays : ALL_DAYS;
 }
 
 function computeAllowedPenalty(minScore) {

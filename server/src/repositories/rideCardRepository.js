@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildViewerJoin, RIDE_COLUMNS, VIEWER_COLUMNS } from './rideRepository.js';
 
@@ -42,7 +43,7 @@ function selectJoinedRiders({ userId, participantCount }) {
  * `participantCount` joined riders. The caller has checked that the rider may see them.
  */
 export function listRideCards(database, { rideIds, userId, participantCount }) {
-  return database.queryRows(sql`
+  const query = sql`
     SELECT ${RIDE_COLUMNS}, ${VIEWER_COLUMNS},
            (SELECT display_name FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
            (SELECT thumbnail_polyline FROM routes WHERE id = rides.route_id) AS thumbnail_polyline,
@@ -52,7 +53,8 @@ export function listRideCards(database, { rideIds, userId, participantCount }) {
     ${buildViewerJoin(userId)}
     WHERE rides.id = ANY(${rideIds})
     ORDER BY array_position(${rideIds}, rides.id)
-  `);
+  `;
+  return database.queryRows(prepareQuery('listRideCards', query));
 }
 
 /** The `fit` of `listRideCards`, for a ride that is not stored. */

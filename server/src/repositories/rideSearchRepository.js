@@ -1,5 +1,5 @@
-import sql, { empty, join } from 'sql-template-tag';
-import { isPreferredDayRequired, listRideRanges } from '../domain/fitBounds.js';
+import sql, { join } from 'sql-template-tag';
+import { listRideDays, listRideRanges } from '../domain/fitBounds.js';
 import { FLAT_KM_PER_CLIMBED_M } from '../domain/paceForecast.js';
 import { computeEnclosingBounds, listGridCells, wrapBounds } from '../domain/searchArea.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
@@ -85,10 +85,9 @@ function buildScorePredicate({ minScore, maxScore }, { fitness }) {
       AND rides.distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
     `,
   );
-  const dayPredicate = sql`AND rides.day_of_week = ANY(${fitness.preferredDays})`;
   return sql`
     (${join(rangePredicates, ' OR ')})
-    ${isPreferredDayRequired(minScore) ? dayPredicate : empty}
+    AND rides.day_of_week = ANY(${listRideDays(fitness, minScore)})
     AND fit.fit_score BETWEEN ${minScore} AND ${maxScore}
   `;
 }

@@ -1,6 +1,6 @@
 import { MAX_SCORE } from '../../domain/fitBounds.js';
 
-const FIRST_SCORE_MARGIN = 3;
+const FIRST_SCORE_MARGIN = 2;
 // Aiming at twice the rows that are needed makes a further query rare.
 const TARGET_ROW_FACTOR = 2;
 // No range passes one of these, because an estimate from a few rows can be far too low a score.

@@ -7,9 +7,10 @@ import { listOccupiedCells, listUpcomingRides } from '../../repositories/rideSea
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
 const RADIUS_STEPS_KM = [3, 12, 40, 80, 130];
-const CELL_COUNT_STEPS = [4, 16, 64];
+const CELL_COUNT_STEPS = [6, 40];
 const FIRST_BATCH_FACTOR = 4;
-const BATCH_GROWTH_FACTOR = 4;
+// Aiming at twice the matches that are needed makes a further batch rare.
+const TARGET_MATCH_FACTOR = 2;
 const MAX_FORECAST_RIDE_COUNT = 5000;
 
 /**
@@ -71,16 +72,28 @@ export async function searchRidesOnPace(database, search, { estimatePace, activi
   const filters = { flatSpeedRange: computeFlatSpeedRange(activities), ...search.filters };
   const matches = [];
   let { cursor } = search;
-  let remainingCount = MAX_FORECAST_RIDE_COUNT;
+  let readCount = 0;
   let rowCount = search.rowCount * FIRST_BATCH_FACTOR;
-  while (matches.length < search.rowCount && rowCount > 0) {
+  while (rowCount > 0) {
     const rides = await searchRides(database, { ...search, filters, cursor, rowCount });
-    matches.push(...rides.filter(ride => isForecastInBand(estimatePace, ride)));
+    for (const ride of rides) {
+      if (matches.length < search.rowCount && isForecastInBand(estimatePace, ride)) {
+        matches.push(ride);
+      }
+    }
+    if (matches.length === search.rowCount || rides.length < rowCount) {
+      break;
+    }
     cursor = rides.at(-1);
-    remainingCount = rides.length < rowCount ? 0 : remainingCount - rowCount;
-    rowCount = Math.min(remainingCount, rowCount * BATCH_GROWTH_FACTOR);
+    readCount += rowCount;
+    const ridesPerMatch = Math.ceil(readCount / Math.max(1, matches.length));
+    const missingCount = search.rowCount - matches.length;
+    rowCount = Math.min(
+      TARGET_MATCH_FACTOR * missingCount * ridesPerMatch,
+      MAX_FORECAST_RIDE_COUNT - readCount,
+    );
   }
-  return matches.slice(0, search.rowCount);
+  return matches;
 }
 
 export function buildSearchPage(rides, limit) {

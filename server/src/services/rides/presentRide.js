@@ -43,14 +43,14 @@ const SUMMARY_FIELDS = [
 export function presentRideSummary(card, viewer) {
   const joinRefusalCode = getJoinRefusalCode(card, viewer.now);
   return {
-    ...pick(card, SUMMARY_FIELDS),
-    ...describeFit(card, viewer.estimatePace(card)),
     distanceFromRiderKm: computeDistanceFromRiderKm(card, viewer),
     status: getRideStatus(card, viewer.now),
     isOrganiser: card.organiserId === viewer.user.id,
     participantState: card.viewerState,
     canJoin: joinRefusalCode === null,
     joinRefusalCode,
+    ...pick(card, SUMMARY_FIELDS),
+    ...describeFit(card, viewer.estimatePace(card)),
   };
 }
 
