@@ -5,7 +5,7 @@ import { Mutex } from 'async-mutex';
 import { HttpError } from '../HttpError.js';
 
 const ENTRY_POINT_URL = new URL('trackProcess.js', import.meta.url);
-// Reached only by an upload that has stalled.
+// SIGTERM then ends a stalled upload, for which the other tasks would wait.
 const TIMEOUT_MS = 30_000;
 
 const processMutex = new Mutex();
@@ -32,13 +32,13 @@ async function runProcess(task, input, request) {
     forwardBody(request, child.stdin);
   }
   const [exitCode, signal] = await once(child, 'close');
-  if (child.killed) {
-    throw new HttpError(400, 'MALFORMED_REQUEST');
+  if (replies.length > 0) {
+    return replies[0];
   }
-  if (replies.length === 0) {
-    throw new Error(`The track process ended with ${signal ?? exitCode} during ${task.name}`);
+  if (signal === 'SIGTERM' && request?.complete === false) {
+    throw new HttpError(408, 'UPLOAD_TOO_SLOW');
   }
-  return replies[0];
+  throw new Error(`The track process ended with ${signal ?? exitCode} during ${task.name}`);
 }
 
 /**

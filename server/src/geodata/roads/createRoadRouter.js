@@ -1,14 +1,13 @@
 import { pairs, sum } from 'd3-array';
 import { LRUCache } from 'lru-cache';
-import { Piscina } from 'piscina';
+import { Tinypool } from 'tinypool';
 import { createDatabase } from '../../database/createDatabase.js';
 import { HttpError } from '../../HttpError.js';
 import { getRoadDataVersion } from '../../repositories/roadRepository.js';
 
-// A busy worker takes some 60 MB. Routing scales with the number of server processes.
+// Routing scales with the number of server processes.
 const WORKER_COUNT = 1;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
-const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 48, maxYoungGenerationSizeMb: 8 };
 const MAX_QUEUED_LEG_COUNT = 50;
 const ROUTE_TIMEOUT_MS = 10_000;
 const CACHED_POINT_COUNT = 30_000;
@@ -16,20 +15,20 @@ const MAX_ROUTE_POINT_COUNT = 60_000;
 
 const countPoints = leg => leg.points?.length ?? 1;
 
-/** Routes in a worker thread, so that a long search does not delay other requests. */
+/** Routes in a child process, so that a search's time and memory do not affect other requests. */
 export function createRoadRouter({ databaseUrl, logger }) {
   // Callers may hold a connection of the server's pool, so waiting for another could deadlock.
   const database = createDatabase({ databaseUrl, logger });
-  const workers = new Piscina({
+  const workers = new Tinypool({
     filename: new URL('routingWorker.js', import.meta.url).href,
-    workerData: { databaseUrl },
+    runtime: 'child_process',
+    env: { ...process.env, DATABASE_URL: databaseUrl },
     minThreads: 0,
     maxThreads: WORKER_COUNT,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-    resourceLimits: WORKER_RESOURCE_LIMITS,
-    // An idle worker must keep its event loop running to service its database connection.
-    atomics: 'disabled',
   });
+  // The pool starts another worker for the next leg.
+  workers.on('error', error => logger.warn({ err: error }, 'The routing process ended'));
   // The route editor sends every waypoint after each edit, which changes at most two legs.
   const legCache = new LRUCache({
     maxSize: CACHED_POINT_COUNT,

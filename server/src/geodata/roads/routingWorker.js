@@ -1,5 +1,4 @@
 import { LRUCache } from 'lru-cache';
-import { workerData } from 'piscina';
 import { createDatabase } from '../../database/createDatabase.js';
 import { findRoadTileBytes } from '../../repositories/roadRepository.js';
 import { findRoadLeg } from './findRoadLeg.js';
@@ -8,7 +7,7 @@ import { RoadGraph } from './RoadGraph.js';
 const TILE_CACHE_BYTE_COUNT = 8 * 1024 * 1024;
 
 // A lost connection fails the leg that needed it, and the request handler logs that error.
-const database = createDatabase({ databaseUrl: workerData.databaseUrl, logger: { warn() {} } });
+const database = createDatabase({ databaseUrl: process.env.DATABASE_URL, logger: { warn() {} } });
 const tileCache = new LRUCache({
   maxSize: TILE_CACHE_BYTE_COUNT,
   sizeCalculation: bytes => bytes.length,
