@@ -77,11 +77,10 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  large: { minHeight: sizes.button },
-  small: { minHeight: sizes.touchTarget },
+  large: { minHeight: sizes.button, paddingHorizontal: spacing.md },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
 }));

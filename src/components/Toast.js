@@ -9,7 +9,10 @@ import { Text } from './Text';
 import { TextAction } from './TextAction';
 import { useSlideInStyle } from './useAnimation';
 
-/** Appears beneath the screen's header, where no keyboard, footer or tab bar can cover it. */
+/**
+ * Appears at the top, where no keyboard, footer or tab bar can cover it. An error stays longer, so
+ * it leaves the header's buttons free.
+ */
 export function Toast({ message, icon = CircleCheck, isError, onRetry }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -36,20 +39,21 @@ export function Toast({ message, icon = CircleCheck, isError, onRetry }) {
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   toast: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    marginTop: sizes.touchTarget + spacing.xl,
+    alignSelf: 'center',
+    maxWidth: '92%',
+    marginTop: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     // In the light theme, a hero surface behind the toast has the toast's own colour.
     borderWidth: 1,
     borderColor: colors.background,
-    borderRadius: radii.card,
+    borderRadius: radii.sheet,
     backgroundColor: colors.inverseSurface,
     ...shadows.floating,
   },
-  errorToast: { backgroundColor: colors.dangerFill },
-  message: { flex: 1 },
+  errorToast: { marginTop: sizes.touchTarget + spacing.xl, backgroundColor: colors.dangerFill },
+  message: { flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme/dimensions';
+import { sizes, spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { AvatarStack } from '../AvatarStack';
 import { Card } from '../Card';
@@ -21,8 +21,8 @@ import { RideStatePill } from './RideStatePill';
 import { SeatCount } from './SeatCount';
 import { useRideFormatters } from './useRideFormatters';
 
-// On a narrower phone, the totals do not fit between the thumbnail and the score ring.
-const MIN_REGULAR_WIDTH = 375;
+// On a narrower phone, the totals do not fit between a full-size thumbnail and the score ring.
+const MIN_FULL_THUMBNAIL_WIDTH = 385;
 
 function RideTotals({ ride: { distanceKm, paceMinKmh, paceMaxKmh, elevationGainM } }) {
   const { formatDistance, formatElevation, formatPaceBand } = useFormatters();
@@ -77,7 +77,8 @@ export const RideCard = memo(function RideCard({
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const { formatDateTime, formatDistance, formatTime } = useFormatters();
-  const isCompactWidth = useIsCompactWidth(MIN_REGULAR_WIDTH);
+  const isCompactWidth = useIsCompactWidth();
+  const hasCompactThumbnail = useIsCompactWidth(MIN_FULL_THUMBNAIL_WIDTH);
 
   const showsFit = ride.fit !== null && !isRideOver(ride);
   const formatStart = showsDate ? formatDateTime : formatTime;
@@ -112,7 +113,10 @@ export const RideCard = memo(function RideCard({
           </Row>
         )}
         <Row>
-          <RouteThumbnail polyline={ride.thumbnailPolyline} />
+          <RouteThumbnail
+            polyline={ride.thumbnailPolyline}
+            size={hasCompactThumbnail ? sizes.compactThumbnail : sizes.thumbnail}
+          />
           <View style={styles.texts}>
             {!isCompactWidth && caption}
             <Text variant="cardTitle">{ride.title}</Text>

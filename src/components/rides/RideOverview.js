@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { AvatarStack } from '../AvatarStack';
 import { Card } from '../Card';
 import { ElevationProfile } from '../charts/ElevationProfile';
@@ -22,6 +23,7 @@ import { useFitScoreSheet } from './useFitScoreSheet';
 export function RideOverview({ ride, notice, onOpenParticipants, children }) {
   const { t } = useTranslation('rides');
   const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
+  const isCompactWidth = useIsCompactWidth();
 
   const { route, joinedCount, capacity } = ride;
 
@@ -29,9 +31,9 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
     <Column>
       <RideHeadline ride={ride} onScorePress={openScoreSheet} />
       {notice}
-      <Column gap="none">
+      <Column gap="xs">
         <RideStatistics ride={ride} />
-        <ElevationProfile elevationsM={route.elevationProfile} height={40} />
+        <ElevationProfile elevationsM={route.elevationProfile} height={38} />
       </Column>
       {children}
       {!isRideOver(ride) && (
@@ -42,7 +44,7 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
       )}
       <RowGroup>
         <ListRow
-          leading={<AvatarStack riders={ride.participants} />}
+          leading={<AvatarStack riders={ride.participants} maxCount={isCompactWidth ? 3 : 4} />}
           title={t('riderCount', { joinedCount, capacity })}
           subtitle={t('ledBy', { name: ride.organiserName })}
           onPress={onOpenParticipants}

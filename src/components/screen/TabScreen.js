@@ -15,7 +15,7 @@ export function TabScreen({ title, caption, actions, showsMap = false, ...screen
     <Row style={styles.header}>
       <Column gap="none" isFlexible>
         {Boolean(caption) && <Text variant="caption">{caption}</Text>}
-        <Text variant={titleVariant} role="heading">
+        <Text variant={titleVariant} role="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </Column>

@@ -17,8 +17,9 @@ export function RideFilterBar({ search, onChangeRadius }) {
 
   const { filters, sort, changeFilters, changeSort } = search;
 
+  // The key scrolls the row back to its first chip when that becomes the map area.
   return (
-    <ChipRow>
+    <ChipRow key={Boolean(filters.bounds)}>
       {filters.bounds && (
         <Chip
           label={t('discover.mapArea')}

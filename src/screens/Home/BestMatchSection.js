@@ -4,10 +4,9 @@ import { Notice } from '../../components/Notice';
 import { CardSkeleton } from '../../components/states/CardSkeleton';
 import { ErrorState } from '../../components/states/ErrorState';
 import { HeroSkeleton } from '../../components/states/HeroSkeleton';
-import { NoRecommendations } from './NoRecommendations';
 import { RideHero } from './RideHero';
 
-/** The first recommendation of `query`, or the reason why there is none. */
+/** The first recommendation of `query`, with the loading and error states of its page. */
 export function BestMatchSection({ query, onJoined }) {
   const { t } = useTranslation('home');
 
@@ -25,14 +24,12 @@ export function BestMatchSection({ query, onJoined }) {
   const {
     items: [ride],
     heroPolyline,
-    emptyReason,
     isPaceEased,
   } = query.firstPage;
   return (
     <>
       {isPaceEased && <Notice icon={Sprout} message={t('easedPace')} />}
       {ride && <RideHero key={ride.id} ride={ride} polyline={heroPolyline} onJoined={onJoined} />}
-      {emptyReason && <NoRecommendations reason={emptyReason} />}
     </>
   );
 }

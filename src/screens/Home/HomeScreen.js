@@ -16,6 +16,7 @@ import { BestMatchSection } from './BestMatchSection';
 import { HomeSection } from './HomeSection';
 import { JoinedRideSheet } from './JoinedRideSheet';
 import { NextRideSection } from './NextRideSection';
+import { NoRecommendations } from './NoRecommendations';
 import { partitionHomeRides } from './partitionHomeRides';
 import { RideInvitationsSection } from './RideInvitationsSection';
 import { SimilarRidersSection } from './SimilarRidersSection';
@@ -37,6 +38,7 @@ export function HomeScreen() {
   const refetchAll = useRefetchAll();
   const [joinedRide, setJoinedRide] = useState(null);
 
+  const emptyReason = recommendations.firstPage?.emptyReason;
   const { invitations, leadingRides, trailingRides } = partitionHomeRides({
     recommendedRides: recommendations.items,
     invitedRides,
@@ -53,6 +55,7 @@ export function HomeScreen() {
       <NextRideSection />
       <BestMatchSection query={recommendations} onJoined={setJoinedRide} />
       <RideInvitationsSection rides={invitations} onJoined={setJoinedRide} />
+      {emptyReason && <NoRecommendations reason={emptyReason} />}
       <BattleInvitationsSection />
       <HomeSection title={t('alsoForYou')}>{leadingRides.map(renderRide)}</HomeSection>
       <ActiveChallengesSection />

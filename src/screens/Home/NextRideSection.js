@@ -24,7 +24,7 @@ export function NextRideSection() {
   return (
     <RowGroup>
       <ListRow
-        leading={!isCompactWidth && <RouteThumbnail polyline={ride.thumbnailPolyline} size={46} />}
+        leading={!isCompactWidth && <RouteThumbnail polyline={ride.thumbnailPolyline} size={40} />}
         title={ride.title}
         facts={[t('nextRide'), formatDateTime(ride.startAt, ride.timeZone)]}
         trailing={myRidesButton}
