@@ -1,5 +1,5 @@
 import { inviteToLongNamedRide } from '../support/longestTexts';
-import { addMatchingActivity } from '../support/rides';
+import { addMatchingActivity, publishRide } from '../support/rides';
 
 function createActiveLogin(settings, activityFields) {
   return async ({ createRider }) => {
@@ -9,12 +9,24 @@ function createActiveLogin(settings, activityFields) {
   };
 }
 
+async function createInvitedRider({ createRider }) {
+  const rider = await createRider();
+  const organiser = await createRider({ displayName: 'Kenji' });
+  await publishRide(organiser, {
+    title: 'North and back',
+    visibility: 'friends',
+    inviteeIds: [rider.id],
+  });
+  return rider;
+}
+
 const remoteLogin = createActiveLogin({ area: 'Okinawa' });
 
 export const scenarios = [
   { name: 'home' },
   { name: 'all-sections', isFullHeight: true },
   { name: 'no-activities', login: 'new' },
+  { name: 'no-activities-invited', login: createInvitedRider },
   { name: 'eased-pace', login: 'returning' },
   { name: 'imperial', login: 'us' },
   { name: 'long-names', login: inviteToLongNamedRide },

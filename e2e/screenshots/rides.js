@@ -36,7 +36,7 @@ function openPreparedRide(prepareRide, rideFields) {
         inviteeIds: [rider.id],
         ...rideFields,
       });
-      await prepareRide({ ...context, organiser, ride });
+      await prepareRide?.({ ...context, organiser, ride });
       return { rideId: ride.id };
     },
   };
@@ -47,8 +47,11 @@ async function joinAndStart({ rider, ride, backend }) {
   await backend.queryRows('UPDATE rides SET start_at = now() WHERE id = $1', [ride.id]);
 }
 
-function removeInvitee({ organiser, rider, ride }) {
-  return organiser.delete(`/v1/rides/${ride.id}/participants/${rider.id}`);
+/** Only a friend still sees a friends-only ride after being removed from it. */
+async function befriendAndRemove({ organiser, rider, ride }) {
+  const friendship = await organiser.post('/v1/friendships', { addresseeId: rider.id });
+  await rider.post(`/v1/friendships/${friendship.id}/accept`);
+  await organiser.delete(`/v1/rides/${ride.id}/participants/${rider.id}`);
 }
 
 async function fillLastSeat({ organiser, ride, createRider }) {
@@ -77,7 +80,7 @@ export const scenarios = [
   { name: 'invited', ...openRide('Kazahari Pass day out') },
   { name: 'full', ...openRide('Tama Hills hill repeats') },
   { name: 'invited-full', ...openPreparedRide(fillLastSeat, { capacity: 2 }) },
-  { name: 'removed', ...openPreparedRide(removeInvitee) },
+  { name: 'removed', ...openPreparedRide(befriendAndRemove) },
   { name: 'under-way', ...openPreparedRide(joinAndStart) },
   { name: 'organiser', ...openRide('Onekan before work') },
   { name: 'cancel', ...openRide('Onekan before work'), steps: pressButton('rides:cancel.action') },
@@ -102,6 +105,13 @@ export const scenarios = [
     name: 'joining',
     ...openRide('Miura coast loop'),
     loading: ['joinRide'],
+    steps: pressButton('rides:join.action'),
+  },
+  { name: 'join-done', ...openPreparedRide(), steps: pressButton('rides:join.action') },
+  {
+    name: 'join-failed',
+    ...openRide('Miura coast loop'),
+    failing: ['joinRide'],
     steps: pressButton('rides:join.action'),
   },
   { name: 'participants', ...openRide('Onekan before work', 'RideParticipants') },

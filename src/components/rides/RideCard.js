@@ -81,6 +81,7 @@ export const RideCard = memo(function RideCard({
   const hasCompactThumbnail = useIsCompactWidth(MIN_FULL_THUMBNAIL_WIDTH);
 
   const showsFit = ride.fit !== null && !isRideOver(ride);
+  const hasTotalsRow = isCompactWidth && showsFit;
   const formatStart = showsDate ? formatDateTime : formatTime;
   const location =
     showsDistanceAway && ride.distanceFromRiderKm !== null
@@ -120,11 +121,11 @@ export const RideCard = memo(function RideCard({
           <View style={styles.texts}>
             {!isCompactWidth && caption}
             <Text variant="cardTitle">{ride.title}</Text>
-            {!isCompactWidth && <RideTotals ride={ride} />}
+            {!hasTotalsRow && <RideTotals ride={ride} />}
           </View>
           {showsFit && <ScoreRing score={ride.fitScore} />}
         </Row>
-        {isCompactWidth && <RideTotals ride={ride} />}
+        {hasTotalsRow && <RideTotals ride={ride} />}
         <Row>
           {showsFit ? <FitRow ride={ride} /> : <OrganiserRow ride={ride} />}
           {!isCompactWidth && badge}

@@ -37,7 +37,7 @@ describe('forecast', () => {
   it('counts the other riders inside the band, its limits included', async () => {
     await renderRide({ otherRiderSpeedsKmh: [21.9, 22, 26] });
 
-    expect(screen.getByText(/^2 of 3 other riders/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 of 3 others/)).toBeOnTheScreen();
   });
 
   it('warns of a distance well beyond recent rides', async () => {

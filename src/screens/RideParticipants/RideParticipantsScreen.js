@@ -38,6 +38,7 @@ export function RideParticipantsScreen({ navigation, route: { params } }) {
     <Button
       label={t('participants.invite')}
       icon={UserPlus}
+      variant="secondary"
       onPress={() => navigation.navigate('RideInvite', { rideId: ride.id })}
     />
   );
