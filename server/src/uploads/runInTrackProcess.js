@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { finished } from 'node:stream';
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 import { HttpError } from '../HttpError.js';
 
 const ENTRY_POINT_URL = new URL('trackProcess.js', import.meta.url);
@@ -27,7 +28,8 @@ async function runProcess(task, input, request) {
   await once(child, 'spawn');
   const replies = [];
   child.on('message', reply => replies.push(reply));
-  child.send({ taskName: task.name, input });
+  // Sending fails only when the child has ended, which is reported below.
+  child.send({ taskName: task.name, input }, noop);
   if (request) {
     forwardBody(request, child.stdin);
   }
