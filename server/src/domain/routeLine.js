@@ -27,6 +27,9 @@ const SIMPLIFICATION_TOLERANCE_M = 1;
 const MAX_DROPPED_RUN_M = 100;
 const MAX_SECTION_POINT_COUNT = 30_000;
 const DIFFICULTY_THRESHOLDS_FLAT_KM = [40, 75, 115, 160];
+// A hill climb is too short to reach those thresholds, and is rated harder than its length.
+const HILL_CLIMB = { minGainM: 400, minGainMPerKm: 40, addedDifficulty: 2 };
+const MAX_DIFFICULTY = 5;
 
 /**
  * Builds the stored form of a route's line. The distance is measured on the stored points, so an
@@ -80,8 +83,15 @@ export function getDistanceErrorCode(distanceKm) {
 
 /** Rates a rider's route from 1 to 5. A curator chooses the difficulty of a curated route. */
 export function estimateDifficulty({ distanceKm, elevationGainM }) {
-  const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_M * (elevationGainM ?? 0);
-  return 1 + DIFFICULTY_THRESHOLDS_FLAT_KM.filter(threshold => flatDistanceKm >= threshold).length;
+  const gainM = elevationGainM ?? 0;
+  const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_M * gainM;
+  const difficulty =
+    1 + DIFFICULTY_THRESHOLDS_FLAT_KM.filter(threshold => flatDistanceKm >= threshold).length;
+  const isHillClimb =
+    gainM >= HILL_CLIMB.minGainM && gainM / distanceKm >= HILL_CLIMB.minGainMPerKm;
+  return isHillClimb
+    ? Math.min(MAX_DIFFICULTY, difficulty + HILL_CLIMB.addedDifficulty)
+    : difficulty;
 }
 
 /** The position at `ratio` (0 to 1) of the total length of `lines`. */

@@ -58,6 +58,7 @@ describe('POST /v1/routes', () => {
   it.each([
     { distanceKm: 30, elevationGainM: 0, difficulty: 1 },
     { distanceKm: 30, elevationGainM: 1000, difficulty: 2 },
+    { distanceKm: 12, elevationGainM: 660, difficulty: 3 },
     { distanceKm: 130, elevationGainM: 2000, difficulty: 5 },
   ])('rates $distanceKm km with $elevationGainM m as $difficulty', async expected => {
     const { body } = await postRoute({ coordinates: buildNorthboundCoordinates(expected) });
