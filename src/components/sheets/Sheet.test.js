@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Keyboard, Modal } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Modal } from 'react-native';
 import { renderScreen } from '../../../test/renderScreen';
 import { navigationRef } from '../../navigation/navigationRef';
+import { revealFocusedInput } from '../screen/revealFocusedInput';
 import { Sheet } from './Sheet';
+
+jest.mock('../screen/revealFocusedInput');
 
 async function renderSheet() {
   const onClose = jest.fn();
@@ -33,4 +36,12 @@ it('dismisses a keyboard that is already open', async () => {
   await renderSheet();
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+it('reveals the focused input when the keyboard opens', async () => {
+  await renderSheet();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(revealFocusedInput).toHaveBeenCalledTimes(1);
 });

@@ -94,6 +94,18 @@ describe('without recommendations', () => {
     expect(onNavigate).toHaveBeenCalledWith(screenName, undefined);
   });
 
+  it('an invitation precedes the empty state', async () => {
+    apiServer.respond('listRecommendations', { emptyReason: 'no_activities' });
+    respondWithOwnRide('invited', buildRideSummary({ participantState: 'invited' }));
+    await renderScreen(HomeScreen);
+    await screen.findByText('Ride invitations');
+    await screen.findByText('Add rides to get recommendations');
+
+    const [firstHeading] = screen.getAllByText(/^(Ride invitations|Add rides)/);
+
+    expect(firstHeading).toHaveTextContent('Ride invitations');
+  });
+
   it('outside_radius saves a radius chosen in miles as kilometres', async () => {
     apiServer.respond('listRecommendations', { emptyReason: 'outside_radius' });
     const { profile } = await renderScreen(HomeScreen, {

@@ -26,6 +26,18 @@ function respondWithChangedRide(operationId, ride) {
   apiServer.respond('getRide', ride);
 }
 
+it('loads the ride on Retry after a failure', async () => {
+  const ride = buildRide();
+  apiServer.refuse('getRide', { status: 500, code: 'INTERNAL', message: 'Failed' });
+  await renderScreen(RideDetailScreen, { params: { rideId: ride.id } });
+  await screen.findByText('Failed');
+  apiServer.respond('getRide', ride);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(ride.title)).toBeOnTheScreen();
+});
+
 describe('forecast', () => {
   it("shows the rider's speed and time", async () => {
     await renderRide();
