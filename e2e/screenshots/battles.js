@@ -41,10 +41,7 @@ async function signInShortInvitee(fixtures) {
 }
 
 async function signInWithUpcomingBattle(fixtures) {
-  const rivals = await createRivals(fixtures, {
-    opponentName: LONGEST_NAME,
-    opponentPoints: 12_480,
-  });
+  const rivals = await createRivals(fixtures, { opponentName: LONGEST_NAME, opponentPoints: 70 });
   const battleId = await createBattle(rivals, { startAt: new Date(Date.now() + MS_PER_DAY) });
   await rivals.opponent.post(`/v1/battles/${battleId}/accept`);
   return rivals.creator;

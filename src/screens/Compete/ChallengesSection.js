@@ -59,7 +59,10 @@ function NoChallenges({ kind }) {
       illustration="trophy"
       title={t(`kinds.${kind}.empty`)}
       message={t('empty.message')}
-      action={{ label: t('empty.seeBadges'), onPress: () => navigation.navigate('Badges') }}
+      action={{
+        label: t('activities:actions.import'),
+        onPress: () => navigation.navigate('Import'),
+      }}
     />
   );
 }

@@ -60,14 +60,8 @@ export function Podium({ rows }) {
 
   return (
     <HeroCard>
-      <Row align="flex-end" style={styles.steps}>
-        {DISPLAY_ORDER.map(index =>
-          rows[index] ? (
-            <PodiumStep key={index} row={rows[index]} />
-          ) : (
-            <View key={index} style={styles.column} />
-          ),
-        )}
+      <Row align="flex-end" justify="center" style={styles.steps}>
+        {DISPLAY_ORDER.map(index => rows[index] && <PodiumStep key={index} row={rows[index]} />)}
       </Row>
     </HeroCard>
   );
@@ -85,7 +79,7 @@ export function PodiumSkeleton() {
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   // The steps stand on the card's bottom edge.
   steps: { marginTop: -spacing.xs, marginBottom: -spacing.xl, marginHorizontal: spacing.xs },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  column: { flex: 1, maxWidth: '42%', alignItems: 'center', gap: spacing.xs },
   texts: { alignSelf: 'stretch', marginBottom: spacing.xs },
   step: {
     alignSelf: 'stretch',

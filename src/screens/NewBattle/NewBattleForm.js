@@ -41,6 +41,8 @@ export function NewBattleForm({ friends, balance, opponentId, previousBattle }) 
     onSuccess: handleCreated,
   });
 
+  // Repeated in the footer, because the opponent's field may have scrolled out of view.
+  const opponentError = form.formState.errors.opponentId?.message;
   const metricOptions = FIELD_LIMITS.createBattle.metric.enum.map(value => ({
     value,
     label: t(`metrics.${value}`),
@@ -60,7 +62,7 @@ export function NewBattleForm({ friends, balance, opponentId, previousBattle }) 
       <Button
         label={t('new.send')}
         isBusy={isLoading}
-        disabledReason={offlineReason}
+        disabledReason={offlineReason ?? opponentError}
         onPress={form.handleSubmit(body => createBattle({ body }))}
       />
     </>

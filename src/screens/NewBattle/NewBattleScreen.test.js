@@ -60,12 +60,21 @@ describe('NewBattleScreen', () => {
     });
   });
 
-  it('asks for a friend before sending', async () => {
+  it('asks for a friend beside the field and beside the button', async () => {
     await renderNewBattle();
 
     await pressSend();
 
-    expect(await screen.findByText('Choose a friend')).toBeOnTheScreen();
+    expect(await screen.findAllByText('Choose a friend')).toHaveLength(2);
+  });
+
+  it('sends once the missing friend is chosen', async () => {
+    await renderNewBattle();
+    await pressSend();
+
+    await userEvent.press(screen.getByRole('radio', { name: /Mika/ }));
+
+    expect(await submitAndGetBody()).toMatchObject({ opponentId: MIKA_ID });
   });
 
   it("repeats a battle's terms in a rematch, within the balance", async () => {
