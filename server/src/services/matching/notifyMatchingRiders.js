@@ -20,8 +20,8 @@ const FORECAST_BATCH_SIZE = 100;
 // On a steep ride, thousands of high scores may lie in that margin and miss the band. The last
 // pass therefore takes only riders whose approximate speed is inside it.
 const SEARCH_PASSES = [
-  { speedMargin: 0.25, rowCount: 400 },
-  { speedMargin: 0.25, rowCount: 600 },
+  { speedMargin: 0.25, rowCount: 500 },
+  { speedMargin: 0.25, rowCount: 500 },
   { speedMargin: 0, rowCount: 2000 },
 ];
 
