@@ -69,7 +69,7 @@ export function listActivityRows(database, { userId, kind, cursor, rowCount }) {
 
 export function listOverlappingRecordings(database, { userId, startedAt, endedAt }) {
   return database.queryRows(sql`
-    SELECT started_at, ended_at
+    SELECT started_at, ended_at, moving_time_s
     FROM activities
     WHERE owner_id = ${userId}
       AND source <> 'manual'

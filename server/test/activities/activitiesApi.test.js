@@ -259,3 +259,23 @@ describe('the activity list', () => {
     },
   );
 });
+
+describe('a file that holds rides two years apart', () => {
+  const [firstRide, middleRide, lastRide] = ['2024-05-11', '2025-05-11', '2026-05-11'].map(
+    startedAt => buildRecordingBody({ startedAt }),
+  );
+  const mergedFile = { ...firstRide, segments: [...firstRide.segments, ...lastRide.segments] };
+
+  it.each([
+    ['does not make a ride in between a duplicate', mergedFile, middleRide, 201],
+    ['is not a duplicate of a ride in between', middleRide, mergedFile, 201],
+    ['is a duplicate of itself', mergedFile, mergedFile, 409],
+  ])('%s', async (_description, storedBody, newBody, expectedStatus) => {
+    const rider = await createRider();
+    await rider.post('/v1/activities', storedBody);
+
+    const response = await rider.post('/v1/activities', newBody);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});

@@ -1,3 +1,4 @@
+import { MS_PER_DAY, MS_PER_SECOND } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
 import {
   insertActivity,
@@ -9,6 +10,7 @@ import { buildActivity } from './buildActivity.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 
 const DUPLICATE_OVERLAP_RATIO = 0.8;
+const MAX_STOPPED_TIME_MS = 7 * MS_PER_DAY;
 
 export async function createActivity(transaction, { user, input, now }) {
   const newActivity = buildActivity({ user, input, now });
@@ -26,15 +28,24 @@ export async function createActivity(transaction, { user, input, now }) {
   return { ...activity, progress };
 }
 
-async function isDuplicateRecording(transaction, { ownerId, startedAt, endedAt }) {
-  const recordings = await listOverlappingRecordings(transaction, {
-    userId: ownerId,
-    startedAt,
-    endedAt,
-  });
-  return recordings.some(other => {
-    const overlapMs = Math.min(endedAt, other.endedAt) - Math.max(startedAt, other.startedAt);
-    const shorterDurationMs = Math.min(endedAt - startedAt, other.endedAt - other.startedAt);
+/**
+ * A file that joins distant days, or whose clock jumped, can span years. It counts as lasting its
+ * moving time, or every ride in between would be its duplicate.
+ */
+function getTimeSpan({ startedAt, endedAt, movingTimeS }) {
+  const startMs = startedAt.getTime();
+  const nonstopEndMs = startMs + movingTimeS * MS_PER_SECOND;
+  const isContinuous = endedAt - nonstopEndMs <= MAX_STOPPED_TIME_MS;
+  return { startMs, endMs: isContinuous ? endedAt.getTime() : nonstopEndMs };
+}
+
+async function isDuplicateRecording(transaction, recording) {
+  const { ownerId: userId, startedAt, endedAt } = recording;
+  const recordings = await listOverlappingRecordings(transaction, { userId, startedAt, endedAt });
+  const { startMs, endMs } = getTimeSpan(recording);
+  return recordings.map(getTimeSpan).some(other => {
+    const overlapMs = Math.min(endMs, other.endMs) - Math.max(startMs, other.startMs);
+    const shorterDurationMs = Math.min(endMs - startMs, other.endMs - other.startMs);
     return overlapMs >= DUPLICATE_OVERLAP_RATIO * shorterDurationMs;
   });
 }
