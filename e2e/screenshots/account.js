@@ -23,7 +23,13 @@ function enterCode(code) {
 }
 
 function createNewRider({ createRider }) {
-  return createRider({ area: null, isOnboarded: false });
+  return createRider({ displayName: 'Rider 4821', area: null, isOnboarded: false });
+}
+
+async function createRiderWithActivity(fixtures, activityFields) {
+  const rider = await createNewRider(fixtures);
+  await addMatchingActivity(rider, activityFields);
+  return rider;
 }
 
 export const scenarios = [
@@ -40,10 +46,11 @@ export const scenarios = [
   {
     name: 'sign-in-expired',
     login: createLongNamedRider,
-    steps: async ({ page, rider }) => {
+    // `params` runs just before the app opens.
+    async params({ rider }) {
       await rider.delete('/v1/auth/sessions/current');
-      await page.getByRole('textbox').waitFor();
     },
+    steps: ({ page }) => page.getByRole('textbox').waitFor(),
   },
   { name: 'code', login: null, steps: enterCode('482') },
   { name: 'code-busy', login: null, loading: ['createSession'], steps: enterCode('482913') },
@@ -65,11 +72,13 @@ export const scenarios = [
   {
     name: 'onboarding-ready',
     screen: 'OnboardingRides',
-    login: async fixtures => {
-      const rider = await createNewRider(fixtures);
-      await addMatchingActivity(rider);
-      return rider;
-    },
+    login: createRiderWithActivity,
+  },
+  {
+    name: 'onboarding-eased',
+    screen: 'OnboardingRides',
+    login: fixtures => createRiderWithActivity(fixtures, { startedAt: '2026-01-10T00:00:00Z' }),
+    isFullHeight: true,
   },
   { name: 'you', screen: 'You' },
   { name: 'you-curator', screen: 'You', login: 'curator', isFullHeight: true },

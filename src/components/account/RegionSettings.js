@@ -10,6 +10,8 @@ import { RowGroup } from '../RowGroup';
 import { RegionSheet } from './RegionSheet';
 import { SettingRow } from './SettingRow';
 
+const COUNTRY_ALIASES = { GB: 'UK Britain 英国', US: 'USA America 米国' };
+
 function CountryRow() {
   const { t } = useTranslation('account');
   const profile = useProfile();
@@ -19,7 +21,7 @@ function CountryRow() {
     return countries.map(({ countryCode, name }) => ({
       value: countryCode,
       label: name,
-      keywords: countryCode,
+      keywords: [countryCode, COUNTRY_ALIASES[countryCode]],
     }));
   }
 

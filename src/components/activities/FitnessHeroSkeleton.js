@@ -13,7 +13,7 @@ export function FitnessHeroSkeleton() {
           <Skeleton width={72} height={52} />
           <Skeleton width={72} height={52} />
         </Row>
-        <Skeleton height={44} />
+        <Skeleton height={72} />
       </SkeletonGroup>
     </HeroCard>
   );

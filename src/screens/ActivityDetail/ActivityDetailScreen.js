@@ -31,7 +31,7 @@ export function ActivityDetailScreen({ route }) {
       <MapDetailSkeleton />
     ) : (
       <StackScreen title={t('detail.title')}>
-        <ErrorState error={query.error} onRetry={query.refetch} />
+        <ErrorState error={query.error} onRetry={!isUnavailable(query.error) && query.refetch} />
       </StackScreen>
     );
   }

@@ -45,8 +45,12 @@ export function EmailCodeScreen({ route }) {
     <HeroScope>
       <StackScreen>
         <Column gap="xl">
-          <Column gap="sm" align="center">
-            {!isCompactWidth && <HexagonBadge icon={MailOpen} size={64} />}
+          <Column gap="sm">
+            {!isCompactWidth && (
+              <Column align="center">
+                <HexagonBadge icon={MailOpen} size={64} />
+              </Column>
+            )}
             <Text align="center" variant="title" role="heading">
               {t('emailCode.title')}
             </Text>

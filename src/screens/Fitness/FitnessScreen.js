@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import List from 'lucide-react-native/icons/list';
-import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { NavigationRow } from '../../components/account/NavigationRow';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { EasedPaceNotice } from '../../components/activities/EasedPaceNotice';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { HeroCard } from '../../components/HeroCard';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
@@ -23,9 +22,9 @@ import { WeeklyDistanceCard } from './WeeklyDistanceCard';
 function FitnessContent({ profile }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
-  const { formatPaceBand, formatSpeed } = useFormatters();
+  const { formatPaceBand } = useFormatters();
 
-  const { speedBeforeBreakKmh, paceRange, paceTrend } = profile;
+  const { paceRange, paceTrend } = profile;
 
   return (
     <>
@@ -33,18 +32,10 @@ function FitnessContent({ profile }) {
         <FitnessHeadline profile={profile} />
         <Text variant="secondary">{t('fitness.paceExplanation')}</Text>
       </HeroCard>
-      {speedBeforeBreakKmh !== null && (
-        <Notice
-          tone="warning"
-          icon={Sprout}
-          title={t('fitness.easedTitle')}
-          message={t('fitness.easedMessage', {
-            previousSpeed: formatSpeed(speedBeforeBreakKmh),
-            speed: formatSpeed(profile.ftpProxySpeedKmh),
-          })}
-          action={{ label: t('actions.import'), onPress: () => navigation.navigate('Import') }}
-        />
-      )}
+      <EasedPaceNotice
+        profile={profile}
+        action={{ label: t('actions.import'), onPress: () => navigation.navigate('Import') }}
+      />
       <WeeklyDistanceCard weeklyDistances={profile.weeklyDistances} />
       {paceTrend.length > 0 && <PaceTrendCard paceTrend={paceTrend} />}
       <HabitsCard

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { EasedPaceNotice } from '../../components/activities/EasedPaceNotice';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
@@ -54,6 +55,7 @@ export function OnboardingRidesScreen({ navigation }) {
           message={t('onboarding.importMessage')}
         />
       )}
+      {hasRides && <EasedPaceNotice profile={fitnessProfile} />}
       <Notice icon={Lock} message={t('onboarding.privacy')} />
     </OnboardingStep>
   );

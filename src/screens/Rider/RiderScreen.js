@@ -26,7 +26,7 @@ export function RiderScreen({ route: { params } }) {
       <RiderSkeleton title={t('rider.title')} />
     ) : (
       <StackScreen title={t('rider.title')}>
-        <ErrorState error={query.error} onRetry={query.refetch} />
+        <ErrorState error={query.error} onRetry={!isUnavailable(query.error) && query.refetch} />
       </StackScreen>
     );
   }

@@ -36,6 +36,16 @@ it('lists prefectures alphabetically in English', async () => {
   expect(firstOption).toHaveTextContent('Aomori');
 });
 
+it('finds the United States by "usa"', async () => {
+  apiServer.respond('listCountries', { items: [{ countryCode: 'US', name: 'United States' }] });
+  await renderScreen(SettingsScreen);
+  await pressTexts('Country');
+
+  await userEvent.paste(await screen.findByLabelText('Search'), 'usa');
+
+  expect(screen.getByText('United States')).toBeOnTheScreen();
+});
+
 it('keeps the typed name when saving it fails', async () => {
   apiServer.refuse('updateProfile', { status: 429, message: 'Too many attempts.' });
   await renderScreen(SettingsScreen);
