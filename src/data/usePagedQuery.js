@@ -70,6 +70,7 @@ export function usePagedQuery(endpoint, args = {}, { skip = false } = {}) {
   return {
     items,
     firstPage,
+    lastPage: pages?.at(-1) ?? firstPage,
     isLoading: !firstPage && query.isFetching,
     error: query.isFetching ? undefined : query.error,
     refetch,

@@ -2,11 +2,9 @@ import { extent } from 'd3-array';
 import { round } from 'es-toolkit';
 import { RECENT_WINDOW_DAYS } from './fitnessProfile.js';
 import {
-  computeFlatSpeedKmh,
   computeMovingTimeS,
   forecastFromHistory,
   hasKnownClimbing,
-  MAX_DETRAINING_LOSS,
   prepareHistory,
 } from './paceForecast.js';
 
@@ -33,11 +31,13 @@ export function createPaceEstimator({ activities, now }) {
  * Holds the rider's expected speed on any route, converted to a flat speed, because the forecast
  * is a weighted mean of the flat speeds of `activities`.
  */
-export function computeFlatSpeedRange(activities) {
-  const [slowestKmh, fastestKmh] = extent(activities, computeFlatSpeedKmh);
+export function computeFlatSpeedRange({ activities, now }) {
+  const history = prepareHistory({ activities, now });
+  const factor = history.detrainingFactor * getBreakFactor(history);
+  const [slowestKmh, fastestKmh] = extent(history.logFlatSpeeds).map(Math.exp);
   return {
-    minKmh: (slowestKmh * (1 - MAX_DETRAINING_LOSS) * BREAK_FORECAST_FACTOR) / MAX_ROUNDING_RATIO,
-    maxKmh: fastestKmh * MAX_ROUNDING_RATIO,
+    minKmh: (slowestKmh * factor) / MAX_ROUNDING_RATIO,
+    maxKmh: fastestKmh * factor * MAX_ROUNDING_RATIO,
   };
 }
 
@@ -51,16 +51,19 @@ export function getPaceStatus(speedKmh, { paceMinKmh, paceMaxKmh }) {
   return speedKmh >= round(paceMinKmh * BELOW_BAND_MIN_RATIO, 6) ? 'below_band' : 'far_below_band';
 }
 
+function getBreakFactor({ daysSinceLastActivity }) {
+  return daysSinceLastActivity >= RECENT_WINDOW_DAYS ? BREAK_FORECAST_FACTOR : 1;
+}
+
 function estimatePace(history, route) {
   const forecast = forecastFromHistory(history, route);
-  const isEased = history.daysSinceLastActivity >= RECENT_WINDOW_DAYS;
-  const factor = isEased ? BREAK_FORECAST_FACTOR : 1;
+  const factor = getBreakFactor(history);
   return {
     speedKmh: round(forecast.speedKmh * factor, 1),
     lowerSpeedKmh: round(forecast.lowerSpeedKmh * factor, 1),
     upperSpeedKmh: round(forecast.upperSpeedKmh * factor, 1),
     movingTimeS: computeMovingTimeS(route, forecast.speedKmh * factor),
-    isEased,
+    isEased: factor < 1,
     isRoughEstimate: history.activityCount < RELIABLE_ACTIVITY_COUNT || !hasKnownClimbing(route),
   };
 }

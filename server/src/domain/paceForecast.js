@@ -16,7 +16,7 @@ const DISTANCE_WEIGHT_DECAY = 3.4;
 const HALF_WEIGHT_AGE_DAYS = 5;
 const OUTLIER_LOG_SCALE = 0.19;
 const OUTLIER_PASS_COUNT = 2;
-export const MAX_DETRAINING_LOSS = 0.031;
+const MAX_DETRAINING_LOSS = 0.031;
 const MAX_DETRAINING_DAYS = 90;
 const PRIOR_DEVIATION_SUM = 0.03;
 const PRIOR_WEIGHT = 0.2;
@@ -49,6 +49,7 @@ export function prepareHistory({ activities, now }) {
   return {
     activityCount: latestActivities.length,
     daysSinceLastActivity: agesDays[0],
+    detrainingFactor: 1 - MAX_DETRAINING_LOSS * Math.min(1, agesDays[0] / MAX_DETRAINING_DAYS),
     terrainFactors,
     logDistances: latestActivities.map(({ distanceKm }) => Math.log(distanceKm)),
     logFlatSpeeds: latestActivities.map(
@@ -61,16 +62,14 @@ export function prepareHistory({ activities, now }) {
 
 /** @returns {Forecast} */
 export function forecastFromHistory(history, route) {
-  const { terrainFactors, logFlatSpeeds, daysSinceLastActivity } = history;
+  const { terrainFactors, logFlatSpeeds, detrainingFactor } = history;
   const terrainFactor = hasKnownClimbing(route)
     ? computeTerrainFactor(route)
     : median(terrainFactors);
   const weights = computeWeights(history, terrainFactor, Math.log(route.distanceKm));
   const meanLogSpeed = computeRobustMeanLogSpeed(logFlatSpeeds, weights);
   const meanDeviation = computeMeanDeviation(logFlatSpeeds, weights, meanLogSpeed);
-  const detrainingLoss =
-    MAX_DETRAINING_LOSS * Math.min(1, daysSinceLastActivity / MAX_DETRAINING_DAYS);
-  const speedKmh = Math.exp(meanLogSpeed - terrainFactor) * (1 - detrainingLoss);
+  const speedKmh = Math.exp(meanLogSpeed - terrainFactor) * detrainingFactor;
   return {
     speedKmh,
     lowerSpeedKmh: speedKmh * Math.exp(-LOWER_BOUND_DEVIATIONS * meanDeviation),

@@ -29,7 +29,9 @@ const filtersSchema = z
     maxDistanceKm: amountSchema,
     minPaceKmh: amountSchema.describe('Keeps rides whose band reaches this speed'),
     maxPaceKmh: amountSchema.describe('Keeps rides whose band starts at or under this speed'),
-    paceStatus: z.enum(['in_band']).describe('"On my pace"'),
+    paceStatus: z
+      .enum(['in_band'])
+      .describe('"On my pace". A page can then be short or empty and still have a nextCursor'),
     routeId: idSchema.describe('Keeps rides that were made from this route'),
     lat: queryLatitudeSchema.describe('With lon, replaces the home centre'),
     lon: createQueryNumberSchema(longitudeSchema),

@@ -5,6 +5,7 @@ import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide, createRiders } from '../factories/rides.js';
 import { listTitles } from '../rides/listTitles.js';
 import { advanceTime, getTimeFromNow } from '../support/clock.js';
+import { readAllPages } from '../support/readAllPages.js';
 import { runScheduledJob, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -139,6 +140,32 @@ describe('"On my pace"', () => {
     const rider = await createActiveRider();
 
     expect(await listTitles(rider, '/v1/rides', { paceStatus: 'in_band' })).toEqual(['On pace']);
+  });
+
+  describe('when many rides of unknown climbing are too slow', () => {
+    const query = { paceStatus: 'in_band' };
+
+    beforeEach(async () => {
+      const startAt = getTimeFromNow({ hours: 1 });
+      await createRide({ startAt, elevationGainM: null, paceMinKmh: 15, paceMaxKmh: 18 });
+      await insertRideCopies(2000);
+      await createRide({ title: 'On pace' });
+    });
+
+    it('reaches a later match through nextCursor', async () => {
+      const rides = await readAllPages(await createActiveRider(), '/v1/rides', query);
+
+      expect(rides.map(ride => ride.title)).toEqual(['On pace']);
+    });
+
+    it('marks the pins as truncated', async () => {
+      const rider = await createActiveRider();
+      const bounds = { south: 35, west: 139, north: 36, east: 140 };
+
+      const response = await rider.get('/v1/ride-pins', { ...query, ...bounds });
+
+      expect(response.body).toEqual({ items: [], isTruncated: true });
+    });
   });
 
   // The rider's one activity is 50 km at 25 km/h. 1,250 m of climbing costs as much as 25 flat km.

@@ -8,6 +8,7 @@ import { createRider } from '../factories/riders.js';
 import { buildRideBody, createActiveRider } from '../factories/rides.js';
 import { createRoute } from '../factories/routes.js';
 import { getTimeFromNow } from '../support/clock.js';
+import { readAllPages } from '../support/readAllPages.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 import {
   computeExpectedDistanceKm,
@@ -89,14 +90,6 @@ async function storeScenario(scenario, { rider, route }) {
     }
   });
   return rides.filter(ride => ride.visibility === 'public' && ride.startAt > new Date());
-}
-
-async function readAllPages(rider, path, query) {
-  const { items, nextCursor } = (await rider.get(path, query)).body;
-  if (nextCursor === null) {
-    return items;
-  }
-  return [...items, ...(await readAllPages(rider, path, { ...query, cursor: nextCursor }))];
 }
 
 async function assertPagesEqual({ path, query, selectExpectedRides }) {

@@ -10,8 +10,8 @@ export function PinsNotice({ query }) {
   if (error && !isFetching) {
     return <ErrorNotice error={error} onRetry={refetch} />;
   }
-  if (pins?.items.length === 0) {
-    return <Notice message={t('discover.noPins')} />;
+  if (pins?.isTruncated) {
+    return <Notice message={t('discover.truncated')} />;
   }
-  return pins?.isTruncated ? <Notice message={t('discover.truncated')} /> : null;
+  return pins?.items.length === 0 ? <Notice message={t('discover.noPins')} /> : null;
 }

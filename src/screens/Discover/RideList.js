@@ -4,9 +4,8 @@ import { Notice } from '../../components/Notice';
 import { RideCard } from '../../components/rides/RideCard';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
-import { api } from '../../data/api';
-import { usePagedQuery } from '../../data/usePagedQuery';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useRidePages } from './useRidePages';
 
 function NoRides({ search, onChangeRadius }) {
   const { t } = useTranslation('rides');
@@ -73,7 +72,7 @@ function NoScoresNotice() {
 export function RideList({ search, onChangeRadius }) {
   const { formatLongDate } = useFormatters();
   const listArgs = { ...search.queryArgs, sort: search.sort };
-  const query = usePagedQuery(api.endpoints.listRides, listArgs);
+  const query = useRidePages(listArgs);
 
   const isByDate = search.sort === 'date';
 

@@ -1,24 +1,39 @@
 import { pick } from 'es-toolkit';
+import { encodeCursor } from '../../domain/page.js';
 import { getHomeCentre } from '../profile/presentProfile.js';
 import { presentRidePage } from '../rides/presentRide.js';
 import { loadMatchingInputs } from './loadMatchingInputs.js';
-import { buildSearchPage, searchRides, searchRidesOnPace } from './searchRides.js';
+import { buildSearchPage, searchRides } from './searchRides.js';
+import { searchRidesOnPace } from './searchRidesOnPace.js';
 
 const MAX_PIN_COUNT = 300;
 
 export async function listRides(database, { user, query: { limit, ...criteria }, now }) {
-  const { rides, viewer } = await runQuery(database, { user, criteria, rowCount: limit + 1, now });
-  return presentRidePage(database, buildSearchPage(rides, limit), viewer);
+  const { rides, resumeCursor, viewer } = await runQuery(database, {
+    user,
+    criteria,
+    rowCount: limit + 1,
+    now,
+  });
+  const page = resumeCursor
+    ? { items: rides, nextCursor: encodeCursor(resumeCursor) }
+    : buildSearchPage(rides, limit);
+  return presentRidePage(database, page, viewer);
 }
 
 export async function listRidePins(database, { user, query, now }) {
   const criteria = { ...query, sort: 'date' };
-  const { rides } = await runQuery(database, { user, criteria, rowCount: MAX_PIN_COUNT + 1, now });
+  const { rides, resumeCursor } = await runQuery(database, {
+    user,
+    criteria,
+    rowCount: MAX_PIN_COUNT + 1,
+    now,
+  });
   return {
     items: rides
       .slice(0, MAX_PIN_COUNT)
       .map(ride => pick(ride, ['id', 'meetLat', 'meetLon', 'fitScore'])),
-    isTruncated: rides.length > MAX_PIN_COUNT,
+    isTruncated: rides.length > MAX_PIN_COUNT || resumeCursor !== undefined,
   };
 }
 
@@ -38,8 +53,8 @@ async function runQuery(database, { user, criteria, rowCount, now }) {
     rowCount,
     now,
   };
-  const rides = paceStatus
+  const { rides, resumeCursor } = paceStatus
     ? await searchRidesOnPace(database, search, inputs)
-    : await searchRides(database, search);
-  return { rides, viewer: { user, estimatePace, position, now } };
+    : { rides: await searchRides(database, search) };
+  return { rides, resumeCursor, viewer: { user, estimatePace, position, now } };
 }

@@ -1,17 +1,11 @@
 import { pick } from 'es-toolkit';
-import { computeFlatSpeedRange } from '../../domain/expectedPace.js';
 import { buildPage } from '../../domain/page.js';
-import { isForecastInBand } from '../../domain/rideFit.js';
 import { measureCells } from '../../domain/searchArea.js';
 import { listOccupiedCells, listUpcomingRides } from '../../repositories/rideSearchRepository.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
 const RADIUS_STEPS_KM = [3, 12, 40, 80, 130];
 const CELL_COUNT_STEPS = [6, 40];
-const FIRST_BATCH_FACTOR = 4;
-// Aiming at twice the matches that are needed makes a further batch rare.
-const TARGET_MATCH_FACTOR = 2;
-const MAX_FORECAST_RIDE_COUNT = 5000;
 
 /**
  * Gives the rows of `listUpcomingRides` without sorting every ride.
@@ -64,38 +58,10 @@ async function* generateCircles(database, { origin, cursor }) {
     }));
 }
 
-/** As `searchRides`, keeping the rides whose band holds the forecast. It forecasts at most 5,000. */
-export async function searchRidesOnPace(database, search, { estimatePace, activities }) {
-  if (activities.length === 0) {
-    return [];
-  }
-  const filters = { flatSpeedRange: computeFlatSpeedRange(activities), ...search.filters };
-  const matches = [];
-  let { cursor } = search;
-  let readCount = 0;
-  let rowCount = search.rowCount * FIRST_BATCH_FACTOR;
-  while (rowCount > 0) {
-    const rides = await searchRides(database, { ...search, filters, cursor, rowCount });
-    for (const ride of rides) {
-      if (matches.length < search.rowCount && isForecastInBand(estimatePace, ride)) {
-        matches.push(ride);
-      }
-    }
-    if (matches.length === search.rowCount || rides.length < rowCount) {
-      break;
-    }
-    cursor = rides.at(-1);
-    readCount += rowCount;
-    const ridesPerMatch = Math.ceil(readCount / Math.max(1, matches.length));
-    const missingCount = search.rowCount - matches.length;
-    rowCount = Math.min(
-      TARGET_MATCH_FACTOR * missingCount * ridesPerMatch,
-      MAX_FORECAST_RIDE_COUNT - readCount,
-    );
-  }
-  return matches;
+export function getSearchCursor(ride) {
+  return pick(ride, ['sortValue', 'startAt', 'id']);
 }
 
 export function buildSearchPage(rides, limit) {
-  return buildPage(rides, { limit, getCursor: ride => pick(ride, ['sortValue', 'startAt', 'id']) });
+  return buildPage(rides, { limit, getCursor: getSearchCursor });
 }
