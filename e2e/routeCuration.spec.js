@@ -58,7 +58,7 @@ test('a curator creates and publishes a route', async ({
   await uploadLine(page);
   await page.getByRole('switch', { name: 'Published' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Tanzawa climb');
-  await page.getByText('Japanese').click();
+  await page.getByRole('tab', { name: 'Japanese' }).click();
   await page.getByLabel('Name', { exact: true }).fill('丹沢ヒルクライム');
   await saveForm(page);
 

@@ -15,12 +15,17 @@ export function isSameCoordinate(first, second) {
 /** Splits a route into MapView lines, dashing each of its `straightRanges`. */
 export function splitRouteLines(coordinates, straightRanges) {
   const lines = [];
+  // Drawing a leg both out and back would fill the gaps between its dashes.
+  const dashedLegKeys = new Set();
   let roadStartIndex = 0;
   for (const { startIndex, endIndex } of straightRanges) {
-    lines.push(
-      { coordinates: coordinates.slice(roadStartIndex, startIndex + 1), isDashed: false },
-      { coordinates: coordinates.slice(startIndex, endIndex + 1), isDashed: true },
-    );
+    const leg = coordinates.slice(startIndex, endIndex + 1);
+    const legKey = leg.map(convertToPosition).sort().join();
+    lines.push({ coordinates: coordinates.slice(roadStartIndex, startIndex + 1), isDashed: false });
+    if (!dashedLegKeys.has(legKey)) {
+      dashedLegKeys.add(legKey);
+      lines.push({ coordinates: leg, isDashed: true });
+    }
     roadStartIndex = endIndex;
   }
   lines.push({ coordinates: coordinates.slice(roadStartIndex), isDashed: false });

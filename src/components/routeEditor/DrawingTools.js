@@ -4,9 +4,8 @@ import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
-import { spacing } from '../../theme/dimensions';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IconButton } from '../IconButton';
 import { LocationSearchSheet } from '../locations/LocationSearchSheet';
 import { Row } from '../Row';
@@ -32,6 +31,7 @@ function LocateButton({ onLocate }) {
 
   return (
     <IconButton
+      variant="plain"
       icon={LocateFixed}
       label={t('draw.locate')}
       isBusy={isLocating}
@@ -43,26 +43,30 @@ function LocateButton({ onLocate }) {
 /** The buttons over the drawing map. `history` is the result of `useWaypointHistory`. */
 export function DrawingTools({ waypoints, history, searchOrigin, onLocate }) {
   const { t } = useTranslation('routeEditor');
+  const styles = useStyles();
   const [openSheetName, setOpenSheetName] = useState(null);
 
   return (
     <>
-      <Row style={[styles.tools, styles.cameraTools]}>
+      <Row gap="none" style={[styles.tools, styles.cameraTools]}>
         <IconButton
+          variant="plain"
           icon={Search}
           label={t('draw.search')}
           onPress={() => setOpenSheetName('search')}
         />
         <LocateButton onLocate={onLocate} />
       </Row>
-      <Row style={[styles.tools, styles.editTools]}>
+      <Row gap="none" style={[styles.tools, styles.editTools]}>
         <IconButton
+          variant="plain"
           icon={Undo2}
           label={t('draw.undo')}
           isDisabled={!history.canUndo}
           onPress={history.undoEdit}
         />
         <IconButton
+          variant="plain"
           icon={Repeat}
           label={t('draw.shape')}
           isDisabled={waypoints.length < 2}
@@ -86,8 +90,16 @@ export function DrawingTools({ waypoints, history, searchOrigin, onLocate }) {
   );
 }
 
-const styles = StyleSheet.create({
-  tools: { position: 'absolute', top: spacing.md },
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  tools: {
+    position: 'absolute',
+    top: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
   cameraTools: { left: spacing.gutter },
   editTools: { right: spacing.gutter },
-});
+}));

@@ -66,5 +66,5 @@ export function ExpectedPaceCard({ expectedPace, status, children }) {
 }
 
 const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap' },
+  wrappingRow: { flexShrink: 1, flexWrap: 'wrap' },
 });

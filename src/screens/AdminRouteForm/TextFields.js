@@ -8,7 +8,7 @@ export function TextFields({ control, language }) {
 
   return (
     <>
-      <SectionHeader title={t('form.texts')} />
+      <SectionHeader title={t('form.texts', { language: t(`form.languages.${language}`) })} />
       {TEXT_FIELD_NAMES.map(name => (
         <FormTextField
           key={name}

@@ -71,7 +71,7 @@ export function RouteDetailScreen({ route: { params } }) {
   }
   return (
     <StackScreen title={t('detail.title')}>
-      <ErrorState error={query.error} onRetry={query.refetch} />
+      <ErrorState error={query.error} onRetry={!isUnavailable(query.error) && query.refetch} />
     </StackScreen>
   );
 }

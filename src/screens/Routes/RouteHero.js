@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Column } from '../../components/Column';
 import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
@@ -53,19 +52,21 @@ export function RouteHero({ route, onPress }) {
   ].filter(statistic => statistic.value !== null);
 
   const map = (
-    <View>
-      <RouteMap
-        polyline={routeDetail?.polyline ?? route.thumbnailPolyline}
-        padding={spacing.xxl}
-        style={{ height: mapHeight }}
-      />
-      {route.isOverview && <RouteLinePill kind="overview" style={styles.overviewPill} />}
-    </View>
+    <RouteMap
+      polyline={routeDetail?.polyline ?? route.thumbnailPolyline}
+      padding={spacing.xxl}
+      style={{ height: mapHeight }}
+    />
   );
   return (
     <HeroCard media={map} aria-label={route.name} onPress={onPress}>
       <Column gap="xs">
-        <FactLine variant="caption" facts={[route.regionLabel, distanceAway]} />
+        <Row>
+          <Column isFlexible>
+            <FactLine variant="caption" facts={[route.regionLabel, distanceAway]} />
+          </Column>
+          {route.isOverview && <RouteLinePill kind="overview" />}
+        </Row>
         <Text variant="heading">{route.name}</Text>
         {Boolean(route.tagline) && <Text variant="secondary">{route.tagline}</Text>}
       </Column>
@@ -73,7 +74,3 @@ export function RouteHero({ route, onPress }) {
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  overviewPill: { position: 'absolute', top: spacing.lg, left: spacing.lg },
-});

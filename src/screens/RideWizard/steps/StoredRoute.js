@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { RouteReview } from '../../../components/routeEditor/RouteReview';
 import { isUnavailable } from '../../../components/states/isUnavailable';
 import { api } from '../../../data/api';
@@ -5,6 +6,7 @@ import { useWrite } from '../../../data/useWrite';
 
 /** The chosen route, from its `getRoute` query. Its owner may enter unknown climbing. */
 export function StoredRoute({ query, onReplace }) {
+  const { t } = useTranslation('wizard');
   const [updateRoute, { isLoading }] = useWrite(api.endpoints.updateRoute);
 
   const route = isUnavailable(query.error) ? undefined : query.currentData;
@@ -15,7 +17,7 @@ export function StoredRoute({ query, onReplace }) {
 
   return (
     <RouteReview
-      title={route?.name}
+      title={route?.name ?? t('route.label')}
       line={route}
       query={query}
       isUpdating={isLoading}
