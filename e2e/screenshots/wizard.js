@@ -1,11 +1,13 @@
-import { openScreen, setOffline } from '../support/appControls';
+import { decodeCoordinates } from '../../src/components/map/mapGeometry';
+import { chooseFiles, createFile } from '../support/activityControls';
+import { getButton, interceptOperation, openScreen, setOffline } from '../support/appControls';
 import { findRideParams } from '../support/rides';
 import { chooseLoopFile, tapMap } from '../support/wizard';
 
 const STEP_NAMES = ['start', 'route', 'meeting', 'pace', 'invitees', 'preview'];
 
 function findButton({ page, t }, textKey) {
-  return page.getByRole('button', { name: t(textKey), exact: true });
+  return getButton(page, t(textKey));
 }
 
 async function advanceTo(context, stepName) {
@@ -51,13 +53,38 @@ function drawRoute({ page }) {
   ]);
 }
 
-async function searchMeetingPoint(context) {
+/** The demo data has no roads, so the track of a demo ride stands in for the routed line. */
+async function drawOnRoads(context) {
+  const { page, rider } = context;
+  const { rideId } = await findRideParams(rider, 'Miura coast loop');
+  const { title, route } = await rider.get(`/v1/rides/${rideId}`);
+  const coordinates = decodeCoordinates(route.polyline);
+  const waypoints = [0, 0.25, 0.5, 0.75, 0].map(
+    fraction => coordinates[Math.floor(fraction * coordinates.length)],
+  );
+  const { id } = await rider.post('/v1/routes', { name: title, waypoints, isDraft: true });
+  await interceptOperation(page, 'previewRouteSource', request => request.fulfill({ json: route }));
+  await openScreen(page, 'RideWizard', { routeId: id });
+  await advanceTo(context, 'route');
+}
+
+function editRide(steps) {
+  return {
+    screen: 'RideWizard',
+    params: async ({ rider }) => ({
+      editRideId: (await findRideParams(rider, 'Onekan before work')).rideId,
+    }),
+    steps,
+  };
+}
+
+function findShibuya(page) {
+  return page.getByRole('button', { name: /Shibuya|渋谷/ }).first();
+}
+
+async function searchMeetingPoint(context, query) {
   await findButton(context, 'wizard:meeting.search').click();
-  await context.page.getByLabel(context.t('locations:placeholder')).fill('shibuya');
-  await context.page
-    .getByRole('button', { name: /Shibuya|渋谷/ })
-    .first()
-    .waitFor();
+  await context.page.getByLabel(context.t('locations:placeholder')).fill(query);
 }
 
 export const scenarios = [
@@ -73,6 +100,27 @@ export const scenarios = [
       await findButton(context, 'routeEditor:draw.shape').click();
     }),
   },
+  { name: '3-draw-on-roads', steps: drawOnRoads },
+  {
+    name: '3-draw-point',
+    ...chooseRoute('draw', async context => {
+      await drawRoute(context);
+      await context.page.getByTestId('map-marker-1').click();
+    }),
+  },
+  {
+    name: '3-draw-climb',
+    ...chooseRoute('draw', async context => {
+      await drawRoute(context);
+      await findButton(context, 'routeEditor:climb.title').click();
+    }),
+  },
+  {
+    name: '3-upload-error',
+    ...chooseRoute('upload', ({ page, t }) =>
+      chooseFiles(page, [createFile('loop.gpx', '<gpx><trk>')], t('routeEditor:upload.action')),
+    ),
+  },
   { name: '3-upload-empty', ...chooseRoute('upload') },
   {
     name: '3-upload',
@@ -87,20 +135,49 @@ export const scenarios = [
     name: '3-recorded',
     ...chooseRoute('saved', context => findButton(context, 'wizard:route.own.activity').click()),
   },
+  {
+    name: '3-no-route',
+    ...chooseRoute('saved', context => findButton(context, 'wizard:meeting.open').click()),
+    login: 'new',
+  },
   { name: '3-chosen', ...repeatRide('route') },
+  {
+    name: '4-route-start',
+    ...chooseRoute('curated', async context => {
+      await context.page.getByRole('radio').nth(3).click();
+      await findButton(context, 'wizard:meeting.open').click();
+    }),
+  },
   { name: '4-meeting', ...repeatRide('meeting') },
-  { name: '4-search', ...repeatRide('meeting', searchMeetingPoint) },
+  {
+    name: '4-search',
+    ...repeatRide('meeting', async context => {
+      await searchMeetingPoint(context, 'shibuya');
+      await findShibuya(context.page).waitFor();
+    }),
+  },
+  {
+    name: '4-search-no-matches',
+    ...repeatRide('meeting', async context => {
+      await searchMeetingPoint(context, 'zzqx');
+      await context.page.getByText(context.t('locations:noResults')).waitFor();
+    }),
+  },
   {
     name: '4-far',
     ...repeatRide('meeting', async context => {
-      await searchMeetingPoint(context);
-      await context.page
-        .getByRole('button', { name: /Shibuya|渋谷/ })
-        .first()
-        .click();
+      await searchMeetingPoint(context, 'shibuya');
+      await findShibuya(context.page).click();
     }),
   },
   { name: '5-pace', ...repeatRide('pace') },
+  {
+    name: '5-pace-friends',
+    ...repeatRide('pace', ({ page, t }) =>
+      page.getByRole('tab', { name: t('wizard:group.visibility.friends') }).click(),
+    ),
+    login: 'new',
+  },
   { name: '5-pace-imperial', ...repeatRide('pace'), login: 'us' },
   { name: '5-pace-outside-band', ...repeatRide('pace'), login: 'returning' },
   {
@@ -114,13 +191,17 @@ export const scenarios = [
     ...repeatRide('preview', context => findButton(context, 'wizard:publish').click()),
     failing: ['createRide'],
   },
-  { name: '5-preview', ...repeatRide('preview') },
+  { name: '5-preview', ...repeatRide('preview'), isFullHeight: true },
   {
     name: '5-offline',
     ...repeatRide('invitees', async context => {
       await setOffline(context.page, true);
       await findButton(context, 'wizard:preview.open').click();
     }),
+  },
+  {
+    name: 'close',
+    ...repeatRide('start', context => findButton(context, 'common:actions.close').click()),
   },
   {
     name: 'draft',
@@ -130,12 +211,12 @@ export const scenarios = [
       await openScreen(context.page, 'RideWizard');
     }),
   },
+  { name: 'edit', ...editRide() },
   {
-    name: 'edit',
-    screen: 'RideWizard',
-    params: async ({ rider }) => ({
-      editRideId: (await findRideParams(rider, 'Onekan before work')).rideId,
-    }),
+    name: 'edit-step',
+    ...editRide(({ page, t }) =>
+      page.getByRole('button', { name: t('wizard:pace.label') }).click(),
+    ),
   },
   {
     name: 'invite',
@@ -145,4 +226,19 @@ export const scenarios = [
   { name: 'my-routes', screen: 'MyRoutes' },
   { name: 'my-routes-empty', screen: 'MyRoutes', login: 'new' },
   { name: 'route-editor', screen: 'RouteEditor', steps: drawRoute },
+  {
+    name: 'route-editor-name',
+    screen: 'RouteEditor',
+    steps: async context => {
+      await drawRoute(context);
+      await findButton(context, 'routeEditor:save.action').click();
+    },
+  },
+  {
+    name: 'route-editor-no-activities',
+    screen: 'RouteEditor',
+    login: 'new',
+    steps: ({ page, t }) =>
+      page.getByRole('tab', { name: t('routeEditor:modes.activity') }).click(),
+  },
 ];
