@@ -69,9 +69,17 @@ function buildScore({ parsedQuery, position }) {
 function buildMaxPenaltyPredicate({ lat, lon }, maxPenalty) {
   const latRadius = sql`${DISTANCE_SCALE_DEGREES} * (exp(${maxPenalty} / ${DISTANCE_WEIGHT}) - 1)`;
   const lonRadius = sql`${latRadius} / cos(radians(${lat}))`;
+  const [south, north] = [sql`${lat} - ${latRadius}`, sql`${lat} + ${latRadius}`];
+  const [west, east] = [sql`${lon} - ${lonRadius}`, sql`${lon} + ${lonRadius}`];
+  // The B-tree reads a whole range of latitudes, so the spatial index first rules out an empty box.
   return sql`
-    lat BETWEEN ${lat} - ${latRadius} AND ${lat} + ${latRadius}
-    AND lon BETWEEN ${lon} - ${lonRadius} AND ${lon} + ${lonRadius}
+    lat BETWEEN ${south} AND ${north}
+    AND lon BETWEEN ${west} AND ${east}
+    AND EXISTS (
+      SELECT FROM locations AS other
+      WHERE other.kind <> 'town'
+        AND point(other.lon, other.lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))
+    )
   `;
 }
 

@@ -3,12 +3,12 @@ import { isForecastInBand } from '../../domain/rideFit.js';
 import { getSearchCursor, searchRides } from './searchRides.js';
 
 // About one ride in three is on a typical rider's pace.
-const FIRST_BATCH_FACTOR = 4;
-const SECOND_BATCH_ROW_COUNT = 300;
+const CANDIDATES_PER_RIDE = 4;
+const MIN_CANDIDATE_COUNT = 200;
 
 /**
- * As `searchRides`, keeping the rides whose band holds the forecast. It examines two batches at
- * most. Resolves to `{rides, resumeCursor}`, with a `resumeCursor` only when they held too few.
+ * As `searchRides`, keeping the rides whose band holds the forecast. It examines one batch of
+ * candidates, and resolves to `{rides, resumeCursor}`. The cursor is set when the batch held too few.
  */
 export async function searchRidesOnPace(database, search, { estimatePace, activities }) {
   if (activities.length === 0) {
@@ -16,19 +16,19 @@ export async function searchRidesOnPace(database, search, { estimatePace, activi
   }
   const flatSpeedRange = computeFlatSpeedRange({ activities, now: search.now });
   const filters = { flatSpeedRange, ...search.filters };
+  const rowCount = Math.max(MIN_CANDIDATE_COUNT, CANDIDATES_PER_RIDE * search.rowCount);
+  const candidates = await searchRides(database, { ...search, filters, rowCount });
+
   const rides = [];
-  let { cursor } = search;
-  for (const rowCount of [FIRST_BATCH_FACTOR * search.rowCount, SECOND_BATCH_ROW_COUNT]) {
-    const candidates = await searchRides(database, { ...search, filters, cursor, rowCount });
-    for (const ride of candidates) {
-      if (rides.length < search.rowCount && isForecastInBand(estimatePace, ride)) {
-        rides.push(ride);
-      }
+  for (const ride of candidates) {
+    if (isForecastInBand(estimatePace, ride)) {
+      rides.push(ride);
     }
-    if (rides.length === search.rowCount || candidates.length < rowCount) {
+    if (rides.length === search.rowCount) {
       return { rides };
     }
-    cursor = getSearchCursor(candidates.at(-1));
   }
-  return { rides, resumeCursor: cursor };
+  return candidates.length < rowCount
+    ? { rides }
+    : { rides, resumeCursor: getSearchCursor(candidates.at(-1)) };
 }
