@@ -9,6 +9,8 @@ CREATE INDEX locations_prominence_index ON locations (ceil(50 * importance), lat
 -- A random 2% of the locations, which shows whether a name is common and how its matches score.
 CREATE INDEX locations_sample_bigrams_index ON locations USING gin (search_bigrams)
   WHERE md5(id) < '05';
+CREATE INDEX locations_sample_shop_names_index ON locations USING gin (search_names)
+  WHERE md5(id) < '05' AND kind IN ('cafe', 'convenience_store');
 
 CREATE INDEX locations_town_bigrams_index ON locations USING gin (search_bigrams)
   WHERE kind = 'town';

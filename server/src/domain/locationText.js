@@ -66,3 +66,14 @@ export function parseLocationQuery(query) {
     terms: listPhrases(tokens, 2),
   };
 }
+
+/** What remains of a result of `parseLocationQuery` without one of its `phrases`. */
+export function removePhrase({ text, phrases, terms }, phrase) {
+  const remainingText = text.replaceAll(phrase, '');
+  const isRemaining = part => remainingText.includes(part);
+  return {
+    text: remainingText,
+    phrases: phrases.filter(isRemaining),
+    terms: terms.filter(isRemaining),
+  };
+}

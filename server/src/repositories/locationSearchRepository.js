@@ -23,8 +23,11 @@ const MATCH_SCORES = { exact: 100, prefix: 75, other: 55 };
 const IMPORTANCE_SCORE = sql`50 * importance`;
 const IS_IN_PROMINENCE_INDEX = sql`kind <> 'town' AND octet_length(search_text) < 2000`;
 const MAX_IMPORTANCE_SCORE = 50;
-// The condition of locations_sample_bigrams_index.
+// The conditions of locations_sample_bigrams_index and locations_sample_shop_names_index.
 const IS_IN_SAMPLE = sql`md5(id) < '05'`;
+const IS_SHOP = sql`kind IN ('cafe', 'convenience_store')`;
+// About 500 branches in all.
+const MIN_SAMPLED_BRANCH_COUNT = 10;
 // The penalty is 14 at 50 km and 32 at 1,000 km.
 const DISTANCE_WEIGHT = 6;
 const DISTANCE_SCALE_DEGREES = 5000 / METRES_PER_DEGREE;
@@ -194,4 +197,24 @@ export function listSampleScores(database, search) {
     ORDER BY score DESC
     LIMIT ${search.rowCount}
   `);
+}
+
+/** The longest part of the query that is the name of hundreds of shops, or null. */
+export async function findChainName(database, search) {
+  const { text, phrases } = search.parsedQuery;
+  const partialPhrases = without(phrases, text);
+  const row = await database.queryRow(sql`
+    SELECT name
+    FROM locations, unnest(search_names) AS name
+    WHERE ${IS_IN_SAMPLE}
+      AND ${IS_SHOP}
+      AND search_names && ${partialPhrases}
+      AND name = ANY (${partialPhrases})
+      ${buildFilters(search)}
+    GROUP BY name
+    HAVING count(*) >= ${MIN_SAMPLED_BRANCH_COUNT}
+    ORDER BY length(name) DESC, name
+    LIMIT 1
+  `);
+  return row?.name ?? null;
 }

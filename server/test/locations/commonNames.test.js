@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { sortBy } from 'es-toolkit';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { insertLocations } from '../../src/repositories/locationRepository.js';
 import { createRider } from '../factories/riders.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
@@ -60,5 +60,43 @@ describe('GET /v1/locations with thousands of matches', () => {
       const rankedStores = sortBy(stores, [store => -computeExpectedScore(store, position), 'id']);
       expect(body.items.map(({ id }) => id)).toEqual(rankedStores.slice(0, 10).map(({ id }) => id));
     }
+  });
+});
+
+describe("GET /v1/locations with a chain's name and another word", () => {
+  // Each is alone in its area, outside the box that holds the other stores.
+  const SAPPORO = { lat: 43.06, lon: 141.35 };
+  const NAHA = { lat: 26.21, lon: 127.68 };
+
+  function buildRecord(id, kind, searchNames, position) {
+    return { id, kind, nameEn: id, nameJa: id, searchNames, importance: 1, ...position };
+  }
+
+  async function findFirstId(query) {
+    const rider = await createRider();
+    return (await rider.get('/v1/locations', { query, ...NAHA })).body.items[0].id;
+  }
+
+  beforeEach(async () => {
+    await insertStores(() => 'mart');
+    const records = [
+      buildRecord('sapporo', 'town', ['sapporo'], SAPPORO),
+      buildRecord('sapporoBranch', 'convenience_store', ['mart'], SAPPORO),
+      buildRecord('nahaBranch', 'convenience_store', ['mart'], NAHA),
+      buildRecord('ginzaBranch', 'convenience_store', ['martginza', 'mart'], TOKYO),
+    ];
+    await insertLocations(testServer.database, { records });
+  });
+
+  it.each(['mart sapporo', 'Sapporo Mart'])('gives the branch in the town for %s', async query => {
+    expect(await findFirstId(query)).toBe('sapporoBranch');
+  });
+
+  it('gives the branch that has the whole query as its name', async () => {
+    expect(await findFirstId('mart ginza')).toBe('ginzaBranch');
+  });
+
+  it("gives the rider's nearest branch when the other word is unknown", async () => {
+    expect(await findFirstId('mart nowhere')).toBe('nahaBranch');
   });
 });

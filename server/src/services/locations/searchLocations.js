@@ -1,10 +1,15 @@
 import { uniqWith } from 'es-toolkit';
 import { computeDistanceM } from '../../domain/geometry.js';
 import { RADIUS_M_BY_LOCATION_KIND } from '../../domain/locationKinds.js';
-import { normalizeLocationName, parseLocationQuery } from '../../domain/locationText.js';
+import {
+  normalizeLocationName,
+  parseLocationQuery,
+  removePhrase,
+} from '../../domain/locationText.js';
 import { listMunicipalityIds } from '../../geodata/gazetteer/postalCodes.js';
 import { listLocationsById } from '../../repositories/locationRepository.js';
 import {
+  findChainName,
   listSampleScores,
   searchLocationRows,
 } from '../../repositories/locationSearchRepository.js';
@@ -49,6 +54,23 @@ async function findBestMatches(database, criteria) {
   return rows.filter(row => row.missingLength === rows[0].missingLength);
 }
 
+/** A chain's name gives its branches around whatever the rest of the query finds. */
+async function findTextMatches(database, criteria) {
+  const chainName = await findChainName(database, criteria);
+  if (!chainName) {
+    return findBestMatches(database, criteria);
+  }
+  const runSearch = changes => findBestMatches(database, { ...criteria, ...changes });
+  const buildNameQuery = text => ({ text, phrases: [], terms: [] });
+
+  const namedBranches = await runSearch({ parsedQuery: buildNameQuery(criteria.parsedQuery.text) });
+  const [position = criteria.position] = await runSearch({
+    parsedQuery: removePhrase(criteria.parsedQuery, chainName),
+  });
+  const nearbyBranches = await runSearch({ parsedQuery: buildNameQuery(chainName), position });
+  return [...namedBranches, ...nearbyBranches];
+}
+
 /** A postal code gives its municipality, after whatever the rest of the query finds around it. */
 async function findMatches(database, criteria) {
   const { parsedQuery, countryCode = 'JP' } = criteria;
@@ -57,10 +79,10 @@ async function findMatches(database, criteria) {
       ? await listLocationsById(database, listMunicipalityIds(parsedQuery.postalCode))
       : [];
   if (municipalities.length === 0) {
-    return findBestMatches(database, criteria);
+    return findTextMatches(database, criteria);
   }
   const [position] = municipalities;
-  const matches = await findBestMatches(database, { ...criteria, position });
+  const matches = await findTextMatches(database, { ...criteria, position });
   return [
     ...matches.filter(row => computeDistanceM(row, position) <= RADIUS_M_BY_LOCATION_KIND.town),
     ...municipalities,
