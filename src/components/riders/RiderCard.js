@@ -40,7 +40,7 @@ export const RiderCard = memo(function RiderCard({ rider }) {
   const action = ACTIONS_BY_RELATIONSHIP[relationship];
   const pace = paceRange && formatPaceBand(paceRange.minKmh, paceRange.maxKmh);
   // Among suggestions, nothing else says what Accept and Decline answer.
-  const namesRequest =
+  const showsRequestStatus =
     relationship === 'request_sent' || (relationship === 'request_received' && reasons);
   // The subtitle shows the area.
   const shownReasons = reasons?.filter(reason => reason !== 'same_area');
@@ -50,7 +50,9 @@ export const RiderCard = memo(function RiderCard({ rider }) {
       <ListRow
         leading={<Avatar name={displayName} userId={userId} />}
         title={displayName}
-        subtitle={namesRequest ? t(`relationships.${relationship}`) : joinFacts([pace, areaName])}
+        subtitle={
+          showsRequestStatus ? t(`relationships.${relationship}`) : joinFacts([pace, areaName])
+        }
         trailing={action && <ActionButton key={relationship} rider={rider} {...action} />}
         onPress={() => navigation.navigate('Rider', { userId })}
       />
