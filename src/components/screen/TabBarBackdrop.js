@@ -15,7 +15,7 @@ export function TabBarBackdrop() {
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={0.2} stopColor={colors.background} stopOpacity={0} />
             <Stop offset={0.66} stopColor={colors.background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
