@@ -22,8 +22,16 @@ export const scenarios = [
   {
     name: 'settings-denied',
     screen: 'NotificationSettings',
-    steps: ({ page, t }) =>
-      page.getByRole('button', { name: t('notifications:permission.undetermined.action') }).click(),
+    async steps({ page, t }) {
+      // Headless Chromium dismisses the prompt, which leaves the permission undetermined.
+      await page.evaluate(() => {
+        Notification.requestPermission = async () => 'denied';
+      });
+      await page
+        .getByText(t('notifications:permission.undetermined.action'), { exact: true })
+        .click();
+      await page.getByText(t('notifications:permission.denied.title')).waitFor();
+    },
   },
   {
     name: 'settings-loading',
