@@ -33,7 +33,9 @@ export function RideChatScreen({ navigation, route }) {
         <EmptyState
           illustration="chat"
           title={t('unavailable.title')}
-          message={t('unavailable.message')}
+          message={
+            chatQuery.error.status === 403 ? chatQuery.error.message : t('unavailable.message')
+          }
           action={{
             label: t('notifications:inbox.empty.action'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),

@@ -238,10 +238,10 @@ describe('losing access', () => {
   it('hides the messages from a rider who was removed from the ride', async () => {
     await openChat({ history: [buildChatMessage()] });
 
-    apiServer.refuse('getChat', { status: 403 });
+    apiServer.refuse('getChat', { status: 403, message: 'For joined riders only.' });
     socketServer.disconnectClients(4403);
 
-    expect(await screen.findByText("You're not on this ride")).toBeOnTheScreen();
+    expect(await screen.findByText('For joined riders only.')).toBeOnTheScreen();
     expect(screen.queryByText('Meet at 7')).toBeNull();
   });
 });
