@@ -3,7 +3,7 @@ import { runner } from 'node-pg-migrate';
 import { MIGRATIONS_DIRECTORY } from './migrations.js';
 
 /** Applies the job queue's migrations and then ours. Resolves to the names of ours that ran. */
-export async function migrateDatabase(database) {
+export async function migrateDatabase(database, maxMigrationCount = Infinity) {
   await runMigrations({ pgPool: database.pool });
   const client = await database.pool.connect();
   try {
@@ -12,6 +12,7 @@ export async function migrateDatabase(database) {
       dir: MIGRATIONS_DIRECTORY,
       migrationsTable: 'migrations',
       direction: 'up',
+      count: maxMigrationCount,
       log: () => {},
     });
     return migrations.map(migration => migration.name);
