@@ -84,6 +84,17 @@ it('switches to the language in which a field is missing', async () => {
   expect(await screen.findByDisplayValue('湖一周')).toBeOnTheScreen();
 });
 
+it('stays in the open language when a field is missing in both', async () => {
+  await renderForm();
+  await userEvent.press(screen.getByRole('tab', { name: 'Japanese' }));
+  await pressButton('Add highlight');
+
+  await pressButton('Save');
+
+  await screen.findByText(/^Check the marked fields/);
+  expect(screen.getByRole('tab', { name: 'Japanese' })).toBeSelected();
+});
+
 it('asks before an edit is discarded', async () => {
   await renderForm();
   fireEvent.changeText(screen.getByLabelText('Tagline'), 'Flat and fast.');

@@ -81,7 +81,7 @@ export function CuratedRouteForm({ route, newLine }) {
   }
 
   function handleInvalid(errors) {
-    setLanguage(findLanguageWithError(errors) ?? language);
+    setLanguage(findLanguageWithError(errors, language) ?? language);
     showInfoToast(t('form.invalid'));
   }
 

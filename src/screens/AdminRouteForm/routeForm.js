@@ -82,8 +82,8 @@ export function createFormSchema(formatters) {
   });
 }
 
-export function findLanguageWithError({ texts, highlights = [] }) {
-  return TEXT_LANGUAGES.find(
+export function findLanguageWithError({ texts, highlights = [] }, preferredLanguage) {
+  return [preferredLanguage, ...TEXT_LANGUAGES].find(
     language => texts?.[language] || highlights.some(highlight => highlight?.[language]),
   );
 }
