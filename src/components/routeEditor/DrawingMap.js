@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useProfile } from '../../data/useSession';
 import { EditableMap } from '../map/EditableMap';
-import { computeBounds } from '../map/mapGeometry';
+import { computeBounds, decodeCoordinates } from '../map/mapGeometry';
 import { useRouteLines } from '../map/useRouteLines';
 import { DrawingTools } from './DrawingTools';
 import { useWaypointHistory } from './useWaypointHistory';
@@ -14,21 +14,24 @@ const HOME_ZOOM = 10;
 const LOCATION_ZOOM = 13;
 const CAMERA_PADDING = { top: 80, bottom: 56 };
 
-function buildInitialCamera(waypoints, homeCentre) {
+function buildInitialCamera({ waypoints, line, homeCentre }) {
+  const coordinates = line ? decodeCoordinates(line.polyline) : waypoints;
   return waypoints.length > 1
-    ? { bounds: computeBounds(waypoints), padding: CAMERA_PADDING }
+    ? { bounds: computeBounds(coordinates), padding: CAMERA_PADDING }
     : { center: waypoints[0] ?? homeCentre, zoom: HOME_ZOOM };
 }
 
-/** `line` is the server's line through `waypoints`. Without it, straight lines join them. */
-export function DrawingMap({ waypoints, line, onChange }) {
+/** `preview` queries the server's line through `waypoints`. Without it, straight lines join them. */
+export function DrawingMap({ waypoints, preview, onChange }) {
   const { t } = useTranslation('routeEditor');
   const { haptics } = usePlatformAdapters();
   const { homeCentre } = useProfile();
-  const [camera, setCamera] = useState(() => buildInitialCamera(waypoints, homeCentre));
+  const [camera, setCamera] = useState(() =>
+    buildInitialCamera({ waypoints, line: preview.currentData, homeCentre }),
+  );
   const [selectedIndex, setSelectedIndex] = useState(null);
   const history = useWaypointHistory(waypoints, onChange);
-  const routeLines = useRouteLines(line);
+  const routeLines = useRouteLines(preview.data);
 
   const straightLines = waypoints.length > 1 ? [{ coordinates: waypoints, isDashed: true }] : [];
   const markers = listDistinctIndexes(waypoints).map(index => ({

@@ -63,7 +63,7 @@ export function RouteDrawing({ source, preview, onChange }) {
     <>
       <DrawingMap
         waypoints={source?.waypoints ?? NO_WAYPOINTS}
-        line={preview.data}
+        preview={preview}
         onChange={changeWaypoints}
       />
       <MapPanel>

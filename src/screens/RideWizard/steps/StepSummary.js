@@ -7,7 +7,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { joinFacts } from '../../../i18n/joinFacts';
 import { useFormatters } from '../../../i18n/useFormatters';
 
 /** A row for each earlier step, which opens it. It needs no request, so it also shows offline. */
@@ -15,34 +14,38 @@ export function StepSummary({ wizard: { values, route, editedRide, openStep }, .
   const { t } = useTranslation('wizard');
   const { formatDateTime, formatDistance, formatPaceBand } = useFormatters();
 
-  const group = joinFacts([
+  const groupFacts = [
     formatPaceBand(values.paceBand.minKmh, values.paceBand.maxKmh),
     t('group.capacity', { capacity: values.capacity }),
     t(`group.visibility.${values.visibility}`),
-  ]);
-  const inviteeNames = joinFacts(values.invitees.map(invitee => invitee.displayName));
+  ];
+  const inviteeNames = values.invitees.map(invitee => invitee.displayName);
   const rows = [
-    { stepName: 'title', icon: PencilLine, text: values.title },
-    { stepName: 'start', icon: Calendar, text: formatDateTime(values.startAt, values.timeZone) },
-    { stepName: 'route', icon: Route, text: route.line && formatDistance(route.line.distanceKm) },
-    { stepName: 'meeting', icon: MapPin, text: values.meetLabel },
-    { stepName: 'pace', icon: Gauge, text: group },
+    { stepName: 'title', icon: PencilLine, facts: [values.title] },
+    { stepName: 'start', icon: Calendar, facts: [formatDateTime(values.startAt, values.timeZone)] },
+    {
+      stepName: 'route',
+      icon: Route,
+      facts: [route.line && formatDistance(route.line.distanceKm)],
+    },
+    { stepName: 'meeting', icon: MapPin, facts: [values.meetLabel] },
+    { stepName: 'pace', icon: Gauge, facts: groupFacts },
     // The riders of a published ride are invited on a screen of their own.
     !editedRide && {
       stepName: 'invitees',
       icon: UserPlus,
-      text: inviteeNames || t('invitees.none'),
+      facts: inviteeNames.length > 0 ? inviteeNames : [t('invitees.none')],
     },
   ];
 
   return (
     <RowGroup {...groupProps}>
-      {rows.filter(Boolean).map(({ stepName, icon, text }) => (
+      {rows.filter(Boolean).map(({ stepName, icon, facts }) => (
         <ListRow
           key={stepName}
           icon={icon}
           title={t(`${stepName}.label`)}
-          subtitle={text}
+          facts={facts}
           onPress={() => openStep(stepName)}
         />
       ))}
