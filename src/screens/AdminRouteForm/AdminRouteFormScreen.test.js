@@ -109,3 +109,24 @@ it('disables Save for a new route without a line', async () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+describe('a highlight on a 70 km route', () => {
+  function renderHighlight(distanceKm, profile) {
+    const highlights = [{ distanceKm, en: { name: 'Pier' }, ja: { name: '桟橋' } }];
+    return renderForm({ isOverview: false, distanceKm: 70, highlights }, { profile });
+  }
+
+  it('is refused at 71 km', async () => {
+    await renderHighlight(71);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('That is past the end of the route.')).toBeOnTheScreen();
+  });
+
+  it('is saved at the end, although miles round it up', async () => {
+    await renderHighlight(70, { units: 'imperial' });
+
+    expect((await saveForm()).highlights).toHaveLength(1);
+  });
+});

@@ -35,8 +35,9 @@ export function CuratedRouteForm({ route, newLine }) {
   const offlineReason = useOfflineReason();
   const [language, setLanguage] = useState(i18n.language);
   const isNewRoute = !route.id;
+  const line = newLine?.preview ?? route;
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(createFormSchema(formatters)),
+    resolver: zodResolver(createFormSchema({ line, formatters, t })),
     // A cached route is shown first. Its refetch updates the fields that have not been edited.
     values: buildFormValues(route, formatters),
     resetOptions: { keepDirtyValues: true },
@@ -50,7 +51,6 @@ export function CuratedRouteForm({ route, newLine }) {
     { onSuccess: handleSaved },
   );
 
-  const line = newLine?.preview ?? route;
   const enteredClimbText = formatters.formatFieldText(
     'elevation',
     newLine?.source.elevationGainM ?? null,

@@ -8,6 +8,8 @@ export const PARAGRAPH_FIELD_NAMES = ['description', 'safetyNotes', 'trainAccess
 
 export const TEXT_FIELD_NAMES = ['name', 'regionLabel', 'tagline', ...PARAGRAPH_FIELD_NAMES];
 const HIGHLIGHT_FIELD_NAMES = ['name', 'description'];
+// Two distances that are equal can differ by this much after rounding to 0.1 mi.
+const ROUNDING_TOLERANCE_KM = 0.17;
 
 function buildObject(keys, getValue) {
   return Object.fromEntries(keys.map(key => [key, getValue(key)]));
@@ -64,12 +66,21 @@ export function buildFormValues(route, { formatFieldText }) {
   };
 }
 
+function checkHighlightDistances({ distanceKm, highlights }, context, { line, message }) {
+  const routeDistanceKm = (line.isOverview && distanceKm) || line.distanceKm;
+  highlights.forEach((highlight, index) => {
+    if (highlight.distanceKm > routeDistanceKm + ROUNDING_TOLERANCE_KM) {
+      context.addIssue({ code: 'custom', path: ['highlights', index, 'distanceKm'], message });
+    }
+  });
+}
+
 /** Its output is a request body. Fields that are chosen and not typed pass through unchecked. */
-export function createFormSchema(formatters) {
+export function createFormSchema({ line, formatters, t }) {
   const createFieldSchema = (path, quantity, emptyValue) =>
     createMeasurementSchema({ ...LIMITS[path], quantity, formatters, emptyValue });
 
-  return z.looseObject({
+  const fieldsSchema = z.looseObject({
     texts: z.object(buildTextSchemas('texts', TEXT_FIELD_NAMES)),
     distanceKm: createFieldSchema('distanceKm', 'distance', null).transform(km => km ?? undefined),
     elevationGainM: createFieldSchema('elevationGainM', 'elevation', null),
@@ -80,6 +91,9 @@ export function createFormSchema(formatters) {
       }),
     ),
   });
+  return fieldsSchema.superRefine((values, context) =>
+    checkHighlightDistances(values, context, { line, message: t('form.highlightPastEnd') }),
+  );
 }
 
 export function findLanguageWithError({ texts, highlights = [] }, preferredLanguage) {
