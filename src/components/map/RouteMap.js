@@ -38,6 +38,11 @@ function OnlineMap(props) {
 
   const start = meetingPoint ?? coordinates[0];
 
+  function handleLoadError() {
+    setHasLoadError(true);
+    props.onLoadError?.();
+  }
+
   if (hasLoadError) {
     return <FallbackLine {...props} />;
   }
@@ -49,7 +54,7 @@ function OnlineMap(props) {
       camera={{ bounds: computeBounds([start, ...coordinates]), padding }}
       markers={[{ id: 'start', kind: 'start', coordinate: start }, ...markers]}
       style={StyleSheet.absoluteFill}
-      onLoadError={() => setHasLoadError(true)}
+      onLoadError={handleLoadError}
     />
   );
 }

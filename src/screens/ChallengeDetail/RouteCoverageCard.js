@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -28,6 +28,7 @@ function CoverageMap({ route }) {
   const { t } = useTranslation('challenges');
   const styles = useStyles();
   const lines = useMemo(() => buildCoverageLines(route), [route]);
+  const [hasLoadError, setHasLoadError] = useState(false);
 
   const legendEntries = [
     { name: t('detail.coveredPart'), color: COVERED_COLOR },
@@ -36,12 +37,19 @@ function CoverageMap({ route }) {
 
   return (
     <>
-      <RouteMap polyline={route.polyline} lines={lines} style={styles.map} />
-      <View style={styles.legend}>
-        <HeroScope>
-          <ChartLegend entries={legendEntries} />
-        </HeroScope>
-      </View>
+      <RouteMap
+        polyline={route.polyline}
+        lines={lines}
+        style={styles.map}
+        onLoadError={() => setHasLoadError(true)}
+      />
+      {!hasLoadError && (
+        <View style={styles.legend}>
+          <HeroScope>
+            <ChartLegend entries={legendEntries} />
+          </HeroScope>
+        </View>
+      )}
     </>
   );
 }
@@ -50,7 +58,7 @@ export function RouteCoverageCard({ challenge: { route, routeId, routeName, prog
   const navigation = useNavigation();
   const styles = useStyles();
   const { formatDistance, formatElevation } = useFormatters();
-  // The offline drawing has one stroke style for the whole line.
+  // Without tiles, RouteMap draws the whole line in one stroke style.
   const showsCoverage = !useIsOffline() && progress.value > 0;
 
   const climb = route.elevationGainM !== null && formatElevation(route.elevationGainM);
