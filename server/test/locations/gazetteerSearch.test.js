@@ -45,6 +45,7 @@ describe('location search', () => {
     ['tokyo', 'Tokyo'],
     ['Tōkyō', 'Tokyo'],
     ['津', 'Tsu, Mie'],
+    ['吉岡町', 'Yoshioka, Gunma'],
     ['北海道', 'Sapporo, Hokkaido'],
     ['道の駅どうし', 'Michi-no-Eki Doshi'],
     ['Portland, Maine', 'Portland, Maine'],

@@ -16,7 +16,7 @@ const SUFFIX_READING_PATTERN = /(シ|ク|チョウ|マチ|ムラ|ソン)$/;
 const PARENT_RULES = [
   // The lookahead passes over the シ in キタキュウシュウ and ヒロシマ.
   { namePattern: /^(.+?市)(.+区)$/, readingPattern: /^(.{2,}?シ)(?![ュマ])(.+)$/ },
-  { namePattern: /^(.+?郡)(.+[町村])$/, readingPattern: /^(.+?グン)(.+)$/ },
+  { namePattern: /^(.+?郡)(.+[町村])$/, readingPattern: /^(.+グン)(.+)$/ },
   { namePattern: /^(三宅島|八丈島)(.+)$/, readingPattern: /^(.+?ジマ)(.+)$/ },
 ];
 
