@@ -4,9 +4,11 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 import { isUnavailable } from './isUnavailable';
 
-/** Takes the place of content that failed to load. */
-export function ErrorState({ error, onRetry, variant }) {
+/** Takes the place of content that failed to load. Pass either `onRetry` or another `action`. */
+export function ErrorState({ error, onRetry, action, variant }) {
   const { t } = useTranslation();
+
+  const retryAction = { label: t('actions.retry'), icon: RotateCw, onPress: () => onRetry() };
 
   return (
     <EmptyState
@@ -14,7 +16,7 @@ export function ErrorState({ error, onRetry, variant }) {
       illustration={error.code === 'NETWORK_UNREACHABLE' ? 'offline' : 'error'}
       title={t(isUnavailable(error) ? 'errors.unavailableTitle' : 'errors.title')}
       message={getErrorMessage(error)}
-      action={onRetry && { label: t('actions.retry'), icon: RotateCw, onPress: () => onRetry() }}
+      action={onRetry ? retryAction : action}
     />
   );
 }

@@ -5,8 +5,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { RouteMap } from '../../components/map/RouteMap';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
-import { StackScreen } from '../../components/screen/StackScreen';
-import { ErrorState } from '../../components/states/ErrorState';
+import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
 import { useActivityDetail } from '../../data/activityQueries';
@@ -30,9 +29,7 @@ export function ActivityDetailScreen({ route }) {
     return !query.error || query.isFetching ? (
       <MapDetailSkeleton />
     ) : (
-      <StackScreen title={t('detail.title')}>
-        <ErrorState error={query.error} onRetry={!isUnavailable(query.error) && query.refetch} />
-      </StackScreen>
+      <DetailErrorScreen title={t('detail.title')} query={query} />
     );
   }
 

@@ -46,3 +46,12 @@ it('closes after the activity is deleted', async () => {
 
   expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
 });
+
+it('offers to close when the activity no longer exists', async () => {
+  apiServer.refuse('getActivity', { status: 404 });
+  await renderScreen(ActivityDetailScreen, { params: { activityId: ACTIVITY_ID } });
+
+  fireEvent.press(await screen.findByText('Close'));
+
+  expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
+});

@@ -4,8 +4,7 @@ import { NavigationRow } from '../../components/account/NavigationRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
-import { StackScreen } from '../../components/screen/StackScreen';
-import { ErrorState } from '../../components/states/ErrorState';
+import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { useGetRiderQuery } from '../../data/api';
 import { CommonRides } from './CommonRides';
@@ -25,9 +24,7 @@ export function RiderScreen({ route: { params } }) {
     return !query.error || query.isFetching ? (
       <RiderSkeleton title={t('rider.title')} />
     ) : (
-      <StackScreen title={t('rider.title')}>
-        <ErrorState error={query.error} onRetry={!isUnavailable(query.error) && query.refetch} />
-      </StackScreen>
+      <DetailErrorScreen title={t('rider.title')} query={query} />
     );
   }
   return (
