@@ -3,8 +3,8 @@ import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
-import { ChartCard } from './ChartCard';
 import { interpolateMissingMonths } from './interpolateMissingMonths';
+import { TrendCard } from './TrendCard';
 
 const MAX_LABEL_COUNT = 6;
 
@@ -26,7 +26,7 @@ export function PaceTrendCard({ paceTrend }) {
     .join(', ');
 
   return (
-    <ChartCard
+    <TrendCard
       title={t('fitness.paceTrend')}
       value={formatSpeed(latestEntry.flatSpeedKmh)}
       caption={t('fitness.paceTrendCaption', { month: formatMonth(latestEntry.month) })}
@@ -43,6 +43,6 @@ export function PaceTrendCard({ paceTrend }) {
       ) : (
         <Text variant="secondary">{t('fitness.paceTrendPending')}</Text>
       )}
-    </ChartCard>
+    </TrendCard>
   );
 }

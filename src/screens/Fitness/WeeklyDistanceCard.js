@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../components/charts/BarChart';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
-import { ChartCard } from './ChartCard';
+import { TrendCard } from './TrendCard';
 
 const WEEKS_PER_LABEL = 3;
 
@@ -22,7 +22,7 @@ export function WeeklyDistanceCard({ weeklyDistances }) {
     .join(', ');
 
   return (
-    <ChartCard
+    <TrendCard
       title={t('fitness.weeklyDistance')}
       value={formatDistance(totalKm / weeklyDistances.length, 0)}
       caption={t(totalKm > 0 ? 'fitness.weeklyAverage' : 'fitness.noRecentWeeks', {
@@ -30,6 +30,6 @@ export function WeeklyDistanceCard({ weeklyDistances }) {
       })}
     >
       {totalKm > 0 && <BarChart label={description} bars={bars} height={104} hasValueAxis />}
-    </ChartCard>
+    </TrendCard>
   );
 }

@@ -2,7 +2,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Text } from '../../components/Text';
 
-export function ChartCard({ title, value, caption, children }) {
+export function TrendCard({ title, value, caption, children }) {
   return (
     <Card>
       <Column gap="xs">
