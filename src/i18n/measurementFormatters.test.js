@@ -59,9 +59,9 @@ describe('targets and progress', () => {
 
 describe('durations', () => {
   it.each([
-    [2700, '45 min'],
-    [11_400, '3 h 10 min'],
-    [7190, '2 h'],
+    [2700, '45\u00A0min'],
+    [11_400, '3\u00A0h 10\u00A0min'],
+    [7190, '2\u00A0h'],
   ])('formats %d seconds as "%s"', (durationS, expected) => {
     expect(metric.formatDuration(durationS)).toBe(expected);
   });
