@@ -101,7 +101,9 @@ export const scenarios = [
     isOffline: true,
     steps: async ({ page, t }) => {
       await enterRide(page, { distance: '52', hours: '2' }, t);
-      await page.getByText(t('activities:manual.queued')).waitFor();
+      const toast = page.getByText(t('activities:manual.queued'));
+      await toast.waitFor();
+      await toast.waitFor({ state: 'hidden' });
       await openScreen(page, 'Settings');
       await pressRow('signOut.action')({ page, t });
     },
