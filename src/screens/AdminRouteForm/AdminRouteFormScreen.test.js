@@ -30,6 +30,30 @@ it('saves an edit in one language and keeps the other', async () => {
   });
 });
 
+it('saves a line break in the tagline as a space', async () => {
+  await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('Tagline'), 'Flat.\nFast.');
+
+  expect((await saveForm()).texts.en.tagline).toBe('Flat. Fast.');
+});
+
+it('saves a line break in a highlight as a space', async () => {
+  await renderForm({ highlights: [{ distanceKm: 1, en: { name: 'Pier' }, ja: { name: '桟橋' } }] });
+
+  fireEvent.changeText(screen.getByLabelText('What’s there'), 'Coffee.\nWater.');
+
+  expect((await saveForm()).highlights[0].en.description).toBe('Coffee. Water.');
+});
+
+it('keeps a line break in the description', async () => {
+  await renderForm();
+
+  fireEvent.changeText(screen.getByLabelText('About this route'), 'Flat.\nFast.');
+
+  expect((await saveForm()).texts.en.description).toBe('Flat.\nFast.');
+});
+
 it('converts a published distance that is typed in miles', async () => {
   await renderForm({}, { profile: { units: 'imperial' } });
 

@@ -16,7 +16,7 @@ export function TextFields({ control, language }) {
           name={`texts.${language}.${name}`}
           label={t(`form.fields.${name}`)}
           maxCharacters={LIMITS[`texts.${language}.${name}`].maxLength}
-          multiline={PARAGRAPH_FIELD_NAMES.includes(name)}
+          multiline={name === 'tagline' || PARAGRAPH_FIELD_NAMES.includes(name)}
         />
       ))}
     </>

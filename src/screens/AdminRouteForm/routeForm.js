@@ -19,10 +19,18 @@ function buildEmptyTexts(fieldNames) {
   return buildObject(TEXT_LANGUAGES, () => buildObject(fieldNames, () => ''));
 }
 
-function buildTextSchemas(path, fieldNames) {
+function removeLineBreaks(text) {
+  return text.replace(/[\r\n]+/g, ' ');
+}
+
+/** Any field that wraps can receive a line break, which the API accepts only in a paragraph. */
+function buildTextSchemas(path, fieldNames, paragraphFieldNames = []) {
   return buildObject(TEXT_LANGUAGES, language =>
     z.object(
-      buildObject(fieldNames, name => createTextSchema(LIMITS[`${path}.${language}.${name}`])),
+      buildObject(fieldNames, name => {
+        const schema = createTextSchema(LIMITS[`${path}.${language}.${name}`]);
+        return paragraphFieldNames.includes(name) ? schema : z.preprocess(removeLineBreaks, schema);
+      }),
     ),
   );
 }
@@ -81,7 +89,7 @@ export function createFormSchema({ line, formatters, t }) {
     createMeasurementSchema({ ...LIMITS[path], quantity, formatters, emptyValue });
 
   const fieldsSchema = z.looseObject({
-    texts: z.object(buildTextSchemas('texts', TEXT_FIELD_NAMES)),
+    texts: z.object(buildTextSchemas('texts', TEXT_FIELD_NAMES, PARAGRAPH_FIELD_NAMES)),
     distanceKm: createFieldSchema('distanceKm', 'distance', null).transform(km => km ?? undefined),
     elevationGainM: createFieldSchema('elevationGainM', 'elevation', null),
     highlights: z.array(
