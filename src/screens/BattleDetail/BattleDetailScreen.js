@@ -3,8 +3,7 @@ import { isBattleUpcoming } from '../../components/battles/battleStatus';
 import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
 import { Notice } from '../../components/Notice';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
-import { StackScreen } from '../../components/screen/StackScreen';
-import { ErrorState } from '../../components/states/ErrorState';
+import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { BattleFooter } from './BattleFooter';
 import { BattleHero } from './BattleHero';
@@ -24,11 +23,7 @@ export function BattleDetailScreen({ route: { params } }) {
     return <BattleSkeleton title={t('detail.title')} />;
   }
   if (!battle) {
-    return (
-      <StackScreen title={t('detail.title')}>
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      </StackScreen>
-    );
+    return <DetailErrorScreen title={t('detail.title')} query={query} />;
   }
   const hasActions = battle.outcome ? battle.canRematch : !isBattleUpcoming(battle);
   const hasChart = battle.rivalDailyTotals.length > 1 && battle.ownValue + battle.rivalValue > 0;

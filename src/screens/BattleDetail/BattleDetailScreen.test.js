@@ -109,6 +109,15 @@ describe('BattleDetailScreen', () => {
     expect(await screen.findByText('Battle not found.')).toBeOnTheScreen();
   });
 
+  it('offers Close for a battle that does not exist', async () => {
+    apiServer.refuse('getBattle', { status: 404, message: 'Not found.' });
+    await renderScreen(BattleDetailScreen, { params: { battleId: BATTLE_ID } });
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
+  });
+
   it('goes straight to Import when only recorded rides count', async () => {
     const { onNavigate } = await renderBattle({ isRecordedOnly: true });
 

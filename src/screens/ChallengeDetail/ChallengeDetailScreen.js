@@ -3,6 +3,7 @@ import { AddRideButton } from '../../components/activities/AddRideButton';
 import { ChallengeCard } from '../../components/challenges/ChallengeCard';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
+import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { QueryContent } from '../../components/states/QueryContent';
 import { api, useGetChallengeQuery } from '../../data/api';
@@ -26,7 +27,10 @@ export function ChallengeDetailScreen({ route: { params } }) {
   if (!challenge && !query.error && !isOffline) {
     return <ChallengeSkeleton title={t('detail.title')} />;
   }
-  if (!challenge || isUnavailable(query.error)) {
+  if (isUnavailable(query.error)) {
+    return <DetailErrorScreen title={t('detail.title')} query={query} />;
+  }
+  if (!challenge) {
     const summary = savedList?.data.items.find(({ id }) => id === params.challengeId);
     return (
       <StackScreen title={t('detail.title')} updatedAt={summary && savedList.updatedAt}>

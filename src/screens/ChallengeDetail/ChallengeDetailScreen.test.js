@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildChallenge, buildRouteChallenge } from '../../../test/factories/challenges';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { darkColors } from '../../theme/colors';
 import { ChallengeDetailScreen } from './ChallengeDetailScreen';
@@ -56,6 +57,15 @@ it("gives a route challenge's tolerance in the rider's units", async () => {
   });
 
   expect(await screen.findByText(/must pass within 164 ft of/)).toBeOnTheScreen();
+});
+
+it('offers Close for a challenge that does not exist', async () => {
+  apiServer.refuse('getChallenge', { status: 404, message: 'Not found.' });
+  await renderScreen(ChallengeDetailScreen, { params: { challengeId: crypto.randomUUID() } });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
 });
 
 it('offers only Import for a route challenge', async () => {

@@ -8,8 +8,7 @@ import { buildHighlightMarkers } from '../../components/routes/buildHighlightMar
 import { ExpectedPaceCard } from '../../components/routes/ExpectedPaceCard';
 import { RouteLineNotice } from '../../components/routes/RouteLineNotice';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
-import { StackScreen } from '../../components/screen/StackScreen';
-import { ErrorState } from '../../components/states/ErrorState';
+import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
 import { api, useGetRouteQuery } from '../../data/api';
@@ -69,9 +68,5 @@ export function RouteDetailScreen({ route: { params } }) {
   if (!query.error || query.isFetching) {
     return <MapDetailSkeleton />;
   }
-  return (
-    <StackScreen title={t('detail.title')}>
-      <ErrorState error={query.error} onRetry={!isUnavailable(query.error) && query.refetch} />
-    </StackScreen>
-  );
+  return <DetailErrorScreen title={t('detail.title')} query={query} />;
 }

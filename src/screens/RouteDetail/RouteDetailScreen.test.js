@@ -57,6 +57,15 @@ describe('any route', () => {
     expect(onNavigate).toHaveBeenCalledWith('RideDetail', { rideId: ride.id });
   });
 
+  it('offers Close for a route that does not exist', async () => {
+    apiServer.refuse('getRoute', { status: 404, message: 'Not found.' });
+    await renderScreen(RouteDetailScreen, { params: { routeId: crypto.randomUUID() } });
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
+  });
+
   it("shows the server's message when it is refused", async () => {
     apiServer.refuse('getRoute', { status: 403, message: 'Not available in your region' });
 
