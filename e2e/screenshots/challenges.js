@@ -1,3 +1,4 @@
+import { moment } from '../../src/i18n/moment';
 import { enterRide } from '../support/activityControls';
 import { interceptOperation, openScreen } from '../support/appControls';
 import { createChallenge } from '../support/challenges';
@@ -42,6 +43,14 @@ function openListWithFields(fields) {
   };
 }
 
+function buildLateEntry() {
+  const monthStart = moment.tz('Asia/Tokyo').startOf('month');
+  return {
+    month: monthStart.clone().subtract(1, 'month').format('YYYY-MM'),
+    closesAt: monthStart.clone().add(7, 'days').toISOString(),
+  };
+}
+
 /** Alone in a month that no other scenario shows, and earned by 500 new riders. */
 async function createPopularChallenge({ rider: curator, backend }) {
   const { id, month } = await createChallenge(curator, { title: LONGEST_TITLE, month: '2020-09' });
@@ -71,12 +80,7 @@ export const scenarios = [
   { ...LIST, name: 'list-imperial', login: 'us' },
   { ...LIST, name: 'list-outside-japan', login: 'us', steps: pressText('kinds.route.tab') },
   { name: 'list-empty', steps: openListWithFields({ items: [], lateEntry: null }) },
-  {
-    name: 'list-late-entry',
-    steps: openListWithFields({
-      lateEntry: { month: '2030-03', closesAt: '2030-04-07T15:00:00Z' },
-    }),
-  },
+  { name: 'list-late-entry', steps: openListWithFields({ lateEntry: buildLateEntry() }) },
   { ...LIST, name: 'list-loading', loading: ['listChallenges'] },
   { ...LIST, name: 'list-error', failing: ['listChallenges'] },
   { ...LIST, name: 'list-offline', isOffline: true },

@@ -16,6 +16,12 @@ function pressButtons(...labelKeys) {
   };
 }
 
+async function saveInvalidForm({ page, t }, errorKey) {
+  await getButton(page, t('common:actions.save')).click();
+  const firstError = page.getByText(t(errorKey)).first();
+  await firstError.evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
 async function saveStraightRoute({ rider }) {
   const { id } = await rider.post('/v1/routes', {
     name: 'Sunday coffee loop by the reservoir and back over the ridge',
@@ -106,7 +112,20 @@ export const scenarios = [
     screen: 'AdminRouteForm',
     login: 'curator',
     params: selectAdminRoute,
-    steps: pressButtons('routes:form.addHighlight', 'common:actions.save'),
+    async steps({ page, t }) {
+      await getButton(page, t('routes:form.addHighlight')).click();
+      await saveInvalidForm({ page, t }, 'common:validation.required');
+    },
+  },
+  {
+    name: 'admin-highlight-past-end',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
+    async steps({ page, t }) {
+      await page.getByLabel(t('routes:form.highlightDistance')).first().fill('900');
+      await saveInvalidForm({ page, t }, 'routes:form.highlightPastEnd');
+    },
   },
   {
     name: 'admin-line',
