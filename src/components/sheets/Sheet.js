@@ -69,11 +69,11 @@ function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose,
         </Animated.View>
         <Animated.View
           onAccessibilityEscape={dismissSheet}
-          style={[styles.panel, isFullHeight && styles.flexible, { paddingBottom }, panelStyle]}
+          style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }, panelStyle]}
         >
           <View style={styles.handle} />
           <Row style={styles.header} {...dragHandlers}>
-            <Text variant="subheading" role="heading" style={styles.flexible}>
+            <Text variant="subheading" role="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -119,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  flexible: { flex: 1 },
+  fullHeight: { flex: 1 },
   handle: {
     position: 'absolute',
     top: 6,
@@ -130,6 +130,8 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.muted,
   },
   header: { padding: spacing.gutter, paddingBottom: spacing.sm, userSelect: 'none' },
+  // The padding keeps a title of several lines clear of the handle.
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 }));
