@@ -28,6 +28,12 @@ it('does not call the pace close when the ride is too fast', async () => {
   expect(screen.getByText('Pace 15% apart')).toBeOnTheScreen();
 });
 
+it('gives the route as the reason when only the forecast is close to the band', async () => {
+  await renderCard({ fit: { paceDifferencePercent: 34 }, paceStatus: 'in_band' });
+
+  expect(screen.getByText('Paced for this route')).toBeOnTheScreen();
+});
+
 it('tells screen readers that a ride is for friends only', async () => {
   await renderCard({ visibility: 'friends' });
 

@@ -14,7 +14,13 @@ export function useRideFormatters() {
     }
     const percent = fit.paceDifferencePercent;
     const isClose = percent <= MAX_CLOSE_PACE_PERCENT && paceStatus !== 'far_below_band';
-    return t(isClose ? 'reason.paceWithin' : 'reason.paceDiffers', { percent });
+    if (isClose) {
+      return t('reason.paceWithin', { percent });
+    }
+    // `percent` ignores the route, so it can be large although the forecast is in the band.
+    return paceStatus === 'in_band'
+      ? t('reason.pacedForRoute')
+      : t('reason.paceDiffers', { percent });
   }
 
   function formatTravelRadius(radiusKm) {
