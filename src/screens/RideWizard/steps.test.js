@@ -67,6 +67,17 @@ describe('moving between steps', () => {
     );
   });
 
+  it('opens the drawing map from an empty list of routes', async () => {
+    await renderWizard({ params: undefined });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'Dawn patrol');
+    await advanceThrough('Next: route');
+    await userEvent.press(await screen.findByRole('tab', { name: 'Mine' }));
+
+    await pressButton('Draw a route');
+
+    expect(screen.getByText('Tap the map where you start')).toBeOnTheScreen();
+  });
+
   it('offers no curated routes outside Japan', async () => {
     await renderWizard({ profile: { hasCuratedRoutes: false } });
 

@@ -40,5 +40,5 @@ export function RidePreview({ wizard: { preview, editedRide } }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200, borderRadius: radii.sheet },
+  map: { height: 200, borderRadius: radii.card },
 });

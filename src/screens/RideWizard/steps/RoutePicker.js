@@ -11,7 +11,7 @@ const LISTS = {
   saved: { endpoint: api.endpoints.listRoutes },
 };
 
-export function RoutePicker({ mode, selectedRouteId, onPick }) {
+export function RoutePicker({ mode, selectedRouteId, onPick, onDraw }) {
   const { t } = useTranslation('wizard');
   const query = usePagedQuery(LISTS[mode].endpoint, LISTS[mode].args);
 
@@ -24,6 +24,7 @@ export function RoutePicker({ mode, selectedRouteId, onPick }) {
           variant="card"
           title={t('route.emptyTitle')}
           message={t('route.emptyMessage')}
+          action={{ label: t('route.emptyAction'), variant: 'inverse', onPress: onDraw }}
         />
       }
       renderItem={({ item }) => (

@@ -37,7 +37,15 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
       return <StoredRoute query={route.routeQuery} onReplace={() => setReplacedRouteId(routeId)} />;
     }
     if (LIST_MODES.includes(mode)) {
-      return <RoutePicker key={mode} mode={mode} selectedRouteId={routeId} onPick={pickRoute} />;
+      return (
+        <RoutePicker
+          key={mode}
+          mode={mode}
+          selectedRouteId={routeId}
+          onPick={pickRoute}
+          onDraw={() => setMode('draw')}
+        />
+      );
     }
     return <RouteEditor editor={editor} />;
   }

@@ -44,7 +44,7 @@ export function StepSummary({ wizard: { values, route, editedRide, openStep }, .
         <ListRow
           key={stepName}
           icon={icon}
-          title={t(`${stepName}.label`)}
+          title={t(`${stepName}.label`, { context: 'step' })}
           facts={facts}
           onPress={() => openStep(stepName)}
         />
