@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createBattle, createRivals, endBattle, logDistance } from '../support/battles';
 import { LONGEST_NAME } from '../support/longestTexts';
 import { MS_PER_DAY } from '../support/rides';
@@ -86,6 +87,7 @@ export const scenarios = [
     isOffline: true,
   },
   { name: 'detail-loading', ...openBattle('active'), loading: ['getBattle'] },
+  { name: 'detail-unavailable', screen: 'BattleDetail', params: { battleId: randomUUID() } },
   { name: 'detail-error', ...openBattle('active'), failing: ['getBattle'] },
   { name: 'new', screen: 'NewBattle', steps: ({ page }) => page.getByRole('radio').nth(1).click() },
   {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { moment } from '../../src/i18n/moment';
 import { enterRide } from '../support/activityControls';
 import { interceptOperation, openScreen } from '../support/appControls';
@@ -127,4 +128,5 @@ export const scenarios = [
     params: findChallengeParams('First spin'),
     steps: pressText('archive.action'),
   },
+  { name: 'detail-unavailable', screen: 'ChallengeDetail', params: { challengeId: randomUUID() } },
 ];

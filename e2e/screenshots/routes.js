@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getButton } from '../support/appControls';
 
 /** Returns the `params` of a scenario: the first route of a list that `isMatch` accepts. */
@@ -71,6 +72,7 @@ export const scenarios = [
   { name: 'detail-full', screen: 'RouteDetail', params: selectOverview, isFullHeight: true },
   { name: 'detail-exact', screen: 'RouteDetail', params: selectExactTrack, isFullHeight: true },
   { name: 'detail-loading', screen: 'RouteDetail', params: selectOverview, loading: ['getRoute'] },
+  { name: 'detail-unavailable', screen: 'RouteDetail', params: { routeId: randomUUID() } },
   { name: 'detail-error', screen: 'RouteDetail', params: selectOverview, failing: ['getRoute'] },
   { name: 'detail-offline', screen: 'RouteDetail', params: selectOverview, isOffline: true },
   {
