@@ -126,12 +126,7 @@ function buildCursorPredicate(search) {
   `;
 }
 
-/**
- * The visible rides still to start, with only the columns that paging, forecasts and pins need.
- * @param {object} database
- * @param {RideSearch} search
- */
-export function listUpcomingRides(database, search) {
+function buildSearchPredicate(search) {
   const predicates = [
     sql`rides.is_listed AND rides.start_at > ${search.now}`,
     buildRideVisiblePredicate(search.userId),
@@ -140,16 +135,40 @@ export function listUpcomingRides(database, search) {
       .map(([name, value]) => FILTERS[name](value, search)),
     ...(search.cursor ? [buildCursorPredicate(search)] : []),
   ];
+  return join(predicates, ' AND ');
+}
+
+/**
+ * The visible rides still to start, with only the columns that paging, forecasts and pins need.
+ * @param {object} database
+ * @param {RideSearch} search
+ */
+export function listUpcomingRides(database, search) {
   return database.queryRows(sql`
     SELECT rides.id, rides.start_at, rides.meet_lat, rides.meet_lon, rides.route_id,
            rides.distance_km, rides.elevation_gain_m, rides.pace_min_kmh, rides.pace_max_kmh,
            fit.fit_score, ${buildSortValue(search)} AS sort_value
     FROM rides
     CROSS JOIN ${buildFitSource(search.fitness)} AS fit
-    WHERE ${join(predicates, ' AND ')}
+    WHERE ${buildSearchPredicate(search)}
     ORDER BY sort_value, rides.start_at, rides.id
     LIMIT ${search.rowCount}
   `);
+}
+
+/** Counts the rides of `listUpcomingRides`, and stops at `maxCount`. */
+export async function countUpcomingRides(database, search, maxCount) {
+  const { count } = await database.queryRow(sql`
+    SELECT count(*)
+    FROM (
+      SELECT
+      FROM rides
+      CROSS JOIN ${buildFitSource(search.fitness)} AS fit
+      WHERE ${buildSearchPredicate(search)}
+      LIMIT ${maxCount}
+    ) AS matches
+  `);
+  return count;
 }
 
 /** The grid cells that hold a listed ride. Each costs one index lookup, however many it holds. */

@@ -1,27 +1,14 @@
 import { range } from 'es-toolkit';
-import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide, createRiders } from '../factories/rides.js';
 import { listTitles } from '../rides/listTitles.js';
 import { advanceTime, getTimeFromNow } from '../support/clock.js';
 import { readAllPages } from '../support/readAllPages.js';
-import { runScheduledJob, setUpTestServer, testServer } from '../support/testServer.js';
+import { runScheduledJob, setUpTestServer } from '../support/testServer.js';
+import { insertRideCopies } from './insertRideCopies.js';
 
 setUpTestServer();
-
-/** Copies every stored ride `copyCount` times. One at a time is too slow. */
-function insertRideCopies(copyCount) {
-  const columns = sql`
-    organiser_id, title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon,
-    meet_label, route_id, distance_km, elevation_gain_m, pace_min_kmh, pace_max_kmh, capacity,
-    visibility, created_at
-  `;
-  return testServer.database.executeStatement(sql`
-    INSERT INTO rides (${columns})
-    SELECT ${columns} FROM rides CROSS JOIN generate_series(1, ${copyCount})
-  `);
-}
 
 describe('GET /v1/rides', () => {
   let osakaRide;

@@ -1,11 +1,17 @@
 import { pick } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
 import { measureCells } from '../../domain/searchArea.js';
-import { listOccupiedCells, listUpcomingRides } from '../../repositories/rideSearchRepository.js';
+import {
+  countUpcomingRides,
+  listOccupiedCells,
+  listUpcomingRides,
+} from '../../repositories/rideSearchRepository.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
 const RADIUS_STEPS_KM = [3, 12, 40, 80, 130];
 const CELL_COUNT_STEPS = [6, 40];
+// Sorting fewer rides than this takes less time than trying another circle.
+const MIN_CIRCLE_SEARCH_COUNT = 300;
 
 /**
  * Gives the rows of `listUpcomingRides` without sorting every ride.
@@ -43,9 +49,17 @@ async function listNearestRides(database, search) {
 }
 
 /** Yields filters for ever wider circles. Bounds exclude little of a wide one, so it lists cells. */
-async function* generateCircles(database, { origin, cursor }) {
+async function* generateCircles(database, search) {
+  const { origin, cursor } = search;
   const radiiKm = RADIUS_STEPS_KM.map(stepKm => (cursor?.sortValue ?? 0) + stepKm);
-  yield* radiiKm.map(nearRadiusKm => ({ nearRadiusKm }));
+  const [firstCircle, ...widerCircles] = radiiKm.map(nearRadiusKm => ({ nearRadiusKm }));
+  yield firstCircle;
+
+  const rideCount = await countUpcomingRides(database, search, MIN_CIRCLE_SEARCH_COUNT);
+  if (rideCount < MIN_CIRCLE_SEARCH_COUNT) {
+    return;
+  }
+  yield* widerCircles;
 
   const cells = measureCells(origin, await listOccupiedCells(database));
   const searchedCount = cells.filter(({ distanceKm }) => distanceKm <= radiiKm.at(-1)).length;
