@@ -187,7 +187,7 @@ test.describe('a link received while signed out', () => {
 
     const page = await openLinkAndSignIn(openApp, ride);
 
-    await expect(page.getByText('This ride isn’t available')).toBeVisible();
+    await expect(page.getByText("This ride isn't available")).toBeVisible();
     await expect(page.getByText(ride.title)).toHaveCount(0);
   });
 });

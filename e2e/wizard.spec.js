@@ -58,7 +58,7 @@ async function planRide(page, chooseRoute) {
 
 async function publishPlan(page) {
   await pressButtons(page, 'Publish');
-  await expect(page.getByText('You’re leading this ride')).toBeVisible();
+  await expect(page.getByText("You're leading this ride")).toBeVisible();
 }
 
 /** The server publishes the ride, but the app is killed before the response reaches it. */
@@ -122,7 +122,7 @@ for (const [sourceName, chooseRoute] of Object.entries({
     const riderPage = await openApp(matchingRider);
     await riderPage.getByText(title).click();
     await pressButtons(riderPage, /^Join/);
-    await expect(riderPage.getByText('You’re going')).toBeVisible();
+    await expect(riderPage.getByText("You're going")).toBeVisible();
     expect(await listUpcomingRides(organiser)).toMatchObject([{ title, joinedCount: 2 }]);
   });
 }

@@ -41,7 +41,7 @@ it('saves a line break in the tagline as a space', async () => {
 it('saves a line break in a highlight as a space', async () => {
   await renderForm({ highlights: [{ distanceKm: 1, en: { name: 'Pier' }, ja: { name: '桟橋' } }] });
 
-  fireEvent.changeText(screen.getByLabelText('What’s there'), 'Coffee.\nWater.');
+  fireEvent.changeText(screen.getByLabelText("What's there"), 'Coffee.\nWater.');
 
   expect((await saveForm()).highlights[0].en.description).toBe('Coffee. Water.');
 });

@@ -66,7 +66,7 @@ describe('recommendations', () => {
     recommendRides(['Loop A'], { isPaceEased: true });
     await renderScreen(HomeScreen);
 
-    expect(await screen.findByText(/four weeks, so we’ve eased your pace/)).toBeOnTheScreen();
+    expect(await screen.findByText(/four weeks, so we've eased your pace/)).toBeOnTheScreen();
   });
 
   it('load on Retry after a failure', async () => {

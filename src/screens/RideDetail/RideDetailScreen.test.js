@@ -87,7 +87,7 @@ describe('Join', () => {
   it('works for a rider without activities', async () => {
     await joinRide(UNSCORED_RIDE_FIELDS);
 
-    expect(await screen.findByText('You’re going')).toBeOnTheScreen();
+    expect(await screen.findByText("You're going")).toBeOnTheScreen();
   });
 
   it('triggers haptics', async () => {

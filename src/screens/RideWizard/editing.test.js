@@ -74,7 +74,7 @@ describe('editing a ride', () => {
     await renderWizard({ params: { editRideId: seedRide().id } });
     await typeTitle('Miura in the sun');
     await pressButton('Done');
-    await screen.findByText('What’s changing?');
+    await screen.findByText("What's changing?");
 
     await pressButton('Back');
 
