@@ -203,6 +203,9 @@ export function listSampleScores(database, search) {
 export async function findChainName(database, search) {
   const { text, phrases } = search.parsedQuery;
   const partialPhrases = without(phrases, text);
+  if (partialPhrases.length === 0) {
+    return null;
+  }
   const row = await database.queryRow(sql`
     SELECT name
     FROM locations, unnest(search_names) AS name

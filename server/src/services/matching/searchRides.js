@@ -55,14 +55,18 @@ async function* generateCircles(database, search) {
   const [firstCircle, ...widerCircles] = radiiKm.map(nearRadiusKm => ({ nearRadiusKm }));
   yield firstCircle;
 
-  const rideCount = await countUpcomingRides(database, search, MIN_CIRCLE_SEARCH_COUNT);
+  const [rideCount, occupiedCells] = await Promise.all([
+    countUpcomingRides(database, search, MIN_CIRCLE_SEARCH_COUNT),
+    listOccupiedCells(database),
+  ]);
   if (rideCount < MIN_CIRCLE_SEARCH_COUNT) {
     return;
   }
-  yield* widerCircles;
+  const cells = measureCells(origin, occupiedCells);
+  const countCellsWithin = radiusKm => cells.filter(cell => cell.distanceKm <= radiusKm).length;
+  yield* widerCircles.filter(circle => countCellsWithin(circle.nearRadiusKm) > 0);
 
-  const cells = measureCells(origin, await listOccupiedCells(database));
-  const searchedCount = cells.filter(({ distanceKm }) => distanceKm <= radiiKm.at(-1)).length;
+  const searchedCount = countCellsWithin(radiiKm.at(-1));
   const cellCounts = CELL_COUNT_STEPS.map(step => searchedCount + step);
   yield* cellCounts
     .filter(cellCount => cellCount < cells.length)
