@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import express from 'express';
 import { HttpError } from '../HttpError.js';
 import { parseInput } from '../schemas/parseInput.js';
+import { assertBodyComplexity } from '../uploads/assertBodyComplexity.js';
 import { readUploadFromStdin } from '../uploads/readUploadFromStdin.js';
 import { runInTrackProcess } from '../uploads/runInTrackProcess.js';
 import { parseUploadBody, UPLOAD_BODIES } from '../uploads/uploadBodies.js';
@@ -15,8 +16,14 @@ function getDeclaredByteCount(request) {
 /** Returns a function of the request and the response that resolves to the validated body. */
 export function createBodyReader({ operationId, body: schema, maxBodyBytes }) {
   const upload = UPLOAD_BODIES[operationId];
-  // By default, a body of another media type would be ignored and the write applied without it.
-  const parseJson = promisify(express.json({ limit: maxBodyBytes, type: () => true }));
+  const parseJson = promisify(
+    express.json({
+      limit: maxBodyBytes,
+      // By default, a body of another media type would be ignored and the write applied without it.
+      type: () => true,
+      verify: (_request, _response, bytes) => assertBodyComplexity(bytes),
+    }),
+  );
 
   return async function readBody(request, response) {
     if (upload && getDeclaredByteCount(request) > upload.maxInlineBytes) {

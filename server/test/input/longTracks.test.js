@@ -97,9 +97,12 @@ describe('a compressed track', () => {
 });
 
 describe('a body under the size limit', () => {
-  it('is refused when it holds more objects than any route', async () => {
+  it.each([
+    ['the server process', 200_000],
+    ['a track process', 400_000],
+  ])('is refused by %s when it holds more objects than any route', async (_reader, objectCount) => {
     const rider = await createRider();
-    const coordinates = Array(400_000).fill({});
+    const coordinates = Array(objectCount).fill({});
 
     const response = await rider.post('/v1/routes', { name: 'Empty', coordinates });
 
