@@ -40,13 +40,21 @@ export function waitUntilStored(page, text) {
   );
 }
 
+async function forwardAppFile(route) {
+  try {
+    await route.fulfill({ response: await route.fetch() });
+  } catch {
+    // A font can still be loading when its test ends, and the error would fail the next test.
+  }
+}
+
 /** Airplane mode. The app's own files stay available, as on a phone, so `restartApp` works. */
 export async function setOffline(page, isOffline) {
   const appFiles = `${new URL(page.url()).origin}/{,configuration.json,preview.css,dev/**,fonts/**}`;
   if (isOffline) {
     // Chromium treats a fulfilled page as a public site, which needs this to reach a loopback API.
     await page.context().grantPermissions(['local-network-access']);
-    await page.route(appFiles, async route => route.fulfill({ response: await route.fetch() }));
+    await page.route(appFiles, forwardAppFile);
   } else {
     await page.unroute(appFiles);
   }
