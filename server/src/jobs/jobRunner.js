@@ -23,6 +23,9 @@ export function buildWorkerOptions(dependencies) {
     // A job compares deadlines with this process's clock, so the queue must use the same one.
     useNodeTime: true,
     noHandleSignals: true,
+    // Unbatched, nothing awaits the write of a job's result: workers stop before it commits, and
+    // its failure is an unhandled rejection that ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
@@ -34,8 +37,6 @@ function startWorkers(dependencies) {
     ...buildWorkerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
-    // Unbatched, a failure to record a job's result is an unhandled rejection that ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 

@@ -5,11 +5,10 @@ import { createAppleTokenClient } from '../../src/gateways/createAppleTokenClien
 import { createSocialVerifier } from '../../src/gateways/createSocialVerifier.js';
 import { createLogger } from '../../src/logger.js';
 import { anonymousClient, createApiClient } from '../support/apiClient.js';
-import { advanceTime } from '../support/clock.js';
 import { listTablesContaining } from '../support/listTablesContaining.js';
 import { startAppleServer } from '../support/startAppleServer.js';
 import { startIdentityProvider } from '../support/startIdentityProvider.js';
-import { runDueJobs, setUpTestServer } from '../support/testServer.js';
+import { retryFailedJobs, runDueJobs, setUpTestServer } from '../support/testServer.js';
 
 const CLIENT_ID = 'app.ashinami';
 
@@ -79,8 +78,7 @@ it('retries the revocation after an outage at Apple', async () => {
   await runDueJobs();
 
   apple.state.isAvailable = true;
-  advanceTime({ minutes: 1 });
-  await runDueJobs();
+  await retryFailedJobs();
 
   expect(apple.state.revokedTokens).toHaveLength(1);
 });

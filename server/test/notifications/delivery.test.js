@@ -1,8 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createChat, createMessage } from '../factories/chats.js';
-import { advanceTime } from '../support/clock.js';
 import { openPushSocket } from '../support/sockets.js';
-import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { retryFailedJobs, runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -66,8 +65,7 @@ describe('mail', () => {
     await organiser.post(`/v1/rides/${ride.id}/cancel`);
     await runDueJobs();
 
-    advanceTime({ minutes: 1 });
-    await runDueJobs();
+    await retryFailedJobs();
 
     expect(testServer.sentMail).toMatchObject([
       { to: participant.email, text: expect.stringContaining('Miura coast loop') },

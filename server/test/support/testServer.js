@@ -1,4 +1,5 @@
 import { runOnce } from 'graphile-worker';
+import sql from 'sql-template-tag';
 import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
 import { createRecordingMailer } from '../../dev/createRecordingMailer.js';
 import { createLocalConfiguration } from '../../dev/localConfiguration.js';
@@ -61,6 +62,16 @@ export function setUpTestServer(createOverrides = () => ({})) {
 /** Runs, through the real queue, every queued job that is due at the current test time. */
 export function runDueJobs() {
   return runOnce(buildWorkerOptions(testServer.dependencies));
+}
+
+/** Runs the failed jobs again. Their backoff follows PostgreSQL's clock, not the test time. */
+export async function retryFailedJobs() {
+  await testServer.database.executeStatement(sql`
+    SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at := ${new Date()})
+    FROM graphile_worker.jobs
+    WHERE last_error IS NOT NULL
+  `);
+  await runDueJobs();
 }
 
 /** Runs the job `name` as its schedule would. */
