@@ -1,6 +1,5 @@
 import sql, { join } from 'sql-template-tag';
 import { listRideDays, listRideRanges } from '../domain/fitBounds.js';
-import { FLAT_KM_PER_CLIMBED_M } from '../domain/paceForecast.js';
 import { computeEnclosingBounds, listGridCells, wrapBounds } from '../domain/searchArea.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
@@ -30,7 +29,8 @@ const FILTERS = {
   bounds: buildBoundsPredicate,
   joinableByUserId: buildJoinablePredicate,
   scoreRange: buildScorePredicate,
-  flatSpeedRange: buildFlatSpeedPredicate,
+  flatSpeedRange: ({ minKmh, maxKmh }) =>
+    sql`rides.flat_pace_max_kmh >= ${minKmh} AND rides.flat_pace_min_kmh <= ${maxKmh}`,
   gridCells: buildCellPredicate,
   // Two forms of one condition: cells combine with the fit index, and bounds suit a small circle.
   radiusKm: (radiusKm, search) =>
@@ -89,15 +89,6 @@ function buildScorePredicate({ minScore, maxScore }, { fitness }) {
     (${join(rangePredicates, ' OR ')})
     AND rides.day_of_week = ANY(${listRideDays(fitness, minScore)})
     AND fit.fit_score BETWEEN ${minScore} AND ${maxScore}
-  `;
-}
-
-/** True when the band, as flat speeds, meets the range. rides_flat_pace_band_index holds both ends. */
-function buildFlatSpeedPredicate({ minKmh, maxKmh }) {
-  const slowdown = sql`(1 + ${FLAT_KM_PER_CLIMBED_M} * rides.elevation_gain_m / rides.distance_km)`;
-  return sql`
-    COALESCE(rides.pace_max_kmh * ${slowdown}, 'Infinity') >= ${minKmh}
-    AND COALESCE(rides.pace_min_kmh * ${slowdown}, rides.pace_min_kmh) <= ${maxKmh}
   `;
 }
 

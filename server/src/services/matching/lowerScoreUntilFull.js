@@ -1,6 +1,6 @@
 import { MAX_SCORE } from '../../domain/fitBounds.js';
 
-const FIRST_SCORE_MARGIN = 2;
+const FIRST_MIN_SCORE = 98;
 // Aiming at twice the rows that are needed makes a further query rare.
 const TARGET_ROW_FACTOR = 2;
 // No range passes one of these, because an estimate from a few rows can be far too low a score.
@@ -13,7 +13,7 @@ const RANGE_LIMITS = [92, 80, 70, 55, 0];
 export async function lowerScoreUntilFull({ minScore, maxScore = MAX_SCORE, rowCount, listRows }) {
   const rows = [];
   let upperScore = maxScore;
-  let estimatedScore = maxScore - FIRST_SCORE_MARGIN;
+  let estimatedScore = Math.min(maxScore, FIRST_MIN_SCORE);
   while (rows.length < rowCount && upperScore >= minScore) {
     const rangeLimit = RANGE_LIMITS.find(score => score <= upperScore);
     const lowerScore = Math.max(minScore, rangeLimit, estimatedScore);
