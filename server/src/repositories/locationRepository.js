@@ -86,7 +86,7 @@ export async function optimizeLocationIndexes(transaction) {
       gin_clean_pending_list('locations_search_bigrams_index'),
       gin_clean_pending_list('locations_sample_bigrams_index'),
       gin_clean_pending_list('locations_sample_shop_names_index'),
-      gin_clean_pending_list('locations_town_bigrams_index')
+      gin_clean_pending_list('locations_kind_bigrams_index')
   `);
   await transaction.executeStatement(sql`ANALYZE locations`);
 }

@@ -1,6 +1,7 @@
-import { without } from 'es-toolkit';
-import sql, { empty } from 'sql-template-tag';
+import { difference, without } from 'es-toolkit';
+import sql, { empty, join } from 'sql-template-tag';
 import { METRES_PER_DEGREE } from '../domain/geometry.js';
+import { LOCATION_KINDS } from '../domain/locationKinds.js';
 import { computeBigrams } from '../domain/searchText.js';
 import { LOCATION_COLUMNS, NAME_SEPARATOR, TOWN_JOIN } from './locationRepository.js';
 
@@ -10,8 +11,8 @@ import { LOCATION_COLUMNS, NAME_SEPARATOR, TOWN_JOIN } from './locationRepositor
  * @property {{lat: number, lon: number}} [position]
  * @property {string} [kind]
  * @property {string} [countryCode]
- * @property {{score: number, matchScore: number}} [threshold] A row of `listSampleScores`. Keeps
- *   the matches that reach its score with a `missingLength` of 0.
+ * @property {{score: number, matchScore: number, commonKinds: string[]}} [threshold] A row of
+ *   `listSampleScores`. Keeps the matches that reach its score with a `missingLength` of 0.
  * @property {number} rowCount
  */
 
@@ -19,15 +20,14 @@ const SHORT_QUERY_PATTERN = /^(.|[a-z\d]{2,3})$/u;
 
 // A score is the match score plus the importance score minus the distance penalty.
 const MATCH_SCORES = { exact: 100, prefix: 75, other: 55 };
-// Both are part of the definition of locations_prominence_index.
-const IMPORTANCE_SCORE = sql`50 * importance`;
+const IMPORTANCE_WEIGHT = sql`50::float8`;
+// The condition of locations_prominence_index. Each town has its own importance; other kinds have few.
 const IS_IN_PROMINENCE_INDEX = sql`kind <> 'town' AND octet_length(search_text) < 2000`;
-const MAX_IMPORTANCE_SCORE = 50;
 // The conditions of locations_sample_bigrams_index and locations_sample_shop_names_index.
 const IS_IN_SAMPLE = sql`md5(id) < '05'`;
 const IS_SHOP = sql`kind IN ('cafe', 'convenience_store')`;
-// About 500 branches in all.
-const MIN_SAMPLED_BRANCH_COUNT = 10;
+// A name with this many sampled locations, about 500 in all, is common.
+const MIN_COMMON_SAMPLE_COUNT = 10;
 // The penalty is 14 at 50 km and 32 at 1,000 km.
 const DISTANCE_WEIGHT = 6;
 const DISTANCE_SCALE_DEGREES = 5000 / METRES_PER_DEGREE;
@@ -45,6 +45,15 @@ function buildPatterns({ text }) {
 
 function buildContainsPredicate(pattern, text = sql`search_text`) {
   return sql`strpos(${text}, ${pattern}) > 0`;
+}
+
+/** True for a location of one of `kinds` whose names hold every bigram of `pattern`. */
+function buildBigramPredicate(pattern, kinds) {
+  const bigrams = computeBigrams(pattern);
+  const predicates = kinds.map(
+    kind => sql`prefix_bigrams(kind, search_bigrams) @> prefix_bigrams(${kind}, ${bigrams})`,
+  );
+  return join([sql`false`, ...predicates], ' OR ');
 }
 
 function buildMatchScore(parsedQuery) {
@@ -65,24 +74,16 @@ function buildScore({ parsedQuery, position }) {
         (lat - ${position.lat}) ^ 2 + ((lon - ${position.lon}) * cosd(${position.lat})) ^ 2
       ) / ${DISTANCE_SCALE_DEGREES})`
     : sql`0`;
-  return sql`${buildMatchScore(parsedQuery)} + ${IMPORTANCE_SCORE} - ${distancePenalty}`;
+  return sql`${buildMatchScore(parsedQuery)} + ${IMPORTANCE_WEIGHT} * importance - ${distancePenalty}`;
 }
 
 /** True within the box that holds every location whose distance penalty is at most `maxPenalty`. */
 function buildMaxPenaltyPredicate({ lat, lon }, maxPenalty) {
   const latRadius = sql`${DISTANCE_SCALE_DEGREES} * (exp(${maxPenalty} / ${DISTANCE_WEIGHT}) - 1)`;
   const lonRadius = sql`${latRadius} / cos(radians(${lat}))`;
-  const [south, north] = [sql`${lat} - ${latRadius}`, sql`${lat} + ${latRadius}`];
-  const [west, east] = [sql`${lon} - ${lonRadius}`, sql`${lon} + ${lonRadius}`];
-  // The B-tree reads a whole range of latitudes, so the spatial index first rules out an empty box.
   return sql`
-    lat BETWEEN ${south} AND ${north}
-    AND lon BETWEEN ${west} AND ${east}
-    AND EXISTS (
-      SELECT FROM locations AS other
-      WHERE other.kind <> 'town'
-        AND point(other.lon, other.lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))
-    )
+    lat BETWEEN ${lat} - ${latRadius} AND ${lat} + ${latRadius}
+    AND lon BETWEEN ${lon} - ${lonRadius} AND ${lon} + ${lonRadius}
   `;
 }
 
@@ -93,19 +94,38 @@ function buildFilters({ kind, countryCode }) {
   `;
 }
 
-/** A subquery of the best matches, towns excepted, that would reach `threshold` with its match score. */
+/** A subquery of each importance that occurs in each of `kinds`, at one index lookup for each. */
+function selectImportanceLevels(kinds) {
+  return sql`
+    WITH RECURSIVE levels (kind, importance) AS (
+      SELECT unnest(${kinds}::text[]), -1::real
+      UNION ALL
+      SELECT kind, (
+        SELECT min(importance)
+        FROM locations
+        WHERE ${IS_IN_PROMINENCE_INDEX} AND kind = levels.kind AND importance > levels.importance
+      )
+      FROM levels
+      WHERE importance IS NOT NULL
+    )
+    SELECT kind, importance FROM levels WHERE importance >= 0
+  `;
+}
+
+/** A subquery of the best matches in `commonKinds` that would reach `threshold` with its match score. */
 function selectProminentIds(search) {
   const { parsedQuery, position, threshold, rowCount } = search;
   const minProminence = threshold.score - threshold.matchScore - FLOATING_POINT_ALLOWANCE;
-  const maxPenalty = sql`(importance_ceiling - ${minProminence}::float8)`;
+  const maxPenalty = sql`(${IMPORTANCE_WEIGHT} * level.importance - ${minProminence})`;
   return sql`
     SELECT id
-    FROM generate_series(0, ${MAX_IMPORTANCE_SCORE}::integer) AS importance_ceiling
+    FROM (${selectImportanceLevels(threshold.commonKinds)}) AS level
     CROSS JOIN LATERAL (
       SELECT id, ${buildScore(search)} AS score
       FROM locations
       WHERE ${IS_IN_PROMINENCE_INDEX}
-        AND ceil(${IMPORTANCE_SCORE}) = importance_ceiling
+        AND kind = level.kind
+        AND importance = level.importance
         ${position ? sql`AND ${buildMaxPenaltyPredicate(position, maxPenalty)}` : empty}
         AND ${buildContainsPredicate(buildPatterns(parsedQuery).substring)}
         ${buildFilters(search)}
@@ -126,14 +146,15 @@ function buildCandidatePredicate(search) {
   if (!threshold) {
     return sql`search_names && ${phrases} OR search_bigrams @> ${computeBigrams(substring)}`;
   }
-  // A town's importance, or a higher match score than the threshold's, outweighs a long distance.
-  const { matchScore } = threshold;
+  const { matchScore, commonKinds } = threshold;
+  const otherKinds = difference(LOCATION_KINDS, commonKinds);
+  // A higher match score than the threshold's outweighs a long distance.
   return sql`
     search_names && ${without(phrases, text)}
     OR id = ANY (ARRAY(${selectProminentIds(search)}))
-    OR (kind = 'town' AND search_bigrams @> ${computeBigrams(substring)})
+    OR ${buildBigramPredicate(substring, otherKinds)}
     ${matchScore < MATCH_SCORES.exact ? sql`OR search_names @> ${[text]}` : empty}
-    ${matchScore < MATCH_SCORES.prefix ? sql`OR search_bigrams @> ${computeBigrams(prefix)}` : empty}
+    ${matchScore < MATCH_SCORES.prefix ? sql`OR ${buildBigramPredicate(prefix, commonKinds)}` : empty}
   `;
 }
 
@@ -182,18 +203,31 @@ export function searchLocationRows(database, search) {
 
 /**
  * The best `score`s, each with its `matchScore`, in a 2% sample of the names that contain the query.
+ * Each row also lists the `commonKinds`: those with hundreds of such names, towns excepted.
  * @param {object} database
  * @param {LocationSearch} search
  */
 export function listSampleScores(database, search) {
   const { substring } = buildPatterns(search.parsedQuery);
   return database.queryRows(sql`
-    SELECT ${buildScore(search)} AS score, ${buildMatchScore(search.parsedQuery)} AS match_score
-    FROM locations
-    WHERE ${IS_IN_SAMPLE}
-      AND search_bigrams @> ${computeBigrams(substring)}
-      AND ${buildContainsPredicate(substring)}
-      ${buildFilters(search)}
+    WITH matches AS (
+      SELECT kind, ${buildScore(search)} AS score,
+             ${buildMatchScore(search.parsedQuery)} AS match_score
+      FROM locations
+      WHERE ${IS_IN_SAMPLE}
+        AND search_bigrams @> ${computeBigrams(substring)}
+        AND ${buildContainsPredicate(substring)}
+        ${buildFilters(search)}
+    ),
+    common_kinds AS (
+      SELECT kind
+      FROM matches
+      WHERE kind <> 'town'
+      GROUP BY kind
+      HAVING count(*) >= ${MIN_COMMON_SAMPLE_COUNT}
+    )
+    SELECT score, match_score, ARRAY(SELECT kind FROM common_kinds) AS common_kinds
+    FROM matches
     ORDER BY score DESC
     LIMIT ${search.rowCount}
   `);
@@ -215,7 +249,7 @@ export async function findChainName(database, search) {
       AND name = ANY (${partialPhrases})
       ${buildFilters(search)}
     GROUP BY name
-    HAVING count(*) >= ${MIN_SAMPLED_BRANCH_COUNT}
+    HAVING count(*) >= ${MIN_COMMON_SAMPLE_COUNT}
     ORDER BY length(name) DESC, name
     LIMIT 1
   `);

@@ -20,7 +20,7 @@ const POSITIONS = [
 ];
 
 /** `selectName(index)` gives a key of MATCH_SCORES_BY_NAME. */
-async function insertStores(selectName) {
+async function insertStores(selectName, selectFields = () => ({})) {
   const random = randomLcg(0.5);
   const records = range(STORE_COUNT).map(index => ({
     id: `store:${index}`,
@@ -31,6 +31,7 @@ async function insertStores(selectName) {
     lat: TOKYO.lat + 10 * (random() - 0.5),
     lon: TOKYO.lon + 10 * (random() - 0.5),
     importance: Math.floor(random() * 17) / 16,
+    ...selectFields(index),
   }));
   await insertLocations(testServer.database, { records });
   return records;
@@ -44,6 +45,23 @@ function computeExpectedScore({ searchNames: [name], lat, lon, importance }, pos
   return MATCH_SCORES_BY_NAME[name] + 50 * importance - 6 * Math.log(1 + distanceKm / 5);
 }
 
+/** The ids of the best 10 of `stores` from each of POSITIONS. */
+function rankFromEachPosition(stores) {
+  return POSITIONS.map(position =>
+    sortBy(stores, [store => -computeExpectedScore(store, position), 'id'])
+      .slice(0, 10)
+      .map(({ id }) => id),
+  );
+}
+
+async function searchFromEachPosition() {
+  const rider = await createRider();
+  const responses = await Promise.all(
+    POSITIONS.map(position => rider.get('/v1/locations', { query: 'mart', ...position })),
+  );
+  return responses.map(({ body }) => body.items.map(({ id }) => id));
+}
+
 describe('GET /v1/locations with thousands of matches', () => {
   it.each([
     ['every name is the query', () => 'mart'],
@@ -52,14 +70,19 @@ describe('GET /v1/locations with thousands of matches', () => {
     ['no name starts with the query', () => 'minimart'],
   ])('gives the best 10 of all matches when %s', async (_description, selectName) => {
     const stores = await insertStores(selectName);
-    const rider = await createRider();
 
-    for (const position of POSITIONS) {
-      const { body } = await rider.get('/v1/locations', { query: 'mart', ...position });
+    expect(await searchFromEachPosition()).toEqual(rankFromEachPosition(stores));
+  });
 
-      const rankedStores = sortBy(stores, [store => -computeExpectedScore(store, position), 'id']);
-      expect(body.items.map(({ id }) => id)).toEqual(rankedStores.slice(0, 10).map(({ id }) => id));
-    }
+  it.each([
+    ['all are equally important', () => ({ importance: 0.125 })],
+    ['half are of another kind', index => index % 2 === 0 && { kind: 'cafe' }],
+    ['a few are of another kind', index => index % 100 === 0 && { kind: 'station', importance: 1 }],
+    ['all are towns', () => ({ kind: 'town' })],
+  ])('gives the best 10 of all matches when %s', async (_description, selectFields) => {
+    const stores = await insertStores(() => 'minimart', selectFields);
+
+    expect(await searchFromEachPosition()).toEqual(rankFromEachPosition(stores));
   });
 });
 

@@ -4,7 +4,7 @@ import { createLocationNames, normalizeNames } from '../gazetteer/locationRecord
 const JAPANESE_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const NEIGHBOURHOOD_PLACES = new Set(['village', 'hamlet', 'suburb', 'quarter', 'neighbourhood']);
 
-const KIND_RULES = [
+export const KIND_RULES = [
   {
     kind: 'station',
     importance: 0.45,
