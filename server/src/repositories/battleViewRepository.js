@@ -4,6 +4,7 @@ import {
   buildOwnBattlePredicate,
   buildRivalIdExpression,
 } from './battleRepository.js';
+import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 
 const ASCENDING = { direction: sql`ASC`, comparison: sql`>` };
 const DESCENDING = { direction: sql`DESC`, comparison: sql`<` };
@@ -26,7 +27,7 @@ const SECTIONS = {
 // A view is a battle as one of its riders sees it: their own progress, and their rival's.
 const VIEW_COLUMNS = sql`
   ${BATTLE_COLUMNS}, own.value AS own_value, rival.value AS rival_value,
-  CASE WHEN profiles.deleted_at IS NULL THEN profiles.display_name END AS rival_name
+  ${ACTIVE_DISPLAY_NAME} AS rival_name
 `;
 
 function buildViewJoins(userId) {

@@ -10,6 +10,11 @@ export const PROFILE_COLUMNS = sql`
   profiles.is_onboarded, profiles.created_at, profiles.suspended_at, profiles.deleted_at
 `;
 
+/** Null for a deleted rider. */
+export const ACTIVE_DISPLAY_NAME = sql`
+  CASE WHEN profiles.deleted_at IS NULL THEN profiles.display_name END
+`;
+
 export function findProfile(database, userId) {
   return database.queryRow(sql`
     SELECT ${PROFILE_COLUMNS}

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { prepareQuery } from '../database/createDatabase.js';
+import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildViewerJoin, RIDE_COLUMNS, VIEWER_COLUMNS } from './rideRepository.js';
 
@@ -27,7 +28,7 @@ function selectJoinedRiders({ userId, participantCount }) {
   return sql`
     SELECT json_build_object(
       'userId', user_id,
-      'displayName', (SELECT display_name FROM profiles WHERE id = user_id)
+      'displayName', (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = user_id)
     )
     FROM ride_participants
     WHERE ride_id = rides.id
@@ -45,7 +46,7 @@ function selectJoinedRiders({ userId, participantCount }) {
 export function listRideCards(database, { rideIds, userId, participantCount }) {
   const query = sql`
     SELECT ${RIDE_COLUMNS}, ${VIEWER_COLUMNS},
-           (SELECT display_name FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
+           (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
            (SELECT thumbnail_polyline FROM routes WHERE id = rides.route_id) AS thumbnail_polyline,
            (${selectFit(userId)}) AS fit,
            to_json(ARRAY(${selectJoinedRiders({ userId, participantCount })})) AS participants

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
+import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 import {
   buildNotBlockedPredicate,
   buildReachableProfilePredicate,
@@ -19,7 +20,7 @@ export function listParticipantStates(database, rideId) {
 export function listParticipantProfiles(database, { ride, userId }) {
   return database.queryRows(sql`
     SELECT ride_participants.user_id, ride_participants.state, ride_participants.joined_at,
-           profiles.display_name, profiles.country_code, profiles.area,
+           ${ACTIVE_DISPLAY_NAME} AS display_name, profiles.country_code, profiles.area,
            ${PUBLIC_PACE_RANGE} AS pace_range
     FROM ride_participants
     JOIN profiles ON profiles.id = ride_participants.user_id

@@ -174,6 +174,19 @@ describe('another rider', () => {
     });
   });
 
+  it.each([
+    ['organiser', '', ride => ride.organiserName],
+    ['first rider', '', ride => ride.participants[0].displayName],
+    ['participant list', '/participants', page => page.items[0].displayName],
+  ])("reads a ride's anonymous %s in their own language", async (_label, path, selectName) => {
+    const { friend, pastRide } = await createDeletedAccount();
+    await friend.patch('/v1/me', { language: 'ja' });
+
+    const response = await friend.get(`/v1/rides/${pastRide.id}${path}`);
+
+    expect(selectName(response.body)).toBe('退会したライダー');
+  });
+
   it("takes the deleted rider's seat on a full ride", async () => {
     const { friendRide } = await createDeletedAccount();
     const newcomer = await createRider();

@@ -1,11 +1,12 @@
 import { getRelationship } from '../../domain/relationship.js';
 import { getAreaName } from '../../geodata/regions.js';
+import { presentDisplayName } from '../profile/presentDisplayName.js';
 
 /** What any rider may see of another. */
 export function presentPublicProfile(row, language) {
   return {
     userId: row.userId,
-    displayName: row.displayName,
+    displayName: presentDisplayName(row.displayName, language),
     areaName: getAreaName(row, language),
     paceRange: row.paceRange,
   };

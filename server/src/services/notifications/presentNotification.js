@@ -1,5 +1,6 @@
 import { mapValues, memoize } from 'es-toolkit';
 import { translateText } from '../../i18n/translate.js';
+import { presentDisplayName } from '../profile/presentDisplayName.js';
 
 // British English matches the app's dates, such as "Sat 16 Jan, 7:30".
 const LOCALES = { en: 'en-GB', ja: 'ja-JP' };
@@ -32,7 +33,7 @@ function buildTextValues(row, language) {
   const { rideStartAt, rideTimeZone: timeZone } = row;
   return {
     ...translateStoredValues(row, language),
-    actorName: row.actorName ?? translateText(language, 'deletedDisplayName'),
+    actorName: presentDisplayName(row.actorName, language),
     rideTitle: row.rideTitle ?? translateText(language, 'notifications.hiddenRide'),
     rideTime: rideStartAt && getRideTimeFormat({ language, timeZone }).format(rideStartAt),
     messageText: row.messageText ?? translateText(language, 'notifications.removedMessage'),

@@ -4,12 +4,12 @@ import { describeFit } from '../../domain/rideFit.js';
 import { getJoinRefusalCode, getRideStatus } from '../../domain/rideStatus.js';
 import { METRES_PER_KM } from '../../domain/units.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
+import { presentDisplayName } from '../profile/presentDisplayName.js';
 
 const CARD_PARTICIPANT_COUNT = 4;
 const SUMMARY_FIELDS = [
   'id',
   'organiserId',
-  'organiserName',
   'title',
   'startAt',
   'timeZone',
@@ -24,7 +24,6 @@ const SUMMARY_FIELDS = [
   'paceMaxKmh',
   'capacity',
   'joinedCount',
-  'participants',
   'visibility',
 ];
 
@@ -50,6 +49,7 @@ export function presentRideSummary(card, viewer) {
     canJoin: joinRefusalCode === null,
     joinRefusalCode,
     ...pick(card, SUMMARY_FIELDS),
+    ...presentRiderNames(card, viewer.user.language),
     ...describeFit(card, viewer.estimatePace(card)),
   };
 }
@@ -62,6 +62,16 @@ export async function presentRidePage(database, { items, nextCursor }, viewer) {
     participantCount: CARD_PARTICIPANT_COUNT,
   });
   return { items: cards.map(card => presentRideSummary(card, viewer)), nextCursor };
+}
+
+function presentRiderNames({ organiserName, participants }, language) {
+  return {
+    organiserName: presentDisplayName(organiserName, language),
+    participants: participants.map(({ userId, displayName }) => ({
+      userId,
+      displayName: presentDisplayName(displayName, language),
+    })),
+  };
 }
 
 /** Null when only the rider's country is known, since its centre may be nowhere near them. */
