@@ -3,6 +3,8 @@ import path from 'node:path';
 
 const OUTPUT_FILE = 'src/screens/Licenses/generated/licenses.json';
 const FONT = { name: 'Inter', license: 'OFL-1.1', directory: 'assets/fonts' };
+// Packages whose manifest names no licence, with the one that their licence file holds.
+const UNDECLARED_LICENSES = { '@mapbox/polyline': 'BSD-3-Clause' };
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice|ofl)/i;
 
 // Libraries list their build tools as dependencies. scripts/bundle.mjs fails if one of these ships.
@@ -53,7 +55,7 @@ const directoriesByName = findShippedPackages();
 const packages = [...directoriesByName.keys()].sort().map(name => {
   const directory = directoriesByName.get(name);
   const manifest = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
-  const license = manifest.license ?? manifest.licenses?.[0].type;
+  const license = manifest.license ?? manifest.licenses?.[0].type ?? UNDECLARED_LICENSES[name];
   return { name, license, directory };
 });
 const lines = [FONT, ...packages].map(({ name, license, directory }) =>
