@@ -225,6 +225,12 @@ export const scenarios = [
   },
   { name: 'my-routes', screen: 'MyRoutes' },
   { name: 'my-routes-empty', screen: 'MyRoutes', login: 'new' },
+  { name: 'route-editor-empty', screen: 'RouteEditor' },
+  {
+    name: 'route-editor-upload',
+    screen: 'RouteEditor',
+    steps: ({ page, t }) => page.getByRole('tab', { name: t('routeEditor:modes.upload') }).click(),
+  },
   { name: 'route-editor', screen: 'RouteEditor', steps: drawRoute },
   {
     name: 'route-editor-name',

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { encodeCoordinates } from '../../components/map/mapGeometry';
 import { RouteEditor } from '../../components/routeEditor/RouteEditor';
 import { RouteModeTabs } from '../../components/routeEditor/RouteModeTabs';
+import { RouteSubmitButton } from '../../components/routeEditor/RouteSubmitButton';
 import { useRouteEditor } from '../../components/routeEditor/useRouteEditor';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 
 /** The line as the server will store it: an overview only joins its waypoints. */
@@ -24,7 +23,6 @@ function buildLinePreview(
 /** Opens with the `waypoints` parameter snapped to roads, for the curator to review or replace. */
 export function AdminRouteLineScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('routes');
-  const offlineReason = useOfflineReason();
   const [initialSources] = useState({ draw: { waypoints: params.waypoints } });
   const editor = useRouteEditor({ initialSources });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(editor.sources !== initialSources);
@@ -47,10 +45,11 @@ export function AdminRouteLineScreen({ navigation, route: { params } }) {
           {t('form.line.staysOverview')}
         </Text>
       )}
-      <Button
+      <RouteSubmitButton
+        editor={editor}
         label={t('form.line.use')}
         isDisabled={!preview}
-        disabledReason={offlineReason}
+
         onPress={returnLine}
       />
     </>

@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { RouteEditor } from '../../components/routeEditor/RouteEditor';
 import { RouteModeTabs } from '../../components/routeEditor/RouteModeTabs';
+import { RouteSubmitButton } from '../../components/routeEditor/RouteSubmitButton';
 import { useRouteEditor } from '../../components/routeEditor/useRouteEditor';
 import { isSourceComplete } from '../../components/routeEditor/useRoutePreview';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useToast } from '../../components/useToast';
 import { SaveRouteSheet } from './SaveRouteSheet';
 
 export function RouteEditorScreen({ navigation }) {
   const { t } = useTranslation('routeEditor');
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const editor = useRouteEditor();
   const [isNaming, setIsNaming] = useState(false);
   const { discardSheet, allowLeaving } = useDiscardConfirmation(
@@ -31,10 +29,11 @@ export function RouteEditorScreen({ navigation }) {
   }
 
   const footer = (
-    <Button
+    <RouteSubmitButton
+      editor={editor}
       label={t('save.action')}
       isDisabled={!editor.preview.data}
-      disabledReason={offlineReason}
+
       onPress={() => setIsNaming(true)}
     />
   );

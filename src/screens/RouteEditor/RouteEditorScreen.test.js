@@ -55,6 +55,12 @@ async function saveRoute() {
 }
 
 describe('drawing a route', () => {
+  it('says why one waypoint cannot be saved', async () => {
+    await drawWaypoints([START]);
+
+    expect(screen.getByRole('button', { name: 'Tap two points first' })).toBeDisabled();
+  });
+
   it.each([
     [/^Close the loop/, [START, NORTH, EAST, START]],
     [/^Out and back/, [START, NORTH, EAST, NORTH, START]],

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { useOfflineReason } from '../states/useOfflineReason';
+import { isSourceComplete } from './useRoutePreview';
+
+/** Its label says what `editor` still needs, since a reason beneath it would shift the map. */
+export function RouteSubmitButton({ editor: { mode, source }, label, ...buttonProps }) {
+  const { t } = useTranslation('routeEditor');
+  const offlineReason = useOfflineReason();
+
+  return (
+    <Button
+      label={isSourceComplete(source) ? label : t(`incomplete.${mode}`)}
+      disabledReason={offlineReason}
+      {...buttonProps}
+    />
+  );
+}
