@@ -5,11 +5,11 @@ import { SkeletonGroup } from './SkeletonGroup';
 import { SummarySkeleton } from './SummarySkeleton';
 
 /** A whole MapDetailScreen while it loads. */
-export function MapDetailSkeleton() {
+export function MapDetailSkeleton({ hasScore = false }) {
   return (
     <MapDetailScreen>
       <SkeletonGroup>
-        <SummarySkeleton />
+        <SummarySkeleton hasScore={hasScore} />
         <Skeleton height={200} radius={radii.card} />
         <Skeleton height={64} radius={radii.card} />
       </SkeletonGroup>

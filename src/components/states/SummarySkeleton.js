@@ -4,12 +4,12 @@ import { Skeleton } from './Skeleton';
 import { TextSkeleton } from './TextSkeleton';
 
 /** A title with its score ring, above three statistics. */
-export function SummarySkeleton() {
+export function SummarySkeleton({ hasScore = true }) {
   return (
     <>
       <Row>
         <TextSkeleton />
-        <Skeleton width={60} height={60} radius={radii.pill} />
+        {hasScore && <Skeleton width={60} height={60} radius={radii.pill} />}
       </Row>
       <Row justify="space-between">
         <Skeleton width="26%" height={48} />

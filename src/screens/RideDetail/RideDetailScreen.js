@@ -56,7 +56,7 @@ export function RideDetailScreen({ navigation, route: { params } }) {
     return <LoadedRide ride={query.currentData} query={query} />;
   }
   if (!query.error || query.isFetching) {
-    return <MapDetailSkeleton />;
+    return <MapDetailSkeleton hasScore />;
   }
   return (
     <StackScreen title={t('title')}>
