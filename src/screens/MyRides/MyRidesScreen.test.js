@@ -28,7 +28,7 @@ it('starts with the section named in its parameters', async () => {
 it('marks a cancelled ride among the past ones', async () => {
   await renderScreen(MyRidesScreen);
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Past' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'History' }));
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
