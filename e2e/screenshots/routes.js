@@ -71,6 +71,11 @@ export const scenarios = [
   { name: 'detail', screen: 'RouteDetail', params: selectOverview },
   { name: 'detail-full', screen: 'RouteDetail', params: selectOverview, isFullHeight: true },
   { name: 'detail-exact', screen: 'RouteDetail', params: selectExactTrack, isFullHeight: true },
+  {
+    name: 'detail-long-name',
+    screen: 'RouteDetail',
+    params: selectRoute('/v1/curated-routes', route => /Toyama|富山/.test(route.name)),
+  },
   { name: 'detail-loading', screen: 'RouteDetail', params: selectOverview, loading: ['getRoute'] },
   { name: 'detail-unavailable', screen: 'RouteDetail', params: { routeId: randomUUID() } },
   { name: 'detail-error', screen: 'RouteDetail', params: selectOverview, failing: ['getRoute'] },

@@ -8,8 +8,8 @@ import { FactLine } from '../FactLine';
 import { Icon } from '../Icon';
 import { RouteThumbnail } from '../RouteThumbnail';
 import { Row } from '../Row';
-import { Text } from '../Text';
 import { roundExpectedTimeS } from './roundExpectedTimeS';
+import { RouteName } from './RouteName';
 
 /**
  * A saved or curated route in a list. `trailing` replaces the chevron, and `children` follow the
@@ -41,7 +41,7 @@ export function RouteCard({ route, trailing, children, ...cardProps }) {
         <RouteThumbnail polyline={route.thumbnailPolyline} isDashed={route.hasStraightLines} />
         <Column gap="xs" isFlexible>
           <FactLine variant="caption" facts={captionFacts} />
-          <Text variant="cardTitle">{route.name}</Text>
+          <RouteName name={route.name} variant="cardTitle" />
           <FactLine variant="secondary" facts={totals} />
           {children}
         </Column>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ElevationProfile } from '../../components/charts/ElevationProfile';
 import { Column } from '../../components/Column';
 import { RouteLinePill } from '../../components/routes/RouteLinePill';
+import { RouteName } from '../../components/routes/RouteName';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
@@ -32,9 +33,11 @@ export function RouteFacts({ route }) {
           {route.curated && !isOverview && <RouteLinePill kind="exact" />}
           {hasStraightLines && <RouteLinePill kind="straight" />}
         </Row>
-        <Text variant={isCompact ? 'subheading' : 'heading'} role="heading">
-          {route.name}
-        </Text>
+        <RouteName
+          name={route.name}
+          variant={isCompact ? 'subheading' : 'heading'}
+          role="heading"
+        />
         {Boolean(guide?.tagline) && <Text variant="secondary">{guide.tagline}</Text>}
       </Column>
       <StatisticRow statistics={statistics} />

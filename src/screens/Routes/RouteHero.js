@@ -5,6 +5,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { RouteMap } from '../../components/map/RouteMap';
 import { roundExpectedTimeS } from '../../components/routes/roundExpectedTimeS';
 import { RouteLinePill } from '../../components/routes/RouteLinePill';
+import { RouteName } from '../../components/routes/RouteName';
 import { Row } from '../../components/Row';
 import { Skeleton } from '../../components/states/Skeleton';
 import { TextSkeleton } from '../../components/states/TextSkeleton';
@@ -67,7 +68,7 @@ export function RouteHero({ route, onPress }) {
           </Column>
           {route.isOverview && <RouteLinePill kind="overview" />}
         </Row>
-        <Text variant="heading">{route.name}</Text>
+        <RouteName name={route.name} variant="heading" />
         {Boolean(route.tagline) && <Text variant="secondary">{route.tagline}</Text>}
       </Column>
       <StatisticRow statistics={statistics} size="medium" />

@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../test/renderScreen';
+import { RouteName } from './RouteName';
+
+beforeEach(() => renderScreen(() => <RouteName name="湾岸ロード" />));
+
+it('joins the characters of a katakana word only', () => {
+  expect(screen.getByText('湾岸ロ\u2060ー\u2060ド')).toBeOnTheScreen();
+});
+
+it('gives screen readers the unchanged name', () => {
+  expect(screen.getByLabelText('湾岸ロード')).toBeOnTheScreen();
+});
