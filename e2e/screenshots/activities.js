@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { chooseFiles, createFile, createRideFile, enterRide } from '../support/activityControls';
+import { enterRide } from '../support/activityControls';
 import { getButton, openScreen, setOffline } from '../support/appControls';
 import { addMatchingActivity } from '../support/rides';
 
@@ -10,16 +10,6 @@ function createParamsFinder(source) {
     const { items } = await rider.get('/v1/activities', { limit: 100 });
     return { activityId: items.find(activity => activity.source === source).id };
   };
-}
-
-function importMixedFiles({ page, t }) {
-  const files = [
-    createFile('Evening_Ride_2026-12-20_export_from_bike_computer.gpx', '<gpx><trk>'),
-    createRideFile('Morning_Ride.gpx', 2),
-    createRideFile('Morning_Ride (1).gpx', 2),
-    createRideFile('Sunday_Ride.gpx', 5),
-  ];
-  return chooseFiles(page, files, t('activities:import.chooseFiles'));
 }
 
 async function queueRide({ page, t }, distance) {
@@ -75,33 +65,6 @@ export const scenarios = [
     screen: 'ActivityDetail',
     params: createParamsFinder('manual'),
     steps: ({ page, t }) => page.getByText(t('activities:detail.delete')).click(),
-  },
-  { name: 'import', screen: 'Import', isFullHeight: true },
-  {
-    name: 'import-running',
-    screen: 'Import',
-    loading: ['createActivity'],
-    steps: importMixedFiles,
-  },
-  {
-    name: 'import-stopped',
-    screen: 'Import',
-    failing: ['createActivity'],
-    steps: async ({ page, t }) => {
-      await importMixedFiles({ page, t });
-      await page.getByText(t('activities:import.stopped')).waitFor();
-    },
-  },
-  { name: 'import-offline', screen: 'Import', isOffline: true },
-  {
-    name: 'import-result',
-    screen: 'Import',
-    login: createNewRider,
-    isFullHeight: true,
-    steps: async ({ page, t }) => {
-      await importMixedFiles({ page, t });
-      await page.getByRole('button', { name: t('actions.done') }).waitFor();
-    },
   },
   { name: 'manual', screen: 'ManualActivity' },
   {

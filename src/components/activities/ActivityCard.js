@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +16,8 @@ import { Text } from '../Text';
 
 export const ACTIVITY_THUMBNAIL_SIZE = 64;
 
-/** Opens the activity's detail. `fileName` names the file that it was just imported from. */
-export function ActivityCard({ activity, fileName, ...cardProps }) {
+/** Opens the activity's detail. `children` stand beneath its figures. */
+export function ActivityCard({ activity, children, ...cardProps }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
   const isCompactWidth = useIsCompactWidth();
@@ -49,14 +48,7 @@ export function ActivityCard({ activity, fileName, ...cardProps }) {
           <Text variant="secondary">{joinFacts(details)}</Text>
         </Column>
       </Row>
-      {Boolean(fileName) && (
-        <Row>
-          <StatusPill tone="success" icon={Check} label={t('import.counts.imported')} />
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
-            {fileName}
-          </Text>
-        </Row>
-      )}
+      {children}
       {activity.isExcludedFromMatching && (
         <Row>
           <StatusPill tone="neutral" icon={EyeOff} label={t('list.leftOut')} />
@@ -68,5 +60,4 @@ export function ActivityCard({ activity, fileName, ...cardProps }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  fileName: { flex: 1 },
 });

@@ -34,8 +34,8 @@ export function RouteFilePicker({ onPick }) {
       {errorCode && (
         <Notice
           tone="danger"
-          title={t('activities:fileErrors.title')}
-          message={t(`activities:fileErrors.${errorCode}`)}
+          title={t('fileImport:fileErrors.title')}
+          message={t(`fileImport:fileErrors.${errorCode}`)}
         />
       )}
       <EmptyState

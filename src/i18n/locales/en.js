@@ -4,6 +4,7 @@ import battles from './en/battles.json';
 import challenges from './en/challenges.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
+import fileImport from './en/fileImport.json';
 import friends from './en/friends.json';
 import home from './en/home.json';
 import locations from './en/locations.json';
@@ -21,6 +22,7 @@ export const en = {
   challenges,
   chat,
   common,
+  fileImport,
   friends,
   home,
   locations,

@@ -4,6 +4,7 @@ import battles from './ja/battles.json';
 import challenges from './ja/challenges.json';
 import chat from './ja/chat.json';
 import common from './ja/common.json';
+import fileImport from './ja/fileImport.json';
 import friends from './ja/friends.json';
 import home from './ja/home.json';
 import locations from './ja/locations.json';
@@ -21,6 +22,7 @@ export const ja = {
   challenges,
   chat,
   common,
+  fileImport,
   friends,
   home,
   locations,

@@ -15,7 +15,7 @@ const EXPORT_GUIDES = [
 ];
 
 export function ImportIntro({ onChooseFiles, onEnterManually }) {
-  const { t } = useTranslation('activities');
+  const { t } = useTranslation('fileImport');
   const offlineReason = useOfflineReason();
 
   return (
@@ -23,23 +23,23 @@ export function ImportIntro({ onChooseFiles, onEnterManually }) {
       <EmptyState
         variant="hero"
         illustration="upload"
-        title={t('import.introTitle')}
-        message={t('import.introMessage')}
+        title={t('introTitle')}
+        message={t('introMessage')}
         action={{
-          label: t('import.chooseFiles'),
+          label: t('chooseFiles'),
           icon: FolderOpen,
           disabledReason: offlineReason,
           onPress: onChooseFiles,
         }}
-        secondaryAction={{ label: t('actions.enterManually'), onPress: onEnterManually }}
+        secondaryAction={{ label: t('activities:actions.enterManually'), onPress: onEnterManually }}
       />
-      <RowGroup title={t('import.guidesTitle')} footnote={t('import.privacy')}>
+      <RowGroup title={t('guidesTitle')} footnote={t('privacy')}>
         {EXPORT_GUIDES.map(({ name, icon }) => (
           <ListRow
             key={name}
             icon={icon}
-            title={t(`import.guides.${name}.title`)}
-            subtitle={t(`import.guides.${name}.steps`)}
+            title={t(`guides.${name}.title`)}
+            subtitle={t(`guides.${name}.steps`)}
           />
         ))}
       </RowGroup>

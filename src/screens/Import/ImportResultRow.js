@@ -23,7 +23,7 @@ const BADGES_BY_STATUS = {
 };
 
 function FileStatusCard({ fileName, status, fileErrorCode, apiError }) {
-  const { t } = useTranslation('activities');
+  const { t } = useTranslation('fileImport');
 
   return (
     <Card accessible>
@@ -34,7 +34,7 @@ function FileStatusCard({ fileName, status, fileErrorCode, apiError }) {
             {fileName}
           </Text>
           <Text variant="cardTitle">
-            {t(fileErrorCode ? 'fileErrors.title' : `import.statuses.${status}`)}
+            {t(fileErrorCode ? 'fileErrors.title' : `statuses.${status}`)}
           </Text>
           {status === 'failed' && (
             <Text variant="secondary">
@@ -53,7 +53,11 @@ function ImportedActivityCard({ fileName, activity }) {
   if (!latestActivity) {
     return <FileStatusCard fileName={fileName} status="deleted" />;
   }
-  return <ActivityCard activity={latestActivity} fileName={fileName} />;
+  return (
+    <ActivityCard activity={latestActivity}>
+      <Text variant="caption">{fileName}</Text>
+    </ActivityCard>
+  );
 }
 
 // Progress renders the list many times a second; a row changes only with its own entry.

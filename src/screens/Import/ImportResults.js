@@ -14,7 +14,7 @@ function listFailuresFirst(entries) {
 }
 
 export function ImportResults({ entries, progress, interruptionError, onChooseFiles }) {
-  const { t } = useTranslation('activities');
+  const { t } = useTranslation('fileImport');
   const scrollViewProps = useScrollViewProps({});
 
   const header = (
@@ -26,7 +26,7 @@ export function ImportResults({ entries, progress, interruptionError, onChooseFi
           <ProgressSummary progresses={entries.flatMap(entry => entry.activity?.progress ?? [])} />
         </>
       )}
-      <SectionHeader title={t('import.files')} />
+      <SectionHeader title={t('files')} />
     </Column>
   );
 

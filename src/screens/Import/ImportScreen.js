@@ -10,13 +10,13 @@ import { ImportResults } from './ImportResults';
 import { useActivityImport } from './useActivityImport';
 
 export function ImportScreen({ navigation }) {
-  const { t } = useTranslation('activities');
+  const { t } = useTranslation('fileImport');
   const { documentPicker } = usePlatformAdapters();
   const { showErrorToast } = useToast();
   const offlineReason = useOfflineReason();
   const { entries, pendingEntries, progress, importFiles, resumeImport, cancelImport } =
     useActivityImport();
-  const { discardSheet } = useDiscardConfirmation(progress !== null, 'activities:import.leave');
+  const { discardSheet } = useDiscardConfirmation(progress !== null, 'fileImport:leave');
 
   async function handleChooseFiles() {
     try {
@@ -31,14 +31,14 @@ export function ImportScreen({ navigation }) {
 
   function renderFooter() {
     if (progress) {
-      return <Button variant="secondary" label={t('import.cancel')} onPress={cancelImport} />;
+      return <Button variant="secondary" label={t('cancel')} onPress={cancelImport} />;
     }
     if (pendingEntries.length === 0) {
       return <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />;
     }
     return (
       <Button
-        label={t('import.resume', { count: pendingEntries.length })}
+        label={t('resume', { count: pendingEntries.length })}
         disabledReason={offlineReason}
         onPress={resumeImport}
       />
@@ -47,7 +47,7 @@ export function ImportScreen({ navigation }) {
 
   if (entries.length === 0) {
     return (
-      <StackScreen title={t('import.title')}>
+      <StackScreen title={t('title')}>
         <ImportIntro
           onChooseFiles={handleChooseFiles}
           onEnterManually={() => navigation.replace('ManualActivity')}
@@ -56,7 +56,7 @@ export function ImportScreen({ navigation }) {
     );
   }
   return (
-    <StackScreen title={t('import.title')} isScrollable={false} footer={renderFooter()}>
+    <StackScreen title={t('title')} isScrollable={false} footer={renderFooter()}>
       <ImportResults
         entries={entries}
         progress={progress}

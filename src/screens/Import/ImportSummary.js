@@ -11,13 +11,13 @@ import { useFormatters } from '../../i18n/useFormatters';
 const COUNTED_STATUSES = ['imported', 'duplicate', 'failed'];
 
 export function ImportSummary({ entries, progress, onChooseFiles }) {
-  const { t } = useTranslation('activities');
+  const { t } = useTranslation('fileImport');
   const { formatNumber } = useFormatters();
   const offlineReason = useOfflineReason();
 
   const countEntries = status => entries.filter(entry => entry.status === status).length;
   const statistics = COUNTED_STATUSES.map(status => ({
-    label: t(`import.counts.${status}`),
+    label: t(`counts.${status}`),
     value: formatNumber(countEntries(status)),
   }));
   const hasCompletedChallenge = entries.some(entry =>
@@ -28,13 +28,13 @@ export function ImportSummary({ entries, progress, onChooseFiles }) {
 
   function formatHeading() {
     if (progress) {
-      return t('import.running', { position: progress.index + 1, total: progress.fileCount });
+      return t('running', { position: progress.index + 1, total: progress.fileCount });
     }
     if (countEntries('pending') > 0) {
-      return t('import.stopped');
+      return t('stopped');
     }
     const count = countEntries('imported');
-    return count > 0 ? t('import.finished', { count }) : t('import.nothingAdded');
+    return count > 0 ? t('finished', { count }) : t('nothingAdded');
   }
 
   return (
@@ -44,7 +44,7 @@ export function ImportSummary({ entries, progress, onChooseFiles }) {
       </Text>
       {progress && (
         <ProgressBar
-          label={t('import.title')}
+          label={t('title')}
           fraction={(progress.index + progress.fileFraction) / progress.fileCount}
         />
       )}
@@ -53,7 +53,7 @@ export function ImportSummary({ entries, progress, onChooseFiles }) {
         <Button
           variant="secondary"
           size="small"
-          label={t('import.chooseMore')}
+          label={t('chooseMore')}
           disabledReason={offlineReason}
           onPress={onChooseFiles}
         />
