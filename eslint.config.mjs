@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
 import i18next from 'eslint-plugin-i18next';
 import importPlugin from 'eslint-plugin-import';
@@ -6,32 +8,87 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
 
-/** Imports point down: no file under `target` may import a file under `from`. */
+/** For each directory, its entries from top to bottom. An entry imports only those below it. */
+const LAYERS = {
+  src: [
+    'platform',
+    'App.js',
+    'AppProviders.js',
+    'navigation',
+    'screens',
+    'components',
+    'data',
+    'i18n',
+    'theme',
+    'activityFiles',
+  ],
+  'server/src': [
+    'main.js',
+    'runServer.js',
+    'httpServer.js',
+    'app.js',
+    'dependencies.js',
+    'routes',
+    'realtime',
+    'middleware',
+    'jobs',
+    'services',
+    'uploads',
+    'schemas',
+    'gateways',
+    'geodata',
+    'repositories',
+    'database',
+    'i18n',
+    'domain',
+  ],
+  'server/src/services': [
+    'account',
+    'moderation',
+    'auth',
+    'matching',
+    'friends',
+    'chat',
+    'rides',
+    'routes',
+    'routing',
+    'locations',
+    'activities',
+    'points',
+    'battles',
+    'challenges',
+    'notifications',
+    'profile',
+  ],
+};
+
+function listSubdirectories(directory) {
+  return readdirSync(path.join(import.meta.dirname, directory), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+}
+
+function buildLayerZones([directory, layers]) {
+  const unlistedName = listSubdirectories(directory).find(name => !layers.includes(name));
+  if (unlistedName) {
+    throw new Error(`${directory}/${unlistedName} is missing from LAYERS in eslint.config.mjs`);
+  }
+  const layerPaths = layers.map(layer => `./${directory}/${layer}`);
+  return layerPaths.slice(0, -1).map((from, index) => ({
+    from,
+    target: layerPaths.slice(index + 1),
+    message: 'Imports point down LAYERS in eslint.config.mjs.',
+  }));
+}
+
+/** No file under `target` may import a file under `from`. */
 const IMPORT_ZONES = [
-  { target: ['./src', './index.js'], from: ['./dev', './test', './e2e', './server'] },
+  ...Object.entries(LAYERS).flatMap(buildLayerZones),
+  { target: './server/src/services/*.js', from: './server/src/services/*/**' },
+  { target: ['./src', './index.js'], from: ['./dev', './test', './e2e', './scripts', './server'] },
   {
-    target: [
-      './src/App.js',
-      './src/activityFiles',
-      './src/components',
-      './src/data',
-      './src/i18n',
-      './src/navigation',
-      './src/screens',
-      './src/theme',
-    ],
-    from: './src/platform',
-  },
-  {
-    target: ['./src/activityFiles', './src/components', './src/data', './src/i18n', './src/theme'],
-    from: ['./src/screens', './src/navigation'],
-  },
-  { target: ['./server/src', './server/scripts'], from: ['./server/dev', './server/test'] },
-  { target: './server/src/services', from: ['./server/src/routes', './server/src/middleware'] },
-  { target: './server/src/repositories', from: ['./server/src/routes', './server/src/services'] },
-  {
-    target: './server/src/domain',
-    from: ['./server/src/routes', './server/src/services', './server/src/repositories'],
+    target: ['./server/src', './server/scripts'],
+    from: ['./server/dev', './server/test', './server/bench', './src'],
   },
 ];
 

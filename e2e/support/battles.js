@@ -7,7 +7,7 @@ const BATTLE_DURATION_MS = 7 * MS_PER_DAY;
 /** Pays through the ledger itself, because a real challenge would also pay other tests' riders. */
 async function awardPoints(backend, rider, points) {
   const { withDatabase } = await importDatabaseTools();
-  const { awardChallengePoints } = await import('../../server/src/services/points/ledger.js');
+  const { awardChallengePoints } = await import('../../server/src/services/ledger.js');
   const { month } = await rider.get('/v1/leaderboard', { period: 'month' });
   const award = { userId: rider.id, challengeId: randomUUID(), points, month, now: new Date() };
   await withDatabase(new URL(backend.databaseUrl).pathname.slice(1), database =>

@@ -1,10 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { ToastContext } from '../data/useToast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { isRefusal } from '../data/sendRequest';
 import { Toast } from './Toast';
-import { ToastContext } from './useToast';
 
 const TOAST_DURATION_MS = 3500;
 const ERROR_TOAST_DURATION_MS = 7000;

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useToast } from '../data/useToast';
 import { Button } from './Button';
 import { ToastProvider } from './ToastProvider';
-import { useToast } from './useToast';
 
 function triggerToast(callToastAction) {
   function Trigger() {

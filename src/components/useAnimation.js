@@ -61,7 +61,7 @@ export function useBurstStyles() {
   const scale = progress.interpolate({ inputRange: [0, 0.75, 1], outputRange: [0.4, 1.18, 1] });
   const rotate = progress.interpolate({ inputRange: [0, 1], outputRange: ['-60deg', '0deg'] });
   return {
-    centreStyle: { transform: [{ scale }] },
+    centerStyle: { transform: [{ scale }] },
     ringStyle: { opacity: progress, transform: [{ scale: progress }, { rotate }] },
   };
 }

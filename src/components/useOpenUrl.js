@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useToast } from './useToast';
+import { useToast } from '../data/useToast';
 
 /** A phone without a browser or a mail app cannot open a URL, so the rider is shown it instead. */
 export function useOpenUrl() {

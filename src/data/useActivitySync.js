@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useToast } from '../components/useToast';
 import { isRetryable, useActivityQueue } from './activityQueue';
 import { api } from './api';
 import { useIsOffline } from './useIsOffline';
+import { useToast } from './useToast';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useToast } from '../components/useToast';
 import { usePlatformAdapters } from './PlatformAdaptersContext';
+import { useToast } from './useToast';
 
 /**
  * Downloads a `{fileName, mimeType, content}` response and opens the share sheet with that file.

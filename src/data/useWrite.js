@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useToast } from '../components/useToast';
+import { useToast } from './useToast';
 
 /**
  * Runs a write, and shows its failure as a toast: the server's message for a refusal, otherwise

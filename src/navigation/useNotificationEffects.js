@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
+import { getRouteSubject, getSubjectRoute } from '../data/notifications/notificationSubjects';
 import { useMarkSubjectRead } from '../data/notifications/useMarkSubjectRead';
 import { usePushMessages } from '../data/notifications/usePushMessages';
 import { usePushRegistration } from '../data/notifications/usePushRegistration';
@@ -8,7 +9,6 @@ import { useRideReminders } from '../data/notifications/useRideReminders';
 import { usePlatformAdapters } from '../data/PlatformAdaptersContext';
 import { useIsAppActive } from '../data/useIsAppActive';
 import { navigationRef } from './navigationRef';
-import { getRouteSubject, getSubjectRoute } from './notificationSubjects';
 
 function getCurrentSubject() {
   return getRouteSubject(navigationRef.getCurrentRoute());

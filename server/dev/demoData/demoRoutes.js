@@ -27,12 +27,12 @@ function generateRoad(from, to, { terrain, drawOffset }) {
   const scaleM = Math.min(stepM, MAX_DISPLACED_STEP_M);
   const bendRatio = stepM < MIN_BENT_STEP_M ? 0 : terrain.bendRatio;
   const bend = (drawOffset() * bendRatio * scaleM) / stepM;
-  const centre = interpolatePoint(from, to, 0.5);
+  const center = interpolatePoint(from, to, 0.5);
   const elevationM =
     (from.elevationM + to.elevationM) / 2 + drawOffset() * terrain.slopeRatio * scaleM;
   const midpoint = {
-    lat: centre.lat + bend * (to.lon - from.lon),
-    lon: centre.lon - bend * (to.lat - from.lat),
+    lat: center.lat + bend * (to.lon - from.lon),
+    lon: center.lon - bend * (to.lat - from.lat),
     elevationM: Math.max(MIN_ELEVATION_M, elevationM),
   };
   return [

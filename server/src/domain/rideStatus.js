@@ -1,3 +1,4 @@
+import { isJoinedState } from './rideRoles.js';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from './units.js';
 
 export const RIDE_DURATION_MS = 6 * SECONDS_PER_HOUR * MS_PER_SECOND;
@@ -40,7 +41,7 @@ export function getJoinRefusalCode(ride, now) {
   if (changeRefusalCode) {
     return changeRefusalCode;
   }
-  if (ride.viewerState === 'joined') {
+  if (isJoinedState(ride.viewerState)) {
     return 'ALREADY_JOINED';
   }
   if (ride.viewerRemovedAt) {

@@ -9,24 +9,24 @@ const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 const MAX_CELL_RADIUS_KM = 39.4;
 
 /** Bounds that hold the whole circle. Their longitudes may pass the antimeridian. */
-export function computeEnclosingBounds(centre, radiusKm) {
+export function computeEnclosingBounds(center, radiusKm) {
   const radiusM = radiusKm * METRES_PER_KM;
-  const { south, north } = computeBoundingBox(centre, radiusM);
+  const { south, north } = computeBoundingBox(center, radiusM);
   // A degree of longitude is shortest on the side nearer the pole.
   const polewardLat = Math.min(90, Math.max(-south, north));
-  const { west, east } = computeBoundingBox({ lat: polewardLat, lon: centre.lon }, radiusM);
+  const { west, east } = computeBoundingBox({ lat: polewardLat, lon: center.lon }, radiusM);
   return { south, west, north, east };
 }
 
 /** The cells, numbered as by the SQL function compute_grid_cell, that cover the circle, nearest first. */
-export function listGridCells(centre, radiusKm) {
-  const { south, west, north, east } = computeEnclosingBounds(centre, radiusKm);
+export function listGridCells(center, radiusKm) {
+  const { south, west, north, east } = computeEnclosingBounds(center, radiusKm);
   const cells = cross(
     listCellIndexes(Math.max(0, south + 90), Math.min(180, north + 90)),
     listCellIndexes(west + 180, east + 180),
     (row, column) => row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT),
   );
-  return measureCells(centre, uniq(cells))
+  return measureCells(center, uniq(cells))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .map(({ cell }) => cell);
 }
@@ -39,11 +39,11 @@ export function measureCells(origin, cells) {
 }
 
 function computeMinDistanceKm(origin, cell) {
-  const cellCentre = {
+  const cellCenter = {
     lat: (Math.floor(cell / COLUMN_COUNT) + 0.5) / CELLS_PER_DEGREE - 90,
     lon: ((cell % COLUMN_COUNT) + 0.5) / CELLS_PER_DEGREE - 180,
   };
-  return computeDistanceM(origin, cellCentre) / METRES_PER_KM - MAX_CELL_RADIUS_KM;
+  return computeDistanceM(origin, cellCenter) / METRES_PER_KM - MAX_CELL_RADIUS_KM;
 }
 
 function listCellIndexes(minDegrees, maxDegrees) {

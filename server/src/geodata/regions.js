@@ -6,7 +6,7 @@ const countriesByCode = new Map((await getCountries()).map(country => [country.i
 
 const getRegionNames = memoize(language => new Intl.DisplayNames(language, { type: 'region' }));
 
-function readCentre({ latitude, longitude }) {
+function readCenter({ latitude, longitude }) {
   return { lat: Number(latitude), lon: Number(longitude) };
 }
 
@@ -22,7 +22,7 @@ const loadAreas = memoize(async countryCode => {
   const locatedStates = states.filter(state => Number(state.latitude) && Number(state.longitude));
   return uniqBy(locatedStates, state => state.name).map(state => ({
     area: state.name,
-    ...readCentre(state),
+    ...readCenter(state),
   }));
 });
 
@@ -34,8 +34,12 @@ export function getCountryName(countryCode, language) {
   return getRegionNames(language).of(countryCode);
 }
 
-export function getCountryCentre(countryCode) {
-  return readCentre(countriesByCode.get(countryCode));
+/** Returns the position of the rider's home town, or else of their area or country. */
+export function getHomeCenter(user) {
+  if (user.homeLat === null) {
+    return readCenter(countriesByCode.get(user.countryCode));
+  }
+  return { lat: user.homeLat, lon: user.homeLon };
 }
 
 export const listCountries = memoize(language =>

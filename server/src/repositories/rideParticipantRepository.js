@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { ACTIVE_PARTICIPANT_STATES } from '../domain/rideRoles.js';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
 import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 import {
@@ -26,7 +27,7 @@ export function listParticipantProfiles(database, { ride, userId }) {
     JOIN profiles ON profiles.id = ride_participants.user_id
     LEFT JOIN fitness_profiles ON fitness_profiles.owner_id = profiles.id
     WHERE ride_participants.ride_id = ${ride.id}
-      AND ride_participants.state <> 'left'
+      AND ride_participants.state = ANY(${ACTIVE_PARTICIPANT_STATES})
       AND ${buildNotBlockedPredicate(userId, sql`profiles.id`)}
     ORDER BY profiles.id <> ${ride.organiserId}, ride_participants.joined_at,
              profiles.display_name, profiles.id

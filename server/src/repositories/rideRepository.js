@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { ACTIVE_PARTICIPANT_STATES } from '../domain/rideRoles.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
 export const RIDE_COLUMNS = sql`
@@ -55,7 +56,7 @@ export function lockFutureRides(transaction, { userId, organiserId = null, now }
     FROM rides
     JOIN ride_participants ON ride_participants.ride_id = rides.id
     WHERE ride_participants.user_id = ${userId}
-      AND ride_participants.state <> 'left'
+      AND ride_participants.state = ANY(${ACTIVE_PARTICIPANT_STATES})
       AND rides.organiser_id = COALESCE(${organiserId}, rides.organiser_id)
       AND rides.cancelled_at IS NULL
       AND rides.start_at > ${now}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ACTIVE_PARTICIPANT_STATES, PARTICIPANT_STATES } from '../domain/rideRoles.js';
 import {
   JOIN_REFUSAL_CODES,
   MAX_CAPACITY,
@@ -102,7 +103,7 @@ const rideSummaryShape = {
   expectedPace: expectedPaceSchema.nullable(),
   paceStatus: paceStatusSchema.nullable(),
   isOrganiser: z.boolean(),
-  participantState: z.enum(['invited', 'joined', 'left']).nullable(),
+  participantState: z.enum(PARTICIPANT_STATES).nullable(),
   canJoin: z.boolean(),
   joinRefusalCode: z.enum(JOIN_REFUSAL_CODES).nullable(),
 };
@@ -145,7 +146,7 @@ export const rideParticipantPageSchema = createPageSchema(
       displayName: z.string(),
       areaName: z.string().nullable(),
       paceRange: paceRangeSchema.nullable(),
-      state: z.enum(['invited', 'joined']),
+      state: z.enum(ACTIVE_PARTICIPANT_STATES),
       joinedAt: timestampSchema.nullable(),
       isOrganiser: z.boolean(),
       canRemove: z.boolean(),

@@ -9,7 +9,7 @@ import {
   insertIdempotencyKey,
   updateIdempotencyResponse,
 } from '../repositories/idempotencyRepository.js';
-import { lockOpenAccount } from './account/lockOpenAccount.js';
+import { lockOpenAccount } from './lockOpenAccount.js';
 
 const KEY_RETENTION_DAYS = 90;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { awardChallengePoints } from '../../src/services/points/ledger.js';
+import { awardChallengePoints } from '../../src/services/ledger.js';
 import { getTimeFromNow } from '../support/clock.js';
 import { testServer } from '../support/testServer.js';
 import { createActivity } from './activities.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { insertLedgerEntry } from '../../src/repositories/ledgerRepository.js';
-import { payBattleWin } from '../../src/services/points/ledger.js';
+import { payBattleWin } from '../../src/services/ledger.js';
 import { createActivity } from '../factories/activities.js';
 import {
   awardPoints,

@@ -11,7 +11,7 @@ const RAY_ANGLES_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
 /** A completed challenge's badge, which scales up inside a ring of rays. */
 export function BadgeBurst({ challenge }) {
   const { colors } = useTheme();
-  const { centreStyle, ringStyle } = useBurstStyles();
+  const { centerStyle, ringStyle } = useBurstStyles();
 
   return (
     <View aria-hidden style={styles.burst}>
@@ -30,7 +30,7 @@ export function BadgeBurst({ challenge }) {
           ))}
         </Svg>
       </Animated.View>
-      <Animated.View style={centreStyle}>
+      <Animated.View style={centerStyle}>
         <ChallengeBadge challenge={challenge} size={BADGE_SIZE} />
       </Animated.View>
     </View>

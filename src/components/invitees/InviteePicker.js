@@ -7,6 +7,7 @@ import { pickRidePlan } from '../../data/rides/pickRidePlan';
 import { useIsOffline } from '../../data/useIsOffline';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useSearchText } from '../../data/useSearchText';
+import { useToast } from '../../data/useToast';
 import { sizes, spacing } from '../../theme/dimensions';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
@@ -16,7 +17,6 @@ import { EmptyState } from '../states/EmptyState';
 import { PagedList } from '../states/PagedList';
 import { RowSkeleton } from '../states/RowSkeleton';
 import { Text } from '../Text';
-import { useToast } from '../useToast';
 import { InviteeCard } from './InviteeCard';
 
 function NoCandidates({ query, isWaiting }) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -14,7 +15,6 @@ import { FormTextField } from '../form/FormTextField';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { useOfflineReason } from '../states/useOfflineReason';
 import { Text } from '../Text';
-import { useToast } from '../useToast';
 
 const LIMITS = FIELD_LIMITS.createReport;
 const resolver = zodResolver(

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
-import { useToast } from '../useToast';
 
 /**
  * Returns the props of a button that sends, answers or cancels a friend request with `rider`.

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { api } from '../../data/api';
 import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useIsOffline } from '../../data/useIsOffline';
+import { useToast } from '../../data/useToast';
 import { Button } from '../Button';
 import { Row } from '../Row';
-import { useToast } from '../useToast';
 import { JoinButton } from './JoinButton';
 
 export function InvitationButtons({ ride, size, onJoined }) {

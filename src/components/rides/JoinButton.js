@@ -3,9 +3,9 @@ import { api } from '../../data/api';
 import { useNotificationPermission } from '../../data/notifications/useNotificationPermission';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useToast } from '../../data/useToast';
 import { Button } from '../Button';
 import { useOfflineReason } from '../states/useOfflineReason';
-import { useToast } from '../useToast';
 
 /** `onJoined` receives the ride's new detail, and replaces the confirming toast. */
 export function JoinButton({ ride, onJoined, ...buttonProps }) {

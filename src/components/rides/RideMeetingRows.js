@@ -4,10 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
+import { useToast } from '../../data/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { useToast } from '../useToast';
 
 function buildMapsAppUrl({ meetLat, meetLon, meetLabel }) {
   const position = `${meetLat},${meetLon}`;

@@ -5,11 +5,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useToast } from '../../data/useToast';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IconButton } from '../IconButton';
 import { LocationSearchSheet } from '../locations/LocationSearchSheet';
 import { Row } from '../Row';
-import { useToast } from '../useToast';
 import { RouteShapeMenu } from './RouteShapeMenu';
 
 function LocateButton({ onLocate }) {

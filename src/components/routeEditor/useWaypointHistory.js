@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../useToast';
+import { useToast } from '../../data/useToast';
 import { MAX_WAYPOINT_COUNT } from './waypointEdits';
 
 /** Adds undo and the waypoint limit to a controlled list of waypoints. */

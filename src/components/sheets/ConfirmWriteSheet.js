@@ -1,6 +1,6 @@
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { useOfflineReason } from '../states/useOfflineReason';
-import { useToast } from '../useToast';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Sends `args` to `endpoint` once confirmed. Mount it only while the question is open. */

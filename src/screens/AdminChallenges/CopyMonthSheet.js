@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';

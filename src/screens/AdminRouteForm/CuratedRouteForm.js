@@ -11,8 +11,8 @@ import { useDiscardConfirmation } from '../../components/screen/useDiscardConfir
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { useFormatters } from '../../i18n/useFormatters';
 import { FactFields } from './FactFields';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 
 const ENDPOINTS = {

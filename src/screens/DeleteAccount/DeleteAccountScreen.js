@@ -15,10 +15,10 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/useToast';
 import { accountDataErased } from '../../data/accountDataSlice';
 import { api } from '../../data/api';
 import { useProfile, useSession } from '../../data/useSession';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 
 const CONSEQUENCES = [

@@ -9,12 +9,12 @@ import { PagedList } from '../../components/states/PagedList';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { Text } from '../../components/Text';
 import { api, useMarkNotificationsReadMutation } from '../../data/api';
+import { getSubjectRoute } from '../../data/notifications/notificationSubjects';
 import { useUnreadCounts } from '../../data/notifications/useUnreadCounts';
 import { useIsOffline } from '../../data/useIsOffline';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { useWrite } from '../../data/useWrite';
 import { useFormatDayHeading } from '../../i18n/useFormatDayHeading';
-import { getSubjectRoute } from '../../navigation/notificationSubjects';
 import { NotificationCard } from './NotificationCard';
 
 function UnreadSummary({ unreadCount }) {

@@ -9,10 +9,10 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useToast } from '../../data/useToast';
 
 const REASON_LIMITS = FIELD_LIMITS.cancelRide.reason;
 const resolver = zodResolver(z.object({ reason: createTextSchema(REASON_LIMITS) }));

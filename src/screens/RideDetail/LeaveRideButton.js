@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useToast } from '../../data/useToast';
 
 export function LeaveRideButton({ rideId, style }) {
   const { t } = useTranslation('rides');

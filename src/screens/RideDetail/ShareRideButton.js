@@ -9,10 +9,10 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useFileExport } from '../../data/useFileExport';
+import { useToast } from '../../data/useToast';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 

@@ -7,9 +7,9 @@ import { useDiscardConfirmation } from '../../components/screen/useDiscardConfir
 import { QueryContent } from '../../components/states/QueryContent';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
-import { useToast } from '../../components/useToast';
 import { api, useGetRideQuery } from '../../data/api';
 import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useToast } from '../../data/useToast';
 
 export function RideInviteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('wizard');

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useToast } from '../../data/useToast';
 import { createEditDraft } from './form/rideDraft';
 import { pickChangedFields } from './form/rideFields';
 import { useWizard } from './form/useWizard';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { isRefusal } from '../../data/sendRequest';
+import { useToast } from '../../data/useToast';
 
 const KEY_REUSED_CODE = 'IDEMPOTENCY_KEY_REUSED';
 

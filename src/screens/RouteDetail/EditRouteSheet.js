@@ -10,9 +10,9 @@ import { createClimbSchema } from '../../components/routes/createClimbSchema';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
-import { useToast } from '../../components/useToast';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
+import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { useFormatters } from '../../i18n/useFormatters';
 

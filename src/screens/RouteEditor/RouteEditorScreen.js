@@ -7,7 +7,7 @@ import { useRouteEditor } from '../../components/routeEditor/useRouteEditor';
 import { isSourceComplete } from '../../components/routeEditor/useRoutePreview';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
-import { useToast } from '../../components/useToast';
+import { useToast } from '../../data/useToast';
 import { SaveRouteSheet } from './SaveRouteSheet';
 
 export function RouteEditorScreen({ navigation }) {

@@ -29,7 +29,7 @@ function subdivideLongSegments(points) {
   });
 }
 
-function findCentre(positionStore, ids) {
+function findCenter(positionStore, ids) {
   const points = compact(ids.map(id => positionStore.findPosition(id)));
   if (points.length === 0) {
     return null;
@@ -47,12 +47,12 @@ export class OsmExtractor {
   #roadPieces = [];
   #locations = [];
   #nodePositions;
-  #wayCentres;
+  #wayCenters;
   #srtmTiles;
 
   constructor({ temporaryDirectory, srtmTiles }) {
     this.#nodePositions = new PositionStore(path.join(temporaryDirectory, 'nodes'));
-    this.#wayCentres = new PositionStore(path.join(temporaryDirectory, 'ways'));
+    this.#wayCenters = new PositionStore(path.join(temporaryDirectory, 'ways'));
     this.#srtmTiles = srtmTiles;
   }
 
@@ -72,7 +72,7 @@ export class OsmExtractor {
 
   close() {
     this.#nodePositions.close();
-    this.#wayCentres.close();
+    this.#wayCenters.close();
   }
 
   #addNode(node) {
@@ -86,16 +86,16 @@ export class OsmExtractor {
   }
 
   #addWay(way) {
-    const findWayCentre = () => findCentre(this.#nodePositions, way.refs);
+    const findWayCenter = () => findCenter(this.#nodePositions, way.refs);
     if (way.tags) {
       this.#addRoad(way);
-      this.#addLocations(way, findWayCentre);
+      this.#addLocations(way, findWayCenter);
       return;
     }
     // An untagged way is part of the outline of a relation, such as a large park.
-    const centre = findWayCentre();
-    if (centre) {
-      this.#wayCentres.addPosition(way.id, centre);
+    const center = findWayCenter();
+    if (center) {
+      this.#wayCenters.addPosition(way.id, center);
     }
   }
 
@@ -126,7 +126,7 @@ export class OsmExtractor {
     if (isSignedCycleRoute(relation.tags)) {
       wayIds.forEach(wayId => this.cycleRouteWayIds.add(wayId));
     }
-    this.#addLocations(relation, () => findCentre(this.#wayCentres, wayIds));
+    this.#addLocations(relation, () => findCenter(this.#wayCenters, wayIds));
   }
 
   #addLocations(element, findPosition) {

@@ -1,7 +1,7 @@
 import { getBattleOutcome, isBattleDue, listRiderIds } from '../../domain/battleRules.js';
 import { HttpError } from '../../HttpError.js';
 import { isEligibleRival, updateBattleStatus } from '../../repositories/battleRepository.js';
-import { holdStake } from '../points/ledger.js';
+import { holdStake } from '../ledger.js';
 import { lockBattle } from './battleLocks.js';
 import { notifyBattleRider } from './battleNotifications.js';
 import { scheduleReminder } from './battleReminder.js';

@@ -5,7 +5,7 @@ import { listOpenBattles, updateBattleStatus } from '../../repositories/battleRe
 import { findBattleView } from '../../repositories/battleViewRepository.js';
 import { deleteNotifications } from '../../repositories/notificationRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
-import { payBattleWin, releaseStake } from '../points/ledger.js';
+import { payBattleWin, releaseStake } from '../ledger.js';
 import { lockBattle } from './battleLocks.js';
 import { getNotificationKind, notifyBattleRider } from './battleNotifications.js';
 

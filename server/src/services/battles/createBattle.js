@@ -8,7 +8,7 @@ import {
   listOpenBattles,
 } from '../../repositories/battleRepository.js';
 import { lockProfiles } from '../../repositories/profileRepository.js';
-import { holdStake } from '../points/ledger.js';
+import { holdStake } from '../ledger.js';
 import { notifyBattleRider } from './battleNotifications.js';
 import { refreshBattleProgress } from './battleProgress.js';
 import { scheduleClosing } from './closeBattle.js';

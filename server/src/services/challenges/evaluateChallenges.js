@@ -14,9 +14,9 @@ import {
 } from '../../repositories/challengeProgressRepository.js';
 import { shareLockChallenges } from '../../repositories/challengeRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { isCuratedRegion } from '../curatedRegion.js';
+import { awardChallengePoints } from '../ledger.js';
 import { createNotification } from '../notifications/createNotification.js';
-import { awardChallengePoints } from '../points/ledger.js';
-import { isCuratedRegion } from '../routes/routeAccess.js';
 import { presentChallenge } from './presentChallenge.js';
 import { measureRouteCoverages } from './routeAttempts.js';
 

@@ -14,7 +14,7 @@ import {
   listRiderChallengesById,
   sumBadges,
 } from '../../repositories/challengeProgressRepository.js';
-import { assertCuratedRegion } from '../routes/routeAccess.js';
+import { assertCuratedRegion } from '../curatedRegion.js';
 import {
   isChallengeAvailable,
   listEligibleActivities,

@@ -6,7 +6,7 @@ import { HttpError } from '../../HttpError.js';
 import { findMessage, insertMessage } from '../../repositories/chatMessageRepository.js';
 import { listChatMemberIds } from '../../repositories/chatRepository.js';
 import { lockRide } from '../../repositories/rideRepository.js';
-import { lockOpenAccount } from '../account/lockOpenAccount.js';
+import { lockOpenAccount } from '../lockOpenAccount.js';
 import { createNotifications } from '../notifications/createNotification.js';
 import { loadJoinedRide } from './chatAccess.js';
 

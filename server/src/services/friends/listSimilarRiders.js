@@ -2,9 +2,8 @@ import { sort } from 'd3-array';
 import { computeDistanceM } from '../../domain/geometry.js';
 import { listSimilarityReasons, listSimilarTraitClasses } from '../../domain/riderSimilarity.js';
 import { METRES_PER_KM } from '../../domain/units.js';
-import { listAreas } from '../../geodata/regions.js';
+import { getHomeCenter, listAreas } from '../../geodata/regions.js';
 import { findTraitClasses, listRidersByTraits } from '../../repositories/similarRiderRepository.js';
-import { getHomeCentre } from '../profile/presentProfile.js';
 import { presentRider } from './presentRider.js';
 
 const MAX_AREA_COUNT = 6;
@@ -33,11 +32,11 @@ export async function listSimilarRiders(database, { user, limit }, viewer) {
  * Others are located by area alone: distances to a home town would let a rider triangulate it.
  */
 async function listNearbyAreas(user) {
-  const getDistanceKm = centre => computeDistanceM(getHomeCentre(user), centre) / METRES_PER_KM;
+  const getDistanceKm = center => computeDistanceM(getHomeCenter(user), center) / METRES_PER_KM;
   const radiusKm = user.travelRadiusKm ?? Infinity;
   const areas = await listAreas(user.countryCode, 'en');
   const otherAreas = sort(
-    areas.filter(centre => centre.area !== user.area && getDistanceKm(centre) <= radiusKm),
+    areas.filter(center => center.area !== user.area && getDistanceKm(center) <= radiusKm),
     getDistanceKm,
   );
   return [user.area, ...otherAreas.map(({ area }) => area)].slice(0, MAX_AREA_COUNT);

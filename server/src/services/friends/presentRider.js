@@ -1,16 +1,5 @@
 import { getRelationship } from '../../domain/relationship.js';
-import { getAreaName } from '../../geodata/regions.js';
-import { presentDisplayName } from '../profile/presentDisplayName.js';
-
-/** What any rider may see of another. */
-export function presentPublicProfile(row, language) {
-  return {
-    userId: row.userId,
-    displayName: presentDisplayName(row.displayName, language),
-    areaName: getAreaName(row, language),
-    paceRange: row.paceRange,
-  };
-}
+import { presentPublicProfile } from '../publicProfile.js';
 
 /** Presents a row of `selectRiderSummaries` to the rider `userId`. */
 export function presentRider(row, { userId, language, now }) {

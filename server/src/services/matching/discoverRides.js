@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { encodeCursor } from '../../domain/page.js';
-import { getHomeCentre } from '../profile/presentProfile.js';
+import { getHomeCenter } from '../../geodata/regions.js';
 import { presentRidePage } from '../rides/presentRide.js';
 import { loadMatchingInputs } from './loadMatchingInputs.js';
 import { buildSearchPage, searchRides } from './searchRides.js';
@@ -45,7 +45,7 @@ async function runQuery(database, { user, criteria, rowCount, now }) {
   const search = {
     userId: user.id,
     fitness,
-    origin: position ?? getHomeCentre(user),
+    origin: position ?? getHomeCenter(user),
     filters: { ...filters, bounds: south === undefined ? null : { south, west, north, east } },
     // Without a score every ride ties, and ties go to the earlier start.
     sort: sort === 'fit' && !fitness ? 'date' : sort,

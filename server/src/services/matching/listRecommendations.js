@@ -1,6 +1,6 @@
 import { MAX_SCORE, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
+import { getHomeCenter } from '../../geodata/regions.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
-import { getHomeCentre } from '../profile/presentProfile.js';
 import { presentRidePage } from '../rides/presentRide.js';
 import { loadMatchingInputs } from './loadMatchingInputs.js';
 import { buildSearchPage, searchRides } from './searchRides.js';
@@ -22,7 +22,7 @@ export async function listRecommendations(database, { user, query: { cursor, lim
   const search = {
     userId: user.id,
     fitness,
-    origin: getHomeCentre(user),
+    origin: getHomeCenter(user),
     filters: {
       scoreRange: { minScore: MIN_MATCH_SCORE, maxScore: MAX_SCORE },
       joinableByUserId: user.id,

@@ -12,7 +12,7 @@ import {
 import { sampleNearbyRiders } from '../../repositories/matchingRiderRepository.js';
 import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
-import { presentPublicProfile } from '../friends/presentRider.js';
+import { presentPublicProfile } from '../publicProfile.js';
 import { buildRide } from '../rides/buildRide.js';
 import { countRemainingInvitations, listUninvitableIds } from '../rides/inviteRiders.js';
 import { assertOrganiser, loadVisibleRide } from '../rides/rideAccess.js';

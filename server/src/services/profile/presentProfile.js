@@ -1,17 +1,9 @@
-import { getAreaName, getCountryCentre, getCountryName } from '../../geodata/regions.js';
-import { isCuratedRegion } from '../routes/routeAccess.js';
-
-/** Returns the position of the rider's home town, or else of their area or country. */
-export function getHomeCentre(user) {
-  if (user.homeLat === null) {
-    return getCountryCentre(user.countryCode);
-  }
-  return { lat: user.homeLat, lon: user.homeLon };
-}
+import { getAreaName, getCountryName, getHomeCenter } from '../../geodata/regions.js';
+import { isCuratedRegion } from '../curatedRegion.js';
 
 /** The profile as its owner sees it. */
 export function presentProfile(user) {
-  const homeCentre = getHomeCentre(user);
+  const homeCenter = getHomeCenter(user);
   return {
     id: user.id,
     authSubject: user.authSubject,
@@ -21,8 +13,8 @@ export function presentProfile(user) {
     countryName: getCountryName(user.countryCode, user.language),
     area: user.area,
     areaName: getAreaName(user, user.language),
-    homeTown: user.homeTownName === null ? null : { name: user.homeTownName, ...homeCentre },
-    homeCentre,
+    homeTown: user.homeTownName === null ? null : { name: user.homeTownName, ...homeCenter },
+    homeCentre: homeCenter,
     hasCuratedRoutes: isCuratedRegion(user),
     travelRadiusKm: user.travelRadiusKm,
     units: user.units,

@@ -1,4 +1,5 @@
 import { difference, uniq } from 'es-toolkit';
+import { isJoinedState } from '../../domain/rideRoles.js';
 import { MAX_INVITATION_COUNT } from '../../domain/rideStatus.js';
 import { HttpError } from '../../HttpError.js';
 import {
@@ -9,7 +10,7 @@ import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyRiders, RIDE_INVITATION } from './rideNotifications.js';
 
-/** An invitation counts for good, whatever its rider does next. */
+/** An invitation counts toward the limit even after it is declined. */
 export function countRemainingInvitations(participants) {
   return MAX_INVITATION_COUNT - participants.filter(({ invitedAt }) => invitedAt).length;
 }
@@ -17,7 +18,7 @@ export function countRemainingInvitations(participants) {
 /** The riders who were invited before, have joined or were removed. */
 export function listUninvitableIds(participants) {
   return participants
-    .filter(({ state, invitedAt, removedAt }) => state === 'joined' || invitedAt || removedAt)
+    .filter(({ state, invitedAt, removedAt }) => isJoinedState(state) || invitedAt || removedAt)
     .map(({ userId }) => userId);
 }
 

@@ -1,10 +1,11 @@
 import { pick, round } from 'es-toolkit';
 import { computeDistanceM } from '../../domain/geometry.js';
 import { describeFit } from '../../domain/rideFit.js';
+import { isOrganiser } from '../../domain/rideRoles.js';
 import { getJoinRefusalCode, getRideStatus } from '../../domain/rideStatus.js';
 import { METRES_PER_KM } from '../../domain/units.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
-import { presentDisplayName } from '../profile/presentDisplayName.js';
+import { presentDisplayName } from '../publicProfile.js';
 
 const CARD_PARTICIPANT_COUNT = 4;
 const SUMMARY_FIELDS = [
@@ -44,7 +45,7 @@ export function presentRideSummary(card, viewer) {
   return {
     distanceFromRiderKm: computeDistanceFromRiderKm(card, viewer),
     status: getRideStatus(card, viewer.now),
-    isOrganiser: card.organiserId === viewer.user.id,
+    isOrganiser: isOrganiser(card, viewer.user.id),
     participantState: card.viewerState,
     canJoin: joinRefusalCode === null,
     joinRefusalCode,

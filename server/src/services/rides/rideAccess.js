@@ -1,3 +1,4 @@
+import { isOrganiser } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
 import { HttpError } from '../../HttpError.js';
 import { findVisibleRide, lockRide } from '../../repositories/rideRepository.js';
@@ -26,7 +27,7 @@ export async function lockManagedRide(transaction, { rideId, userId, now }) {
 }
 
 export function assertOrganiser(ride, userId) {
-  if (ride.organiserId !== userId) {
+  if (!isOrganiser(ride, userId)) {
     throw new HttpError(403, 'ORGANISER_ONLY');
   }
 }

@@ -1,4 +1,5 @@
 import { compareWithRecentRides, listAnonymousSpeedsKmh } from '../../domain/rideFit.js';
+import { isJoinedState } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode, MAX_CAPACITY } from '../../domain/rideStatus.js';
 import { listFitnessActivities } from '../../repositories/activityRepository.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
@@ -32,7 +33,7 @@ export async function presentRideDetail(database, { card, user, now }) {
   const summary = presentRideSummary(card, { user, estimatePace: estimators.get(user.id), now });
   const otherEstimators = otherIds.map(userId => estimators.get(userId));
   const isChangeable = getChangeRefusalCode(card, now) === null;
-  const isJoined = card.viewerState === 'joined';
+  const isJoined = isJoinedState(card.viewerState);
   return {
     ...summary,
     description: card.description,

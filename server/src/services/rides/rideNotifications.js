@@ -1,4 +1,5 @@
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
+import { isActiveState } from '../../domain/rideRoles.js';
 import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
 import { createNotifications } from '../notifications/createNotification.js';
 
@@ -24,7 +25,9 @@ export const RIDE_JOINED = defineRideKind('ride_joined', {
 /** Notifies the ride's joined and invited riders on behalf of its organiser. */
 export async function notifyParticipants(transaction, { ride, kind, values, now }) {
   const participants = await listParticipantStates(transaction, ride.id);
-  const userIds = participants.filter(({ state }) => state !== 'left').map(({ userId }) => userId);
+  const userIds = participants
+    .filter(({ state }) => isActiveState(state))
+    .map(({ userId }) => userId);
   await notifyRiders(transaction, { ride, userIds, kind, values, now });
 }
 

@@ -1,15 +1,15 @@
 import { pick, round } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
-import { listAreas } from '../../geodata/regions.js';
+import { getHomeCenter, listAreas } from '../../geodata/regions.js';
 import { HttpError } from '../../HttpError.js';
 import {
   listCuratedRouteRows,
   listPublishedAreas,
 } from '../../repositories/curatedRouteRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
-import { getHomeCentre } from '../profile/presentProfile.js';
+import { assertCuratedRegion, CURATED_COUNTRY_CODE } from '../curatedRegion.js';
 import { presentListedRoute } from './presentCuratedRoute.js';
-import { assertCuratedRegion, CURATED_COUNTRY_CODE, getRoute } from './routeAccess.js';
+import { getRoute } from './routeAccess.js';
 
 export async function listCuratedRoutes(database, { user, language, query, now }) {
   assertCuratedRegion(user);
@@ -48,7 +48,7 @@ export async function listAdminRoutes(database, { language, query }) {
 }
 
 function getOrigin(user, { lat, lon }) {
-  return lat === undefined ? getHomeCentre(user) : { lat, lon };
+  return lat === undefined ? getHomeCenter(user) : { lat, lon };
 }
 
 async function loadRoutePage(database, { filters, origin, cursor, limit }) {

@@ -6,19 +6,8 @@ import {
   insertRouteCopy,
 } from '../../repositories/routeRepository.js';
 import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { assertCuratedRegion } from '../curatedRegion.js';
 import { presentCuratedRoute } from './presentCuratedRoute.js';
-
-export const CURATED_COUNTRY_CODE = 'JP';
-
-export function isCuratedRegion(user) {
-  return user.countryCode === CURATED_COUNTRY_CODE;
-}
-
-export function assertCuratedRegion(user) {
-  if (!isCuratedRegion(user)) {
-    throw new HttpError(403, 'REGION_UNAVAILABLE');
-  }
-}
 
 /**
  * Loads a route that the rider may see, export and ride: their own, the copy of a ride that they

@@ -12,8 +12,8 @@ import {
   updateRouteFacts,
   updateRouteLine,
 } from '../../repositories/routeRepository.js';
+import { CURATED_COUNTRY_CODE } from '../curatedRegion.js';
 import { resolveRouteSource } from './resolveRouteSource.js';
-import { CURATED_COUNTRY_CODE } from './routeAccess.js';
 
 const SAME_WAYPOINT_RADIUS_M = 1;
 const EMPTY_CONTENT = { isPublished: false, highlights: [], areas: [], tags: [], bestMonths: [] };

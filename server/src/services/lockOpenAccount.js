@@ -1,6 +1,6 @@
-import { HttpError } from '../../HttpError.js';
-import { lockAccount } from '../../repositories/accountRepository.js';
-import { findProfile } from '../../repositories/profileRepository.js';
+import { HttpError } from '../HttpError.js';
+import { lockAccount } from '../repositories/accountRepository.js';
+import { findProfile } from '../repositories/profileRepository.js';
 
 /**
  * The first step of every write by a rider. Writes share the lock, and deletion and suspension take

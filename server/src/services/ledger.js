@@ -1,8 +1,8 @@
-import { getPrize } from '../../domain/battleRules.js';
-import { HttpError } from '../../HttpError.js';
-import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
-import { insertLedgerEntry } from '../../repositories/ledgerRepository.js';
-import { lockProfile } from '../../repositories/profileRepository.js';
+import { getPrize } from '../domain/battleRules.js';
+import { HttpError } from '../HttpError.js';
+import { refreshLeaderboardTotals } from '../repositories/leaderboardTotalsRepository.js';
+import { insertLedgerEntry } from '../repositories/ledgerRepository.js';
+import { lockProfile } from '../repositories/profileRepository.js';
 
 // The only writer of the ledger. Each function locks the rider's profile and then touches that
 // rider's rows alone. A caller that moves the points of two riders locks both first, in id order.
