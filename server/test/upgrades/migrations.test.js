@@ -4,7 +4,10 @@ import { expect, inject, it, onTestFinished } from 'vitest';
 import { createLocalDatabase, dropLocalDatabase, withDatabase } from '../../dev/localDatabases.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 
-const RELEASES = [{ version: '1.0.0', migrationCount: 14 }];
+const RELEASES = [
+  { version: '1.0.0', migrationCount: 14 },
+  { version: '1.1.0', migrationCount: 18 },
+];
 
 async function readRowsByTable(database) {
   const tables = await database.queryRows(sql`
