@@ -3,7 +3,7 @@ import { ROUTE_DETAIL_COLUMNS, ROUTE_SUMMARY_COLUMNS } from './routeRepository.j
 
 const CURATED_TABLES = sql`curated_routes JOIN routes ON routes.id = curated_routes.route_id`;
 const LISTING_COLUMNS = sql`
-  is_published, texts, json_build_object('lat', start_lat, 'lon', start_lon) AS start
+  is_published, checked_at, texts, json_build_object('lat', start_lat, 'lon', start_lon) AS start
 `;
 
 function selectCuratedRoute(routeId) {
@@ -80,12 +80,13 @@ export function upsertCuratedContent(transaction, content) {
   return transaction.executeStatement(sql`
     INSERT INTO curated_routes (
       route_id, slug, is_published, texts, highlights, areas, tags, best_months, start_lat,
-      start_lon, is_edited
+      start_lon, is_edited, checked_at
     )
     VALUES (
       ${content.id}, ${content.slug}, ${content.isPublished}, ${JSON.stringify(content.texts)},
       ${JSON.stringify(content.highlights)}, ${content.areas}, ${content.tags},
-      ${content.bestMonths}, ${content.start.lat}, ${content.start.lon}, ${content.isEdited}
+      ${content.bestMonths}, ${content.start.lat}, ${content.start.lon}, ${content.isEdited},
+      ${content.checkedAt}
     )
     ON CONFLICT (route_id) DO UPDATE
     SET is_published = excluded.is_published,
@@ -96,7 +97,8 @@ export function upsertCuratedContent(transaction, content) {
         best_months = excluded.best_months,
         start_lat = excluded.start_lat,
         start_lon = excluded.start_lon,
-        is_edited = excluded.is_edited
+        is_edited = excluded.is_edited,
+        checked_at = excluded.checked_at
   `);
 }
 

@@ -11,18 +11,20 @@ export const ROUTE_SUMMARY_COLUMNS = sql`
 /** The fields of routeDetailSchema. */
 export const ROUTE_DETAIL_COLUMNS = sql`
   ${ROUTE_SUMMARY_COLUMNS}, routes.owner_id, routes.source_route_id, routes.region_country,
-  routes.notes, routes.polyline, routes.elevation_profile, routes.straight_ranges, routes.waypoints
+  routes.notes, routes.polyline, routes.elevation_profile, routes.straight_ranges, routes.waypoints,
+  routes.has_osm_data, routes.has_one_way_roads
 `;
 
 const LINE_COLUMNS = sql`
   polyline, thumbnail_polyline, elevations_m, elevation_profile, straight_ranges, waypoints,
-  is_overview
+  is_overview, has_osm_data, has_one_way_roads
 `;
 
 function buildLineValues(line) {
   return sql`
     ${line.polyline}, ${line.thumbnailPolyline}, ${line.elevationsM}, ${line.elevationProfile},
-    ${JSON.stringify(line.straightRanges)}, ${JSON.stringify(line.waypoints)}, ${line.isOverview}
+    ${JSON.stringify(line.straightRanges)}, ${JSON.stringify(line.waypoints)}, ${line.isOverview},
+    ${line.hasOsmData ?? false}, ${line.hasOneWayRoads}
   `;
 }
 

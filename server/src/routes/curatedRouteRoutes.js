@@ -86,8 +86,11 @@ export const curatedRouteOperations = [
     access: 'curator',
     params: idParamsSchema,
     response: adminRouteSchema,
-    handle: ({ transaction, roadRouter, user, params, body }) =>
-      editCuratedRoute({ transaction, roadRouter }, { routeId: params.id, user, changes: body }),
+    handle: ({ transaction, roadRouter, user, params, body, now }) =>
+      editCuratedRoute(
+        { transaction, roadRouter },
+        { routeId: params.id, user, changes: body, now },
+      ),
   }),
   defineOperation({
     operationId: 'deleteCuratedRoute',

@@ -12,6 +12,7 @@ import {
 } from './commonSchemas.js';
 import { expectedPaceSchema } from './fitnessSchemas.js';
 import {
+  checkedAtSchema,
   difficultySchema,
   routeClimbingSchema,
   routeDetailSchema,
@@ -51,19 +52,20 @@ const highlightTextsSchema = z
   .object({ name: routeNameSchema, description: createTextSchema({ maxLength: 200 }) })
   .meta({ id: 'HighlightTexts' });
 
+const highlightSchema = z.object({
+  distanceKm: z.number().min(0).max(MAX_ROUTE_DISTANCE_KM),
+  en: highlightTextsSchema,
+  ja: highlightTextsSchema,
+});
+
 const contentShape = {
   isPublished: z.boolean(),
   difficulty: difficultySchema,
   texts: z.object({ en: textsSchema, ja: textsSchema }),
   highlights: z
-    .array(
-      z.object({
-        distanceKm: z.number().min(0).max(MAX_ROUTE_DISTANCE_KM),
-        en: highlightTextsSchema,
-        ja: highlightTextsSchema,
-      }),
-    )
-    .max(MAX_HIGHLIGHT_COUNT),
+    .array(highlightSchema)
+    .max(MAX_HIGHLIGHT_COUNT)
+    .describe('One whose distanceKm is unchanged keeps its position, also on a new line'),
   areas: createSetSchema(areaSchema, PREFECTURES.length),
   tags: createSetSchema(routeTagSchema, routeTagSchema.options.length),
   bestMonths: createSetSchema(z.int().min(1).max(12), 12).describe('1 is January'),
@@ -73,6 +75,7 @@ export const curatedRouteChangesSchema = z
   .object({
     ...contentShape,
     line: routeSourceSchema,
+    isChecked: z.boolean().describe('true sets checkedAt to now. Without it, a new line clears it'),
     distanceKm: z
       .number()
       .min(MIN_ROUTE_DISTANCE_KM)
@@ -111,7 +114,12 @@ export const curatedRouteListQuerySchema = createPageQuerySchema(cursorSchema)
   })
   .superRefine(requireAllOrNone(['lat', 'lon']));
 
-const listingShape = { regionLabel: z.string(), tagline: z.string(), start: positionSchema };
+const listingShape = {
+  regionLabel: z.string(),
+  tagline: z.string(),
+  start: positionSchema,
+  checkedAt: checkedAtSchema,
+};
 
 export const curatedRoutePageSchema = createPageSchema(
   routeSummarySchema
@@ -136,5 +144,14 @@ export const adminRoutePageSchema = createPageSchema(
 ).meta({ id: 'AdminRoutePage' });
 
 export const adminRouteSchema = routeDetailSchema
-  .extend({ ...contentShape, start: positionSchema })
+  .extend({
+    ...contentShape,
+    highlights: z.array(
+      highlightSchema.extend({
+        position: positionSchema.optional().describe('Absent when it is on the line at distanceKm'),
+      }),
+    ),
+    start: positionSchema,
+    checkedAt: checkedAtSchema,
+  })
   .meta({ id: 'AdminRoute' });

@@ -21,6 +21,10 @@ export const routeTagSchema = z
   .enum(['climb', 'coast', 'lake', 'river', 'island'])
   .meta({ id: 'RouteTag' });
 
+export const checkedAtSchema = dateTimeSchema
+  .nullable()
+  .describe('When a curator checked the route on its current line');
+
 const coordinateSchema = positionSchema.extend({
   elevationM: z.number().min(-1e5).max(1e5).nullish(),
   timeMs: z.int().optional().describe('From the Unix epoch. Reveals the gaps of a recording'),
@@ -86,6 +90,8 @@ const lineShape = {
       }),
     )
     .describe('The runs of points in polyline that do not follow a road'),
+  hasOsmData: z.boolean().describe('The line is derived from OpenStreetMap, and must credit it'),
+  hasOneWayRoads: z.boolean().nullable().describe('Null when unknown, as for a file'),
 };
 
 export const routeLineSchema = z
@@ -127,6 +133,7 @@ const routeGuideSchema = z
     tagline: z.string(),
     description: z.string(),
     trainAccess: z.string(),
+    checkedAt: checkedAtSchema,
     tags: z.array(routeTagSchema),
     bestMonths: z.array(z.int()).describe('1 is January'),
     highlights: z.array(

@@ -110,3 +110,89 @@ describe('route curation', () => {
     expect((await curator.get('/v1/curated-routes')).body.items).toEqual([]);
   });
 });
+
+describe('the checked mark', () => {
+  const line = { coordinates: buildNorthboundCoordinates({ distanceKm: 43 }) };
+  const checkedAt = new Date('2025-05-01T00:00:00Z');
+
+  it('shows riders when it was set', async () => {
+    const route = await createCuratedRoute();
+    const rider = await createRider();
+
+    await patchRoute(route, { isChecked: true });
+
+    const { body } = await rider.get(`/v1/curated-routes/${route.id}`);
+    expect(body.guide.checkedAt).toBe(new Date().toISOString());
+  });
+
+  it('keeps its date through an edit of the text', async () => {
+    const route = await createCuratedRoute({ checkedAt });
+
+    const editedRoute = await patchRoute(route, { texts: buildCuratedTexts('New name') });
+
+    expect(editedRoute.checkedAt).toBe(checkedAt.toISOString());
+  });
+
+  it.each([
+    ['a new line', { line }],
+    ['isChecked: false', { isChecked: false }],
+  ])('is cleared by %s', async (_title, changes) => {
+    const route = await createCuratedRoute({ checkedAt });
+
+    expect((await patchRoute(route, changes)).checkedAt).toBeNull();
+  });
+
+  it('can be set together with a new line', async () => {
+    const route = await createCuratedRoute({ checkedAt });
+
+    const editedRoute = await patchRoute(route, { line, isChecked: true });
+
+    expect(editedRoute.checkedAt).toBe(new Date().toISOString());
+  });
+});
+
+describe('a highlight 10 km north of 35.68°', () => {
+  const texts = { name: 'Bakery', description: '' };
+  const buildHighlights = distanceKm => [{ distanceKm, en: texts, ja: texts }];
+  // It starts 0.1 degrees, or 11.1 km, south of the first line.
+  const coordinates = buildNorthboundCoordinates({ start: { lat: 35.58, lon: 139.77 } });
+
+  async function readHighlightAfter(changes, routeFields) {
+    const route = await createCuratedRoute({ highlights: buildHighlights(10), ...routeFields });
+    await patchRoute(route, changes);
+    const rider = await createRider();
+    return (await rider.get(`/v1/curated-routes/${route.id}`)).body.guide.highlights[0];
+  }
+
+  it('keeps its position on a new line, at a new distance', async () => {
+    expect(await readHighlightAfter({ line: { coordinates } })).toMatchObject({
+      lat: expect.closeTo(35.77, 3),
+      distanceKm: 21.1,
+    });
+  });
+
+  it('keeps its position when its distance is sent back rounded to 6.2 mi', async () => {
+    const changes = { line: { coordinates }, highlights: buildHighlights(9.978) };
+
+    expect((await readHighlightAfter(changes)).lat).toBeCloseTo(35.77, 3);
+  });
+
+  it('keeps its position when the published distance of an overview doubles', async () => {
+    expect(await readHighlightAfter({ distanceKm: 80 }, { isOverview: true })).toMatchObject({
+      lat: expect.closeTo(35.77, 3),
+      distanceKm: 20,
+    });
+  });
+
+  it('stays on the outward pass of an out-and-back line', async () => {
+    const line = { coordinates: [...coordinates, ...coordinates.toReversed()] };
+
+    expect((await readHighlightAfter({ line })).distanceKm).toBe(21.1);
+  });
+
+  it('moves to a distance that is entered for the new line', async () => {
+    const changes = { line: { coordinates }, highlights: buildHighlights(0) };
+
+    expect((await readHighlightAfter(changes)).lat).toBeCloseTo(35.58, 3);
+  });
+});

@@ -26,22 +26,25 @@ export const toCoordinateUnits = degrees => Math.round(degrees * COORDINATE_UNIT
 export const toDegrees = coordinateUnits => coordinateUnits / COORDINATE_UNITS_PER_DEGREE;
 
 export const getForwardArc = edge => 2 * edge;
+export const getArcEdge = arc => Math.floor(arc / 2);
 export const getOppositeArc = arc => arc ^ 1;
 
-function getPoint(tile, index) {
+function getPoint(tile, index, isOneWay) {
   const elevationM = tile.pointElevationsM[index];
   return {
     lat: toDegrees(tile.pointLats[index]),
     lon: toDegrees(tile.pointLons[index]),
     elevationM: Number.isNaN(elevationM) ? null : elevationM,
+    isOneWay,
   };
 }
 
 /** Returns the points of the arc's edge in riding order. */
 export function getArcPoints(tile, arc) {
-  const edge = Math.floor(arc / 2);
+  const edge = getArcEdge(arc);
+  const isOneWay = tile.arcCosts[arc] + tile.arcCosts[getOppositeArc(arc)] === Infinity;
   const pointIndexes = range(tile.edgePointOffsets[edge], tile.edgePointOffsets[edge + 1]);
-  const points = pointIndexes.map(index => getPoint(tile, index));
+  const points = pointIndexes.map(index => getPoint(tile, index, isOneWay));
   return arc === getForwardArc(edge) ? points : points.reverse();
 }
 

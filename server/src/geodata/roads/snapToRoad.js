@@ -16,7 +16,7 @@ const MAX_CANDIDATE_COUNT = 100;
 const MIN_NETWORK_VERTEX_COUNT = 200;
 const MIN_NETWORK_COST = 10_000;
 // This close to a junction, the direction of a one-way edge does not matter.
-const JUNCTION_TOLERANCE_M = 1;
+export const JUNCTION_TOLERANCE_M = 1;
 
 /**
  * A point on an edge. `branches` lead from it along each of the edge's two arcs to a vertex.

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { round, sortBy } from 'es-toolkit';
 import { computeLineLengthM } from '../../domain/geometry.js';
 import { buildOverviewLine } from '../../domain/routeLine.js';
-import { findCuratedRoute, lockCatalogueEntry } from '../../repositories/curatedRouteRepository.js';
+import { lockCatalogueEntry } from '../../repositories/curatedRouteRepository.js';
 import { insertCuratedRoute, updateCuratedRoute } from './routeCuration.js';
 
 const CATALOGUE_DIRECTORY = new URL('../../../data/curatedRoutes/', import.meta.url);
@@ -41,8 +41,7 @@ async function importEntry(transaction, { content, line, now }) {
   if (storedEntry.isEdited) {
     return 'skipped';
   }
-  const route = await findCuratedRoute(transaction, storedEntry.routeId);
-  await updateCuratedRoute(transaction, { route, changes: content, line });
+  await updateCuratedRoute(transaction, { content: { ...content, id: storedEntry.routeId }, line });
   return 'updated';
 }
 
@@ -67,10 +66,11 @@ function buildHighlight(highlight, { slug, distanceKm, waypoints }) {
   if (index === -1) {
     throw new Error(`${slug}.json has a highlight at the unknown waypoint "${highlight.waypoint}"`);
   }
-  const { names } = waypoints[index];
+  const { lat, lon, names } = waypoints[index];
   const ratio = computeLineLengthM(waypoints.slice(0, index + 1)) / computeLineLengthM(waypoints);
   return {
     distanceKm: round(ratio * distanceKm, 1),
+    position: { lat, lon },
     en: { name: names.en, description: highlight.en },
     ja: { name: names.ja, description: highlight.ja },
   };

@@ -1,8 +1,9 @@
 import { omit, pick, sortBy } from 'es-toolkit';
-import { decodeRiddenLines, locateAlongLines } from '../../domain/routeLine.js';
+import { locateHighlights } from '../../domain/routeHighlights.js';
 
 const CURATED_FIELDS = [
   'isPublished',
+  'checkedAt',
   'texts',
   'start',
   'highlights',
@@ -24,18 +25,17 @@ export function presentCuratedRoute(route, language) {
   const { name, safetyNotes, ...guideTexts } = route.texts[language];
   const guide = {
     ...guideTexts,
-    ...pick(route, ['tags', 'bestMonths']),
+    ...pick(route, ['tags', 'bestMonths', 'checkedAt']),
     highlights: presentHighlights(route, language),
   };
   return { ...omit(route, CURATED_FIELDS), name, notes: safetyNotes, guide };
 }
 
-/** In riding order. A highlight beyond the end, as after a shorter line is uploaded, is at the end. */
+/** In riding order. */
 function presentHighlights(route, language) {
-  const lines = decodeRiddenLines(route);
-  return sortBy(route.highlights, ['distanceKm']).map(highlight => {
-    const distanceKm = Math.min(highlight.distanceKm, route.distanceKm);
-    const position = locateAlongLines(lines, distanceKm / route.distanceKm);
-    return { ...highlight[language], ...position, distanceKm };
-  });
+  return locateHighlights(sortBy(route.highlights, ['distanceKm']), route).map(highlight => ({
+    ...highlight[language],
+    ...highlight.position,
+    distanceKm: highlight.distanceKm,
+  }));
 }

@@ -7,6 +7,13 @@ import { traceWaypoints } from '../routing/traceWaypoints.js';
 
 // About 10,000 points. A longer line would delay other requests.
 const MAX_INLINE_POLYLINE_LENGTH = 40_000;
+const LINE_DEFAULTS = {
+  waypoints: [],
+  isOverview: false,
+  isTrimmed: false,
+  hasOsmData: false,
+  hasOneWayRoads: null,
+};
 
 /**
  * Builds the line that a RouteSource describes, in its stored form, without storing it.
@@ -18,7 +25,7 @@ export async function resolveRouteSource({ database, roadRouter }, { userId, sou
   if (errorCode) {
     throw new HttpError(422, errorCode);
   }
-  return { waypoints: [], isOverview: false, isTrimmed: false, ...line };
+  return { ...LINE_DEFAULTS, ...line };
 }
 
 function buildSourceLine({ database, roadRouter }, { userId, source }) {
@@ -32,7 +39,7 @@ function buildSourceLine({ database, roadRouter }, { userId, source }) {
 }
 
 async function buildDrawnLine(roadRouter, waypoints) {
-  const { coordinates, legs } = await traceWaypoints(roadRouter, waypoints);
+  const { coordinates, legs, hasOneWayRoads } = await traceWaypoints(roadRouter, waypoints);
   // Only `coordinates` has elevations. Neighbouring legs share one of its points.
   let endIndex = 0;
   const sections = legs.map(leg => {
@@ -40,7 +47,8 @@ async function buildDrawnLine(roadRouter, waypoints) {
     endIndex += leg.coordinates.length - 1;
     return { points: coordinates.slice(startIndex, endIndex + 1), isStraight: !leg.followsRoads };
   });
-  return { ...buildRouteLine(sections), waypoints };
+  const hasOsmData = legs.some(leg => leg.followsRoads);
+  return { ...buildRouteLine(sections), waypoints, hasOsmData, hasOneWayRoads };
 }
 
 async function buildActivityLine(database, { activityId, userId, trimEnds }) {

@@ -1,4 +1,5 @@
 import { computeDistanceM, decodePolyline } from '../../domain/geometry.js';
+import { mergeHighlights } from '../../domain/routeHighlights.js';
 import { buildOverviewLine } from '../../domain/routeLine.js';
 import { HttpError } from '../../HttpError.js';
 import {
@@ -27,10 +28,14 @@ export async function createCuratedRoute({ transaction, roadRouter }, { user, bo
     { database: transaction, roadRouter },
     { userId: user.id, source: body.line, previousWaypoints: [] },
   );
-  return insertCuratedRoute(transaction, { content: { ...body, isEdited: true }, line, now });
+  const content = { ...body, isEdited: true, checkedAt: body.isChecked ? now : null };
+  return insertCuratedRoute(transaction, { content, line, now });
 }
 
-export async function editCuratedRoute({ transaction, roadRouter }, { routeId, user, changes }) {
+export async function editCuratedRoute(
+  { transaction, roadRouter },
+  { routeId, user, changes, now },
+) {
   const route = requireRoute(await lockCuratedRoute(transaction, routeId));
   const line =
     changes.line &&
@@ -38,7 +43,17 @@ export async function editCuratedRoute({ transaction, roadRouter }, { routeId, u
       { database: transaction, roadRouter },
       { userId: user.id, source: changes.line, previousWaypoints: route.waypoints },
     ));
-  return updateCuratedRoute(transaction, { route, changes: { ...changes, isEdited: true }, line });
+  // Published totals outlast a new line. Totals that were measured on the previous line do not.
+  const enteredTotals = line && !route.isOverview ? changes : { ...route, ...changes };
+  const totals = selectTotals(line ?? route, enteredTotals);
+  const isRemeasured = line || totals.distanceKm !== route.distanceKm;
+  const highlights = mergeHighlights(changes.highlights ?? route.highlights, {
+    route,
+    newLine: isRemeasured && { ...(line ?? route), ...totals },
+  });
+  const checkedAt = selectCheckedAt({ route, line, isChecked: changes.isChecked, now });
+  const content = { ...route, ...changes, ...totals, highlights, checkedAt, isEdited: true };
+  return updateCuratedRoute(transaction, { content, line });
 }
 
 export async function deleteCuratedRoute(transaction, { routeId, now }) {
@@ -60,20 +75,17 @@ export async function insertCuratedRoute(transaction, { content, line, now }) {
   return storeContent(transaction, { ...EMPTY_CONTENT, ...content, id }, line);
 }
 
-/** Applies `changes` to the stored `route`, and replaces its line when `line` is given. */
-export async function updateCuratedRoute(transaction, { route, changes, line }) {
+/** Stores `content` as the route `content.id`, and replaces its line when `line` is given. */
+export async function updateCuratedRoute(transaction, { content, line }) {
   if (line) {
-    await updateRouteLine(transaction, { routeId: route.id, line });
+    await updateRouteLine(transaction, { routeId: content.id, line });
   }
-  const content = { ...route, ...changes };
-  // Published totals outlast a new line. Totals that were measured on the previous line do not.
-  const enteredTotals = line && !route.isOverview ? changes : content;
   await updateRouteFacts(transaction, {
     ...content,
-    ...selectTotals(line ?? route, enteredTotals),
+    ...selectTotals(line ?? content, content),
     name: content.texts.en.name,
   });
-  return storeContent(transaction, content, line ?? route);
+  return storeContent(transaction, content, line ?? content);
 }
 
 async function storeContent(transaction, content, line) {
@@ -89,6 +101,13 @@ function selectTotals(line, { distanceKm = line.distanceKm, elevationGainM = nul
     distanceKm: line.isOverview ? distanceKm : line.distanceKm,
     elevationGainM: isClimbingMeasured ? line.elevationGainM : elevationGainM,
   };
+}
+
+function selectCheckedAt({ route, line, isChecked, now }) {
+  if (isChecked !== undefined) {
+    return isChecked ? now : null;
+  }
+  return line ? null : route.checkedAt;
 }
 
 /** A drawn line is an exact track only when every leg follows roads. */

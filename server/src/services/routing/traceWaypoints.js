@@ -1,11 +1,12 @@
 import { smoothElevations } from '../../geodata/elevation/smoothElevations.js';
+import { containsOneWayRoad } from '../../geodata/roads/roadPath.js';
 
 const getPosition = ({ lat, lon }) => ({ lat, lon });
 
 /**
  * Joins waypoints along roads where there are any, and by straight legs elsewhere. Either every
  * coordinate has an `elevationM` or none has, so that climbing is unknown rather than too low.
- * @returns {Promise<{coordinates: object[], legs: Array<{coordinates, followsRoads, straightReason}>}>}
+ * Resolves to `{coordinates, hasOneWayRoads, legs: [{coordinates, followsRoads, straightReason}]}`.
  */
 export async function traceWaypoints(roadRouter, waypoints) {
   const positions = waypoints.map(getPosition);
@@ -20,12 +21,15 @@ export async function traceWaypoints(roadRouter, waypoints) {
       ],
   );
   const points = lines.flatMap((line, index) => (index === 0 ? line : line.slice(1)));
-  const elevationsM = roadLegs.every(leg => leg.points) ? smoothElevations(points) : null;
+  const isOnRoads = roadLegs.every(leg => leg.points);
+  const elevationsM = isOnRoads ? smoothElevations(points) : null;
 
   return {
     coordinates: elevationsM
       ? points.map(({ lat, lon }, index) => ({ lat, lon, elevationM: elevationsM[index] }))
       : points.map(getPosition),
+    // The roads of a straight leg are unknown.
+    hasOneWayRoads: lines.some(containsOneWayRoad) || (isOnRoads ? false : null),
     legs: roadLegs.map(({ straightReason = null }, index) => ({
       coordinates: lines[index].map(getPosition),
       followsRoads: straightReason === null,
