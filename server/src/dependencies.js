@@ -5,6 +5,7 @@ import { createSocialVerifier } from './gateways/createSocialVerifier.js';
 import { createRoadRouter } from './geodata/roads/createRoadRouter.js';
 import { createLogger } from './logger.js';
 import { createRateLimiter } from './services/createRateLimiter.js';
+import { createTrackPool } from './uploads/createTrackPool.js';
 
 // A network partition reports no error, and would otherwise hold connections and locks for hours.
 const DATABASE_TIMEOUT_MS = 120_000;
@@ -31,10 +32,12 @@ export async function createDependencies({
     database,
     rateLimiter: createRateLimiter(database),
     roadRouter: createRoadRouter({ databaseUrl: configuration.databaseUrl, logger }),
+    trackPool: createTrackPool(),
   };
 }
 
-export async function closeDependencies({ database, roadRouter }) {
+export async function closeDependencies({ database, roadRouter, trackPool }) {
+  await trackPool.close();
   await roadRouter.close();
   await database.close();
 }

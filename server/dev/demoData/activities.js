@@ -7,7 +7,7 @@ import { SECONDS_PER_HOUR } from '../../src/domain/units.js';
 import { insertActivity } from '../../src/repositories/activityRepository.js';
 import { buildActivity } from '../../src/services/activities/buildActivity.js';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
-import { replaceSegments } from '../../src/uploads/uploadBodies.js';
+import { buildRecordingTrack } from '../../src/uploads/uploadBodies.js';
 import { buildDemoRecording } from './demoRecordings.js';
 import { DEMO_ROUTES } from './demoRoutes.js';
 
@@ -83,7 +83,12 @@ export async function seedActivities(transaction, { riders, now }) {
   const activeRiders = riders.filter(rider => rider.flatSpeedKmh !== null);
   for (const [riderIndex, rider] of activeRiders.entries()) {
     for (const input of createHistory({ rider, riderIndex, now })) {
-      const activity = buildActivity({ user: rider, input: replaceSegments(input), now });
+      const activity = buildActivity({
+        user: rider,
+        input,
+        track: buildRecordingTrack(input),
+        now,
+      });
       await insertActivity(transaction, { ...activity, createdAt: activity.endedAt });
     }
   }

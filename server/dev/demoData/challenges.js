@@ -12,7 +12,7 @@ import {
   saveProgress,
 } from '../../src/services/challenges/evaluateChallenges.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
-import { replaceCoordinates, replaceSegments } from '../../src/uploads/uploadBodies.js';
+import { buildRecordingTrack, buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { discardQueuedJobs } from '../discardQueuedJobs.js';
 import { CHALLENGE_ROUTES, MONTHLY_CHALLENGES } from './demoChallenges.js';
 import { buildDemoRecording } from './demoRecordings.js';
@@ -33,9 +33,10 @@ async function createRoutes(transaction, { curator, now }) {
       en: { ...firstRoute.texts.en, ...emptyTexts, ...en },
       ja: { ...firstRoute.texts.ja, ...emptyTexts, ...ja },
     };
-    const line = replaceCoordinates({ coordinates: getDemoRoute(content.slug).coordinates });
+    const line = { coordinates: getDemoRoute(content.slug).coordinates };
     const body = { ...content, texts, line, areas: ['Osaka'], isPublished: true };
-    routes.push(await createCuratedRoute({ transaction }, { user: curator, body, now }));
+    const track = buildRouteTrack(line);
+    routes.push(await createCuratedRoute({ transaction }, { user: curator, body, track, now }));
   }
   return routes;
 }
@@ -54,7 +55,8 @@ async function addRouteAttempt(transaction, { rider, now }) {
   });
   await createActivity(transaction, {
     user: rider,
-    input: replaceSegments(upload),
+    input: upload,
+    track: buildRecordingTrack(upload),
     now: startedAt,
   });
   // createActivity computed the fitness profile as of `startedAt`.

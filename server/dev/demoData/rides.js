@@ -10,7 +10,7 @@ import { cancelRide } from '../../src/services/rides/cancelRide.js';
 import { joinRide } from '../../src/services/rides/participation.js';
 import { publishRide } from '../../src/services/rides/publishRide.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
-import { replaceCoordinates } from '../../src/uploads/uploadBodies.js';
+import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { getDemoRoute } from './demoRoutes.js';
 import { EXACT_CURATED_ROUTE_KEY, findExactCuratedRoute } from './routes.js';
 
@@ -56,7 +56,7 @@ async function publishPlan(transaction, { plan, user, inviteeIds, startAt, now }
     ? await findExactCuratedRoute(transaction)
     : await saveRoute(
         { transaction },
-        { user, body: replaceCoordinates({ name, coordinates }), now },
+        { user, body: { name, coordinates }, track: buildRouteTrack({ coordinates }), now },
       );
   const body = {
     title: plan.title,

@@ -5,7 +5,7 @@ import {
 import { importCatalogue } from '../../src/services/routes/importCatalogue.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
-import { replaceCoordinates } from '../../src/uploads/uploadBodies.js';
+import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { getDemoRoute } from './demoRoutes.js';
 
 export const EXACT_CURATED_ROUTE_KEY = 'onekan';
@@ -50,17 +50,21 @@ export async function seedRoutes(transaction, { riders, now }) {
   const findRider = key => riders.find(rider => rider.key === key);
   await importCatalogue(transaction, now);
 
-  const line = replaceCoordinates({
-    coordinates: getDemoRoute(EXACT_CURATED_ROUTE_KEY).coordinates,
-  });
+  const line = { coordinates: getDemoRoute(EXACT_CURATED_ROUTE_KEY).coordinates };
   await createCuratedRoute(
     { transaction },
-    { user: findRider('curator'), body: { ...EXACT_ROUTE_CONTENT, line }, now },
+    {
+      user: findRider('curator'),
+      body: { ...EXACT_ROUTE_CONTENT, line },
+      track: buildRouteTrack(line),
+      now,
+    },
   );
 
   for (const { name, coordinates } of REGULAR_RIDER_ROUTE_KEYS.map(getDemoRoute)) {
-    const body = replaceCoordinates({ name, coordinates });
-    await saveRoute({ transaction }, { user: findRider('regular'), body, now });
+    const body = { name, coordinates };
+    const track = buildRouteTrack(body);
+    await saveRoute({ transaction }, { user: findRider('regular'), body, track, now });
   }
 }
 

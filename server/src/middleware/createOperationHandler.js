@@ -22,12 +22,12 @@ function runWrite(operation, request, { database, ...context }) {
 
 /** Validates the request, calls `operation.handle`, and sends its result. */
 export function createOperationHandler(operation, dependencies) {
-  const readBody = createBodyReader(operation);
+  const readBody = createBodyReader(operation, dependencies);
   return async function handleOperation(request, response) {
     const context = {
       params: parseInput(operation.params, request.params),
       query: parseInput(operation.query, request.query),
-      body: await readBody(request, response),
+      ...(await readBody(request)),
       user: request.user,
       sessionId: request.sessionId,
       language: getRequestLanguage(request),

@@ -38,8 +38,8 @@ export const activityOperations = [
     rateLimit: { name: 'createActivity', maxCount: 4000, windowS: 3600 },
     status: 201,
     response: createdActivitySchema,
-    handle: ({ transaction, user, body, now }) =>
-      createActivity(transaction, { user, input: body, now }),
+    handle: ({ transaction, user, body, track, now }) =>
+      createActivity(transaction, { user, input: body, track, now }),
   }),
   defineOperation({
     operationId: 'getActivity',

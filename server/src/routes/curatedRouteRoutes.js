@@ -63,8 +63,8 @@ export const curatedRouteOperations = [
     access: 'curator',
     status: 201,
     response: adminRouteSchema,
-    handle: ({ transaction, roadRouter, user, body, now }) =>
-      createCuratedRoute({ transaction, roadRouter }, { user, body, now }),
+    handle: ({ transaction, roadRouter, trackPool, user, body, track, now }) =>
+      createCuratedRoute({ transaction, roadRouter, trackPool }, { user, body, track, now }),
   }),
   defineOperation({
     operationId: 'getAdminRoute',
@@ -86,10 +86,10 @@ export const curatedRouteOperations = [
     access: 'curator',
     params: idParamsSchema,
     response: adminRouteSchema,
-    handle: ({ transaction, roadRouter, user, params, body, now }) =>
+    handle: ({ transaction, roadRouter, trackPool, user, params, body, track, now }) =>
       editCuratedRoute(
-        { transaction, roadRouter },
-        { routeId: params.id, user, changes: body, now },
+        { transaction, roadRouter, trackPool },
+        { routeId: params.id, user, changes: body, track, now },
       ),
   }),
   defineOperation({

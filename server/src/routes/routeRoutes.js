@@ -29,8 +29,11 @@ export const routeOperations = [
     isReadOnly: true,
     rateLimit: { name: 'routeSourcePreview', maxCount: 120, windowS: 60 },
     response: routeLineSchema,
-    handle: ({ database, roadRouter, user, body }) =>
-      previewRouteSource({ database, roadRouter }, { userId: user.id, source: body }),
+    handle: ({ database, roadRouter, trackPool, user, body, track }) =>
+      previewRouteSource(
+        { database, roadRouter, trackPool },
+        { userId: user.id, source: body, track },
+      ),
   }),
   defineUploadOperation({
     operationId: 'createRoute',
@@ -41,8 +44,8 @@ export const routeOperations = [
     status: 201,
     rateLimit: { name: 'routeCreation', maxCount: 600, windowS: 3600 },
     response: routeDetailSchema,
-    handle: ({ transaction, roadRouter, user, body, now }) =>
-      saveRoute({ transaction, roadRouter }, { user, body, now }),
+    handle: ({ transaction, roadRouter, trackPool, user, body, track, now }) =>
+      saveRoute({ transaction, roadRouter, trackPool }, { user, body, track, now }),
   }),
   defineOperation({
     operationId: 'listRoutes',

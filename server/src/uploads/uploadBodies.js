@@ -11,40 +11,22 @@ import { newRouteSchema, routeSourceSchema } from '../schemas/routeSchemas.js';
 /** Holds the 100,000 coordinates of the longest route, at up to 100 bytes each. */
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
-// Each `maxInlineBytes` holds some 15,000 points, which take less time than starting a process.
-const RECORDING = { replacePoints: replaceSegments, maxInlineBytes: 384 * 1024 };
-const ROUTE = { replacePoints: replaceCoordinates, maxInlineBytes: 1024 * 1024 };
-const CURATED_ROUTE = { ...ROUTE, replacePoints: replaceLineCoordinates };
+export const buildRecordingTrack = body => body.segments && buildActivityTrack(body.segments);
+export const buildRouteTrack = source => source.coordinates && buildRouteFromFile(source);
+const buildCuratedRouteTrack = body => body.line && buildRouteTrack(body.line);
 
-/**
- * The request bodies that can hold a whole track, by operationId. One of over `maxInlineBytes` is
- * read in a track process. `replacePoints` swaps its points for what is computed from them, so that
- * they never reach the server process.
- */
+/** The request bodies that can hold trackpoints, by operationId. */
 export const UPLOAD_BODIES = {
-  createActivity: { ...RECORDING, schema: newActivitySchema },
-  previewRouteSource: { ...ROUTE, schema: routeSourceSchema },
-  createRoute: { ...ROUTE, schema: newRouteSchema },
-  createCuratedRoute: { ...CURATED_ROUTE, schema: newCuratedRouteSchema },
-  updateCuratedRoute: { ...CURATED_ROUTE, schema: curatedRouteChangesSchema },
+  createActivity: { schema: newActivitySchema, buildTrack: buildRecordingTrack },
+  previewRouteSource: { schema: routeSourceSchema, buildTrack: buildRouteTrack },
+  createRoute: { schema: newRouteSchema, buildTrack: buildRouteTrack },
+  createCuratedRoute: { schema: newCuratedRouteSchema, buildTrack: buildCuratedRouteTrack },
+  updateCuratedRoute: { schema: curatedRouteChangesSchema, buildTrack: buildCuratedRouteTrack },
 };
 
-/** Validates `json`, and returns the `body` that the operation's handler receives. */
+/** Returns the validated `body`, and the `track` computed from its points if it has any. */
 export function parseUploadBody(operationId, json) {
-  const { schema, replacePoints } = UPLOAD_BODIES[operationId];
-  return replacePoints(parseInput(schema, json));
-}
-
-export function replaceSegments({ segments, ...fields }) {
-  return segments ? { ...fields, track: buildActivityTrack(segments) } : fields;
-}
-
-export function replaceCoordinates({ coordinates, ...fields }) {
-  return coordinates
-    ? { ...fields, fileLine: buildRouteFromFile({ ...fields, coordinates }) }
-    : fields;
-}
-
-function replaceLineCoordinates(body) {
-  return body.line ? { ...body, line: replaceCoordinates(body.line) } : body;
+  const { schema, buildTrack } = UPLOAD_BODIES[operationId];
+  const body = parseInput(schema, json);
+  return { body, track: buildTrack(body) };
 }

@@ -1,8 +1,9 @@
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { buildRecordingBody, createRecordedActivity } from '../factories/activities.js';
 import { createRider } from '../factories/riders.js';
+import { buildNorthboundCoordinates } from '../factories/routes.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const STEP_COUNT = 40_000;
@@ -17,7 +18,7 @@ function buildNorthboundPoints(lengthDeg) {
   }));
 }
 
-describe('a track that is long enough for a track process', () => {
+describe('a track that is long enough for the track pool', () => {
   it('gives an activity its totals', async () => {
     const rider = await createRider();
     const body = buildRecordingBody({ points: buildNorthboundPoints(1), intervalS: 1 });
@@ -84,27 +85,30 @@ describe('a track that is long enough for a track process', () => {
 });
 
 describe('a compressed track', () => {
-  it('gives the same distance', async () => {
+  it.each([
+    ['gzip', gzipSync],
+    ['deflate', deflateSync],
+    ['br', brotliCompressSync],
+  ])('gives the same line in %s', async (encoding, compressText) => {
     const rider = await createRider();
-    const body = { name: 'Due north', coordinates: buildNorthboundPoints(1) };
+    const body = { coordinates: buildNorthboundCoordinates() };
 
-    const response = await rider.post('/v1/routes', gzipSync(JSON.stringify(body)), {
-      headers: { 'Content-Encoding': 'gzip' },
+    const response = await rider.post('/v1/routes/preview', compressText(JSON.stringify(body)), {
+      headers: { 'Content-Encoding': encoding },
     });
 
-    expect(response.body.distanceKm).toBe(KM_PER_DEGREE);
+    expect(response.body).toEqual((await rider.post('/v1/routes/preview', body)).body);
   });
 });
 
 describe('a body under the size limit', () => {
   it.each([
-    ['the server process', 200_000],
-    ['a track process', 400_000],
-  ])('is refused by %s when it holds more objects than any route', async (_reader, objectCount) => {
+    ['holds more objects than any route', JSON.stringify(Array(400_000).fill({}))],
+    ['nests five million arrays', '['.repeat(5e6) + ']'.repeat(5e6)],
+  ])('is refused when it %s', async (_title, coordinates) => {
     const rider = await createRider();
-    const coordinates = Array(objectCount).fill({});
 
-    const response = await rider.post('/v1/routes', { name: 'Empty', coordinates });
+    const response = await rider.post('/v1/routes', `{"name":"A","coordinates":${coordinates}}`);
 
     expect(response.body.code).toBe('BODY_TOO_LARGE');
   });

@@ -11,10 +11,11 @@ const MAX_RECORDING_MOVING_HOURS = 1000;
 
 /**
  * Turns the body of `POST /v1/activities` into the row to insert, or throws its refusal.
- * A recorded `input` has `track` in place of `segments`: see uploads/uploadBodies.js.
+ * `track` is computed from the segments of a recorded `input`.
  */
-export function buildActivity({ user, input, now }) {
-  const fields = input.source === 'manual' ? readManualEntry(input, user) : readRecording(input);
+export function buildActivity({ user, input, track, now }) {
+  const fields =
+    input.source === 'manual' ? readManualEntry(input, user) : readRecording(input, track);
   const { startedAt, timeZone, distanceKm, movingTimeS } = fields;
   if (startedAt - now > CLOCK_SKEW_TOLERANCE_MS) {
     throw new HttpError(422, 'ACTIVITY_IN_FUTURE', { field: 'startedAt' });
@@ -45,7 +46,7 @@ function readManualEntry(entry, user) {
   };
 }
 
-function readRecording({ source, rideType, track: { errorCode, startPoint, ...track } }) {
+function readRecording({ source, rideType }, { errorCode, startPoint, ...track }) {
   if (errorCode) {
     throw new HttpError(422, errorCode);
   }

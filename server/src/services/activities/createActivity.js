@@ -12,8 +12,8 @@ import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 const DUPLICATE_OVERLAP_RATIO = 0.8;
 const MAX_STOPPED_TIME_MS = 7 * MS_PER_DAY;
 
-export async function createActivity(transaction, { user, input, now }) {
-  const newActivity = buildActivity({ user, input, now });
+export async function createActivity(transaction, { user, input, track, now }) {
+  const newActivity = buildActivity({ user, input, track, now });
   // Taken before the duplicate check, so that of two concurrent uploads one sees the other.
   const { deletedAt } = await lockProfile(transaction, user.id);
   if (deletedAt) {

@@ -2,7 +2,6 @@ import { buildRouteLine, getDistanceErrorCode } from '../../domain/routeLine.js'
 import { buildRouteFromActivity } from '../../domain/trackRoute.js';
 import { HttpError } from '../../HttpError.js';
 import { findActivityTrack } from '../../repositories/activityRepository.js';
-import { runInTrackProcess } from '../../uploads/runInTrackProcess.js';
 import { traceWaypoints } from '../routing/traceWaypoints.js';
 
 // About 10,000 points. A longer line would delay other requests.
@@ -17,10 +16,10 @@ const LINE_DEFAULTS = {
 
 /**
  * Builds the line that a RouteSource describes, in its stored form, without storing it.
- * `source` has `fileLine` in place of `coordinates`: see uploads/uploadBodies.js.
+ * `track` is the line that the upload's reader computed from `source.coordinates`.
  */
-export async function resolveRouteSource({ database, roadRouter }, { userId, source }) {
-  const line = await buildSourceLine({ database, roadRouter }, { userId, source });
+export async function resolveRouteSource(dependencies, { userId, source, track }) {
+  const line = await buildSourceLine(dependencies, { userId, source, track });
   const errorCode = line.errorCode ?? getDistanceErrorCode(line.distanceKm);
   if (errorCode) {
     throw new HttpError(422, errorCode);
@@ -28,14 +27,14 @@ export async function resolveRouteSource({ database, roadRouter }, { userId, sou
   return { ...LINE_DEFAULTS, ...line };
 }
 
-function buildSourceLine({ database, roadRouter }, { userId, source }) {
+function buildSourceLine({ database, roadRouter, trackPool }, { userId, source, track }) {
   if (source.waypoints) {
     return buildDrawnLine(roadRouter, source.waypoints);
   }
   if (source.activityId) {
-    return buildActivityLine(database, { ...source, userId });
+    return buildActivityLine({ database, trackPool }, { ...source, userId });
   }
-  return source.fileLine;
+  return track;
 }
 
 async function buildDrawnLine(roadRouter, waypoints) {
@@ -51,7 +50,7 @@ async function buildDrawnLine(roadRouter, waypoints) {
   return { ...buildRouteLine(sections), waypoints, hasOsmData, hasOneWayRoads };
 }
 
-async function buildActivityLine(database, { activityId, userId, trimEnds }) {
+async function buildActivityLine({ database, trackPool }, { activityId, userId, trimEnds }) {
   const activity = await findActivityTrack(database, { activityId, userId });
   if (!activity) {
     throw new HttpError(404, 'ACTIVITY_NOT_FOUND');
@@ -61,6 +60,6 @@ async function buildActivityLine(database, { activityId, userId, trimEnds }) {
   }
   const input = { activity, trimEnds };
   return activity.riddenPolylines.join('').length > MAX_INLINE_POLYLINE_LENGTH
-    ? runInTrackProcess(buildRouteFromActivity, input)
+    ? trackPool.buildRouteFromActivity(input)
     : buildRouteFromActivity(input);
 }

@@ -23,25 +23,28 @@ export async function getAdminRoute(database, routeId) {
   return requireRoute(await findCuratedRoute(database, routeId));
 }
 
-export async function createCuratedRoute({ transaction, roadRouter }, { user, body, now }) {
+export async function createCuratedRoute(
+  { transaction, roadRouter, trackPool },
+  { user, body, track, now },
+) {
   const line = await resolveCuratedLine(
-    { database: transaction, roadRouter },
-    { userId: user.id, source: body.line, previousWaypoints: [] },
+    { database: transaction, roadRouter, trackPool },
+    { userId: user.id, source: body.line, track, previousWaypoints: [] },
   );
   const content = { ...body, isEdited: true, checkedAt: body.isChecked ? now : null };
   return insertCuratedRoute(transaction, { content, line, now });
 }
 
 export async function editCuratedRoute(
-  { transaction, roadRouter },
-  { routeId, user, changes, now },
+  { transaction, roadRouter, trackPool },
+  { routeId, user, changes, track, now },
 ) {
   const route = requireRoute(await lockCuratedRoute(transaction, routeId));
   const line =
     changes.line &&
     (await resolveCuratedLine(
-      { database: transaction, roadRouter },
-      { userId: user.id, source: changes.line, previousWaypoints: route.waypoints },
+      { database: transaction, roadRouter, trackPool },
+      { userId: user.id, source: changes.line, track, previousWaypoints: route.waypoints },
     ));
   // Published totals outlast a new line. Totals that were measured on the previous line do not.
   const enteredTotals = line && !route.isOverview ? changes : { ...route, ...changes };
@@ -111,8 +114,8 @@ function selectCheckedAt({ route, line, isChecked, now }) {
 }
 
 /** A drawn line is an exact track only when every leg follows roads. */
-async function resolveCuratedLine(dependencies, { userId, source, previousWaypoints }) {
-  const line = await resolveRouteSource(dependencies, { userId, source });
+async function resolveCuratedLine(dependencies, { userId, source, track, previousWaypoints }) {
+  const line = await resolveRouteSource(dependencies, { userId, source, track });
   if (!source.waypoints || line.straightRanges.length === 0) {
     return line;
   }

@@ -16,17 +16,20 @@ import { resolveRouteSource } from './resolveRouteSource.js';
 
 const DRAFT_RETENTION_DAYS = 90;
 
-export async function previewRouteSource(dependencies, { userId, source }) {
-  const line = await resolveRouteSource(dependencies, { userId, source });
+export async function previewRouteSource(dependencies, { userId, source, track }) {
+  const line = await resolveRouteSource(dependencies, { userId, source, track });
   return omit(line, ['thumbnailPolyline', 'elevationsM', 'waypoints', 'isOverview']);
 }
 
-/** `roadRouter` is needed only when `body` has waypoints. */
-export async function saveRoute({ transaction, roadRouter }, { user, body, now }) {
+/** `roadRouter` is needed only when `body` has waypoints, and `trackPool` for an activity. */
+export async function saveRoute(
+  { transaction, roadRouter, trackPool },
+  { user, body, track, now },
+) {
   await assertWithinQuota(transaction, QUOTAS.routes, { userId: user.id });
   const line = await resolveRouteSource(
-    { database: transaction, roadRouter },
-    { userId: user.id, source: body },
+    { database: transaction, roadRouter, trackPool },
+    { userId: user.id, source: body, track },
   );
   const elevationGainM = line.elevationGainM ?? body.elevationGainM ?? null;
   return insertRoute(transaction, {

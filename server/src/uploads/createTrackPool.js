@@ -1,0 +1,42 @@
+import { Tinypool } from 'tinypool';
+import { HttpError } from '../HttpError.js';
+
+// Uploads scale with the number of server processes.
+const WORKER_COUNT = 1;
+const WORKER_IDLE_TIMEOUT_MS = 60_000;
+// A task that exceeds these fails, and the pool replaces its worker.
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 24 };
+const MAX_QUEUED_TASK_COUNT = 100;
+
+/** Computes long tracks in a worker thread, so that they do not block the event loop. */
+export function createTrackPool() {
+  const workers = new Tinypool({
+    filename: new URL('trackWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: WORKER_COUNT,
+    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    resourceLimits: WORKER_HEAP_LIMITS,
+  });
+
+  async function runTask(name, input) {
+    if (workers.queueSize >= MAX_QUEUED_TASK_COUNT) {
+      throw new HttpError(503, 'SERVICE_UNAVAILABLE');
+    }
+    return workers.run(input, { name });
+  }
+
+  /** As `parseUploadBody`, for JSON `bytes` in the HTTP content coding `encoding`. */
+  async function parseUpload({ operationId, bytes, encoding }) {
+    const { upload, refusal } = await runTask('parseUpload', { operationId, bytes, encoding });
+    if (refusal) {
+      throw new HttpError(refusal.status, refusal.code, refusal);
+    }
+    return upload;
+  }
+
+  return {
+    parseUpload,
+    buildRouteFromActivity: input => runTask('buildRouteFromActivity', input),
+    close: () => workers.destroy(),
+  };
+}

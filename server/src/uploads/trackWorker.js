@@ -1,0 +1,34 @@
+// Each export is a task of the pool in createTrackPool.js.
+import { brotliDecompressSync, gunzipSync, inflateSync } from 'node:zlib';
+import { identity } from 'es-toolkit';
+import { HttpError } from '../HttpError.js';
+import { assertBodyComplexity } from './assertBodyComplexity.js';
+import { MAX_UPLOAD_BYTES, parseUploadBody } from './uploadBodies.js';
+
+export { buildRouteFromActivity } from '../domain/trackRoute.js';
+
+const DECODERS = { identity, gzip: gunzipSync, deflate: inflateSync, br: brotliDecompressSync };
+
+function decodeJson(bytes, encoding) {
+  try {
+    const jsonBytes = DECODERS[encoding](bytes, { maxOutputLength: MAX_UPLOAD_BYTES });
+    assertBodyComplexity(jsonBytes);
+    return JSON.parse(new TextDecoder().decode(jsonBytes));
+  } catch (error) {
+    throw ['ERR_BUFFER_TOO_LARGE', 'BODY_TOO_LARGE'].includes(error.code)
+      ? new HttpError(413, 'BODY_TOO_LARGE')
+      : new HttpError(400, 'MALFORMED_REQUEST');
+  }
+}
+
+/** Returns `{upload}` or `{refusal}`: a thrown HttpError would lose its fields between threads. */
+export function parseUpload({ operationId, bytes, encoding }) {
+  try {
+    return { upload: parseUploadBody(operationId, decodeJson(bytes, encoding)) };
+  } catch (error) {
+    if (error instanceof HttpError) {
+      return { refusal: { ...error } };
+    }
+    throw error;
+  }
+}
