@@ -6,13 +6,19 @@ import { decodeActivityFile } from '../../src/activityFiles/decodeActivityFile.j
 /** Runs a file's bytes through the app's decoder, the upload format and the server's totals. */
 export async function inspectBytes(bytes) {
   try {
-    const { segments } = await decodeActivityFile(bytes);
+    const { rideType, segments } = await decodeActivityFile(bytes);
     const { errorCode, startedAt, distanceKm, movingTimeS, elevationGainM } = computeActivityTotals(
       segments.map(decodeUploadedSegment),
     );
     return errorCode
       ? { error: errorCode }
-      : { startedAt: formatWholeSeconds(startedAt), distanceKm, movingTimeS, elevationGainM };
+      : {
+          startedAt: formatWholeSeconds(startedAt),
+          distanceKm,
+          movingTimeS,
+          elevationGainM,
+          rideType,
+        };
   } catch (error) {
     if (error instanceof ActivityFileError) {
       return { error: error.code };

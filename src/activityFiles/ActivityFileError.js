@@ -1,6 +1,7 @@
 /**
  * A file that cannot be imported. `code` is MALFORMED_FILE, TOO_FEW_TIMED_POINTS, TOO_FEW_POINTS,
- * TOO_MANY_POINTS, UNSUPPORTED_SPORT, FILE_TOO_LARGE, ZIP_ARCHIVE or CANCELLED.
+ * TOO_MANY_POINTS, UNSUPPORTED_SPORT, PLANNED_ROUTE, NOT_AN_ACTIVITY,
+ * FILE_TOO_LARGE, ZIP_ARCHIVE or CANCELLED.
  */
 export class ActivityFileError extends Error {
   constructor(code, options) {

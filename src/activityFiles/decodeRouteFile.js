@@ -6,13 +6,15 @@ import { decodeTrackFile, hasTime } from './decodeTrackFile.js';
  * @param {Uint8Array} bytes
  * @param {{signal?: AbortSignal, onProgress?: (fraction: number) => void}} [options]
  * @returns {Promise<{coordinates: object[], isRecording: boolean}>} The fields of a RouteSource.
- *   `isRecording` is true when the points carry timestamps, so the ends may reveal a home.
+ *   `isRecording` is true for a timed track that is not a course: its ends may reveal a home.
  * @throws {ActivityFileError}
  */
 export async function decodeRouteFile(bytes, options = {}) {
   const { segments, routePoints } = await decodeTrackFile(bytes, options);
-  const trackLines = segments.map(segment => segment.points).filter(line => line.length > 0);
-  const lines = trackLines.flat().length >= 2 ? trackLines : [routePoints];
+  const trackLines = segments
+    .map(({ isPlanned, points }) => (isPlanned ? removeTimes(points) : points))
+    .filter(line => line.length > 0);
+  const lines = trackLines.flat().length >= 2 ? trackLines : [removeTimes(routePoints)];
   const points = lines.flat();
   if (points.length < 2) {
     throw new ActivityFileError('TOO_FEW_POINTS');
@@ -21,6 +23,11 @@ export async function decodeRouteFile(bytes, options = {}) {
     coordinates: lines.flatMap(buildCoordinates),
     isRecording: points.some(hasTime),
   };
+}
+
+// A planner invents its times.
+function removeTimes(points) {
+  return points.map(point => ({ ...point, timeMs: null }));
 }
 
 function buildCoordinates(points, segmentIndex) {

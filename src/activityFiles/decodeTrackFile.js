@@ -1,9 +1,11 @@
 import { strFromU8 } from 'fflate';
 import { ActivityFileError } from './ActivityFileError.js';
 import { assertFileSize } from './fileSize.js';
-import { decodeFit, isFit } from './fit.js';
+import { decodeFit } from './fit.js';
+import { isFit } from './fitSlices.js';
 import { decodeGpx, isGpx } from './gpx.js';
 import { decompressGzip, isGzip } from './gzip.js';
+import { hasPosition, interpolatePositions } from './interpolatePositions.js';
 import { decodeTcx, isTcx } from './tcx.js';
 
 const FORMATS = [
@@ -32,10 +34,14 @@ export async function decodeTrackFile(fileBytes, options) {
   if (!format) {
     throw new ActivityFileError('MALFORMED_FILE');
   }
-  const { segments, routePoints = [] } = await format.decode(bytes, options);
+  const { segments, routePoints = [], creatorName } = await format.decode(bytes, options);
   return {
     source: format.source,
-    segments: segments.map(segment => ({ ...segment, points: cleanPoints(segment.points) })),
+    creatorName,
+    segments: segments.map(segment => ({
+      ...segment,
+      points: cleanPoints(interpolatePositions(segment.points)),
+    })),
     routePoints: cleanPoints(routePoints),
   };
 }
@@ -52,9 +58,4 @@ function cleanPoints(points) {
         ? { ...point, elevationM: null }
         : point,
     );
-}
-
-function hasPosition({ lat, lon }) {
-  const isInRange = lat !== null && lon !== null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-  return isInRange && (lat !== 0 || lon !== 0);
 }

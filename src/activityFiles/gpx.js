@@ -19,8 +19,11 @@ export function isGpx(bytes) {
 export async function decodeGpx(bytes, options) {
   const track = createTrackBuilder();
   const routePoints = [];
+  let creatorName;
   await parseXmlSlices(bytes, { ...GPX_LAYOUT, ...options }, (name, children, attributes) => {
-    if (name === 'trk') {
+    if (name === 'gpx') {
+      creatorName = attributes?.creator;
+    } else if (name === 'trk') {
       track.startTrack();
     } else if (name === 'trkseg') {
       track.startSegment();
@@ -32,7 +35,7 @@ export async function decodeGpx(bytes, options) {
       routePoints.push(readPoint(children, attributes));
     }
   });
-  return { segments: track.getSegments(), routePoints };
+  return { segments: track.getSegments(), routePoints, creatorName };
 }
 
 function readPoint(children, attributes = {}) {

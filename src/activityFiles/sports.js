@@ -1,22 +1,56 @@
-// Strava's GPX gives a number: 4 hike, 9 run, 10 walk, 16 swim, 17 virtual ride, 18 e-bike ride.
-const UNSUPPORTED_SPORT_PATTERN = /^(4|9|10|16)$|run(ning)?\b|\bjog|walk|\bhik(e|ing)|swim/i;
-const VIRTUAL_RIDE_PATTERN = /^17$|virtual|indoor/i;
-const EBIKE_RIDE_PATTERN = /^18$|\be ?(mountain ?)?bik|\be ?mtb/i;
+/**
+ * @typedef {'standard' | 'virtual' | 'ebike' | 'unsupported' | 'generic' | 'unknown'} Sport
+ *   The first three are the ride types of the API. `generic` is a file's own word for "no sport".
+ */
 
-/** Whether a file's own word for its sport declares a run, walk, hike or swim. */
-export function isUnsupportedSport(sportName) {
-  return UNSUPPORTED_SPORT_PATTERN.test(separateWords(sportName));
-}
+const RIDE_TYPES = ['standard', 'virtual', 'ebike'];
 
-/** @returns {'standard' | 'virtual' | 'ebike'} An unknown or missing name is a standard ride. */
-export function getRideType(sportName) {
+// Each matches the start of a word.
+const UNSUPPORTED_SPORT_PREFIXES = [
+  '(trail)?run(ning)?\\b|jog|\\w*walk|hik(e|ing)|trekking|mountaineer|orienteer|treadmill|rucking',
+  '\\w*ski(ing)?\\b|skitour|snow ?(board|shoe|mobil)|\\w*skat(e|ing)|sled|biathlon',
+  '\\w*swim|row(ing)?\\b|paddl|kayak|canoe|\\w*surf(ing)?\\b|sail|boat|raft|diving|snorkel',
+  'kite|wakeboard|fishing|hunting|horse|equestrian|golf|rock ?climb|boulder|wheelchair',
+  'driv(e|ing)\\b|car\\b|automotive|atv\\b|fly(ing)?\\b|flight|\\w*gliding',
+  'soccer|\\w+ball\\b|tennis|badminton|squash|padel|hockey|rugby|cricket',
+  'yoga|pilates|crossfit|elliptical|stair|weight ?training|strength|fitness equipment',
+];
+
+// The first match wins. The numbers are those that Strava's GPX gives in place of a name.
+const SPORT_PATTERNS = [
+  ['unsupported', /\bmoto|\bdirt bik|\btransition|^([2-9]|1[0-6]|2[1-9]|3[01]|5[23])$/],
+  ['ebike', /^18$|\be ?(mountain ?)?bik|\be ?mtb/],
+  ['virtual', /^17$|(virtual|indoor).*(cycl|bik|ride)|cycl.*(virtual|indoor|\bspin\b)/],
+  ['standard', /cycl|bik(e|ing)|^(gravel )?ride$|\bmtb\b/],
+  ['unsupported', new RegExp(`\\b(${UNSUPPORTED_SPORT_PREFIXES.join('|')})`)],
+  ['virtual', /virtual|indoor/],
+  ['generic', /^(generic|other)\b/],
+];
+
+const INDOOR_APP_PATTERN =
+  /zwift|ful ?gaz|rouvy|whoosh|trainer ?road|sufferfest|systm|bkool|kinomap|tacx|\br ?gt\b|indie ?velo|ic ?trainer|peloton|virtu ?go|virtual/;
+
+// Bounds the time that the patterns take on any text.
+const MAX_NAME_LENGTH = 100;
+
+/** @returns {Sport} What a file's or an archive's own word for a sport means. */
+export function classifySport(sportName) {
   const words = separateWords(sportName);
-  if (VIRTUAL_RIDE_PATTERN.test(words)) {
-    return 'virtual';
-  }
-  return EBIKE_RIDE_PATTERN.test(words) ? 'ebike' : 'standard';
+  return SPORT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown';
 }
 
-function separateWords(sportName = '') {
-  return sportName.replace(/[_-]/g, ' ');
+export function isRideType(sport) {
+  return RIDE_TYPES.includes(sport);
+}
+
+export function isIndoorApp(creatorName) {
+  return INDOOR_APP_PATTERN.test(separateWords(creatorName));
+}
+
+function separateWords(name) {
+  return (name ?? '')
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[_-]/g, ' ')
+    .toLowerCase();
 }

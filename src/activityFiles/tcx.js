@@ -10,6 +10,7 @@ const TCX_LAYOUT = {
     'MultiSportSession',
     'FirstSport',
     'NextSport',
+    'Transition',
     'Activity',
     'Courses',
     'Course',
@@ -22,6 +23,7 @@ const TCX_LAYOUT = {
 const findLatitude = createTextFinder('LatitudeDegrees');
 const findLongitude = createTextFinder('LongitudeDegrees');
 const findElevation = createTextFinder('AltitudeMeters');
+const findOdometer = createTextFinder('DistanceMeters');
 const findTime = createTextFinder('Time');
 
 export function isTcx(bytes) {
@@ -30,11 +32,19 @@ export function isTcx(bytes) {
 
 export async function decodeTcx(bytes, options) {
   const track = createTrackBuilder();
+  const creatorNames = [];
   let isStartOfLap = false;
   await parseXmlSlices(bytes, { ...TCX_LAYOUT, ...options }, (name, children, attributes) => {
     if (name === 'Activity') {
       track.startTrack();
       track.setSportName(attributes?.Sport);
+    } else if (name === 'Transition') {
+      track.startTrack();
+      track.setSportName(name);
+    } else if (name === 'Course') {
+      track.startTrack({ isPlanned: true });
+    } else if (name === 'Creator' || name === 'Author') {
+      creatorNames.push(getText(children.find(child => child.Name)?.Name ?? []));
     } else if (name === 'Lap') {
       isStartOfLap = true;
     } else if (name === 'Track') {
@@ -47,7 +57,7 @@ export async function decodeTcx(bytes, options) {
       track.addPoint(readPoint(getText(children)));
     }
   });
-  return { segments: track.getSegments() };
+  return { segments: track.getSegments(), creatorName: creatorNames.join(' ') };
 }
 
 function readPoint(markup) {
@@ -56,5 +66,6 @@ function readPoint(markup) {
     lon: parseNumber(findLongitude(markup)),
     elevationM: parseNumber(findElevation(markup)),
     timeMs: parseTimeMs(findTime(markup)),
+    odometerM: parseNumber(findOdometer(markup)) ?? undefined,
   };
 }

@@ -12,7 +12,7 @@ const MAX_DISPLAYED_POINT_COUNT = 1500;
 
 /** The totals, `startPoint` and stored lines of uploaded `segments`, or `{errorCode}`. */
 export function buildActivityTrack(segments) {
-  const { errorCode, lines, ...totals } = computeActivityTotals(
+  const { errorCode, lines, recordedSpan, ...totals } = computeActivityTotals(
     segments.map(decodeUploadedSegment),
   );
   if (errorCode) {
@@ -22,6 +22,13 @@ export function buildActivityTrack(segments) {
   const displayedPoints = limitPointCount(simplifiedLines.flat(), MAX_DISPLAYED_POINT_COUNT);
   return {
     ...totals,
+    boundaryTimesMs: [
+      recordedSpan.startMs,
+      recordedSpan.endMs,
+      totals.startedAt.getTime(),
+      totals.endedAt.getTime(),
+    ],
+    riddenSpans: lines.map(points => ({ startMs: points[0].timeMs, endMs: points.at(-1).timeMs })),
     startPoint: displayedPoints[0],
     trackPolyline: encodePolyline(displayedPoints),
     riddenPolylines: simplifiedLines.map(encodePolyline),

@@ -10,6 +10,7 @@ const GAP_MIN_DURATION_S = 300;
 const GAP_MIN_MEDIAN_MULTIPLE = 20;
 const JUMP_MIN_DISTANCE_M = 200;
 const JUMP_MIN_SPEED_KMH = 120;
+const MOVING_SPEED_THRESHOLD_KMH = 3;
 
 export function hasValidCoordinates({ lat, lon }) {
   return (
@@ -26,6 +27,10 @@ export function measureStep(from, to) {
   const distanceM = computeDistanceM(from, to);
   const durationS = computeIntervalS(from, to);
   return { distanceM, durationS, speedKmh: computeSpeedKmh(distanceM / METRES_PER_KM, durationS) };
+}
+
+export function isMovingStep({ speedKmh }) {
+  return speedKmh > MOVING_SPEED_THRESHOLD_KMH;
 }
 
 /** Keeps the points that have valid coordinates and a time, and do not repeat an earlier point. */

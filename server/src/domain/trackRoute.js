@@ -5,11 +5,12 @@ import { connectLines, splitFileCoordinates } from './routeGaps.js';
 import { buildRouteLine, getDistanceErrorCode } from './routeLine.js';
 import { trimRecordingEnds } from './routeTrimming.js';
 import { computeElevationGainM } from './trackElevation.js';
+import { cleanElevations } from './trackElevationCleaning.js';
 import { METRES_PER_KM } from './units.js';
 
 /** The stored form of a route along a file's `coordinates`, or `{errorCode}`. */
 export function buildRouteFromFile({ coordinates, isRecording = false, trimEnds = isRecording }) {
-  return buildRouteFromLines(splitFileCoordinates(coordinates), trimEnds);
+  return buildRouteFromLines(cleanElevations(splitFileCoordinates(coordinates)), trimEnds);
 }
 
 /** The stored form of a route along a recorded `activity`, or `{errorCode}`. */

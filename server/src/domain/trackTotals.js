@@ -1,13 +1,18 @@
 import { max, sum } from 'd3-array';
 import { round } from 'es-toolkit';
+import { MIN_RIDE_DISTANCE_KM } from './activityExclusion.js';
 import { computeLineLengthM, sumSteps } from './geometry.js';
 import {
   hasValidCoordinates,
+  isMovingStep,
   measureStep,
   selectTimedPoints,
   splitAtDiscontinuities,
 } from './trackCleaning.js';
 import { computeElevationGainM, computeElevationProfile } from './trackElevation.js';
+import { cleanElevations } from './trackElevationCleaning.js';
+import { interpolateRepeatedPositions, splitAtStops } from './trackStops.js';
+import { separateVehicleTrips } from './trackVehicles.js';
 import { METRES_PER_KM } from './units.js';
 
 /**
@@ -18,30 +23,41 @@ import { METRES_PER_KM } from './units.js';
  * @property {?number} [timeMs] Milliseconds since the Unix epoch.
  */
 
-const MOVING_SPEED_THRESHOLD_KMH = 3;
-
 /**
  * Totals of a recording, from its timed points only.
  * @param {Trackpoint[][]} segments In file order.
- * @returns `{errorCode}` when the recording is not a ride. Otherwise the totals, and `lines`:
- *   the continuous parts of the track, without gaps and jumps.
+ * @returns `{errorCode}` when the recording is not a ride. Otherwise the totals; `lines`, the
+ *   continuous parts that were ridden; and `recordedSpan`, the start and end before cleaning.
  */
 export function computeActivityTotals(segments) {
   const timedSegments = selectTimedPoints(segments);
   if (sum(timedSegments, points => points.length) < 2) {
     return { errorCode: 'TOO_FEW_TIMED_POINTS' };
   }
-  const lines = splitAtDiscontinuities(timedSegments).filter(points => points.length >= 2);
+  const recordedLines = splitAtDiscontinuities(
+    timedSegments.map(interpolateRepeatedPositions),
+  ).filter(points => points.length >= 2);
+  const parts = recordedLines.map(separateVehicleTrips);
+  const riddenLines = parts.flatMap(part => part.riddenLines);
+  const vehicleLines = parts.flatMap(part => part.vehicleLines);
+  const lines = cleanElevations(riddenLines.flatMap(splitAtStops));
+
   const movingTimeS = Math.round(sum(lines, computeMovingTimeS));
   const totals = computeLineTotals(lines);
+  if (vehicleLines.length > 0 && totals.distanceKm < MIN_RIDE_DISTANCE_KM) {
+    return { errorCode: 'VEHICLE_TRIP' };
+  }
   if (movingTimeS === 0 || totals.distanceKm === 0) {
     return { errorCode: 'NO_MOVEMENT' };
   }
+  const recordedSpan = { startMs: timedSegments[0][0].timeMs, endMs: getEndTimeMs(recordedLines) };
   return {
     ...totals,
     movingTimeS,
-    startedAt: new Date(timedSegments[0][0].timeMs),
-    endedAt: new Date(max(lines, points => points.at(-1).timeMs)),
+    vehicleDistanceKm: computeDistanceKm(vehicleLines),
+    startedAt: new Date(vehicleLines.length > 0 ? riddenLines[0][0].timeMs : recordedSpan.startMs),
+    endedAt: new Date(getEndTimeMs(riddenLines)),
+    recordedSpan,
     lines,
   };
 }
@@ -61,10 +77,17 @@ export function computeRouteTotals(points) {
   return computeRouteTotalsOfLines([points]);
 }
 
+function getEndTimeMs(lines) {
+  return max(lines, points => points.at(-1).timeMs);
+}
+
+function computeDistanceKm(lines) {
+  return round(sum(lines, computeLineLengthM) / METRES_PER_KM, 3);
+}
+
 function computeLineTotals(lines) {
-  const distanceM = sum(lines, computeLineLengthM);
   return {
-    distanceKm: round(distanceM / METRES_PER_KM, 3),
+    distanceKm: computeDistanceKm(lines),
     elevationGainM: round(sum(lines, computeElevationGainM), 1),
     elevationProfile: computeElevationProfile(lines),
   };
@@ -72,7 +95,7 @@ function computeLineTotals(lines) {
 
 function computeMovingTimeS(points) {
   return sumSteps(points, (from, to) => {
-    const { speedKmh, durationS } = measureStep(from, to);
-    return speedKmh > MOVING_SPEED_THRESHOLD_KMH ? durationS : 0;
+    const step = measureStep(from, to);
+    return isMovingStep(step) ? step.durationS : 0;
   });
 }

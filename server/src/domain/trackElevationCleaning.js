@@ -1,0 +1,95 @@
+import { cumsum, mean, median } from 'd3-array';
+import { clamp, round } from 'es-toolkit';
+import { computeDistanceM } from './geometry.js';
+
+export const MAX_ABSOLUTE_ELEVATION_M = 9000;
+
+const SPIKE_MIN_STEP_M = 10;
+const SPIKE_MIN_GRADIENT = 0.5;
+const NOISE_RADIUS_M = 50;
+const MAX_MEAN_NOISE_M = 1.2;
+const SMOOTHING_RADIUS_M = 400;
+
+/**
+ * Cancels the spikes and recalibrations in the elevations of `lines`, then smooths them if they are
+ * noisy, as a phone's are. Clean elevations stay as they are.
+ * @param {import('./trackTotals.js').Trackpoint[][]} lines
+ */
+export function cleanElevations(lines) {
+  const lineSamples = lines.map(points => cancelSpikes(listSamples(points)));
+  const isNoisy = mean(lineSamples.flatMap(measureNoiseM)) > MAX_MEAN_NOISE_M;
+  return lineSamples.map((samples, lineIndex) => {
+    const elevationsM = isNoisy
+      ? averageElevationsM(samples, SMOOTHING_RADIUS_M).map(elevationM => round(elevationM, 1))
+      : samples.elevationsM;
+    return replaceElevations(lines[lineIndex], { ...samples, elevationsM });
+  });
+}
+
+/** Columns for those of `points` that have an elevation. */
+function listSamples(points) {
+  const samples = { pointIndexes: [], distancesM: [], elevationsM: [] };
+  let distanceM = 0;
+  points.forEach((point, index) => {
+    distanceM += index === 0 ? 0 : computeDistanceM(points[index - 1], point);
+    if (Number.isFinite(point.elevationM)) {
+      samples.pointIndexes.push(index);
+      samples.distancesM.push(distanceM);
+      samples.elevationsM.push(point.elevationM);
+    }
+  });
+  return samples;
+}
+
+function cancelSpikes(samples) {
+  const { distancesM, elevationsM } = samples;
+  const offsetsM = cumsum(elevationsM, (elevationM, index) => {
+    const stepM = elevationM - elevationsM[index - 1];
+    const runM = distancesM[index] - distancesM[index - 1];
+    return Math.abs(stepM) > Math.max(SPIKE_MIN_STEP_M, SPIKE_MIN_GRADIENT * runM) ? stepM : 0;
+  });
+  // The first elevations are often the wrong ones, so the majority of points keep theirs.
+  const medianOffsetM = median(offsetsM);
+  return {
+    ...samples,
+    elevationsM: elevationsM.map((elevationM, index) =>
+      clamp(
+        elevationM - (offsetsM[index] - medianOffsetM),
+        -MAX_ABSOLUTE_ELEVATION_M,
+        MAX_ABSOLUTE_ELEVATION_M,
+      ),
+    ),
+  };
+}
+
+function measureNoiseM(samples) {
+  return averageElevationsM(samples, NOISE_RADIUS_M).map((averageM, index) =>
+    Math.abs(samples.elevationsM[index] - averageM),
+  );
+}
+
+/** For each sample, the mean of the elevations within `radiusM` of it along the line. */
+function averageElevationsM({ distancesM, elevationsM }, radiusM) {
+  let startIndex = 0;
+  let endIndex = 0;
+  let sumM = 0;
+  return distancesM.map(distanceM => {
+    for (; distancesM[endIndex] <= distanceM + radiusM; endIndex += 1) {
+      sumM += elevationsM[endIndex];
+    }
+    for (; distancesM[startIndex] < distanceM - radiusM; startIndex += 1) {
+      sumM -= elevationsM[startIndex];
+    }
+    return sumM / (endIndex - startIndex);
+  });
+}
+
+function replaceElevations(points, { pointIndexes, elevationsM }) {
+  const newPoints = [...points];
+  pointIndexes.forEach((pointIndex, index) => {
+    if (points[pointIndex].elevationM !== elevationsM[index]) {
+      newPoints[pointIndex] = { ...points[pointIndex], elevationM: elevationsM[index] };
+    }
+  });
+  return newPoints;
+}

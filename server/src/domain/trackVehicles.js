@@ -1,0 +1,53 @@
+import { isMovingStep, measureStep } from './trackCleaning.js';
+import { MS_PER_SECOND } from './units.js';
+
+const WINDOW_DURATION_MS = 180 * MS_PER_SECOND;
+const MIN_VEHICLE_SPEED_KMH = 65;
+const MAX_DESCENT_RATIO = 0.01;
+
+/**
+ * Separates the parts of a line that were ridden from those in a train or a car. A vehicle's part
+ * reaches back and forward to the nearest standstill.
+ * @param {import('./trackTotals.js').Trackpoint[]} points Without gaps or jumps.
+ */
+export function separateVehicleTrips(points) {
+  const riddenLines = [[]];
+  const vehicleLines = [];
+  for (const leg of splitAtStandstills(points)) {
+    if (hasVehicleWindow(leg)) {
+      vehicleLines.push(leg);
+      riddenLines.push([]);
+    } else {
+      leg.forEach(point => riddenLines.at(-1).push(point));
+    }
+  }
+  return { riddenLines: riddenLines.filter(line => line.length >= 2), vehicleLines };
+}
+
+function splitAtStandstills(points) {
+  const legs = [];
+  points.forEach((point, index) => {
+    if (index === 0 || !isMovingStep(measureStep(points[index - 1], point))) {
+      legs.push([]);
+    }
+    legs.at(-1).push(point);
+  });
+  return legs;
+}
+
+function hasVehicleWindow(points) {
+  let endIndex = 0;
+  return points.some(start => {
+    while (points[endIndex]?.timeMs - start.timeMs < WINDOW_DURATION_MS) {
+      endIndex += 1;
+    }
+    return endIndex < points.length && isVehicleWindow(start, points[endIndex]);
+  });
+}
+
+function isVehicleWindow(start, end) {
+  const { distanceM, speedKmh } = measureStep(start, end);
+  const hasElevations = Number.isFinite(start.elevationM) && Number.isFinite(end.elevationM);
+  const descentM = hasElevations ? start.elevationM - end.elevationM : 0;
+  return speedKmh > MIN_VEHICLE_SPEED_KMH && descentM < MAX_DESCENT_RATIO * distanceM;
+}
