@@ -6,8 +6,9 @@ import { Text } from './Text';
 
 const MAX_SCORE = 100;
 const STROKE_WIDTH = 4.5;
+const VERDICT_COLORS = { stretch: 'warningLine', too_hard: 'mutedLine' };
 
-export function ScoreRing({ score, size = 44 }) {
+export function ScoreRing({ score, verdict, size = 44 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -29,7 +30,7 @@ export function ScoreRing({ score, size = 44 }) {
         {score > 0 && (
           <Circle
             {...ring}
-            stroke={colors.accent}
+            stroke={colors[VERDICT_COLORS[verdict] ?? 'accent']}
             strokeLinecap="round"
             strokeDasharray={[(circumference * score) / MAX_SCORE, circumference]}
           />

@@ -8,6 +8,10 @@ export const FILTER_RANGES = {
     metric: [{ max: 20 }, { min: 20, max: 24 }, { min: 24, max: 28 }, { min: 28 }],
     imperial: [{ max: 12 }, { min: 12, max: 15 }, { min: 15, max: 18 }, { min: 18 }],
   },
+  elevation: {
+    metric: [{ max: 300 }, { min: 300, max: 800 }, { min: 800, max: 1500 }, { min: 1500 }],
+    imperial: [{ max: 1000 }, { min: 1000, max: 2500 }, { min: 2500, max: 5000 }, { min: 5000 }],
+  },
 };
 
 /** The range at `index` in API units. An open end is undefined, as both are for a null `index`. */

@@ -32,7 +32,7 @@ function LocationRow({ location, onPress }) {
   );
 }
 
-function LocationSearch({ origin, kind, countryCode, onSelect }) {
+export function LocationSearch({ origin, kind, countryCode, onSelect }) {
   const { t } = useTranslation('locations');
   const { searchText, setSearchText, query } = useSearchText();
   const search = useSearchLocationsQuery(

@@ -1,8 +1,5 @@
 import { createCameraTarget } from './mapCamera';
-import { computeBounds, computeSpanDeg, convertToCoordinate } from './mapGeometry';
-
-// About 200 m. Points closer than this stay clustered when the camera is fitted to them.
-const MIN_SEPARABLE_SPAN_DEG = 0.002;
+import { areSeparable, computeBounds, convertToCoordinate } from './mapGeometry';
 
 /**
  * Selects a pressed point, or fits the camera to a pressed cluster. Rides often share a meeting
@@ -21,9 +18,9 @@ export async function handleFeaturePress(
   }
 
   const leaves = await getClusterLeaves(feature);
-  const bounds = computeBounds(leaves.map(leaf => convertToCoordinate(leaf.geometry.coordinates)));
-  if (computeSpanDeg(bounds) >= MIN_SEPARABLE_SPAN_DEG) {
-    moveCamera(createCameraTarget({ bounds, padding }));
+  const coordinates = leaves.map(leaf => convertToCoordinate(leaf.geometry.coordinates));
+  if (areSeparable(coordinates)) {
+    moveCamera(createCameraTarget({ bounds: computeBounds(coordinates), padding }));
     return;
   }
 

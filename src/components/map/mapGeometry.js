@@ -1,5 +1,8 @@
 import polyline from '@mapbox/polyline';
 
+// About 200 m.
+const MIN_SEPARABLE_SPAN_DEG = 0.002;
+
 export function encodeCoordinates(coordinates) {
   return polyline.encode(coordinates.map(({ lat, lon }) => [lat, lon]));
 }
@@ -47,6 +50,11 @@ export function computeBounds(coordinates) {
 
 export function computeSpanDeg({ south, west, north, east }) {
   return Math.max(north - south, east - west);
+}
+
+/** False for points that stay in one cluster when the camera is fitted to them. */
+export function areSeparable(coordinates) {
+  return computeSpanDeg(computeBounds(coordinates)) >= MIN_SEPARABLE_SPAN_DEG;
 }
 
 /** A position is GeoJSON's `[lon, lat]`, which the map libraries use. */

@@ -1,38 +1,79 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { api } from '../../data/api';
 import { useProfile } from '../../data/useSession';
 import { useWrite } from '../../data/useWrite';
 import { useFormatters } from '../../i18n/useFormatters';
-import { OptionSheet } from '../sheets/OptionSheet';
+import { OptionRow } from '../sheets/OptionRow';
+import { Sheet } from '../sheets/Sheet';
+import { Text } from '../Text';
+import { hasOnlyCountry } from './hasOnlyCountry';
+import { useHomeTownSheetProps } from './useHomeTownSheetProps';
 import { useRideFormatters } from './useRideFormatters';
 
 /** In the rider's own unit of distance. */
 const RADIUS_CHOICES = { metric: [10, 25, 50, 100, 200, 300], imperial: [10, 25, 50, 100, 200] };
 
-/** Saves the chosen radius to the rider's profile. */
-export function TravelRadiusSheet({ isVisible, onClose }) {
+function RadiusOptions({ onSelect }) {
   const { t } = useTranslation('rides');
-  const { travelRadiusKm } = useProfile();
+  const profile = useProfile();
   const { units, convertFromDisplay } = useFormatters();
-  const { formatTravelRadius } = useRideFormatters();
-  const [updateProfile] = useWrite(api.endpoints.updateProfile);
+  const { formatOrigin, formatTravelRadius } = useRideFormatters();
 
   const choicesKm = RADIUS_CHOICES[units].map(radius =>
     Math.round(convertFromDisplay('distance', radius)),
   );
   // A radius that was set in the other unit stays visible as the current choice.
-  const radiiKm = [...new Set([...choicesKm, travelRadiusKm])]
+  const radiiKm = [...new Set([...choicesKm, profile.travelRadiusKm])]
     .filter(Boolean)
     .sort((first, second) => first - second);
 
   return (
-    <OptionSheet
-      isVisible={isVisible}
-      title={t('travelRadius.question')}
-      options={[...radiiKm, null].map(value => ({ value, label: formatTravelRadius(value) }))}
-      value={travelRadiusKm}
-      onSelect={radiusKm => updateProfile({ body: { travelRadiusKm: radiusKm } })}
-      onClose={onClose}
-    />
+    <>
+      <Text variant="secondary">{t('origin.measuredFrom', { origin: formatOrigin(profile) })}</Text>
+      <View>
+        {[...radiiKm, null].map(value => (
+          <OptionRow
+            key={value}
+            option={{ value, label: formatTravelRadius(value) }}
+            selectedValue={profile.travelRadiusKm}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** Saves the chosen radius, and then asks for a home town if the profile has only a country. */
+export function TravelRadiusSheet({ isVisible, onClose }) {
+  const { t } = useTranslation('rides');
+  const profile = useProfile();
+  const [updateProfile] = useWrite(api.endpoints.updateProfile);
+  const [isAskingHomeTown, setIsAskingHomeTown] = useState(false);
+  const homeTownSheetProps = useHomeTownSheetProps({ onClose: closeSheet });
+
+  function closeSheet() {
+    setIsAskingHomeTown(false);
+    onClose();
+  }
+
+  function saveRadius(travelRadiusKm) {
+    updateProfile({ body: { travelRadiusKm } });
+    if (travelRadiusKm !== null && hasOnlyCountry(profile)) {
+      setIsAskingHomeTown(true);
+    } else {
+      onClose();
+    }
+  }
+
+  if (isAskingHomeTown) {
+    return <Sheet isVisible={isVisible} {...homeTownSheetProps} />;
+  }
+  return (
+    <Sheet isVisible={isVisible} title={t('travelRadius.question')} onClose={closeSheet}>
+      <RadiusOptions onSelect={saveRadius} />
+    </Sheet>
   );
 }

@@ -29,5 +29,10 @@ export function useRideFormatters() {
       : t('travelRadius.within', { distance: formatDistance(radiusKm, 0) });
   }
 
-  return { formatFitReason, formatTravelRadius };
+  /** Names the point from which the server measures distances for `profile`. */
+  function formatOrigin({ homeTown, areaName, countryName }) {
+    return homeTown ? t('origin.home') : t('origin.region', { region: areaName ?? countryName });
+  }
+
+  return { formatFitReason, formatOrigin, formatTravelRadius };
 }

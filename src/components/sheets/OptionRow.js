@@ -11,7 +11,7 @@ export function OptionRow({ option, selectedValue, onSelect, onClose }) {
   const isSelected = isChoice && option.value === selectedValue;
 
   function handlePress() {
-    onClose();
+    onClose?.();
     onSelect(option.value);
   }
 

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
 import { CreateRideButton } from '../../components/rides/CreateRideButton';
 import { TravelRadiusSheet } from '../../components/rides/TravelRadiusSheet';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { useIsOffline } from '../../data/useIsOffline';
-import { useProfile } from '../../data/useSession';
+import { OriginNotice } from './OriginNotice';
 import { useToast } from '../../data/useToast';
 import { RideFilterBar } from './RideFilterBar';
 import { RideList } from './RideList';
@@ -15,7 +14,6 @@ import { ViewSwitch } from './ViewSwitch';
 
 export function DiscoverScreen() {
   const { t } = useTranslation('rides');
-  const { homeTown, areaName, countryName } = useProfile();
   const { showInfoToast } = useToast();
   const isOffline = useIsOffline();
   const search = useRideSearch();
@@ -23,7 +21,6 @@ export function DiscoverScreen() {
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
 
   const view = isOffline ? 'list' : requestedView;
-  const home = homeTown?.name ?? areaName ?? countryName;
 
   function handleMapUnavailable() {
     setRequestedView('list');
@@ -51,7 +48,7 @@ export function DiscoverScreen() {
   const toolbar = (
     <>
       <RideFilterBar search={search} onChangeRadius={openRadiusSheet} />
-      {search.isPositionUnavailable && <Notice message={t('discover.locationDenied', { home })} />}
+      <OriginNotice search={search} />
     </>
   );
   return (

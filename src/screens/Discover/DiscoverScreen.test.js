@@ -88,6 +88,26 @@ describe('Near me', () => {
     await expectLastQuery('listRides', { sort: 'nearest', lat: '34.7', lon: '135.5' });
   });
 
+  it('keeps the position when the sort changes', async () => {
+    const { adapters } = await renderScreen(DiscoverScreen);
+    adapters.geolocation.getCurrentPosition.mockResolvedValue({ lat: 34.7, lon: 135.5 });
+    await userEvent.press(screen.getByRole('button', { name: 'Near me' }));
+
+    await chooseOption('Nearest first', 'Best fit first');
+
+    await expectLastQuery('listRides', { sort: 'fit', lat: '34.7', lon: '135.5' });
+  });
+
+  it('discards the position when it is pressed again', async () => {
+    const { adapters } = await renderScreen(DiscoverScreen);
+    adapters.geolocation.getCurrentPosition.mockResolvedValue({ lat: 34.7, lon: 135.5 });
+    await userEvent.press(screen.getByRole('button', { name: 'Near me' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Near me' }));
+
+    await expectLastQuery('listRides', { sort: 'date' });
+  });
+
   it('sorts from the home area, and says so, when location is denied', async () => {
     await renderScreen(DiscoverScreen);
 
@@ -95,6 +115,51 @@ describe('Near me', () => {
 
     expect(await screen.findByText(/distances are from Tokyo/)).toBeOnTheScreen();
     await expectLastQuery('listRides', { sort: 'nearest' });
+  });
+});
+
+describe('a profile with only a country', () => {
+  const profile = { area: null, areaName: null, homeTown: null, travelRadiusKm: null };
+
+  async function chooseRadius() {
+    const rendered = await renderScreen(DiscoverScreen, { profile });
+    apiServer.respond('updateProfile', ({ body }) => ({ ...rendered.profile, ...body }));
+    await chooseOption('Any distance', 'Within 50 km');
+    return rendered;
+  }
+
+  it('is asked for a home town after choosing a radius', async () => {
+    await chooseRadius();
+
+    expect(await screen.findByText('Where do you ride from?')).toBeOnTheScreen();
+  });
+
+  it("saves the phone's rounded position as the home town", async () => {
+    const { adapters } = await chooseRadius();
+    adapters.geolocation.getCurrentPosition.mockResolvedValue({ lat: 33.8392, lon: 132.7657 });
+    apiServer.respond('getLocationLabel', { label: 'Near Matsuyama' });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+
+    await waitFor(() =>
+      expect(apiServer.listRequests('updateProfile').at(-1).body).toEqual({
+        homeTown: { name: 'Near Matsuyama', lat: 33.84, lon: 132.77 },
+      }),
+    );
+  });
+
+  it('is offered the search when location is denied', async () => {
+    await chooseRadius();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+
+    expect(await screen.findByText(/Search for your town instead/)).toBeOnTheScreen();
+  });
+
+  it("is told that distances are from the country's center", async () => {
+    await renderScreen(DiscoverScreen, { profile });
+
+    expect(await screen.findByText('Distances are measured from central Japan.')).toBeOnTheScreen();
   });
 });
 
@@ -113,6 +178,42 @@ describe('map', () => {
     fireEvent.press(await screen.findByTestId(`map-point-${ride.id}`));
 
     expect(await screen.findByText(ride.title)).toBeOnTheScreen();
+  });
+
+  describe('a pin that several rides share', () => {
+    async function pressSharedPin() {
+      const rides = [
+        buildRide({ title: 'Early loop' }),
+        buildRide({ title: 'Distant loop', meetLat: 36 }),
+        buildRide({ title: 'Late loop' }),
+      ];
+      apiServer.respond('listRidePins', {
+        items: rides.map(({ id, meetLat, meetLon }) => ({ id, meetLat, meetLon })),
+      });
+      apiServer.respond('getRide', ({ params }) => rides.find(ride => ride.id === params.id));
+      await openMap();
+      fireEvent.press(await screen.findByTestId(`map-point-${rides[0].id}`));
+      await screen.findByText('Late loop');
+      return rides;
+    }
+
+    it('shows the card of each', async () => {
+      await pressSharedPin();
+
+      const titles = screen.getAllByText(/ loop$/).map(element => element.props.children);
+
+      expect(titles).toEqual(['Early loop', 'Late loop']);
+    });
+
+    it('selects the ride whose card is scrolled into view', async () => {
+      const rides = await pressSharedPin();
+      const carousel = screen.getByTestId('ride-carousel');
+      const width = carousel.props.snapToInterval;
+
+      await userEvent.scrollTo(carousel, { x: width });
+
+      expect(screen.getByTestId(`map-point-${rides[2].id}`)).toBeSelected();
+    });
   });
 
   it('replaces the travel radius with the area that is searched', async () => {

@@ -31,8 +31,8 @@ export function RideFilterBar({ search, onChangeRadius }) {
       <Chip
         label={t('discover.nearMe')}
         icon={Navigation}
-        isSelected={sort === 'nearest'}
-        onPress={() => changeSort(sort === 'nearest' ? 'date' : 'nearest')}
+        isSelected={search.isNearMe}
+        onPress={search.toggleNearMe}
       />
       <MenuChip
         label={t('discover.date.title')}
@@ -59,6 +59,13 @@ export function RideFilterBar({ search, onChangeRadius }) {
         anyLabel={t('discover.anyPace')}
         value={filters.paceIndex}
         onChange={paceIndex => changeFilters({ paceIndex })}
+      />
+      <RangeChip
+        quantity="elevation"
+        label={t('discover.climbing')}
+        anyLabel={t('discover.anyClimbing')}
+        value={filters.climbIndex}
+        onChange={climbIndex => changeFilters({ climbIndex })}
       />
       <MenuChip
         label={t('discover.sort.title')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { BrowseMap } from '../../components/map/BrowseMap';
+import { areSeparable } from '../../components/map/mapGeometry';
 import { useRouteLines } from '../../components/map/useRouteLines';
 import { useBottomClearance } from '../../components/screen/useBottomClearance';
 import { useLayoutSize } from '../../components/useLayoutSize';
@@ -13,12 +14,17 @@ import { spacing } from '../../theme/dimensions';
 import { buildPinCamera } from './buildPinCamera';
 import { PinsNotice } from './PinsNotice';
 import { SelectedRideCard } from './SelectedRideCard';
+import { SelectedRideCarousel } from './SelectedRideCarousel';
 
 function convertPinToPoint({ id, meetLat, meetLon, fitScore }) {
   return { id, coordinate: { lat: meetLat, lon: meetLon }, label: fitScore?.toString() };
 }
 
-/** A pin for each matching ride. Selecting one shows its route and card. */
+function listRideIdsAtPoint(points, { coordinate }) {
+  return points.filter(point => !areSeparable([point.coordinate, coordinate])).map(({ id }) => id);
+}
+
+/** A pin for each matching ride. Selecting one shows its route, and every ride that starts there. */
 export function RidePinMap({ search, onLoadError }) {
   const { t } = useTranslation('rides');
   const { homeCentre } = useProfile();
@@ -37,6 +43,7 @@ export function RidePinMap({ search, onLoadError }) {
   const rideQuery = useGetRideQuery({ id: selectedId }, { skip: !selectedId });
   const lines = useRouteLines(rideQuery.currentData?.route);
 
+  const pinRideIds = selectedPoint ? listRideIdsAtPoint(points, selectedPoint) : [];
   const isSearching = pinsQuery.isFetching && !pinsQuery.currentData;
   const coveredHeight = bottomClearance + overlayHeight;
   const camera = buildPinCamera({
@@ -82,7 +89,16 @@ export function RidePinMap({ search, onLoadError }) {
         />
       )}
       <View onLayout={onLayout} style={[styles.overlay, { bottom: bottomClearance }]}>
-        {selectedId ? <SelectedRideCard query={rideQuery} /> : <PinsNotice query={pinsQuery} />}
+        {pinRideIds.length === 0 && <PinsNotice query={pinsQuery} />}
+        {pinRideIds.length === 1 && <SelectedRideCard rideId={selectedId} />}
+        {pinRideIds.length > 1 && (
+          <SelectedRideCarousel
+            key={pinRideIds[0]}
+            rideIds={pinRideIds}
+            selectedId={selectedId}
+            onSelect={setPressedPinId}
+          />
+        )}
       </View>
     </BrowseMap>
   );

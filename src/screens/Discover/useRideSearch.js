@@ -10,14 +10,16 @@ const NO_FILTERS = {
   dateRange: null,
   distanceIndex: null,
   paceIndex: null,
+  climbIndex: null,
   isOnMyPace: false,
   bounds: null,
 };
 
 function buildFilterArgs(filters, { travelRadiusKm, formatters }) {
-  const { dateRange, distanceIndex, paceIndex, isOnMyPace, bounds } = filters;
+  const { dateRange, distanceIndex, paceIndex, climbIndex, isOnMyPace, bounds } = filters;
   const distance = getFilterRange('distance', distanceIndex, formatters);
   const pace = getFilterRange('speed', paceIndex, formatters);
+  const climb = getFilterRange('elevation', climbIndex, formatters);
   return {
     ...(dateRange &&
       computeDateRange(dateRange, { now: Date.now(), timeZone: formatters.timeZone })),
@@ -26,6 +28,8 @@ function buildFilterArgs(filters, { travelRadiusKm, formatters }) {
     maxDistanceKm: distance.max,
     minPaceKmh: pace.min,
     maxPaceKmh: pace.max,
+    minElevationGainM: climb.min,
+    maxElevationGainM: climb.max,
     paceStatus: isOnMyPace ? 'in_band' : undefined,
   };
 }
@@ -37,28 +41,40 @@ export function useRideSearch() {
   const formatters = useFormatters();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sort, setSort] = useState('date');
+  const [isNearMe, setIsNearMe] = useState(false);
   // Undefined until it has been requested, and null when it was denied or is unavailable.
   const [position, setPosition] = useState();
-
-  const isNearest = sort === 'nearest';
 
   async function changeSort(nextSort) {
     setSort(nextSort);
     if (nextSort === 'nearest') {
+      setIsNearMe(true);
       setPosition(await geolocation.getCurrentPosition());
+    }
+  }
+
+  function toggleNearMe() {
+    if (isNearMe) {
+      setIsNearMe(false);
+      setSort(sort === 'nearest' ? 'date' : sort);
+    } else {
+      changeSort('nearest');
     }
   }
 
   return {
     filters,
     sort,
+    isNearMe,
+    position: isNearMe ? position : null,
     queryArgs: {
       ...buildFilterArgs(filters, { travelRadiusKm, formatters }),
-      ...(isNearest && position),
+      ...(isNearMe && position),
     },
     hasFilters: Object.keys(NO_FILTERS).some(name => filters[name] !== NO_FILTERS[name]),
-    isPositionUnavailable: isNearest && position === null,
+    isPositionUnavailable: isNearMe && position === null,
     changeSort,
+    toggleNearMe,
     changeFilters: changes => setFilters(current => ({ ...current, ...changes })),
     clearFilters: () => setFilters(NO_FILTERS),
   };
