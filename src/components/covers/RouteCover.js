@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { COVER_SCENES } from './coverScenes';
+
+/** Fills the box that `style` defines with a centered crop of the illustration `cover`. */
+export function RouteCover({ cover, style }) {
+  // A newer server can name a cover that this release lacks.
+  const Scene = COVER_SCENES[cover] ?? COVER_SCENES.coast;
+  return (
+    <View testID={`cover-${cover}`} style={[styles.frame, style]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 390 220"
+        preserveAspectRatio="xMidYMid slice"
+        style={StyleSheet.absoluteFill}
+      >
+        <Scene />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});
