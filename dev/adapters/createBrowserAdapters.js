@@ -9,6 +9,7 @@ import {
   haptics,
   locale,
   networkStatus,
+  requestCompression,
   secureStorage,
   storage,
 } from './deviceAdapters';
@@ -27,6 +28,7 @@ export function createBrowserAdapters({ apiUrl }) {
     storage,
     secureStorage,
     networkStatus,
+    requestCompression,
     locale,
     haptics,
     geolocation,

@@ -1,3 +1,5 @@
+import { gzipSync, strToU8 } from 'fflate';
+
 export const TOKEN_KEY = 'ashinami.sessionToken';
 const POSITION_TIMEOUT_MS = 10_000;
 
@@ -23,6 +25,8 @@ export const networkStatus = {
     return () => subscription.abort();
   },
 };
+
+export const requestCompression = { prepareGzipBody: text => gzipSync(strToU8(text)) };
 
 export const locale = {
   getDeviceLocale() {

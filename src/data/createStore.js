@@ -98,9 +98,16 @@ function restoreSession(store, token) {
 }
 
 /** Resolves to the store once the session and the offline cache have been restored. */
-export async function createStore({ configuration, fileSystem, locale, secureStorage, storage }) {
+export async function createStore({
+  configuration,
+  fileSystem,
+  locale,
+  requestCompression,
+  secureStorage,
+  storage,
+}) {
   const extraArgument = {
-    httpClient: createHttpClient(configuration.apiUrl),
+    httpClient: createHttpClient(configuration.apiUrl, requestCompression),
     idempotencyKeys: createIdempotencyKeyRegistry(),
     secureStorage,
   };

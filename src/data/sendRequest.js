@@ -1,7 +1,9 @@
 import axios from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const MIN_COMPRESSED_BODY_LENGTH = 32 * 1024;
 const GATEWAY_STATUSES = [502, 503, 504];
+const TIMEOUT_ERROR = { status: null, code: 'TIMEOUT', message: null };
 
 /**
  * @typedef {object} ApiError
@@ -11,25 +13,29 @@ const GATEWAY_STATUSES = [502, 503, 504];
  * @property {unknown} [details]
  */
 
-export function createHttpClient(apiUrl) {
+export function createHttpClient(apiUrl, requestCompression) {
+  function compressLargeBody(bodyText, headers) {
+    if (!bodyText || bodyText.length < MIN_COMPRESSED_BODY_LENGTH) {
+      return bodyText;
+    }
+    headers.set('Content-Encoding', 'gzip');
+    return requestCompression.prepareGzipBody(bodyText);
+  }
+
   return axios.create({
     baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     responseType: 'json',
     // Serializes an array as `key=a&key=b`.
     paramsSerializer: { indexes: null },
-    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+    transformRequest: [...axios.defaults.transformRequest, compressLargeBody],
+    transitional: { silentJSONParsing: false },
   });
 }
 
 /** @returns {ApiError} */
-function convertToApiError({ code, response }, elapsedMs) {
+function convertToApiError({ response }) {
   if (response?.data?.code) {
     return { ...response.data, status: response.status };
-  }
-  // Android's XMLHttpRequest reports its timeout as a network error.
-  if (code === axios.AxiosError.ETIMEDOUT || (!response && elapsedMs >= REQUEST_TIMEOUT_MS)) {
-    return { status: null, code: 'TIMEOUT', message: null };
   }
   if (!response || GATEWAY_STATUSES.includes(response.status)) {
     return { status: null, code: 'NETWORK_UNREACHABLE', message: null };
@@ -37,14 +43,36 @@ function convertToApiError({ code, response }, elapsedMs) {
   return { status: response.status, code: 'UNEXPECTED_RESPONSE', message: null };
 }
 
-/** @returns {Promise<{data: unknown} | {error: ApiError}>} */
-export async function sendRequest(httpClient, requestConfig) {
-  const startedAtMs = Date.now();
+/**
+ * `timeout` runs from the last progress in either direction, so a slow transfer can outlast it.
+ * @returns {Promise<{data: unknown} | {error: ApiError}>}
+ */
+export async function sendRequest(httpClient, { timeout = REQUEST_TIMEOUT_MS, ...requestConfig }) {
+  const abortController = new AbortController();
+  let isPending = true;
+  let timeoutId;
+  function restartTimeout() {
+    clearTimeout(timeoutId);
+    // axios can deliver a last progress event after the response.
+    if (isPending) {
+      timeoutId = setTimeout(() => abortController.abort(), timeout);
+    }
+  }
+
+  restartTimeout();
   try {
-    const response = await httpClient.request(requestConfig);
+    const response = await httpClient.request({
+      ...requestConfig,
+      signal: abortController.signal,
+      onUploadProgress: restartTimeout,
+      onDownloadProgress: restartTimeout,
+    });
     return { data: response.data || null };
   } catch (error) {
-    return { error: convertToApiError(error, Date.now() - startedAtMs) };
+    return { error: abortController.signal.aborted ? TIMEOUT_ERROR : convertToApiError(error) };
+  } finally {
+    isPending = false;
+    clearTimeout(timeoutId);
   }
 }
 

@@ -15,6 +15,7 @@ import { locale } from './locale';
 import { MapboxMapView } from './MapboxMapView';
 import { networkStatus } from './networkStatus';
 import { readConfiguration } from './readConfiguration';
+import { requestCompression } from './requestCompression';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
 
@@ -28,6 +29,7 @@ export function createNativeAdapters() {
     storage,
     secureStorage,
     networkStatus,
+    requestCompression,
     locale,
     haptics,
     geolocation,

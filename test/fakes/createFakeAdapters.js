@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { Button, View } from 'react-native';
 import { createEmitter } from './createEmitter';
 import { createFakeFileAdapters } from './createFakeFileAdapters';
@@ -68,6 +69,7 @@ export function createFakeAdapters(overrides) {
     storage: createFakeStorage(),
     secureStorage: createFakeSecureStorage(),
     networkStatus: createFakeNetworkStatus(),
+    requestCompression: { prepareGzipBody: gzipSync },
     locale: {
       getDeviceLocale: jest.fn(() => ({
         languageCode: 'en',

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 import { buildResponseBody, getOperation, matchOperation } from './contract';
 
 function sendJson(response, status, body) {
@@ -11,7 +12,10 @@ function sendJson(response, status, body) {
 async function parseRequest(incomingMessage) {
   const { pathname, searchParams } = new URL(incomingMessage.url, 'http://localhost');
   const { operationId, pathPattern } = matchOperation(incomingMessage.method, pathname);
-  const bodyText = await text(incomingMessage);
+  const isCompressed = incomingMessage.headers['content-encoding'] === 'gzip';
+  const bodyText = await text(
+    isCompressed ? incomingMessage.pipe(createGunzip()) : incomingMessage,
+  );
   return {
     operationId,
     params: { ...pathPattern.exec(pathname).groups },
