@@ -1,18 +1,20 @@
 import { median } from 'd3-array';
+import { computeClimbingSlowdown } from './climbingConversion.js';
+import { computeCellOverlaps, indexLineCells } from './lineCells.js';
 import { computeAgeDays, computeSpeedKmh, SECONDS_PER_HOUR } from './units.js';
 
 /**
- * @typedef {{startedAt: Date|number, distanceKm: number, movingTimeS: number, elevationGainM: number}} PastActivity
- * @typedef {{distanceKm: number, elevationGainM: ?number}} RouteTotals
+ * @typedef {{startedAt: Date|number, distanceKm: number, movingTimeS: number, elevationGainM: number, cellIds?: number[]}} PastActivity
+ * @typedef {{distanceKm: number, elevationGainM: ?number, cellIds?: number[]}} RouteTotals
  * @typedef {{speedKmh: number, lowerSpeedKmh: number, upperSpeedKmh: number, movingTimeS: number}} Forecast
  */
 
 export const FORECAST_ACTIVITY_COUNT = 200;
 
 // Fitted together on real ride histories: run `npm run backtest:forecast` after changing one.
-export const FLAT_KM_PER_CLIMBED_M = 0.02;
 const TERRAIN_WEIGHT_DECAY = 17;
 const DISTANCE_WEIGHT_DECAY = 3.4;
+const OVERLAP_WEIGHT_GROWTH = 5;
 const HALF_WEIGHT_AGE_DAYS = 5;
 const OUTLIER_LOG_SCALE = 0.19;
 const OUTLIER_PASS_COUNT = 2;
@@ -20,12 +22,12 @@ const MAX_DETRAINING_LOSS = 0.031;
 const MAX_DETRAINING_DAYS = 90;
 const PRIOR_DEVIATION_SUM = 0.03;
 const PRIOR_WEIGHT = 0.2;
-const LOWER_BOUND_DEVIATIONS = 1.5;
-const UPPER_BOUND_DEVIATIONS = 1.4;
+const LOWER_BOUND_DEVIATIONS = 1.38;
+const UPPER_BOUND_DEVIATIONS = 1.28;
 
 /**
  * Forecasts a rider's speed on a route, with an 80% interval, from their recent activities of
- * similar length and terrain. A null `route.elevationGainM` assumes the rider's usual terrain.
+ * similar length, terrain and roads. A null `route.elevationGainM` assumes their usual terrain.
  * @param {{activities: PastActivity[], route: RouteTotals, now: Date}} input
  * @returns {?Forecast} null without activities.
  */
@@ -56,6 +58,7 @@ export function prepareHistory({ activities, now }) {
       ({ distanceKm, movingTimeS }, index) =>
         Math.log(computeSpeedKmh(distanceKm, movingTimeS)) + terrainFactors[index],
     ),
+    indexedCells: indexLineCells(latestActivities.map(({ cellIds }) => cellIds ?? [])),
     recencyWeights: agesDays.map(ageDays => 1 / (1 + ageDays / HALF_WEIGHT_AGE_DAYS)),
   };
 }
@@ -67,7 +70,9 @@ export function forecastFromHistory(history, route) {
     ? computeTerrainFactor(route)
     : median(terrainFactors);
   const weights = computeWeights(history, terrainFactor, Math.log(route.distanceKm));
-  const meanLogSpeed = computeRobustMeanLogSpeed(logFlatSpeeds, weights);
+  const overlaps = computeCellOverlaps(history.indexedCells, route.cellIds ?? []);
+  const meanLogSpeed = computeRobustMeanLogSpeed(logFlatSpeeds, applyOverlaps(weights, overlaps));
+  // With the overlaps in its weights, the interval would hold only 68% of rides.
   const meanDeviation = computeMeanDeviation(logFlatSpeeds, weights, meanLogSpeed);
   const speedKmh = Math.exp(meanLogSpeed - terrainFactor) * detrainingFactor;
   return {
@@ -82,7 +87,7 @@ export function forecastFromHistory(history, route) {
 export function computeFlatSpeedKmh(activity) {
   const { distanceKm, movingTimeS, avgSpeedKmh } = activity;
   const speedKmh = avgSpeedKmh ?? computeSpeedKmh(distanceKm, movingTimeS);
-  return speedKmh * Math.exp(computeTerrainFactor(activity));
+  return speedKmh * computeClimbingSlowdown(activity);
 }
 
 export function computeMovingTimeS(route, speedKmh) {
@@ -93,8 +98,8 @@ export function hasKnownClimbing(route) {
   return Number.isFinite(route.elevationGainM);
 }
 
-function computeTerrainFactor({ distanceKm, elevationGainM }) {
-  return Math.log1p((FLAT_KM_PER_CLIMBED_M * elevationGainM) / distanceKm);
+function computeTerrainFactor(route) {
+  return Math.log(computeClimbingSlowdown(route));
 }
 
 function computeWeights(
@@ -111,6 +116,15 @@ function computeWeights(
     );
   }
   return weights;
+}
+
+/** Raises the weight of each activity that shares cells with the route. */
+function applyOverlaps(weights, overlaps) {
+  const raisedWeights = weights.slice();
+  for (let index = 0; index < weights.length; index += 1) {
+    raisedWeights[index] *= Math.exp(OVERLAP_WEIGHT_GROWTH * overlaps[index]);
+  }
+  return raisedWeights;
 }
 
 function computeRobustMeanLogSpeed(logFlatSpeeds, weights) {

@@ -1,12 +1,8 @@
 import { pairs } from 'd3-array';
 import { clamp } from 'es-toolkit';
 import KDBush from 'kdbush';
-import {
-  computeBoundingBox,
-  computeDistanceM,
-  interpolatePoint,
-  projectPoint,
-} from './geometry.js';
+import { computeBoundingBox, projectPoint } from './geometry.js';
+import { generateLineSamples } from './lineSamples.js';
 import { buildRouteLine } from './routeLine.js';
 
 const SAMPLE_SPACING_M = 25;
@@ -14,16 +10,7 @@ const COVERAGE_RADIUS_M = 50;
 
 /** A point every 25 m along `points`, starting at the first. */
 export function resampleRoute(points) {
-  const samples = [points[0]];
-  let nextOffsetM = SAMPLE_SPACING_M;
-  for (const [from, to] of pairs(points)) {
-    const lengthM = computeDistanceM(from, to);
-    for (; nextOffsetM <= lengthM; nextOffsetM += SAMPLE_SPACING_M) {
-      samples.push(interpolatePoint(from, to, nextOffsetM / lengthM));
-    }
-    nextOffsetM -= lengthM;
-  }
-  return samples;
+  return [...generateLineSamples(points, SAMPLE_SPACING_M)];
 }
 
 /** Whether the segment from `from` to `to` passes within 50 m of `sample`. */

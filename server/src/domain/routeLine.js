@@ -1,4 +1,5 @@
 import { pairs, sum } from 'd3-array';
+import { computeFlatDistanceKm } from './climbingConversion.js';
 import {
   computeDistanceM,
   computeLineLengthM,
@@ -9,7 +10,6 @@ import {
   limitPointCount,
   simplifyLine,
 } from './geometry.js';
-import { FLAT_KM_PER_CLIMBED_M } from './paceForecast.js';
 import { splitAtGaps } from './routeGaps.js';
 import { computeRouteTotalsOfLines } from './trackTotals.js';
 
@@ -84,7 +84,7 @@ export function getDistanceErrorCode(distanceKm) {
 /** Rates a rider's route from 1 to 5. A curator chooses the difficulty of a curated route. */
 export function estimateDifficulty({ distanceKm, elevationGainM }) {
   const gainM = elevationGainM ?? 0;
-  const flatDistanceKm = distanceKm + FLAT_KM_PER_CLIMBED_M * gainM;
+  const flatDistanceKm = computeFlatDistanceKm({ distanceKm, elevationGainM });
   const difficulty =
     1 + DIFFICULTY_THRESHOLDS_FLAT_KM.filter(threshold => flatDistanceKm >= threshold).length;
   const isHillClimb =

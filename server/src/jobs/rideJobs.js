@@ -1,4 +1,5 @@
 import { unlistStartedRides } from '../repositories/rideRepository.js';
+import { fillActivityCellIds, fillRouteCellIds } from '../services/matching/fillCellIds.js';
 import { notifyMatchingRiders } from '../services/matching/notifyMatchingRiders.js';
 
 export const rideJobs = [
@@ -6,6 +7,16 @@ export const rideJobs = [
     name: 'notifyMatchingRiders',
     run: ({ database, payload: { rideId }, now }) =>
       database.runTransaction(transaction => notifyMatchingRiders(transaction, { rideId, now })),
+  },
+  {
+    name: 'fillRouteCellIds',
+    run: ({ database, payload, now }) =>
+      database.runTransaction(transaction => fillRouteCellIds(transaction, { ...payload, now })),
+  },
+  {
+    name: 'fillActivityCellIds',
+    run: ({ database, payload, now }) =>
+      database.runTransaction(transaction => fillActivityCellIds(transaction, { ...payload, now })),
   },
   {
     name: 'unlistStartedRides',

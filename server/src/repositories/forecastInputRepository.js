@@ -10,7 +10,7 @@ const PACKED_ACTIVITY = sql`
     || float8send(moving_time_s) || float8send(elevation_gain_m)
 `;
 
-function unpackActivities(bytes) {
+function unpackActivities({ packedActivities: bytes, activityCellIds }) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const activities = [];
   for (let offset = 0; offset < bytes.length; offset += ACTIVITY_BYTE_COUNT) {
@@ -19,6 +19,7 @@ function unpackActivities(bytes) {
       distanceKm: view.getFloat64(offset + FIELD_BYTE_COUNT),
       movingTimeS: view.getFloat64(offset + 2 * FIELD_BYTE_COUNT),
       elevationGainM: view.getFloat64(offset + 3 * FIELD_BYTE_COUNT),
+      cellIds: activityCellIds[offset / ACTIVITY_BYTE_COUNT],
     });
   }
   return activities;
@@ -27,13 +28,14 @@ function unpackActivities(bytes) {
 /** A statement that stores the latest matching activities of the riders in the subquery `riderIds`. */
 export function buildForecastInputUpsert(riderIds) {
   return sql`
-    INSERT INTO forecast_inputs (owner_id, packed_activities)
-    SELECT riders.id, packed_activities
+    INSERT INTO forecast_inputs (owner_id, packed_activities, activity_cell_ids)
+    SELECT riders.id, packed_activities, activity_cell_ids
     FROM (${riderIds}) AS riders (id)
     CROSS JOIN LATERAL (
-      SELECT string_agg(${PACKED_ACTIVITY}, '' ORDER BY started_at DESC) AS packed_activities
+      SELECT string_agg(${PACKED_ACTIVITY}, '' ORDER BY started_at DESC, id) AS packed_activities,
+             jsonb_agg(cell_ids ORDER BY started_at DESC, id) AS activity_cell_ids
       FROM (
-        SELECT started_at, distance_km, moving_time_s, elevation_gain_m
+        SELECT id, started_at, distance_km, moving_time_s, elevation_gain_m, cell_ids
         FROM activities
         WHERE owner_id = riders.id AND NOT is_excluded_from_matching
         ORDER BY started_at DESC
@@ -42,8 +44,10 @@ export function buildForecastInputUpsert(riderIds) {
     ) AS history
     WHERE packed_activities IS NOT NULL
     ON CONFLICT (owner_id) DO UPDATE
-    SET packed_activities = excluded.packed_activities
+    SET packed_activities = excluded.packed_activities,
+        activity_cell_ids = excluded.activity_cell_ids
     WHERE forecast_inputs.packed_activities <> excluded.packed_activities
+       OR forecast_inputs.activity_cell_ids <> excluded.activity_cell_ids
   `;
 }
 
@@ -56,9 +60,9 @@ export async function refreshForecastInputs(transaction, userIds) {
 /** Resolves to a Map from each of `userIds` that has a matching activity to its `PastActivity` list. */
 export async function findForecastActivities(database, userIds) {
   const rows = await database.queryRows(sql`
-    SELECT owner_id, packed_activities
+    SELECT owner_id, packed_activities, activity_cell_ids
     FROM forecast_inputs
     WHERE owner_id = ANY(${userIds})
   `);
-  return new Map(rows.map(row => [row.ownerId, unpackActivities(row.packedActivities)]));
+  return new Map(rows.map(row => [row.ownerId, unpackActivities(row)]));
 }
