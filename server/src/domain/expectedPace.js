@@ -10,9 +10,9 @@ import {
 
 export const PACE_STATUSES = ['above_band', 'in_band', 'below_band', 'far_below_band'];
 
-// The forecast runs this much high on the first ride after a break.
+// Corrects the forecast's mean overestimate after `RECENT_WINDOW_DAYS` without an activity.
 const BREAK_FORECAST_FACTOR = 0.95;
-const RELIABLE_ACTIVITY_COUNT = 4;
+export const RELIABLE_ACTIVITY_COUNT = 4;
 const BELOW_BAND_MIN_RATIO = 0.9;
 // Rounding to 0.1 km/h changes a speed inside a band by less than this ratio.
 const MAX_ROUNDING_RATIO = 1.02;

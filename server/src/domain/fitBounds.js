@@ -5,6 +5,7 @@ import { range } from 'd3-array';
 
 export const MIN_MATCH_SCORE = 60;
 export const MAX_SCORE = 100;
+// compute_fit repeats the next three, and test/matching/sqlConstants.test.js compares them.
 export const MAX_PACE_PENALTY = 60;
 export const MAX_DISTANCE_PENALTY = 25;
 export const MAX_DAY_PENALTY = 15;

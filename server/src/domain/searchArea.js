@@ -8,6 +8,10 @@ const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
 // From a cell's centre to its corner, at the equator.
 const MAX_CELL_RADIUS_KM = 39.4;
 
+export function computeDistanceToRideKm(origin, { meetLat: lat, meetLon: lon }) {
+  return computeDistanceM(origin, { lat, lon }) / METRES_PER_KM;
+}
+
 /** Bounds that hold the whole circle. Their longitudes may pass the antimeridian. */
 export function computeEnclosingBounds(center, radiusKm) {
   const radiusM = radiusKm * METRES_PER_KM;
@@ -26,18 +30,14 @@ export function listGridCells(center, radiusKm) {
     listCellIndexes(west + 180, east + 180),
     (row, column) => row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT),
   );
-  return measureCells(center, uniq(cells))
+  return uniq(cells)
+    .map(cell => ({ cell, distanceKm: computeMinDistanceKm(center, cell) }))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm)
     .map(({ cell }) => cell);
 }
 
-/** Gives each `cell` a `distanceKm` that no part of it is nearer than, and sorts them by it. */
-export function measureCells(origin, cells) {
-  return cells
-    .map(cell => ({ cell, distanceKm: computeMinDistanceKm(origin, cell) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-}
-
+/** A distance that no part of `cell` is nearer than. */
 function computeMinDistanceKm(origin, cell) {
   const cellCenter = {
     lat: (Math.floor(cell / COLUMN_COUNT) + 0.5) / CELLS_PER_DEGREE - 90,

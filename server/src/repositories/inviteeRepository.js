@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { computeClimbingSlowdown } from '../domain/ridePlan.js';
+import { computeClimbingSlowdown } from '../domain/climbingConversion.js';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
 import {
   buildTravellingRiderPredicate,

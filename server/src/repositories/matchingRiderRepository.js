@@ -1,9 +1,11 @@
 import sql, { empty } from 'sql-template-tag';
+import { computeClimbingSlowdown } from '../domain/climbingConversion.js';
 import { computeRiderRanges } from '../domain/fitBounds.js';
-import { FLAT_KM_PER_CLIMBED_M } from '../domain/paceForecast.js';
+import { hasKnownClimbing } from '../domain/paceForecast.js';
 import { listGridCells } from '../domain/searchArea.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
-import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
+import { buildReachableProfilePredicate } from './relationshipPredicates.js';
+import { buildRideViewerPredicate } from './rideVisibility.js';
 
 // Both are part of the definition of profiles.travel_grid_cell.
 const TRAVEL_CLASSES = [
@@ -40,22 +42,11 @@ export function buildTravellingRiderPredicate(ride, homePosition) {
   `;
 }
 
-/** Joins `fit` to `fitness_profiles`. */
-function buildFitJoin(ride) {
-  return sql`
-    CROSS JOIN compute_fit(
-      ftp_proxy_speed_kmh, typical_distance_km, preferred_days,
-      ${ride.paceMidKmh}, ${ride.distanceKm}, ${ride.dayOfWeek}
-    ) AS fit
-  `;
-}
-
-/** A rider's stored flat speed, slowed by the ride's climbing or, when unknown, by their usual. */
-function buildApproximateSpeedKmh({ distanceKm, elevationGainM }) {
-  return sql`flat_speed_kmh / (1 + ${FLAT_KM_PER_CLIMBED_M} * COALESCE(
-    ${elevationGainM}::float8 / ${distanceKm},
-    typical_elevation_m / typical_distance_km
-  ))`;
+/** A rider's stored flat speed slowed by the ride's climbing or, when unknown, their usual speed. */
+function buildApproximateSpeedKmh(ride) {
+  return hasKnownClimbing(ride)
+    ? sql`flat_speed_kmh / ${computeClimbingSlowdown(ride)}`
+    : sql`ftp_proxy_speed_kmh`;
 }
 
 function buildUnderQuotaPredicate({ kind, maxCount, since }) {
@@ -69,22 +60,20 @@ function buildUnderQuotaPredicate({ kind, maxCount, since }) {
 /** A subquery of the riders in the ride's cells who suit it, best first. It reads only an index. */
 function selectRankedRiders({ ride, minScore, maxScore, speedMargin, cursor }) {
   const ranges = computeRiderRanges(ride, minScore);
-  // Invitees have been notified already, so only friends remain of a friends-only ride's viewers.
-  const visibilityPredicate =
-    ride.visibility === 'friends'
-      ? sql`AND ${buildFriendsPredicate(ride.organiserId, sql`owner_id`)}`
-      : empty;
   return sql`
     SELECT owner_id, fit_score
     FROM fitness_profiles
-    ${buildFitJoin(ride)}
+    CROSS JOIN compute_fit(
+      ftp_proxy_speed_kmh, typical_distance_km, preferred_days,
+      ${ride.paceMidKmh}, ${ride.distanceKm}, ${ride.dayOfWeek}
+    ) AS fit
     WHERE travel_grid_cell = ANY(${listTravelCells(ride)})
       AND ftp_proxy_speed_kmh BETWEEN ${ranges.minSpeedKmh} AND ${ranges.maxSpeedKmh}
       AND typical_distance_km BETWEEN ${ranges.minDistanceKm} AND ${ranges.maxDistanceKm}
       AND fit_score BETWEEN ${minScore} AND ${maxScore}
       AND ${buildApproximateSpeedKmh(ride)}
         BETWEEN ${ride.paceMinKmh * (1 - speedMargin)} AND ${ride.paceMaxKmh * (1 + speedMargin)}
-      ${visibilityPredicate}
+      AND ${buildRideViewerPredicate(ride, sql`owner_id`)}
       ${cursor ? sql`AND (fit_score, owner_id) < (${cursor.fitScore}, ${cursor.id})` : empty}
     ORDER BY fit_score DESC, owner_id DESC
   `;
@@ -122,23 +111,22 @@ export function listNotifiableRiders(database, search) {
   `);
 }
 
-/** The approximate speed and the score of one in `weight` nearby riders, chosen by id. */
-export function sampleNearbyRiders(database, { ride, weight }) {
+/** The public pace ranges of one in `weight` nearby riders, chosen by id. */
+export function sampleNearbyPaceRanges(database, { ride, weight }) {
   const maxId = (2n ** 128n / BigInt(weight) - 1n).toString(16).padStart(32, '0');
   // The limit makes the join one lookup for each rider, whatever number PostgreSQL expects.
   return database.queryRows(sql`
-    SELECT speed_kmh, fit_score, ${weight}::integer AS weight
+    SELECT min_kmh, max_kmh
     FROM profiles
     CROSS JOIN LATERAL (
-      SELECT ${buildApproximateSpeedKmh(ride)} AS speed_kmh, fit_score
+      SELECT public_pace_min_kmh AS min_kmh, public_pace_max_kmh AS max_kmh
       FROM fitness_profiles
-      ${buildFitJoin(ride)}
       WHERE owner_id = profiles.id
       LIMIT 1
     ) AS fitness
     WHERE profiles.travel_grid_cell = ANY(${listTravelCells(ride)})
       AND profiles.id <= ${maxId}
-      AND ${buildTravellingRiderPredicate(ride, HOME_POSITION)}
+      AND ${buildTravellingRiderPredicate(ride, COARSE_HOME_POSITION)}
   `);
 }
 

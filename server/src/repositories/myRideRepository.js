@@ -1,11 +1,32 @@
 import sql, { empty } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { RIDE_DURATION_MS } from '../domain/rideStatus.js';
+import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
-function buildSectionPredicate(section, now) {
-  const isOver = sql`(
+function buildCancelledOrDonePredicate(now) {
+  return sql`(
     rides.cancelled_at IS NOT NULL OR rides.start_at <= ${new Date(now - RIDE_DURATION_MS)}
   )`;
+}
+
+/** The rides, neither cancelled nor done, in which the rider has any `viewerState`; soonest first. */
+export function listOwnRides(database, { userId, now }) {
+  const query = sql`
+    SELECT rides.id, rides.title, rides.start_at, rides.distance_km, rides.pace_min_kmh,
+           ride_participants.state AS viewer_state
+    FROM ride_participants
+    JOIN rides ON rides.id = ride_participants.ride_id
+    WHERE ride_participants.user_id = ${userId}
+      AND NOT ${buildCancelledOrDonePredicate(now)}
+      AND ${buildNotBlockedPredicate(userId, sql`rides.organiser_id`)}
+    ORDER BY rides.start_at, rides.id
+  `;
+  return database.queryRows(prepareQuery('listOwnRides', query));
+}
+
+function buildSectionPredicate({ section, endedRideIds, now }) {
+  const isOver = sql`(${buildCancelledOrDonePredicate(now)} OR rides.id = ANY(${endedRideIds}))`;
   return {
     upcoming: sql`NOT ${isOver}`,
     invited: sql`NOT ${isOver} AND rides.start_at > ${now}`,
@@ -14,7 +35,7 @@ function buildSectionPredicate(section, now) {
 }
 
 /** The `id` and `startAt` of the rider's own rides: past ones latest first, others soonest first. */
-export function listMyRideKeys(database, { userId, section, cursor, rowCount, now }) {
+export function listMyRideKeys(database, { userId, section, endedRideIds, cursor, rowCount, now }) {
   const [direction, comparison] = section === 'past' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
   const cursorPredicate = cursor
     ? sql`AND (rides.start_at, rides.id) ${comparison} (${cursor.startAt}, ${cursor.id})`
@@ -23,7 +44,7 @@ export function listMyRideKeys(database, { userId, section, cursor, rowCount, no
     SELECT rides.id, rides.start_at
     FROM rides
     WHERE ${buildParticipationPredicate(userId, section === 'invited' ? 'invited' : 'joined')}
-      AND ${buildSectionPredicate(section, now)}
+      AND ${buildSectionPredicate({ section, endedRideIds, now })}
       AND ${buildRideVisiblePredicate(userId)}
       ${cursorPredicate}
     ORDER BY rides.start_at ${direction}, rides.id ${direction}

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { prepareQuery } from '../database/createDatabase.js';
+import { RIDE_CELL_IDS } from './cellIdRepository.js';
 import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildViewerJoin, RIDE_COLUMNS, VIEWER_COLUMNS } from './rideRepository.js';
@@ -48,6 +49,7 @@ export function listRideCards(database, { rideIds, userId, participantCount }) {
     SELECT ${RIDE_COLUMNS}, ${VIEWER_COLUMNS},
            (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
            (SELECT thumbnail_polyline FROM routes WHERE id = rides.route_id) AS thumbnail_polyline,
+           ${RIDE_CELL_IDS} AS cell_ids,
            (${selectFit(userId)}) AS fit,
            to_json(ARRAY(${selectJoinedRiders({ userId, participantCount })})) AS participants
     FROM rides

@@ -1,11 +1,14 @@
 import sql, { join } from 'sql-template-tag';
+import { ROUNDING_MARGINS } from '../domain/displayRounding.js';
 import { listRideDays, listRideRanges } from '../domain/fitBounds.js';
 import { computeEnclosingBounds, listGridCells, wrapBounds } from '../domain/searchArea.js';
+import { RIDE_CELL_IDS } from './cellIdRepository.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
 /**
  * @typedef {object} RideSearch
  * @property {string} userId
+ * @property {'metric'|'imperial'} units Filters compare values as a card rounds them in these.
  * @property {?object} fitness The rider's fitness profile. Sorting by fit needs one.
  * @property {{lat: number, lon: number}} origin Where distances are measured from.
  * @property {object} filters Values for keys of FILTERS. A null or missing one is not applied.
@@ -20,10 +23,16 @@ const MIN_CELL_SEARCH_RADIUS_KM = 10;
 const FILTERS = {
   startFrom: instant => sql`rides.start_at >= ${instant}`,
   startBefore: instant => sql`rides.start_at < ${instant}`,
-  minDistanceKm: distanceKm => sql`rides.distance_km >= ${distanceKm}`,
-  maxDistanceKm: distanceKm => sql`rides.distance_km <= ${distanceKm}`,
-  minPaceKmh: speedKmh => sql`rides.pace_max_kmh >= ${speedKmh}`,
-  maxPaceKmh: speedKmh => sql`rides.pace_min_kmh <= ${speedKmh}`,
+  minDistanceKm: (distanceKm, { units }) =>
+    sql`rides.distance_km >= ${distanceKm - ROUNDING_MARGINS[units].km}`,
+  maxDistanceKm: (distanceKm, { units }) =>
+    sql`rides.distance_km < ${distanceKm + ROUNDING_MARGINS[units].km}`,
+  minElevationGainM: (gainM, { units }) =>
+    sql`rides.elevation_gain_m >= ${gainM - ROUNDING_MARGINS[units].m}`,
+  maxElevationGainM: (gainM, { units }) =>
+    sql`rides.elevation_gain_m < ${gainM + ROUNDING_MARGINS[units].m}`,
+  minPaceKmh: buildMinPacePredicate,
+  maxPaceKmh: buildMaxPacePredicate,
   routeId: routeId =>
     sql`rides.route_id IN (SELECT id FROM routes WHERE source_route_id = ${routeId})`,
   bounds: buildBoundsPredicate,
@@ -31,20 +40,33 @@ const FILTERS = {
   scoreRange: buildScorePredicate,
   flatSpeedRange: ({ minKmh, maxKmh }) =>
     sql`rides.flat_pace_max_kmh >= ${minKmh} AND rides.flat_pace_min_kmh <= ${maxKmh}`,
-  gridCells: buildCellPredicate,
   // Two forms of one condition: cells combine with the fit index, and bounds suit a small circle.
   radiusKm: (radiusKm, search) =>
     radiusKm < MIN_CELL_SEARCH_RADIUS_KM
       ? buildCirclePredicate(radiusKm, search)
       : sql`
-          ${buildCellPredicate(listGridCells(search.origin, radiusKm))}
+          rides.grid_cell = ANY(${listGridCells(search.origin, radiusKm)})
           AND ${buildDistanceKm(search.origin)} <= ${radiusKm}
         `,
   nearRadiusKm: buildCirclePredicate,
 };
 
-function buildCellPredicate(cells) {
-  return sql`rides.grid_cell = ANY(${cells})`;
+/** The band reaches `speedKmh`, and does not merely end at it. */
+function buildMinPacePredicate(speedKmh, { units }) {
+  const marginKmh = ROUNDING_MARGINS[units].km;
+  return sql`
+    rides.pace_max_kmh >= ${speedKmh - marginKmh}
+    AND NOT (rides.pace_min_kmh < ${speedKmh - marginKmh} AND rides.pace_max_kmh < ${speedKmh + marginKmh})
+  `;
+}
+
+/** The band reaches down to `speedKmh`, and does not merely start at it. */
+function buildMaxPacePredicate(speedKmh, { units }) {
+  const marginKmh = ROUNDING_MARGINS[units].km;
+  return sql`
+    rides.pace_min_kmh < ${speedKmh + marginKmh}
+    AND NOT (rides.pace_min_kmh >= ${speedKmh - marginKmh} AND rides.pace_max_kmh >= ${speedKmh + marginKmh})
+  `;
 }
 
 function buildCirclePredicate(radiusKm, { origin }) {
@@ -138,41 +160,11 @@ export function listUpcomingRides(database, search) {
   return database.queryRows(sql`
     SELECT rides.id, rides.start_at, rides.meet_lat, rides.meet_lon, rides.route_id,
            rides.distance_km, rides.elevation_gain_m, rides.pace_min_kmh, rides.pace_max_kmh,
-           fit.fit_score, ${buildSortValue(search)} AS sort_value
+           ${RIDE_CELL_IDS} AS cell_ids, fit.fit_score, ${buildSortValue(search)} AS sort_value
     FROM rides
     CROSS JOIN ${buildFitSource(search.fitness)} AS fit
     WHERE ${buildSearchPredicate(search)}
     ORDER BY sort_value, rides.start_at, rides.id
     LIMIT ${search.rowCount}
   `);
-}
-
-/** Counts the rides of `listUpcomingRides`, and stops at `maxCount`. */
-export async function countUpcomingRides(database, search, maxCount) {
-  const { count } = await database.queryRow(sql`
-    SELECT count(*)
-    FROM (
-      SELECT
-      FROM rides
-      CROSS JOIN ${buildFitSource(search.fitness)} AS fit
-      WHERE ${buildSearchPredicate(search)}
-      LIMIT ${maxCount}
-    ) AS matches
-  `);
-  return count;
-}
-
-/** The grid cells that hold a listed ride. Each costs one index lookup, however many it holds. */
-export async function listOccupiedCells(database) {
-  const rows = await database.queryRows(sql`
-    WITH RECURSIVE cells (cell) AS (
-      SELECT min(grid_cell) FROM rides WHERE is_listed
-      UNION ALL
-      SELECT (SELECT min(grid_cell) FROM rides WHERE is_listed AND grid_cell > cell)
-      FROM cells
-      WHERE cell IS NOT NULL
-    )
-    SELECT cell FROM cells WHERE cell IS NOT NULL
-  `);
-  return rows.map(row => row.cell);
 }

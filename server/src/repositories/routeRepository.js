@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { listCellIds } from '../domain/lineCells.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
 /** The fields of routeSummarySchema. */
@@ -17,14 +18,14 @@ export const ROUTE_DETAIL_COLUMNS = sql`
 
 const LINE_COLUMNS = sql`
   polyline, thumbnail_polyline, elevations_m, elevation_profile, straight_ranges, waypoints,
-  is_overview, has_osm_data, has_one_way_roads
+  is_overview, has_osm_data, has_one_way_roads, cell_ids
 `;
 
 function buildLineValues(line) {
   return sql`
     ${line.polyline}, ${line.thumbnailPolyline}, ${line.elevationsM}, ${line.elevationProfile},
     ${JSON.stringify(line.straightRanges)}, ${JSON.stringify(line.waypoints)}, ${line.isOverview},
-    ${line.hasOsmData ?? false}, ${line.hasOneWayRoads}
+    ${line.hasOsmData ?? false}, ${line.hasOneWayRoads}, ${listCellIds([line.polyline])}
   `;
 }
 
@@ -72,6 +73,16 @@ export function findRouteDetail(database, routeId) {
     FROM routes
     WHERE id = ${routeId}
   `);
+}
+
+/** Resolves to a Map from each of `routeIds` to its encoded line. */
+export async function findRoutePolylines(database, routeIds) {
+  const rows = await database.queryRows(sql`
+    SELECT id, polyline
+    FROM routes
+    WHERE id = ANY(${routeIds})
+  `);
+  return new Map(rows.map(row => [row.id, row.polyline]));
 }
 
 /** Finds one of the rider's saved routes, or the route of a ride that they may see. */

@@ -8,6 +8,7 @@ import {
   rideInvitationsSchema,
   rideParticipantPageSchema,
 } from '../schemas/rideSchemas.js';
+import { rideDetailQuerySchema } from '../schemas/rideSearchSchemas.js';
 import { exportedFileSchema } from '../schemas/routeSchemas.js';
 import { cancelRide } from '../services/rides/cancelRide.js';
 import { editRide } from '../services/rides/editRide.js';
@@ -60,11 +61,12 @@ export const rideOperations = [
     method: 'get',
     path: '/v1/rides/{id}',
     tag: 'Rides',
-    summary: 'Read a ride, with the forecasts of the rider and of the group',
+    summary: "Read a ride, with the rider's forecast and the group's speeds",
     params: idParamsSchema,
+    query: rideDetailQuerySchema,
     response: rideDetailSchema,
-    handle: ({ database, user, params, now }) =>
-      getRide(database, { rideId: params.id, user, now }),
+    handle: ({ database, user, params, query: position, now }) =>
+      getRide(database, { rideId: params.id, user, position, now }),
   }),
   defineOperation({
     operationId: 'updateRide',

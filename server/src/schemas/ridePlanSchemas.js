@@ -36,8 +36,8 @@ export const rideAudienceSchema = z
   .object({
     bins: z
       .array(z.object({ minKmh: z.int(), maxKmh: z.int(), riderCount: z.int() }))
-      .describe('Nearby riders by expected speed on the route. Empty with fewer than five'),
-    matchCount: z.int().nullable().describe('Approximate. Null with fewer than three'),
+      .describe('Nearby riders by speed on the route, from rounded counts. Empty with fewer than five'),
+    matchCount: z.int().nullable().describe('A rounded estimate, 5 or more. Null when it is smaller'),
   })
   .meta({ id: 'RideAudience' });
 

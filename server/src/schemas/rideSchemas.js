@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_DAY_PENALTY, MAX_DISTANCE_PENALTY, MAX_PACE_PENALTY } from '../domain/fitBounds.js';
 import { ACTIVE_PARTICIPANT_STATES, PARTICIPANT_STATES } from '../domain/rideRoles.js';
 import {
   JOIN_REFUSAL_CODES,
@@ -7,6 +8,7 @@ import {
   RIDE_STATUSES,
 } from '../domain/rideStatus.js';
 import { MAX_PACE_KMH, MIN_PACE_KMH } from '../domain/ridePlan.js';
+import { VERDICT_REASON_KINDS, VERDICTS } from '../domain/rideVerdict.js';
 import {
   createPageSchema,
   createTextSchema,
@@ -60,9 +62,9 @@ const scorePartSchema = z.object({ points: z.int(), maxPoints: z.int() }).meta({
 
 const rideFitSchema = z
   .object({
-    pacePenalty: z.number().describe('Up to 60'),
-    distancePenalty: z.number().describe('Up to 25'),
-    dayPenalty: z.int().describe('0 or 15'),
+    pacePenalty: z.number().describe(`Up to ${MAX_PACE_PENALTY}`),
+    distancePenalty: z.number().describe(`Up to ${MAX_DISTANCE_PENALTY}`),
+    dayPenalty: z.int().describe(`0 or ${MAX_DAY_PENALTY}`),
     scoreParts: z
       .object({ pace: scorePartSchema, distance: scorePartSchema, day: scorePartSchema })
       .describe('Their points sum to fitScore'),
@@ -70,9 +72,34 @@ const rideFitSchema = z
     riderSpeedKmh: z.number(),
     typicalDistanceKm: z.number(),
     isPreferredDay: z.boolean(),
-    isSlowedByClimbing: z.boolean().describe('The route is steep and the forecast under the band'),
+    isLowScore: z.boolean().describe('fitScore is under the threshold of recommendations'),
+    isSlowedByClimbing: z.boolean().describe('The forecast is under the band on this steep route, and would not be on a flat one'),
   })
   .meta({ id: 'RideFit' });
+
+export const verdictSchema = z.enum(VERDICTS).meta({ id: 'Verdict' });
+
+const verdictReasonSchema = z
+  .object({
+    kind: z.enum(VERDICT_REASON_KINDS),
+    value: z
+      .number()
+      .describe(
+        'Percent for pace_within; the forecast in km/h for expected_speed and slowed_by_climbing; ' +
+          'otherwise the difference in km/h, km or m',
+      ),
+  })
+  .meta({ id: 'VerdictReason' });
+
+const recentRidesSchema = z
+  .object({
+    maxDistanceKm: z.number(),
+    maxElevationGainM: z.number(),
+    isTypical: z.boolean().describe('After a break, the two values are medians'),
+    isDistanceWellBeyond: z.boolean(),
+    isClimbingWellBeyond: z.boolean(),
+  })
+  .meta({ id: 'RecentRides' });
 
 const rideSummaryShape = {
   id: idSchema,
@@ -80,11 +107,13 @@ const rideSummaryShape = {
   organiserName: z.string(),
   title: z.string(),
   startAt: timestampSchema,
+  expectedEndAt: timestampSchema,
   timeZone: z.string(),
   meetLat: z.number(),
   meetLon: z.number(),
   meetLabel: z.string(),
-  distanceFromRiderKm: z.number().nullable(),
+  distanceFromRiderKm: z.number(),
+  distanceOrigin: z.enum(['position', 'home_town', 'area', 'country']).describe('What distanceFromRiderKm is measured from. For an area or a country, its center'),
   routeId: idSchema,
   distanceKm: z.number(),
   elevationGainM: z.number().nullable(),
@@ -102,6 +131,10 @@ const rideSummaryShape = {
   fit: rideFitSchema.nullable(),
   expectedPace: expectedPaceSchema.nullable(),
   paceStatus: paceStatusSchema.nullable(),
+  verdict: verdictSchema.nullable(),
+  verdictReason: verdictReasonSchema.nullable(),
+  recentRides: recentRidesSchema.nullable(),
+  clash: z.object({ rideId: idSchema, title: z.string() }).nullable().describe('Another ride that the rider has joined, and that overlaps this one in time'),
   isOrganiser: z.boolean(),
   participantState: z.enum(PARTICIPANT_STATES).nullable(),
   canJoin: z.boolean(),
@@ -118,22 +151,14 @@ export const rideDetailSchema = z
     cancellationReason: z.string().nullable(),
     otherRiderSpeedsKmh: z
       .array(z.number())
-      .describe('Forecasts of the other joined riders, ascending. Empty with fewer than three'),
-    recentRides: z
-      .object({
-        maxDistanceKm: z.number(),
-        maxElevationGainM: z.number(),
-        isDistanceWellBeyond: z.boolean(),
-        isClimbingWellBeyond: z.boolean(),
-      })
-      .nullable(),
+      .describe('From the public pace ranges of the other joined riders, ascending. Empty with fewer than three'),
     canLeave: z.boolean(),
     canChat: z.boolean(),
     canManage: z.boolean().describe('Edit, invite, remove and cancel'),
     notifiedCount: z
       .int()
       .nullable()
-      .describe('For the organiser of a public ride, once riders have been notified'),
+      .describe('For the organiser of a public ride, once riders have been notified: the matchCount of RideAudience, or 0 when that is null. Never the number sent'),
   })
   .meta({ id: 'RideDetail' });
 

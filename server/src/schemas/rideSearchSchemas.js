@@ -9,7 +9,7 @@ import {
   longitudeSchema,
   requireAllOrNone,
 } from './commonSchemas.js';
-import { rideSummarySchema } from './rideSchemas.js';
+import { rideSummarySchema, verdictSchema } from './rideSchemas.js';
 
 const amountSchema = createQueryNumberSchema(z.number().min(0).max(10_000));
 const queryLatitudeSchema = createQueryNumberSchema(latitudeSchema);
@@ -17,24 +17,30 @@ const queryLatitudeSchema = createQueryNumberSchema(latitudeSchema);
 const mapLongitudeSchema = createQueryNumberSchema(z.number().min(-720).max(720));
 
 const startKeySchema = z.object({ startAt: dateTimeSchema, id: idSchema });
-const searchPageSchema = createPageQuerySchema(
-  startKeySchema.extend({ sortValue: z.number().min(-100).max(25_000) }),
-);
+const searchKeySchema = startKeySchema.extend({ sortValue: z.number().min(-100).max(25_000) });
 
+const positionShape = {
+  lat: queryLatitudeSchema.describe("With lon, replaces the rider's home").optional(),
+  lon: createQueryNumberSchema(longitudeSchema).optional(),
+};
+const requireCompletePosition = requireAllOrNone(['lat', 'lon']);
+
+// Distance, climbing and pace are compared as whole numbers in the rider's units.
 const filtersSchema = z
   .object({
     startFrom: dateTimeSchema,
     startBefore: dateTimeSchema,
     minDistanceKm: amountSchema,
     maxDistanceKm: amountSchema,
-    minPaceKmh: amountSchema.describe('Keeps rides whose band reaches this speed'),
-    maxPaceKmh: amountSchema.describe('Keeps rides whose band starts at or under this speed'),
+    minElevationGainM: amountSchema.describe('Leaves out rides of unknown climbing'),
+    maxElevationGainM: amountSchema.describe('Leaves out rides of unknown climbing'),
+    minPaceKmh: amountSchema.describe('Leaves out bands that end at or under this speed'),
+    maxPaceKmh: amountSchema.describe('Leaves out bands that start at or over this speed'),
     paceStatus: z
       .enum(['in_band'])
       .describe('"On my pace". A page can then be short or empty and still have a nextCursor'),
     routeId: idSchema.describe('Keeps rides that were made from this route'),
-    lat: queryLatitudeSchema.describe('With lon, replaces the home centre'),
-    lon: createQueryNumberSchema(longitudeSchema),
+    ...positionShape,
     radiusKm: createQueryNumberSchema(z.number().min(1).max(1000)),
     south: queryLatitudeSchema,
     west: mapLongitudeSchema,
@@ -46,23 +52,44 @@ const filtersSchema = z
 function requireCompleteGroups(querySchema) {
   return querySchema
     .superRefine(requireAllOrNone(['south', 'west', 'north', 'east']))
-    .superRefine(requireAllOrNone(['lat', 'lon']));
+    .superRefine(requireCompletePosition);
 }
 
 export const ridePinQuerySchema = requireCompleteGroups(filtersSchema);
 
 export const rideQuerySchema = requireCompleteGroups(
-  searchPageSchema.extend({
+  createPageQuerySchema(searchKeySchema).extend({
     ...filtersSchema.shape,
     sort: z.enum(['date', 'fit', 'nearest']).default('date'),
   }),
 );
 
-export const recommendationQuerySchema = searchPageSchema;
+export const rideDetailQuerySchema = z.object(positionShape).superRefine(requireCompletePosition);
+
+export const recommendationQuerySchema = createPageQuerySchema(
+  searchKeySchema.extend({ verdict: verdictSchema.default('good_match') }),
+)
+  .extend({
+    ...positionShape,
+    sort: z
+      .enum(['score', 'verdict'])
+      .default('score')
+      .describe('verdict regroups the 200 highest scores: good_match, easy and stretch, too_hard'),
+  })
+  .superRefine(requireCompletePosition);
 
 export const myRideQuerySchema = createPageQuerySchema(startKeySchema).extend({
   section: z.enum(['upcoming', 'invited', 'past']).default('upcoming'),
 });
+
+const nearestRideDistanceSchema = z
+  .number()
+  .nullable()
+  .describe('On an empty first page: the nearest ride that passes every filter but the area');
+
+export const rideSearchPageSchema = createPageSchema(rideSummarySchema)
+  .extend({ nearestRideDistanceKm: nearestRideDistanceSchema })
+  .meta({ id: 'RideSearchPage' });
 
 export const ridePinsSchema = z
   .object({
@@ -72,16 +99,20 @@ export const ridePinsSchema = z
         meetLat: z.number(),
         meetLon: z.number(),
         fitScore: z.int().nullable(),
+        verdict: verdictSchema.nullable(),
       }),
     ),
     isTruncated: z.boolean().describe('Later rides match too, and are left out'),
+    nearestRideDistanceKm: nearestRideDistanceSchema,
   })
   .meta({ id: 'RidePins' });
 
 export const recommendationPageSchema = createPageSchema(rideSummarySchema)
   .extend({
+    hero: rideSummarySchema.extend({ polyline: z.string() }).nullable().describe('On the first page: the ride to lead with. Never too_hard, a clash or declined'),
     heroPolyline: z.string().nullable().describe("The full line of the first page's first ride"),
     emptyReason: z.enum(['no_activities', 'outside_radius', 'no_matches']).nullable(),
+    nearestRideDistanceKm: z.number().nullable().describe('With outside_radius, of the nearest match; with no_matches, of any joinable ride'),
     isPaceEased: z.boolean().describe('The rider is back from a break'),
   })
   .meta({ id: 'RecommendationPage' });

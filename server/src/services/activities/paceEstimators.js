@@ -1,4 +1,5 @@
 import { createPaceEstimator } from '../../domain/expectedPace.js';
+import { findRouteCellIds } from '../../repositories/cellIdRepository.js';
 import { findForecastActivities } from '../../repositories/forecastInputRepository.js';
 
 /** Resolves to a Map from each of `userIds` to that rider's `estimatePace(route)`. */
@@ -12,7 +13,11 @@ export async function loadPaceEstimators(database, { userIds, now }) {
   );
 }
 
-export async function loadPaceEstimator(database, { userId, now }) {
+/** Resolves to the rider's expected pace on each of the stored `routes`, in their order. */
+export async function estimateRoutePaces(database, { userId, routes, now }) {
   const estimatorsByUserId = await loadPaceEstimators(database, { userIds: [userId], now });
-  return estimatorsByUserId.get(userId);
+  const estimatePace = estimatorsByUserId.get(userId);
+  const routeIds = routes.map(route => route.id);
+  const cellIdsByRouteId = await findRouteCellIds(database, routeIds);
+  return routes.map(route => estimatePace({ ...route, cellIds: cellIdsByRouteId.get(route.id) }));
 }

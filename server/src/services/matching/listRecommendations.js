@@ -1,64 +1,111 @@
+import { compact, uniqBy } from 'es-toolkit';
 import { MAX_SCORE, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
-import { getHomeCenter } from '../../geodata/regions.js';
-import { findRouteDetail } from '../../repositories/routeRepository.js';
-import { presentRidePage } from '../rides/presentRide.js';
-import { loadMatchingInputs } from './loadMatchingInputs.js';
-import { buildSearchPage, searchRides } from './searchRides.js';
+import { HERO_RING_KM, selectHeroRide, sortByVerdict } from '../../domain/rideRanking.js';
+import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
+import { findRoutePolylines } from '../../repositories/routeRepository.js';
+import { presentRides } from '../rides/presentRide.js';
+import {
+  buildNearestRideSearch,
+  buildSearch,
+  buildSearchPage,
+  getNearestDistanceKm,
+  searchRides,
+} from './searchRides.js';
 
-const NO_ACTIVITIES_PAGE = {
+const CANDIDATE_COUNT = 200;
+
+const NO_RECOMMENDATIONS = {
   items: [],
   nextCursor: null,
+  hero: null,
   heroPolyline: null,
-  emptyReason: 'no_activities',
+  emptyReason: null,
+  nearestRideDistanceKm: null,
   isPaceEased: false,
 };
 
-/** The rides within the travel radius that the rider can join and that score 60, best first. */
-export async function listRecommendations(database, { user, query: { cursor, limit }, now }) {
-  const { fitness, estimatePace } = await loadMatchingInputs(database, { userId: user.id, now });
-  if (!fitness) {
-    return NO_ACTIVITIES_PAGE;
+/** The rides within the travel radius that the rider can join and that score 60. */
+export async function listRecommendations(database, { viewer, query: { sort, cursor, limit } }) {
+  const { user } = viewer;
+  const fitness = await findFitnessProfile(database, user.id);
+  if (!fitness || viewer.activities.length === 0) {
+    return { ...NO_RECOMMENDATIONS, emptyReason: 'no_activities' };
   }
-  const search = {
-    userId: user.id,
+  const search = buildSearch(viewer, {
     fitness,
-    origin: getHomeCenter(user),
     filters: {
       scoreRange: { minScore: MIN_MATCH_SCORE, maxScore: MAX_SCORE },
       joinableByUserId: user.id,
-      radiusKm: getRadiusKm(user),
+      radiusKm: user.travelRadiusKm,
     },
     sort: 'fit',
-    cursor,
-    rowCount: limit + 1,
-    now,
-  };
-  const rides = await searchRides(database, search);
-  const isFirstPage = cursor === undefined;
-  const [page, heroRoute] = await Promise.all([
-    presentRidePage(database, buildSearchPage(rides, limit), { user, estimatePace, now }),
-    isFirstPage && rides.length > 0 ? findRouteDetail(database, rides[0].routeId) : null,
-  ]);
-  return {
-    ...page,
-    heroPolyline: heroRoute?.polyline ?? null,
-    emptyReason: isFirstPage && rides.length === 0 ? await findEmptyReason(database, search) : null,
-    isPaceEased: fitness.ridesLast28d === 0,
-  };
-}
-
-/** A radius means nothing without a home town or an area to measure it from. */
-function getRadiusKm(user) {
-  return user.homeLat === null ? null : user.travelRadiusKm;
-}
-
-async function findEmptyReason(database, search) {
-  const filters = { ...search.filters, radiusKm: null };
-  const distantRides = await searchRides(database, {
-    ...search,
-    filters,
-    sort: 'date',
-    rowCount: 1,
+    // By verdict, every page is a part of the same highest scores.
+    cursor: sort === 'verdict' ? undefined : cursor,
+    rowCount: CANDIDATE_COUNT,
   });
-  return distantRides.length > 0 ? 'outside_radius' : 'no_matches';
+  const candidates = await searchCandidates(database, search, viewer);
+  const emptyPage = { ...NO_RECOMMENDATIONS, isPaceEased: fitness.ridesLast28d === 0 };
+  if (candidates.length === 0 && !cursor) {
+    return { ...emptyPage, ...(await explainEmptySearch(database, search)) };
+  }
+
+  const rides = sort === 'verdict' ? listByVerdictAfter(candidates, cursor) : candidates;
+  const hero = cursor ? undefined : await findHeroRide(database, { candidates, search, viewer });
+  const page = buildSearchPage(rides, limit);
+  return { ...emptyPage, ...(await presentPage(database, { page, hero, cursor, viewer })) };
+}
+
+async function searchCandidates(database, search, { assessRide }) {
+  const rides = await searchRides(database, search);
+  return rides.map(ride => ({ verdict: assessRide(ride).verdict, ...ride }));
+}
+
+function listByVerdictAfter(rides, cursor) {
+  if (!cursor) {
+    return sortByVerdict(rides);
+  }
+  // The sort is stable, so the cursor follows the ride that it was made from.
+  const sortedRows = sortByVerdict([...rides, cursor]);
+  return sortedRows.slice(sortedRows.indexOf(cursor) + 1);
+}
+
+async function findHeroRide(database, { candidates, search, viewer }) {
+  // Within a wide radius, distant rides can hold all of the highest scores.
+  const isRadiusWide = (search.filters.radiusKm ?? Infinity) > HERO_RING_KM;
+  if (!isRadiusWide || candidates.length < CANDIDATE_COUNT) {
+    return selectHeroRide(candidates, viewer);
+  }
+  const filters = { ...search.filters, radiusKm: HERO_RING_KM };
+  const nearbyCandidates = await searchCandidates(database, { ...search, filters }, viewer);
+  return selectHeroRide([...nearbyCandidates, ...candidates], viewer);
+}
+
+async function presentPage(database, { page, hero, cursor, viewer }) {
+  const firstRide = cursor ? undefined : page.items[0];
+  const routeIds = compact([firstRide, hero]).map(ride => ride.routeId);
+  // The hero need not be on the page. One statement reads both.
+  const rides = uniqBy(compact([...page.items, hero]), ride => ride.id);
+  const [summaries, polylinesByRouteId] = await Promise.all([
+    presentRides(database, rides, viewer),
+    findRoutePolylines(database, routeIds),
+  ]);
+  const heroSummary = summaries.find(({ id }) => id === hero?.id);
+  const heroLine = polylinesByRouteId.get(hero?.routeId);
+  return {
+    items: summaries.filter(({ id }) => page.items.some(ride => ride.id === id)),
+    nextCursor: page.nextCursor,
+    hero: heroSummary && heroLine ? { ...heroSummary, polyline: heroLine } : null,
+    heroPolyline: polylinesByRouteId.get(firstRide?.routeId) ?? null,
+  };
+}
+
+async function explainEmptySearch(database, search) {
+  const matchSearch = buildNearestRideSearch(search);
+  const matchDistanceKm = getNearestDistanceKm(await searchRides(database, matchSearch));
+  if (matchDistanceKm !== null) {
+    return { emptyReason: 'outside_radius', nearestRideDistanceKm: matchDistanceKm };
+  }
+  const filters = { ...matchSearch.filters, scoreRange: null };
+  const rides = await searchRides(database, { ...matchSearch, filters });
+  return { emptyReason: 'no_matches', nearestRideDistanceKm: getNearestDistanceKm(rides) };
 }

@@ -1,28 +1,28 @@
 import { chunk } from 'es-toolkit';
-import { MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
-import { isForecastInBand } from '../../domain/rideFit.js';
 import { getJoinRefusalCode } from '../../domain/rideStatus.js';
+import { createRideAssessor } from '../../domain/rideVerdict.js';
 import { MS_PER_DAY } from '../../domain/units.js';
+import { findRouteCellIds } from '../../repositories/cellIdRepository.js';
+import { findForecastActivities } from '../../repositories/forecastInputRepository.js';
 import {
   listNotifiableRiders,
   lockRidersUnderQuota,
 } from '../../repositories/matchingRiderRepository.js';
 import { findRide, lockRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
-import { loadPaceEstimators } from '../activities/paceEstimators.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
+import { estimateAudience } from './estimateAudience.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
 const MAX_NOTIFIED_RIDER_COUNT = 200;
 const MAX_DAILY_NOTIFICATION_COUNT = 3;
 const FORECAST_BATCH_SIZE = 100;
 
-// The stored flat speed only approximates the forecast, so the first passes allow it a margin.
-// On a steep ride, thousands of high scores may lie in that margin and miss the band. The last
-// pass therefore takes only riders whose approximate speed is inside it.
+// The first pass forecasts every rider. Where there are more, later passes take only those whose
+// stored flat speed, which approximates the forecast, misses the band by at most `speedMargin`.
 const SEARCH_PASSES = [
-  { speedMargin: 0.25, rowCount: 500 },
-  { speedMargin: 0.25, rowCount: 500 },
-  { speedMargin: 0, rowCount: 2000 },
+  { speedMargin: Infinity, rowCount: 500 },
+  { speedMargin: 0.25, rowCount: 1000 },
+  { speedMargin: 0, rowCount: 5000 },
 ];
 
 /** Notifies the riders whom a newly published ride suits best. A second run does nothing. */
@@ -33,24 +33,29 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   }
   const isJoinable = getJoinRefusalCode(ride, now) === null;
   const matchingIds = isJoinable ? await findRidersToNotify(transaction, { ride, now }) : [];
+  const { matchCount } = await estimateAudience(transaction, ride);
   // The organiser may have deleted their account, and with it the ride, during the search.
   if (!(await lockRide(transaction, rideId))) {
     return;
   }
   // Another ride's job may have notified some of them during the search.
   const userIds = await lockRidersUnderQuota(transaction, matchingIds, buildQuota(now));
-  const notifiedIds = await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
-  // Among a few friends, a count would tell the organiser whose forecast and home suit the ride.
-  const notifiedCount = ride.visibility === 'friends' ? 0 : notifiedIds.length;
-  await updateNotifiedCount(transaction, { rideId, notifiedCount });
+  await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
+  // The number sent depends on exact homes and forecasts, so the organiser must not see it.
+  await updateNotifiedCount(transaction, { rideId, notifiedCount: matchCount ?? 0 });
 }
 
-/** Resolves to the ids of the best-scoring riders whose forecast is inside the ride's band. */
+/** Resolves to the ids of the best-scoring riders for whom the ride is a `good_match`. */
 export async function findRidersToNotify(database, { ride, now }) {
+  const cellIdsByRouteId = await findRouteCellIds(database, [ride.routeId]);
+  const rideWithCells = { ...ride, cellIds: cellIdsByRouteId.get(ride.routeId) };
+  const isGoodMatch = (activities = []) =>
+    createRideAssessor({ activities, now })(rideWithCells)?.verdict === 'good_match';
+
   const matchingIds = [];
   for await (const userIds of generateCandidateBatches(database, { ride, now })) {
-    const estimators = await loadPaceEstimators(database, { userIds, now });
-    matchingIds.push(...userIds.filter(userId => isForecastInBand(estimators.get(userId), ride)));
+    const activitiesByUserId = await findForecastActivities(database, userIds);
+    matchingIds.push(...userIds.filter(userId => isGoodMatch(activitiesByUserId.get(userId))));
     if (matchingIds.length >= MAX_NOTIFIED_RIDER_COUNT) {
       break;
     }
@@ -63,7 +68,6 @@ async function* generateCandidateBatches(database, { ride, now }) {
   for (const pass of SEARCH_PASSES) {
     const search = { ...pass, ride, cursor, quota: buildQuota(now) };
     const riders = await lowerScoreUntilFull({
-      minScore: MIN_MATCH_SCORE,
       maxScore: cursor?.fitScore,
       rowCount: pass.rowCount,
       listRows: scoreRange => listNotifiableRiders(database, { ...search, ...scoreRange }),

@@ -1,8 +1,24 @@
-import { pick } from 'es-toolkit';
+import { pick, round } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
 import { listUpcomingRides } from '../../repositories/rideSearchRepository.js';
 import { listNearestRides } from './listNearestRides.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
+
+/** Completes `fields` to a `RideSearch` with the values of a `Viewer`. */
+export function buildSearch({ user, origin, now }, fields) {
+  return { userId: user.id, units: user.units, origin, now, ...fields };
+}
+
+/** The search for the nearest ride that `search` would find without its radius and bounds. */
+export function buildNearestRideSearch(search) {
+  const filters = { ...search.filters, radiusKm: null, bounds: null };
+  return { ...search, filters, sort: 'nearest', rowCount: 1 };
+}
+
+/** Takes the rows of a search by nearness. Null when there is none. */
+export function getNearestDistanceKm([nearestRide]) {
+  return nearestRide ? round(nearestRide.sortValue, 1) : null;
+}
 
 /**
  * Gives the rows of `listUpcomingRides` without sorting every ride.
@@ -17,7 +33,7 @@ export function searchRides(database, search) {
 function listBestRides(database, search) {
   const { filters, cursor } = search;
   return lowerScoreUntilFull({
-    minScore: filters.scoreRange?.minScore ?? 0,
+    minScore: filters.scoreRange?.minScore,
     maxScore: cursor && Math.round(-cursor.sortValue),
     rowCount: search.rowCount,
     listRows: ({ rowCount, ...scoreRange }) =>
@@ -26,7 +42,7 @@ function listBestRides(database, search) {
 }
 
 export function getSearchCursor(ride) {
-  return pick(ride, ['sortValue', 'startAt', 'id']);
+  return pick(ride, ['verdict', 'sortValue', 'startAt', 'id']);
 }
 
 export function buildSearchPage(rides, limit) {

@@ -1,5 +1,4 @@
 import { computeFlatSpeedRange } from '../../domain/expectedPace.js';
-import { isForecastInBand } from '../../domain/rideFit.js';
 import { getSearchCursor, searchRides } from './searchRides.js';
 
 // About one ride in three is on a typical rider's pace.
@@ -10,7 +9,7 @@ const MIN_CANDIDATE_COUNT = 200;
  * As `searchRides`, keeping the rides whose band holds the forecast. It examines one batch of
  * candidates, and resolves to `{rides, resumeCursor}`. The cursor is set when the batch held too few.
  */
-export async function searchRidesOnPace(database, search, { estimatePace, activities }) {
+export async function searchRidesOnPace(database, search, { assessRide, activities }) {
   if (activities.length === 0) {
     return { rides: [] };
   }
@@ -21,7 +20,7 @@ export async function searchRidesOnPace(database, search, { estimatePace, activi
 
   const rides = [];
   for (const ride of candidates) {
-    if (isForecastInBand(estimatePace, ride)) {
+    if (assessRide(ride).paceStatus === 'in_band') {
       rides.push(ride);
     }
     if (rides.length === search.rowCount) {

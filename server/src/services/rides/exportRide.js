@@ -1,7 +1,6 @@
 import createCalendar, { ICalEventStatus } from 'ical-generator';
-import moment from 'moment-timezone';
 import { buildFileName } from '../../domain/fileName.js';
-import { computeMovingTimeS } from '../../domain/paceForecast.js';
+import { getExpectedEndAt } from '../../domain/rideSchedule.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { createGpxFile } from '../routes/exportRouteGpx.js';
 import { loadVisibleRide } from './rideAccess.js';
@@ -12,7 +11,6 @@ export async function exportRideGpx(database, { rideId, userId }) {
   return createGpxFile(database, { ...route, name: ride.title });
 }
 
-/** The event lasts as long as the route takes at the bottom of the pace band. */
 export async function exportRideCalendar(database, { rideId, userId, now }) {
   const ride = await loadVisibleRide(database, { rideId, userId });
   const calendar = createCalendar({ prodId: { company: 'Ashinami', product: 'Rides' } });
@@ -21,7 +19,7 @@ export async function exportRideCalendar(database, { rideId, userId, now }) {
     sequence: ride.revision,
     stamp: now,
     start: ride.startAt,
-    end: moment(ride.startAt).add(computeMovingTimeS(ride, ride.paceMinKmh), 'seconds').toDate(),
+    end: getExpectedEndAt(ride),
     summary: ride.title,
     description: ride.description || null,
     location: { title: ride.meetLabel, geo: { lat: ride.meetLat, lon: ride.meetLon } },

@@ -1,9 +1,9 @@
 import { pick, round } from 'es-toolkit';
-import { computeDistanceM } from '../../domain/geometry.js';
 import { describeFit } from '../../domain/rideFit.js';
 import { isOrganiser } from '../../domain/rideRoles.js';
-import { getJoinRefusalCode, getRideStatus } from '../../domain/rideStatus.js';
-import { METRES_PER_KM } from '../../domain/units.js';
+import { findClashingRide, getExpectedEndAt } from '../../domain/rideSchedule.js';
+import { getChangeRefusalCode, getJoinRefusalCode, getRideStatus } from '../../domain/rideStatus.js';
+import { computeDistanceToRideKm } from '../../domain/searchArea.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
 import { presentDisplayName } from '../publicProfile.js';
 
@@ -29,21 +29,16 @@ const SUMMARY_FIELDS = [
 ];
 
 /**
- * @typedef {object} Viewer
- * @property {object} user
- * @property {Function} estimatePace
- * @property {{lat: number, lon: number}} [position] Replaces the rider's home.
- * @property {Date} now
- */
-
-/**
  * @param {object} card A row of `listRideCards`.
- * @param {Viewer} viewer
+ * @param {import('./loadViewer.js').Viewer} viewer
  */
 export function presentRideSummary(card, viewer) {
   const joinRefusalCode = getJoinRefusalCode(card, viewer.now);
   return {
-    distanceFromRiderKm: computeDistanceFromRiderKm(card, viewer),
+    distanceFromRiderKm: round(computeDistanceToRideKm(viewer.origin, card), 1),
+    distanceOrigin: viewer.origin.kind,
+    expectedEndAt: getExpectedEndAt(card),
+    clash: presentClash(card, viewer),
     status: getRideStatus(card, viewer.now),
     isOrganiser: isOrganiser(card, viewer.user.id),
     participantState: card.viewerState,
@@ -51,18 +46,22 @@ export function presentRideSummary(card, viewer) {
     joinRefusalCode,
     ...pick(card, SUMMARY_FIELDS),
     ...presentRiderNames(card, viewer.user.language),
-    ...describeFit(card, viewer.estimatePace(card)),
+    ...describeFit(card, viewer.assessRide(card)),
   };
 }
 
-/** Replaces the rows of a page, which need only an `id`, with ride summaries. */
-export async function presentRidePage(database, { items, nextCursor }, viewer) {
+/** Resolves to the summaries of `rides`, which need only an `id`. */
+export async function presentRides(database, rides, viewer) {
   const cards = await listRideCards(database, {
-    rideIds: items.map(ride => ride.id),
+    rideIds: rides.map(ride => ride.id),
     userId: viewer.user.id,
     participantCount: CARD_PARTICIPANT_COUNT,
   });
-  return { items: cards.map(card => presentRideSummary(card, viewer)), nextCursor };
+  return cards.map(card => presentRideSummary(card, viewer));
+}
+
+export async function presentRidePage(database, { items, nextCursor }, viewer) {
+  return { items: await presentRides(database, items, viewer), nextCursor };
 }
 
 function presentRiderNames({ organiserName, participants }, language) {
@@ -75,12 +74,8 @@ function presentRiderNames({ organiserName, participants }, language) {
   };
 }
 
-/** Null when only the rider's country is known, since its centre may be nowhere near them. */
-function computeDistanceFromRiderKm(ride, { user, position }) {
-  const origin = position ?? { lat: user.homeLat, lon: user.homeLon };
-  if (origin.lat === null) {
-    return null;
-  }
-  const distanceM = computeDistanceM(origin, { lat: ride.meetLat, lon: ride.meetLon });
-  return round(distanceM / METRES_PER_KM, 1);
+function presentClash(ride, { ownRides, now }) {
+  const isUpcoming = getChangeRefusalCode(ride, now) === null;
+  const clashingRide = isUpcoming && findClashingRide(ride, ownRides);
+  return clashingRide ? { rideId: clashingRide.id, title: clashingRide.title } : null;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueJob } from '../../database/jobQueue.js';
+import { listCellIds } from '../../domain/lineCells.js';
 import { computeUnpublishedFit } from '../../repositories/rideCardRepository.js';
 import { markParticipantJoined } from '../../repositories/rideParticipantRepository.js';
 import { insertRide } from '../../repositories/rideRepository.js';
@@ -41,6 +42,7 @@ export async function previewRide(database, { user, body, now }) {
     organiserId: user.id,
     organiserName: user.displayName,
     thumbnailPolyline: route.thumbnailPolyline,
+    cellIds: listCellIds([route.polyline]),
     fit: await computeUnpublishedFit(database, { ride, userId: user.id }),
     joinedCount: 1,
     participants: [{ userId: user.id, displayName: user.displayName }],
@@ -48,5 +50,6 @@ export async function previewRide(database, { user, body, now }) {
     cancellationReason: null,
     notifiedCount: null,
   };
-  return presentRideDetail(database, { card, user, now });
+  // The preview of an edit would clash with the ride that it replaces.
+  return { ...(await presentRideDetail(database, { card, user, now })), clash: null };
 }

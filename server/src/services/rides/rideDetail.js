@@ -1,37 +1,39 @@
-import { compareWithRecentRides, listAnonymousSpeedsKmh } from '../../domain/rideFit.js';
+import { listAnonymousSpeedsKmh } from '../../domain/ridePlan.js';
 import { isJoinedState } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode, MAX_CAPACITY } from '../../domain/rideStatus.js';
-import { listFitnessActivities } from '../../repositories/activityRepository.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
+import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
-import { loadPaceEstimators } from '../activities/paceEstimators.js';
+import { loadViewer } from './loadViewer.js';
 import { presentRideSummary } from './presentRide.js';
 import { loadVisibleRide } from './rideAccess.js';
 
-export async function getRide(database, { rideId, user, now }) {
+export async function getRide(database, { rideId, user, position, now }) {
   await loadVisibleRide(database, { rideId, userId: user.id });
-  return loadRideDetail(database, { rideId, user, now });
+  return loadRideDetail(database, { rideId, user, position, now });
 }
 
 /** The caller checks visibility, because leaving a ride can end it and must still get an answer. */
-export async function loadRideDetail(database, { rideId, user, now }) {
+export async function loadRideDetail(database, { rideId, user, position, now }) {
   const [card] = await listRideCards(database, {
     rideIds: [rideId],
     userId: user.id,
     participantCount: MAX_CAPACITY,
   });
-  return presentRideDetail(database, { card, user, now });
+  return presentRideDetail(database, { card, user, position, now });
 }
 
 /** `card` is a row of `listRideCards` that holds every joined rider. */
-export async function presentRideDetail(database, { card, user, now }) {
-  const otherIds = card.participants.map(({ userId }) => userId).filter(id => id !== user.id);
+export async function presentRideDetail(database, { card, user, position, now }) {
   const route = await findRouteDetail(database, card.routeId);
-  const estimators = await loadPaceEstimators(database, { userIds: [user.id, ...otherIds], now });
-  const recentActivities = await listFitnessActivities(database, [user.id]);
+  const viewer = await loadViewer(database, { user, position, now });
+  const riders = await listParticipantProfiles(database, { ride: card, userId: user.id });
 
-  const summary = presentRideSummary(card, { user, estimatePace: estimators.get(user.id), now });
-  const otherEstimators = otherIds.map(userId => estimators.get(userId));
+  const summary = presentRideSummary(card, viewer);
+  // Forecasts would reveal a rider's own to anyone who compares the list before and after they join.
+  const otherPaceRanges = riders
+    .filter(rider => isJoinedState(rider.state) && rider.userId !== user.id && rider.paceRange)
+    .map(rider => rider.paceRange);
   const isChangeable = getChangeRefusalCode(card, now) === null;
   const isJoined = isJoinedState(card.viewerState);
   return {
@@ -39,8 +41,7 @@ export async function presentRideDetail(database, { card, user, now }) {
     description: card.description,
     route,
     cancellationReason: card.cancellationReason,
-    otherRiderSpeedsKmh: listAnonymousSpeedsKmh(otherEstimators, card),
-    recentRides: compareWithRecentRides(card, recentActivities),
+    otherRiderSpeedsKmh: listAnonymousSpeedsKmh(otherPaceRanges, card),
     canLeave: isJoined && isChangeable && !summary.isOrganiser,
     canChat: isJoined,
     canManage: summary.isOrganiser && isChangeable,

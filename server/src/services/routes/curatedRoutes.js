@@ -6,7 +6,7 @@ import {
   listCuratedRouteRows,
   listPublishedAreas,
 } from '../../repositories/curatedRouteRepository.js';
-import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { estimateRoutePaces } from '../activities/paceEstimators.js';
 import { assertCuratedRegion, CURATED_COUNTRY_CODE } from '../curatedRegion.js';
 import { presentListedRoute } from './presentCuratedRoute.js';
 import { getRoute } from './routeAccess.js';
@@ -15,14 +15,14 @@ export async function listCuratedRoutes(database, { user, language, query, now }
   assertCuratedRegion(user);
   const origin = query.sort === 'nearest' ? getOrigin(user, query) : null;
   const filters = { ...query, isPublished: true };
-  const [page, areas, estimatePace] = await Promise.all([
+  const [page, areas] = await Promise.all([
     loadRoutePage(database, { ...query, filters, origin }),
     listRouteAreas(database, language),
-    loadPaceEstimator(database, { userId: user.id, now }),
   ]);
-  const items = page.items.map(row => ({
+  const paces = await estimateRoutePaces(database, { userId: user.id, routes: page.items, now });
+  const items = page.items.map((row, index) => ({
     ...presentListedRoute(row, language),
-    expectedPace: estimatePace(row),
+    expectedPace: paces[index],
     distanceFromRiderKm: origin && round(row.sortValue, 1),
   }));
   return { ...page, items, areas };

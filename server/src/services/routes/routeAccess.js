@@ -5,7 +5,7 @@ import {
   findRiderRoute,
   insertRouteCopy,
 } from '../../repositories/routeRepository.js';
-import { loadPaceEstimator } from '../activities/paceEstimators.js';
+import { estimateRoutePaces } from '../activities/paceEstimators.js';
 import { assertCuratedRegion } from '../curatedRegion.js';
 import { presentCuratedRoute } from './presentCuratedRoute.js';
 
@@ -29,8 +29,8 @@ export async function loadVisibleRoute(database, { routeId, user, language = use
 
 export async function getRoute(database, { routeId, user, language, now }) {
   const route = await loadVisibleRoute(database, { routeId, user, language });
-  const estimatePace = await loadPaceEstimator(database, { userId: user.id, now });
-  return { ...route, expectedPace: estimatePace(route) };
+  const [expectedPace] = await estimateRoutePaces(database, { userId: user.id, routes: [route], now });
+  return { ...route, expectedPace };
 }
 
 export async function copyRouteForRide(transaction, { routeId, user, now }) {

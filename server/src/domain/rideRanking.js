@@ -1,0 +1,32 @@
+import { sortBy } from 'es-toolkit';
+import { isActiveState } from './rideRoles.js';
+import { findClashingRide } from './rideSchedule.js';
+import { computeDistanceToRideKm } from './searchArea.js';
+
+/** The width of the rings around a rider in which the hero is looked for, nearest first. */
+export const HERO_RING_KM = 100;
+
+const GROUP_INDEXES = { good_match: 0, easy: 1, stretch: 1, too_hard: 2 };
+
+/** Rows of a search by fit, each with a `verdict`: by verdict group, and then as the search sorts. */
+export function sortByVerdict(rides) {
+  return sortBy(rides, [
+    ride => GROUP_INDEXES[ride.verdict],
+    'sortValue',
+    ride => ride.startAt.getTime(),
+    'id',
+  ]);
+}
+
+/** Of the eligible `rides` in the nearest ring that has one, the first by verdict; else undefined. */
+export function selectHeroRide(rides, { origin, ownRides }) {
+  const getRingIndex = ride => Math.floor(computeDistanceToRideKm(origin, ride) / HERO_RING_KM);
+  return sortBy(sortByVerdict(rides), [getRingIndex]).find(ride => canBeHero(ride, ownRides));
+}
+
+function canBeHero(ride, ownRides) {
+  const isDeclinedOrLeft = ownRides.some(
+    ({ id, viewerState }) => id === ride.id && !isActiveState(viewerState),
+  );
+  return ride.verdict !== 'too_hard' && !isDeclinedOrLeft && !findClashingRide(ride, ownRides);
+}
