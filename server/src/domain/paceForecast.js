@@ -1,4 +1,5 @@
 import { median } from 'd3-array';
+import { fillUnknownClimbing } from './activityClimbing.js';
 import { computeClimbingSlowdown } from './climbingConversion.js';
 import { computeCellOverlaps, indexLineCells } from './lineCells.js';
 import { computeAgeDays, computeSpeedKmh, SECONDS_PER_HOUR } from './units.js';
@@ -46,7 +47,7 @@ export function prepareHistory({ activities, now }) {
     .slice(0, FORECAST_ACTIVITY_COUNT);
   const nowMs = now.getTime();
   const agesDays = latestActivities.map(({ startedAt }) => computeAgeDays(startedAt, nowMs));
-  const terrainFactors = latestActivities.map(computeTerrainFactor);
+  const terrainFactors = fillUnknownClimbing(latestActivities).map(computeTerrainFactor);
   // Columns of numbers, because an object for each activity doubles the time of a forecast.
   return {
     activityCount: latestActivities.length,

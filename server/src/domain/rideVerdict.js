@@ -61,7 +61,10 @@ export function getVerdictReason(ride, assessment) {
     return { kind: 'slowed_by_climbing', value: speedKmh };
   }
   if (speedKmh < ride.paceMinKmh) {
-    return { kind: 'faster_than_rider', value: Math.max(0.1, round(ride.paceMinKmh - speedKmh, 1)) };
+    return {
+      kind: 'faster_than_rider',
+      value: Math.max(0.1, round(ride.paceMinKmh - speedKmh, 1)),
+    };
   }
   if (recentRides.isDistanceWellBeyond) {
     const kind = recentRides.isTypical ? 'over_typical_distance' : 'over_longest_distance';

@@ -5,9 +5,13 @@ const FIELD_BYTE_COUNT = 8;
 const ACTIVITY_BYTE_COUNT = 4 * FIELD_BYTE_COUNT;
 
 // Four big-endian doubles, in the order in which `unpackActivities` reads them.
+// The climbing of a recording without elevations is NaN.
 const PACKED_ACTIVITY = sql`
   float8send(extract(epoch FROM started_at) * 1000) || float8send(distance_km)
-    || float8send(moving_time_s) || float8send(elevation_gain_m)
+    || float8send(moving_time_s)
+    || float8send(
+      CASE WHEN source <> 'manual' AND elevation_profile IS NULL THEN 'NaN' ELSE elevation_gain_m END
+    )
 `;
 
 function unpackActivities({ packedActivities: bytes, activityCellIds }) {
@@ -35,7 +39,8 @@ export function buildForecastInputUpsert(riderIds) {
       SELECT string_agg(${PACKED_ACTIVITY}, '' ORDER BY started_at DESC, id) AS packed_activities,
              jsonb_agg(cell_ids ORDER BY started_at DESC, id) AS activity_cell_ids
       FROM (
-        SELECT id, started_at, distance_km, moving_time_s, elevation_gain_m, cell_ids
+        SELECT id, source, started_at, distance_km, moving_time_s, elevation_gain_m,
+               elevation_profile, cell_ids
         FROM activities
         WHERE owner_id = riders.id AND NOT is_excluded_from_matching
         ORDER BY started_at DESC

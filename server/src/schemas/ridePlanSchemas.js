@@ -36,8 +36,13 @@ export const rideAudienceSchema = z
   .object({
     bins: z
       .array(z.object({ minKmh: z.int(), maxKmh: z.int(), riderCount: z.int() }))
-      .describe('Nearby riders by speed on the route, from rounded counts. Empty with fewer than five'),
-    matchCount: z.int().nullable().describe('A rounded estimate, 5 or more. Null when it is smaller'),
+      .describe(
+        'Nearby riders by speed on the route, from rounded counts. Empty with fewer than five',
+      ),
+    matchCount: z
+      .int()
+      .nullable()
+      .describe('A rounded estimate, 5 or more. Null when it is smaller'),
   })
   .meta({ id: 'RideAudience' });
 

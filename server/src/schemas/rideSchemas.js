@@ -73,7 +73,11 @@ const rideFitSchema = z
     typicalDistanceKm: z.number(),
     isPreferredDay: z.boolean(),
     isLowScore: z.boolean().describe('fitScore is under the threshold of recommendations'),
-    isSlowedByClimbing: z.boolean().describe('The forecast is under the band on this steep route, and would not be on a flat one'),
+    isSlowedByClimbing: z
+      .boolean()
+      .describe(
+        'The forecast is under the band on this steep route, and would not be on a flat one',
+      ),
   })
   .meta({ id: 'RideFit' });
 
@@ -113,7 +117,9 @@ const rideSummaryShape = {
   meetLon: z.number(),
   meetLabel: z.string(),
   distanceFromRiderKm: z.number(),
-  distanceOrigin: z.enum(['position', 'home_town', 'area', 'country']).describe('What distanceFromRiderKm is measured from. For an area or a country, its center'),
+  distanceOrigin: z
+    .enum(['position', 'home_town', 'area', 'country'])
+    .describe('What distanceFromRiderKm is measured from. For an area or a country, its center'),
   routeId: idSchema,
   distanceKm: z.number(),
   elevationGainM: z.number().nullable(),
@@ -134,7 +140,10 @@ const rideSummaryShape = {
   verdict: verdictSchema.nullable(),
   verdictReason: verdictReasonSchema.nullable(),
   recentRides: recentRidesSchema.nullable(),
-  clash: z.object({ rideId: idSchema, title: z.string() }).nullable().describe('Another ride that the rider has joined, and that overlaps this one in time'),
+  clash: z
+    .object({ rideId: idSchema, title: z.string() })
+    .nullable()
+    .describe('Another ride that the rider has joined, and that overlaps this one in time'),
   isOrganiser: z.boolean(),
   participantState: z.enum(PARTICIPANT_STATES).nullable(),
   canJoin: z.boolean(),
@@ -151,14 +160,18 @@ export const rideDetailSchema = z
     cancellationReason: z.string().nullable(),
     otherRiderSpeedsKmh: z
       .array(z.number())
-      .describe('From the public pace ranges of the other joined riders, ascending. Empty with fewer than three'),
+      .describe(
+        'From the public pace ranges of the other joined riders, ascending. Empty with fewer than three',
+      ),
     canLeave: z.boolean(),
     canChat: z.boolean(),
     canManage: z.boolean().describe('Edit, invite, remove and cancel'),
     notifiedCount: z
       .int()
       .nullable()
-      .describe('For the organiser of a public ride, once riders have been notified: the matchCount of RideAudience, or 0 when that is null. Never the number sent'),
+      .describe(
+        'For the organiser of a public ride, once riders have been notified: the matchCount of RideAudience, or 0 when that is null. Never the number sent',
+      ),
   })
   .meta({ id: 'RideDetail' });
 

@@ -109,10 +109,16 @@ export const ridePinsSchema = z
 
 export const recommendationPageSchema = createPageSchema(rideSummarySchema)
   .extend({
-    hero: rideSummarySchema.extend({ polyline: z.string() }).nullable().describe('On the first page: the ride to lead with. Never too_hard, a clash or declined'),
+    hero: rideSummarySchema
+      .extend({ polyline: z.string() })
+      .nullable()
+      .describe('On the first page: the ride to lead with. Never too_hard, a clash or declined'),
     heroPolyline: z.string().nullable().describe("The full line of the first page's first ride"),
     emptyReason: z.enum(['no_activities', 'outside_radius', 'no_matches']).nullable(),
-    nearestRideDistanceKm: z.number().nullable().describe('With outside_radius, of the nearest match; with no_matches, of any joinable ride'),
+    nearestRideDistanceKm: z
+      .number()
+      .nullable()
+      .describe('With outside_radius, of the nearest match; with no_matches, of any joinable ride'),
     isPaceEased: z.boolean().describe('The rider is back from a break'),
   })
   .meta({ id: 'RecommendationPage' });

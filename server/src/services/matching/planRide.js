@@ -1,8 +1,4 @@
-import {
-  coarsenRide,
-  getPublicPaceStatus,
-  suggestPaceBand,
-} from '../../domain/ridePlan.js';
+import { coarsenRide, getPublicPaceStatus, suggestPaceBand } from '../../domain/ridePlan.js';
 import {
   listFriendCandidates,
   listNamedCandidates,
@@ -22,7 +18,11 @@ const MAX_LISTED_NON_FRIEND_COUNT = 20;
 
 export async function getPaceSuggestion(database, { user, query: { routeId }, now }) {
   const route = await loadVisibleRoute(database, { routeId, user });
-  const [expectedPace] = await estimateRoutePaces(database, { userId: user.id, routes: [route], now });
+  const [expectedPace] = await estimateRoutePaces(database, {
+    userId: user.id,
+    routes: [route],
+    now,
+  });
   return { expectedPace, ...suggestPaceBand(expectedPace, route) };
 }
 

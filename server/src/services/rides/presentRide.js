@@ -2,7 +2,11 @@ import { pick, round } from 'es-toolkit';
 import { describeFit } from '../../domain/rideFit.js';
 import { isOrganiser } from '../../domain/rideRoles.js';
 import { findClashingRide, getExpectedEndAt } from '../../domain/rideSchedule.js';
-import { getChangeRefusalCode, getJoinRefusalCode, getRideStatus } from '../../domain/rideStatus.js';
+import {
+  getChangeRefusalCode,
+  getJoinRefusalCode,
+  getRideStatus,
+} from '../../domain/rideStatus.js';
 import { computeDistanceToRideKm } from '../../domain/searchArea.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
 import { presentDisplayName } from '../publicProfile.js';

@@ -29,7 +29,11 @@ export async function loadVisibleRoute(database, { routeId, user, language = use
 
 export async function getRoute(database, { routeId, user, language, now }) {
   const route = await loadVisibleRoute(database, { routeId, user, language });
-  const [expectedPace] = await estimateRoutePaces(database, { userId: user.id, routes: [route], now });
+  const [expectedPace] = await estimateRoutePaces(database, {
+    userId: user.id,
+    routes: [route],
+    now,
+  });
   return { ...route, expectedPace };
 }
 
