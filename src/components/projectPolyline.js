@@ -1,4 +1,5 @@
-import polylineCodec from '@mapbox/polyline';
+import { expandPadding } from './map/mapCamera';
+import { decodeCoordinates } from './map/mapGeometry';
 
 // Keeps the scale finite for a line without width or height.
 const MIN_SPAN_DEGREES = 1e-6;
@@ -15,27 +16,29 @@ function computeLongitudeOffset(lon, originLon) {
 }
 
 /**
- * Projects a non-empty encoded polyline into the centre of a box, north up and undistorted.
- *
- * @returns {{x: number, y: number}[]}
+ * @returns A function from a coordinate to `{x, y}` that centers `coordinates` in a padded box,
+ *   north up and undistorted.
  */
-export function projectPolyline(polyline, { width, height, padding }) {
-  const coordinates = polylineCodec.decode(polyline);
-  const [originLat, originLon] = coordinates[0];
-  const longitudeScale = Math.cos((originLat * Math.PI) / 180);
-  const points = coordinates.map(([lat, lon]) => ({
-    x: computeLongitudeOffset(lon, originLon) * longitudeScale,
-    y: originLat - lat,
-  }));
+export function fitProjection(coordinates, { width, height, padding }) {
+  const [origin] = coordinates;
+  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
+  const computeX = ({ lon }) => computeLongitudeOffset(lon, origin.lon) * longitudeScale;
+  const computeY = ({ lat }) => origin.lat - lat;
 
-  const xExtent = computeExtent(points.map(point => point.x));
-  const yExtent = computeExtent(points.map(point => point.y));
-  const scale = Math.min(
-    (width - 2 * padding) / xExtent.span,
-    (height - 2 * padding) / yExtent.span,
-  );
-  return points.map(({ x, y }) => ({
-    x: width / 2 + (x - xExtent.center) * scale,
-    y: height / 2 + (y - yExtent.center) * scale,
-  }));
+  const { top, right, bottom, left } = expandPadding(padding);
+  const innerWidth = width - left - right;
+  const innerHeight = height - top - bottom;
+  const xExtent = computeExtent(coordinates.map(computeX));
+  const yExtent = computeExtent(coordinates.map(computeY));
+  const scale = Math.min(innerWidth / xExtent.span, innerHeight / yExtent.span);
+  return coordinate => ({
+    x: left + innerWidth / 2 + (computeX(coordinate) - xExtent.center) * scale,
+    y: top + innerHeight / 2 + (computeY(coordinate) - yExtent.center) * scale,
+  });
+}
+
+/** The `{x, y}` points of a non-empty encoded polyline, fitted to `box`. */
+export function projectPolyline(polyline, box) {
+  const coordinates = decodeCoordinates(polyline);
+  return coordinates.map(fitProjection(coordinates, box));
 }

@@ -15,7 +15,7 @@ export function MapboxMarker({ marker, colorScheme, onPress, onDragEnd }) {
     <PointAnnotation
       // Remounting redraws the annotation, which is a bitmap of its child. It also clears Mapbox's
       // own selection, which would turn the next press into a deselection.
-      key={`${marker.kind}-${marker.label}-${marker.isSelected}-${pressCount}`}
+      key={[marker.kind, marker.label, marker.bearingDeg, marker.isSelected, pressCount].join()}
       id={String(marker.id)}
       coordinate={convertToPosition(marker.coordinate)}
       anchor={getMarkerAnchor(marker)}

@@ -7,6 +7,9 @@ const sharedColors = {
   heroBorder: '#2A2F3A',
   heroMapWater: '#101A33',
   heroMapLand: '#262A34',
+  gradientModerate: '#FFC247',
+  gradientSteep: '#F2812F',
+  gradientSevere: '#DA3B36',
 };
 
 export const lightColors = {
@@ -37,6 +40,7 @@ export const lightColors = {
   dangerFill: '#C92A2A',
   dangerSubtle: '#FDECEC',
   opponent: '#D4541A',
+  gradientGentle: '#C7D2FA',
 };
 
 export const darkColors = {
@@ -67,6 +71,7 @@ export const darkColors = {
   dangerFill: '#C92A2A',
   dangerSubtle: '#3E2126',
   opponent: '#FF9466',
+  gradientGentle: '#44528F',
 };
 
 /** The dark colours, with surfaces that stand out against the hero surface of `pageColors`. */

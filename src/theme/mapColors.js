@@ -5,6 +5,9 @@ const markerColors = {
   markerContrast: lightColors.inverseSurface,
   onMarker: lightColors.onFill,
   clusterStroke: darkColors.accent,
+  cursor: lightColors.gradientSevere,
+  highlight: lightColors.points,
+  position: darkColors.success,
 };
 
 /** By the map's own colour scheme, which is dark on a hero whatever the theme is. */

@@ -6,12 +6,13 @@ import { Text } from '../Text';
 import { ChartFrame } from './ChartFrame';
 import { PLOT_TOP_PADDING } from './plotLayout';
 
-const VALUE_AXIS_WIDTH = 40;
+export const VALUE_AXIS_WIDTH = 40;
+
 const LABEL_WIDTH = 72;
 const LABEL_HEIGHT = 24;
 const RULE_FRACTIONS = [1, 0.5, 0];
 
-function AxisLabel(textProps) {
+export function AxisLabel(textProps) {
   return <Text variant="caption" allowFontScaling={false} numberOfLines={1} {...textProps} />;
 }
 

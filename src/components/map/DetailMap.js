@@ -14,7 +14,7 @@ import { RouteMap } from './RouteMap';
 const MAP_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl };
 
 /** The `map` of a MapDetailScreen, which opens the route `routeId` at full size. */
-export function DetailMap({ routeId, line, meetingPoint, markers }) {
+export function DetailMap({ routeId, line, meetingPoint }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const styles = useStyles();
@@ -31,8 +31,8 @@ export function DetailMap({ routeId, line, meetingPoint, markers }) {
       <RouteMap
         polyline={line.polyline}
         straightRanges={line.straightRanges}
+        distanceKm={line.distanceKm}
         meetingPoint={meetingPoint}
-        markers={markers}
         padding={{ ...MAP_PADDING, top: insets.top + spacing.lg }}
         attributionInset={radii.sheet}
         style={styles.map}

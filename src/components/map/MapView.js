@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useTheme } from '../../theme/useTheme';
 import { declutterMarkers } from './declutterMarkers';
-import { MAX_ZOOM } from './mapCamera';
+import { computeScreenDistance, MAX_ZOOM } from './mapCamera';
 
 const EMPTY_LIST = [];
 
@@ -17,9 +17,9 @@ const EMPTY_LIST = [];
  * @param {'dark' | 'light'} [props.colorScheme] Defaults to that of the theme.
  * @param {boolean} [props.isInteractive] When false, touches reach the parent.
  * @param {{coordinates: object[], color?: string, isDashed?: boolean}[]} [props.lines]
- * @param {object[]} [props.markers] `{id, coordinate, kind: 'start' | 'pin' | 'numbered'}`, with
- *   optional `label`, `isSelected`, `isDraggable` and `accessibilityLabel`. Numbered markers that
- *   would overlap are reduced by declutterMarkers.
+ * @param {object[]} [props.markers] `{id, coordinate, kind}`, with a kind that MapMarker draws, and
+ *   optional `label`, `bearingDeg`, `isSelected`, `isDraggable` and `accessibilityLabel`. Markers
+ *   that would overlap are reduced by declutterMarkers.
  * @param {{id: string, coordinate: object, label?: string}[]} [props.points] Drawn in clusters.
  * @param {string} [props.selectedPointId]
  * @param {number} [props.attributionInset] Height of whatever covers the map's bottom edge.
@@ -57,7 +57,9 @@ export function MapView({
       languageCode={i18n.language}
       isInteractive={isInteractive}
       lines={lines}
-      markers={declutterMarkers(markers, zoom)}
+      markers={declutterMarkers(markers, (first, second) =>
+        computeScreenDistance(first, second, zoom),
+      )}
       points={points}
       attributionInset={attributionInset}
       onRegionChange={handleRegionChange}

@@ -2,82 +2,93 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../data/useIsOffline';
-import { spacing } from '../../theme/dimensions';
+import { useFormatters } from '../../i18n/useFormatters';
 import { mapColors } from '../../theme/mapColors';
-import { RouteLine } from '../RouteLine';
-import { expandPadding } from './mapCamera';
+import { createLineLocator } from './createLineLocator';
+import { FallbackMap } from './FallbackMap';
 import { computeBounds, decodeCoordinates, splitRouteLines } from './mapGeometry';
 import { MapView } from './MapView';
+import { useRouteCursor } from './RouteCursor';
+import { buildEndMarkers, buildProgressMarkers } from './routeMarkers';
 
-// Room for the start dot, which overhangs the line's bounds.
-const LINE_PADDING = spacing.sm;
+const EMPTY_LIST = [];
 
-function FallbackLine({ polyline, straightRanges, colorScheme, padding }) {
-  const { top, right, bottom, left } = expandPadding(padding);
+function useRouteGeometry({ polyline, straightRanges, distanceKm, maxDistanceMarkerCount }) {
+  const length = useFormatters().convertToDisplay('distance', distanceKm);
 
-  return (
-    <RouteLine
-      polyline={polyline}
-      isDashed={straightRanges?.length > 0}
-      color={colorScheme === 'dark' ? 'onFill' : 'accentFill'}
-      padding={LINE_PADDING}
-      style={[styles.fallbackLine, { top, right, bottom, left }]}
-    />
-  );
+  return useMemo(() => {
+    const coordinates = decodeCoordinates(polyline);
+    const locateRatio = createLineLocator(coordinates, straightRanges);
+    const maxCount = maxDistanceMarkerCount;
+    return {
+      coordinates,
+      locateRatio,
+      bounds: computeBounds(coordinates),
+      lines: splitRouteLines(coordinates, straightRanges),
+      progressMarkers: buildProgressMarkers(locateRatio, { length, maxCount }),
+    };
+  }, [polyline, straightRanges, length, maxDistanceMarkerCount]);
 }
 
-function OnlineMap(props) {
-  const { polyline, meetingPoint, markers = [], straightRanges, padding, ...mapProps } = props;
-  const { t } = useTranslation();
+function OnlineMap(mapProps) {
   const [hasLoadError, setHasLoadError] = useState(false);
-  const coordinates = useMemo(() => decodeCoordinates(polyline), [polyline]);
-  const lines = useMemo(
-    () => splitRouteLines(coordinates, straightRanges ?? []),
-    [coordinates, straightRanges],
-  );
 
-  const start = meetingPoint ?? coordinates[0];
-
-  function handleLoadError() {
-    setHasLoadError(true);
-    props.onLoadError?.();
-  }
-
-  if (hasLoadError) {
-    return <FallbackLine {...props} />;
-  }
-  return (
-    <MapView
-      accessibilityLabel={t('routeMap')}
-      lines={lines}
-      {...mapProps}
-      camera={{ bounds: computeBounds([start, ...coordinates]), padding }}
-      markers={[{ id: 'start', kind: 'start', coordinate: start }, ...markers]}
-      style={StyleSheet.absoluteFill}
-      onLoadError={handleLoadError}
-    />
+  return hasLoadError ? (
+    <FallbackMap {...mapProps} />
+  ) : (
+    <MapView {...mapProps} onLoadError={() => setHasLoadError(true)} />
   );
 }
 
 /**
- * A map fitted to an encoded polyline, with a dot at `meetingPoint` or else at the line's start.
- * A route's `straightRanges` are dashed.
- * Offline, or when tiles fail, the line is drawn alone. Other props are those of MapView.
+ * A map fitted to an encoded polyline, its `meetingPoint` and its `markers`. A route's
+ * `straightRanges` are dashed. With `distanceKm`, it also shows direction, distances and the route
+ * cursor. Offline, or when tiles fail, all of that is drawn without a base map.
+ * Other props are those of MapView.
  */
-export function RouteMap({ colorScheme = 'dark', isInteractive = false, style, ...props }) {
+export function RouteMap({
+  polyline,
+  straightRanges = EMPTY_LIST,
+  distanceKm = 0,
+  maxDistanceMarkerCount = 5,
+  meetingPoint,
+  markers = EMPTY_LIST,
+  padding,
+  colorScheme = 'dark',
+  isInteractive = false,
+  style,
+  ...mapProps
+}) {
+  const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const [cursorKm] = useRouteCursor();
+  const route = useRouteGeometry({ polyline, straightRanges, distanceKm, maxDistanceMarkerCount });
 
+  const framedMarkers = [...buildEndMarkers(route.coordinates, meetingPoint), ...markers];
+  const framedCoordinates = framedMarkers.map(marker => marker.coordinate);
+  const cursorMarkers =
+    cursorKm === null
+      ? []
+      : [{ id: 'cursor', kind: 'cursor', coordinate: route.locateRatio(cursorKm / distanceKm) }];
   // Going online mounts a new OnlineMap, which clears an earlier load error.
-  const Content = isOffline ? FallbackLine : OnlineMap;
+  const Content = isOffline ? FallbackMap : OnlineMap;
 
   return (
     <View style={[styles.frame, { backgroundColor: mapColors[colorScheme].land }, style]}>
-      <Content {...props} colorScheme={colorScheme} isInteractive={isInteractive} />
+      <Content
+        accessibilityLabel={t('routeMap')}
+        lines={route.lines}
+        {...mapProps}
+        colorScheme={colorScheme}
+        isInteractive={isInteractive}
+        camera={{ bounds: computeBounds(framedCoordinates, route.bounds), padding }}
+        markers={[...route.progressMarkers, ...framedMarkers, ...cursorMarkers]}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  fallbackLine: { position: 'absolute', margin: -LINE_PADDING },
 });

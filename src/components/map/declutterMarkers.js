@@ -1,30 +1,27 @@
-import CheapRuler from 'cheap-ruler';
 import { sizes } from '../../theme/dimensions';
-import { convertToPosition } from './mapGeometry';
 
-// Mapbox and MapLibre draw the equator 512 points long at zoom 0.
-const EQUATOR_M_PER_POINT = 40_075_017 / 512;
 const NUMBER_SPACING = 27;
 const DOT_SPACING = 19;
-
-function computeScreenDistance(first, second, zoom) {
-  const { lat } = first.coordinate;
-  const distanceM = new CheapRuler(lat, 'meters').distance(
-    convertToPosition(first.coordinate),
-    convertToPosition(second.coordinate),
-  );
-  return (distanceM * 2 ** zoom) / (EQUATOR_M_PER_POINT * Math.cos((lat * Math.PI) / 180));
-}
+/** The kinds that are drawn only where no other marker is within this distance. */
+const OPTIONAL_KIND_SPACINGS = { distance: 25, arrow: 19 };
 
 /**
- * Keeps numbered markers from overlapping at `zoom`. One with no room for its number becomes a
- * dot, and one with no room for a dot is left out. The first and the last have priority.
+ * Keeps markers from overlapping. A numbered one with no room for its number becomes a dot, and one
+ * with no room for a dot is left out; the first and the last have priority. Distances and arrows
+ * then take the remaining room, in their order.
+ *
+ * @param {(first: object, second: object) => number} measureScreenDistance Takes two coordinates.
  */
-export function declutterMarkers(markers, zoom) {
+export function declutterMarkers(markers, measureScreenDistance) {
+  const isClearOf = (others, marker, spacing) =>
+    others.every(other => measureScreenDistance(marker.coordinate, other.coordinate) >= spacing);
+
+  return dropOptionalMarkers(reduceNumberedMarkers(markers, isClearOf), isClearOf);
+}
+
+function reduceNumberedMarkers(markers, isClearOf) {
   const candidates = markers.filter(marker => marker.kind === 'numbered');
   const byPriority = new Set([...candidates.slice(0, 1), ...candidates.slice(-1), ...candidates]);
-  const isClearOf = (others, marker, spacing) =>
-    others.every(other => computeScreenDistance(marker, other, zoom) >= spacing);
 
   const numberedMarkers = [];
   for (const marker of byPriority) {
@@ -41,4 +38,16 @@ export function declutterMarkers(markers, zoom) {
     }
     return isClearOf(numberedMarkers, marker, DOT_SPACING) ? [{ ...marker, kind: 'dot' }] : [];
   });
+}
+
+function dropOptionalMarkers(markers, isClearOf) {
+  const isOptional = marker => marker.kind in OPTIONAL_KIND_SPACINGS;
+  // The cursor displaces nothing, or markers would flicker as it passes.
+  const placedMarkers = markers.filter(marker => !isOptional(marker) && marker.kind !== 'cursor');
+  for (const marker of markers.filter(isOptional)) {
+    if (isClearOf(placedMarkers, marker, OPTIONAL_KIND_SPACINGS[marker.kind])) {
+      placedMarkers.push(marker);
+    }
+  }
+  return markers.filter(marker => !isOptional(marker) || placedMarkers.includes(marker));
 }

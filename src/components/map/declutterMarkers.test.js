@@ -1,16 +1,18 @@
 import { declutterMarkers } from './declutterMarkers';
+import { computeScreenDistance } from './mapCamera';
 
 // At this zoom, 0.001 degrees along the equator is one point on the screen.
 const ZOOM = Math.log2(360_000 / 512);
 
-function listKinds(offsets, { zoom = ZOOM, isDraggable = false } = {}) {
-  const markers = offsets.map(offset => ({
+function listKinds(offsets, { zoom = ZOOM, isDraggable = false, kinds = [] } = {}) {
+  const markers = offsets.map((offset, index) => ({
     id: offset,
-    kind: 'numbered',
+    kind: kinds[index] ?? 'numbered',
     coordinate: { lat: 0, lon: offset / 1000 },
     isDraggable,
   }));
-  return declutterMarkers(markers, zoom).map(({ id, kind }) => `${kind} at ${id}`);
+  const measureDistance = (first, second) => computeScreenDistance(first, second, zoom);
+  return declutterMarkers(markers, measureDistance).map(({ id, kind }) => `${kind} at ${id}`);
 }
 
 it('draws a dot for a marker whose number would overlap another', () => {
@@ -31,4 +33,12 @@ it('gives each draggable number a whole touch target', () => {
 
 it('numbers a marker again when the map is zoomed in', () => {
   expect(listKinds([0, 10, 100], { zoom: ZOOM + 2 })).toContain('numbered at 10');
+});
+
+it('leaves out a distance marker that would cover the finish', () => {
+  expect(listKinds([90, 100], { kinds: ['distance', 'finish'] })).toEqual(['finish at 100']);
+});
+
+it('keeps a distance marker under the cursor', () => {
+  expect(listKinds([50, 51], { kinds: ['distance', 'cursor'] })).toContain('distance at 50');
 });

@@ -1,11 +1,19 @@
 import { useMemo } from 'react';
-import { computeSpanDeg, convertToPosition } from './mapGeometry';
+import { computeDistanceM, computeSpanDeg, convertToPosition } from './mapGeometry';
 
 export const MAX_ZOOM = 17;
 export const CAMERA_ANIMATION_MS = 400;
 const DEFAULT_PADDING = 32;
 // About 500 m, so that the bounds of a single point show its neighbourhood.
 const MIN_SPAN_DEG = 0.005;
+// Mapbox and MapLibre draw the equator 512 points long at zoom 0.
+const EQUATOR_M_PER_POINT = 40_075_017 / 512;
+
+/** The distance between two coordinates at `zoom`, in points. */
+export function computeScreenDistance(first, second, zoom) {
+  const metersPerPoint = (EQUATOR_M_PER_POINT * Math.cos((first.lat * Math.PI) / 180)) / 2 ** zoom;
+  return computeDistanceM(first, second) / metersPerPoint;
+}
 
 export function expandPadding(padding = DEFAULT_PADDING) {
   if (typeof padding === 'number') {

@@ -1,4 +1,7 @@
 import polyline from '@mapbox/polyline';
+import CheapRuler from 'cheap-ruler';
+
+const EMPTY_BOUNDS = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
 
 // About 200 m.
 const MIN_SEPARABLE_SPAN_DEG = 0.002;
@@ -13,6 +16,11 @@ export function decodeCoordinates(encodedPolyline) {
 
 export function isSameCoordinate(first, second) {
   return first.lat === second.lat && first.lon === second.lon;
+}
+
+export function computeDistanceM(first, second) {
+  const ruler = new CheapRuler(first.lat, 'meters');
+  return ruler.distance(convertToPosition(first), convertToPosition(second));
 }
 
 /** Splits a route into MapView lines, dashing each of its `straightRanges`. */
@@ -35,8 +43,8 @@ export function splitRouteLines(coordinates, straightRanges) {
   return lines.filter(line => line.coordinates.length > 1);
 }
 
-/** @param {{lat: number, lon: number}[]} coordinates At least one. */
-export function computeBounds(coordinates) {
+/** The smallest bounds that hold `coordinates` and `initialBounds`. */
+export function computeBounds(coordinates, initialBounds = EMPTY_BOUNDS) {
   return coordinates.reduce(
     (bounds, { lat, lon }) => ({
       south: Math.min(bounds.south, lat),
@@ -44,7 +52,7 @@ export function computeBounds(coordinates) {
       north: Math.max(bounds.north, lat),
       east: Math.max(bounds.east, lon),
     }),
-    { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity },
+    initialBounds,
   );
 }
 

@@ -6,6 +6,7 @@ export function RideMap({ ride, ...mapProps }) {
     <RouteMap
       polyline={ride.route.polyline}
       straightRanges={ride.route.straightRanges}
+      distanceKm={ride.distanceKm}
       meetingPoint={{ lat: ride.meetLat, lon: ride.meetLon }}
       {...mapProps}
     />

@@ -31,10 +31,8 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
     <Column>
       <RideHeadline ride={ride} onScorePress={openScoreSheet} />
       {notice}
-      <Column gap="xs">
-        <RideStatistics ride={ride} />
-        <ElevationProfile elevationsM={route.elevationProfile} height={38} />
-      </Column>
+      <RideStatistics ride={ride} />
+      {route.elevationProfile && <ElevationProfile line={route} height={48} />}
       {children}
       {!isRideOver(ride) && (
         <>

@@ -1,44 +1,14 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
-import { useToast } from '../../data/useToast';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IconButton } from '../IconButton';
 import { LocationSearchSheet } from '../locations/LocationSearchSheet';
+import { LocateButton } from '../map/LocateButton';
 import { Row } from '../Row';
 import { RouteShapeMenu } from './RouteShapeMenu';
-
-function LocateButton({ onLocate }) {
-  const { t } = useTranslation('routeEditor');
-  const { geolocation } = usePlatformAdapters();
-  const { showInfoToast } = useToast();
-  const [isLocating, setIsLocating] = useState(false);
-
-  async function locateRider() {
-    setIsLocating(true);
-    const position = await geolocation.getCurrentPosition();
-    setIsLocating(false);
-    if (position) {
-      onLocate(position);
-    } else {
-      showInfoToast(t('draw.locationUnavailable'));
-    }
-  }
-
-  return (
-    <IconButton
-      variant="plain"
-      icon={LocateFixed}
-      label={t('draw.locate')}
-      isBusy={isLocating}
-      onPress={locateRider}
-    />
-  );
-}
 
 /** The buttons over the drawing map. `history` is the result of `useWaypointHistory`. */
 export function DrawingTools({ waypoints, history, searchOrigin, onLocate }) {
@@ -55,7 +25,12 @@ export function DrawingTools({ waypoints, history, searchOrigin, onLocate }) {
           label={t('draw.search')}
           onPress={() => setOpenSheetName('search')}
         />
-        <LocateButton onLocate={onLocate} />
+        <LocateButton
+          variant="plain"
+          label={t('draw.locate')}
+          unavailableMessage={t('draw.locationUnavailable')}
+          onLocate={onLocate}
+        />
       </Row>
       <Row gap="none" style={[styles.tools, styles.editTools]}>
         <IconButton

@@ -3,7 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { useTheme } from '../../theme/useTheme';
-import { ElevationProfile } from '../charts/ElevationProfile';
+import { ChartFrame } from '../charts/ChartFrame';
+import { PLOT_TOP_PADDING } from '../charts/plotLayout';
+import { ProfileArea } from '../charts/ProfileArea';
 import { RouteLinePill } from '../routes/RouteLinePill';
 import { Row } from '../Row';
 import { Skeleton } from '../states/Skeleton';
@@ -11,7 +13,7 @@ import { Statistic } from '../Statistic';
 import { Text } from '../Text';
 import { ClimbEntry } from './ClimbEntry';
 
-const PROFILE_HEIGHT = 40;
+const PROFILE_HEIGHT = 30;
 
 function LineStatus({ line, isUpdating, isDrawn }) {
   const { t } = useTranslation();
@@ -76,7 +78,9 @@ export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...stat
         <LineStatus line={line} {...statusProps} />
       </Row>
       {line.elevationProfile && (
-        <ElevationProfile elevationsM={line.elevationProfile} height={PROFILE_HEIGHT} />
+        <ChartFrame label={t('profile.title')} height={PLOT_TOP_PADDING + PROFILE_HEIGHT}>
+          {width => <ProfileArea line={line} width={width} height={PROFILE_HEIGHT} />}
+        </ChartFrame>
       )}
       {line.straightRanges.length > 0 && !isCompact && (
         <Text variant="secondary">{t('line.straightHint')}</Text>

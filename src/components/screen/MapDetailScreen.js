@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RouteCursorProvider } from '../map/RouteCursor';
 import { OfflineBanner } from './OfflineBanner';
 import { OverscrollBackground } from './OverscrollBackground';
 import { ScreenFrame } from './ScreenFrame';
@@ -35,12 +36,14 @@ export function MapDetailScreen({ map, title, actions, footer, updatedAt, onRefr
         scrollEventThrottle={32}
         contentStyle={styles.content}
       >
-        <View style={[styles.map, { height: MAP_HEIGHT + insets.top }]}>
-          {map}
-          <View style={styles.contentEdge} />
-        </View>
-        <OfflineBanner updatedAt={updatedAt} />
-        {children}
+        <RouteCursorProvider>
+          <View style={[styles.map, { height: MAP_HEIGHT + insets.top }]}>
+            {map}
+            <View style={styles.contentEdge} />
+          </View>
+          <OfflineBanner updatedAt={updatedAt} />
+          {children}
+        </RouteCursorProvider>
       </ScreenScrollView>
     </ScreenFrame>
   );

@@ -3,10 +3,16 @@ import { ActivityDetailScreen } from '../../screens/ActivityDetail/ActivityDetai
 import { FitnessScreen } from '../../screens/Fitness/FitnessScreen';
 import { ImportScreen } from '../../screens/Import/ImportScreen';
 import { ManualActivityScreen } from '../../screens/ManualActivity/ManualActivityScreen';
+import { EDGE_SWIPE_OPTIONS } from '../screenOptions';
 
 export const activityScreens = [
   { name: 'Activities', component: ActivitiesScreen },
-  { name: 'ActivityDetail', component: ActivityDetailScreen, isAvailableInOnboarding: true },
+  {
+    name: 'ActivityDetail',
+    component: ActivityDetailScreen,
+    options: EDGE_SWIPE_OPTIONS,
+    isAvailableInOnboarding: true,
+  },
   { name: 'Fitness', component: FitnessScreen },
   { name: 'Import', component: ImportScreen, isAvailableInOnboarding: true },
   { name: 'ManualActivity', component: ManualActivityScreen, isAvailableInOnboarding: true },

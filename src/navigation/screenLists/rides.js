@@ -1,9 +1,15 @@
 import { MyRidesScreen } from '../../screens/MyRides/MyRidesScreen';
 import { RideDetailScreen } from '../../screens/RideDetail/RideDetailScreen';
 import { RideParticipantsScreen } from '../../screens/RideParticipants/RideParticipantsScreen';
+import { EDGE_SWIPE_OPTIONS } from '../screenOptions';
 
 export const rideScreens = [
-  { name: 'RideDetail', component: RideDetailScreen, linkPath: 'rides/:rideId' },
+  {
+    name: 'RideDetail',
+    component: RideDetailScreen,
+    options: EDGE_SWIPE_OPTIONS,
+    linkPath: 'rides/:rideId',
+  },
   { name: 'RideParticipants', component: RideParticipantsScreen },
   { name: 'MyRides', component: MyRidesScreen },
 ];

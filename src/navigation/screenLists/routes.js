@@ -6,7 +6,12 @@ import { RouteFullMapScreen } from '../../screens/RouteFullMap/RouteFullMapScree
 import { EDGE_SWIPE_OPTIONS } from '../screenOptions';
 
 export const routeScreens = [
-  { name: 'RouteDetail', component: RouteDetailScreen, linkPath: 'routes/:routeId' },
+  {
+    name: 'RouteDetail',
+    component: RouteDetailScreen,
+    options: EDGE_SWIPE_OPTIONS,
+    linkPath: 'routes/:routeId',
+  },
   { name: 'RouteFullMap', component: RouteFullMapScreen, options: EDGE_SWIPE_OPTIONS },
   { name: 'AdminRoutes', component: AdminRoutesScreen },
   { name: 'AdminRouteForm', component: AdminRouteFormScreen },

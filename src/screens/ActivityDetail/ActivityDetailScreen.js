@@ -58,6 +58,7 @@ export function ActivityDetailScreen({ route }) {
       map={
         <RouteMap
           polyline={activity.trackPolyline}
+          distanceKm={activity.distanceKm}
           padding={MAP_PADDING}
           attributionInset={radii.sheet}
           style={styles.map}

@@ -25,9 +25,7 @@ export function ActivityHeadline({ activity }) {
         </Text>
       </Column>
       <StatisticRow statistics={statistics} />
-      {activity.elevationProfile && (
-        <ElevationProfile elevationsM={activity.elevationProfile} height={64} />
-      )}
+      {activity.elevationProfile && <ElevationProfile line={activity} />}
     </Column>
   );
 }

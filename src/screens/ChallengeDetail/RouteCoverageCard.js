@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -7,7 +7,6 @@ import { ChartLegend } from '../../components/charts/ChartLegend';
 import { ListRow } from '../../components/ListRow';
 import { decodeCoordinates, splitRouteLines } from '../../components/map/mapGeometry';
 import { RouteMap } from '../../components/map/RouteMap';
-import { useIsOffline } from '../../data/useIsOffline';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { darkColors } from '../../theme/colors';
@@ -28,7 +27,6 @@ function CoverageMap({ route }) {
   const { t } = useTranslation('challenges');
   const styles = useStyles();
   const lines = useMemo(() => buildCoverageLines(route), [route]);
-  const [hasLoadError, setHasLoadError] = useState(false);
 
   const legendEntries = [
     { name: t('detail.coveredPart'), color: COVERED_COLOR },
@@ -37,19 +35,12 @@ function CoverageMap({ route }) {
 
   return (
     <>
-      <RouteMap
-        polyline={route.polyline}
-        lines={lines}
-        style={styles.map}
-        onLoadError={() => setHasLoadError(true)}
-      />
-      {!hasLoadError && (
-        <View style={styles.legend}>
-          <HeroScope>
-            <ChartLegend entries={legendEntries} />
-          </HeroScope>
-        </View>
-      )}
+      <RouteMap polyline={route.polyline} lines={lines} style={styles.map} />
+      <View style={styles.legend}>
+        <HeroScope>
+          <ChartLegend entries={legendEntries} />
+        </HeroScope>
+      </View>
     </>
   );
 }
@@ -58,8 +49,6 @@ export function RouteCoverageCard({ challenge: { route, routeId, routeName, prog
   const navigation = useNavigation();
   const styles = useStyles();
   const { formatDistance, formatElevation } = useFormatters();
-  // Without tiles, RouteMap draws the whole line in one stroke style.
-  const showsCoverage = !useIsOffline() && progress.value > 0;
 
   const climb = route.elevationGainM !== null && formatElevation(route.elevationGainM);
 
@@ -67,7 +56,7 @@ export function RouteCoverageCard({ challenge: { route, routeId, routeName, prog
 
   return (
     <Card style={styles.card}>
-      {showsCoverage ? (
+      {progress.value > 0 ? (
         <CoverageMap route={route} />
       ) : (
         <RouteMap polyline={route.polyline} style={styles.map} />

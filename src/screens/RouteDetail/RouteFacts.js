@@ -6,12 +6,10 @@ import { RouteName } from '../../components/routes/RouteName';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 export function RouteFacts({ route }) {
   const { t } = useTranslation('routes');
-  const { formatElevation } = useFormatters();
   const isCompact = useIsCompactWidth();
 
   const { guide, difficulty, elevationProfile, isOverview, hasStraightLines } = route;
@@ -41,17 +39,7 @@ export function RouteFacts({ route }) {
         {Boolean(guide?.tagline) && <Text variant="secondary">{guide.tagline}</Text>}
       </Column>
       <StatisticRow statistics={statistics} />
-      {elevationProfile && (
-        <Column gap="xs">
-          <ElevationProfile elevationsM={elevationProfile} height={64} />
-          <Text variant="caption">
-            {t('detail.elevationRange', {
-              lowest: formatElevation(Math.min(...elevationProfile)),
-              highest: formatElevation(Math.max(...elevationProfile)),
-            })}
-          </Text>
-        </Column>
-      )}
+      {elevationProfile && <ElevationProfile line={route} />}
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RouteCursorProvider } from '../../../components/map/RouteCursor';
 import { Notice } from '../../../components/Notice';
 import { RideMap } from '../../../components/rides/RideMap';
 import { RideOverview } from '../../../components/rides/RideOverview';
@@ -30,10 +31,10 @@ export function RidePreview({ wizard: { preview, editedRide } }) {
   return (
     <QueryContent query={preview} skeleton={<DetailSkeleton />}>
       {ride => (
-        <>
+        <RouteCursorProvider>
           <RideMap ride={ride} style={styles.map} />
           <RideOverview ride={buildOtherRiderView(ride, editedRide)} />
-        </>
+        </RouteCursorProvider>
       )}
     </QueryContent>
   );
