@@ -1,7 +1,15 @@
 import nodemailer from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 
 // Under the app's 15 s request timeout, so that sign-in can report a failure to send.
 const SMTP_TIMEOUT_MS = 8000;
+// Leaves room for the header's name within RFC 2047's 76 characters a line.
+const MAX_ENCODED_WORD_LENGTH = 52;
+
+/** Nodemailer passes on text that has the form of an encoded word, which a mail client decodes. */
+function encodeSubject(subject) {
+  return subject.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;
+}
 
 export function createMailer({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport({
@@ -13,7 +21,12 @@ export function createMailer({ smtpUrl, mailFrom }) {
 
   /** Sends plain text only, so that nothing a rider wrote is read as markup. */
   async function sendMail({ to, subject, text }) {
-    await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
+    await transport.sendMail({
+      from: mailFrom,
+      to: { name: '', address: to },
+      subject: encodeSubject(subject),
+      text,
+    });
   }
 
   return { sendMail };

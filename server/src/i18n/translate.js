@@ -3,12 +3,17 @@ import i18next from 'i18next';
 
 export const LANGUAGES = ['en', 'ja'];
 
+/** A direction override in a rider's text would also reverse the sentence around it. */
+function removeBidiControls(value) {
+  return String(value).replace(/\p{Bidi_Control}/gu, '');
+}
+
 const translator = i18next.createInstance();
 await translator.init({
   fallbackLng: 'en',
   resources: {},
-  // Every output is plain text.
-  interpolation: { escapeValue: false },
+  // Every output is plain text, so this replaces the HTML escaping of values.
+  interpolation: { escape: removeBidiControls },
 });
 
 // A language's directory holds one file for each feature; their keys are merged.

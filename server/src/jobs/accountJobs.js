@@ -17,5 +17,5 @@ export const accountJobs = [
     run: ({ database, payload }) =>
       database.runTransaction(transaction => eraseAccountData(transaction, payload.userId)),
   },
-  { name: 'revokeAppleGrant', run: revokeAppleGrant },
+  { name: 'revokeAppleGrant', isExternal: true, run: revokeAppleGrant },
 ];

@@ -1,6 +1,6 @@
 import { addAbortListener } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { attemptAsync, noop } from 'es-toolkit';
+import { attemptAsync, noop, partition } from 'es-toolkit';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { jobs } from './jobs.js';
 
@@ -8,9 +8,9 @@ const JOB_CONCURRENCY = 3;
 const RESTART_DELAY_MS = 1000;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
-export function buildWorkerOptions(dependencies) {
+export function buildWorkerOptions(dependencies, jobGroup = jobs) {
   const { database, logger } = dependencies;
-  const tasks = jobs.map(job => [
+  const tasks = jobGroup.map(job => [
     job.name,
     async payload => {
       await job.run({ ...dependencies, payload, now: new Date() });
@@ -29,20 +29,20 @@ export function buildWorkerOptions(dependencies) {
   };
 }
 
-function startWorkers(dependencies) {
-  const cronItems = jobs
+function startWorkers(dependencies, jobGroup) {
+  const cronItems = jobGroup
     .filter(job => job.schedule)
     .map(job => ({ task: job.name, match: job.schedule }));
   return run({
-    ...buildWorkerOptions(dependencies),
+    ...buildWorkerOptions(dependencies, jobGroup),
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
 }
 
 /** Resolves when `signal` has stopped the workers, or when they have stopped by themselves. */
-async function runWorkers(dependencies, signal) {
-  const runner = await startWorkers(dependencies);
+async function runWorkers(dependencies, jobGroup, signal) {
+  const runner = await startWorkers(dependencies, jobGroup);
   // `stop` rejects when the workers are stopping already.
   const stopWorkers = () => runner.stop().catch(noop);
   // Workers whose very first query failed keep that failure cached, and never fetch a job.
@@ -52,9 +52,9 @@ async function runWorkers(dependencies, signal) {
 }
 
 /** graphile-worker stops when it cannot record a job's result, as during a database outage. */
-async function superviseWorkers(dependencies, signal) {
+async function superviseWorkers(dependencies, jobGroup, signal) {
   while (!signal.aborted) {
-    const [error] = await attemptAsync(() => runWorkers(dependencies, signal));
+    const [error] = await attemptAsync(() => runWorkers(dependencies, jobGroup, signal));
     if (error) {
       dependencies.logger.warn({ err: error }, 'Job workers failed');
     }
@@ -65,11 +65,14 @@ async function superviseWorkers(dependencies, signal) {
 /** Returns a runner whose `stop` lets running jobs finish. */
 export function startJobRunner(dependencies) {
   const abortController = new AbortController();
-  const completion = superviseWorkers(dependencies, abortController.signal);
+  // Each group has its own workers, so that an unresponsive SMTP server delays no internal job.
+  const completions = partition(jobs, job => job.isExternal).map(jobGroup =>
+    superviseWorkers(dependencies, jobGroup, abortController.signal),
+  );
 
   async function stopJobRunner() {
     abortController.abort();
-    await completion;
+    await Promise.all(completions);
   }
 
   return { stop: stopJobRunner };

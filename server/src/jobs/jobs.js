@@ -9,8 +9,9 @@ import { rideJobs } from './rideJobs.js';
 import { routeJobs } from './routeJobs.js';
 
 /**
- * Every job, as `{name, schedule?, run}`. `schedule` is a cron pattern in UTC; a job without one
- * runs when `enqueueJob` queues it. `run` receives the server's dependencies, `payload` and `now`.
+ * Every job, as `{name, schedule?, isExternal?, run}`. `schedule` is a cron pattern in UTC; a job
+ * without one runs when `enqueueJob` queues it. `isExternal` marks a job that waits for another
+ * server. `run` receives the server's dependencies, `payload` and `now`.
  */
 export const jobs = [
   // A job can run twice after a crash, so each must be safe to repeat.

@@ -2,6 +2,6 @@ import { deleteExpiredNotifications } from '../services/notifications/inbox.js';
 import { mailNotification } from '../services/notifications/mailNotification.js';
 
 export const notificationJobs = [
-  { name: 'mailNotification', run: mailNotification },
+  { name: 'mailNotification', isExternal: true, run: mailNotification },
   { name: 'deleteExpiredNotifications', schedule: '50 18 * * *', run: deleteExpiredNotifications },
 ];

@@ -8,7 +8,9 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, { abort: true })
-  .regex(z.regexes.html5Email, 'Must be an email address');
+  .regex(z.regexes.html5Email, 'Must be an email address')
+  // A mail server could decode an RFC 2047 encoded word into another address.
+  .refine(email => !email.includes('=?'), 'Must not contain =?');
 
 const codeSchema = z
   .string()

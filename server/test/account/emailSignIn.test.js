@@ -99,12 +99,14 @@ describe('POST /v1/auth/email-codes', () => {
     expect(response.body.code).toBe('MAIL_UNAVAILABLE');
   });
 
-  it.each(['aki', 'aki@example.com, mika@example.com', 'aki@example.com\r\nBcc: mika@example.com'])(
-    'refuses the address %j',
-    async email => {
-      expect((await postEmailCode(email)).status).toBe(422);
-    },
-  );
+  it.each([
+    'aki',
+    'aki@example.com, mika@example.com',
+    'aki@example.com\r\nBcc: mika@example.com',
+    '=?utf-8?q?mika?=@example.com',
+  ])('refuses the address %j', async email => {
+    expect((await postEmailCode(email)).status).toBe(422);
+  });
 });
 
 describe('POST /v1/auth/sessions with an email code', () => {

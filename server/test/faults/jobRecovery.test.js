@@ -1,5 +1,7 @@
+import { range } from 'es-toolkit';
 import sql from 'sql-template-tag';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { startJobRunner } from '../../src/jobs/jobRunner.js';
 import { createRider } from '../factories/riders.js';
 import { createRide } from '../factories/rides.js';
 import { advanceTime } from '../support/clock.js';
@@ -58,4 +60,26 @@ describe('mail that the SMTP server refuses', () => {
 
     expect(await listJobErrors()).toEqual([expect.not.stringContaining(invitee.email)]);
   });
+});
+
+it('a ride is matched while the SMTP server leaves earlier mail unanswered', async () => {
+  const invitees = await Promise.all(range(10).map(() => createRider()));
+  await createRide({ inviteeIds: invitees.map(invitee => invitee.id) });
+  advanceTime({ seconds: 1 });
+  const ride = await createRide();
+  let answerMail;
+  const smtpAnswer = new Promise(resolve => {
+    answerMail = resolve;
+  });
+  vi.spyOn(testServer.dependencies.mailer, 'sendMail').mockReturnValue(smtpAnswer);
+
+  const jobRunner = startJobRunner(testServer.dependencies);
+  onTestFinished(() => {
+    answerMail();
+    return jobRunner.stop();
+  });
+
+  const getNotifiedCount = async () =>
+    (await ride.organiser.get(`/v1/rides/${ride.id}`)).body.notifiedCount;
+  await expect.poll(getNotifiedCount, { timeout: 60_000 }).toBe(0);
 });
