@@ -7,9 +7,10 @@ export class HttpError extends Error {
    * @param {object} [options.values] Interpolated into the message.
    * @param {string} [options.field] The request field at fault.
    * @param {{path: string, message: string}[]} [options.details] Several fields at fault.
+   * @param {string} [options.conflictingId] The stored record that the request conflicts with.
    */
-  constructor(status, code, { values, field, details } = {}) {
+  constructor(status, code, { values, field, details, conflictingId } = {}) {
     super(code);
-    Object.assign(this, { status, code, values, field, details });
+    Object.assign(this, { status, code, values, field, details, conflictingId });
   }
 }

@@ -10,7 +10,10 @@ import { decodeUploadedSegment } from './trackUpload.js';
 const TRACK_TOLERANCE_M = 3;
 const MAX_DISPLAYED_POINT_COUNT = 1500;
 
-/** The totals, `startPoint` and stored lines of uploaded `segments`, or `{errorCode}`. */
+/**
+ * The totals, `startPoint` and stored lines of uploaded `segments`, or `{errorCode}`. For
+ * activityOverlap.js, `boundaryTimesMs` holds the start and end before and after cleaning.
+ */
 export function buildActivityTrack(segments) {
   const { errorCode, lines, recordedSpan, ...totals } = computeActivityTotals(
     segments.map(decodeUploadedSegment),
@@ -22,6 +25,8 @@ export function buildActivityTrack(segments) {
   const displayedPoints = limitPointCount(simplifiedLines.flat(), MAX_DISPLAYED_POINT_COUNT);
   return {
     ...totals,
+    // Some apps write 0 for every elevation that they lack.
+    elevationProfile: totals.elevationProfile?.some(Boolean) ? totals.elevationProfile : null,
     boundaryTimesMs: [
       recordedSpan.startMs,
       recordedSpan.endMs,

@@ -1,4 +1,5 @@
 import { max, median, min, mode, quantile, rollups, sort, sum } from 'd3-array';
+import { computeTypicalClimbing } from './activityClimbing.js';
 import { computeAgeDays, MS_PER_DAY } from './units.js';
 
 export const FITNESS_WINDOW_DAYS = 90;
@@ -23,7 +24,7 @@ export function computeFitnessProfile({ activities, now }) {
   return {
     ftpProxySpeedKmh: ridesLast28d === 0 ? speedKmh * BREAK_SPEED_FACTOR : speedKmh,
     typicalDistanceKm: median(windowActivities, activity => activity.distanceKm),
-    typicalElevationM: median(windowActivities, activity => activity.elevationGainM),
+    ...computeTypicalClimbing(windowActivities),
     preferredDays: selectPreferredDays(windowActivities),
     // The mode, because the median of 06:00 and 18:00 starts is an hour that is never ridden.
     preferredStartHour: mode(sort(windowActivities.map(activity => activity.startHour))),

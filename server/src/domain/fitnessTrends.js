@@ -1,6 +1,7 @@
 import { median, range, rollup, rollups, sort, sum } from 'd3-array';
 import { round } from 'es-toolkit';
 import moment from 'moment-timezone';
+import { fillUnknownClimbing } from './activityClimbing.js';
 import { computeFlatSpeedKmh } from './paceForecast.js';
 
 const WEEK_COUNT = 12;
@@ -31,7 +32,7 @@ export function computeWeeklyDistances({ activities, now, timeZone }) {
 /** Each month's median speed with climbing taken out, so that a hilly month does not look slow. */
 export function computePaceTrend(activities) {
   const monthlySpeeds = rollups(
-    activities.filter(activity => !activity.isExcludedFromMatching),
+    fillUnknownClimbing(activities.filter(activity => !activity.isExcludedFromMatching)),
     monthActivities => round(median(monthActivities, computeFlatSpeedKmh), 1),
     activity => activity.month,
   ).map(([month, flatSpeedKmh]) => ({ month, flatSpeedKmh }));

@@ -37,9 +37,7 @@ export function computeActivityTotals(segments) {
   const recordedLines = splitAtDiscontinuities(
     timedSegments.map(interpolateRepeatedPositions),
   ).filter(points => points.length >= 2);
-  const parts = recordedLines.map(separateVehicleTrips);
-  const riddenLines = parts.flatMap(part => part.riddenLines);
-  const vehicleLines = parts.flatMap(part => part.vehicleLines);
+  const { riddenLines, vehicleLines } = separateVehicleTrips(recordedLines);
   const lines = cleanElevations(riddenLines.flatMap(splitAtStops));
 
   const movingTimeS = Math.round(sum(lines, computeMovingTimeS));

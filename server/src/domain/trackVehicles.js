@@ -2,26 +2,34 @@ import { isMovingStep, measureStep } from './trackCleaning.js';
 import { MS_PER_SECOND } from './units.js';
 
 const WINDOW_DURATION_MS = 180 * MS_PER_SECOND;
+// In a recording that has a vehicle, this also finds the hops between close stations.
+const SHORT_WINDOW_DURATION_MS = 60 * MS_PER_SECOND;
 const MIN_VEHICLE_SPEED_KMH = 65;
 const MAX_DESCENT_RATIO = 0.01;
 
 /**
- * Separates the parts of a line that were ridden from those in a train or a car. A vehicle's part
+ * Separates the parts of `lines` that were ridden from those in a train or a car. A vehicle's part
  * reaches back and forward to the nearest standstill.
- * @param {import('./trackTotals.js').Trackpoint[]} points Without gaps or jumps.
+ * @param {import('./trackTotals.js').Trackpoint[][]} lines Without gaps or jumps.
  */
-export function separateVehicleTrips(points) {
-  const riddenLines = [[]];
+export function separateVehicleTrips(lines) {
+  if (!lines.some(points => hasVehicleWindow(points, WINDOW_DURATION_MS))) {
+    return { riddenLines: lines, vehicleLines: [] };
+  }
+  const riddenLines = [];
   const vehicleLines = [];
-  for (const leg of splitAtStandstills(points)) {
-    if (hasVehicleWindow(leg)) {
-      vehicleLines.push(leg);
-      riddenLines.push([]);
-    } else {
-      leg.forEach(point => riddenLines.at(-1).push(point));
+  for (const points of lines) {
+    riddenLines.push([]);
+    for (const leg of splitAtStandstills(points)) {
+      if (hasVehicleWindow(leg, SHORT_WINDOW_DURATION_MS)) {
+        vehicleLines.push(leg);
+        riddenLines.push([]);
+      } else {
+        leg.forEach(point => riddenLines.at(-1).push(point));
+      }
     }
   }
-  return { riddenLines: riddenLines.filter(line => line.length >= 2), vehicleLines };
+  return { riddenLines: riddenLines.filter(points => points.length >= 2), vehicleLines };
 }
 
 function splitAtStandstills(points) {

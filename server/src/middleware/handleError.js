@@ -21,7 +21,7 @@ export function convertToHttpError(error) {
 }
 
 export function handleError(error, request, response, _next) {
-  const { status, code, values, field, details } = convertToHttpError(error);
+  const { status, code, values, field, details, conflictingId } = convertToHttpError(error);
   if (status >= 500) {
     // pino-http logs this with the request.
     response.err = error;
@@ -29,5 +29,5 @@ export function handleError(error, request, response, _next) {
   const message = translateText(getRequestLanguage(request), `errors.${code}`, values);
   response
     .status(status)
-    .json({ code, message, details: field ? [{ path: field, message }] : details });
+    .json({ code, message, details: field ? [{ path: field, message }] : details, conflictingId });
 }

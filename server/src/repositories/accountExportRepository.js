@@ -11,7 +11,7 @@ export const EXPORT_SECTIONS = [
     selectRows: userId => sql`
       SELECT id, started_at AS at, ended_at, time_zone, source, ride_type, distance_km,
              moving_time_s, elevation_gain_m, avg_speed_kmh, is_excluded_from_matching,
-             elevation_profile, ridden_polylines AS track_polylines
+             vehicle_distance_km, elevation_profile, ridden_polylines AS track_polylines
       FROM activities
       WHERE owner_id = ${userId}
     `,

@@ -78,6 +78,15 @@ export function markProgressStale(transaction, { userId, challengeIds }) {
   `);
 }
 
+/** Makes the next evaluation measure the activity's track again. */
+export function deleteRouteCoverages(transaction, { userId, activityId }) {
+  return transaction.executeStatement(sql`
+    UPDATE challenge_progress
+    SET route_coverages = route_coverages - ${activityId}::text
+    WHERE user_id = ${userId} AND route_coverages ? ${activityId}::text
+  `);
+}
+
 export function eraseRiderChallengeProgress(transaction, userId) {
   return transaction.executeStatement(
     sql`DELETE FROM challenge_progress WHERE user_id = ${userId}`,

@@ -13,7 +13,7 @@ export const PUBLIC_PACE_RANGE = sql`
 export function findFitnessProfile(database, userId) {
   return database.queryRow(sql`
     SELECT owner_id, ftp_proxy_speed_kmh, typical_distance_km, typical_elevation_m, preferred_days,
-           preferred_start_hour, rides_last_28d, flat_speed_kmh, updated_at,
+           preferred_start_hour, rides_last_28d, flat_speed_kmh, is_climbing_known, updated_at,
            ${PUBLIC_PACE_RANGE} AS pace_range
     FROM fitness_profiles
     WHERE owner_id = ${userId}
@@ -29,19 +29,22 @@ export async function upsertFitnessProfiles(transaction, profiles) {
       ${profile.ownerId}, ${profile.ftpProxySpeedKmh}, ${profile.typicalDistanceKm},
       ${profile.typicalElevationM}, ${profile.preferredDays}, ${profile.preferredStartHour},
       ${profile.ridesLast28d}, ${profile.flatSpeedKmh}, ${profile.refreshAt}, ${profile.updatedAt},
+      ${profile.isClimbingKnown},
       (SELECT travel_grid_cell FROM profiles WHERE id = ${profile.ownerId})
     )`,
   );
   await transaction.executeStatement(sql`
     INSERT INTO fitness_profiles (
       owner_id, ftp_proxy_speed_kmh, typical_distance_km, typical_elevation_m, preferred_days,
-      preferred_start_hour, rides_last_28d, flat_speed_kmh, refresh_at, updated_at, travel_grid_cell
+      preferred_start_hour, rides_last_28d, flat_speed_kmh, refresh_at, updated_at,
+      is_climbing_known, travel_grid_cell
     )
     VALUES ${join(rows)}
     ON CONFLICT (owner_id) DO UPDATE
     SET ftp_proxy_speed_kmh = excluded.ftp_proxy_speed_kmh,
         typical_distance_km = excluded.typical_distance_km,
         typical_elevation_m = excluded.typical_elevation_m,
+        is_climbing_known = excluded.is_climbing_known,
         preferred_days = excluded.preferred_days,
         preferred_start_hour = excluded.preferred_start_hour,
         rides_last_28d = excluded.rides_last_28d,

@@ -4,6 +4,7 @@ import {
   activityPageQuerySchema,
   activityPageSchema,
   createdActivitySchema,
+  updatedActivitySchema,
 } from '../schemas/activitySchemas.js';
 import { idParamsSchema } from '../schemas/commonSchemas.js';
 import { fitnessProfileSchema } from '../schemas/fitnessSchemas.js';
@@ -57,10 +58,10 @@ export const activityOperations = [
     method: 'patch',
     path: '/v1/activities/{id}',
     tag: 'Activities',
-    summary: 'Leave an activity out of matching, or include it again',
+    summary: 'Edit a manual entry, or set whether an activity is left out of matching',
     params: idParamsSchema,
     body: activityChangesSchema,
-    response: activityDetailSchema,
+    response: updatedActivitySchema,
     handle: ({ transaction, user, params, body, now }) =>
       updateActivity(transaction, { activityId: params.id, userId: user.id, changes: body, now }),
   }),

@@ -1,5 +1,7 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
+import { EXCLUSION_REASONS } from '../domain/activityExclusion.js';
+import { MAX_ABSOLUTE_ELEVATION_M } from '../domain/trackElevationCleaning.js';
 import { battleChangeSchema } from './battleSchemas.js';
 import { challengeChangeSchema } from './challengeSchemas.js';
 import {
@@ -14,10 +16,10 @@ import {
 // 83 hours at one point a second, and more than a 20 MB GPX file can hold.
 const MAX_POINT_COUNT = 300_000;
 const MAX_SEGMENT_COUNT = 5000;
-const MAX_ABSOLUTE_ELEVATION_M = 9000;
 
 const recordingSourceSchema = z.enum(['gpx', 'fit', 'tcx']);
 const rideTypeSchema = z.enum(['standard', 'virtual', 'ebike']);
+export const exclusionReasonSchema = z.enum(EXCLUSION_REASONS).meta({ id: 'ExclusionReason' });
 
 // An item schema would take several times as long, and report an issue for each invalid value.
 function createColumnSchema(isValidValue, type) {
@@ -27,7 +29,7 @@ function createColumnSchema(isValidValue, type) {
     .refine(values => values.every(isValidValue), 'Holds an invalid value');
 }
 
-const deltaColumnSchema = createColumnSchema(Number.isSafeInteger, 'integer');
+const integerColumnSchema = createColumnSchema(Number.isSafeInteger, 'integer');
 const elevationColumnSchema = createColumnSchema(
   value =>
     value === null || (Number.isFinite(value) && Math.abs(value) <= MAX_ABSOLUTE_ELEVATION_M),
@@ -36,9 +38,9 @@ const elevationColumnSchema = createColumnSchema(
 
 const uploadedSegmentSchema = z
   .object({
-    latDeltas: deltaColumnSchema.describe('In units of 1e-7 degrees'),
-    lonDeltas: deltaColumnSchema.describe('In units of 1e-7 degrees'),
-    timeDeltasMs: deltaColumnSchema.describe('From the Unix epoch'),
+    latDeltas: integerColumnSchema.describe('In units of 1e-7 degrees'),
+    lonDeltas: integerColumnSchema.describe('In units of 1e-7 degrees'),
+    timeDeltasMs: integerColumnSchema.describe('From the Unix epoch'),
     elevationsM: elevationColumnSchema,
   })
   .refine(
@@ -74,6 +76,15 @@ const recordedActivitySchema = z
     source: recordingSourceSchema,
     rideType: rideTypeSchema.default('standard'),
     segments: uploadedSegmentsSchema,
+    omittedTimesMs: integerColumnSchema
+      .optional()
+      .describe("The first and last time of each other sport's session in the file"),
+    onManualMatch: z
+      .enum(['ask', 'replace', 'keep'])
+      .optional()
+      .describe(
+        'For a manual entry of the same day within 10% in distance: `ask` answers 409 MANUAL_ENTRY_MATCH, and `keep`, the default, stores both',
+      ),
   })
   .meta({ id: 'NewRecordedActivity' });
 
@@ -82,7 +93,10 @@ export const newActivitySchema = z.discriminatedUnion('source', [
   recordedActivitySchema,
 ]);
 
-export const activityChangesSchema = z.object({ isExcludedFromMatching: z.boolean() });
+export const activityChangesSchema = manualActivitySchema
+  .omit({ source: true })
+  .extend({ isExcludedFromMatching: z.boolean() })
+  .partial();
 
 export const activityPageQuerySchema = createPageQuerySchema(
   z.object({ startedAt: dateTimeSchema, id: idSchema }),
@@ -100,10 +114,13 @@ const activitySchema = z
     startHour: z.int().describe('In timeZone'),
     distanceKm: z.number(),
     movingTimeS: z.int(),
-    elevationGainM: z.number(),
+    elevationGainM: z.number().describe('0 unless isClimbingKnown'),
+    isClimbingKnown: z.boolean(),
     avgSpeedKmh: z.number(),
+    vehicleDistanceKm: z.number().describe('Travelled by train or car, and left out of every total'),
     thumbnailPolyline: z.string().nullable(),
     isExcludedFromMatching: z.boolean(),
+    exclusionReason: exclusionReasonSchema.nullable(),
   })
   .meta({ id: 'Activity' });
 
@@ -128,5 +145,14 @@ const riderProgressSchema = z
   .meta({ id: 'RiderProgress', description: 'What saving the activity changed' });
 
 export const createdActivitySchema = activitySchema
-  .extend({ progress: riderProgressSchema })
+  .extend({
+    outcome: z
+      .enum(['created', 'refreshed', 'replaced_fragment', 'replaced_manual_entry'])
+      .describe('Except for `created`, the activity has the id of the one that it replaced'),
+    progress: riderProgressSchema,
+  })
   .meta({ id: 'CreatedActivity' });
+
+export const updatedActivitySchema = activityDetailSchema
+  .extend({ progress: riderProgressSchema.optional() })
+  .meta({ id: 'UpdatedActivity', description: 'Only an edit of a manual entry has `progress`' });

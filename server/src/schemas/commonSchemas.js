@@ -95,5 +95,6 @@ export const errorSchema = z
     code: z.string(),
     message: z.string(),
     details: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+    conflictingId: idSchema.optional().describe('The stored record that a 409 refers to'),
   })
   .meta({ id: 'ApiError' });

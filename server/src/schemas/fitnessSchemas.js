@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PACE_STATUSES } from '../domain/expectedPace.js';
+import { exclusionReasonSchema } from './activitySchemas.js';
 import { idSchema, timestampSchema } from './commonSchemas.js';
 
 export const paceStatusSchema = z.enum(PACE_STATUSES).meta({ id: 'PaceStatus' });
@@ -28,13 +29,16 @@ export const fitnessProfileSchema = z
       .nullable()
       .describe('Set only while ftpProxySpeedKmh is eased after a break'),
     typicalDistanceKm: z.number().nullable(),
-    typicalElevationM: z.number().nullable(),
+    typicalElevationM: z.number().nullable().describe('Also null when no activity has elevations'),
     preferredDays: z.array(z.int()).describe('0 is Sunday'),
     preferredStartHour: z.int().nullable(),
     ridesLast28d: z.int(),
     flatSpeedKmh: z.number().nullable(),
     paceRange: paceRangeSchema.nullable(),
     updatedAt: timestampSchema.nullable(),
+    exclusionReasons: z
+      .array(exclusionReasonSchema)
+      .describe('Why no activity counts for matching, latest first; empty while one does'),
     weeklyDistances: z
       .array(z.object({ startDate: z.iso.date(), distanceKm: z.number() }))
       .describe('The last 12 weeks from Monday, oldest first, counting every activity'),

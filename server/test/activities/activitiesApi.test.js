@@ -152,7 +152,30 @@ describe('recordings', () => {
   it.each(['virtual', 'ebike'])('leaves a %s ride out of matching', async rideType => {
     const activity = await createRecordedActivity(await createRider(), { rideType });
 
-    expect(activity.isExcludedFromMatching).toBe(true);
+    expect(activity).toMatchObject({ isExcludedFromMatching: true, exclusionReason: rideType });
+  });
+
+  it.each([
+    [8, 'too_short'],
+    [9, null],
+  ])('gives a recording of %i steps of 111 m the exclusionReason %s', async (stepCount, reason) => {
+    const points = range(stepCount + 1).map(index => ({ lat: 35 + index / 1000, lon: 139 }));
+
+    const activity = await createRecordedActivity(await createRider(), { points });
+
+    expect(activity.exclusionReason).toBe(reason);
+  });
+
+  it("gives a ride in virtual London the time zone of the rider's profile", async () => {
+    const points = range(2).map(index => ({ lat: 51.5 + index / 1000, lon: -0.12 }));
+
+    const activity = await createRecordedActivity(await createRider(), {
+      points,
+      rideType: 'virtual',
+      startedAt: '2026-12-31T21:00:00Z',
+    });
+
+    expect(activity).toMatchObject({ timeZone: 'Asia/Tokyo', dayOfWeek: 5, startHour: 6 });
   });
 
   it.each([

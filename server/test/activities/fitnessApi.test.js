@@ -26,6 +26,14 @@ describe('GET /v1/me/fitness-profile', () => {
     expect(profile).toMatchObject({ ftpProxySpeedKmh: null, updatedAt: null, paceTrend: [] });
   });
 
+  it('says why no activity counts', async () => {
+    const rider = await createRider();
+
+    await rider.post('/v1/activities', buildRecordingBody({ rideType: 'virtual' }));
+
+    expect((await getFitnessProfile(rider)).exclusionReasons).toEqual(['virtual']);
+  });
+
   it('changes updatedAt when a recording is imported', async () => {
     const { rider } = await createRiderWithActivity();
     advanceTime({ minutes: 5 });

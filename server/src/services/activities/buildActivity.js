@@ -15,7 +15,7 @@ const MAX_RECORDING_MOVING_HOURS = 1000;
  */
 export function buildActivity({ user, input, track, now }) {
   const fields =
-    input.source === 'manual' ? readManualEntry(input, user) : readRecording(input, track);
+    input.source === 'manual' ? readManualEntry(input, user) : readRecording(input, track, user);
   const { startedAt, timeZone, distanceKm, movingTimeS } = fields;
   if (startedAt - now > CLOCK_SKEW_TOLERANCE_MS) {
     throw new HttpError(422, 'ACTIVITY_IN_FUTURE', { field: 'startedAt' });
@@ -46,12 +46,20 @@ function readManualEntry(entry, user) {
   };
 }
 
-function readRecording({ source, rideType }, { errorCode, startPoint, ...track }) {
+function readRecording(input, { errorCode, startPoint, ...track }, user) {
+  const { source, rideType, omittedTimesMs = [] } = input;
   if (errorCode) {
     throw new HttpError(422, errorCode);
   }
   if (track.movingTimeS > MAX_RECORDING_MOVING_HOURS * SECONDS_PER_HOUR) {
     throw new HttpError(422, 'IMPLAUSIBLE_DURATION');
   }
-  return { ...track, source, rideType, timeZone: lookUpTimeZone(startPoint.lat, startPoint.lon) };
+  return {
+    ...track,
+    source,
+    rideType,
+    boundaryTimesMs: [...track.boundaryTimesMs, ...omittedTimesMs],
+    // A virtual ride's positions say nothing of where its rider is.
+    timeZone: rideType === 'virtual' ? user.timeZone : lookUpTimeZone(startPoint.lat, startPoint.lon),
+  };
 }

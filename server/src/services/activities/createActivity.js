@@ -1,51 +1,72 @@
-import { MS_PER_DAY, MS_PER_SECOND } from '../../domain/units.js';
+import { isExclusionOverridden } from '../../domain/activityExclusion.js';
 import { HttpError } from '../../HttpError.js';
 import {
+  deleteActivityRow,
   insertActivity,
-  listOverlappingRecordings,
+  overwriteActivity,
 } from '../../repositories/activityRepository.js';
+import { deleteRouteCoverages } from '../../repositories/challengeProgressRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { buildActivity } from './buildActivity.js';
+import { presentActivity } from './presentActivity.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
+import { listRecordingsOfRide, reconcileRecording } from './reconcileRecording.js';
 
-const DUPLICATE_OVERLAP_RATIO = 0.8;
-const MAX_STOPPED_TIME_MS = 7 * MS_PER_DAY;
-
-export async function createActivity(transaction, { user, input, track, now }) {
-  const newActivity = buildActivity({ user, input, track, now });
+export async function createActivity(transaction, request) {
+  const { user, input, now } = request;
   // Taken before the duplicate check, so that of two concurrent uploads one sees the other.
   const { deletedAt } = await lockProfile(transaction, user.id);
   if (deletedAt) {
     throw new HttpError(401, 'UNAUTHENTICATED');
   }
-  if (input.source !== 'manual' && (await isDuplicateRecording(transaction, newActivity))) {
-    throw new HttpError(409, 'DUPLICATE_ACTIVITY');
+  const { newActivity, outcome, replacedActivities } =
+    input.source === 'manual'
+      ? { newActivity: buildActivity(request), outcome: 'created', replacedActivities: [] }
+      : await prepareRecording(transaction, request);
+  const activity =
+    replacedActivities.length > 0
+      ? await replaceActivities(transaction, { newActivity, replacedActivities })
+      : await addActivity(transaction, newActivity);
+  const change = { userId: user.id, activity, replacedActivities, now };
+  const progress = await recomputeRiderProgress(transaction, change);
+  return { ...presentActivity(activity), outcome, progress };
+}
+
+async function prepareRecording(transaction, request) {
+  const { onManualMatch = 'keep', ...input } = request.input;
+  const storedRecordings = await listRecordingsOfRide(transaction, buildActivity(request));
+  // A stored ride type may have come from an archive's index, which the file alone lacks.
+  const { rideType } = [input, ...storedRecordings].find(hasSpecialRideType) ?? input;
+  const recording = buildActivity({ ...request, input: { ...input, rideType } });
+  return {
+    newActivity: recording,
+    ...(await reconcileRecording(transaction, { recording, storedRecordings, onManualMatch })),
+  };
+}
+
+function hasSpecialRideType({ rideType }) {
+  return rideType !== 'standard';
+}
+
+async function addActivity(transaction, newActivity) {
+  await assertWithinQuota(transaction, QUOTAS.activities, { userId: newActivity.ownerId });
+  return insertActivity(transaction, newActivity);
+}
+
+/** The first of `replacedActivities` passes on its id, its time of saving and the rider's choice. */
+async function replaceActivities(transaction, { newActivity, replacedActivities }) {
+  const userId = newActivity.ownerId;
+  const [stored, ...otherActivities] = replacedActivities;
+  for (const { id } of otherActivities) {
+    await deleteActivityRow(transaction, { activityId: id, userId });
   }
-  await assertWithinQuota(transaction, QUOTAS.activities, { userId: user.id });
-  const activity = await insertActivity(transaction, newActivity);
-  const progress = await recomputeRiderProgress(transaction, { userId: user.id, activity, now });
-  return { ...activity, progress };
-}
-
-/**
- * A file that joins distant days, or whose clock jumped, can span years. It counts as lasting its
- * moving time, or every ride in between would be its duplicate.
- */
-function getTimeSpan({ startedAt, endedAt, movingTimeS }) {
-  const startMs = startedAt.getTime();
-  const nonstopEndMs = startMs + movingTimeS * MS_PER_SECOND;
-  const isContinuous = endedAt - nonstopEndMs <= MAX_STOPPED_TIME_MS;
-  return { startMs, endMs: isContinuous ? endedAt.getTime() : nonstopEndMs };
-}
-
-async function isDuplicateRecording(transaction, recording) {
-  const { ownerId: userId, startedAt, endedAt } = recording;
-  const recordings = await listOverlappingRecordings(transaction, { userId, startedAt, endedAt });
-  const { startMs, endMs } = getTimeSpan(recording);
-  return recordings.map(getTimeSpan).some(other => {
-    const overlapMs = Math.min(endMs, other.endMs) - Math.max(startMs, other.startMs);
-    const shorterDurationMs = Math.min(endMs - startMs, other.endMs - other.startMs);
-    return overlapMs >= DUPLICATE_OVERLAP_RATIO * shorterDurationMs;
+  await deleteRouteCoverages(transaction, { activityId: stored.id, userId });
+  const { isExcludedFromMatching } = isExclusionOverridden(stored) ? stored : newActivity;
+  return overwriteActivity(transaction, {
+    ...newActivity,
+    id: stored.id,
+    createdAt: stored.createdAt,
+    isExcludedFromMatching,
   });
 }

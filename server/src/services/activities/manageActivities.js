@@ -4,30 +4,49 @@ import {
   deleteActivityRow,
   findActivity,
   listActivityRows,
+  overwriteActivity,
   updateActivityExclusion,
 } from '../../repositories/activityRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { buildActivity } from './buildActivity.js';
+import { presentActivity } from './presentActivity.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 export async function listActivities(database, { userId, kind, cursor, limit }) {
   const rows = await listActivityRows(database, { userId, kind, cursor, rowCount: limit + 1 });
-  return buildPage(rows, { limit, getCursor: ({ startedAt, id }) => ({ startedAt, id }) });
+  return buildPage(rows.map(presentActivity), { limit, getCursor: ({ startedAt, id }) => ({ startedAt, id }) });
 }
 
 /** An activity is visible to its owner only; for anyone else it does not exist. */
 export async function getActivity(database, { activityId, userId }) {
-  return requireActivity(await findActivity(database, { activityId, userId }));
+  return presentActivity(requireActivity(await findActivity(database, { activityId, userId })));
 }
 
 export async function updateActivity(transaction, { activityId, userId, changes, now }) {
-  const activity = requireActivity(
-    await updateActivityExclusion(transaction, { activityId, userId, ...changes }),
-  );
-  // An activity that is left out of matching still counts for challenges and battles.
+  const { isExcludedFromMatching, ...entryChanges } = changes;
   await lockProfile(transaction, userId);
-  await refreshFitnessProfiles(transaction, { userIds: [userId], now });
-  return activity;
+  if (isExcludedFromMatching !== undefined) {
+    // An activity that is left out of matching still counts for challenges and battles.
+    await updateActivityExclusion(transaction, { activityId, userId, isExcludedFromMatching });
+    await refreshFitnessProfiles(transaction, { userIds: [userId], now });
+  }
+  const activity = await getActivity(transaction, { activityId, userId });
+  return Object.keys(entryChanges).length > 0
+    ? editManualEntry(transaction, { entry: activity, changes: entryChanges, now })
+    : activity;
+}
+
+async function editManualEntry(transaction, { entry, changes, now }) {
+  if (entry.source !== 'manual') {
+    throw new HttpError(409, 'RECORDING_NOT_EDITABLE');
+  }
+  const { id, ownerId: userId, timeZone, isExcludedFromMatching } = entry;
+  // The entry counts as saved `now`, so an edit earns nothing in a month that has closed.
+  const newEntry = buildActivity({ user: { id: userId, timeZone }, input: { ...entry, ...changes }, now });
+  const activity = await overwriteActivity(transaction, { ...newEntry, id, isExcludedFromMatching });
+  const change = { userId, activity, replacedActivities: [entry], now };
+  return { ...entry, ...activity, progress: await recomputeRiderProgress(transaction, change) };
 }
 
 export async function deleteActivity(transaction, { activityId, userId, now }) {

@@ -1,0 +1,5 @@
+import { getExclusionReason } from '../../domain/activityExclusion.js';
+
+export function presentActivity(row) {
+  return { ...row, exclusionReason: getExclusionReason(row) };
+}
