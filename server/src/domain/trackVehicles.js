@@ -43,10 +43,10 @@ function splitAtStandstills(points) {
   return legs;
 }
 
-function hasVehicleWindow(points) {
+function hasVehicleWindow(points, durationMs) {
   let endIndex = 0;
   return points.some(start => {
-    while (points[endIndex]?.timeMs - start.timeMs < WINDOW_DURATION_MS) {
+    while (points[endIndex]?.timeMs - start.timeMs < durationMs) {
       endIndex += 1;
     }
     return endIndex < points.length && isVehicleWindow(start, points[endIndex]);
