@@ -21,7 +21,7 @@ function selectSteps(startIndex, endIndex) {
     startedAt: START_TIME_MS + startIndex * STEP_DURATION_MS,
     points: range(startIndex, endIndex + 1).map(index => ({
       lat: 35.68 + index / 1000,
-      lon: 139.76,
+      lon: 139.77,
     })),
   };
 }
@@ -68,7 +68,7 @@ describe('the same file', () => {
   });
 
   it('refreshes a ride that was stored with the train home', async () => {
-    const trainPoints = range(21).map(index => ({ lat: 35.78 + index / 200, lon: 139.76 }));
+    const trainPoints = range(21).map(index => ({ lat: 35.78 + index / 200, lon: 139.77 }));
     const options = { ...WHOLE_RIDE, points: [...WHOLE_RIDE.points, ...trainPoints] };
     const { rider, id } = await createRiderWithRecording(options);
     await testServer.database.executeStatement(sql`

@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
+import { getDefaultExclusionReason } from '../../domain/activityExclusion.js';
 import { getMonthKey } from '../../domain/monthKey.js';
 import { computeSpeedKmh, MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
@@ -32,7 +33,7 @@ export function buildActivity({ user, input, track, now }) {
     dayOfWeek: localStart.day(),
     startHour: localStart.hour(),
     month: getMonthKey(startedAt, timeZone),
-    isExcludedFromMatching: fields.rideType !== 'standard',
+    isExcludedFromMatching: getDefaultExclusionReason(fields) !== null,
     createdAt: now,
   };
 }
