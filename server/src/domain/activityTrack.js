@@ -4,6 +4,7 @@ import {
   limitPointCount,
   simplifyLine,
 } from './geometry.js';
+import { listCellIds } from './lineCells.js';
 import { computeActivityTotals } from './trackTotals.js';
 import { decodeUploadedSegment } from './trackUpload.js';
 
@@ -23,6 +24,7 @@ export function buildActivityTrack(segments) {
   }
   const simplifiedLines = lines.map(points => simplifyLine(points, TRACK_TOLERANCE_M));
   const displayedPoints = limitPointCount(simplifiedLines.flat(), MAX_DISPLAYED_POINT_COUNT);
+  const riddenPolylines = simplifiedLines.map(encodePolyline);
   return {
     ...totals,
     // Some apps write 0 for every elevation that they lack.
@@ -36,7 +38,8 @@ export function buildActivityTrack(segments) {
     riddenSpans: lines.map(points => ({ startMs: points[0].timeMs, endMs: points.at(-1).timeMs })),
     startPoint: displayedPoints[0],
     trackPolyline: encodePolyline(displayedPoints),
-    riddenPolylines: simplifiedLines.map(encodePolyline),
+    riddenPolylines,
+    cellIds: listCellIds(riddenPolylines),
     thumbnailPolyline: createThumbnailPolyline(displayedPoints),
   };
 }

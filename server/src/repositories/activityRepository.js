@@ -16,7 +16,8 @@ const REPLACEMENT_COLUMNS = sql`${SUMMARY_COLUMNS}, ended_at, created_at`;
 const WRITTEN_COLUMNS = sql`
   source, ride_type, started_at, ended_at, time_zone, day_of_week, start_hour, month, distance_km,
   moving_time_s, elevation_gain_m, avg_speed_kmh, vehicle_distance_km, track_polyline,
-  ridden_polylines, thumbnail_polyline, elevation_profile, is_excluded_from_matching, created_at
+  ridden_polylines, thumbnail_polyline, elevation_profile, cell_ids, is_excluded_from_matching,
+  created_at
 `;
 
 function buildWrittenValues(activity) {
@@ -26,7 +27,7 @@ function buildWrittenValues(activity) {
     ${activity.distanceKm}, ${activity.movingTimeS}, ${activity.elevationGainM},
     ${activity.avgSpeedKmh}, ${activity.vehicleDistanceKm ?? 0}, ${activity.trackPolyline},
     ${activity.riddenPolylines}, ${activity.thumbnailPolyline}, ${activity.elevationProfile},
-    ${activity.isExcludedFromMatching}, ${activity.createdAt}
+    ${activity.cellIds}, ${activity.isExcludedFromMatching}, ${activity.createdAt}
   `;
 }
 

@@ -117,7 +117,9 @@ const activitySchema = z
     elevationGainM: z.number().describe('0 unless isClimbingKnown'),
     isClimbingKnown: z.boolean(),
     avgSpeedKmh: z.number(),
-    vehicleDistanceKm: z.number().describe('Travelled by train or car, and left out of every total'),
+    vehicleDistanceKm: z
+      .number()
+      .describe('Travelled by train or car, and left out of every total'),
     thumbnailPolyline: z.string().nullable(),
     isExcludedFromMatching: z.boolean(),
     exclusionReason: exclusionReasonSchema.nullable(),

@@ -29,7 +29,10 @@ function selectSteps(startIndex, endIndex) {
 const WHOLE_RIDE = selectSteps(0, 100);
 
 async function importRecording(rider, options, fields) {
-  const response = await rider.post('/v1/activities', { ...buildRecordingBody(options), ...fields });
+  const response = await rider.post('/v1/activities', {
+    ...buildRecordingBody(options),
+    ...fields,
+  });
   return response.body;
 }
 
@@ -79,12 +82,18 @@ describe('the same file', () => {
 
     const body = await importRecording(rider, options);
 
-    expect(body).toMatchObject({ outcome: 'refreshed', distanceKm: 11.12, vehicleDistanceKm: 11.12 });
+    expect(body).toMatchObject({
+      outcome: 'refreshed',
+      distanceKm: 11.12,
+      vehicleDistanceKm: 11.12,
+    });
   });
 
   it('refreshes a triathlon that was stored with its transitions', async () => {
     const { rider } = await createRiderWithRecording(selectSteps(-20, 120));
-    const omittedTimesMs = [-20, -1, 101, 120].map(index => START_TIME_MS + index * STEP_DURATION_MS);
+    const omittedTimesMs = [-20, -1, 101, 120].map(
+      index => START_TIME_MS + index * STEP_DURATION_MS,
+    );
 
     await importRecording(rider, WHOLE_RIDE, { omittedTimesMs });
 

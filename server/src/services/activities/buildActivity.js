@@ -61,6 +61,7 @@ function readRecording(input, { errorCode, startPoint, ...track }, user) {
     rideType,
     boundaryTimesMs: [...track.boundaryTimesMs, ...omittedTimesMs],
     // A virtual ride's positions say nothing of where its rider is.
-    timeZone: rideType === 'virtual' ? user.timeZone : lookUpTimeZone(startPoint.lat, startPoint.lon),
+    timeZone:
+      rideType === 'virtual' ? user.timeZone : lookUpTimeZone(startPoint.lat, startPoint.lon),
   };
 }

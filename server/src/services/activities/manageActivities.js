@@ -15,7 +15,10 @@ import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 export async function listActivities(database, { userId, kind, cursor, limit }) {
   const rows = await listActivityRows(database, { userId, kind, cursor, rowCount: limit + 1 });
-  return buildPage(rows.map(presentActivity), { limit, getCursor: ({ startedAt, id }) => ({ startedAt, id }) });
+  return buildPage(rows.map(presentActivity), {
+    limit,
+    getCursor: ({ startedAt, id }) => ({ startedAt, id }),
+  });
 }
 
 /** An activity is visible to its owner only; for anyone else it does not exist. */
@@ -43,8 +46,16 @@ async function editManualEntry(transaction, { entry, changes, now }) {
   }
   const { id, ownerId: userId, timeZone, isExcludedFromMatching } = entry;
   // The entry counts as saved `now`, so an edit earns nothing in a month that has closed.
-  const newEntry = buildActivity({ user: { id: userId, timeZone }, input: { ...entry, ...changes }, now });
-  const activity = await overwriteActivity(transaction, { ...newEntry, id, isExcludedFromMatching });
+  const newEntry = buildActivity({
+    user: { id: userId, timeZone },
+    input: { ...entry, ...changes },
+    now,
+  });
+  const activity = await overwriteActivity(transaction, {
+    ...newEntry,
+    id,
+    isExcludedFromMatching,
+  });
   const change = { userId, activity, replacedActivities: [entry], now };
   return { ...entry, ...activity, progress: await recomputeRiderProgress(transaction, change) };
 }

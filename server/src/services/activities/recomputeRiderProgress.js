@@ -26,7 +26,9 @@ export async function recomputeRiderProgress(transaction, change) {
   const activities = [activity, ...replacedActivities];
   const challenges = [];
   for (const monthActivity of uniqBy(activities, getActivityMonth)) {
-    challenges.push(...(await recomputeChallenges(transaction, { user, activity: monthActivity, now })));
+    challenges.push(
+      ...(await recomputeChallenges(transaction, { user, activity: monthActivity, now })),
+    );
   }
   // Each open battle that holds one of the activities had begun by the latest one's start.
   const latestActivity = greatest(activities, ({ startedAt }) => startedAt);

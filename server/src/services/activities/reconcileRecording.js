@@ -34,7 +34,8 @@ export async function reconcileRecording(
     return { outcome: 'refreshed', replacedActivities: [wholeRecording] };
   }
 
-  const manualEntry = onManualMatch === 'keep' ? null : await findManualEntry(transaction, recording);
+  const manualEntry =
+    onManualMatch === 'keep' ? null : await findManualEntry(transaction, recording);
   if (!manualEntry) {
     const outcome = storedRecordings.length > 0 ? 'replaced_fragment' : 'created';
     return { outcome, replacedActivities: storedRecordings };
@@ -42,7 +43,10 @@ export async function reconcileRecording(
   if (onManualMatch === 'ask') {
     throw new HttpError(409, 'MANUAL_ENTRY_MATCH', { conflictingId: manualEntry.id });
   }
-  return { outcome: 'replaced_manual_entry', replacedActivities: [manualEntry, ...storedRecordings] };
+  return {
+    outcome: 'replaced_manual_entry',
+    replacedActivities: [manualEntry, ...storedRecordings],
+  };
 }
 
 async function findManualEntry(transaction, recording) {
