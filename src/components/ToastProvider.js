@@ -20,9 +20,11 @@ export function ToastProvider({ children }) {
       showErrorToast: (error, onRetry) =>
         setToast({
           message: getErrorMessage(error),
+          error,
           isError: true,
           onRetry: isRefusal(error) ? undefined : onRetry,
         }),
+      dismissErrorToast: error => setToast(current => (current?.error === error ? null : current)),
     }),
     [],
   );

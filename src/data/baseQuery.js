@@ -41,7 +41,7 @@ async function sendWrite(request, context) {
   const idempotencyKey = request.args.idempotencyKey ?? idempotencyKeys.getKey(request);
   const result = await sendWithSession({ ...request, idempotencyKey }, context);
   if (!result.error || isRefusal(result.error)) {
-    idempotencyKeys.releaseKeys(request.tag);
+    idempotencyKeys.releaseKey(request.tag);
   }
   return result;
 }

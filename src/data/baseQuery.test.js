@@ -191,6 +191,18 @@ describe('Idempotency-Key', () => {
     expect(new Set(listIdempotencyKeys('joinRide')).size).toBe(2);
   });
 
+  it('is new for a Join that follows a lost Join and a lost Leave', async () => {
+    apiServer.disconnect('joinRide');
+    apiServer.disconnect('leaveRide');
+    const { callApi } = await createTestStore();
+
+    await callApi('joinRide', RIDE);
+    await callApi('leaveRide', RIDE);
+    await callApi('joinRide', RIDE);
+
+    expect(new Set(listIdempotencyKeys('joinRide')).size).toBe(2);
+  });
+
   it('can be supplied by the caller', async () => {
     const { callApi } = await createTestStore();
 

@@ -1,30 +1,24 @@
 import { v4 as generateUuid } from 'uuid';
 
 /**
- * Remembers the key of each write whose outcome is unknown, so that sending the same write again,
- * through Retry or its own button, cannot apply it twice.
+ * Keeps the key of an unconfirmed write, so that sending the same write again cannot apply it twice.
+ * Any other write of the same `tag` replaces it: after Join and Leave, the next Join is a new write
+ * and must not get the first one's stored response.
  */
 export function createIdempotencyKeyRegistry() {
-  let unconfirmedWrites = [];
+  const writesByTag = new Map();
 
   return {
     getKey({ tag, method, url, params, body }) {
       const fingerprint = JSON.stringify([method, url, params, body]);
-      const earlierWrite = unconfirmedWrites.find(write => write.fingerprint === fingerprint);
-      if (earlierWrite) {
-        return earlierWrite.key;
+      if (writesByTag.get(tag)?.fingerprint !== fingerprint) {
+        writesByTag.set(tag, { fingerprint, key: generateUuid() });
       }
-      const key = generateUuid();
-      unconfirmedWrites.push({ tag, fingerprint, key });
-      return key;
+      return writesByTag.get(tag).key;
     },
 
-    /**
-     * Releases every key of `tag`, not only the confirmed write's. After an unconfirmed Join and a
-     * confirmed Leave, the next Join is a new write and must not replay the first one's result.
-     */
-    releaseKeys(tag) {
-      unconfirmedWrites = unconfirmedWrites.filter(write => write.tag !== tag);
+    releaseKey(tag) {
+      writesByTag.delete(tag);
     },
   };
 }

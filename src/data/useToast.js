@@ -4,7 +4,7 @@ export const ToastContext = createContext(null);
 
 /**
  * Gives `showToast(message)`, which has a check mark and so confirms a success,
- * `showInfoToast(message)` and `showErrorToast(error, onRetry)`.
+ * `showInfoToast(message)`, `showErrorToast(error, onRetry)` and `dismissErrorToast(error)`.
  */
 export function useToast() {
   return useContext(ToastContext);

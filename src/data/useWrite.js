@@ -1,5 +1,24 @@
-import { useRef } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useRef, useState } from 'react';
+import { OPERATIONS } from './generated/operations';
+import { isRefusal, isUnanswered } from './sendRequest';
+import { useRetryToast } from './useRetryToast';
 import { useToast } from './useToast';
+
+/**
+ * @typedef {object} WriteState RTK Query's mutation state (`isLoading`, `error`, `reset`...), and:
+ * @property {boolean} needsRetry The response to a POST was lost. Until `retryWrite` gets one, a
+ *   POST with other arguments could create a second record.
+ * @property {() => Promise} retryWrite Sends the latest arguments again.
+ */
+
+function isUnconfirmed(error) {
+  return isUnanswered(error) || (error?.code === 'UNEXPECTED_RESPONSE' && !isRefusal(error));
+}
+
+function containsFields(record, fields = {}) {
+  return Object.entries(fields).every(([name, value]) => isEqual(record[name], value));
+}
 
 /**
  * Runs a write, and shows its failure as a toast: the server's message for a refusal, otherwise
@@ -8,21 +27,37 @@ import { useToast } from './useToast';
  * @param {object} endpoint A mutation of `api.endpoints`.
  * @param {object} [options]
  * @param {(data, args) => void} [options.onSuccess] Also called after a successful Retry.
+ * @param {object} [options.record] The fetched record that the write changes. Retry is withdrawn
+ *   once it contains the fields of the write's body.
  * @param {boolean} [options.showsErrorToast] false where the screen shows `error` itself.
- * @returns {[Function, {isLoading: boolean, error?: object, originalArgs?: object, reset: Function}]}
+ * @returns {[Function, WriteState]}
  */
-export function useWrite(endpoint, { onSuccess, showsErrorToast = true } = {}) {
+export function useWrite(endpoint, { onSuccess, record, showsErrorToast = true } = {}) {
   const [triggerMutation, mutationState] = endpoint.useMutation();
+  const { error, originalArgs } = mutationState;
   const { showErrorToast } = useToast();
+  const showRetryToast = useRetryToast({
+    operationId: endpoint.name,
+    isApplied: Boolean(record && originalArgs) && containsFields(record, originalArgs.body),
+  });
+  const [isRetrying, setIsRetrying] = useState(false);
   const pendingWrites = useRef(new Map()).current;
+
+  function showFailure(failure, args) {
+    if (isRefusal(failure)) {
+      showErrorToast(failure);
+    } else if (failure.name !== 'AbortError') {
+      // A write is aborted only by the end of the session, which Sign-in explains.
+      showRetryToast(failure, () => runWrite(args));
+    }
+  }
 
   async function executeWrite(args) {
     const result = await triggerMutation(args);
     if (!result.error) {
       await onSuccess?.(result.data, args);
-    } else if (showsErrorToast && result.error.name !== 'AbortError') {
-      // A write is aborted only by the end of the session, which Sign-in explains.
-      showErrorToast(result.error, () => runWrite(args));
+    } else if (showsErrorToast) {
+      showFailure(result.error, args);
     }
     return result;
   }
@@ -39,5 +74,13 @@ export function useWrite(endpoint, { onSuccess, showsErrorToast = true } = {}) {
     return pendingWrites.get(argsKey);
   }
 
-  return [runWrite, mutationState];
+  async function retryWrite() {
+    setIsRetrying(true);
+    await runWrite(originalArgs);
+    setIsRetrying(false);
+  }
+
+  const isPost = OPERATIONS[endpoint.name].method === 'post';
+  const needsRetry = isRetrying || (isPost && isUnconfirmed(error));
+  return [runWrite, { ...mutationState, needsRetry, retryWrite }];
 }

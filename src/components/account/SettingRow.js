@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
-import { useWrite } from '../../data/useWrite';
+import { useProfileWrite } from '../../data/useProfileWrite';
 import { ListRow } from '../ListRow';
 
 /**
@@ -14,7 +13,7 @@ import { ListRow } from '../ListRow';
 export function SettingRow({ title, renderSheet, ...rowProps }) {
   const isOffline = useIsOffline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile);
+  const [updateProfile, { isLoading }] = useProfileWrite();
 
   return (
     <>

@@ -19,7 +19,8 @@ export function ActivityOptions({ activity }) {
   const offlineReason = useOfflineReason();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [updateActivity, update] = useWrite(api.endpoints.updateActivity, {
-    // The switch would otherwise flick back until the refetch arrives.
+    record: activity,
+    // The switch would otherwise show the previous value until the refetch arrives.
     onSuccess: saved =>
       dispatch(api.util.updateQueryData('getActivity', { id: saved.id }, () => saved)),
   });

@@ -1,19 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { AdminChallengeHeading } from '../../components/challenges/AdminChallengeHeading';
 import { useAwardCountText } from '../../components/challenges/useAwardCountText';
 import { DeleteRow } from '../../components/DeleteRow';
+import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
+import { useEditForm } from '../../components/form/useEditForm';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
-import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
@@ -40,18 +38,18 @@ export function ChallengeEditor({ challenge }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
-  const form = useForm({
+  const [saveChallenge, write] = useWrite(
+    challenge.id ? api.endpoints.updateChallenge : api.endpoints.createChallenge,
+    { showsErrorToast: false, onSuccess: handleSaved },
+  );
+  const { form, pickChanges } = useEditForm({
+    savedValues: buildFormValues(challenge, formatters),
     resolver: (values, context, options) =>
       zodResolver(createFormSchema({ values, challenge, formatters }))(values, context, options),
-    values: buildFormValues(challenge, formatters),
-    resetOptions: { keepDirtyValues: true },
+    write,
+    linkedFields: [['metric', 'target']],
   });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
-  const [saveChallenge, { isLoading }] = useWrite(
-    challenge.id ? api.endpoints.updateChallenge : api.endpoints.createChallenge,
-    { onSuccess: handleSaved },
-  );
 
   function returnToMonth(month) {
     allowLeaving();
@@ -63,16 +61,18 @@ export function ChallengeEditor({ challenge }) {
     returnToMonth(month);
   }
 
-  const footer = (
-    <Button
-      label={t('common:actions.save')}
-      isBusy={isLoading}
-      disabledReason={offlineReason}
-      onPress={form.handleSubmit(body => saveChallenge({ id: challenge.id, body }))}
-    />
-  );
+  function handleValid(body) {
+    saveChallenge({ id: challenge.id, body: challenge.id ? pickChanges(body) : body });
+  }
+
   return (
-    <StackScreen title={t(challenge.id ? 'admin.edit' : 'admin.new')} footer={footer}>
+    <FormScreen
+      title={t(challenge.id ? 'admin.edit' : 'admin.new')}
+      overlay={discardSheet}
+      write={write}
+      submitLabel={t('common:actions.save')}
+      onSubmit={form.handleSubmit(handleValid)}
+    >
       {['title', 'titleJa'].map(name => (
         <FormTextField
           key={name}
@@ -94,7 +94,6 @@ export function ChallengeEditor({ challenge }) {
           />
         </RowGroup>
       )}
-      {discardSheet}
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -29,26 +29,20 @@ export function buildFormValues(challenge, { formatFieldText }) {
     kind,
     month,
     metric,
-    target: kind === 'route' ? '' : formatFieldText(metric, target),
     routeId,
     basePoints: String(basePoints),
-    difficulty,
+    // A route challenge's target and difficulty come from its route, and no other kind inherits them.
+    target: kind === 'route' ? '' : formatFieldText(metric, target),
+    difficulty: kind === 'route' ? NEW_CHALLENGE.difficulty : difficulty,
   };
 }
 
-function buildMetricSchemas({ values, challenge, formatters }) {
-  const savedValues = buildFormValues(challenge, formatters);
-  const isTargetUnchanged = ['metric', 'target'].every(name => values[name] === savedValues[name]);
+function buildMetricSchemas(metric, formatters) {
   const targetSchema =
-    values.metric === 'rides'
+    metric === 'rides'
       ? createNumberSchema({ ...LIMITS.target, minimum: 1, isInteger: true })
-      : createMeasurementSchema({ ...LIMITS.target, quantity: values.metric, formatters });
-  return {
-    metric: z.string(),
-    // The field shows a rounded value: saving "124.3" mi again must not turn 200 km into 200.04.
-    target: targetSchema.transform(target => (isTargetUnchanged ? challenge.target : target)),
-    difficulty: z.number(),
-  };
+      : createMeasurementSchema({ ...LIMITS.target, quantity: metric, formatters });
+  return { metric: z.string(), target: targetSchema, difficulty: z.number() };
 }
 
 /** Its output is a request body. Which fields it holds depends on the form's current `values`. */
@@ -66,6 +60,6 @@ export function createFormSchema({ values, challenge, formatters }) {
     basePoints: createNumberSchema({ ...LIMITS.basePoints, isInteger: true }),
     ...(values.kind === 'route'
       ? { routeId: z.string(i18n.t('validation.choose')) }
-      : buildMetricSchemas({ values, challenge, formatters })),
+      : buildMetricSchemas(values.metric, formatters)),
   });
 }

@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { NoPointsState } from '../../components/battles/NoPointsState';
 import { Field } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { ErrorNotice } from '../../components/states/ErrorNotice';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { SwitchRow } from '../../components/SwitchRow';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { usePointsBalance } from '../../data/usePointsBalance';
 import { useProfile } from '../../data/useSession';
 import { useWrite } from '../../data/useWrite';
 import { createBattleSchema, createDefaultValues } from './battleForm';
@@ -21,12 +22,28 @@ import { OpponentField } from './OpponentField';
 import { PeriodFields } from './PeriodFields';
 import { StakeFields } from './StakeFields';
 
-export function NewBattleForm({ friends, balance, opponentId, previousBattle }) {
+/** Ignores refetched balances once the battle is sent, because they may already exclude its stake. */
+function useBalanceBeforeStake(write) {
+  const currentBalance = usePointsBalance();
+  const [balance, setBalance] = useState(currentBalance);
+
+  const isSent = write.isLoading || write.isSuccess || write.needsRetry;
+  if (!isSent && balance !== currentBalance) {
+    setBalance(currentBalance);
+  }
+  return balance;
+}
+
+export function NewBattleForm({ friends, opponentId, previousBattle }) {
   const { t } = useTranslation('battles');
   const navigation = useNavigation();
   const { timeZone } = useProfile();
   const { haptics } = usePlatformAdapters();
-  const offlineReason = useOfflineReason();
+  const [createBattle, write] = useWrite(api.endpoints.createBattle, {
+    showsErrorToast: false,
+    onSuccess: handleCreated,
+  });
+  const balance = useBalanceBeforeStake(write);
   const form = useForm({
     resolver: zodResolver(createBattleSchema({ balance, timeZone })),
     defaultValues: createDefaultValues({ opponentId, previousBattle, balance, timeZone }),
@@ -36,10 +53,6 @@ export function NewBattleForm({ friends, balance, opponentId, previousBattle }) 
   const { field: metricField } = useController({ control, name: 'metric' });
   const { field: recordedOnlyField } = useController({ control, name: 'isRecordedOnly' });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
-  const [createBattle, { isLoading, error }] = useWrite(api.endpoints.createBattle, {
-    showsErrorToast: false,
-    onSuccess: handleCreated,
-  });
 
   // Repeated in the footer, because the opponent's field may have scrolled out of view.
   const opponentError = form.formState.errors.opponentId?.message;
@@ -56,19 +69,22 @@ export function NewBattleForm({ friends, balance, opponentId, previousBattle }) 
     }
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <Button
-        label={t('new.send')}
-        isBusy={isLoading}
-        disabledReason={offlineReason ?? opponentError}
-        onPress={form.handleSubmit(body => createBattle({ body }))}
-      />
-    </>
-  );
+  if (balance === 0) {
+    return (
+      <StackScreen title={t('new.title')} overlay={discardSheet}>
+        <NoPointsState title={t('new.noPointsTitle')} />
+      </StackScreen>
+    );
+  }
   return (
-    <StackScreen title={t(previousBattle ? 'detail.rematch' : 'new.title')} footer={footer}>
+    <FormScreen
+      title={t(previousBattle ? 'detail.rematch' : 'new.title')}
+      overlay={discardSheet}
+      write={write}
+      submitLabel={t('new.send')}
+      disabledReason={opponentError}
+      onSubmit={form.handleSubmit(body => createBattle({ body }))}
+    >
       <OpponentField control={control} friends={friends} />
       <Field label={t('new.metric')}>
         <SegmentedControl
@@ -87,7 +103,6 @@ export function NewBattleForm({ friends, balance, opponentId, previousBattle }) 
           onChange={recordedOnlyField.onChange}
         />
       </RowGroup>
-      {discardSheet}
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -1,25 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { NoPointsState } from '../../components/battles/NoPointsState';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryContent } from '../../components/states/QueryContent';
-import { usePointsBalance } from '../../data/usePointsBalance';
 import { NewBattleForm } from './NewBattleForm';
 import { useBattleSetup } from './useBattleSetup';
 
 export function NewBattleScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('battles');
-  const balance = usePointsBalance();
   const query = useBattleSetup(params?.rematchBattleId);
 
   const { friends = [], previousBattle } = query.currentData ?? {};
   const onlyFriendId = friends.length === 1 ? friends[0].userId : undefined;
 
-  if (friends.length > 0 && balance > 0) {
+  if (friends.length > 0) {
     return (
       <NewBattleForm
         friends={friends}
-        balance={balance}
         opponentId={previousBattle?.rivalId ?? params?.opponentId ?? onlyFriendId}
         previousBattle={previousBattle}
       />
@@ -35,11 +31,7 @@ export function NewBattleScreen({ navigation, route: { params } }) {
   );
   return (
     <StackScreen title={t('new.title')}>
-      <QueryContent query={query}>
-        {() =>
-          friends.length === 0 ? noFriends : <NoPointsState title={t('new.noPointsTitle')} />
-        }
-      </QueryContent>
+      <QueryContent query={query}>{() => noFriends}</QueryContent>
     </StackScreen>
   );
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { BATTLE_ID, buildBattle, MIKA_ID } from '../../../test/factories/battles';
+import { waitUntilStored } from '../../../test/preparePhone';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { NewBattleScreen } from './NewBattleScreen';
 
@@ -99,5 +101,51 @@ describe('NewBattleScreen', () => {
     await renderNewBattle(options);
 
     expect(await screen.findByRole('button', { name: expectedAction })).toBeOnTheScreen();
+  });
+});
+
+describe('after a lost response, with 112 points', () => {
+  async function sendWithLostResponse(stake) {
+    apiServer.disconnect('createBattle');
+    const phone = await renderNewBattle({ pointsBalance: 112, params: { opponentId: MIKA_ID } });
+    fireEvent.changeText(await screen.findByLabelText('Stake'), String(stake));
+    apiServer.respond('getProfile', () => ({
+      ...phone.profile,
+      pointsBalance: apiServer.listRequests('createBattle').length > 0 ? 112 - stake : 112,
+    }));
+    await pressSend();
+    await waitUntilStored(phone.adapters, 'session', `pointsBalance\\":${112 - stake},`);
+    apiServer.respond('createBattle', buildBattle());
+    return phone;
+  }
+
+  it.each([70, 112])('opens the battle with a stake of %i on Retry', async stake => {
+    const { onNavigate } = await sendWithLostResponse(stake);
+
+    await pressButton('Retry');
+
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith('BattleDetail', { battleId: BATTLE_ID }),
+    );
+  });
+
+  it('retries with the same Idempotency-Key', async () => {
+    await sendWithLostResponse(70);
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(apiServer.listRequests('createBattle')).toHaveLength(2));
+    const [first, second] = apiServer.listRequests('createBattle');
+    expect(second.headers['idempotency-key']).toBe(first.headers['idempotency-key']);
+  });
+
+  it('locks the fields, so that changed terms cannot make a second battle', async () => {
+    await sendWithLostResponse(70);
+    await screen.findByRole('button', { name: 'Retry' });
+    const stakeInput = screen.getByLabelText('Stake', { includeHiddenElements: true });
+
+    await userEvent.type(stakeInput, '1');
+
+    expect(stakeInput).toHaveDisplayValue('70');
   });
 });

@@ -14,6 +14,7 @@ export function CategorySwitch({ category, isEnabled }) {
   const [updateSettings, { isLoading, originalArgs }] = useWrite(
     api.endpoints.updateNotificationSettings,
     {
+      record: { [category]: isEnabled },
       onSuccess: (_settings, { body }) =>
         dispatch(
           api.util.updateQueryData('getNotificationSettings', undefined, settings => ({

@@ -1,14 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { api } from '../../data/api';
 import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
 import { createEditDraft } from './form/rideDraft';
-import { pickChangedFields } from './form/rideFields';
 import { useWizard } from './form/useWizard';
 import { useWizardExit } from './useWizardExit';
 import { Wizard } from './Wizard';
+
+const LINKED_FIELDS = [
+  ['meetLat', 'meetLon'],
+  ['paceMinKmh', 'paceMaxKmh'],
+];
 
 /** Edits a published ride. It neither reads nor writes the account's draft. */
 export function EditRideWizard({ ride }) {
@@ -18,13 +23,17 @@ export function EditRideWizard({ ride }) {
   const [originalRide] = useState(ride);
   const [saveError, setSaveError] = useState(null);
   const wizard = useWizard(createEditDraft(originalRide), ride);
-  const changes = pickChangedFields(wizard.fields, originalRide);
-  const hasChanges = Object.keys(changes).length > 0;
-  const exit = useWizardExit(wizard, hasChanges);
-  const [updateRide, { isLoading }] = useRideWrite(api.endpoints.updateRide, {
+  const [updateRide, write] = useRideWrite(api.endpoints.updateRide, {
     showsErrorToast: false,
     onSuccess: handleSaved,
   });
+  const changes = pickChangedFields(wizard.fields, {
+    savedValues: originalRide,
+    write,
+    linkedFields: LINKED_FIELDS,
+  });
+  const hasChanges = Object.keys(changes).length > 0;
+  const exit = useWizardExit(wizard, hasChanges);
 
   async function saveChanges() {
     setSaveError(null);
@@ -41,7 +50,7 @@ export function EditRideWizard({ ride }) {
 
   const submission = {
     label: t('edit.save'),
-    isBusy: isLoading,
+    isBusy: write.isLoading,
     error: saveError,
     disabledReason: hasChanges ? undefined : t('edit.noChanges'),
     onSubmit: saveChanges,

@@ -32,6 +32,21 @@ describe('editing a ride', () => {
     expect(apiServer.listRequests('updateRide')[0].body).toEqual({ title: 'Miura in the sun' });
   });
 
+  it('saves the original value again after a lost response', async () => {
+    const ride = seedRide();
+    apiServer.disconnect('updateRide');
+    await renderWizard({ params: { editRideId: ride.id } });
+    await typeTitle('Miura in the sun');
+    await pressButton('Done');
+    await pressButton('Save changes');
+    await screen.findByText(/can't reach Ashinami/);
+    apiServer.respond('updateRide', ride);
+
+    await saveTitle(ride.title);
+
+    expect(apiServer.listRequests('updateRide')[1].body).toEqual({ title: ride.title });
+  });
+
   it('leaves the draft of a new ride alone', async () => {
     const phone = await renderWizard({ params: undefined });
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Dawn patrol');

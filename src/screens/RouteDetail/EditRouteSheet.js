@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormTextField } from '../../components/form/FormTextField';
+import { useEditForm } from '../../components/form/useEditForm';
 import { createClimbSchema } from '../../components/routes/createClimbSchema';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
@@ -31,20 +31,21 @@ export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, on
   const formatters = useFormatters();
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createFormSchema(formatters)),
-    defaultValues: {
-      name: route.name,
-      elevationGainM: formatters.formatFieldText('elevation', route.elevationGainM),
-    },
-  });
-  const [updateRoute, { isLoading, error }] = useWrite(api.endpoints.updateRoute, {
+  const [updateRoute, write] = useWrite(api.endpoints.updateRoute, {
     showsErrorToast: false,
     onSuccess: handleSaved,
   });
+  const { form, pickChanges } = useEditForm({
+    savedValues: {
+      name: route.name,
+      elevationGainM: formatters.formatFieldText('elevation', route.elevationGainM),
+    },
+    resolver: zodResolver(createFormSchema(formatters)),
+    write,
+  });
 
-  const submitForm = handleSubmit(values =>
-    updateRoute({ id: route.id, body: isClimbingEditable ? values : { name: values.name } }),
+  const submitForm = form.handleSubmit(body =>
+    updateRoute({ id: route.id, body: pickChanges(body) }),
   );
 
   function handleSaved() {
@@ -55,7 +56,7 @@ export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, on
   const footer = (
     <Button
       label={t('common:actions.save')}
-      isBusy={isLoading}
+      isBusy={write.isLoading}
       disabledReason={offlineReason}
       onPress={submitForm}
     />
@@ -63,7 +64,7 @@ export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, on
   return (
     <Sheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('edit.name')}
         maxCharacters={LIMITS.name.maxLength}
@@ -72,14 +73,14 @@ export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, on
       />
       {isClimbingEditable && (
         <FormNumberField
-          control={control}
+          control={form.control}
           name="elevationGainM"
           label={t('common:statistics.climb')}
           hint={t('edit.climbHint')}
           quantity="elevation"
         />
       )}
-      <ErrorNotice error={error} onRetry={submitForm} />
+      <ErrorNotice error={write.error} onRetry={submitForm} />
     </Sheet>
   );
 }

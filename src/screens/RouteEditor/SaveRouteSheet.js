@@ -21,7 +21,7 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
     resolver: zodResolver(formSchema),
     values: { name: source?.name ?? '' },
   });
-  const [createRoute, { isLoading, error }] = useWrite(api.endpoints.createRoute, {
+  const [createRoute, { isLoading, error, needsRetry }] = useWrite(api.endpoints.createRoute, {
     showsErrorToast: false,
     onSuccess: onSaved,
   });
@@ -42,6 +42,7 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
         autoFocus
         control={control}
         name="name"
+        readOnly={needsRetry}
         label={t('routes:edit.name')}
         hint={t('save.hint')}
         maxCharacters={NAME_LIMITS.maxLength}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField, useDisplayNameForm } from '../../components/account/DisplayNameField';
 import { SettingRow } from '../../components/account/SettingRow';
 import { Avatar } from '../../components/Avatar';
+import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
@@ -12,22 +13,25 @@ import { useWrite } from '../../data/useWrite';
 function NameSheet({ isVisible, onClose }) {
   const { t } = useTranslation('account');
   const offlineReason = useOfflineReason();
-  const { control, handleSubmit } = useDisplayNameForm(useProfile().displayName);
-  const [updateProfile, { isLoading, error }] = useWrite(api.endpoints.updateProfile, {
+  const profile = useProfile();
+  const { control, handleSubmit } = useDisplayNameForm(profile.displayName);
+  const [updateProfile, write] = useWrite(api.endpoints.updateProfile, {
     showsErrorToast: false,
     onSuccess: onClose,
   });
 
-  const submitForm = handleSubmit(body => updateProfile({ body }));
+  const submitForm = handleSubmit(body =>
+    updateProfile({ body: pickChangedFields(body, { savedValues: profile, write }) }),
+  );
 
   return (
     <ConfirmSheet
       isVisible={isVisible}
       title={t('name.change')}
       confirmLabel={t('common:actions.save')}
-      isBusy={isLoading}
+      isBusy={write.isLoading}
       disabledReason={offlineReason}
-      error={error}
+      error={write.error}
       onConfirm={submitForm}
       onClose={onClose}
     >

@@ -5,16 +5,15 @@ import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { NavigationRow } from '../../components/account/NavigationRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
-import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
+import { useProfileWrite } from '../../data/useProfileWrite';
 import { useProfile } from '../../data/useSession';
-import { useWrite } from '../../data/useWrite';
 
 export function PrivacySettings() {
   const { t } = useTranslation('account');
   const profile = useProfile();
   const isOffline = useIsOffline();
-  const [updateProfile, { isLoading, originalArgs }] = useWrite(api.endpoints.updateProfile);
+  const [updateProfile, { isLoading, originalArgs }] = useProfileWrite();
 
   return (
     <RowGroup title={t('settings.privacy')}>

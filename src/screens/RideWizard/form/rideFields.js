@@ -14,7 +14,3 @@ export function buildRideFields(values, routeId) {
     visibility: values.visibility,
   };
 }
-
-export function pickChangedFields(fields, ride) {
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== ride[name]));
-}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button } from '../Button';
+import { Column } from '../Column';
+import { Notice } from '../Notice';
+import { StackScreen } from '../screen/StackScreen';
+import { ErrorNotice } from '../states/ErrorNotice';
+import { useOfflineReason } from '../states/useOfflineReason';
+import { useErrorAnnouncement } from '../useErrorAnnouncement';
+
+function RetryFooter({ write }) {
+  const { t } = useTranslation();
+  const offlineReason = useOfflineReason();
+  useErrorAnnouncement(t('errors.unconfirmed'));
+
+  return (
+    <>
+      <Notice tone="warning" message={t('errors.unconfirmed')} />
+      <Button
+        label={t('actions.retry')}
+        isBusy={write.isLoading}
+        disabledReason={offlineReason}
+        onPress={write.retryWrite}
+      />
+    </>
+  );
+}
+
+/**
+ * A screen of fields above the button and the error of `write`. While `write.needsRetry`, the
+ * fields are locked and the button resends the same request without validating it again.
+ *
+ * @param {{write: import('../../data/useWrite').WriteState}} props
+ */
+export function FormScreen({
+  write,
+  submitLabel,
+  disabledReason,
+  onSubmit,
+  children,
+  ...screenProps
+}) {
+  const offlineReason = useOfflineReason();
+
+  function handlePress() {
+    // A focused input would still take text while the fields are locked.
+    Keyboard.dismiss();
+    onSubmit();
+  }
+
+  const submitFooter = (
+    <>
+      <ErrorNotice error={write.error} />
+      <Button
+        label={submitLabel}
+        isBusy={write.isLoading}
+        disabledReason={disabledReason ?? offlineReason}
+        onPress={handlePress}
+      />
+    </>
+  );
+  return (
+    <StackScreen
+      footer={write.needsRetry ? <RetryFooter write={write} /> : submitFooter}
+      {...screenProps}
+    >
+      <Column aria-hidden={write.needsRetry} style={write.needsRetry && styles.locked}>
+        {children}
+      </Column>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  locked: { opacity: 0.4, pointerEvents: 'none' },
+});
