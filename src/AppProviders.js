@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { ToastProvider } from './components/ToastProvider';
+import { ActivityImportProvider } from './data/activityImport/ActivityImportProvider';
 import { DataProvider } from './data/DataProvider';
 import { PlatformAdaptersContext } from './data/PlatformAdaptersContext';
 import { selectLocale } from './data/sessionSlice';
@@ -20,7 +21,9 @@ export function AppProviders({ platformAdapters, InsetsProvider = SafeAreaProvid
           <ThemeProvider>
             <DataProvider>
               <RiderLocaleProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <ToastProvider>
+                  <ActivityImportProvider>{children}</ActivityImportProvider>
+                </ToastProvider>
               </RiderLocaleProvider>
             </DataProvider>
           </ThemeProvider>

@@ -13,7 +13,7 @@ import {
   secureStorage,
   storage,
 } from './deviceAdapters';
-import { documentPicker, fileSystem, share } from './fileAdapters';
+import { documentPicker, fileSystem, openedFiles, share } from './fileAdapters';
 import { socialSignIn } from './socialSignIn';
 
 export function createBrowserAdapters({ apiUrl }) {
@@ -33,6 +33,7 @@ export function createBrowserAdapters({ apiUrl }) {
     haptics,
     geolocation,
     documentPicker,
+    openedFiles,
     fileSystem,
     share,
     socialSignIn,

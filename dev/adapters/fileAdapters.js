@@ -1,7 +1,24 @@
 // Object URLs stand in for the phone's file URIs.
+const blobsByUri = new Map();
 
-function describeFile(file) {
-  return { uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size };
+function createUri(blob) {
+  const uri = URL.createObjectURL(blob);
+  blobsByUri.set(uri, blob);
+  return uri;
+}
+
+function deleteFile(uri) {
+  URL.revokeObjectURL(uri);
+  blobsByUri.delete(uri);
+}
+
+function describeFile(uri) {
+  const { name, size } = blobsByUri.get(uri);
+  return { uri, name, sizeBytes: size };
+}
+
+async function readBlob(blob) {
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 export const documentPicker = {
@@ -10,37 +27,66 @@ export const documentPicker = {
       const input = document.createElement('input');
       input.type = 'file';
       input.multiple = allowMultiple;
-      input.addEventListener('change', () => resolve([...input.files].map(describeFile)));
+      input.addEventListener('change', () =>
+        resolve([...input.files].map(createUri).map(describeFile)),
+      );
       input.addEventListener('cancel', () => resolve([]));
       input.click();
     });
   },
 };
 
+/** Dropping files on the app stands in for opening them from another app. */
+export const openedFiles = {
+  subscribe(listener) {
+    function handleDrop(event) {
+      event.preventDefault();
+      listener([...event.dataTransfer.files].map(createUri));
+    }
+
+    const subscription = new AbortController();
+    window.addEventListener('dragover', event => event.preventDefault(), {
+      signal: subscription.signal,
+    });
+    window.addEventListener('drop', handleDrop, { signal: subscription.signal });
+    return () => subscription.abort();
+  },
+  receiveFiles: async uris => uris.map(describeFile),
+};
+
 const temporaryUris = [];
+const importCopyUris = [];
 
 function createTemporaryUri(blob) {
-  const uri = URL.createObjectURL(blob);
+  const uri = createUri(blob);
   temporaryUris.push(uri);
   return uri;
 }
 
 export const fileSystem = {
-  async readBytes({ uri }) {
-    const response = await fetch(uri);
-    return new Uint8Array(await response.arrayBuffer());
+  readBytes: ({ uri }) => readBlob(blobsByUri.get(uri)),
+  readRange: ({ uri, offset, length }) =>
+    readBlob(blobsByUri.get(uri).slice(offset, offset + length)),
+  async writeImportCopy(writeContent) {
+    const parts = [];
+    await writeContent(bytes => parts.push(new Blob([bytes])));
+    const uri = createUri(new Blob(parts));
+    importCopyUris.push(uri);
+    return uri;
+  },
+  async deleteImportCopies() {
+    importCopyUris.splice(0).forEach(deleteFile);
   },
   async writeTemporaryFile({ text }) {
     return createTemporaryUri(new Blob([text]));
   },
   async appendToFile({ uri, text }) {
-    const response = await fetch(uri);
-    const blob = new Blob([await response.blob(), text]);
-    URL.revokeObjectURL(uri);
+    const blob = new Blob([blobsByUri.get(uri), text]);
+    deleteFile(uri);
     return createTemporaryUri(blob);
   },
   async deleteTemporaryFiles() {
-    temporaryUris.splice(0).forEach(uri => URL.revokeObjectURL(uri));
+    temporaryUris.splice(0).forEach(deleteFile);
   },
 };
 

@@ -4,9 +4,9 @@ import { ActivityFileError } from '../../src/activityFiles/ActivityFileError.js'
 import { decodeActivityFile } from '../../src/activityFiles/decodeActivityFile.js';
 
 /** Runs a file's bytes through the app's decoder, the upload format and the server's totals. */
-export async function inspectBytes(bytes) {
+export async function inspectBytes(bytes, options) {
   try {
-    const { rideType, segments } = await decodeActivityFile(bytes);
+    const { rideType, segments } = await decodeActivityFile(bytes, options);
     const { errorCode, startedAt, distanceKm, movingTimeS, elevationGainM } = computeActivityTotals(
       segments.map(decodeUploadedSegment),
     );

@@ -1,14 +1,15 @@
-/**
- * A file that cannot be imported. `code` is MALFORMED_FILE, TOO_FEW_TIMED_POINTS, TOO_FEW_POINTS,
- * TOO_MANY_POINTS, UNSUPPORTED_SPORT, PLANNED_ROUTE, NOT_AN_ACTIVITY,
- * FILE_TOO_LARGE, ZIP_ARCHIVE or CANCELLED.
- */
+/** A file that cannot be imported. `code` is CANCELLED, or a key of `fileErrors` in fileImport.json. */
 export class ActivityFileError extends Error {
   constructor(code, options) {
     super(`Activity file rejected with code ${code}`, options);
     this.name = 'ActivityFileError';
     this.code = code;
   }
+}
+
+/** Any other error comes from the file system. */
+export function getFileErrorCode(error) {
+  return error instanceof ActivityFileError ? error.code : 'FILE_UNAVAILABLE';
 }
 
 /** Calls a decoding library, reporting whatever it throws as MALFORMED_FILE. */

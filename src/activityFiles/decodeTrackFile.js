@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate';
 import { ActivityFileError } from './ActivityFileError.js';
 import { assertFileSize } from './fileSize.js';
 import { decodeFit } from './fit.js';
@@ -26,10 +25,6 @@ const MAX_ABSOLUTE_ELEVATION_M = 9000;
 export async function decodeTrackFile(fileBytes, options) {
   assertFileSize(fileBytes.length);
   const bytes = isGzip(fileBytes) ? await decompressGzip(fileBytes, options) : fileBytes;
-  // Garmin's and Strava's exports arrive zipped, so this gets advice of its own.
-  if (strFromU8(bytes.subarray(0, 2), true) === 'PK') {
-    throw new ActivityFileError('ZIP_ARCHIVE');
-  }
   const format = FORMATS.find(({ isMatch }) => isMatch(bytes));
   if (!format) {
     throw new ActivityFileError('MALFORMED_FILE');

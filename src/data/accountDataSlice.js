@@ -3,6 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /** The values that exist only on this phone. They survive a restart and a 401, not a sign-out. */
 const DEFAULT_ACCOUNT_VALUES = {
   hasChosenName: false,
+  importResumeKey: null,
   queuedActivities: [],
   rideDraft: null,
 };

@@ -9,6 +9,7 @@ import { navigationRef } from './navigationRef';
 import { screensByStage } from './screens';
 import { SignedInEffects } from './SignedInEffects';
 import { usePendingLink } from './useDeepLinks';
+import { useOpenedFiles } from './useOpenedFiles';
 
 const Stack = createNativeStackNavigator();
 
@@ -36,6 +37,7 @@ export function RootNavigator() {
   const pendingLink = usePendingLink();
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
+  useOpenedFiles({ canImport: isReady && Boolean(token && profile) });
 
   // The iOS keychain outlives a reinstall, which leaves a token without a stored profile.
   if (token && !profile) {

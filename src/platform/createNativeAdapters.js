@@ -14,6 +14,7 @@ import { IosDatePicker } from './IosDatePicker';
 import { locale } from './locale';
 import { MapboxMapView } from './MapboxMapView';
 import { networkStatus } from './networkStatus';
+import { openedFiles } from './openedFiles';
 import { readConfiguration } from './readConfiguration';
 import { requestCompression } from './requestCompression';
 import { secureStorage } from './secureStorage';
@@ -34,6 +35,7 @@ export function createNativeAdapters() {
     haptics,
     geolocation,
     documentPicker,
+    openedFiles,
     fileSystem,
     share,
     socialSignIn: createSocialSignIn(configuration),

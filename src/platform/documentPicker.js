@@ -1,8 +1,8 @@
 import { errorCodes, isKnownType, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { cachePickedFiles } from './fileSystem';
+import { prepareImportFile } from './fileSystem';
 
-const FILE_EXTENSIONS = ['gpx', 'fit', 'tcx', 'gz'];
+const FILE_EXTENSIONS = ['gpx', 'fit', 'tcx', 'gz', 'zip'];
 
 function getFileTypes() {
   // Android has no MIME type for these extensions, and each file provider reports a different one.
@@ -22,9 +22,7 @@ export const documentPicker = {
   async pickFiles({ allowMultiple = false }) {
     try {
       const results = await pick({ type: getFileTypes(), allowMultiSelection: allowMultiple });
-      const files = results.map(describeFile);
-      // iOS deletes its copies of the picked files after about a minute, and an import can take longer.
-      return Platform.OS === 'ios' ? await cachePickedFiles(files) : files;
+      return await Promise.all(results.map(result => prepareImportFile(describeFile(result))));
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) {
         return [];

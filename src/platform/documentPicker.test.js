@@ -9,7 +9,7 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 jest.mock('./fileSystem', () => ({
-  cachePickedFiles: async files => files.map(file => ({ ...file, uri: 'file:///cache/copy' })),
+  prepareImportFile: async file => ({ ...file, uri: 'file:///cache/copy' }),
 }));
 
 beforeEach(() => {
@@ -17,17 +17,9 @@ beforeEach(() => {
   pick.mockResolvedValue([{ uri: 'content://downloads/7', name: 'ride.fit', size: 2048 }]);
 });
 
-it('gives the cached copy of each picked file on iOS', async () => {
+it('prepares each picked file for import', async () => {
   expect(await documentPicker.pickFiles({ allowMultiple: true })).toEqual([
     { uri: 'file:///cache/copy', name: 'ride.fit', sizeBytes: 2048 },
-  ]);
-});
-
-it("gives the provider's own URI of each picked file on Android", async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-
-  expect(await documentPicker.pickFiles({ allowMultiple: true })).toEqual([
-    { uri: 'content://downloads/7', name: 'ride.fit', sizeBytes: 2048 },
   ]);
 });
 
@@ -35,7 +27,13 @@ it('offers the types that iOS has registered for the activity file extensions', 
   await documentPicker.pickFiles({ allowMultiple: true });
 
   expect(pick).toHaveBeenLastCalledWith({
-    type: ['com.example.gpx', 'com.example.fit', 'com.example.tcx', 'com.example.gz'],
+    type: [
+      'com.example.gpx',
+      'com.example.fit',
+      'com.example.tcx',
+      'com.example.gz',
+      'com.example.zip',
+    ],
     allowMultiSelection: true,
   });
 });

@@ -1,10 +1,13 @@
-import { byteLength, toByteArray } from 'base64-js';
+import { byteLength, fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
+import { FileSystem as FileAccess } from 'react-native-file-access';
 import {
   appendFile,
   CachesDirectoryPath,
   exists,
   mkdir,
   moveFile,
+  readDir,
   readFile,
   unlink,
   writeFile,
@@ -31,8 +34,10 @@ function convertToUri(path) {
 async function decodeBase64InSlices(base64) {
   const bytes = new Uint8Array(byteLength(base64));
   for (let offset = 0; offset < base64.length; offset += BASE64_SLICE_LENGTH) {
+    if (offset > 0) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+    }
     bytes.set(toByteArray(base64.slice(offset, offset + BASE64_SLICE_LENGTH)), (offset / 4) * 3);
-    await new Promise(resolve => setTimeout(resolve, 0));
   }
   return bytes;
 }
@@ -43,29 +48,63 @@ async function deleteDirectory(path) {
   }
 }
 
-/** A file that cannot be moved keeps its `uri`, so that it fails alone when it is read. */
-async function moveFileToImportDirectory(file) {
-  const path = `${IMPORT_DIRECTORY}/${generateUuid()}`;
+async function createImportPath() {
+  await mkdir(IMPORT_DIRECTORY);
+  return `${IMPORT_DIRECTORY}/${generateUuid()}`;
+}
+
+/** Gives `{uri, name, sizeBytes}`. Where the file's provider does not tell, they are '' and 0. */
+export async function describeFile(uri) {
+  // react-native-fs's `stat` fails for a content:// URI.
+  const metadata = await FileAccess.stat(convertToPath(uri)).catch(() => null);
+  return { uri, name: metadata?.filename ?? '', sizeBytes: metadata?.size ?? 0 };
+}
+
+/**
+ * Makes a picked or opened file readable for the length of an import, and gives it with its new
+ * `uri`. On a failure it gives `file` unchanged, so that the file fails alone when it is read.
+ */
+export async function prepareImportFile(file) {
+  if (Platform.OS === 'android' && file.sizeBytes > 0) {
+    return file;
+  }
   try {
-    await moveFile(convertToPath(file.uri), path);
-    return { ...file, uri: convertToUri(path) };
+    const path = await createImportPath();
+    // iOS deletes its copy of a picked file after about a minute. On Android, copying gives the
+    // size, without which the end of a ZIP cannot be read.
+    const transferFile = Platform.OS === 'ios' ? moveFile : FileAccess.cp;
+    await transferFile(convertToPath(file.uri), path);
+    return { ...(await describeFile(convertToUri(path))), name: file.name };
   } catch {
     return file;
   }
 }
 
-/** Replaces the previous selection in the cache directory. Gives `files` with their new `uri`. */
-export async function cachePickedFiles(files) {
-  await deleteDirectory(IMPORT_DIRECTORY);
-  await mkdir(IMPORT_DIRECTORY);
-  return Promise.all(files.map(moveFileToImportDirectory));
-}
-
 export const fileSystem = {
   async readBytes({ uri }) {
-    // The library's ranged `read` declares NSInteger pointers, which the New Architecture cannot
-    // pass on iOS. `readFile` runs on a native thread, so only the decoding needs slicing.
+    // `readFile` runs on a native thread, so only the decoding needs slicing.
     return decodeBase64InSlices(await readFile(convertToPath(uri), 'base64'));
+  },
+  async readRange({ uri, offset, length }) {
+    // react-native-fs's ranged `read` declares NSInteger pointers, which the New Architecture
+    // cannot pass on iOS, and it never closes the file on Android.
+    return decodeBase64InSlices(
+      await FileAccess.readFileChunk(convertToPath(uri), offset, length, 'base64'),
+    );
+  },
+  /** Calls `writeContent(appendBytes)` to fill a new file, and resolves to its uri. */
+  async writeImportCopy(writeContent) {
+    const path = await createImportPath();
+    await writeContent(bytes => appendFile(path, fromByteArray(bytes), 'base64'));
+    return convertToUri(path);
+  },
+  /** Deletes the files of `prepareImportFile` and `writeImportCopy`, except `keptFiles`. */
+  async deleteImportCopies({ keptFiles }) {
+    const keptPaths = keptFiles.map(file => convertToPath(file.uri));
+    // The directory or a file may be absent, as the end of a session deletes them too.
+    const copies = await readDir(IMPORT_DIRECTORY).catch(() => []);
+    const unusedCopies = copies.filter(({ path }) => !keptPaths.includes(path));
+    await Promise.allSettled(unusedCopies.map(({ path }) => unlink(path)));
   },
   async writeTemporaryFile({ fileName, text }) {
     const path = `${EXPORT_DIRECTORY}/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '_')}`;

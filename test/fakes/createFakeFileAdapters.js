@@ -1,12 +1,17 @@
-/** The picker and the file system share one in-memory directory. */
+import { createEmitter } from './createEmitter';
+
+/** These adapters share one in-memory directory. */
 export function createFakeFileAdapters() {
   const bytesByUri = new Map();
+  const filesByUri = new Map();
+  const openings = createEmitter();
   const pickFiles = jest.fn(async () => []);
 
   function storeFile({ name, text, bytes = Buffer.from(text), sizeBytes = bytes.length }) {
     const uri = `file:///fake/${bytesByUri.size}/${name}`;
     bytesByUri.set(uri, new Uint8Array(bytes));
-    return { uri, name, sizeBytes };
+    filesByUri.set(uri, { uri, name, sizeBytes });
+    return filesByUri.get(uri);
   }
 
   return {
@@ -14,8 +19,22 @@ export function createFakeFileAdapters() {
       pickFiles,
       selectFiles: files => pickFiles.mockResolvedValueOnce(files.map(storeFile)),
     },
+    openedFiles: {
+      subscribe: openings.subscribe,
+      receiveFiles: async uris => uris.map(uri => filesByUri.get(uri)),
+      emit: files => openings.emit(files.map(file => storeFile(file).uri)),
+    },
     fileSystem: {
       readBytes: jest.fn(async ({ uri }) => bytesByUri.get(uri)),
+      readRange: jest.fn(async ({ uri, offset, length }) =>
+        bytesByUri.get(uri).slice(offset, offset + length),
+      ),
+      writeImportCopy: jest.fn(async writeContent => {
+        const chunks = [];
+        await writeContent(bytes => chunks.push(bytes));
+        return storeFile({ name: 'copy', bytes: Buffer.concat(chunks) }).uri;
+      }),
+      deleteImportCopies: jest.fn(async () => {}),
       writeTemporaryFile: jest.fn(
         async ({ fileName, text }) => storeFile({ name: fileName, text }).uri,
       ),

@@ -47,7 +47,11 @@ async function forEachCompressedChunk(entry, { fileSystem, signal, onProgress },
   for (let offset = 0; offset < entry.compressedSizeBytes; offset += READ_SIZE_BYTES) {
     onProgress?.(offset / entry.compressedSizeBytes);
     const length = Math.min(READ_SIZE_BYTES, entry.compressedSizeBytes - offset);
-    const bytes = await readZipRange(entry.zip, { offset: dataOffset + offset, length }, fileSystem);
+    const bytes = await readZipRange(
+      entry.zip,
+      { offset: dataOffset + offset, length },
+      fileSystem,
+    );
     await forEachChunk(bytes, { chunkSizeBytes: CHUNK_SIZE_BYTES, signal }, handleChunk);
   }
 }

@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityFileError } from '../../activityFiles/ActivityFileError';
+import { getFileErrorCode } from '../../activityFiles/ActivityFileError';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { Notice } from '../Notice';
 import { ScreenScrollView } from '../screen/ScreenScrollView';
@@ -23,7 +23,7 @@ export function RouteFilePicker({ onPick }) {
         onPick(await readRouteFile(file, fileSystem));
       }
     } catch (error) {
-      setErrorCode(error instanceof ActivityFileError ? error.code : 'FILE_UNAVAILABLE');
+      setErrorCode(getFileErrorCode(error));
     } finally {
       setIsReading(false);
     }

@@ -1,6 +1,6 @@
 import { ActivityFileError } from '../../activityFiles/ActivityFileError';
+import { readFileBytes, unwrapSingleFile } from '../../activityFiles/archives/importableFiles';
 import { decodeRouteFile } from '../../activityFiles/decodeRouteFile';
-import { assertFileSize } from '../../activityFiles/fileSize';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 
 const LIMITS = FIELD_LIMITS.createRoute;
@@ -12,9 +12,10 @@ function buildRouteName(fileName) {
 }
 
 /** Resolves to the editor's source for a picked file. A recording starts with its ends trimmed. */
-export async function readRouteFile(file, fileSystem) {
-  assertFileSize(file.sizeBytes);
-  const { coordinates, isRecording } = await decodeRouteFile(await fileSystem.readBytes(file));
+export async function readRouteFile(pickedFile, fileSystem) {
+  const file = await unwrapSingleFile(pickedFile, { fileSystem });
+  const bytes = await readFileBytes(file, { fileSystem });
+  const { coordinates, isRecording } = await decodeRouteFile(bytes);
   if (coordinates.length > LIMITS.coordinates.maxItems) {
     throw new ActivityFileError('TOO_MANY_POINTS');
   }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/dimensions';
+import { ImportBanner } from '../activities/ImportBanner';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -15,6 +16,7 @@ export function Screen({
   footer,
   overlay,
   hasTabBar,
+  hasImportBanner = true,
   isScrollable = true,
   updatedAt,
   onRefresh,
@@ -27,6 +29,7 @@ export function Screen({
     <ScreenFrame footer={footer} hasTabBar={hasTabBar}>
       <View style={{ paddingTop: insets.top }}>{header}</View>
       <OfflineBanner updatedAt={updatedAt} style={styles.fixedRow} />
+      {hasImportBanner && <ImportBanner showsResult={hasTabBar} style={styles.fixedRow} />}
       {toolbar && <View style={[styles.fixedRow, styles.toolbar]}>{toolbar}</View>}
       {isScrollable ? (
         <ScreenScrollView onRefresh={onRefresh} contentStyle={contentStyle}>

@@ -1,4 +1,4 @@
-import { ActivityFileError } from '../../activityFiles/ActivityFileError';
+import { getFileErrorCode } from '../../activityFiles/ActivityFileError';
 import { isArchive, readFileBytes } from '../../activityFiles/archives/importableFiles';
 import { listArchiveFiles } from '../../activityFiles/archives/listArchiveFiles';
 import { decodeActivityFile } from '../../activityFiles/decodeActivityFile';
@@ -83,7 +83,6 @@ export async function importFile(entry, options) {
       ? { status: 'archive', files: await listArchiveFiles(entry.file, options) }
       : await uploadFile(entry, options);
   } catch (error) {
-    const code = error instanceof ActivityFileError ? error.code : 'FILE_UNAVAILABLE';
-    return convertFileError(code, entry.file);
+    return convertFileError(getFileErrorCode(error), entry.file);
   }
 }

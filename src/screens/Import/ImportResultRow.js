@@ -1,78 +1,65 @@
-import Clock from 'lucide-react-native/icons/clock';
-import CopyCheck from 'lucide-react-native/icons/copy-check';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Upload from 'lucide-react-native/icons/upload';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityCard } from '../../components/activities/ActivityCard';
-import { Card } from '../../components/Card';
-import { Column } from '../../components/Column';
-import { HexagonBadge } from '../../components/HexagonBadge';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { useLatestActivity } from '../../data/activityQueries';
+import { useProfile } from '../../data/useSession';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { FileStatusCard } from './FileStatusCard';
+import { ImportedActivityCard } from './ImportedActivityCard';
+import { ManualMatchCard } from './ManualMatchCard';
+import { SaveAsRouteButton } from './SaveAsRouteButton';
 
-const BADGES_BY_STATUS = {
-  active: { icon: Upload, tone: 'accent' },
-  pending: { icon: Clock, tone: 'neutral' },
-  duplicate: { icon: CopyCheck, tone: 'success' },
-  failed: { icon: TriangleAlert, tone: 'danger' },
-  deleted: { icon: Trash, tone: 'neutral' },
-};
-
-function FileStatusCard({ fileName, status, fileErrorCode, apiError }) {
-  const { t } = useTranslation('fileImport');
-
+/** GPX has no mark for a planned route, but route planners write no timestamps. */
+function canSaveAsRoute({ file, status, fileErrorCode }) {
   return (
-    <Card accessible>
-      <Row gap="md">
-        <HexagonBadge size={44} {...BADGES_BY_STATUS[status]} />
-        <Column gap="none" isFlexible>
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {fileName}
-          </Text>
-          <Text variant="cardTitle">
-            {t(fileErrorCode ? 'fileErrors.title' : `statuses.${status}`)}
-          </Text>
-          {status === 'failed' && (
-            <Text variant="secondary">
-              {fileErrorCode ? t(`fileErrors.${fileErrorCode}`) : getErrorMessage(apiError)}
-            </Text>
-          )}
-        </Column>
-      </Row>
-    </Card>
-  );
-}
-
-function ImportedActivityCard({ fileName, activity }) {
-  const latestActivity = useLatestActivity(activity);
-
-  if (!latestActivity) {
-    return <FileStatusCard fileName={fileName} status="deleted" />;
-  }
-  return (
-    <ActivityCard activity={latestActivity}>
-      <Text variant="caption">{fileName}</Text>
-    </ActivityCard>
+    status === 'plannedRoute' ||
+    (fileErrorCode === 'TOO_FEW_TIMED_POINTS' && /\.gpx/i.test(file.name))
   );
 }
 
 // Progress renders the list many times a second; a row changes only with its own entry.
-export const ImportResultRow = memo(function ImportResultRow({ entry, isActive }) {
-  const { file, status, activity, fileErrorCode, apiError } = entry;
+export const ImportResultRow = memo(function ImportResultRow({ entry }) {
+  const { t } = useTranslation('fileImport');
+  const navigation = useNavigation();
+  const { isOnboarded } = useProfile();
+  const { file, status, fileErrorCode, apiError, conflictingId, routeId } = entry;
 
-  if (activity) {
-    return <ImportedActivityCard fileName={file.name} activity={activity} />;
+  if (status === 'imported') {
+    return <ImportedActivityCard entry={entry} />;
+  }
+  if (status === 'manualMatch') {
+    return <ManualMatchCard entry={entry} />;
+  }
+  if (status === 'duplicate') {
+    const openActivity = () => navigation.navigate('ActivityDetail', { activityId: conflictingId });
+    return <FileStatusCard file={file} status={status} onPress={openActivity} />;
+  }
+  if (routeId) {
+    const openRoute = () => navigation.navigate('RouteDetail', { routeId });
+    return (
+      <FileStatusCard
+        file={file}
+        status="savedAsRoute"
+        onPress={isOnboarded ? openRoute : undefined}
+      />
+    );
+  }
+  if (fileErrorCode) {
+    return (
+      <FileStatusCard
+        file={file}
+        status={status}
+        title={status === 'failed' ? t('fileErrors.title') : undefined}
+        message={t(`fileErrors.${fileErrorCode}`)}
+      >
+        {canSaveAsRoute(entry) && <SaveAsRouteButton entry={entry} />}
+      </FileStatusCard>
+    );
   }
   return (
     <FileStatusCard
-      fileName={file.name}
-      status={isActive ? 'active' : status}
-      fileErrorCode={fileErrorCode}
-      apiError={apiError}
+      file={file}
+      status={status}
+      message={status === 'failed' && getErrorMessage(apiError)}
     />
   );
 });

@@ -1,42 +1,73 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 import { ProgressSummary } from '../../components/activities/ProgressSummary';
 import { Column } from '../../components/Column';
 import { useScrollViewProps } from '../../components/screen/useScrollViewProps';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { useFormatters } from '../../i18n/useFormatters';
 import { ImportResultRow } from './ImportResultRow';
 import { ImportSummary } from './ImportSummary';
 
-function listFailuresFirst(entries) {
-  const isFailure = entry => entry.status === 'failed';
-  return [...entries.filter(isFailure), ...entries.filter(entry => !isFailure(entry))];
-}
+const SECTION_STATUSES = [
+  'manualMatch',
+  'imported',
+  'plannedRoute',
+  'failed',
+  'unsent',
+  'pending',
+  'duplicate',
+  'skipped',
+];
+// An archive has thousands of rows, and every section must stay within reach.
+const COLLAPSED_ROW_COUNT = 5;
 
-export function ImportResults({ entries, progress, interruptionError, onChooseFiles }) {
+export function ImportResults({ summary, onChooseFiles }) {
   const { t } = useTranslation('fileImport');
+  const { formatNumber } = useFormatters();
   const scrollViewProps = useScrollViewProps({});
+  const [isExpandedByStatus, setIsExpandedByStatus] = useState({});
+
+  const { entriesByStatus, phase } = summary;
+  const sections = SECTION_STATUSES.map(status => ({
+    key: status,
+    data: isExpandedByStatus[status]
+      ? entriesByStatus[status]
+      : entriesByStatus[status].slice(0, COLLAPSED_ROW_COUNT),
+  })).filter(section => section.data.length > 0);
+
+  function renderSectionHeader({ section: { key: status } }) {
+    const isExpanded = isExpandedByStatus[status];
+    const rowCount = entriesByStatus[status].length;
+    const action = rowCount > COLLAPSED_ROW_COUNT && {
+      label: isExpanded ? t('showFewer') : t('showAll', { total: formatNumber(rowCount) }),
+      onPress: () => setIsExpandedByStatus({ ...isExpandedByStatus, [status]: !isExpanded }),
+    };
+    return <SectionHeader title={t(`sections.${status}`)} action={action} />;
+  }
 
   const header = (
     <Column>
-      <ImportSummary entries={entries} progress={progress} onChooseFiles={onChooseFiles} />
-      {!progress && (
+      <ImportSummary summary={summary} onChooseFiles={onChooseFiles} />
+      {phase === 'idle' && (
         <>
-          <ErrorNotice error={interruptionError} />
-          <ProgressSummary progresses={entries.flatMap(entry => entry.activity?.progress ?? [])} />
+          <ErrorNotice error={entriesByStatus.unsent.at(-1)?.apiError} />
+          <ProgressSummary
+            progresses={entriesByStatus.imported.map(entry => entry.activity.progress)}
+          />
         </>
       )}
-      <SectionHeader title={t('files')} />
     </Column>
   );
 
   return (
-    <FlatList
+    <SectionList
       {...scrollViewProps}
-      data={progress ? entries : listFailuresFirst(entries)}
-      renderItem={({ item }) => (
-        <ImportResultRow entry={item} isActive={item.id === progress?.entryId} />
-      )}
+      sections={sections}
+      renderItem={({ item }) => <ImportResultRow entry={item} />}
+      renderSectionHeader={renderSectionHeader}
+      stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
     />
   );

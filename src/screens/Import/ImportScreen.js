@@ -1,51 +1,55 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useImportActions, useImportSummary } from '../../data/activityImport/useActivityImport';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useToast } from '../../data/useToast';
 import { ImportIntro } from './ImportIntro';
 import { ImportResults } from './ImportResults';
-import { useActivityImport } from './useActivityImport';
 
 export function ImportScreen({ navigation }) {
   const { t } = useTranslation('fileImport');
   const { documentPicker } = usePlatformAdapters();
   const { showErrorToast } = useToast();
   const offlineReason = useOfflineReason();
-  const { entries, pendingEntries, progress, importFiles, resumeImport, cancelImport } =
-    useActivityImport();
-  const { discardSheet } = useDiscardConfirmation(progress !== null, 'fileImport:leave');
+  const summary = useImportSummary();
+  const { importFiles, resumeImport, dismissImport } = useImportActions();
+
+  // The rider has seen the result of a complete import, so the banner need not repeat it.
+  const handleUnmount = useEffectEvent(() => summary?.isComplete && dismissImport());
+  useEffect(() => () => handleUnmount(), []);
 
   async function handleChooseFiles() {
     try {
       const files = await documentPicker.pickFiles({ allowMultiple: true });
       if (files.length > 0) {
-        await importFiles(files);
+        importFiles(files);
       }
     } catch (error) {
       showErrorToast(error);
     }
   }
 
+  // Cancel is not in the footer, where the second tap of a double tap would press it.
   function renderFooter() {
-    if (progress) {
-      return <Button variant="secondary" label={t('cancel')} onPress={cancelImport} />;
+    if (summary.isRunning) {
+      return <Button variant="secondary" label={t('importing')} isBusy />;
     }
-    if (pendingEntries.length === 0) {
+    if (summary.remainingCount === 0) {
       return <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />;
     }
     return (
       <Button
-        label={t('resume', { count: pendingEntries.length })}
+        label={t('resume', { count: summary.remainingCount })}
         disabledReason={offlineReason}
         onPress={resumeImport}
       />
     );
   }
 
-  if (entries.length === 0) {
+  if (!summary) {
     return (
       <StackScreen title={t('title')}>
         <ImportIntro
@@ -56,14 +60,13 @@ export function ImportScreen({ navigation }) {
     );
   }
   return (
-    <StackScreen title={t('title')} isScrollable={false} footer={renderFooter()}>
-      <ImportResults
-        entries={entries}
-        progress={progress}
-        interruptionError={pendingEntries[0]?.apiError}
-        onChooseFiles={handleChooseFiles}
-      />
-      {discardSheet}
+    <StackScreen
+      title={t('title')}
+      isScrollable={false}
+      hasImportBanner={false}
+      footer={renderFooter()}
+    >
+      <ImportResults summary={summary} onChooseFiles={handleChooseFiles} />
     </StackScreen>
   );
 }

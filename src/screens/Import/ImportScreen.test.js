@@ -65,7 +65,7 @@ it('uploads no further file after Cancel', async () => {
   fireEvent.press(screen.getByText('Cancel import'));
   sendResponse(buildActivity());
 
-  expect(await screen.findByText('Import stopped')).toBeOnTheScreen();
+  expect(await screen.findByText('Import the remaining file')).toBeOnTheScreen();
   expect(apiServer.listRequests('createActivity')).toHaveLength(1);
 });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useImportHeading } from '../../components/activities/useImportHeading';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/charts/ProgressBar';
@@ -6,50 +7,45 @@ import { HeroCard } from '../../components/HeroCard';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
+import { useImportActions } from '../../data/activityImport/useActivityImport';
 import { useFormatters } from '../../i18n/useFormatters';
 
-const COUNTED_STATUSES = ['imported', 'duplicate', 'failed'];
-
-export function ImportSummary({ entries, progress, onChooseFiles }) {
+export function ImportSummary({ summary, onChooseFiles }) {
   const { t } = useTranslation('fileImport');
   const { formatNumber } = useFormatters();
   const offlineReason = useOfflineReason();
+  const { cancelImport } = useImportActions();
+  const heading = useImportHeading(summary);
 
-  const countEntries = status => entries.filter(entry => entry.status === status).length;
-  const statistics = COUNTED_STATUSES.map(status => ({
-    label: t(`counts.${status}`),
-    value: formatNumber(countEntries(status)),
-  }));
-  const hasCompletedChallenge = entries.some(entry =>
-    entry.activity?.progress.challenges.some(change => change.isNewlyCompleted),
-  );
+  const { imported, duplicate, skipped, plannedRoute, failed } = summary.entriesByStatus;
+  const statistics = [
+    { label: t('sections.imported'), value: formatNumber(imported.length) },
+    { label: t('sections.duplicate'), value: formatNumber(duplicate.length) },
+    { label: t('sections.skipped'), value: formatNumber(skipped.length + plannedRoute.length) },
+    { label: t('sections.failed'), value: formatNumber(failed.length) },
+  ];
+  const hasEnded = summary.phase === 'idle';
+  const hasCelebration =
+    hasEnded &&
+    imported.some(({ activity }) =>
+      activity.progress.challenges.some(change => change.isNewlyCompleted),
+    );
   // A screen has one hero card, and a celebration takes precedence.
-  const Container = hasCompletedChallenge && !progress ? Card : HeroCard;
-
-  function formatHeading() {
-    if (progress) {
-      return t('running', { position: progress.index + 1, total: progress.fileCount });
-    }
-    if (countEntries('pending') > 0) {
-      return t('stopped');
-    }
-    const count = countEntries('imported');
-    return count > 0 ? t('finished', { count }) : t('nothingAdded');
-  }
+  const Container = hasCelebration ? Card : HeroCard;
 
   return (
     <Container>
-      <Text variant="heading" role="heading" aria-live="polite">
-        {formatHeading()}
+      <Text variant="heading" role="heading" aria-live={summary.isRunning ? 'off' : 'polite'}>
+        {heading}
       </Text>
-      {progress && (
-        <ProgressBar
-          label={t('title')}
-          fraction={(progress.index + progress.fileFraction) / progress.fileCount}
-        />
+      {!hasEnded && (
+        <>
+          <ProgressBar label={t('title')} fraction={summary.fraction} />
+          <Text variant="secondary">{t(`hints.${summary.phase}`)}</Text>
+        </>
       )}
       <StatisticRow statistics={statistics} />
-      {!progress && (
+      {hasEnded ? (
         <Button
           variant="secondary"
           size="small"
@@ -57,6 +53,8 @@ export function ImportSummary({ entries, progress, onChooseFiles }) {
           disabledReason={offlineReason}
           onPress={onChooseFiles}
         />
+      ) : (
+        <Button variant="secondary" size="small" label={t('cancel')} onPress={cancelImport} />
       )}
     </Container>
   );

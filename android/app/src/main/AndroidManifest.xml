@@ -42,6 +42,26 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="ashinami" />
         </intent-filter>
+        <!-- Android knows no MIME type for GPX, FIT or TCX, so senders also use the generic ones. -->
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <action android:name="android.intent.action.SEND" />
+            <action android:name="android.intent.action.SEND_MULTIPLE" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="application/gpx+xml" />
+            <data android:mimeType="application/gpx" />
+            <data android:mimeType="application/vnd.ant.fit" />
+            <data android:mimeType="application/fit" />
+            <data android:mimeType="application/vnd.garmin.tcx+xml" />
+            <data android:mimeType="application/tcx+xml" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="application/x-zip-compressed" />
+            <data android:mimeType="application/gzip" />
+            <data android:mimeType="application/x-gzip" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>

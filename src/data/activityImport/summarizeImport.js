@@ -1,0 +1,19 @@
+/** @param {import('./createImportJob').ImportState} state */
+export function summarizeImport({ phase, entriesByStatus, fileFraction }) {
+  const { pending, unsent, imported, manualMatch } = entriesByStatus;
+  const fileCount = Object.values(entriesByStatus).reduce((sum, { length }) => sum + length, 0);
+  const finishedCount = fileCount - pending.length;
+  const remainingCount = pending.length + unsent.length;
+
+  return {
+    phase,
+    entriesByStatus,
+    fileCount,
+    finishedCount,
+    remainingCount,
+    importedCount: imported.length,
+    fraction: (finishedCount + fileFraction) / fileCount,
+    isRunning: phase === 'running',
+    isComplete: phase === 'idle' && remainingCount + manualMatch.length === 0,
+  };
+}

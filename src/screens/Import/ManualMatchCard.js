@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useImportActions } from '../../data/activityImport/useActivityImport';
+import { useGetActivityQuery } from '../../data/api';
+import { useFormatters } from '../../i18n/useFormatters';
+import { FileStatusCard } from './FileStatusCard';
+
+const VARIANTS_BY_CHOICE = { keep: 'secondary', replace: 'primary' };
+
+export function ManualMatchCard({ entry }) {
+  const { t } = useTranslation('fileImport');
+  const { formatDate, formatDistance } = useFormatters();
+  const offlineReason = useOfflineReason();
+  const { resolveManualMatch } = useImportActions();
+  const { data: manualActivity } = useGetActivityQuery({ id: entry.conflictingId });
+
+  const message =
+    manualActivity &&
+    t('manualMatch.message', {
+      distance: formatDistance(manualActivity.distanceKm),
+      date: formatDate(manualActivity.startedAt, manualActivity.timeZone),
+    });
+
+  return (
+    <FileStatusCard file={entry.file} status="manualMatch" message={message}>
+      <Row align="flex-start">
+        {Object.entries(VARIANTS_BY_CHOICE).map(([choice, variant]) => (
+          <Button
+            key={choice}
+            variant={variant}
+            size="small"
+            label={t(`manualMatch.${choice}`)}
+            isBusy={entry.onManualMatch === choice}
+            disabledReason={offlineReason}
+            style={styles.button}
+            onPress={() => resolveManualMatch(entry, choice)}
+          />
+        ))}
+      </Row>
+    </FileStatusCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});
