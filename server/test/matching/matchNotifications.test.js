@@ -3,11 +3,13 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
 import { notifyMatchingRiders } from '../../src/services/matching/notifyMatchingRiders.js';
+import { createActivity } from '../factories/activities.js';
 import { createBlock, createFriendship } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide, createRiders } from '../factories/rides.js';
 import { buildNorthboundCoordinates, createCuratedRoute } from '../factories/routes.js';
 import { advanceTime } from '../support/clock.js';
+import { repeatSequentially } from '../support/repeatSequentially.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 const ACTIVITY_COLUMNS = sql`
@@ -20,6 +22,11 @@ setUpTestServer();
 async function listMatchedRideIds(rider) {
   const { items } = (await rider.get('/v1/notifications')).body;
   return items.filter(item => item.kind === 'ride_match').map(item => item.subjectId);
+}
+
+async function countNotifications() {
+  const { count } = await testServer.database.queryRow(sql`SELECT count(*) FROM notifications`);
+  return count;
 }
 
 async function publishAndRunJobs(fields) {
@@ -92,11 +99,39 @@ describe('publishing a ride', () => {
     expect(await listMatchedRideIds(rider)).toEqual([ride.id]);
   });
 
-  it('does not notify a rider inside the band who scores under 60', async () => {
+  it('notifies a good match who scores 0 on a hill climb', async () => {
     const rider = await createActiveRider();
+    // The climbing slows the rider to 11.4 km/h, and Sunday is not their day.
+    const { id } = await publishAndRunJobs({
+      startAt: new Date('2027-01-17T07:00:00+09:00'),
+      distanceKm: 11,
+      elevationGainM: 660,
+      paceMinKmh: 9,
+      paceMaxKmh: 13,
+    });
 
-    // The climbing halves the forecast to 12.5 km/h, while the score loses 60 for pace.
-    await publishAndRunJobs({ elevationGainM: 2500, paceMinKmh: 11, paceMaxKmh: 14 });
+    expect(await listMatchedRideIds(rider)).toEqual([id]);
+    expect((await rider.get('/v1/rides', { paceStatus: 'in_band' })).body.items).toMatchObject([
+      { id, fitScore: 0, fit: { isLowScore: true } },
+    ]);
+  });
+
+  it('notifies a good match whose flat speed suggests otherwise', async () => {
+    const climb = { distanceKm: 11, elevationGainM: 660 };
+    const rider = await createActiveRider();
+    await createActivity(rider);
+    await createActivity(rider, { ...climb, speedKmh: 18 });
+
+    const ride = await publishAndRunJobs({ ...climb, paceMinKmh: 17, paceMaxKmh: 19 });
+
+    expect(await listMatchedRideIds(rider)).toEqual([ride.id]);
+  });
+
+  it('does not notify a rider inside the band for whom the distance is a stretch', async () => {
+    const rider = await createRider();
+    await repeatSequentially(4, () => createActivity(rider));
+
+    await publishAndRunJobs({ distanceKm: 100 });
 
     expect(await listMatchedRideIds(rider)).toEqual([]);
   });
@@ -132,15 +167,15 @@ describe('publishing a ride', () => {
     const lowerScoringRiders = await createRiders(3, () => createActiveRider({ distanceKm: 40 }));
     await createRiders(200, () => createActiveRider());
 
-    const ride = await publishAndRunJobs();
+    await publishAndRunJobs();
 
-    expect((await ride.organiser.get(`/v1/rides/${ride.id}`)).body.notifiedCount).toBe(200);
+    expect(await countNotifications()).toBe(200);
     expect(await Promise.all(lowerScoringRiders.map(listMatchedRideIds))).toEqual([[], [], []]);
   });
 
-  it('finds the rider who suits a steep ride behind 1,100 higher scores that do not', async () => {
+  it('finds the rider who suits a steep ride behind 1,600 higher scores that do not', async () => {
     // The climbing slows every rider to 0.8: from 25 km/h (score 100) to 20, and from 31 (86) to 24.8.
-    await insertRiderCopies(await createActiveRider({ speedKmh: 25 }), 1099);
+    await insertRiderCopies(await createActiveRider({ speedKmh: 25 }), 1599);
     const climber = await createActiveRider({ speedKmh: 31 });
 
     const ride = await publishAndRunJobs({ elevationGainM: 625 });
@@ -148,15 +183,15 @@ describe('publishing a ride', () => {
     expect(await listMatchedRideIds(climber)).toEqual([ride.id]);
   });
 
-  it('counts neither a blocked rider nor one who switched matches off', async () => {
+  it('notifies neither a blocked rider nor one who switched matches off', async () => {
     const organiser = await createRider();
     const [blockedRider, mutedRider] = await createRiders(3, () => createActiveRider());
     await createBlock(blockedRider, organiser);
     await mutedRider.patch('/v1/me/notification-settings', { rideMatches: false });
 
-    const ride = await publishAndRunJobs({ organiser });
+    await publishAndRunJobs({ organiser });
 
-    expect((await organiser.get(`/v1/rides/${ride.id}`)).body.notifiedCount).toBe(1);
+    expect(await countNotifications()).toBe(1);
   });
 
   it('shows the notified count to nobody but the organiser', async () => {

@@ -10,7 +10,7 @@ import { insertRideCopies } from './insertRideCopies.js';
 
 setUpTestServer();
 
-/** Enough rides for the search to widen in circles, on a spiral from 0.2 to 700 km around Tokyo. */
+/** 600 rides on a spiral from 0.2 to 700 km around Tokyo. */
 async function insertSpiralRides() {
   await createRide();
   await insertRideCopies(599);

@@ -3,7 +3,9 @@ import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide } from '../factories/rides.js';
 import { listTitles } from '../rides/listTitles.js';
 import { getTimeFromNow } from '../support/clock.js';
+import { readAllPages } from '../support/readAllPages.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { insertRideCopies } from './insertRideCopies.js';
 
 setUpTestServer();
 
@@ -80,6 +82,34 @@ describe('GET /v1/recommendations', () => {
     expect(response.body).toMatchObject({ items: [], emptyReason: 'outside_radius' });
   });
 
+  it.each([
+    ['outside_radius', {}],
+    ['no_matches', { paceMinKmh: 10, paceMaxKmh: 14 }],
+  ])("names the nearest ride's distance with %s", async (emptyReason, band) => {
+    await createRide({ meetLat: 38.68, ...band });
+    await createRide({ meetLat: 39.68, ...band });
+    const rider = await createActiveRider();
+
+    const response = await rider.get(PATH, { lat: 35.68, lon: 139.77 });
+
+    // Three degrees of latitude.
+    expect(response.body).toMatchObject({ emptyReason, nearestRideDistanceKm: 333.6 });
+  });
+
+  it.each([
+    ["the phone's position", { lat: 34.7, lon: 135.4 }, ['Osaka']],
+    ["the country's center", {}, ['Suwa']],
+  ])(
+    'measures the radius of a profile with only a country from %s',
+    async (_origin, query, expectedTitles) => {
+      await createRide({ title: 'Osaka', ...OSAKA });
+      await createRide({ title: 'Suwa', meetLat: 36.04, meetLon: 138.11 });
+      const rider = await createActiveRider({ settings: { area: null, travelRadiusKm: 50 } });
+
+      expect(await listTitles(rider, PATH, query)).toEqual(expectedTitles);
+    },
+  );
+
   it('does not blame the radius when no ride anywhere scores 60', async () => {
     await createRide({ ...OSAKA, paceMinKmh: 10, paceMaxKmh: 14 });
     const rider = await createActiveRider();
@@ -98,5 +128,41 @@ describe('GET /v1/recommendations', () => {
     const response = await rider.get(PATH);
 
     expect(response.body.isPaceEased).toBe(isPaceEased);
+  });
+});
+
+describe('GET /v1/recommendations?sort=verdict', () => {
+  it('pages through the three groups, each by score', async () => {
+    await createRide({ elevationGainM: 625 });
+    await createRide({ paceMinKmh: 24, paceMaxKmh: 24 });
+    await createRide({ paceMinKmh: 26, paceMaxKmh: 30 });
+    await createRide({ paceMinKmh: 18, paceMaxKmh: 22 });
+    await createRide({ distanceKm: 250 });
+    await createRide({ distanceKm: 125 });
+
+    const rides = await readAllPages(await createActiveRider(), PATH, {
+      sort: 'verdict',
+      limit: 2,
+    });
+
+    expect(rides.map(ride => `${ride.verdict} ${ride.fitScore}`)).toEqual([
+      'good_match 85',
+      'good_match 80',
+      'easy 98',
+      'stretch 94',
+      'easy 85',
+      'too_hard 100',
+    ]);
+  });
+
+  it('regroups only the 200 highest scores', async () => {
+    await createRide({ elevationGainM: 625 });
+    await insertRideCopies(199);
+    await createRide({ distanceKm: 125 });
+    const query = { sort: 'verdict', limit: 100 };
+
+    const rides = await readAllPages(await createActiveRider(), PATH, query);
+
+    expect(rides.map(ride => ride.verdict)).toEqual(Array(200).fill('too_hard'));
   });
 });

@@ -35,8 +35,16 @@ beforeEach(async () => {
 });
 
 describe('GET /v1/me/rides', () => {
-  it('lists upcoming rides soonest first, until they are done', async () => {
+  it('lists upcoming rides soonest first, until they end', async () => {
     expect(await listSection('upcoming')).toEqual(['Under way', 'Tomorrow', 'Other organiser']);
+  });
+
+  it('moves a ride to the past at its expected end, before it is done', async () => {
+    // 50 km at 23 km/h take 2 hours and 10 minutes, of which one hour has passed.
+    advanceTime({ minutes: 71 });
+
+    expect(await listSection('upcoming')).toEqual(['Tomorrow', 'Other organiser']);
+    expect(await listSection('past')).toEqual(['Under way', 'Done second', 'Done first']);
   });
 
   it('lists cancelled and done rides as past, latest first', async () => {

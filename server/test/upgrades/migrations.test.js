@@ -3,6 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { expect, inject, it, onTestFinished } from 'vitest';
 import { createLocalDatabase, dropLocalDatabase, withDatabase } from '../../dev/localDatabases.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
+import { rideJobs } from '../../src/jobs/rideJobs.js';
 
 const RELEASES = [
   { version: '1.0.0', migrationCount: 14 },
@@ -24,7 +25,8 @@ async function readRowsByTable(database) {
   return rowsByTable;
 }
 
-it.each(RELEASES)('migrating keeps every value that $version stored', async release => {
+/** Calls `callback(database)` on a database that holds the schema and the rows of `release`. */
+async function withReleaseDatabase(release, callback) {
   const databaseName = `${inject('templateDatabaseName')}_upgrade`;
   await createLocalDatabase(databaseName);
   onTestFinished(() => dropLocalDatabase(databaseName));
@@ -33,6 +35,12 @@ it.each(RELEASES)('migrating keeps every value that $version stored', async rele
   await withDatabase(databaseName, async database => {
     await migrateDatabase(database, release.migrationCount);
     await database.pool.query(dump);
+    await callback(database);
+  });
+}
+
+it.each(RELEASES)('migrating keeps every value that $version stored', async release => {
+  await withReleaseDatabase(release, async database => {
     const storedRows = await readRowsByTable(database);
 
     await migrateDatabase(database);
@@ -40,3 +48,29 @@ it.each(RELEASES)('migrating keeps every value that $version stored', async rele
     expect(await readRowsByTable(database)).toMatchObject(storedRows);
   });
 });
+
+it.each(RELEASES)(
+  'the queued jobs give cells to every line that $version stored',
+  async release => {
+    await withReleaseDatabase(release, async database => {
+      await migrateDatabase(database);
+      const { names } = await database.queryRow(sql`
+      SELECT array_agg(task_identifier) AS names
+      FROM graphile_worker.jobs
+      WHERE task_identifier LIKE '%CellIds'
+    `);
+
+      for (const job of rideJobs.filter(({ name }) => names.includes(name))) {
+        await job.run({ database, payload: {}, now: new Date() });
+      }
+
+      const state = await database.queryRow(sql`
+      SELECT
+        (SELECT every(cell_ids[1] IS NOT NULL) FROM routes) AS routes,
+        (SELECT every(cell_ids[1] IS NOT NULL) FROM activities WHERE source <> 'manual') AS recordings,
+        (SELECT bool_or(activity_cell_ids @? '$[*][*] ? (@ > 0)') FROM forecast_inputs) AS forecasts
+    `);
+      expect(state).toEqual({ routes: true, recordings: true, forecasts: true });
+    });
+  },
+);
