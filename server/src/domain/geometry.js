@@ -71,6 +71,13 @@ export function decodePolyline(encodedPolyline) {
   return polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon }));
 }
 
+/** The points of a stored route. `elevationsM` has an element for each of them, or none. */
+export function decodeTrackpoints(encodedPolyline, elevationsM) {
+  return polyline
+    .decode(encodedPolyline)
+    .map(([lat, lon], index) => ({ lat, lon, elevationM: elevationsM[index] }));
+}
+
 /** Metres east (`x`) and north (`y`) of `origin`, in an equirectangular projection. */
 export function projectPoint(point, origin) {
   const wrappedLonDelta = ((point.lon - origin.lon + 540) % 360) - 180;

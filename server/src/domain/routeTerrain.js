@@ -1,5 +1,5 @@
 import { cumsum, mean, pairs, range } from 'd3-array';
-import { computeDistanceM, decodePolyline } from './geometry.js';
+import { computeDistanceM, decodeTrackpoints } from './geometry.js';
 import { interpolateKnots } from './interpolation.js';
 import { splitAtGaps } from './routeGaps.js';
 
@@ -58,15 +58,10 @@ export function createTimeShareEstimator({ stepKm, gradientsPercent }) {
 
 /** Knots from ridden distance to height above the start. A gap adds to neither. */
 function measureHeights({ polyline, straightRanges }, elevationsM) {
-  const points = decodePolyline(polyline).map(({ lat, lon }, index) => ({
-    lat,
-    lon,
-    elevationM: elevationsM[index],
-  }));
   const inputs = [];
   const risesM = [];
   let lengthM = 0;
-  for (const line of splitAtGaps(points, straightRanges)) {
+  for (const line of splitAtGaps(decodeTrackpoints(polyline, elevationsM), straightRanges)) {
     let previousElevationM;
     line.forEach((point, index) => {
       lengthM += computeDistanceM(line[index - 1] ?? point, point);

@@ -1,5 +1,6 @@
-import { bisectLeft, range } from 'd3-array';
+import { range } from 'd3-array';
 import { computeDistanceM } from './geometry.js';
+import { interpolateKnots } from './interpolation.js';
 
 const ELEVATION_THRESHOLD_M = 2;
 // 4.4 - 2.4 exceeds 2 in floating point, but is not a delta of over 2 m.
@@ -55,11 +56,5 @@ export function computeElevationProfile(lines) {
 
 /** `elevationsM` are known at the ascending `distancesM`. Beyond them, the nearest one applies. */
 export function interpolateElevationM({ distancesM, elevationsM }, distanceM) {
-  const index = bisectLeft(distancesM, distanceM);
-  if (index === 0 || index === distancesM.length) {
-    return elevationsM[index] ?? elevationsM[index - 1];
-  }
-  const fraction =
-    (distanceM - distancesM[index - 1]) / (distancesM[index] - distancesM[index - 1]);
-  return elevationsM[index - 1] + fraction * (elevationsM[index] - elevationsM[index - 1]);
+  return interpolateKnots({ inputs: distancesM, outputs: elevationsM }, distanceM);
 }

@@ -27,6 +27,16 @@ export const EXPORT_SECTIONS = [
     `,
   },
   {
+    name: 'bookmarkedRoutes',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT routes.id, route_bookmarks.created_at AS at, name
+      FROM route_bookmarks
+      JOIN routes ON routes.id = route_id
+      WHERE user_id = ${userId}
+    `,
+  },
+  {
     name: 'organisedRides',
     pageSize: 200,
     selectRows: userId => sql`

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildSavedPredicate } from './routeRepository.js';
 
 async function countRows(database, source) {
   const { count } = await database.queryRow(sql`SELECT count(*) FROM ${source}`);
@@ -10,7 +11,18 @@ export function countActivities(database, { userId }) {
 }
 
 export function countSavedRoutes(database, { userId }) {
-  return countRows(database, sql`routes WHERE owner_id = ${userId} AND NOT is_copy`);
+  return countRows(database, sql`routes WHERE ${buildSavedPredicate(userId)}`);
+}
+
+export function countBookmarks(database, { userId }) {
+  return countRows(
+    database,
+    sql`
+      route_bookmarks
+      JOIN curated_routes USING (route_id)
+      WHERE user_id = ${userId} AND is_published
+    `,
+  );
 }
 
 export function countUpcomingRides(database, { userId, now }) {

@@ -49,6 +49,7 @@ export function listRideCards(database, { rideIds, userId, participantCount }) {
     SELECT ${RIDE_COLUMNS}, ${VIEWER_COLUMNS},
            (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
            (SELECT thumbnail_polyline FROM routes WHERE id = rides.route_id) AS thumbnail_polyline,
+           (SELECT cover FROM routes WHERE id = rides.route_id) AS cover,
            ${RIDE_CELL_IDS} AS cell_ids,
            (${selectFit(userId)}) AS fit,
            to_json(ARRAY(${selectJoinedRiders({ userId, participantCount })})) AS participants

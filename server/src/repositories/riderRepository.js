@@ -73,7 +73,8 @@ export function listRequestRows(database, { userId, direction, cursor, rowCount 
 /** The rides that both riders joined, latest first, each with `totalCount`. */
 export function listCommonRides(database, { userId, riderId, rowCount }) {
   return database.queryRows(sql`
-    SELECT common_rides.id, title, start_at, time_zone, total_count, routes.thumbnail_polyline
+    SELECT common_rides.id, title, start_at, time_zone, total_count, routes.thumbnail_polyline,
+           routes.cover
     FROM (
       SELECT rides.id, title, start_at, time_zone, route_id, count(*) OVER () AS total_count
       FROM rides

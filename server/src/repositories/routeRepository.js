@@ -5,7 +5,7 @@ import { buildRideVisiblePredicate } from './rideVisibility.js';
 /** The fields of routeSummarySchema. */
 export const ROUTE_SUMMARY_COLUMNS = sql`
   routes.id, routes.name, routes.curated, routes.distance_km, routes.elevation_gain_m,
-  routes.difficulty, routes.thumbnail_polyline, routes.is_overview,
+  routes.difficulty, routes.thumbnail_polyline, routes.cover, routes.is_overview,
   routes.straight_ranges <> '[]' AS has_straight_lines
 `;
 
@@ -13,7 +13,8 @@ export const ROUTE_SUMMARY_COLUMNS = sql`
 export const ROUTE_DETAIL_COLUMNS = sql`
   ${ROUTE_SUMMARY_COLUMNS}, routes.owner_id, routes.source_route_id, routes.region_country,
   routes.notes, routes.polyline, routes.elevation_profile, routes.straight_ranges, routes.waypoints,
-  routes.has_osm_data, routes.has_one_way_roads
+  routes.has_osm_data, routes.has_one_way_roads,
+  routes.has_reversed_parts AND routes.has_one_way_roads IS NOT FALSE AS may_oppose_one_way_roads
 `;
 
 const LINE_COLUMNS = sql`
@@ -29,20 +30,24 @@ function buildLineValues(line) {
   `;
 }
 
-function buildSavedPredicate(userId) {
-  return sql`(routes.owner_id = ${userId} AND NOT routes.is_copy)`;
+/** The rider's saved routes and drafts, variants included. A ride's copy is neither. */
+export function buildSavedPredicate(userId) {
+  return sql`(routes.owner_id = ${userId} AND (routes.is_draft OR NOT routes.is_copy))`;
 }
 
 export function insertRoute(transaction, route) {
   return transaction.queryRow(sql`
     INSERT INTO routes (
       owner_id, curated, name, distance_km, elevation_gain_m, difficulty, region_country,
-      is_draft, created_at, ${LINE_COLUMNS}
+      cover, is_draft, is_copy, source_route_id, variant, has_reversed_parts, created_at,
+      ${LINE_COLUMNS}
     )
     VALUES (
       ${route.ownerId}, ${route.curated}, ${route.name}, ${route.distanceKm},
-      ${route.elevationGainM}, ${route.difficulty}, ${route.regionCountry},
-      ${route.isDraft ?? false}, ${route.createdAt}, ${buildLineValues(route)}
+      ${route.elevationGainM}, ${route.difficulty}, ${route.regionCountry}, ${route.cover},
+      ${route.isDraft ?? false}, ${route.isCopy ?? false}, ${route.sourceRouteId},
+      ${route.variant}, ${route.hasReversedParts ?? false}, ${route.createdAt},
+      ${buildLineValues(route)}
     )
     RETURNING ${ROUTE_DETAIL_COLUMNS}
   `);
@@ -56,11 +61,11 @@ export function insertRouteCopy(transaction, { route, ownerId, now }) {
   return transaction.queryRow(sql`
     INSERT INTO routes (
       owner_id, name, distance_km, elevation_gain_m, difficulty, region_country, created_at,
-      is_copy, source_route_id, ${LINE_COLUMNS}
+      is_copy, source_route_id, cover, has_reversed_parts, ${LINE_COLUMNS}
     )
     SELECT ${ownerId}, ${route.name}, distance_km, ${route.elevationGainM}, difficulty,
            region_country, ${now}, true, CASE WHEN is_copy THEN source_route_id ELSE id END,
-           ${LINE_COLUMNS}
+           cover, has_reversed_parts, ${LINE_COLUMNS}
     FROM routes
     WHERE id = ${route.id}
     RETURNING ${ROUTE_DETAIL_COLUMNS}
@@ -88,7 +93,7 @@ export async function findRoutePolylines(database, routeIds) {
 /** Finds one of the rider's saved routes, or the route of a ride that they may see. */
 export function findRiderRoute(database, { routeId, userId }) {
   return database.queryRow(sql`
-    SELECT ${ROUTE_DETAIL_COLUMNS}, ${buildSavedPredicate(userId)} IS TRUE AS can_edit
+    SELECT ${ROUTE_DETAIL_COLUMNS}, variant, ${buildSavedPredicate(userId)} IS TRUE AS can_edit
     FROM routes
     WHERE routes.id = ${routeId}
       AND (
@@ -100,6 +105,14 @@ export function findRiderRoute(database, { routeId, userId }) {
         )
       )
   `);
+}
+
+/** The `texts` of a published curated route. Undefined for any other `routeId`. */
+export async function findPublishedTexts(database, routeId) {
+  const row = await database.queryRow(sql`
+    SELECT texts FROM curated_routes WHERE route_id = ${routeId} AND is_published
+  `);
+  return row?.texts;
 }
 
 export async function findRouteElevations(database, routeId) {
@@ -136,7 +149,8 @@ export function updateRouteFacts(transaction, route) {
     SET name = ${route.name},
         distance_km = ${route.distanceKm},
         elevation_gain_m = ${route.elevationGainM},
-        difficulty = ${route.difficulty}
+        difficulty = ${route.difficulty},
+        cover = ${route.cover}
     WHERE id = ${route.id}
     RETURNING ${ROUTE_DETAIL_COLUMNS}
   `);
@@ -152,7 +166,7 @@ export function updateRouteLine(transaction, { routeId, line }) {
 
 export function clearRouteDraftFlag(transaction, routeId) {
   return transaction.executeStatement(sql`
-    UPDATE routes SET is_draft = false WHERE id = ${routeId} AND is_draft
+    UPDATE routes SET is_draft = false WHERE id = ${routeId} AND is_draft AND NOT is_copy
   `);
 }
 

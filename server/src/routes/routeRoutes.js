@@ -1,6 +1,8 @@
 import { idParamsSchema } from '../schemas/commonSchemas.js';
 import {
+  bookmarkedRouteListSchema,
   exportedFileSchema,
+  newRouteVariantSchema,
   routeChangesSchema,
   routeDetailSchema,
   routeLineSchema,
@@ -8,8 +10,14 @@ import {
   routePageSchema,
   viewedRouteSchema,
 } from '../schemas/routeSchemas.js';
+import { createRouteVariant } from '../services/routes/createRouteVariant.js';
 import { exportRouteGpx } from '../services/routes/exportRouteGpx.js';
 import { getRoute } from '../services/routes/routeAccess.js';
+import {
+  bookmarkRoute,
+  listBookmarkedRoutes,
+  unbookmarkRoute,
+} from '../services/routes/routeBookmarks.js';
 import {
   deleteSavedRoute,
   listSavedRoutes,
@@ -18,6 +26,8 @@ import {
   updateSavedRoute,
 } from '../services/routes/savedRoutes.js';
 import { defineOperation, defineUploadOperation } from './defineOperation.js';
+
+const CREATION_RATE_LIMIT = { name: 'routeCreation', maxCount: 600, windowS: 3600 };
 
 export const routeOperations = [
   defineUploadOperation({
@@ -42,7 +52,7 @@ export const routeOperations = [
     tag: 'Routes',
     summary: 'Save a route from coordinates, drawn waypoints or an activity',
     status: 201,
-    rateLimit: { name: 'routeCreation', maxCount: 600, windowS: 3600 },
+    rateLimit: CREATION_RATE_LIMIT,
     response: routeDetailSchema,
     handle: ({ transaction, roadRouter, trackPool, user, body, track, now }) =>
       saveRoute({ transaction, roadRouter, trackPool }, { user, body, track, now }),
@@ -100,5 +110,48 @@ export const routeOperations = [
     params: idParamsSchema,
     handle: ({ transaction, user, params }) =>
       deleteSavedRoute(transaction, { routeId: params.id, userId: user.id }),
+  }),
+  defineOperation({
+    operationId: 'createRouteVariant',
+    method: 'post',
+    path: '/v1/routes/{id}/variants',
+    tag: 'Routes',
+    summary: 'Store a route reversed, or out and back, as a draft for a ride',
+    status: 201,
+    rateLimit: CREATION_RATE_LIMIT,
+    params: idParamsSchema,
+    body: newRouteVariantSchema,
+    response: routeDetailSchema,
+    handle: ({ transaction, user, params, body, now }) =>
+      createRouteVariant(transaction, { routeId: params.id, user, options: body, now }),
+  }),
+  defineOperation({
+    operationId: 'listBookmarkedRoutes',
+    method: 'get',
+    path: '/v1/route-bookmarks',
+    tag: 'Routes',
+    summary: "List all of the rider's bookmarked routes. Answers 403 to a profile outside JP",
+    response: bookmarkedRouteListSchema,
+    handle: ({ database, user, language }) => listBookmarkedRoutes(database, { user, language }),
+  }),
+  defineOperation({
+    operationId: 'bookmarkRoute',
+    method: 'put',
+    path: '/v1/curated-routes/{id}/bookmark',
+    tag: 'Routes',
+    summary: 'Bookmark a published curated route. Answers 403 to a profile outside JP',
+    params: idParamsSchema,
+    handle: ({ transaction, user, params, now }) =>
+      bookmarkRoute(transaction, { routeId: params.id, user, now }),
+  }),
+  defineOperation({
+    operationId: 'unbookmarkRoute',
+    method: 'delete',
+    path: '/v1/curated-routes/{id}/bookmark',
+    tag: 'Routes',
+    summary: 'Remove a bookmark, if there is one',
+    params: idParamsSchema,
+    handle: ({ transaction, user, params }) =>
+      unbookmarkRoute(transaction, { routeId: params.id, user }),
   }),
 ];

@@ -19,7 +19,7 @@ import {
   timestampSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
-import { routeDetailSchema } from './routeSchemas.js';
+import { describedRouteSchema, routeCoverSchema } from './routeSchemas.js';
 
 export const paceSchema = z.number().min(MIN_PACE_KMH).max(MAX_PACE_KMH);
 const visibilitySchema = z.enum(['public', 'friends']);
@@ -124,6 +124,7 @@ const rideSummaryShape = {
   distanceKm: z.number(),
   elevationGainM: z.number().nullable(),
   thumbnailPolyline: z.string(),
+  cover: routeCoverSchema.nullable(),
   paceMinKmh: z.number(),
   paceMaxKmh: z.number(),
   capacity: z.int(),
@@ -156,7 +157,7 @@ export const rideDetailSchema = z
   .object({
     ...rideSummaryShape,
     description: z.string(),
-    route: routeDetailSchema,
+    route: describedRouteSchema,
     cancellationReason: z.string().nullable(),
     otherRiderSpeedsKmh: z
       .array(z.number())

@@ -3,6 +3,7 @@ import { RELATIONSHIPS } from '../domain/relationship.js';
 import { SIMILARITY_REASONS } from '../domain/riderSimilarity.js';
 import { createPageSchema, createTextSchema, idSchema, timestampSchema } from './commonSchemas.js';
 import { paceRangeSchema } from './fitnessSchemas.js';
+import { routeCoverSchema } from './routeSchemas.js';
 
 export const nameQuerySchema = createTextSchema({ maxLength: 100 });
 
@@ -42,6 +43,7 @@ const commonRideSchema = z
     startAt: timestampSchema,
     timeZone: z.string(),
     thumbnailPolyline: z.string(),
+    cover: routeCoverSchema.nullable(),
   })
   .meta({ id: 'CommonRide' });
 

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { ROUTE_COVERS, ROUTE_TAGS } from '../domain/routeCovers.js';
+import { ROUTE_SHAPES } from '../domain/routeShape.js';
 import {
   createMeasurementSchema,
   createPageQuerySchema,
@@ -17,9 +19,11 @@ const MAX_COORDINATE_COUNT = 100_000;
 export const routeNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
 export const routeClimbingSchema = createMeasurementSchema(0, 30_000);
 export const difficultySchema = z.int().min(1).max(5);
-export const routeTagSchema = z
-  .enum(['climb', 'coast', 'lake', 'river', 'island'])
-  .meta({ id: 'RouteTag' });
+export const routeTagSchema = z.enum(ROUTE_TAGS).meta({ id: 'RouteTag' });
+export const routeCoverSchema = z
+  .enum(ROUTE_COVERS)
+  .meta({ id: 'RouteCover', description: 'The illustration of a curated route and of its copies' });
+const routeShapeSchema = z.enum(ROUTE_SHAPES).meta({ id: 'RouteShape' });
 
 export const checkedAtSchema = dateTimeSchema
   .nullable()
@@ -76,6 +80,19 @@ export const routeChangesSchema = z
   .partial()
   .meta({ id: 'RouteChanges' });
 
+const variantShape = {
+  isReversed: z.boolean().describe('Starts at the finish'),
+  isOutAndBack: z.boolean().describe('Returns along the same line'),
+};
+
+export const newRouteVariantSchema = z
+  .object(variantShape)
+  .refine(
+    ({ isReversed, isOutAndBack }) => isReversed || isOutAndBack,
+    'Must have isReversed or isOutAndBack set to true',
+  )
+  .meta({ id: 'NewRouteVariant' });
+
 const totalsShape = { distanceKm: z.number(), elevationGainM: z.number().nullable() };
 
 const lineShape = {
@@ -98,26 +115,32 @@ export const routeLineSchema = z
   .object({ ...totalsShape, ...lineShape, isTrimmed: z.boolean() })
   .meta({ id: 'RouteLine' });
 
-export const routeSummarySchema = z
-  .object({
-    id: idSchema,
-    name: z.string(),
-    curated: z.boolean(),
-    ...totalsShape,
-    difficulty: difficultySchema,
-    thumbnailPolyline: z.string(),
-    isOverview: z.boolean().describe('Joins named waypoints, and has published totals'),
-    hasStraightLines: z.boolean(),
-  })
+const routeFactsSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  curated: z.boolean(),
+  ...totalsShape,
+  difficulty: difficultySchema,
+  thumbnailPolyline: z.string(),
+  cover: routeCoverSchema.nullable(),
+  isOverview: z.boolean().describe('Joins named waypoints, and has published totals'),
+  hasStraightLines: z.boolean(),
+});
+
+export const routeSummarySchema = routeFactsSchema
+  .extend({ shape: routeShapeSchema })
   .meta({ id: 'RouteSummary' });
 
-export const routeDetailSchema = routeSummarySchema
+export const routeDetailSchema = routeFactsSchema
   .extend({
     ownerId: idSchema.nullable(),
     sourceRouteId: idSchema.nullable(),
     regionCountry: z.string(),
     notes: z.string().describe('The safety notes of a curated route'),
     ...lineShape,
+    mayOpposeOneWayRoads: z
+      .boolean()
+      .describe('Follows its source backward, on roads that may be one-way'),
     waypoints: z.array(
       positionSchema.extend({
         elevationM: z.number().optional(),
@@ -126,6 +149,26 @@ export const routeDetailSchema = routeSummarySchema
     ),
   })
   .meta({ id: 'RouteDetail' });
+
+export const describedRouteSchema = routeDetailSchema
+  .extend({
+    shape: routeShapeSchema,
+    advice: z
+      .object({ safetyNotes: z.string(), trainAccess: z.string() })
+      .nullable()
+      .describe('Of the published curated route that this route is, or was copied from'),
+  })
+  .meta({ id: 'DescribedRoute' });
+
+const climbSchema = z
+  .object({
+    startKm: z.number(),
+    lengthKm: z.number(),
+    gainM: z.int(),
+    gradientPercent: z.number(),
+    expectedTime: z.object({ minS: z.int(), maxS: z.int() }).nullable(),
+  })
+  .meta({ id: 'Climb' });
 
 const routeGuideSchema = z
   .object({
@@ -142,10 +185,14 @@ const routeGuideSchema = z
   })
   .meta({ id: 'RouteGuide', description: 'Of a curated route, in the language of the request' });
 
-export const viewedRouteSchema = routeDetailSchema
+export const viewedRouteSchema = describedRouteSchema
   .extend({
     guide: routeGuideSchema.nullable(),
     expectedPace: expectedPaceSchema.nullable(),
+    climbs: z
+      .array(climbSchema)
+      .describe('Empty for an overview, and for a line without elevations'),
+    variant: z.object({ baseRouteId: idSchema, ...variantShape }).nullable(),
     canEdit: z.boolean(),
   })
   .meta({ id: 'ViewedRoute' });
@@ -154,6 +201,16 @@ export const routeListQuerySchema = createPageQuerySchema(
   z.object({ createdAt: dateTimeSchema, id: idSchema }),
 );
 export const routePageSchema = createPageSchema(routeSummarySchema).meta({ id: 'RoutePage' });
+
+export const bookmarkedRouteListSchema = z
+  .object({
+    items: z.array(
+      routeSummarySchema
+        .extend({ regionLabel: z.string(), tagline: z.string() })
+        .meta({ id: 'BookmarkedRoute' }),
+    ),
+  })
+  .meta({ id: 'BookmarkedRouteList' });
 
 export const exportedFileSchema = z
   .object({ fileName: z.string(), mimeType: z.string(), content: z.string() })

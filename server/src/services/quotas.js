@@ -1,6 +1,7 @@
 import { HttpError } from '../HttpError.js';
 import {
   countActivities,
+  countBookmarks,
   countInvitationsInLastDay,
   countSavedRoutes,
   countUpcomingRides,
@@ -10,6 +11,8 @@ import {
 export const QUOTAS = {
   activities: { maxCount: 20_000, code: 'TOO_MANY_ACTIVITIES', countUses: countActivities },
   routes: { maxCount: 2000, code: 'TOO_MANY_ROUTES', countUses: countSavedRoutes },
+  // The app keeps every bookmarked route in its offline cache.
+  bookmarks: { maxCount: 20, code: 'TOO_MANY_BOOKMARKS', countUses: countBookmarks },
   rides: { maxCount: 500, code: 'TOO_MANY_RIDES', countUses: countUpcomingRides },
   // An invitation is mailed, and its recipient may be a stranger.
   invitations: {

@@ -24,6 +24,7 @@ setUpTestServer();
 
 function buildValidBody(operationId, stranger) {
   return {
+    createRouteVariant: { isReversed: true, isOutAndBack: false },
     inviteRiders: { inviteeIds: [stranger.id] },
     markChatRead: { sentAt: new Date() },
     updateActivity: { isExcludedFromMatching: true },

@@ -5,6 +5,7 @@ import { createChallenge } from '../factories/challenges.js';
 import { createMessage } from '../factories/chats.js';
 import { createRider } from '../factories/riders.js';
 import { buildRideBody, createRide } from '../factories/rides.js';
+import { createCuratedRoute } from '../factories/routes.js';
 import { anonymousClient } from '../support/apiClient.js';
 import { advanceTime, getTimeFromNow } from '../support/clock.js';
 
@@ -89,6 +90,7 @@ export async function createFullAccount() {
   const friend = await createRiderWithPoints('Mika', 50);
   await postSuccessfully(anonymousClient, '/v1/auth/email-codes', { email: rider.email });
   await rider.patch('/v1/me/notification-settings', { rideMatches: false });
+  await rider.put(`/v1/curated-routes/${(await createCuratedRoute()).id}/bookmark`);
 
   const activeBattle = await addBattles(rider, friend);
   const pastRide = await addOrganisedRide(rider, friend, getTimeFromNow({ hours: 1 }));

@@ -25,6 +25,7 @@ it("holds the rider's data from every feature", async () => {
     notificationSettings: { rideMatches: false },
     activities: [{ trackPolylines: [activity.trackPolyline] }],
     routes: expect.arrayContaining([expect.objectContaining({ name: 'Commute' })]),
+    bookmarkedRoutes: [{ name: 'Lake loop' }],
     organisedRides: { length: 3 },
     joinedRides: [{ id: friendRide.id }],
     chatMessages: [{ text: 'My gate code is tangerine' }],

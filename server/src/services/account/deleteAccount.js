@@ -12,6 +12,7 @@ import { deleteEmailCodeOfAddress } from '../../repositories/emailCodeRepository
 import { deleteFitnessProfiles } from '../../repositories/fitnessProfileRepository.js';
 import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
+import { deleteBookmarksOfRider } from '../../repositories/routeBookmarkRepository.js';
 import { deleteRoutesOfRider } from '../../repositories/routeRepository.js';
 import { enqueueAppleGrantRevocation } from '../auth/appleGrants.js';
 import { revokeRiderSessions } from '../auth/sessions.js';
@@ -56,6 +57,7 @@ export async function eraseAccountData(transaction, userId) {
   await deleteFitnessProfiles(transaction, [userId]);
   await deleteActivitiesOfRider(transaction, userId);
   await deleteRoutesOfRider(transaction, userId);
+  await deleteBookmarksOfRider(transaction, userId);
   await eraseRiderChallengeProgress(transaction, userId);
   await eraseRiderRelationships(transaction, userId);
   await eraseRiderMessages(transaction, userId);

@@ -25,6 +25,7 @@ const SUMMARY_FIELDS = [
   'distanceKm',
   'elevationGainM',
   'thumbnailPolyline',
+  'cover',
   'paceMinKmh',
   'paceMaxKmh',
   'capacity',

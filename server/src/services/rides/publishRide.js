@@ -42,6 +42,7 @@ export async function previewRide(database, { user, body, now }) {
     organiserId: user.id,
     organiserName: user.displayName,
     thumbnailPolyline: route.thumbnailPolyline,
+    cover: route.cover,
     cellIds: listCellIds([route.polyline]),
     fit: await computeUnpublishedFit(database, { ride, userId: user.id }),
     joinedCount: 1,

@@ -4,6 +4,7 @@ import { getChangeRefusalCode, MAX_CAPACITY } from '../../domain/rideStatus.js';
 import { listRideCards } from '../../repositories/rideCardRepository.js';
 import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
+import { describeRoute } from '../routes/describeRoute.js';
 import { loadViewer } from './loadViewer.js';
 import { presentRideSummary } from './presentRide.js';
 import { loadVisibleRide } from './rideAccess.js';
@@ -39,7 +40,7 @@ export async function presentRideDetail(database, { card, user, position, now })
   return {
     ...summary,
     description: card.description,
-    route,
+    route: await describeRoute(database, route, user.language),
     cancellationReason: card.cancellationReason,
     otherRiderSpeedsKmh: listAnonymousSpeedsKmh(otherPaceRanges, card),
     canLeave: isJoined && isChangeable && !summary.isOrganiser,

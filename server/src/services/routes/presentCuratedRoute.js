@@ -1,5 +1,6 @@
 import { omit, pick, sortBy } from 'es-toolkit';
 import { locateHighlights } from '../../domain/routeHighlights.js';
+import { classifyShape } from '../../domain/routeShape.js';
 
 const CURATED_FIELDS = [
   'isPublished',
@@ -17,6 +18,7 @@ export function presentListedRoute(row, language) {
   return {
     ...omit(row, ['isPublished', 'texts', 'sortValue']),
     ...pick(row.texts[language], ['name', 'regionLabel', 'tagline']),
+    shape: classifyShape(row),
   };
 }
 

@@ -1,18 +1,22 @@
+import { forecastClimbs } from '../../domain/routeClimbs.js';
+import { buildTerrain } from '../../domain/routeTerrain.js';
 import { HttpError } from '../../HttpError.js';
 import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
 import {
   clearRouteDraftFlag,
   findRiderRoute,
+  findRouteElevations,
   insertRouteCopy,
 } from '../../repositories/routeRepository.js';
 import { estimateRoutePaces } from '../activities/paceEstimators.js';
 import { assertCuratedRegion } from '../curatedRegion.js';
+import { describeRoute } from './describeRoute.js';
 import { presentCuratedRoute } from './presentCuratedRoute.js';
 
 /**
  * Loads a route that the rider may see, export and ride: their own, the copy of a ride that they
  * may see, or a published curated one.
- * @returns A RouteDetail with `canEdit` and `guide`.
+ * @returns A RouteDetail with `canEdit`, `variant` and `guide`.
  */
 export async function loadVisibleRoute(database, { routeId, user, language = user.language }) {
   const riderRoute = await findRiderRoute(database, { routeId, userId: user.id });
@@ -24,7 +28,7 @@ export async function loadVisibleRoute(database, { routeId, user, language = use
     throw new HttpError(404, 'ROUTE_NOT_FOUND');
   }
   assertCuratedRegion(user);
-  return { ...presentCuratedRoute(curatedRoute, language), canEdit: false };
+  return { ...presentCuratedRoute(curatedRoute, language), canEdit: false, variant: null };
 }
 
 export async function getRoute(database, { routeId, user, language, now }) {
@@ -34,11 +38,16 @@ export async function getRoute(database, { routeId, user, language, now }) {
     routes: [route],
     now,
   });
-  return { ...route, expectedPace };
+  const terrain = buildTerrain(route, await findRouteElevations(database, routeId));
+  return {
+    ...(await describeRoute(database, route, language)),
+    expectedPace,
+    climbs: forecastClimbs(terrain, expectedPace),
+  };
 }
 
 export async function copyRouteForRide(transaction, { routeId, user, now }) {
   const route = await loadVisibleRoute(transaction, { routeId, user });
-  await clearRouteDraftFlag(transaction, routeId);
+  await clearRouteDraftFlag(transaction, route.sourceRouteId ?? routeId);
   return insertRouteCopy(transaction, { route, ownerId: user.id, now });
 }

@@ -1,4 +1,5 @@
 import { computeDistanceM, decodePolyline } from '../../domain/geometry.js';
+import { selectCover } from '../../domain/routeCovers.js';
 import { mergeHighlights } from '../../domain/routeHighlights.js';
 import { buildOverviewLine } from '../../domain/routeLine.js';
 import { HttpError } from '../../HttpError.js';
@@ -71,6 +72,7 @@ export async function insertCuratedRoute(transaction, { content, line, now }) {
     ownerId: null,
     curated: true,
     name: content.texts.en.name,
+    cover: selectCover(content),
     difficulty: content.difficulty,
     regionCountry: CURATED_COUNTRY_CODE,
     createdAt: now,
@@ -87,6 +89,7 @@ export async function updateCuratedRoute(transaction, { content, line }) {
     ...content,
     ...selectTotals(line ?? content, content),
     name: content.texts.en.name,
+    cover: selectCover(content),
   });
   return storeContent(transaction, content, line ?? content);
 }

@@ -1,6 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
 import { estimateDifficulty } from '../../domain/routeLine.js';
+import { classifyShape } from '../../domain/routeShape.js';
 import { subtractDays } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
 import {
@@ -50,7 +51,7 @@ export async function listSavedRoutes(database, { userId, cursor, limit }) {
   return buildPage(rows, {
     limit,
     getCursor: row => pick(row, ['createdAt', 'id']),
-    presentRow: row => omit(row, ['createdAt']),
+    presentRow: row => ({ ...omit(row, ['createdAt']), shape: classifyShape(row) }),
   });
 }
 

@@ -1,0 +1,13 @@
+import { pick } from 'es-toolkit';
+import { classifyShape } from '../../domain/routeShape.js';
+import { findPublishedTexts } from '../../repositories/routeRepository.js';
+
+/** Adds to a RouteDetail its `shape`, and the current `advice` of the curated route that it follows. */
+export async function describeRoute(database, route, language) {
+  const texts = await findPublishedTexts(database, route.sourceRouteId ?? route.id);
+  return {
+    ...route,
+    shape: classifyShape(route),
+    advice: texts ? pick(texts[language], ['safetyNotes', 'trainAccess']) : null,
+  };
+}

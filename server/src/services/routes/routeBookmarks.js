@@ -1,0 +1,30 @@
+import { HttpError } from '../../HttpError.js';
+import {
+  deleteBookmark,
+  insertBookmark,
+  listBookmarkedRouteRows,
+} from '../../repositories/routeBookmarkRepository.js';
+import { findPublishedTexts } from '../../repositories/routeRepository.js';
+import { assertCuratedRegion } from '../curatedRegion.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
+import { presentListedRoute } from './presentCuratedRoute.js';
+
+export async function bookmarkRoute(transaction, { routeId, user, now }) {
+  assertCuratedRegion(user);
+  if (!(await findPublishedTexts(transaction, routeId))) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
+  await insertBookmark(transaction, { routeId, userId: user.id, now });
+  // After the insert, so that repeating a bookmark at the limit succeeds.
+  await assertWithinQuota(transaction, QUOTAS.bookmarks, { userId: user.id, addedCount: 0 });
+}
+
+export async function unbookmarkRoute(transaction, { routeId, user }) {
+  await deleteBookmark(transaction, { routeId, userId: user.id });
+}
+
+export async function listBookmarkedRoutes(database, { user, language }) {
+  assertCuratedRegion(user);
+  const rows = await listBookmarkedRouteRows(database, user.id);
+  return { items: rows.map(row => presentListedRoute(row, language)) };
+}
