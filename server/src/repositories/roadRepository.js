@@ -34,23 +34,15 @@ export function insertRoadPieces(transaction, { regionId, pieces }) {
   return transaction.executeStatement(sql`
     INSERT INTO road_pieces (
       region_id, tile_id, way_id, forward_factor, backward_factor, is_tunnel,
-      lats, lons, elevations_m
+      is_cycle_route, relation_ids, lats, lons, elevations_m
     )
     SELECT
       ${regionId}, "tileId", "wayId", "forwardFactor", "backwardFactor", "isTunnel",
-      lats, lons, "elevationsM"
+      cardinality("relationIds") > 0, "relationIds", lats, lons, "elevationsM"
     FROM json_to_recordset(${JSON.stringify(pieces)}) AS piece (
       "tileId" integer, "wayId" bigint, "forwardFactor" real, "backwardFactor" real,
-      "isTunnel" boolean, lats float8[], lons float8[], "elevationsM" real[]
+      "isTunnel" boolean, "relationIds" bigint[], lats float8[], lons float8[], "elevationsM" real[]
     )
-  `);
-}
-
-export function markCycleRoutePieces(transaction, { regionId, wayIds }) {
-  return transaction.executeStatement(sql`
-    UPDATE road_pieces
-    SET is_cycle_route = true
-    WHERE region_id = ${regionId} AND way_id = ANY (${wayIds})
   `);
 }
 
@@ -62,7 +54,8 @@ export function analyzeRoadPieces(transaction) {
 export async function listTilePieces(transaction, tileId) {
   const rows = await transaction.queryRows(sql`
     SELECT DISTINCT ON (way_id, lats, lons)
-      forward_factor, backward_factor, is_cycle_route, is_tunnel, lats, lons, elevations_m
+      forward_factor, backward_factor, is_cycle_route, to_json(relation_ids) AS relation_ids,
+      is_tunnel, lats, lons, elevations_m
     FROM road_pieces
     WHERE tile_id = ${tileId}
     ORDER BY way_id, lats, lons, elevations_m IS NULL, region_id DESC

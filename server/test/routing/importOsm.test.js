@@ -89,7 +89,7 @@ describe('importOsm', () => {
 
     const completedStages = reports.filter(({ ratio }) => ratio === 1).map(({ stage }) => stage);
     expect(new Set(completedStages)).toEqual(
-      new Set(['Reading the extract', 'Compiling road tiles']),
+      new Set(['Finding cycle routes', 'Reading the extract', 'Compiling road tiles']),
     );
   });
 

@@ -4,9 +4,10 @@ import { compact } from 'es-toolkit';
 import { computeDistanceM, interpolatePoint } from '../../domain/geometry.js';
 import { toCoordinateUnits, toDegrees } from '../roads/roadTile.js';
 import { splitLineByTile } from '../roads/tileGrid.js';
-import { computeCostFactors, isClosedBarrier, isSignedCycleRoute } from './bicycleCosts.js';
+import { computeCostFactors, isClosedBarrier } from './bicycleCosts.js';
 import { describeLocations } from './osmLocations.js';
 import { PositionStore } from './PositionStore.js';
+import { listMemberIds } from './readCycleRoutes.js';
 
 // A longer segment could pass over a hill, or through a tile, without a point there.
 const MAX_SEGMENT_LENGTH_M = 150;
@@ -43,17 +44,18 @@ function isTagSet(value) {
 
 /** Turns the elements of an extract, in file order, into road pieces and location records. */
 export class OsmExtractor {
-  cycleRouteWayIds = new Set();
   #roadPieces = [];
   #locations = [];
   #nodePositions;
   #wayCenters;
   #srtmTiles;
+  #relationIdsByWayId;
 
-  constructor({ temporaryDirectory, srtmTiles }) {
+  constructor({ temporaryDirectory, srtmTiles, relationIdsByWayId }) {
     this.#nodePositions = new PositionStore(path.join(temporaryDirectory, 'nodes'));
     this.#wayCenters = new PositionStore(path.join(temporaryDirectory, 'ways'));
     this.#srtmTiles = srtmTiles;
+    this.#relationIdsByWayId = relationIdsByWayId;
   }
 
   /** Returns the `{roadPieces, locations}` of the next elements of the file. */
@@ -100,7 +102,8 @@ export class OsmExtractor {
   }
 
   #addRoad({ id, refs, tags }) {
-    const factors = computeCostFactors(tags);
+    const relationIds = this.#relationIdsByWayId.get(id) ?? [];
+    const factors = computeCostFactors(tags, relationIds.length > 0);
     if (!factors) {
       return;
     }
@@ -114,6 +117,7 @@ export class OsmExtractor {
         wayId: id,
         ...factors,
         isTunnel,
+        relationIds,
         lats: points.map(point => point.lat),
         lons: points.map(point => point.lon),
         elevationsM: srtmTiles && points.map(srtmTiles.getElevationM),
@@ -122,10 +126,7 @@ export class OsmExtractor {
   }
 
   #addRelation(relation) {
-    const wayIds = relation.members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
-    if (isSignedCycleRoute(relation.tags)) {
-      wayIds.forEach(wayId => this.cycleRouteWayIds.add(wayId));
-    }
+    const wayIds = listMemberIds(relation, 'way');
     this.#addLocations(relation, () => findCenter(this.#wayCenters, wayIds));
   }
 

@@ -55,13 +55,14 @@ function isPaved(tags) {
   return tags.highway !== 'path' || tags.bicycle === 'designated';
 }
 
-function isRideable(tags) {
+function isRideable(tags, isCycleRoute) {
   if (tags.motorroad === 'yes' || CLOSED_ACCESS_VALUES.has(getBicycleAccess(tags))) {
     return false;
   }
   // An unpaved path without a bicycle tag is usually a hiking trail.
   const needsBicycleTag = tags.highway === 'footway' || (tags.highway === 'path' && !isPaved(tags));
-  return !needsBicycleTag || OPEN_ACCESS_VALUES.has(tags.bicycle) || tags.bicycle === 'dismount';
+  const hasBicycleTag = OPEN_ACCESS_VALUES.has(tags.bicycle) || tags.bicycle === 'dismount';
+  return !needsBicycleTag || hasBicycleTag || isCycleRoute;
 }
 
 function getBicycleOneway(tags) {
@@ -78,12 +79,13 @@ function getBicycleOneway(tags) {
 }
 
 /**
+ * @param {boolean} [isCycleRoute] Whether a signed cycle route lists the way.
  * @returns {?{forwardFactor: ?number, backwardFactor: ?number}} Null for a way that bicycles cannot
  *   use, and a null factor for a forbidden direction.
  */
-export function computeCostFactors(tags) {
+export function computeCostFactors(tags, isCycleRoute = false) {
   const baseFactor = FACTOR_BY_HIGHWAY.get(tags.highway?.replace(/_link$/, ''));
-  if (!baseFactor || !isRideable(tags)) {
+  if (!baseFactor || !isRideable(tags, isCycleRoute)) {
     return null;
   }
   const factor =

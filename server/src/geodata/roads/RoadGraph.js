@@ -16,6 +16,8 @@ import { getTileId } from './tileGrid.js';
  * @property {number} [arc] The arc of `previous.tile` that leads here.
  */
 
+// Bounds the memory and time of one search.
+const MAX_LOADED_BYTE_COUNT = 20 * 1024 * 1024;
 // Lower than any cost, so that no later label replaces a settled vertex's.
 const SETTLED = -Infinity;
 
@@ -25,20 +27,21 @@ function createCostTable() {
   return memoize(createCosts, { getCacheKey: tile => tile.id });
 }
 
-function visitNeighbours(label, isReversed, visitLabel) {
+function visitNeighbours(label, { isReversed, getCostFactor }, visitLabel) {
   const { tile } = label;
   const endIndex = tile.vertexArcOffsets[label.vertex + 1];
   for (let index = tile.vertexArcOffsets[label.vertex]; index < endIndex; index += 1) {
     const arc = tile.outgoingArcs[index];
     const vertex = tile.arcTargets[arc];
-    const cost = label.cost + tile.arcCosts[isReversed ? getOppositeArc(arc) : arc];
+    const arcCost = tile.arcCosts[isReversed ? getOppositeArc(arc) : arc];
+    const cost = label.cost + arcCost * getCostFactor(tile, arc);
     visitLabel({ tile, vertex, point: getVertexPoint(tile, vertex), cost, previous: label, arc });
   }
 }
 
 /** The part of the road graph that one leg needs. A tile is loaded when it is first reached. */
 export class RoadGraph {
-  loadedByteCount = 0;
+  #loadedByteCount = 0;
   #tilesById = new Map();
   #loadTileBytes;
 
@@ -51,15 +54,19 @@ export class RoadGraph {
   async getTile(tileId) {
     if (!this.#tilesById.has(tileId)) {
       const bytes = await this.#loadTileBytes(tileId);
-      this.loadedByteCount += bytes?.length ?? 0;
+      this.#loadedByteCount += bytes?.length ?? 0;
       this.#tilesById.set(tileId, bytes && deserialize(bytes));
     }
     return this.#tilesById.get(tileId);
   }
 
+  isOverMemoryLimit() {
+    return this.#loadedByteCount > MAX_LOADED_BYTE_COUNT;
+  }
+
   releaseTiles() {
     this.#tilesById.clear();
-    this.loadedByteCount = 0;
+    this.#loadedByteCount = 0;
   }
 
   /**
@@ -67,8 +74,9 @@ export class RoadGraph {
    * plus `estimateCost(point)`: A*, or Dijkstra's algorithm without an estimate.
    * @param {Label[]} origins
    * @param {boolean} [options.isReversed] Follows arcs backwards, to find what reaches `origins`.
+   * @param {(tile, arc) => number} [options.getCostFactor] Multiplies an arc's cost; at least 1.
    */
-  async *expandVertices(origins, { estimateCost = () => 0, isReversed = false }) {
+  async *expandVertices(origins, { estimateCost = () => 0, getCostFactor = () => 1, isReversed = false }) {
     const queue = new FlatQueue();
     const getCosts = createCostTable();
     function enqueueLabel(label) {
@@ -92,7 +100,7 @@ export class RoadGraph {
       if (costs[label.vertex] !== SETTLED) {
         costs[label.vertex] = SETTLED;
         yield label;
-        visitNeighbours(label, isReversed, enqueueLabel);
+        visitNeighbours(label, { isReversed, getCostFactor }, enqueueLabel);
       }
     }
   }

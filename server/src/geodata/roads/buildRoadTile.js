@@ -1,4 +1,4 @@
-import { cumsum, rollup } from 'd3-array';
+import { cumsum, rollup, rollups } from 'd3-array';
 import { computeLineLengthM } from '../../domain/geometry.js';
 import { applyCycleRouteDiscount } from '../osm/bicycleCosts.js';
 import { getOppositeArc, toCoordinateUnits } from './roadTile.js';
@@ -46,10 +46,18 @@ function computeArcCosts({ points, forwardFactor, backwardFactor, isCycleRoute }
   });
 }
 
+function groupEdgesByRelationId(edges) {
+  const memberships = edges.flatMap(({ relationIds }, edge) =>
+    relationIds.map(relationId => ({ relationId, edge })),
+  );
+  const collectEdges = group => new Set(group.map(({ edge }) => edge));
+  return new Map(rollups(memberships, collectEdges, ({ relationId }) => relationId));
+}
+
 /**
  * Compiles the road pieces of one tile. Pieces connect wherever they share a coordinate, so those
  * of separately imported regions join up.
- * @param {Array<{points, forwardFactor, backwardFactor, isCycleRoute, isTunnel}>} pieces
+ * @param {Array<{points, forwardFactor, backwardFactor, isCycleRoute, relationIds, isTunnel}>} pieces
  * @returns {import('./roadTile.js').RoadTile}
  */
 export function buildRoadTile(tileId, pieces) {
@@ -74,6 +82,7 @@ export function buildRoadTile(tileId, pieces) {
     pointElevationsM: Float32Array.from(points, point => point.elevationM ?? NaN),
     edgePointOffsets: computeOffsets(edges.map(edge => edge.points)),
     edgeTunnelFlags: Uint8Array.from(edges, edge => edge.isTunnel),
+    edgesByRelationId: groupEdgesByRelationId(edges),
     arcCosts: Float32Array.from(edges.flatMap(computeArcCosts)),
     arcTargets,
     outgoingArcs: Uint32Array.from(vertices.flatMap(vertex => vertex.arcs)),

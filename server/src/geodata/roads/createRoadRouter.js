@@ -35,7 +35,8 @@ export function createRoadRouter({ databaseUrl, logger }) {
     sizeCalculation: countPoints,
   });
 
-  async function findLeg(task) {
+  /** `name` is an export of routingWorker.js. */
+  async function findLeg(name, task) {
     const key = JSON.stringify(task);
     if (legCache.has(key)) {
       return legCache.get(key);
@@ -43,7 +44,7 @@ export function createRoadRouter({ databaseUrl, logger }) {
     if (workers.queueSize >= MAX_QUEUED_LEG_COUNT) {
       throw new HttpError(503, 'ROUTING_BUSY');
     }
-    const leg = await workers.run(task);
+    const leg = await workers.run(task, { name });
     legCache.set(key, leg);
     return leg;
   }
@@ -60,7 +61,7 @@ export function createRoadRouter({ databaseUrl, logger }) {
       if (timeoutSignal.aborted) {
         throw new HttpError(503, 'ROUTING_BUSY');
       }
-      legs.push(await findLeg({ from, to, dataVersion }));
+      legs.push(await findLeg('routeLeg', { from, to, dataVersion }));
       if (sum(legs, countPoints) > MAX_ROUTE_POINT_COUNT) {
         throw new HttpError(422, 'TOO_MANY_ROAD_POINTS', { field: 'waypoints' });
       }
@@ -68,10 +69,19 @@ export function createRoadRouter({ databaseUrl, logger }) {
     return legs;
   }
 
+  /** See findHintedLeg.js. It has no timeout, because only curators and operators reach it. */
+  async function findHintedLeg({ waypoints, relationIds }) {
+    const dataVersion = await getRoadDataVersion(database);
+    if (dataVersion === null) {
+      return { straightReason: 'no_road_data', waypoint: waypoints[0] };
+    }
+    return findLeg('routeHintedLeg', { waypoints, relationIds, dataVersion });
+  }
+
   async function closeRouter() {
     await workers.destroy();
     await database.close();
   }
 
-  return { findLegs, close: closeRouter };
+  return { findLegs, findHintedLeg, close: closeRouter };
 }

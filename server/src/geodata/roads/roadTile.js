@@ -11,6 +11,8 @@ import { range } from 'd3-array';
  * @property {Float32Array} pointElevationsM NaN where unknown.
  * @property {Uint32Array} edgePointOffsets Index of each edge's first point, then the point count.
  * @property {Uint8Array} edgeTunnelFlags
+ * @property {Map<number, Set<number>>} [edgesByRelationId] The edges of each signed cycle route.
+ *   Absent from a tile that 1.1.0 compiled.
  * @property {Float32Array} arcCosts Infinity where riding is forbidden.
  * @property {Uint32Array} arcTargets The vertex that each arc leads to.
  * @property {Uint32Array} outgoingArcs Arcs grouped by the vertex that they leave.
@@ -26,7 +28,7 @@ export const toCoordinateUnits = degrees => Math.round(degrees * COORDINATE_UNIT
 export const toDegrees = coordinateUnits => coordinateUnits / COORDINATE_UNITS_PER_DEGREE;
 
 export const getForwardArc = edge => 2 * edge;
-export const getArcEdge = arc => Math.floor(arc / 2);
+const getArcEdge = arc => Math.floor(arc / 2);
 export const getOppositeArc = arc => arc ^ 1;
 
 function getPoint(tile, index, isOneWay) {
@@ -46,6 +48,10 @@ export function getArcPoints(tile, arc) {
   const pointIndexes = range(tile.edgePointOffsets[edge], tile.edgePointOffsets[edge + 1]);
   const points = pointIndexes.map(index => getPoint(tile, index, isOneWay));
   return arc === getForwardArc(edge) ? points : points.reverse();
+}
+
+export function isArcInRelation(tile, arc, relationId) {
+  return tile.edgesByRelationId?.get(relationId)?.has(getArcEdge(arc)) ?? false;
 }
 
 export function getVertexPoint(tile, vertex) {

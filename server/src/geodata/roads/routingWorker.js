@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { createDatabase } from '../../database/createDatabase.js';
 import { findRoadTileBytes } from '../../repositories/roadRepository.js';
+import { findHintedLeg } from './findHintedLeg.js';
 import { findRoadLeg } from './findRoadLeg.js';
 import { RoadGraph } from './RoadGraph.js';
 
@@ -22,7 +23,14 @@ async function loadTileBytes(tileId, dataVersion) {
   return bytes;
 }
 
-export default function routeLeg({ from, to, dataVersion }) {
-  const graph = new RoadGraph(tileId => loadTileBytes(tileId, dataVersion));
-  return findRoadLeg(graph, from, to);
+function createGraph(dataVersion) {
+  return new RoadGraph(tileId => loadTileBytes(tileId, dataVersion));
+}
+
+export function routeLeg({ from, to, dataVersion }) {
+  return findRoadLeg(createGraph(dataVersion), from, to);
+}
+
+export function routeHintedLeg({ waypoints, relationIds, dataVersion }) {
+  return findHintedLeg(createGraph(dataVersion), { waypoints, relationIds });
 }

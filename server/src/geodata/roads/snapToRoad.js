@@ -63,7 +63,7 @@ function createRoadPosition({ tile, edge, segmentIndex, ratio }) {
   const edgePoints = getArcPoints(tile, forwardArc);
   const pointsAhead = edgePoints.slice(segmentIndex + 1);
   const pointsBehind = edgePoints.slice(0, segmentIndex + 1).reverse();
-  const point = interpolateTrackpoint(pointsBehind[0], pointsAhead[0], ratio);
+  const point = { ...pointsAhead[0], ...interpolateTrackpoint(pointsBehind[0], pointsAhead[0], ratio) };
   const branches = [
     { arc: forwardArc, points: [point, ...pointsAhead] },
     { arc: getOppositeArc(forwardArc), points: [point, ...pointsBehind] },
@@ -107,7 +107,7 @@ async function isConnectedToNetwork(graph, position, { isReversed }) {
   return false;
 }
 
-export async function loadNearbyTiles(graph, waypoint) {
+async function loadNearbyTiles(graph, waypoint) {
   if (Math.abs(waypoint.lat) > MAX_LATITUDE) {
     return [];
   }
@@ -123,7 +123,7 @@ export async function loadNearbyTiles(graph, waypoint) {
  * The result depends on `waypoint` alone, so consecutive legs meet.
  * @returns {Promise<?RoadPosition>}
  */
-export async function snapToRoad(graph, waypoint) {
+async function snapToRoad(graph, waypoint) {
   const tiles = await loadNearbyTiles(graph, waypoint);
   const projections = tiles.flatMap(tile => listProjections(tile, waypoint));
   const candidates = projections
@@ -140,4 +140,19 @@ export async function snapToRoad(graph, waypoint) {
     }
   }
   return candidates.length > 0 ? createRoadPosition(candidates[0]) : null;
+}
+
+/** Resolves to the RoadPositions `{origin, destination}`, or to `{straightReason, waypoint}`. */
+export async function snapLegEnds(graph, from, to) {
+  const positions = [];
+  for (const waypoint of [from, to]) {
+    const position = await snapToRoad(graph, waypoint);
+    if (!position) {
+      const nearbyTiles = await loadNearbyTiles(graph, waypoint);
+      const straightReason = nearbyTiles.length > 0 ? 'no_road_nearby' : 'no_road_data';
+      return { straightReason, waypoint };
+    }
+    positions.push(position);
+  }
+  return { origin: positions[0], destination: positions[1] };
 }

@@ -5,6 +5,7 @@ import { serialize } from 'node:v8';
 import { union } from 'es-toolkit';
 import { openSrtmTiles } from '../../geodata/elevation/srtmTiles.js';
 import { OsmExtractor } from '../../geodata/osm/OsmExtractor.js';
+import { readCycleRoutes } from '../../geodata/osm/readCycleRoutes.js';
 import { readOsmBatches } from '../../geodata/osm/readOsmBatches.js';
 import { buildRoadTile } from '../../geodata/roads/buildRoadTile.js';
 import {
@@ -15,25 +16,28 @@ import {
 import * as roadRepository from '../../repositories/roadRepository.js';
 import { StartupError } from '../../StartupError.js';
 
-async function storeElements(transaction, { regionId, filePath, extractor, onProgress }) {
+async function* readElements(filePath, { stage, onProgress }) {
   const { size: fileByteCount } = await stat(filePath);
+  for await (const { elements, readByteCount } of readOsmBatches(filePath)) {
+    yield elements;
+    onProgress({ stage, ratio: readByteCount / fileByteCount });
+  }
+}
+
+async function storeElements(transaction, { regionId, filePath, extractor, onProgress }) {
   let roadPieceCount = 0;
   let locationCount = 0;
-  for await (const { elements, readByteCount } of readOsmBatches(filePath)) {
+  for await (const elements of readElements(filePath, { stage: 'Reading the extract', onProgress })) {
     const { roadPieces, locations } = extractor.extractBatch(elements);
     roadPieceCount += await roadRepository.insertRoadPieces(transaction, {
       regionId,
       pieces: roadPieces,
     });
     locationCount += await insertLocations(transaction, { regionId, records: locations });
-    onProgress({ stage: 'Reading the extract', ratio: readByteCount / fileByteCount });
   }
   if (roadPieceCount === 0) {
     throw new StartupError(`${filePath} holds no road that bicycles may use: check the extract.`);
   }
-  // Relations come last in the file, after the ways that they list.
-  const wayIds = [...extractor.cycleRouteWayIds];
-  await roadRepository.markCycleRoutePieces(transaction, { regionId, wayIds });
   return { roadPieceCount, locationCount };
 }
 
@@ -76,8 +80,12 @@ async function replaceRegion(transaction, { filePath, extractor, onProgress }) {
  */
 export async function importOsm(database, { filePath, elevationDirectory, onProgress = () => {} }) {
   const srtmTiles = elevationDirectory ? openSrtmTiles(elevationDirectory) : null;
+  // Relations come last in the file, after the ways that they list, so they need their own pass.
+  const relationIdsByWayId = await readCycleRoutes(
+    readElements(filePath, { stage: 'Finding cycle routes', onProgress }),
+  );
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'ashinami-osm-'));
-  const extractor = new OsmExtractor({ temporaryDirectory, srtmTiles });
+  const extractor = new OsmExtractor({ temporaryDirectory, srtmTiles, relationIdsByWayId });
   // The extractor's open files stay readable, and an interrupted import leaves none behind.
   await rm(temporaryDirectory, { recursive: true });
   try {
