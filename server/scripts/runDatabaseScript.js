@@ -3,12 +3,13 @@ import { connectDatabase } from '../src/database/createDatabase.js';
 import { createLogger } from '../src/logger.js';
 import { runEntryPoint } from '../src/StartupError.js';
 
-/** Runs the operator command `main(database)` against DATABASE_URL. */
+/** Runs the operator command `main(database, {databaseUrl, logger})` against DATABASE_URL. */
 export function runDatabaseScript(main) {
   return runEntryPoint(async () => {
     const databaseUrl = parseDatabaseUrl(readEnvironment());
-    const database = await connectDatabase({ databaseUrl, logger: createLogger('warn') });
-    await main(database);
+    const connectionOptions = { databaseUrl, logger: createLogger('warn') };
+    const database = await connectDatabase(connectionOptions);
+    await main(database, connectionOptions);
     await database.close();
   });
 }

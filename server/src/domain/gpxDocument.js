@@ -1,6 +1,10 @@
 import { XMLBuilder } from 'fast-xml-parser';
 
 const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, suppressEmptyNode: true });
+const OSM_COPYRIGHT = {
+  '@_author': 'OpenStreetMap contributors',
+  license: 'https://www.openstreetmap.org/copyright',
+};
 
 /**
  * Writes GPX 1.1, whose schema fixes the order of the elements below.
@@ -8,10 +12,11 @@ const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, suppressEmptyNode: 
  * @param {object} route
  * @param {string} route.name
  * @param {boolean} route.isOverview Writes `<rte>`, which a device routes along roads, not `<trk>`.
+ * @param {boolean} route.hasOsmData Writes the `<copyright>` that the ODbL requires.
  * @param {object[][]} route.lines A track has one `<trkseg>` for each.
  * @param {object[]} route.highlights Written as `<wpt>`.
  */
-export function writeGpxDocument({ name, isOverview, lines, highlights }) {
+export function writeGpxDocument({ name, isOverview, hasOsmData, lines, highlights }) {
   const segments = lines.map(points => points.map(buildPointElement));
   const lineElement = isOverview
     ? { rte: { name, rtept: segments.flat() } }
@@ -22,7 +27,7 @@ export function writeGpxDocument({ name, isOverview, lines, highlights }) {
       '@_version': '1.1',
       '@_creator': 'Ashinami',
       '@_xmlns': 'http://www.topografix.com/GPX/1/1',
-      metadata: { name },
+      metadata: { name, copyright: hasOsmData ? OSM_COPYRIGHT : undefined },
       wpt: highlights.map(buildPointElement),
       ...lineElement,
     },

@@ -33,6 +33,14 @@ export function lockCatalogueEntry(transaction, slug) {
   `);
 }
 
+/** Resolves to null for a route that a curator created. */
+export async function findCatalogueSlug(database, routeId) {
+  const row = await database.queryRow(
+    sql`SELECT slug FROM curated_routes WHERE route_id = ${routeId}`,
+  );
+  return row.slug;
+}
+
 function buildFilterConditions(filters) {
   const conditionsByFilter = {
     isPublished: sql`is_published = ${filters.isPublished}`,

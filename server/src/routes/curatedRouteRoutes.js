@@ -5,8 +5,9 @@ import {
   adminRouteSchema,
   curatedRouteListQuerySchema,
   curatedRoutePageSchema,
+  traceRequestSchema,
 } from '../schemas/curatedRouteSchemas.js';
-import { viewedRouteSchema } from '../schemas/routeSchemas.js';
+import { routeLineSchema, viewedRouteSchema } from '../schemas/routeSchemas.js';
 import {
   getCuratedRoute,
   listAdminRoutes,
@@ -17,6 +18,7 @@ import {
   deleteCuratedRoute,
   editCuratedRoute,
   getAdminRoute,
+  previewCuratedRouteTrace,
 } from '../services/routes/routeCuration.js';
 import { defineOperation, defineUploadOperation } from './defineOperation.js';
 
@@ -91,6 +93,21 @@ export const curatedRouteOperations = [
         { transaction, roadRouter, trackPool },
         { routeId: params.id, user, changes: body, track, now },
       ),
+  }),
+  defineOperation({
+    operationId: 'previewCuratedRouteTrace',
+    method: 'post',
+    path: '/v1/admin/curated-routes/{id}/trace-preview',
+    tag: 'CuratedRoutes',
+    summary: 'Compute the exact track that shouldTrace would give to an overview',
+    access: 'curator',
+    isReadOnly: true,
+    rateLimit: { name: 'tracePreview', maxCount: 30, windowS: 60 },
+    params: idParamsSchema,
+    body: traceRequestSchema,
+    response: routeLineSchema,
+    handle: ({ database, roadRouter, params, body }) =>
+      previewCuratedRouteTrace({ database, roadRouter }, { ...body, routeId: params.id }),
   }),
   defineOperation({
     operationId: 'deleteCuratedRoute',

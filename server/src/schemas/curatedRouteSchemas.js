@@ -75,6 +75,7 @@ export const curatedRouteChangesSchema = z
   .object({
     ...contentShape,
     line: routeSourceSchema,
+    shouldTrace: z.boolean().describe('Without line: replaces an overview by its trace on roads'),
     isChecked: z.boolean().describe('true sets checkedAt to now. Without it, a new line clears it'),
     distanceKm: z
       .number()
@@ -89,8 +90,13 @@ export const curatedRouteChangesSchema = z
   .meta({ id: 'CuratedRouteChanges' });
 
 export const newCuratedRouteSchema = curatedRouteChangesSchema
+  .omit({ shouldTrace: true })
   .required({ texts: true, difficulty: true, line: true })
   .meta({ id: 'NewCuratedRoute' });
+
+export const traceRequestSchema = curatedRouteChangesSchema
+  .pick({ distanceKm: true })
+  .meta({ id: 'TraceRequest' });
 
 const cursorSchema = z.object({ sortValue: z.number(), id: idSchema });
 const distanceFilterSchema = createQueryNumberSchema(z.number().min(0)).optional();

@@ -11,7 +11,7 @@ export async function exportRouteGpx(database, { routeId, user, language }) {
 
 /** Resolves to the ExportedFile of a RouteDetail, named after `route.name`. */
 export async function createGpxFile(database, route) {
-  const { name, isOverview } = route;
+  const { name, isOverview, hasOsmData } = route;
   const highlights = route.guide?.highlights ?? [];
   const lines = isOverview
     ? [route.waypoints.map(waypoint => ({ ...waypoint, name: formatWaypointName(waypoint) }))]
@@ -19,7 +19,7 @@ export async function createGpxFile(database, route) {
   return {
     fileName: buildFileName(name, 'gpx'),
     mimeType: 'application/gpx+xml',
-    content: writeGpxDocument({ name, isOverview, lines, highlights }),
+    content: writeGpxDocument({ name, isOverview, hasOsmData, lines, highlights }),
   };
 }
 

@@ -15,13 +15,19 @@ import {
   updateRouteLine,
 } from '../../repositories/routeRepository.js';
 import { CURATED_COUNTRY_CODE } from '../curatedRegion.js';
-import { resolveRouteSource } from './resolveRouteSource.js';
+import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
+import { traceCuratedRoute } from './traceCuratedRoute.js';
 
 const SAME_WAYPOINT_RADIUS_M = 1;
 const EMPTY_CONTENT = { isPublished: false, highlights: [], areas: [], tags: [], bestMonths: [] };
 
 export async function getAdminRoute(database, routeId) {
   return requireRoute(await findCuratedRoute(database, routeId));
+}
+
+export async function previewCuratedRouteTrace({ database, roadRouter }, { routeId, distanceKm }) {
+  const route = await getAdminRoute(database, routeId);
+  return presentRouteLine(await traceCuratedRoute({ database, roadRouter }, { route, distanceKm }));
 }
 
 export async function createCuratedRoute(
@@ -41,12 +47,10 @@ export async function editCuratedRoute(
   { routeId, user, changes, track, now },
 ) {
   const route = requireRoute(await lockCuratedRoute(transaction, routeId));
-  const line =
-    changes.line &&
-    (await resolveCuratedLine(
-      { database: transaction, roadRouter, trackPool },
-      { userId: user.id, source: changes.line, track, previousWaypoints: route.waypoints },
-    ));
+  const line = await resolveChangedLine(
+    { database: transaction, roadRouter, trackPool },
+    { userId: user.id, route, changes, track },
+  );
   // Published totals outlast a new line. Totals that were measured on the previous line do not.
   const enteredTotals = line && !route.isOverview ? changes : { ...route, ...changes };
   const totals = selectTotals(line ?? route, enteredTotals);
@@ -114,6 +118,16 @@ function selectCheckedAt({ route, line, isChecked, now }) {
     return isChecked ? now : null;
   }
   return line ? null : route.checkedAt;
+}
+
+/** Resolves to the line that `changes` gives to `route`, or to null if it keeps its own. */
+async function resolveChangedLine(dependencies, { userId, route, changes, track }) {
+  const { line: source, shouldTrace, distanceKm } = changes;
+  if (source) {
+    const previousWaypoints = route.waypoints;
+    return resolveCuratedLine(dependencies, { userId, source, track, previousWaypoints });
+  }
+  return shouldTrace ? traceCuratedRoute(dependencies, { route, distanceKm }) : null;
 }
 
 /** A drawn line is an exact track only when every leg follows roads. */

@@ -51,6 +51,7 @@ function buildTracedLine(legs) {
     // The route editor would route through the hints, and not along this line.
     waypoints: [],
     isOverview: false,
+    isTrimmed: false,
     hasOsmData: true,
     hasOneWayRoads: legs.some(containsOneWayRoad),
   };
