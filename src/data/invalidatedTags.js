@@ -33,6 +33,7 @@ const OPERATION_OVERRIDES = {
   createRoutePreview: [],
   previewRide: [],
   previewRouteSource: [],
+  previewCuratedRouteTrace: [],
   markChatRead: ['Notifications'],
   // Ride reminders follow the settings.
   updateNotificationSettings: ['Notifications', 'Rides'],

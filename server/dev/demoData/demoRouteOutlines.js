@@ -1,4 +1,4 @@
-import { readCatalogue } from '../../src/services/routes/importCatalogue.js';
+import { readCatalogue } from '../../src/services/routes/readCatalogue.js';
 
 const catalogue = await readCatalogue();
 

@@ -25,6 +25,15 @@ export function parsePoints(text) {
   return text.split(' ').map(point => getMapPosition(point.split(',').map(Number)));
 }
 
+/** The inverse of `parsePoints`. */
+export function formatPoints(positions) {
+  const formatPoint = ({ lat, lon }) => [
+    (lon - ORIGIN.lon) * METRES_PER_DEGREE_OF_LONGITUDE,
+    (lat - ORIGIN.lat) * METRES_PER_DEGREE_OF_LATITUDE,
+  ];
+  return positions.map(formatPoint).join(' ');
+}
+
 async function createTemporaryDirectory() {
   const directory = await mkdtemp(path.join(tmpdir(), 'ashinami-test-'));
   onTestFinished(() => rm(directory, { recursive: true }));

@@ -60,6 +60,19 @@ describe('access', () => {
     expect(legs[0].followsRoads).toBe(true);
   });
 
+  it.each([
+    [{ highway: 'footway' }, true],
+    [{ highway: 'path' }, true],
+    [{ highway: 'footway', bicycle: 'no' }, false],
+  ])('on a signed cycle route, admits %o: %s', async (tags, isAdmitted) => {
+    const relations = [{ wayIds: [1], tags: { type: 'route', route: 'bicycle' } }];
+    await importMap({ ways: [buildRoad(DIRECT_POINTS, tags), ...APPROACHES], relations });
+
+    const { legs } = await previewMapRoute('0,0 1200,0');
+
+    expect(legs[0].followsRoads).toBe(isAdmitted);
+  });
+
   it('goes around a private gate', async () => {
     const tagsByPoint = { '600,0': { barrier: 'gate', access: 'private' } };
     await importMap({ ways: buildAlternatives(), tagsByPoint });

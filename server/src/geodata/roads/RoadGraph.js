@@ -76,7 +76,10 @@ export class RoadGraph {
    * @param {boolean} [options.isReversed] Follows arcs backwards, to find what reaches `origins`.
    * @param {(tile, arc) => number} [options.getCostFactor] Multiplies an arc's cost; at least 1.
    */
-  async *expandVertices(origins, { estimateCost = () => 0, getCostFactor = () => 1, isReversed = false }) {
+  async *expandVertices(
+    origins,
+    { estimateCost = () => 0, getCostFactor = () => 1, isReversed = false },
+  ) {
     const queue = new FlatQueue();
     const getCosts = createCostTable();
     function enqueueLabel(label) {

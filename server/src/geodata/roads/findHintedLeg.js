@@ -42,7 +42,9 @@ export async function findHintedLeg(graph, { waypoints, relationIds }) {
     return ends;
   }
   const getCostFactor = (tile, arc) =>
-    relationIds.length === 0 || relationIds.some(id => isArcInRelation(tile, arc, id)) ? 1 : OFF_RELATION_FACTOR;
+    relationIds.length === 0 || relationIds.some(id => isArcInRelation(tile, arc, id))
+      ? 1
+      : OFF_RELATION_FACTOR;
 
   let origins = listAccessLabels(ends.origin, { isReversed: false });
   for (const hint of waypoints.slice(1, -1)) {

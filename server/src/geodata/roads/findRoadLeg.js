@@ -29,7 +29,12 @@ async function findPathPoints(graph, { origin, destination }) {
   const distanceM = computeDistanceM(origin.point, destination.point);
   const initialWeight = Math.min(MAX_INITIAL_WEIGHT, 1 + INITIAL_WEIGHT_PER_M * distanceM);
   for (const heuristicWeight of [initialWeight, ...RETRY_WEIGHTS]) {
-    const points = await searchPath(graph, { origins: listAccessLabels(origin, { isReversed: false }), destination, heuristicWeight, knownPath: findPathWithinEdge(origin, destination) });
+    const points = await searchPath(graph, {
+      origins: listAccessLabels(origin, { isReversed: false }),
+      destination,
+      heuristicWeight,
+      knownPath: findPathWithinEdge(origin, destination),
+    });
     if (points || !graph.isOverMemoryLimit()) {
       return points;
     }

@@ -63,7 +63,10 @@ function createRoadPosition({ tile, edge, segmentIndex, ratio }) {
   const edgePoints = getArcPoints(tile, forwardArc);
   const pointsAhead = edgePoints.slice(segmentIndex + 1);
   const pointsBehind = edgePoints.slice(0, segmentIndex + 1).reverse();
-  const point = { ...pointsAhead[0], ...interpolateTrackpoint(pointsBehind[0], pointsAhead[0], ratio) };
+  const point = {
+    ...pointsAhead[0],
+    ...interpolateTrackpoint(pointsBehind[0], pointsAhead[0], ratio),
+  };
   const branches = [
     { arc: forwardArc, points: [point, ...pointsAhead] },
     { arc: getOppositeArc(forwardArc), points: [point, ...pointsBehind] },

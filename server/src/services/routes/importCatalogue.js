@@ -29,7 +29,9 @@ async function importEntry({ transaction, roadRouter }, { content, line, now }) 
     content: {
       ...content,
       id: storedEntry?.routeId,
-      highlights: trace?.line ? measureHighlights(content.highlights, trace.line) : content.highlights,
+      highlights: trace?.line
+        ? measureHighlights(content.highlights, trace.line)
+        : content.highlights,
     },
     line: trace?.line ?? line,
   };

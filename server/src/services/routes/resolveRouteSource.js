@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { buildRouteLine, getDistanceErrorCode } from '../../domain/routeLine.js';
 import { buildRouteFromActivity } from '../../domain/trackRoute.js';
 import { HttpError } from '../../HttpError.js';
@@ -25,6 +26,11 @@ export async function resolveRouteSource(dependencies, { userId, source, track }
     throw new HttpError(422, errorCode);
   }
   return { ...LINE_DEFAULTS, ...line };
+}
+
+/** The RouteLine of a line in its stored form. */
+export function presentRouteLine(line) {
+  return omit(line, ['thumbnailPolyline', 'elevationsM', 'waypoints', 'isOverview']);
 }
 
 function buildSourceLine({ database, roadRouter, trackPool }, { userId, source, track }) {

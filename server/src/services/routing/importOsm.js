@@ -27,7 +27,10 @@ async function* readElements(filePath, { stage, onProgress }) {
 async function storeElements(transaction, { regionId, filePath, extractor, onProgress }) {
   let roadPieceCount = 0;
   let locationCount = 0;
-  for await (const elements of readElements(filePath, { stage: 'Reading the extract', onProgress })) {
+  for await (const elements of readElements(filePath, {
+    stage: 'Reading the extract',
+    onProgress,
+  })) {
     const { roadPieces, locations } = extractor.extractBatch(elements);
     roadPieceCount += await roadRepository.insertRoadPieces(transaction, {
       regionId,
