@@ -43,6 +43,7 @@ const LAYERS = {
     'domain',
   ],
   'server/src/services': [
+    'home',
     'account',
     'moderation',
     'auth',

@@ -1,6 +1,8 @@
 import { inviteToLongNamedRide } from '../support/longestTexts';
+import { createTown } from '../support/towns';
 
 const CAMERA_ANIMATION_MS = 1500;
+const TAB_BAR_CLEARANCE = 100;
 
 const remoteLogin = ({ createRider }) => createRider({ area: 'Okinawa' });
 const openMap = ({ page, t }) => page.getByRole('tab', { name: t('rides:discover.map') }).click();
@@ -29,6 +31,21 @@ async function selectWesternmostPin(context) {
   await mouse.click(32, 575);
 }
 
+async function createRiderWithSharedPin({ createRider }) {
+  const town = createTown(createRider);
+  await town.publishLocalRide({ title: 'North and back' });
+  await town.publishLocalRide({ title: 'Café spin', paceMinKmh: 18, paceMaxKmh: 22 });
+  await town.publishLocalRide({ title: 'Race pace', paceMinKmh: 31, paceMaxKmh: 35 });
+  return town.createActiveResident();
+}
+
+/** The camera centers the only pin in the part of the map above the tab bar. */
+async function selectOnlyPin(context) {
+  const mouse = await openSettledMap(context);
+  const { x, y, width, height } = await context.page.getByTestId('map').last().boundingBox();
+  await mouse.click(x + width / 2, y + (height - TAB_BAR_CLEARANCE) / 2);
+}
+
 function openDateFilter({ page, t }) {
   return page.getByRole('button', { name: t('rides:discover.date.title'), exact: true }).click();
 }
@@ -52,8 +69,10 @@ export const scenarios = [
   { name: 'imperial', login: 'us' },
   { name: 'long-names', login: inviteToLongNamedRide, steps: sortByFit },
   { name: 'none-nearby', login: remoteLogin },
+  { name: 'country-only', login: ({ createRider }) => createRider({ area: null }) },
   { name: 'map', steps: openMap },
   { name: 'map-selected', steps: selectWesternmostPin },
+  { name: 'map-shared-pin', login: createRiderWithSharedPin, steps: selectOnlyPin },
   { name: 'map-moved', steps: panMap },
   { name: 'map-empty', login: remoteLogin, steps: openMap },
   { name: 'map-loading', loading: ['listRidePins'], steps: openMap },

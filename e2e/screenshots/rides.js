@@ -60,6 +60,10 @@ async function fillLastSeat({ organiser, ride, createRider }) {
   await otherRider.post(`/v1/rides/${ride.id}/join`);
 }
 
+function openScoreSheet({ page }) {
+  return page.getByRole('button', { name: /100/ }).click();
+}
+
 export const scenarios = [
   { name: 'detail', ...openRide('Miura coast loop') },
   { name: 'detail-whole', ...openRide('Around Kasumigaura'), isFullHeight: true },
@@ -72,7 +76,12 @@ export const scenarios = [
   {
     name: 'score',
     ...openRide('Yabitsu Pass and Miyagase'),
-    steps: ({ page }) => page.getByRole('button', { name: /100/ }).click(),
+    steps: openScoreSheet,
+  },
+  {
+    name: 'low-score',
+    ...openPreparedRide(null, { elevationGainM: 2000, paceMinKmh: 12, paceMaxKmh: 16 }),
+    steps: openScoreSheet,
   },
   { name: 'share', ...openRide('Miura coast loop'), steps: pressButton('rides:share.title') },
   { name: 'joined', ...openRide('Tama River to Hamura') },
@@ -134,7 +143,7 @@ export const scenarios = [
     ...openRide('Onekan before work', 'RideParticipants'),
     failing: ['listRideParticipants'],
   },
-  { name: 'my-error', screen: 'MyRides', failing: ['listMyRides'] },
+  { name: 'my-error', screen: 'MyRides', failing: ['getHome', 'listMyRides'] },
   { name: 'my-offline', screen: 'MyRides', params: { section: 'invited' }, isOffline: true },
   { name: 'my-loading', screen: 'MyRides', loading: ['listMyRides'] },
   { name: 'my-upcoming', screen: 'MyRides' },

@@ -4,10 +4,11 @@ export const MS_PER_DAY = 86_400_000;
 const START = { lat: 35.68, lon: 139.77 };
 
 /** Publishes a 50 km ride from Tokyo Station at 23 to 27 km/h, with a unique title. */
-export async function publishRide(organiser, fields) {
+export async function publishRide(organiser, { elevationGainM, ...fields } = {}) {
   const route = await organiser.post('/v1/routes', {
     name: 'North and back',
     coordinates: [START, { lat: START.lat + 0.225, lon: START.lon }, START],
+    elevationGainM,
   });
   return organiser.post('/v1/rides', {
     title: `Ride ${randomUUID().slice(0, 8)}`,

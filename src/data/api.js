@@ -1,5 +1,6 @@
 import { generatedApi } from './generated/endpoints';
 import { OPERATIONS } from './generated/operations';
+import { HOME_TAGS } from './homeReads';
 import { listInvalidatedTags } from './invalidatedTags';
 
 export * from './generated/hooks';
@@ -11,6 +12,9 @@ function enhanceDefinition(definition, operationId) {
   // An exported file is written out at once, and can be too large to keep in memory.
   if (operationId.startsWith('export')) {
     definition.keepUnusedDataFor = 0;
+  }
+  if (operationId === 'getHome') {
+    definition.providesTags = HOME_TAGS;
   }
   if (method !== 'get') {
     definition.invalidatesTags = (_result, _error, args) =>

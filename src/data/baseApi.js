@@ -1,11 +1,8 @@
-import { createApi, defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
+import { createApi } from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './baseQuery';
+import { computeCacheKey } from './computeCacheKey';
 
 const UNUSED_DATA_RETENTION_S = 600;
-
-export function computeCacheKey({ endpointName, queryArgs = {} }) {
-  return defaultSerializeQueryArgs({ endpointName, queryArgs });
-}
 
 /** The API without endpoints. Import `api` from api.js, which adds them. */
 export const baseApi = createApi({

@@ -1,4 +1,6 @@
+import { computeCacheKey } from './computeCacheKey';
 import { requestUnanswered, selectIsOffline, serverResponded } from './connectivitySlice';
+import { HOME_READS } from './homeReads';
 import {
   isSavedForOffline,
   responseDiscarded,
@@ -46,6 +48,16 @@ async function sendWrite(request, context) {
   return result;
 }
 
+function saveResponse({ endpointName, args, data }, dispatch) {
+  const cacheKey = computeCacheKey({ endpointName, queryArgs: args });
+  dispatch(responseSaved({ cacheKey, endpointName, args, data }));
+  if (endpointName === 'getHome') {
+    for (const [field, read] of Object.entries(HOME_READS)) {
+      saveResponse({ ...read, data: data[field] }, dispatch);
+    }
+  }
+}
+
 async function readThroughOfflineCache(request, context) {
   const { dispatch, getState, endpoint: endpointName, queryCacheKey: cacheKey } = context;
   const savedResponse = selectSavedResponse(getState(), cacheKey);
@@ -58,7 +70,7 @@ async function readThroughOfflineCache(request, context) {
     return { data: savedResponse.data };
   }
   if (!result.error) {
-    dispatch(responseSaved({ cacheKey, endpointName, args: request.args, data: result.data }));
+    saveResponse({ endpointName, args: request.args, data: result.data }, dispatch);
   } else if ([403, 404].includes(result.error.status)) {
     dispatch(responseDiscarded(cacheKey));
   }

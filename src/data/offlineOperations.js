@@ -3,12 +3,14 @@
  * responses to keep. Of a paged list, only the first page is kept.
  */
 export const OFFLINE_RESPONSE_LIMITS = {
+  getHome: 1,
+
   getFitnessProfile: 1,
   listActivities: 3,
   getActivity: 10,
 
   getRide: 80,
-  listRecommendations: 2,
+  listRecommendations: 1,
   listRides: 12,
   listMyRides: 3,
   listRideParticipants: 10,

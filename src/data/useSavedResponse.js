@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { computeCacheKey } from './baseApi';
+import { computeCacheKey } from './computeCacheKey';
 import { selectSavedResponse } from './offlineCacheSlice';
 
 /** The offline cache's `{data, updatedAt}` for a read, if any. `updatedAt` is in epoch milliseconds. */

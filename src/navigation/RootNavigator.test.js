@@ -4,6 +4,7 @@ import { createFakeAdapters } from '../../test/fakes/createFakeAdapters';
 import { buildProfile } from '../../test/factories/profiles';
 import { pressButton } from '../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../test/renderApp';
+import { OPERATIONS } from '../data/generated/operations';
 import { navigationRef } from './navigationRef';
 
 it('opens on Sign-in without a session', async () => {
@@ -27,23 +28,17 @@ it('opens on Home from the stored session when the server is unreachable', async
 });
 
 it('sends every request of Home before any of them is answered', async () => {
-  const operationIds = [
-    'getProfile',
-    'getUnreadCounts',
-    'listBattles',
-    'listChallenges',
-    'listMyRides',
-    'listRecommendations',
-    'listSimilarRiders',
-  ];
+  // server/bench/support/httpLoad.js models the same requests.
+  const operationIds = ['getHome', 'getProfile', 'getUnreadCounts', 'listRideReminders'];
+  const readIds = Object.keys(OPERATIONS).filter(id => OPERATIONS[id].method === 'get');
   operationIds.forEach(operationId => apiServer.stall(operationId));
 
   await renderApp();
 
   await waitFor(() =>
-    expect(
-      operationIds.filter(operationId => apiServer.listRequests(operationId).length > 0),
-    ).toEqual(operationIds),
+    expect(readIds.filter(id => apiServer.listRequests(id).length > 0).sort()).toEqual(
+      operationIds,
+    ),
   );
 });
 

@@ -17,6 +17,8 @@ export const UNSCORED_RIDE_FIELDS = {
   fit: null,
   expectedPace: null,
   paceStatus: null,
+  verdict: null,
+  verdictReason: null,
 };
 
 /** An open ride that suits the rider, at 07:30 on Saturday 19 January 2030 in Tokyo. */
@@ -29,6 +31,7 @@ export function buildRide(fields) {
     meetLat: 35.297,
     meetLon: 139.579,
     meetLabel: 'Zushi Station',
+    distanceFromRiderKm: 46,
     distanceKm: 80,
     elevationGainM: 620,
     thumbnailPolyline: POLYLINE,
@@ -52,6 +55,8 @@ export function buildRide(fields) {
     },
     expectedPace: { speedKmh: 24.2, lowerSpeedKmh: 22, upperSpeedKmh: 27, movingTimeS: 11_900 },
     paceStatus: 'in_band',
+    verdict: 'good_match',
+    verdictReason: { kind: 'pace_within', value: 3 },
     ...fields,
   });
 }

@@ -7,6 +7,7 @@ import { chatOperations } from './chatRoutes.js';
 import { curatedRouteOperations } from './curatedRouteRoutes.js';
 import { friendOperations } from './friendRoutes.js';
 import { healthOperations } from './healthRoutes.js';
+import { homeOperations } from './homeRoutes.js';
 import { locationOperations } from './locationRoutes.js';
 import { moderationOperations } from './moderationRoutes.js';
 import { notificationOperations } from './notificationRoutes.js';
@@ -43,4 +44,5 @@ export const operations = [
   ...challengeOperations,
   ...battleOperations,
   ...pointsOperations,
+  ...homeOperations,
 ];

@@ -7,10 +7,18 @@ import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { FactLine } from '../FactLine';
-import { PaceStatusPill } from '../rides/PaceStatusPill';
+import { VerdictPill } from '../rides/VerdictPill';
 import { Row } from '../Row';
 import { SelectionMark } from '../SelectionMark';
 import { Text } from '../Text';
+
+/** An invitee's public pace range gives only a pace status, whose pill is styled as a verdict's. */
+const VERDICTS_BY_PACE_STATUS = {
+  above_band: 'easy',
+  in_band: 'good_match',
+  below_band: 'stretch',
+  far_below_band: 'too_hard',
+};
 
 export function InviteeCard({ candidate, isSelected, onPress }) {
   const { t } = useTranslation('wizard');
@@ -32,8 +40,8 @@ export function InviteeCard({ candidate, isSelected, onPress }) {
               {displayName}
             </Text>
             {paceStatus && (
-              <PaceStatusPill
-                paceStatus={paceStatus}
+              <VerdictPill
+                verdict={VERDICTS_BY_PACE_STATUS[paceStatus]}
                 label={t(`invitees.paceStatus.${paceStatus}`)}
               />
             )}

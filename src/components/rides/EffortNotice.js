@@ -7,11 +7,12 @@ export function EffortNotice({ recentRides }) {
   const { t } = useTranslation('rides');
   const { formatDistance, formatElevation } = useFormatters();
 
+  const context = recentRides?.isTypical ? 'typical' : undefined;
   const warnings = [
     recentRides?.isDistanceWellBeyond &&
-      t('effort.distance', { distance: formatDistance(recentRides.maxDistanceKm, 0) }),
+      t('effort.distance', { context, distance: formatDistance(recentRides.maxDistanceKm, 0) }),
     recentRides?.isClimbingWellBeyond &&
-      t('effort.climbing', { elevation: formatElevation(recentRides.maxElevationGainM) }),
+      t('effort.climbing', { context, elevation: formatElevation(recentRides.maxElevationGainM) }),
   ].filter(Boolean);
 
   if (warnings.length === 0) {

@@ -3,11 +3,13 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { ProgressBar } from '../charts/ProgressBar';
 import { Column } from '../Column';
 import { Divider } from '../Divider';
+import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { ScoreRing } from '../ScoreRing';
 import { Sheet } from '../sheets/Sheet';
 import { Text } from '../Text';
 import { EffortNotice } from './EffortNotice';
+import { VerdictRow } from './VerdictRow';
 
 function ScorePart({ title, explanation, points, maxPoints }) {
   const { t } = useTranslation('rides');
@@ -27,18 +29,28 @@ function ScorePart({ title, explanation, points, maxPoints }) {
 
 export function FitScoreSheet({ ride, onClose }) {
   const { t } = useTranslation('rides');
-  const { formatDistance, formatSpeed } = useFormatters();
+  const { formatDistance, formatPaceBand, formatSpeed } = useFormatters();
 
   const { fit } = ride;
+  const isUnderrated = ride.verdict === 'good_match' && fit.isLowScore;
+  const forecast = {
+    speed: formatSpeed(ride.expectedPace.speedKmh),
+    band: formatPaceBand(ride.paceMinKmh, ride.paceMaxKmh),
+  };
 
   return (
     <Sheet isVisible title={t('score.title')} onClose={onClose}>
       <Row gap="lg">
-        <ScoreRing score={ride.fitScore} size={60} />
-        <Column isFlexible>
-          <Text color="textSecondary">{t('score.introduction')}</Text>
+        <ScoreRing score={ride.fitScore} verdict={ride.verdict} size={60} />
+        <Column gap="sm" isFlexible>
+          <Row>
+            <VerdictRow ride={ride} />
+          </Row>
+          <Text variant="secondary">{t('score.forecast', forecast)}</Text>
         </Column>
       </Row>
+      {isUnderrated && <Notice title={t('score.low.title')} message={t('score.low.message')} />}
+      <EffortNotice recentRides={ride.recentRides} />
       <ScorePart
         {...fit.scoreParts.pace}
         title={t('common:statistics.pace')}
@@ -60,11 +72,8 @@ export function FitScoreSheet({ ride, onClose }) {
         title={t('score.day')}
         explanation={t(fit.isPreferredDay ? 'score.usualDay' : 'score.unusualDay')}
       />
-      <EffortNotice recentRides={ride.recentRides} />
       <Divider />
-      <Text variant="secondary">
-        {t('score.climbingNote', { speed: formatSpeed(ride.expectedPace.speedKmh) })}
-      </Text>
+      <Text variant="secondary">{t('score.note')}</Text>
     </Sheet>
   );
 }

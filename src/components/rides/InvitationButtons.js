@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { Row } from '../Row';
 import { JoinButton } from './JoinButton';
 
-export function InvitationButtons({ ride, size, onJoined }) {
+export function InvitationButtons({ ride, size, ...joinHandlers }) {
   const { t } = useTranslation('rides');
   const { showToast } = useToast();
   const isOffline = useIsOffline();
@@ -27,7 +27,7 @@ export function InvitationButtons({ ride, size, onJoined }) {
         onPress={() => declineInvitation({ id: ride.id })}
         style={styles.button}
       />
-      <JoinButton ride={ride} size={size} onJoined={onJoined} style={styles.button} />
+      <JoinButton ride={ride} size={size} {...joinHandlers} style={styles.button} />
     </Row>
   );
 }

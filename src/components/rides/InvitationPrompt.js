@@ -7,7 +7,7 @@ import { Text } from '../Text';
 import { InvitationButtons } from './InvitationButtons';
 
 /** The last rows of a card: who invited the rider, Decline and Join. */
-export function InvitationPrompt({ ride, onJoined }) {
+export function InvitationPrompt({ ride, ...joinHandlers }) {
   const { t } = useTranslation('rides');
 
   return (
@@ -19,7 +19,7 @@ export function InvitationPrompt({ ride, onJoined }) {
           <Text variant="label">{t('invitation.title', { name: ride.organiserName })}</Text>
         </Column>
       </Row>
-      <InvitationButtons ride={ride} size="small" onJoined={onJoined} />
+      <InvitationButtons ride={ride} size="small" {...joinHandlers} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { useOfflineReason } from '../states/useOfflineReason';
 
 /** `onJoined` receives the ride's new detail, and replaces the confirming toast. */
-export function JoinButton({ ride, onJoined, ...buttonProps }) {
+export function JoinButton({ ride, onJoinStart, onJoined, ...buttonProps }) {
   const { t } = useTranslation('rides');
   const { haptics } = usePlatformAdapters();
   const { showToast } = useToast();
@@ -19,6 +19,11 @@ export function JoinButton({ ride, onJoined, ...buttonProps }) {
   });
 
   const refusalReason = ride.joinRefusalCode && t(`join.refusals.${ride.joinRefusalCode}`);
+
+  function handlePress() {
+    onJoinStart?.(ride);
+    joinRide({ id: ride.id });
+  }
 
   function handleJoined(joinedRide) {
     haptics.triggerSuccess();
@@ -35,7 +40,7 @@ export function JoinButton({ ride, onJoined, ...buttonProps }) {
       label={t('join.action')}
       isBusy={isLoading}
       disabledReason={offlineReason ?? refusalReason}
-      onPress={() => joinRide({ id: ride.id })}
+      onPress={handlePress}
       {...buttonProps}
     />
   );

@@ -15,11 +15,12 @@ import { Row } from '../Row';
 import { ScoreRing } from '../ScoreRing';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { ClashLabel } from './ClashLabel';
 import { isRideOver } from './isRideOver';
-import { PaceStatusPill } from './PaceStatusPill';
 import { RideStatePill } from './RideStatePill';
 import { SeatCount } from './SeatCount';
 import { useRideFormatters } from './useRideFormatters';
+import { VerdictRow } from './VerdictRow';
 
 // On a narrower phone, the totals do not fit between a full-size thumbnail and the score ring.
 const MIN_FULL_THUMBNAIL_WIDTH = 385;
@@ -36,17 +37,6 @@ function RideTotals({ ride: { distanceKm, paceMinKmh, paceMaxKmh, elevationGainM
   return <Text variant="secondary">{joinFacts(totals)}</Text>;
 }
 
-function FitRow({ ride }) {
-  const { formatFitReason } = useRideFormatters();
-
-  return (
-    <Row style={styles.fit}>
-      <PaceStatusPill paceStatus={ride.paceStatus} />
-      <Text variant="caption">{formatFitReason(ride)}</Text>
-    </Row>
-  );
-}
-
 function OrganiserRow({ ride }) {
   const { t } = useTranslation('rides');
 
@@ -60,47 +50,40 @@ function OrganiserRow({ ride }) {
   );
 }
 
+/** A verdict takes the width of the seat count, unless the ride is full or for friends only. */
+function RideBadge({ ride }) {
+  if (isRideOver(ride) || ride.participantState === 'joined') {
+    return <RideStatePill ride={ride} />;
+  }
+  const isRestricted = ride.status === 'full' || ride.visibility === 'friends';
+  return (isRestricted || ride.verdict === null) && <SeatCount ride={ride} />;
+}
+
 /**
  * A ride summary that opens its detail. `children` lie outside the card's touch target, so they
  * may hold buttons.
  *
  * @param {object} props
  * @param {boolean} [props.showsDate] false under a heading that names the day.
- * @param {boolean} [props.showsDistanceAway] Replaces the meeting point, where it is known.
  */
-export const RideCard = memo(function RideCard({
-  ride,
-  showsDate = true,
-  showsDistanceAway = false,
-  children,
-}) {
-  const { t } = useTranslation('routes');
+export const RideCard = memo(function RideCard({ ride, showsDate = true, children }) {
   const navigation = useNavigation();
-  const { formatDateTime, formatDistance, formatTime } = useFormatters();
+  const { formatDateTime, formatTime } = useFormatters();
+  const { formatDistanceAway } = useRideFormatters();
   const isCompactWidth = useIsCompactWidth();
   const hasCompactThumbnail = useIsCompactWidth(MIN_FULL_THUMBNAIL_WIDTH);
 
   const showsFit = ride.fit !== null && !isRideOver(ride);
   const hasTotalsRow = isCompactWidth && showsFit;
   const formatStart = showsDate ? formatDateTime : formatTime;
-  const location =
-    showsDistanceAway && ride.distanceFromRiderKm !== null
-      ? t('distanceAway', { distance: formatDistance(ride.distanceFromRiderKm, 0) })
-      : ride.meetLabel;
 
   const caption = (
     <FactLine
       variant="caption"
       numberOfLines={1}
-      facts={[formatStart(ride.startAt, ride.timeZone), location]}
+      facts={[formatStart(ride.startAt, ride.timeZone), formatDistanceAway(ride)]}
     />
   );
-  const badge =
-    isRideOver(ride) || ride.participantState === 'joined' ? (
-      <RideStatePill ride={ride} />
-    ) : (
-      <SeatCount ride={ride} />
-    );
   return (
     <Card style={styles.card}>
       <Touchable
@@ -110,11 +93,12 @@ export const RideCard = memo(function RideCard({
         {isCompactWidth && (
           <Row>
             <Column isFlexible>{caption}</Column>
-            {badge}
+            <RideBadge ride={ride} />
           </Row>
         )}
         <Row>
           <RouteThumbnail
+            cover={ride.cover}
             polyline={ride.thumbnailPolyline}
             size={hasCompactThumbnail ? sizes.compactThumbnail : sizes.thumbnail}
           />
@@ -123,13 +107,14 @@ export const RideCard = memo(function RideCard({
             <Text variant="cardTitle">{ride.title}</Text>
             {!hasTotalsRow && <RideTotals ride={ride} />}
           </View>
-          {showsFit && <ScoreRing score={ride.fitScore} />}
+          {showsFit && <ScoreRing score={ride.fitScore} verdict={ride.verdict} />}
         </Row>
         {hasTotalsRow && <RideTotals ride={ride} />}
         <Row>
-          {showsFit ? <FitRow ride={ride} /> : <OrganiserRow ride={ride} />}
-          {!isCompactWidth && badge}
+          {showsFit ? <VerdictRow ride={ride} /> : <OrganiserRow ride={ride} />}
+          {!isCompactWidth && <RideBadge ride={ride} />}
         </Row>
+        <ClashLabel clash={ride.clash} />
       </Touchable>
       {children && <View style={styles.actions}>{children}</View>}
     </Card>
@@ -141,6 +126,5 @@ const styles = StyleSheet.create({
   summary: { gap: 10, padding: 14 },
   texts: { flex: 1, gap: 2, marginLeft: spacing.xs },
   organiser: { flex: 1 },
-  fit: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs },
   actions: { gap: spacing.md, padding: 14, paddingTop: 0 },
 });

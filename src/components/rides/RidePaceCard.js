@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ExpectedPaceCard } from '../routes/ExpectedPaceCard';
 import { Text } from '../Text';
-import { PaceStatusPill } from './PaceStatusPill';
 import { PaceStrip } from './PaceStrip';
+import { VerdictPill } from './VerdictPill';
 
 function describeOtherRiders({ otherRiderSpeedsKmh, paceMinKmh, paceMaxKmh }, t) {
   const riderCount = otherRiderSpeedsKmh.length;
@@ -19,7 +19,7 @@ export function RidePaceCard({ ride }) {
   return (
     <ExpectedPaceCard
       expectedPace={ride.expectedPace}
-      status={<PaceStatusPill paceStatus={ride.paceStatus} />}
+      status={<VerdictPill verdict={ride.verdict} />}
     >
       <PaceStrip ride={ride} />
       {!ride.isSummary && <Text variant="secondary">{describeOtherRiders(ride, t)}</Text>}

@@ -20,12 +20,12 @@ function getRideState(ride) {
 }
 
 /** Renders nothing for an upcoming ride that the rider has not joined. */
-export function RideStatePill({ ride }) {
+export function RideStatePill({ ride, style }) {
   const { t } = useTranslation('rides');
   const state = getRideState(ride);
 
   if (!APPEARANCES[state]) {
     return null;
   }
-  return <StatusPill label={t(`state.${state}`)} {...APPEARANCES[state]} />;
+  return <StatusPill label={t(`state.${state}`)} {...APPEARANCES[state]} style={style} />;
 }

@@ -1,26 +1,54 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 
-// Beyond this difference, "within" would present a poor match as a good one.
-const MAX_CLOSE_PACE_PERCENT = 20;
+/** The quantity of a verdict reason's `value`, by its `kind`. */
+const REASON_QUANTITIES = {
+  expected_speed: 'speed',
+  faster_than_rider: 'speed',
+  slowed_by_climbing: 'speed',
+  over_longest_distance: 'distance',
+  over_typical_distance: 'distance',
+  over_most_climbing: 'elevation',
+  over_typical_climbing: 'elevation',
+};
 
 export function useRideFormatters() {
   const { t } = useTranslation('rides');
-  const { formatDistance } = useFormatters();
+  const { convertToDisplay, formatDistance, formatMeasurement } = useFormatters();
 
-  function formatFitReason({ fit, paceStatus }) {
-    if (fit.isSlowedByClimbing) {
-      return t('reason.steep');
-    }
-    const percent = fit.paceDifferencePercent;
-    const isClose = percent <= MAX_CLOSE_PACE_PERCENT && paceStatus !== 'far_below_band';
-    if (isClose) {
-      return t('reason.paceWithin', { percent });
-    }
-    // `percent` ignores the route, so it can be large although the forecast is in the band.
-    return paceStatus === 'in_band'
-      ? t('reason.pacedForRoute')
-      : t('reason.paceDiffers', { percent });
+  /** Whole units, except that a value under 1 keeps a fraction digit so that it is not "0". */
+  function formatRoundedMeasurement(quantity, value) {
+    return formatMeasurement(quantity, value, convertToDisplay(quantity, value) < 1 ? 1 : 0);
+  }
+
+  function formatVerdictReason({ kind, value }) {
+    const amount =
+      kind === 'pace_within' ? value : formatRoundedMeasurement(REASON_QUANTITIES[kind], value);
+    return t(`reason.${kind}`, { amount });
+  }
+
+  function formatDistanceAway({ distanceFromRiderKm }) {
+    return t('distanceAway', {
+      distance: formatRoundedMeasurement('distance', distanceFromRiderKm),
+    });
+  }
+
+  /** Null unless `page` is empty and a ride exists elsewhere. */
+  function formatNearestRide(page) {
+    const distanceKm = page?.nearestRideDistanceKm ?? null;
+    return distanceKm === null
+      ? null
+      : t('nearestRide', { distance: formatRoundedMeasurement('distance', distanceKm) });
+  }
+
+  /** Names the point from which the server measures distances for `profile`. */
+  function formatOrigin({ homeTown, areaName, countryName }) {
+    return homeTown ? t('origin.home') : t('origin.region', { region: areaName ?? countryName });
+  }
+
+  function formatDistanceFromHome({ distanceFromRiderKm }, profile) {
+    const distance = formatRoundedMeasurement('distance', distanceFromRiderKm);
+    return t('origin.distance', { distance, origin: formatOrigin(profile) });
   }
 
   function formatTravelRadius(radiusKm) {
@@ -29,10 +57,12 @@ export function useRideFormatters() {
       : t('travelRadius.within', { distance: formatDistance(radiusKm, 0) });
   }
 
-  /** Names the point from which the server measures distances for `profile`. */
-  function formatOrigin({ homeTown, areaName, countryName }) {
-    return homeTown ? t('origin.home') : t('origin.region', { region: areaName ?? countryName });
-  }
-
-  return { formatFitReason, formatOrigin, formatTravelRadius };
+  return {
+    formatDistanceAway,
+    formatDistanceFromHome,
+    formatNearestRide,
+    formatOrigin,
+    formatTravelRadius,
+    formatVerdictReason,
+  };
 }

@@ -6,7 +6,11 @@ export function useBattles(section) {
   return usePagedQuery(api.endpoints.listBattles, { section });
 }
 
-/** The pending battles that wait for this rider's answer. */
+/** Whether a pending battle waits for this rider's answer. */
+export function isBattleInvitation(battle) {
+  return battle.canDecline;
+}
+
 export function useBattleInvitations() {
-  return useBattles('pending').items.filter(battle => battle.canDecline);
+  return useBattles('pending').items.filter(isBattleInvitation);
 }

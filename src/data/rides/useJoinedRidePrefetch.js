@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
-import { api } from '../api';
-import { computeCacheKey } from '../baseApi';
+import { api, useGetHomeQuery } from '../api';
+import { computeCacheKey } from '../computeCacheKey';
 import { selectSavedResponse } from '../offlineCacheSlice';
-import { useMyRides } from './useMyRides';
 
 const COMPARED_FIELDS = [
   'title',
@@ -29,10 +28,10 @@ function isDetailSaved(state, summary) {
 /** Keeps the detail of each joined upcoming ride in the offline cache, opened or not. */
 export function useJoinedRidePrefetch() {
   const store = useStore();
-  const { firstPage } = useMyRides('upcoming');
+  const upcomingRides = useGetHomeQuery().data?.upcomingRides;
 
   useEffect(() => {
-    for (const summary of firstPage?.items ?? []) {
+    for (const summary of upcomingRides?.items ?? []) {
       if (!isDetailSaved(store.getState(), summary)) {
         store.dispatch(
           api.endpoints.getRide.initiate(
@@ -42,5 +41,5 @@ export function useJoinedRidePrefetch() {
         );
       }
     }
-  }, [firstPage, store]);
+  }, [upcomingRides, store]);
 }

@@ -4,11 +4,20 @@ import { api, useGetRideQuery } from '../api';
 
 const LIST_OPERATION_IDS = ['listMyRides', 'listRecommendations', 'listRides'];
 
+function listRidesOfResponse({ endpointName, data }) {
+  if (endpointName === 'getHome') {
+    const { hero, items } = data.recommendations;
+    return hero ? [hero, ...items] : items;
+  }
+  return LIST_OPERATION_IDS.includes(endpointName) ? data.items : [];
+}
+
 /** The offline cache holds only first pages; later ones are in memory. */
 function selectListPages(state) {
-  const savedPages = state.offlineCache.responses
-    .filter(({ endpointName }) => LIST_OPERATION_IDS.includes(endpointName))
-    .map(({ data, updatedAt }) => ({ items: data.items, updatedAt }));
+  const savedPages = state.offlineCache.responses.map(response => ({
+    items: listRidesOfResponse(response),
+    updatedAt: response.updatedAt,
+  }));
   const loadedPages = api.util
     .selectCachedArgsForQuery(state, 'listPages')
     .filter(({ operationId }) => LIST_OPERATION_IDS.includes(operationId))

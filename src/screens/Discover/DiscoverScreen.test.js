@@ -38,6 +38,25 @@ describe('list', () => {
     expect(screen.getByRole('button', { name: 'Widen travel radius' })).toBeOnTheScreen();
   });
 
+  it("names the nearest ride's distance when none is within the radius", async () => {
+    apiServer.respond('listRides', { nearestRideDistanceKm: 271.3 });
+    await renderScreen(DiscoverScreen, { profile: { travelRadiusKm: 25 } });
+
+    expect(await screen.findByText('The nearest ride starts 271 km away.')).toBeOnTheScreen();
+  });
+
+  it('filters by climbing', async () => {
+    await renderScreen(DiscoverScreen);
+
+    await chooseOption('Climbing', '300–800 m');
+
+    await expectLastQuery('listRides', {
+      sort: 'date',
+      minElevationGainM: '300',
+      maxElevationGainM: '800',
+    });
+  });
+
   it('converts a distance filter in miles to kilometres', async () => {
     await renderScreen(DiscoverScreen, { profile: { units: 'imperial' } });
 

@@ -2,46 +2,57 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { RideCard } from '../../components/rides/RideCard';
+import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRidePages } from './useRidePages';
 
-function NoRides({ search, onChangeRadius }) {
+function NoRides({ search, page, onChangeRadius }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
+  const { formatNearestRide } = useRideFormatters();
 
   const { radiusKm } = search.queryArgs;
+  const nearestRideText = formatNearestRide(page);
+  const widenRadius = { label: t('travelRadius.widen'), onPress: onChangeRadius };
+  const clearFilters = { label: t('discover.noMatches.action'), onPress: search.clearFilters };
   const createRide = { label: t('createRide'), onPress: () => navigation.navigate('RideWizard') };
   const importRides = {
     label: t('activities:actions.import'),
     onPress: () => navigation.navigate('Import'),
   };
 
+  if (radiusKm && (nearestRideText || !search.hasFilters)) {
+    return (
+      <EmptyState
+        illustration="map"
+        title={t('discover.noneNearby.title', {
+          context: search.hasFilters ? 'filtered' : undefined,
+          distance: formatDistance(radiusKm, 0),
+        })}
+        message={nearestRideText ?? t('discover.noneNearby.message')}
+        action={widenRadius}
+        secondaryAction={search.hasFilters ? clearFilters : createRide}
+      />
+    );
+  }
   if (search.hasFilters) {
     return (
       <EmptyState
         illustration="search"
         title={t('discover.noMatches.title')}
-        message={t(
-          search.filters.isOnMyPace
-            ? 'discover.noMatches.paceMessage'
-            : 'discover.noMatches.message',
-        )}
-        action={{ label: t('discover.noMatches.action'), onPress: search.clearFilters }}
+        message={
+          nearestRideText ??
+          t(
+            search.filters.isOnMyPace
+              ? 'discover.noMatches.paceMessage'
+              : 'discover.noMatches.message',
+          )
+        }
+        action={clearFilters}
         secondaryAction={search.filters.isOnMyPace ? importRides : createRide}
-      />
-    );
-  }
-  if (radiusKm) {
-    return (
-      <EmptyState
-        illustration="map"
-        title={t('discover.noneNearby.title', { distance: formatDistance(radiusKm, 0) })}
-        message={t('discover.noneNearby.message')}
-        action={{ label: t('travelRadius.widen'), onPress: onChangeRadius }}
-        secondaryAction={createRide}
       />
     );
   }
@@ -83,10 +94,8 @@ export function RideList({ search, onChangeRadius }) {
       query={query}
       header={query.items[0]?.fitScore === null && <NoScoresNotice />}
       getSectionTitle={isByDate ? ride => formatLongDate(ride.startAt, ride.timeZone) : undefined}
-      renderItem={({ item }) => (
-        <RideCard ride={item} showsDate={!isByDate} showsDistanceAway={!isByDate} />
-      )}
-      empty={<NoRides search={search} onChangeRadius={onChangeRadius} />}
+      renderItem={({ item }) => <RideCard ride={item} showsDate={!isByDate} />}
+      empty={<NoRides search={search} page={query.firstPage} onChangeRadius={onChangeRadius} />}
     />
   );
 }

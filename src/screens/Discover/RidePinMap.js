@@ -40,7 +40,7 @@ export function RidePinMap({ search, onLoadError }) {
   );
   const selectedPoint = points.find(point => point.id === pressedPinId);
   const selectedId = selectedPoint?.id;
-  const rideQuery = useGetRideQuery({ id: selectedId }, { skip: !selectedId });
+  const rideQuery = useGetRideQuery({ id: selectedId, ...search.position }, { skip: !selectedId });
   const lines = useRouteLines(rideQuery.currentData?.route);
 
   const pinRideIds = selectedPoint ? listRideIdsAtPoint(points, selectedPoint) : [];
@@ -90,12 +90,15 @@ export function RidePinMap({ search, onLoadError }) {
       )}
       <View onLayout={onLayout} style={[styles.overlay, { bottom: bottomClearance }]}>
         {pinRideIds.length === 0 && <PinsNotice query={pinsQuery} />}
-        {pinRideIds.length === 1 && <SelectedRideCard rideId={selectedId} />}
+        {pinRideIds.length === 1 && (
+          <SelectedRideCard rideId={selectedId} position={search.position} />
+        )}
         {pinRideIds.length > 1 && (
           <SelectedRideCarousel
             key={pinRideIds[0]}
             rideIds={pinRideIds}
             selectedId={selectedId}
+            position={search.position}
             onSelect={setPressedPinId}
           />
         )}

@@ -11,7 +11,7 @@ const CARD_GAP = spacing.sm;
 const NEXT_CARD_INSET = spacing.lg;
 
 /** The cards of the rides that share a pin. Scrolling to a card selects its ride. */
-export function SelectedRideCarousel({ rideIds, selectedId, onSelect }) {
+export function SelectedRideCarousel({ rideIds, selectedId, position, onSelect }) {
   const { t } = useTranslation('rides');
   const itemWidth = useWindowDimensions().width - spacing.gutter - NEXT_CARD_INSET;
   const listRef = useRef(null);
@@ -39,7 +39,10 @@ export function SelectedRideCarousel({ rideIds, selectedId, onSelect }) {
     <Column gap="sm">
       <StatusPill
         tone="primary"
-        label={t('discover.sharedPin', { position: selectedIndex + 1, rideCount: rideIds.length })}
+        label={t('discover.sharedPin', {
+          rideNumber: selectedIndex + 1,
+          rideCount: rideIds.length,
+        })}
       />
       <FlatList
         ref={listRef}
@@ -49,7 +52,7 @@ export function SelectedRideCarousel({ rideIds, selectedId, onSelect }) {
         keyExtractor={rideId => rideId}
         renderItem={({ item: rideId }) => (
           <View style={[styles.item, { width: itemWidth }]}>
-            <SelectedRideCard rideId={rideId} />
+            <SelectedRideCard rideId={rideId} position={position} />
           </View>
         )}
         getItemLayout={(_rideIds, index) => ({

@@ -1,19 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { apiServer } from '../../../test/apiServer';
 import { buildChallenge } from '../../../test/factories/challenges';
 import { renderScreen } from '../../../test/renderScreen';
 import { ActiveChallengesSection } from './ActiveChallengesSection';
 
 it('shows the two unfinished challenges that are closest to their targets', async () => {
-  apiServer.respond('listChallenges', {
-    items: [
-      buildChallenge({ title: 'At 30%', value: 300, target: 1000 }),
-      buildChallenge({ title: 'At 100%', value: 200, completedAt: '2025-01-11T03:00:00Z' }),
-      buildChallenge({ title: 'At 50%', value: 100 }),
-      buildChallenge({ title: 'At 90%', value: 45, target: 50 }),
-    ],
-  });
-  await renderScreen(ActiveChallengesSection);
+  const challenges = [
+    buildChallenge({ title: 'At 30%', value: 300, target: 1000 }),
+    buildChallenge({ title: 'At 100%', value: 200, completedAt: '2025-01-11T03:00:00Z' }),
+    buildChallenge({ title: 'At 50%', value: 100 }),
+    buildChallenge({ title: 'At 90%', value: 45, target: 50 }),
+  ];
+  await renderScreen(() => <ActiveChallengesSection challenges={challenges} />);
 
   const titles = await screen.findAllByText(/^At /);
 

@@ -1,48 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { CreateRideButton } from '../../components/rides/CreateRideButton';
-import { RideCard } from '../../components/rides/RideCard';
 import { TabScreen } from '../../components/screen/TabScreen';
-import { PagedList } from '../../components/states/PagedList';
-import { api } from '../../data/api';
-import { useMyRides } from '../../data/rides/useMyRides';
-import { usePagedQuery } from '../../data/usePagedQuery';
-import { useRefetchAll } from '../../data/useRefetchAll';
+import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { HeroSkeleton } from '../../components/states/HeroSkeleton';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useGetHomeQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
-import { ActiveChallengesSection } from './ActiveChallengesSection';
-import { BattleInvitationsSection } from './BattleInvitationsSection';
-import { BestMatchSection } from './BestMatchSection';
-import { HomeSection } from './HomeSection';
-import { JoinedRideSheet } from './JoinedRideSheet';
-import { NextRideSection } from './NextRideSection';
-import { NoRecommendations } from './NoRecommendations';
-import { partitionHomeRides } from './partitionHomeRides';
-import { RideInvitationsSection } from './RideInvitationsSection';
-import { SimilarRidersSection } from './SimilarRidersSection';
-
-function renderRide(ride) {
-  return <RideCard key={ride.id} ride={ride} showsDistanceAway />;
-}
-
-/** BestMatchSection shows the loading and error states of the first page. */
-function replaceItems(query, items) {
-  return { ...query, items, isLoading: false, error: items.length > 0 ? query.error : undefined };
-}
+import { HomeContent } from './HomeContent';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const { formatLongDate } = useFormatters();
-  const recommendations = usePagedQuery(api.endpoints.listRecommendations);
-  const { items: invitedRides } = useMyRides('invited');
-  const refetchAll = useRefetchAll();
-  const [joinedRide, setJoinedRide] = useState(null);
-
-  const emptyReason = recommendations.firstPage?.emptyReason;
-  const { invitations, leadingRides, trailingRides } = partitionHomeRides({
-    recommendedRides: recommendations.items,
-    invitedRides,
-  });
+  const query = useGetHomeQuery();
 
   const actions = (
     <>
@@ -50,16 +20,10 @@ export function HomeScreen() {
       <CreateRideButton />
     </>
   );
-  const sections = (
+  const skeleton = (
     <>
-      <NextRideSection />
-      <BestMatchSection query={recommendations} onJoined={setJoinedRide} />
-      <RideInvitationsSection rides={invitations} onJoined={setJoinedRide} />
-      {emptyReason && <NoRecommendations reason={emptyReason} />}
-      <BattleInvitationsSection />
-      <HomeSection title={t('alsoForYou')}>{leadingRides.map(renderRide)}</HomeSection>
-      <ActiveChallengesSection />
-      <SimilarRidersSection />
+      <HeroSkeleton />
+      <CardSkeleton count={2} />
     </>
   );
   return (
@@ -67,17 +31,11 @@ export function HomeScreen() {
       title={t('title')}
       caption={formatLongDate(new Date())}
       actions={actions}
-      isScrollable={false}
+      isScrollable={!query.currentData}
     >
-      <PagedList
-        testID="home-list"
-        query={replaceItems(recommendations, trailingRides)}
-        header={sections}
-        renderItem={({ item }) => renderRide(item)}
-        getSectionTitle={() => t('moreRides')}
-        onRefresh={refetchAll}
-      />
-      {joinedRide && <JoinedRideSheet ride={joinedRide} onClose={() => setJoinedRide(null)} />}
+      <QueryContent query={query} skeleton={skeleton}>
+        {home => <HomeContent home={home} />}
+      </QueryContent>
     </TabScreen>
   );
 }

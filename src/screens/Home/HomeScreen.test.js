@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRide, buildRideSummary, JOINED_RIDE_FIELDS } from '../../../test/factories/rides';
@@ -6,31 +6,85 @@ import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
-function recommendRides(titles, pageFields) {
-  const items = titles.map(title => buildRideSummary({ title }));
-  apiServer.respond('listRecommendations', {
-    items,
-    heroPolyline: items[0].thumbnailPolyline,
-    ...pageFields,
-  });
-  return items;
+const MS_PER_HOUR = 3_600_000;
+
+function buildHero(ride) {
+  return { ...ride, polyline: ride.thumbnailPolyline };
 }
 
-function respondWithOwnRide(section, ride) {
-  apiServer.respond('listMyRides', ({ query }) => ({
-    items: query.section === section ? [ride] : [],
-  }));
+/** The first of `items` is the hero. */
+function recommendRides(items, { recommendations, ...homeFields } = {}) {
+  apiServer.respond('getHome', {
+    recommendations: { items, hero: buildHero(items[0]), ...recommendations },
+    ...homeFields,
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+function pullToRefresh() {
+  return act(screen.getByTestId('home-list').props.refreshControl.props.onRefresh);
+}
+
+function listTexts(pattern) {
+  return screen.getAllByText(pattern).map(element => element.props.children);
 }
 
 describe('recommendations', () => {
+  const rides = [
+    buildRideSummary({ title: 'Loop A', verdict: 'good_match' }),
+    buildRideSummary({ title: 'Loop B', verdict: 'good_match' }),
+    buildRideSummary({ title: 'Loop C', verdict: 'stretch' }),
+    buildRideSummary({ title: 'Loop D', verdict: 'easy' }),
+    buildRideSummary({ title: 'Loop E', verdict: 'too_hard' }),
+  ];
+
   it('appear once each, in the order of the response', async () => {
-    const titles = ['Loop A', 'Loop B', 'Loop C', 'Loop D', 'Loop E'];
-    recommendRides(titles);
+    recommendRides(rides);
+    await renderScreen(HomeScreen);
+    await screen.findByText('Loop E');
+
+    expect(listTexts(/^Loop/)).toEqual(['Loop A', 'Loop B', 'Loop C', 'Loop D', 'Loop E']);
+  });
+
+  it('have one heading for each group of verdicts', async () => {
+    recommendRides(rides);
     await renderScreen(HomeScreen);
 
-    const titleElements = await screen.findAllByText(/^Loop/);
+    const headings = await screen.findAllByRole('heading', { name: /pace|stretch|hard/ });
 
-    expect(titleElements.map(element => element.props.children)).toEqual(titles);
+    expect(headings.map(heading => heading.props.children)).toEqual([
+      'On your pace',
+      'Easier, or a stretch',
+      'Too hard for now',
+    ]);
+  });
+
+  it('switch to the order by score, below the same hero', async () => {
+    recommendRides(rides);
+    apiServer.respond('listRecommendations', { items: [rides[4], rides[0], rides[1]] });
+    await renderScreen(HomeScreen);
+
+    await pressButton('Sort by score');
+
+    await waitFor(() => expect(listTexts(/^Loop/)).toEqual(['Loop A', 'Loop E', 'Loop B']));
+    expect(apiServer.listRequests('listRecommendations')[0].query).toEqual({ sort: 'score' });
+  });
+
+  it('continue after the first page on request', async () => {
+    recommendRides(rides.slice(0, 2), { recommendations: { nextCursor: 'second-page' } });
+    apiServer.respond('listRecommendations', { items: [rides[2]] });
+    await renderScreen(HomeScreen);
+
+    await pressButton('Show more rides');
+
+    await waitFor(() => expect(listTexts(/^Loop/)).toEqual(['Loop A', 'Loop B', 'Loop C']));
+    expect(apiServer.listRequests('listRecommendations')[0].query).toEqual({
+      sort: 'verdict',
+      cursor: 'second-page',
+    });
   });
 
   it.each([
@@ -38,42 +92,27 @@ describe('recommendations', () => {
     ['second', 1],
   ])('show the %s match once when the rider is invited to it', async (_rank, index) => {
     const invitedRide = buildRideSummary({ title: 'Invited loop', participantState: 'invited' });
-    const items = [buildRideSummary()].toSpliced(index, 0, invitedRide);
-    apiServer.respond('listRecommendations', { items, heroPolyline: items[0].thumbnailPolyline });
-    apiServer.respond('listMyRides', ({ query }) => ({
-      items: query.section === 'invited' ? [invitedRide, buildRideSummary({ title: 'Other' })] : [],
-    }));
-    await renderScreen(HomeScreen);
-    await screen.findByText('Other');
-    await screen.findByText('Distance, km');
-
-    expect(screen.getAllByText('Invited loop')).toHaveLength(1);
-    expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(2);
-  });
-
-  it('confirm a one-tap join and say where the ride went', async () => {
-    const [{ id }] = recommendRides(['Loop A']);
-    apiServer.respond('joinRide', buildRide({ id, ...JOINED_RIDE_FIELDS }));
+    recommendRides([buildRideSummary()].toSpliced(index, 0, invitedRide), {
+      invitedRides: { items: [invitedRide] },
+    });
     await renderScreen(HomeScreen);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Join' }));
-
-    expect(await screen.findByText(/has moved to My rides/)).toBeOnTheScreen();
-    expect(apiServer.listRequests('joinRide')[0].params).toEqual({ id });
+    expect(await screen.findAllByText('Invited loop')).toHaveLength(1);
+    expect(screen.getAllByRole('button', { name: 'Decline' })).toHaveLength(1);
   });
 
   it('explain an eased pace', async () => {
-    recommendRides(['Loop A'], { isPaceEased: true });
+    recommendRides(rides, { recommendations: { isPaceEased: true } });
     await renderScreen(HomeScreen);
 
     expect(await screen.findByText(/four weeks, so we've eased your pace/)).toBeOnTheScreen();
   });
 
   it('load on Retry after a failure', async () => {
-    apiServer.refuse('listRecommendations', { status: 500, code: 'INTERNAL', message: 'Failed' });
+    apiServer.refuse('getHome', { status: 500, code: 'INTERNAL', message: 'Failed' });
     await renderScreen(HomeScreen);
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
-    recommendRides(['Loop A']);
+    recommendRides(rides);
 
     await userEvent.press(retryButton);
 
@@ -81,39 +120,119 @@ describe('recommendations', () => {
   });
 });
 
-describe('without recommendations', () => {
+describe('the hero', () => {
+  const ride = buildRideSummary({ title: 'Loop A' });
+
+  async function loseLastSeat() {
+    recommendRides([ride]);
+    await renderScreen(HomeScreen);
+    await screen.findByText('Loop A');
+    apiServer.refuse('joinRide', { code: 'RIDE_FULL', message: 'The last place was taken.' });
+    apiServer.respond(
+      'getRide',
+      buildRide({ ...ride, status: 'full', canJoin: false, joinRefusalCode: 'RIDE_FULL' }),
+    );
+    recommendRides([buildRideSummary({ title: 'Loop B' })]);
+    await pressButton('Join');
+    await screen.findByText('Full');
+  }
+
+  it('confirms a one-tap join and says where the ride went', async () => {
+    recommendRides([ride]);
+    apiServer.respond('joinRide', buildRide({ id: ride.id, ...JOINED_RIDE_FIELDS }));
+    await renderScreen(HomeScreen);
+
+    await pressButton('Join');
+
+    expect(await screen.findByText(/has moved to My rides/)).toBeOnTheScreen();
+    expect(apiServer.listRequests('joinRide')[0].params).toEqual({ id: ride.id });
+  });
+
+  it('says how far from the home area it starts', async () => {
+    recommendRides([buildRideSummary({ distanceFromRiderKm: 271.3 })]);
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByText('271 km from central Tokyo')).toBeOnTheScreen();
+  });
+
+  it('stays, with Join disabled, when its last seat is lost', async () => {
+    await loseLastSeat();
+
+    expect(within(screen.getByTestId('ride-hero')).getByText('Loop A')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
+  });
+
+  it('is replaced by pull to refresh once it is full', async () => {
+    await loseLastSeat();
+
+    await pullToRefresh();
+
+    expect(within(screen.getByTestId('ride-hero')).getByText('Loop B')).toBeOnTheScreen();
+  });
+});
+
+describe('without a hero', () => {
   it.each([
     ['no_activities', 'Import rides', 'Import'],
     ['no_matches', 'Browse all rides', 'Discover'],
   ])('%s offers "%s"', async (emptyReason, buttonName, screenName) => {
-    apiServer.respond('listRecommendations', { emptyReason });
+    apiServer.respond('getHome', { recommendations: { emptyReason } });
     const { onNavigate } = await renderScreen(HomeScreen);
 
-    await userEvent.press(await screen.findByRole('button', { name: buttonName }));
+    await pressButton(buttonName);
 
     expect(onNavigate).toHaveBeenCalledWith(screenName, undefined);
   });
 
+  it('says that none fits above rides that are all too hard', async () => {
+    const items = [buildRideSummary({ title: 'Race pace', verdict: 'too_hard' })];
+    apiServer.respond('getHome', { recommendations: { items } });
+    await renderScreen(HomeScreen);
+    await screen.findByText('Race pace');
+
+    expect(listTexts(/^(None of|Race pace)/)).toEqual(['None of these fits you yet', 'Race pace']);
+  });
+
+  it('does not say that none fits when a good match only clashes', async () => {
+    const items = [buildRideSummary({ clash: { title: 'Lake loop' } })];
+    apiServer.respond('getHome', { recommendations: { items } });
+    await renderScreen(HomeScreen);
+    await screen.findByText('Clashes with Lake loop');
+
+    expect(screen.queryByText(/^None of/)).toBeNull();
+  });
+
+  it("names the nearest ride's distance", async () => {
+    apiServer.respond('getHome', {
+      recommendations: { emptyReason: 'outside_radius', nearestRideDistanceKm: 271.3 },
+    });
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByText(/starts 271 km away/)).toBeOnTheScreen();
+  });
+
   it('an invitation precedes the empty state', async () => {
-    apiServer.respond('listRecommendations', { emptyReason: 'no_activities' });
-    respondWithOwnRide('invited', buildRideSummary({ participantState: 'invited' }));
+    apiServer.respond('getHome', {
+      recommendations: { emptyReason: 'no_activities' },
+      invitedRides: { items: [buildRideSummary({ participantState: 'invited' })] },
+    });
     await renderScreen(HomeScreen);
     await screen.findByText('Ride invitations');
-    await screen.findByText('Add rides to get recommendations');
 
-    const [firstHeading] = screen.getAllByText(/^(Ride invitations|Add rides)/);
-
-    expect(firstHeading).toHaveTextContent('Ride invitations');
+    expect(listTexts(/^(Ride invitations|Add rides)/)).toEqual([
+      'Ride invitations',
+      'Add rides to get recommendations',
+    ]);
   });
 
   it('outside_radius saves a radius chosen in miles as kilometres', async () => {
-    apiServer.respond('listRecommendations', { emptyReason: 'outside_radius' });
+    apiServer.respond('getHome', { recommendations: { emptyReason: 'outside_radius' } });
     const { profile } = await renderScreen(HomeScreen, {
       profile: { units: 'imperial', travelRadiusKm: 16 },
     });
     apiServer.respond('updateProfile', profile);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Widen travel radius' }));
+    await pressButton('Widen travel radius');
     await userEvent.press(screen.getByRole('radio', { name: 'Within 100 mi' }));
 
     await waitFor(() =>
@@ -122,60 +241,49 @@ describe('without recommendations', () => {
   });
 });
 
-it('sends all of its requests before any is answered', async () => {
-  const operationIds = [
-    'listRecommendations',
-    'listMyRides',
-    'listBattles',
-    'listChallenges',
-    'listSimilarRiders',
-    'getUnreadCounts',
-  ];
-  operationIds.forEach(operationId => apiServer.stall(operationId));
-
-  await renderScreen(HomeScreen);
-
-  await waitFor(() =>
-    expect(
-      operationIds.filter(operationId => apiServer.listRequests(operationId).length === 0),
-    ).toEqual([]),
-  );
-});
-
 it('scrolls to the top when its tab is pressed again', async () => {
   const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
   await renderApp();
+  await screen.findByTestId('home-list');
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Home' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
 
   await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
 });
 
-describe('other sections', () => {
-  it('load without waiting for the recommendations', async () => {
-    apiServer.stall('listRecommendations');
-    respondWithOwnRide('upcoming', buildRideSummary({ title: 'Joined loop' }));
-    await renderScreen(HomeScreen);
-
-    expect(await screen.findByText('Joined loop')).toBeOnTheScreen();
+it('skips a joined ride that has ended when it names the next one', async () => {
+  const buildJoinedRide = (title, hoursToEnd) =>
+    buildRideSummary({
+      title,
+      expectedEndAt: new Date(Date.now() + hoursToEnd * MS_PER_HOUR).toISOString(),
+    });
+  apiServer.respond('getHome', {
+    upcomingRides: { items: [buildJoinedRide('Ended loop', -1), buildJoinedRide('Next loop', 24)] },
   });
+  await renderScreen(HomeScreen);
+  await screen.findByText('Next ride');
 
-  it('are refetched by pull to refresh', async () => {
-    recommendRides(['Loop A']);
+  expect(listTexts(/ loop$/)).toEqual(['Next loop']);
+});
+
+describe('an invitation', () => {
+  const invitedRides = { items: [buildRideSummary({ participantState: 'invited' })] };
+
+  it('appears after pull to refresh', async () => {
     await renderScreen(HomeScreen);
-    await screen.findByText('Loop A');
-    respondWithOwnRide('invited', buildRideSummary({ participantState: 'invited' }));
+    await screen.findByTestId('home-list');
+    apiServer.respond('getHome', { invitedRides });
 
-    await act(screen.getByTestId('home-list').props.refreshControl.props.onRefresh);
+    await pullToRefresh();
 
     expect(await screen.findByText('Kenji invited you')).toBeOnTheScreen();
   });
 
-  it('drop an invitation once it is declined', async () => {
-    respondWithOwnRide('invited', buildRideSummary({ participantState: 'invited' }));
+  it('disappears once it is declined', async () => {
+    apiServer.respond('getHome', { invitedRides });
     await renderScreen(HomeScreen);
     const declineButton = await screen.findByRole('button', { name: 'Decline' });
-    apiServer.respond('listMyRides', { items: [] });
+    apiServer.respond('getHome', {});
 
     await userEvent.press(declineButton);
 

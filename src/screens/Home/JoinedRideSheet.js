@@ -39,7 +39,7 @@ export function JoinedRideSheet({ ride, onClose }) {
     <Sheet isVisible title={t('joined.title')} footer={footer} onClose={onClose}>
       <HeroCard isCompact>
         <Row gap="md">
-          <RouteThumbnail polyline={ride.thumbnailPolyline} />
+          <RouteThumbnail cover={ride.cover} polyline={ride.thumbnailPolyline} />
           <Column gap="xs" isFlexible>
             <Text variant="subheading">{ride.title}</Text>
             <FactLine

@@ -4,16 +4,21 @@ import { ListRow } from '../../components/ListRow';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { RowGroup } from '../../components/RowGroup';
 import { TextAction } from '../../components/TextAction';
-import { useMyRides } from '../../data/rides/useMyRides';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
-export function NextRideSection() {
+/** An offline copy of `rides` can include one that has ended since it was saved. */
+function findNextRide(rides) {
+  return rides.find(ride => Date.parse(ride.expectedEndAt) > Date.now());
+}
+
+export function NextRideSection({ rides }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const isCompactWidth = useIsCompactWidth();
-  const [ride] = useMyRides('upcoming').items;
+
+  const ride = findNextRide(rides);
 
   if (!ride) {
     return null;
@@ -24,7 +29,11 @@ export function NextRideSection() {
   return (
     <RowGroup>
       <ListRow
-        leading={!isCompactWidth && <RouteThumbnail polyline={ride.thumbnailPolyline} size={40} />}
+        leading={
+          !isCompactWidth && (
+            <RouteThumbnail cover={ride.cover} polyline={ride.thumbnailPolyline} size={40} />
+          )
+        }
         title={ride.title}
         facts={[t('nextRide'), formatDateTime(ride.startAt, ride.timeZone)]}
         trailing={myRidesButton}

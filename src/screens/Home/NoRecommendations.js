@@ -6,34 +6,50 @@ import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptySta
 import { HexagonBadge } from '../../components/HexagonBadge';
 import { ListRow } from '../../components/ListRow';
 import { TravelRadiusSheet } from '../../components/rides/TravelRadiusSheet';
+import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { RowGroup } from '../../components/RowGroup';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useProfile } from '../../data/useSession';
 
-/** @param {{reason: 'no_activities' | 'outside_radius' | 'no_matches'}} props */
-export function NoRecommendations({ reason }) {
+/** Null when a ride suits the rider, although a clash or a declined invitation keeps it from the hero. */
+function getEmptyReason({ emptyReason, items }) {
+  return emptyReason ?? (items.every(ride => ride.verdict === 'too_hard') ? 'too_hard' : null);
+}
+
+/** Says why the first page of `recommendations` by verdict has no hero, and offers next steps. */
+export function NoRecommendations({ recommendations }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const { travelRadiusKm } = useProfile();
+  const { formatNearestRide } = useRideFormatters();
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
 
+  const reason = getEmptyReason(recommendations);
+
+  if (!reason) {
+    return null;
+  }
+  const sentences = [t(`empty.${reason}.message`), formatNearestRide(recommendations)];
   const heroProps = {
     variant: 'hero',
     title: t(`empty.${reason}.title`),
-    message: t(`empty.${reason}.message`),
+    message: sentences.filter(Boolean).join('\n'),
   };
-  const widenRadius = {
-    label: t('rides:travelRadius.widen'),
-    onPress: () => setIsChoosingRadius(true),
-  };
-  const browseRides = { label: t('empty.browse'), onPress: () => navigation.navigate('Discover') };
+  const canWidenRadius = reason !== 'no_matches' && travelRadiusKm !== null;
+  const action = canWidenRadius
+    ? { label: t('rides:travelRadius.widen'), onPress: () => setIsChoosingRadius(true) }
+    : { label: t('empty.browse'), onPress: () => navigation.navigate('Discover') };
 
   return (
     <>
-      {reason === 'no_activities' && <AddRidesEmptyState {...heroProps} />}
-      {reason === 'outside_radius' && (
-        <EmptyState {...heroProps} illustration="map" action={widenRadius} />
-      )}
-      {reason === 'no_matches' && (
-        <EmptyState {...heroProps} illustration="search" action={browseRides} />
+      {reason === 'no_activities' ? (
+        <AddRidesEmptyState {...heroProps} />
+      ) : (
+        <EmptyState
+          {...heroProps}
+          illustration={canWidenRadius ? 'map' : 'search'}
+          action={action}
+        />
       )}
       <RowGroup>
         <ListRow

@@ -1,0 +1,71 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { MissingHomeTownNotice } from '../../components/rides/MissingHomeTownNotice';
+import { useRefetchAll } from '../../data/useRefetchAll';
+import { ActiveChallengesSection } from './ActiveChallengesSection';
+import { BattleInvitationsSection } from './BattleInvitationsSection';
+import { JoinedRideSheet } from './JoinedRideSheet';
+import { NextRideSection } from './NextRideSection';
+import { NoRecommendations } from './NoRecommendations';
+import { RecommendationList } from './RecommendationList';
+import { RideHero } from './RideHero';
+import { RideInvitationsSection } from './RideInvitationsSection';
+import { SimilarRidersSection } from './SimilarRidersSection';
+import { usePinnedHero } from './usePinnedHero';
+
+const MAX_INVITATION_COUNT = 2;
+
+/** The sections of a `getHome` response. A ride appears in one section only. */
+export function HomeContent({ home }) {
+  const { t } = useTranslation('home');
+  const { recommendations } = home;
+  const { hero, pinHero, unpinHero } = usePinnedHero(recommendations.hero);
+  const refetchAll = useRefetchAll();
+  const [joinedRide, setJoinedRide] = useState(null);
+
+  const invitations = home.invitedRides.items
+    .filter(ride => ride.id !== hero?.id)
+    .slice(0, MAX_INVITATION_COUNT);
+
+  function handleJoined(ride) {
+    unpinHero();
+    setJoinedRide(ride);
+  }
+
+  function handleRefresh() {
+    unpinHero();
+    return refetchAll();
+  }
+
+  const header = (
+    <>
+      <NextRideSection rides={home.upcomingRides.items} />
+      {recommendations.emptyReason !== 'no_activities' && <MissingHomeTownNotice />}
+      {recommendations.isPaceEased && <Notice icon={Sprout} message={t('easedPace')} />}
+      {hero && <RideHero key={hero.id} ride={hero} onJoinStart={pinHero} onJoined={handleJoined} />}
+      <RideInvitationsSection rides={invitations} onJoined={handleJoined} />
+      {!hero && <NoRecommendations recommendations={recommendations} />}
+      <BattleInvitationsSection battles={home.pendingBattles.items} />
+    </>
+  );
+  const footer = (
+    <>
+      <ActiveChallengesSection challenges={home.challenges.items} />
+      <SimilarRidersSection riders={home.similarRiders.items} />
+    </>
+  );
+  return (
+    <>
+      <RecommendationList
+        firstPage={recommendations}
+        excludedRideIds={[hero?.id, ...invitations.map(ride => ride.id)]}
+        header={header}
+        footer={footer}
+        onRefresh={handleRefresh}
+      />
+      {joinedRide && <JoinedRideSheet ride={joinedRide} onClose={() => setJoinedRide(null)} />}
+    </>
+  );
+}

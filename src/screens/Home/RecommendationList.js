@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { CompactRideCard } from '../../components/rides/CompactRideCard';
+import { RideCard } from '../../components/rides/RideCard';
+import { useScrollViewProps } from '../../components/screen/useScrollViewProps';
+import { SectionHeader } from '../../components/SectionHeader';
+import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { useRecommendationPages } from './useRecommendationPages';
+
+const GROUPS_BY_VERDICT = {
+  good_match: 'onPace',
+  easy: 'easyOrStretch',
+  stretch: 'easyOrStretch',
+  too_hard: 'tooHard',
+};
+
+/** Pages load on request, because endless scrolling would keep the footer out of reach. */
+function ListEnd({ query }) {
+  const { t } = useTranslation('home');
+
+  if (query.isLoading) {
+    return <CardSkeleton />;
+  }
+  if (query.error) {
+    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  }
+  if (!query.hasNextPage && !query.isFetchingNextPage) {
+    return null;
+  }
+  return (
+    <Button
+      label={t('showMore')}
+      variant="secondary"
+      size="small"
+      isBusy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+}
+
+/** Home's scrolling list: the recommendations under their headings, between `header` and `footer`. */
+export function RecommendationList({ firstPage, excludedRideIds, header, footer, onRefresh }) {
+  const { t } = useTranslation('home');
+  const scrollViewProps = useScrollViewProps({ onRefresh });
+  const [sort, setSort] = useState('verdict');
+  const query = useRecommendationPages(firstPage, sort);
+
+  const rides = query.items.filter(ride => !excludedRideIds.includes(ride.id));
+  const isByScore = sort === 'score';
+  const otherSort = isByScore ? 'verdict' : 'score';
+  const getGroup = ride => (isByScore ? 'byScore' : GROUPS_BY_VERDICT[ride.verdict]);
+
+  function renderRide({ item: ride, index }) {
+    const group = getGroup(ride);
+    const startsGroup = index > 0 && group !== getGroup(rides[index - 1]);
+    return (
+      <Column>
+        {startsGroup && <SectionHeader title={t(`groups.${group}`)} />}
+        {group === 'tooHard' ? <CompactRideCard ride={ride} /> : <RideCard ride={ride} />}
+      </Column>
+    );
+  }
+
+  // The first heading is outside the items, so that its control stays while another sort loads.
+  const firstHeading = (isByScore || rides.length > 0) && (
+    <SectionHeader
+      title={t(`groups.${getGroup(rides[0])}`)}
+      action={{ label: t(`sortBy.${otherSort}`), onPress: () => setSort(otherSort) }}
+    />
+  );
+  return (
+    <FlatList
+      {...scrollViewProps}
+      testID="home-list"
+      data={rides}
+      renderItem={renderRide}
+      ListHeaderComponent={
+        <Column>
+          {header}
+          {firstHeading}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column>
+          <ListEnd query={query} />
+          {footer}
+        </Column>
+      }
+    />
+  );
+}
