@@ -212,4 +212,13 @@ export const DEMO_ROUTE_OUTLINES = [
       37.456,-122.274,165
     `),
   },
+  {
+    key: 'naganuki',
+    name: 'Naganuki to the pass and back',
+    region: 'tokyo',
+    startLabel: 'Naganuki junction',
+    terrain: 'mountain',
+    isOutAndBack: true,
+    waypoints: sliceWaypoints('yabitsu-pass', 'Naganuki junction', 'Yabitsu Pass'),
+  },
 ];
