@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { PREFECTURES } from '../geodata/prefectures.js';
 import {
@@ -28,7 +29,7 @@ const MAX_HIGHLIGHT_COUNT = 12;
 const areaSchema = z
   .enum(PREFECTURES.map(prefecture => prefecture.area))
   .meta({ id: 'Prefecture' });
-const paragraphSchema = createTextSchema({ maxLength: 1000, isMultiline: true }).default('');
+const paragraphSchema = createTextSchema({ maxLength: 1000, isMultiline: true });
 
 function createSetSchema(itemSchema, maxItemCount) {
   return z
@@ -37,16 +38,19 @@ function createSetSchema(itemSchema, maxItemCount) {
     .refine(items => new Set(items).size === items.length, 'Must not repeat an item');
 }
 
+const optionalTextsShape = {
+  regionLabel: createTextSchema({ maxLength: 40 }),
+  tagline: createTextSchema({ maxLength: 80 }),
+  description: paragraphSchema,
+  safetyNotes: paragraphSchema,
+  trainAccess: paragraphSchema,
+};
+
 const textsSchema = z
-  .object({
-    name: routeNameSchema,
-    regionLabel: createTextSchema({ maxLength: 40 }).default(''),
-    tagline: createTextSchema({ maxLength: 80 }).default(''),
-    description: paragraphSchema,
-    safetyNotes: paragraphSchema,
-    trainAccess: paragraphSchema,
-  })
+  .object({ name: routeNameSchema, ...mapValues(optionalTextsShape, schema => schema.default('')) })
   .meta({ id: 'CuratedRouteTexts' });
+
+const textChangesSchema = z.object({ name: routeNameSchema, ...optionalTextsShape }).partial();
 
 const highlightTextsSchema = z
   .object({ name: routeNameSchema, description: createTextSchema({ maxLength: 200 }) })
@@ -74,6 +78,7 @@ const contentShape = {
 export const curatedRouteChangesSchema = z
   .object({
     ...contentShape,
+    texts: z.object({ en: textChangesSchema, ja: textChangesSchema }).partial().describe('An omitted text keeps its value'),
     line: routeSourceSchema,
     shouldTrace: z.boolean().describe('Without line: replaces an overview by its trace on roads'),
     isChecked: z.boolean().describe('true sets checkedAt to now. Without it, a new line clears it'),
@@ -91,7 +96,8 @@ export const curatedRouteChangesSchema = z
 
 export const newCuratedRouteSchema = curatedRouteChangesSchema
   .omit({ shouldTrace: true })
-  .required({ texts: true, difficulty: true, line: true })
+  .extend({ texts: contentShape.texts })
+  .required({ difficulty: true, line: true })
   .meta({ id: 'NewCuratedRoute' });
 
 export const traceRequestSchema = curatedRouteChangesSchema

@@ -69,6 +69,18 @@ describe('route curation', () => {
     expect(await patchRoute(route, { texts })).toEqual({ ...route, texts, name: 'New name' });
   });
 
+  it('keeps the texts that are not sent', async () => {
+    const route = await createCuratedRoute();
+    await patchRoute(route, { texts: { en: { tagline: 'Flat.' }, ja: { name: '湖一周' } } });
+
+    const { texts } = await patchRoute(route, { texts: { en: { name: 'Lake loop' } } });
+
+    expect(texts).toMatchObject({
+      en: { name: 'Lake loop', tagline: 'Flat.' },
+      ja: { name: '湖一周' },
+    });
+  });
+
   it('takes the published totals of an overview', async () => {
     const route = await createCuratedRoute({ isOverview: true });
     const totals = { distanceKm: 55, elevationGainM: null };

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRouteDetail } from '../../../test/factories/routes';
 import { pressButton } from '../../../test/pressButton';
@@ -9,8 +9,9 @@ async function renderForm(fields, { profile, newLine } = {}) {
   const texts = { en: { name: 'Lake loop' }, ja: { name: '湖一周' } };
   const route = buildRouteDetail({ texts, isOverview: true, ...fields });
   apiServer.respond('getAdminRoute', route);
-  await renderScreen(AdminRouteFormScreen, { params: { routeId: route.id, newLine }, profile });
+  const { adapters } = await renderScreen(AdminRouteFormScreen, { params: { routeId: route.id, newLine }, profile });
   await screen.findByDisplayValue('Lake loop');
+  return { route, adapters };
 }
 
 async function saveForm() {
@@ -19,15 +20,30 @@ async function saveForm() {
   return apiServer.listRequests('updateCuratedRoute')[0].body;
 }
 
-it('saves an edit in one language and keeps the other', async () => {
-  await renderForm();
+it("sends only the edited text, so that another curator's changes remain", async () => {
+  const highlights = [{ distanceKm: 1, en: { name: 'Pier' }, ja: { name: '桟橋' } }];
+  await renderForm({ isPublished: true, highlights });
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Lake circuit');
 
-  expect((await saveForm()).texts).toMatchObject({
-    en: { name: 'Lake circuit' },
-    ja: { name: '湖一周' },
+  expect(await saveForm()).toEqual({ texts: { en: { name: 'Lake circuit' } } });
+});
+
+it('sends none of the changes that a refetch brought', async () => {
+  const { route, adapters } = await renderForm({ isPublished: true });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lake circuit');
+  apiServer.respond('getAdminRoute', {
+    ...route,
+    isPublished: false,
+    texts: { en: { name: 'Lake loop' }, ja: { name: '湖めぐり' } },
+    highlights: [{ distanceKm: 1, en: { name: 'Pier' }, ja: { name: '桟橋' } }],
   });
+
+  act(() => adapters.networkStatus.emit(false));
+  act(() => adapters.networkStatus.emit(true));
+  await screen.findByDisplayValue('Pier');
+
+  expect(await saveForm()).toEqual({ texts: { en: { name: 'Lake circuit' } } });
 });
 
 it('saves a line break in the tagline as a space', async () => {
@@ -150,6 +166,8 @@ describe('a highlight on a 70 km route', () => {
 
   it('is saved at the end, although miles round it up', async () => {
     await renderHighlight(70, { units: 'imperial' });
+
+    fireEvent.changeText(screen.getByLabelText('Place'), 'Old pier');
 
     expect((await saveForm()).highlights).toHaveLength(1);
   });

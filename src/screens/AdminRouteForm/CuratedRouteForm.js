@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { DeleteRow } from '../../components/DeleteRow';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useEditForm } from '../../components/form/useEditForm';
 import { RowGroup } from '../../components/RowGroup';
-import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { SwitchRow } from '../../components/SwitchRow';
 import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
@@ -32,30 +31,28 @@ export function CuratedRouteForm({ route, newLine }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { showInfoToast, showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const [language, setLanguage] = useState(i18n.language);
   const isNewRoute = !route.id;
   const line = newLine?.preview ?? route;
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const [saveRoute, write] = useWrite(
+    isNewRoute ? api.endpoints.createCuratedRoute : api.endpoints.updateCuratedRoute,
+    { showsErrorToast: false, onSuccess: handleSaved },
+  );
+  const { form, pickChanges } = useEditForm({
+    savedValues: buildFormValues(route, formatters),
     resolver: zodResolver(createFormSchema({ line, formatters, t })),
-    // A cached route is shown first. Its refetch updates the fields that have not been edited.
-    values: buildFormValues(route, formatters),
-    resetOptions: { keepDirtyValues: true },
+    write,
   });
+  const { control, handleSubmit, setValue, formState } = form;
   const { field: publishedField } = useController({ control, name: 'isPublished' });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(
     formState.isDirty || Boolean(newLine),
-  );
-  const [saveRoute, { isLoading }] = useWrite(
-    isNewRoute ? api.endpoints.createCuratedRoute : api.endpoints.updateCuratedRoute,
-    { onSuccess: handleSaved },
   );
 
   const enteredClimbText = formatters.formatFieldText(
     'elevation',
     newLine?.source.elevationGainM ?? null,
   );
-  const isDistanceEdited = formState.dirtyFields.distanceKm;
   const languageOptions = TEXT_LANGUAGES.map(value => ({
     value,
     label: t(`form.languages.${value}`),
@@ -86,25 +83,23 @@ export function CuratedRouteForm({ route, newLine }) {
   }
 
   function handleValid(values) {
-    // The field is rounded to 0.1 mi or km, so sending it back unedited would alter the distance.
-    const distanceKm = isDistanceEdited ? values.distanceKm : undefined;
-    saveRoute({ id: route.id, body: { ...values, distanceKm, line: newLine?.source } });
+    const fields = isNewRoute ? values : pickChanges(values);
+    // The server discards the previous line's climbing.
+    const lineFields = newLine && { line: newLine.source, elevationGainM: values.elevationGainM };
+    saveRoute({ id: route.id, body: { ...lineFields, ...fields } });
   }
 
   return (
-    <StackScreen
+    <FormScreen
       title={t(isNewRoute ? 'admin.new' : 'edit.title')}
       toolbar={
         <SegmentedControl options={languageOptions} value={language} onChange={setLanguage} />
       }
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isBusy={isLoading}
-          disabledReason={line.polyline ? offlineReason : t('form.line.required')}
-          onPress={handleSubmit(handleValid, handleInvalid)}
-        />
-      }
+      overlay={discardSheet}
+      write={write}
+      submitLabel={t('common:actions.save')}
+      disabledReason={line.polyline ? undefined : t('form.line.required')}
+      onSubmit={handleSubmit(handleValid, handleInvalid)}
     >
       <LineCard line={line} />
       <RowGroup>
@@ -128,7 +123,6 @@ export function CuratedRouteForm({ route, newLine }) {
           />
         </RowGroup>
       )}
-      {discardSheet}
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { toMerged } from 'es-toolkit';
 import { computeDistanceM, decodePolyline } from '../../domain/geometry.js';
 import { selectCover } from '../../domain/routeCovers.js';
 import { mergeHighlights } from '../../domain/routeHighlights.js';
@@ -60,7 +61,8 @@ export async function editCuratedRoute(
     newLine: isRemeasured && { ...(line ?? route), ...totals },
   });
   const checkedAt = selectCheckedAt({ route, line, isChecked: changes.isChecked, now });
-  const content = { ...route, ...changes, ...totals, highlights, checkedAt, isEdited: true };
+  const texts = toMerged(route.texts, changes.texts ?? {});
+  const content = { ...route, ...changes, ...totals, texts, highlights, checkedAt, isEdited: true };
   return updateCuratedRoute(transaction, { content, line });
 }
 
