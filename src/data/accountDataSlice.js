@@ -1,12 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { accountValuesSchema } from './persisted/schemas';
 
-/** The values that exist only on this phone. They survive a restart and a 401, not a sign-out. */
-const DEFAULT_ACCOUNT_VALUES = {
-  hasChosenName: false,
-  importResumeKey: null,
-  queuedActivities: [],
-  rideDraft: null,
-};
+const DEFAULT_ACCOUNT_VALUES = accountValuesSchema.parse({});
 
 export const accountDataSlice = createSlice({
   name: 'accountData',

@@ -2,14 +2,7 @@ import { useMemo } from 'react';
 import { isRefusal } from './sendRequest';
 import { useAccountValue } from './useAccountValue';
 
-/**
- * @typedef {object} QueuedActivity A manual entry that the server has not confirmed.
- * @property {string} id Also its Idempotency-Key, so that sending it again cannot store it twice.
- * @property {object} body The body of `POST /v1/activities`.
- * @property {import('./sendRequest').ApiError} [refusal] Set once the server has refused it.
- */
-
-// These refuse the session or the moment, not the activity.
+// These statuses do not depend on the request body, so a later attempt can succeed.
 const TEMPORARY_REFUSAL_STATUSES = [401, 408, 429];
 
 export function isRetryable(error) {

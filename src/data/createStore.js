@@ -1,11 +1,11 @@
 import { configureStore, createListenerMiddleware, createReducer, isAnyOf } from '@reduxjs/toolkit';
-import { createMigrate, persistReducer, persistStore } from 'redux-persist';
+import { persistStore } from 'redux-persist';
 import { accountDataSlice } from './accountDataSlice';
 import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
-import { API_CHECKSUM } from './generated/operations';
 import { createIdempotencyKeyRegistry } from './idempotencyKeys';
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { persistSlice } from './persisted/persistSlice';
 import { createHttpClient } from './sendRequest';
 import {
   deviceLocaleRead,
@@ -16,43 +16,16 @@ import {
   sessionStarted,
 } from './sessionSlice';
 
-const CACHE_WRITE_THROTTLE_MS = 100;
-
-const SESSION_MIGRATIONS = {
-  // Version 1 derived `hasCuratedRoutes` from the country. The next fetched profile replaces it.
-  2: ({ profile, ...session }) => ({
-    ...session,
-    profile: profile && { hasCuratedRoutes: profile.countryCode === 'JP', ...profile },
-  }),
-};
-
-async function discardOtherVersions(storedState, currentVersion) {
-  return storedState?._persist.version === currentVersion ? storedState : undefined;
-}
-
 function createReducers({ storage, locale }) {
-  // With a timeout, a slow read would start from empty state and overwrite what is stored.
-  const persistSlice = (slice, options) =>
-    persistReducer({ key: slice.name, storage, timeout: 0, ...options }, slice.reducer);
-
   return {
     [api.reducerPath]: api.reducer,
     connectivity: connectivitySlice.reducer,
     deviceLocale: createReducer(locale.getDeviceLocale(), builder =>
       builder.addCase(deviceLocaleRead, (_state, { payload }) => payload),
     ),
-    session: persistSlice(sessionSlice, {
-      version: 2,
-      migrate: createMigrate(SESSION_MIGRATIONS),
-      whitelist: ['profile'],
-    }),
-    accountData: persistSlice(accountDataSlice, { version: 1 }),
-    // Responses saved under another API contract may lack fields that the screens now read.
-    offlineCache: persistSlice(offlineCacheSlice, {
-      version: API_CHECKSUM,
-      migrate: discardOtherVersions,
-      throttle: CACHE_WRITE_THROTTLE_MS,
-    }),
+    session: persistSlice(sessionSlice, storage),
+    accountData: persistSlice(accountDataSlice, storage),
+    offlineCache: persistSlice(offlineCacheSlice, storage),
   };
 }
 

@@ -7,7 +7,7 @@ import { useProfile } from './useSession';
  * Like `useState`, for a JSON value that is stored for the signed-in account. The setter stays
  * bound to that account, also when it is called after the session has ended.
  *
- * @param {string} key One of the keys declared in accountDataSlice.js.
+ * @param {string} key A key of `accountValuesSchema`.
  */
 export function useAccountValue(key) {
   const store = useStore();

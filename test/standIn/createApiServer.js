@@ -106,9 +106,9 @@ export function createApiServer() {
       }
     },
 
-    refuse: (operationId, { status = 409, code = 'REFUSED', message, details }) =>
+    refuse: (operationId, { status = 409, code = 'REFUSED', ...fields }) =>
       setHandler(operationId, (_request, response) =>
-        sendJson(response, status, { code, message, details }),
+        sendJson(response, status, { code, ...fields }),
       ),
 
     /** Leaves the operation's requests unanswered. */

@@ -69,11 +69,12 @@ export function lockFutureRides(transaction, { userId, organiserId = null, now }
 export async function insertRide(transaction, ride) {
   const { id } = await transaction.queryRow(sql`
     INSERT INTO rides (
-      organiser_id, title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon,
+      id, organiser_id, title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon,
       meet_label, route_id, distance_km, elevation_gain_m, pace_min_kmh, pace_max_kmh, capacity,
       visibility, created_at
     )
     VALUES (
+      COALESCE(${ride.id}, gen_random_uuid()),
       ${ride.organiserId}, ${ride.title}, ${ride.description}, ${ride.startAt}, ${ride.timeZone},
       ${ride.dayOfWeek}, ${ride.meetLat}, ${ride.meetLon}, ${ride.meetLabel}, ${ride.routeId},
       ${ride.distanceKm}, ${ride.elevationGainM}, ${ride.paceMinKmh}, ${ride.paceMaxKmh},

@@ -78,7 +78,10 @@ const contentShape = {
 export const curatedRouteChangesSchema = z
   .object({
     ...contentShape,
-    texts: z.object({ en: textChangesSchema, ja: textChangesSchema }).partial().describe('An omitted text keeps its value'),
+    texts: z
+      .object({ en: textChangesSchema, ja: textChangesSchema })
+      .partial()
+      .describe('An omitted text keeps its value'),
     line: routeSourceSchema,
     shouldTrace: z.boolean().describe('Without line: replaces an overview by its trace on roads'),
     isChecked: z.boolean().describe('true sets checkedAt to now. Without it, a new line clears it'),

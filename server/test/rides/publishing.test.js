@@ -122,3 +122,43 @@ describe('POST /v1/rides', () => {
     expect(response.body.distanceKm).toBe(72);
   });
 });
+
+describe('a client-generated ride id', () => {
+  it('becomes the id of the ride', async () => {
+    const id = randomUUID();
+
+    const response = await postRide(await createRider(), { id });
+
+    expect(response.body.id).toBe(id);
+  });
+
+  it('publishes one ride for two concurrent requests with different titles', async () => {
+    const organiser = await createRider();
+    const id = randomUUID();
+
+    const responses = await Promise.all(
+      ['First title', 'Second title'].map(title => postRide(organiser, { id, title })),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+  });
+
+  it("is refused when it is the id of another rider's ride", async () => {
+    const { body: ride } = await postRide(await createRider());
+
+    const response = await postRide(await createRider(), { id: ride.id });
+
+    expect(response.body.code).toBe('RIDE_ALREADY_PUBLISHED');
+  });
+
+  it('names the ride that app 1.1.0 published with it as the Idempotency-Key', async () => {
+    const organiser = await createRider();
+    const id = randomUUID();
+    const body = buildRideBody({ routeId: (await createRoute(organiser)).id });
+    const { body: ride } = await organiser.post('/v1/rides', body).set('Idempotency-Key', id);
+
+    const response = await organiser.post('/v1/rides', { ...body, id });
+
+    expect(response.body).toMatchObject({ code: 'RIDE_ALREADY_PUBLISHED', conflictingId: ride.id });
+  });
+});

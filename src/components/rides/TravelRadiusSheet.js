@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { api } from '../../data/api';
+import { useProfileWrite } from '../../data/useProfileWrite';
 import { useProfile } from '../../data/useSession';
-import { useWrite } from '../../data/useWrite';
 import { useFormatters } from '../../i18n/useFormatters';
 import { OptionRow } from '../sheets/OptionRow';
 import { Sheet } from '../sheets/Sheet';
@@ -50,7 +49,7 @@ function RadiusOptions({ onSelect }) {
 export function TravelRadiusSheet({ isVisible, onClose }) {
   const { t } = useTranslation('rides');
   const profile = useProfile();
-  const [updateProfile] = useWrite(api.endpoints.updateProfile);
+  const [updateProfile] = useProfileWrite();
   const [isAskingHomeTown, setIsAskingHomeTown] = useState(false);
   const homeTownSheetProps = useHomeTownSheetProps({ onClose: closeSheet });
 

@@ -9,7 +9,10 @@ async function renderForm(fields, { profile, newLine } = {}) {
   const texts = { en: { name: 'Lake loop' }, ja: { name: '湖一周' } };
   const route = buildRouteDetail({ texts, isOverview: true, ...fields });
   apiServer.respond('getAdminRoute', route);
-  const { adapters } = await renderScreen(AdminRouteFormScreen, { params: { routeId: route.id, newLine }, profile });
+  const { adapters } = await renderScreen(AdminRouteFormScreen, {
+    params: { routeId: route.id, newLine },
+    profile,
+  });
   await screen.findByDisplayValue('Lake loop');
   return { route, adapters };
 }

@@ -40,13 +40,13 @@ export function NewRideWizard({ createDraft }) {
     });
   }
 
-  function handlePublished(ride) {
+  function handlePublished(rideId) {
     draft.eraseDraft();
     haptics.triggerSuccess();
     showToast(t('published'));
-    // The organiser may have closed the wizard while the request was under way.
+    // The organiser may have closed the wizard while the request was pending.
     if (navigation.isFocused()) {
-      navigation.replace('RideDetail', { rideId: ride.id });
+      navigation.replace('RideDetail', { rideId });
     }
   }
 

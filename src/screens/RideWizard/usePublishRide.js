@@ -3,18 +3,14 @@ import { api } from '../../data/api';
 import { isRefusal } from '../../data/sendRequest';
 import { useToast } from '../../data/useToast';
 
-const KEY_REUSED_CODE = 'IDEMPOTENCY_KEY_REUSED';
-
 /**
- * Publishes a draft at most once. Every attempt carries the draft's one idempotency key, so a
- * retry, even after a restart, gets the first result. If the organiser changed the draft after a
- * lost response, the server refuses the key; replaying `unconfirmedBodies` then finds the
- * published ride, and the changes are applied to it.
+ * Publishes a draft under its `rideId`. If an earlier attempt, whose response was lost, has already
+ * published it, the draft's current fields are saved to that ride. `onSuccess` receives its id.
  *
  * @param {object} draft The result of `useSavedDraft`.
  */
 export function usePublishRide(
-  { idempotencyKey, unconfirmedBodies, setUnconfirmedBodies },
+  { rideId, isUnconfirmed, setIsUnconfirmed },
   { onSuccess, onError },
 ) {
   const { showErrorToast } = useToast();
@@ -25,10 +21,10 @@ export function usePublishRide(
   // A second tap can arrive before the button renders as busy.
   const isLocked = useRef(false);
 
-  async function applyChanges(ride, { inviteeIds, ...fields }) {
-    let { error } = await updateRide({ id: ride.id, body: fields });
+  async function applyChanges(id, { inviteeIds, ...fields }) {
+    let { error } = await updateRide({ id, body: fields });
     if (!error && inviteeIds.length > 0) {
-      ({ error } = await inviteRiders({ id: ride.id, body: { inviteeIds } }));
+      ({ error } = await inviteRiders({ id, body: { inviteeIds } }));
     }
     if (error && !isRefusal(error)) {
       return { error };
@@ -36,21 +32,13 @@ export function usePublishRide(
     if (error) {
       showErrorToast(error);
     }
-    return { data: ride };
+    return { data: { id } };
   }
 
   async function sendRide(body) {
-    const result = await createRide({ body, idempotencyKey });
-    if (result.error?.code !== KEY_REUSED_CODE) {
-      return result;
-    }
-    for (const earlierBody of unconfirmedBodies) {
-      const replay = await createRide({ body: earlierBody, idempotencyKey });
-      if (replay.error?.code !== KEY_REUSED_CODE) {
-        return replay.error ? replay : applyChanges(replay.data, body);
-      }
-    }
-    return result;
+    const result = await createRide({ body: { ...body, id: rideId } });
+    const isPublished = result.error?.code === 'RIDE_ALREADY_PUBLISHED';
+    return isPublished ? applyChanges(result.error.conflictingId, body) : result;
   }
 
   async function publishRide(body) {
@@ -59,14 +47,14 @@ export function usePublishRide(
     }
     isLocked.current = true;
     setIsPublishing(true);
-    setUnconfirmedBodies([...unconfirmedBodies, body]);
-    const { data: ride, error } = await sendRide(body);
+    setIsUnconfirmed(true);
+    const { data, error } = await sendRide(body);
     if (!error) {
-      onSuccess(ride);
+      onSuccess(data.id);
       return;
     }
     if (isRefusal(error)) {
-      setUnconfirmedBodies(unconfirmedBodies);
+      setIsUnconfirmed(isUnconfirmed);
     }
     isLocked.current = false;
     setIsPublishing(false);

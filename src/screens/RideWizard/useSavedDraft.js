@@ -1,18 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
-import { v4 as generateUuid } from 'uuid';
 import { useAccountValue } from '../../data/useAccountValue';
 
 /**
  * Stores the wizard's state as the account's draft on every change, from the first thing that the
- * organiser types or confirms. A stored draft also has its `idempotencyKey` and
- * `unconfirmedBodies`; see usePublishRide.
+ * organiser types or confirms.
  */
 export function useSavedDraft({ step, values, route }, initialDraft) {
   const [storedDraft, setStoredDraft] = useAccountValue('rideDraft');
-  const [idempotencyKey] = useState(() => initialDraft.idempotencyKey ?? generateUuid());
-  const [unconfirmedBodies, setUnconfirmedBodies] = useState(initialDraft.unconfirmedBodies ?? []);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(initialDraft.isUnconfirmed);
   const isErased = useRef(false);
 
+  const { rideId } = initialDraft;
   const { routeIds } = route;
   const { mode, sources } = route.editor;
   const isSaved =
@@ -27,26 +25,16 @@ export function useSavedDraft({ step, values, route }, initialDraft) {
         stepName: step.name,
         values,
         route: { mode, routeIds, sources: { ...sources, upload: null } },
-        idempotencyKey,
-        unconfirmedBodies,
+        rideId,
+        isUnconfirmed,
       });
     }
-  }, [
-    isSaved,
-    setStoredDraft,
-    step.name,
-    values,
-    mode,
-    routeIds,
-    sources,
-    idempotencyKey,
-    unconfirmedBodies,
-  ]);
+  }, [isSaved, setStoredDraft, step.name, values, mode, routeIds, sources, rideId, isUnconfirmed]);
 
   function eraseDraft() {
     isErased.current = true;
     setStoredDraft(null);
   }
 
-  return { isSaved, eraseDraft, idempotencyKey, unconfirmedBodies, setUnconfirmedBodies };
+  return { isSaved, eraseDraft, rideId, isUnconfirmed, setIsUnconfirmed };
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { listCellIds } from '../../domain/lineCells.js';
+import { HttpError } from '../../HttpError.js';
+import { findIdempotencyRecord } from '../../repositories/idempotencyRepository.js';
+import { lockProfile } from '../../repositories/profileRepository.js';
 import { computeUnpublishedFit } from '../../repositories/rideCardRepository.js';
 import { markParticipantJoined } from '../../repositories/rideParticipantRepository.js';
-import { insertRide } from '../../repositories/rideRepository.js';
+import { findRide, insertRide } from '../../repositories/rideRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, buildRide } from './buildRide.js';
@@ -15,6 +18,9 @@ export async function publishRide(
   transaction,
   { user, body: { inviteeIds = [], ...fields }, now },
 ) {
+  if (fields.id) {
+    await assertNotPublished(transaction, { rideId: fields.id, userId: user.id });
+  }
   assertValidRide(fields, now);
   await assertWithinQuota(transaction, QUOTAS.rides, { userId: user.id, now });
   const route = await copyRouteForRide(transaction, { routeId: fields.routeId, user, now });
@@ -29,6 +35,17 @@ export async function publishRide(
   }
   await enqueueJob(transaction, { name: 'notifyMatchingRiders', payload: { rideId }, runAt: now });
   return rideId;
+}
+
+async function assertNotPublished(transaction, { rideId, userId }) {
+  // Waits for an earlier attempt that is still running.
+  await lockProfile(transaction, userId);
+  // A draft stored by app 1.1.0 was sent without an id, and with `rideId` as its Idempotency-Key.
+  const earlierAttempt = await findIdempotencyRecord(transaction, { userId, key: rideId });
+  const ride = await findRide(transaction, earlierAttempt?.responseBody?.id ?? rideId);
+  if (ride) {
+    throw new HttpError(409, 'RIDE_ALREADY_PUBLISHED', { conflictingId: ride.id });
+  }
 }
 
 /** The detail that publishing `body` would give, under an id that belongs to no ride. */

@@ -1,16 +1,5 @@
+import { rideDraftSchema } from '../../../data/persisted/rideDraftSchema';
 import { computeRepeatStart, listWeekendStarts } from './startTimes';
-
-/**
- * @typedef {object} RideDraft
- * @property {string} stepName The step on which the wizard opens.
- * @property {object} values The form's values. `timeZone` is the phone's until a meeting point has
- *   been looked up, and `paceBand` follows the organiser's forecast until `isPaceChosen`.
- * @property {{mode: string, sources: object, routeIds: object}} route The route step's state, with
- *   an editor source and a stored route's id for each mode.
- */
-
-const DEFAULT_PACE_BAND = { minKmh: 20, maxKmh: 24 };
-const DEFAULT_CAPACITY = 8;
 
 /** A drawn route opens in the editor, so that its waypoints can be adjusted. */
 function buildRouteChoice({
@@ -33,24 +22,8 @@ function buildRouteChoice({
 }
 
 export function createEmptyDraft({ now, timeZone }) {
-  return {
-    stepName: 'title',
-    route: { mode: 'draw', sources: {}, routeIds: {} },
-    values: {
-      title: '',
-      description: '',
-      startAt: listWeekendStarts({ now, timeZone })[0],
-      timeZone,
-      hasRoute: false,
-      meetingPoint: null,
-      meetLabel: '',
-      paceBand: DEFAULT_PACE_BAND,
-      isPaceChosen: false,
-      capacity: DEFAULT_CAPACITY,
-      visibility: 'public',
-      invitees: [],
-    },
-  };
+  const [startAt] = listWeekendStarts({ now, timeZone });
+  return rideDraftSchema.parse({ values: { startAt, timeZone } });
 }
 
 export function createRouteDraft(route, { now, timeZone }) {
@@ -86,5 +59,5 @@ export function createEditDraft(ride) {
 
 export function createRepeatDraft(ride, now) {
   const draft = createEditDraft({ ...ride, startAt: computeRepeatStart(ride, now) });
-  return { ...draft, stepName: 'title' };
+  return rideDraftSchema.parse({ ...draft, stepName: 'title' });
 }

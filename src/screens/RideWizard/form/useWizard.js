@@ -21,7 +21,7 @@ function findStepIndex(stepName) {
  * The state that the wizard's steps share. A new ride takes the steps in order. An edited ride
  * starts on the preview, from which each step opens and to which it returns.
  *
- * @param {import('./rideDraft').RideDraft} initialDraft
+ * @param {import('../../../data/persisted/rideDraftSchema').RideDraft} initialDraft
  * @param {object} [editedRide] The RideDetail that is being edited.
  */
 export function useWizard(initialDraft, editedRide) {

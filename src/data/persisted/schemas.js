@@ -1,0 +1,50 @@
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+import { rideDraftSchema } from './rideDraftSchema';
+
+// Everything that the app keeps in AsyncStorage, parsed at launch after the migrations. Parsing never
+// fails: a missing or invalid field takes its `catch` value, and the fields beside it are kept.
+
+/** A manual entry that the server has not confirmed. */
+const queuedActivitySchema = z.looseObject({
+  // Also its Idempotency-Key, so that sending it again cannot store it twice.
+  id: z.string().catch(() => generateUuid()),
+  // The body of POST /v1/activities, which the server validates.
+  body: z.looseObject({}).catch({}),
+  // The ApiError, once the server has refused it.
+  refusal: z.looseObject({}).optional().catch(undefined),
+});
+
+/** One account's values that exist only on this phone. They survive a 401, but not a sign-out. */
+export const accountValuesSchema = z.looseObject({
+  hasChosenName: z.boolean().catch(false),
+  importResumeKey: z.string().nullable().catch(null),
+  queuedActivities: z
+    .array(queuedActivitySchema.nullable().catch(null))
+    .transform(entries => entries.filter(Boolean))
+    .catch([]),
+  rideDraft: rideDraftSchema.nullable().catch(null),
+});
+
+export const accountDataSchema = z.object({
+  valuesByAccountId: z.record(z.string(), accountValuesSchema.catch({})).catch({}),
+});
+
+export const sessionSchema = z.object({
+  // The latest response of GET /v1/me. The token is in the keychain.
+  profile: z.looseObject({ id: z.string() }).nullable().catch(null),
+});
+
+const savedResponseSchema = z.object({
+  cacheKey: z.string(),
+  endpointName: z.string(),
+  args: z.looseObject({}),
+  data: z.unknown(),
+  updatedAt: z.number(),
+  sizeBytes: z.number(),
+});
+
+export const offlineCacheSchema = z.object({
+  accountId: z.string().nullable().catch(null),
+  responses: z.array(savedResponseSchema).catch([]),
+});
