@@ -78,3 +78,8 @@ export function encodeFit(sessions) {
   }
   return encoder.close();
 }
+
+export function formatTcxCourse(points) {
+  return `<?xml version="1.0"?>
+<TrainingCenterDatabase><Courses><Course>${formatTcxTrack(points)}</Course></Courses></TrainingCenterDatabase>`;
+}

@@ -10,7 +10,7 @@ const FILE_PATH_PATTERN = /^activities\/[^/\s]+$/;
  * @returns {Map<string, {activityId: string, sportName?: string}>} By the path of each file.
  */
 export function parseStravaIndex(bytes) {
-  const { data: rows } = Papa.parse(strFromU8(bytes), {
+  const { data: rows } = Papa.parse(strFromU8(bytes).replaceAll('\r', '\n'), {
     skipEmptyLines: 'greedy',
     transform: cell => cell.trim(),
   });

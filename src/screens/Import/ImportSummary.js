@@ -44,6 +44,7 @@ export function ImportSummary({ summary, onChooseFiles }) {
           <Text variant="secondary">{t(`hints.${summary.phase}`)}</Text>
         </>
       )}
+      {hasEnded && !summary.isComplete && <Text variant="secondary">{t('unfinished')}</Text>}
       <StatisticRow statistics={statistics} />
       {hasEnded ? (
         <Button
