@@ -15,6 +15,7 @@ const FORMATS = [
 
 // A device without a clock fix counts from 1970 or from the FIT epoch, 1989-12-31.
 const EARLIEST_TIME_MS = Date.UTC(1990, 0, 1);
+const LATEST_TIME_MS = Date.UTC(2200, 0, 1);
 // Devices write a value such as -32768 or 65535 for "no elevation".
 const MAX_ABSOLUTE_ELEVATION_M = 9000;
 
@@ -42,7 +43,7 @@ export async function decodeTrackFile(fileBytes, options) {
 }
 
 export function hasTime(point) {
-  return point.timeMs >= EARLIEST_TIME_MS;
+  return point.timeMs >= EARLIEST_TIME_MS && point.timeMs < LATEST_TIME_MS;
 }
 
 function cleanPoints(points) {
