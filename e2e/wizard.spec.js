@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getButton, interceptOperation, openScreen, restartApp } from './support/appControls';
+import { dropFirstResponse, getButton, interceptOperation, openScreen, restartApp } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
 import { chooseLoopFile, tapMap } from './support/wizard';
@@ -73,9 +73,7 @@ async function killAppWhilePublishing(page) {
   await pressButtons(page, 'Publish');
   expect(await status).toBe(201);
   await restartApp(page);
-  await interceptOperation(page, 'createRide', route => route.continue());
   await openScreen(page, 'RideWizard');
-  await pressButtons(page, 'Resume draft');
 }
 
 async function listUpcomingRides(rider) {
@@ -200,7 +198,7 @@ test('a ride in Tokyo planned from Los Angeles starts at the entered time in Tok
   });
 });
 
-test('publishing again after a lost response and a restart makes one ride', async ({
+test('a draft that was published as the app was killed leads to its ride', async ({
   createRider,
   openApp,
 }) => {
@@ -209,9 +207,9 @@ test('publishing again after a lost response and a restart makes one ride', asyn
   await planRide(page, uploadRoute);
   await killAppWhilePublishing(page);
 
-  await publishPlan(page);
+  await pressButtons(page, 'Open ride');
 
-  expect(await listUpcomingRides(organiser)).toHaveLength(1);
+  await expect(page.getByText("You're leading this ride")).toBeVisible();
 });
 
 test('changes made after a lost response reach the one published ride', async ({
@@ -221,7 +219,9 @@ test('changes made after a lost response reach the one published ride', async ({
   const organiser = await createRider();
   const page = await openApp(organiser);
   await planRide(page, pickCuratedRoute);
-  await killAppWhilePublishing(page);
+  await dropFirstResponse(page, 'createRide');
+  await pressButtons(page, 'Publish');
+  await expect(page.getByText(/can't reach Ashinami/)).toBeVisible();
 
   await pressButtons(page, /^Title/);
   await page.getByLabel('Title').fill('Second thoughts');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { dropFirstResponse } from '../support/appControls';
 import { createBattle, createRivals, endBattle, logDistance } from '../support/battles';
 import { LONGEST_NAME } from '../support/longestTexts';
 import { MS_PER_DAY } from '../support/rides';
@@ -96,6 +97,16 @@ export const scenarios = [
     async steps(context) {
       await context.page.getByRole('textbox').fill('99999');
       await pressControl('button', 'new.send')(context);
+    },
+  },
+  {
+    name: 'new-unconfirmed',
+    screen: 'NewBattle',
+    login: async fixtures => (await createRivals(fixtures)).creator,
+    async steps(context) {
+      await dropFirstResponse(context.page, 'createBattle');
+      await pressControl('button', 'new.send')(context);
+      await context.page.getByText(context.t('common:errors.unconfirmed')).waitFor();
     },
   },
   { name: 'new-no-points', screen: 'NewBattle', login: signInWithoutPoints },

@@ -1,7 +1,7 @@
 import { decodeCoordinates } from '../../src/components/map/mapGeometry';
 import { chooseFiles, createFile } from '../support/activityControls';
-import { getButton, interceptOperation, openScreen, setOffline } from '../support/appControls';
-import { findRideParams } from '../support/rides';
+import { dropFirstResponse, getButton, interceptOperation, openScreen, setOffline } from '../support/appControls';
+import { findRideParams, publishRide } from '../support/rides';
 import { chooseLoopFile, tapMap } from '../support/wizard';
 
 const STEP_NAMES = ['start', 'route', 'meeting', 'pace', 'invitees', 'preview'];
@@ -210,6 +210,24 @@ export const scenarios = [
       await context.page.getByText(context.t('wizard:draft.keep')).click();
       await openScreen(context.page, 'RideWizard');
     }),
+  },
+  {
+    name: 'draft-published',
+    screen: 'RideWizard',
+    login: ({ createRider }) => createRider(),
+    params: async ({ rider }) => ({
+      repeatRideId: (await publishRide(rider, { title: 'Sunday loop', visibility: 'friends' })).id,
+    }),
+    async steps(context) {
+      const { page, t } = context;
+      await dropFirstResponse(page, 'createRide');
+      await advanceTo(context, 'preview');
+      await findButton(context, 'wizard:publish').click();
+      await page.getByText(t('common:errors.unreachable')).waitFor();
+      await findButton(context, 'common:actions.close').click();
+      await page.getByText(t('wizard:draft.keep')).click();
+      await openScreen(page, 'RideWizard');
+    },
   },
   { name: 'edit', ...editRide() },
   {

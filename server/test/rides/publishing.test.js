@@ -155,7 +155,7 @@ describe('a client-generated ride id', () => {
     const organiser = await createRider();
     const id = randomUUID();
     const body = buildRideBody({ routeId: (await createRoute(organiser)).id });
-    const { body: ride } = await organiser.post('/v1/rides', body).set('Idempotency-Key', id);
+    const { body: ride } = await organiser.post('/v1/rides', body, { idempotencyKey: id });
 
     const response = await organiser.post('/v1/rides', { ...body, id });
 
