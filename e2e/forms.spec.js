@@ -44,7 +44,10 @@ test.describe('a stale form', () => {
 
 test.describe('after a lost response', () => {
   test('Retry opens the one battle', async ({ backend, createRider, openApp }) => {
-    const { opponent: rider } = await createRivals({ backend, createRider }, { opponentPoints: 112 });
+    const { opponent: rider } = await createRivals(
+      { backend, createRider },
+      { opponentPoints: 112 },
+    );
     const page = await openApp(rider, { screen: 'NewBattle' });
     await dropFirstResponse(page, 'createBattle');
     await page.getByRole('textbox', { name: 'Stake' }).fill('70');
@@ -61,7 +64,10 @@ test.describe('after a lost response', () => {
     // 08:00 in Tokyo.
     const startMs = new Date(Date.now() + 6 * MS_PER_DAY).setUTCHours(23, 0, 0, 0);
     const ride = await publishRide(organiser, { startAt: new Date(startMs).toISOString() });
-    const page = await openApp(organiser, { screen: 'RideWizard', params: { editRideId: ride.id } });
+    const page = await openApp(organiser, {
+      screen: 'RideWizard',
+      params: { editRideId: ride.id },
+    });
     async function saveTime(time) {
       for (const name of [/^Date and time/, time, 'Done', 'Save changes']) {
         await getButton(page, name).click();

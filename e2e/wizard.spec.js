@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { dropFirstResponse, getButton, interceptOperation, openScreen, restartApp } from './support/appControls';
+import {
+  dropFirstResponse,
+  getButton,
+  interceptOperation,
+  openScreen,
+  restartApp,
+} from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
 import { chooseLoopFile, tapMap } from './support/wizard';

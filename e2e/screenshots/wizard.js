@@ -1,6 +1,12 @@
 import { decodeCoordinates } from '../../src/components/map/mapGeometry';
 import { chooseFiles, createFile } from '../support/activityControls';
-import { dropFirstResponse, getButton, interceptOperation, openScreen, setOffline } from '../support/appControls';
+import {
+  dropFirstResponse,
+  getButton,
+  interceptOperation,
+  openScreen,
+  setOffline,
+} from '../support/appControls';
 import { findRideParams, publishRide } from '../support/rides';
 import { chooseLoopFile, tapMap } from '../support/wizard';
 

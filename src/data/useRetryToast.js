@@ -14,13 +14,15 @@ export function useRetryToast({ operationId, isApplied }) {
   const isResultShown = useRef(false);
 
   useEffect(() => {
-    isResultShown.current = isApplied;
-    return () => {
-      isResultShown.current = Boolean(navigation?.isFocused());
-      if (isResultShown.current && shownError.current) {
+    function setIsResultShown(isShown) {
+      isResultShown.current = isShown;
+      if (isShown && shownError.current) {
         dismissErrorToast(shownError.current);
       }
-    };
+    }
+
+    setIsResultShown(isApplied);
+    return () => setIsResultShown(Boolean(navigation?.isFocused()));
   }, [dismissErrorToast, navigation, operationId, isApplied]);
 
   return function showRetryToast(error, onRetry) {
