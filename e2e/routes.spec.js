@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { gpx as convertGpxToGeoJson } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import { decodeRouteFile } from '../src/activityFiles/decodeRouteFile';
+import { getButton, setOffline } from './support/appControls';
 import { expect, test } from './support/fixtures';
 
 async function findCuratedRoute(rider, name) {
@@ -73,4 +74,53 @@ test('another GPX reader sees an exported overview as a route with highlights', 
     { name: 'Kirara' },
     { name: 'Nagaike Water Park' },
   ]);
+});
+
+test('dragging along the profile moves a dot on the map', async ({ createRider, openApp }) => {
+  const rider = await createRider();
+  const route = await findCuratedRoute(rider, 'Tanzawa Loop');
+  const page = await openApp(rider, { screen: 'RouteFullMap', params: { routeId: route.id } });
+  const profile = page.getByRole('slider');
+  const dot = page.getByTestId('map-marker-cursor');
+  await profile.click({ position: { x: 45, y: 50 } });
+  const startBox = await dot.boundingBox();
+
+  await profile.dragTo(profile, {
+    sourcePosition: { x: 45, y: 50 },
+    targetPosition: { x: 180, y: 50 },
+    steps: 5,
+  });
+
+  // The first half of the route runs north.
+  await expect.poll(async () => (await dot.boundingBox()).y).toBeLessThan(startBox.y - 100);
+});
+
+test('a saved route opens offline after a restart', async ({ createRider, openApp }) => {
+  const rider = await createRider();
+  const route = await findCuratedRoute(rider, 'Tanzawa Loop');
+  await rider.put(`/v1/curated-routes/${route.id}/bookmark`);
+  const page = await openApp(rider);
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:offlineCache')?.includes('gradientPercent'),
+  );
+
+  await setOffline(page, true);
+  await page.reload();
+  await page.getByRole('tab', { name: 'Routes' }).click();
+  await getButton(page, 'My routes').click();
+  await page.getByRole('button', { name: /Tanzawa Loop/ }).click();
+
+  await expect(page.getByRole('heading', { name: /^Climb 1/ })).toBeVisible();
+});
+
+test('the wizard doubles a one-way route with Out and back', async ({ createRider, openApp }) => {
+  const rider = await createRider();
+  const route = await findCuratedRoute(rider, 'Yabitsu Pass');
+  const page = await openApp(rider, { screen: 'RideWizard', params: { routeId: route.id } });
+  await getButton(page, 'Next: date and time').click();
+  await getButton(page, 'Next: route').click();
+
+  await getButton(page, 'Out and back').click();
+
+  await expect(page.getByText('23.6', { exact: true })).toBeVisible();
 });

@@ -35,8 +35,25 @@ async function saveStraightRoute({ rider }) {
   return { routeId: id };
 }
 
+async function moveCursor({ page }) {
+  await page.getByRole('slider').click({ position: { x: 90, y: 60 } });
+}
+
+async function showPosition(context) {
+  await context.page.context().grantPermissions(['geolocation']);
+  await context.page.context().setGeolocation({ latitude: 35.42, longitude: 139.25 });
+  await pressButtons('routes:position.show')(context);
+}
+
+async function selectRideOnExactTrack(context) {
+  const { items } = await context.rider.get('/v1/rides', await selectExactTrack(context));
+  return { rideId: items[0].id };
+}
+
+const ROUTE_STEP_KEYS = ['wizard:start.open', 'wizard:route.open'];
+
 const selectOverview = selectRoute('/v1/curated-routes');
-const selectExactTrack = selectRoute('/v1/curated-routes', route => !route.isOverview);
+const selectExactTrack = selectRoute('/v1/curated-routes', route => route.cover === 'climb');
 const selectOwnRoute = selectRoute('/v1/routes');
 const selectAdminRoute = selectRoute('/v1/admin/curated-routes');
 
@@ -70,7 +87,14 @@ export const scenarios = [
   { name: 'unavailable', screen: 'Routes', login: 'us' },
   { name: 'detail', screen: 'RouteDetail', params: selectOverview },
   { name: 'detail-full', screen: 'RouteDetail', params: selectOverview, isFullHeight: true },
-  { name: 'detail-exact', screen: 'RouteDetail', params: selectExactTrack, isFullHeight: true },
+  {
+    name: 'detail-exact',
+    screen: 'RouteDetail',
+    params: selectExactTrack,
+    steps: moveCursor,
+    isFullHeight: true,
+  },
+  { name: 'detail-saved', screen: 'RouteDetail', params: selectRoute('/v1/route-bookmarks') },
   {
     name: 'detail-long-name',
     screen: 'RouteDetail',
@@ -85,6 +109,39 @@ export const scenarios = [
     screen: 'RouteFullMap',
     params: selectOverview,
     steps: ({ page }) => page.getByTestId('map-marker-2').click(),
+  },
+  {
+    name: 'full-map-position',
+    screen: 'RouteFullMap',
+    params: selectExactTrack,
+    steps: showPosition,
+  },
+  { name: 'full-map-offline', screen: 'RouteFullMap', params: selectExactTrack, isOffline: true },
+  { name: 'my-routes', screen: 'MyRoutes' },
+  {
+    name: 'ride',
+    screen: 'RideDetail',
+    params: selectRideOnExactTrack,
+    steps: moveCursor,
+    isFullHeight: true,
+  },
+  {
+    name: 'wizard',
+    screen: 'RideWizard',
+    params: selectOverview,
+    steps: pressButtons(...ROUTE_STEP_KEYS),
+  },
+  {
+    name: 'wizard-picker',
+    screen: 'RideWizard',
+    params: selectOverview,
+    steps: pressButtons(...ROUTE_STEP_KEYS, 'routeEditor:change'),
+  },
+  {
+    name: 'wizard-reversed',
+    screen: 'RideWizard',
+    params: selectExactTrack,
+    steps: pressButtons(...ROUTE_STEP_KEYS, 'routes:variant.reverse'),
   },
   { name: 'own', screen: 'RouteDetail', params: selectOwnRoute, isFullHeight: true },
   {

@@ -3,17 +3,22 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { sizes } from '../theme/dimensions';
 import { useIsCompactWidth } from '../theme/useIsCompactWidth';
+import { RouteCover } from './covers/RouteCover';
 import { Icon } from './Icon';
 import { RouteSvg } from './RouteSvg';
 
-/** Shows `icon` when there is no `polyline`, as for a manual activity. */
-export function RouteThumbnail({ polyline, size: requestedSize, icon = Bike, isDashed }) {
+/** Shows `cover`, or else `polyline`, or else `icon`, as for a manual activity. */
+export function RouteThumbnail({ cover, polyline, size: requestedSize, icon = Bike, isDashed }) {
   const styles = useStyles();
   const defaultSize = useIsCompactWidth() ? sizes.compactThumbnail : sizes.thumbnail;
   const size = requestedSize ?? defaultSize;
+  const style = [styles.thumbnail, { width: size, height: size }];
 
+  if (cover) {
+    return <RouteCover cover={cover} style={style} />;
+  }
   return (
-    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
+    <View aria-hidden style={style}>
       {polyline ? (
         <RouteSvg
           polyline={polyline}

@@ -4,6 +4,7 @@ import { profileReceived, sessionEnded } from './sessionSlice';
 
 // The cache is one AsyncStorage entry, which Android limits to 2 MB.
 const MAX_CACHE_SIZE_BYTES = 1_800_000;
+const CURATED_LIST_OPERATION_IDS = ['listCuratedRoutes', 'listBookmarkedRoutes'];
 
 /** `responses` is ordered newest first, and all of it belongs to `accountId`. */
 const initialState = { accountId: null, responses: [] };
@@ -15,18 +16,34 @@ function prepareResponse(response) {
   return { payload: { ...datedResponse, sizeBytes: new TextEncoder().encode(storedText).length } };
 }
 
+/** The list of bookmarks, and the route of each. They outlast all other responses. */
+function listPinnedResponses(responses) {
+  const bookmarks = responses.find(({ endpointName }) => endpointName === 'listBookmarkedRoutes');
+  const routeIds = bookmarks?.data.items.map(route => route.id) ?? [];
+  return responses.filter(
+    response =>
+      response === bookmarks ||
+      (response.endpointName === 'getRoute' && routeIds.includes(response.args.id)),
+  );
+}
+
 function limitResponses(responses) {
-  const retainedResponses = [];
+  const pinnedResponses = listPinnedResponses(responses);
   const remainingCounts = { ...OFFLINE_RESPONSE_LIMITS };
   let remainingBytes = MAX_CACHE_SIZE_BYTES;
-  for (const response of responses) {
+  const retainedResponses = new Set();
+  for (const response of new Set([...pinnedResponses, ...responses])) {
     if (remainingCounts[response.endpointName] > 0 && response.sizeBytes <= remainingBytes) {
       remainingCounts[response.endpointName] -= 1;
       remainingBytes -= response.sizeBytes;
-      retainedResponses.push(response);
+      retainedResponses.add(response);
     }
   }
-  return retainedResponses;
+  return responses.filter(response => retainedResponses.has(response));
+}
+
+function holdsCuratedRoutes({ endpointName, data }) {
+  return CURATED_LIST_OPERATION_IDS.includes(endpointName) || data.curated === true;
 }
 
 function listOtherResponses(draftState, cacheKey) {
@@ -53,9 +70,16 @@ export const offlineCacheSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(sessionEnded, () => initialState)
-      .addCase(profileReceived, (state, { payload: profile }) =>
-        profile.id === state.accountId ? state : { accountId: profile.id, responses: [] },
-      ),
+      .addCase(profileReceived, (state, { payload: profile }) => {
+        if (profile.id !== state.accountId) {
+          state.accountId = profile.id;
+          state.responses = [];
+        } else if (!profile.hasCuratedRoutes) {
+          state.responses = original(state).responses.filter(
+            response => !holdsCuratedRoutes(response),
+          );
+        }
+      }),
 });
 
 export const { responseSaved, responseDiscarded } = offlineCacheSlice.actions;

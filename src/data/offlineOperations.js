@@ -15,7 +15,9 @@ export const OFFLINE_RESPONSE_LIMITS = {
   listMyRides: 3,
   listRideParticipants: 10,
 
-  getRoute: 20,
+  // Up to 20 of them are bookmarked.
+  getRoute: 40,
+  listBookmarkedRoutes: 1,
   listCuratedRoutes: 6,
   listRoutes: 1,
 

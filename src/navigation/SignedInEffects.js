@@ -1,4 +1,5 @@
 import { useJoinedRidePrefetch } from '../data/rides/useJoinedRidePrefetch';
+import { useBookmarkPrefetch } from '../data/routes/useBookmarkPrefetch';
 import { useActivitySync } from '../data/useActivitySync';
 import { useTimeZoneSync } from '../data/useTimeZoneSync';
 import { useOpenPendingLink } from './useDeepLinks';
@@ -10,6 +11,7 @@ export function SignedInEffects({ pendingLink }) {
   useActivitySync();
   useTimeZoneSync();
   useJoinedRidePrefetch();
+  useBookmarkPrefetch();
   useNotificationEffects();
 
   return null;

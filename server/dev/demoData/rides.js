@@ -13,7 +13,7 @@ import { publishRide } from '../../src/services/rides/publishRide.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
 import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { getDemoRoute } from './demoRoutes.js';
-import { EXACT_CURATED_ROUTE_KEY, findExactCuratedRoute } from './routes.js';
+import { findExactCuratedRoute } from './routes.js';
 
 // A row of demoRides.csv is a plan. Its `week` is 0 for the seven days after today, and -1 for the
 // seven before. `flatSpeedKmh` is the group's speed on the flat, which sets the band and the riders.
@@ -52,13 +52,13 @@ function selectGroup(plan, { region, riders, random }) {
 
 async function publishPlan(transaction, { plan, user, inviteeIds, startAt, now }) {
   const { name, coordinates, startLabel } = getDemoRoute(plan.routeKey);
-  const isCurated = plan.routeKey === EXACT_CURATED_ROUTE_KEY;
-  const route = isCurated
-    ? await findExactCuratedRoute(transaction)
-    : await saveRoute(
-        { transaction },
-        { user, body: { name, coordinates }, track: buildRouteTrack({ coordinates }), now },
-      );
+  const curatedRoute = await findExactCuratedRoute(transaction, plan.routeKey);
+  const route =
+    curatedRoute ??
+    (await saveRoute(
+      { transaction },
+      { user, body: { name, coordinates }, track: buildRouteTrack({ coordinates }), now },
+    ));
   const body = {
     title: plan.title,
     description: plan.description,
@@ -73,7 +73,7 @@ async function publishPlan(transaction, { plan, user, inviteeIds, startAt, now }
     inviteeIds,
   };
   const rideId = await publishRide(transaction, { user, body, now });
-  if (!isCurated) {
+  if (!curatedRoute) {
     // The ride has its own copy, and the organiser's list would repeat a route for every ride.
     await deleteRoute(transaction, route.id);
   }

@@ -3,7 +3,9 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
+import { useSavedResponse } from '../../data/useSavedResponse';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/dimensions';
 import { Icon } from '../Icon';
@@ -11,34 +13,41 @@ import { Touchable } from '../Touchable';
 import { RouteMap } from './RouteMap';
 
 // The side padding keeps the route clear of the header's buttons.
-const MAP_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl };
+const HEADER_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl };
 
-/** The `map` of a MapDetailScreen, which opens the route `routeId` at full size. */
-export function DetailMap({ routeId, line, meetingPoint }) {
+/**
+ * A map that opens the route `routeId` at full size: the `map` of a MapDetailScreen or, with
+ * `isCard`, a card in its content.
+ */
+export function DetailMap({ routeId, line, meetingPoint, isCard = false }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const savedRoute = useSavedResponse(api.endpoints.getRoute, { id: routeId });
+
+  const canOpen = !isOffline || Boolean(savedRoute);
+  const coveredHeight = isCard ? 0 : radii.sheet;
 
   return (
     <Touchable
       aria-label={t('detail.openMap')}
-      disabled={isOffline}
+      disabled={!canOpen}
       onPress={() => navigation.navigate('RouteFullMap', { routeId, meetingPoint })}
-      style={styles.map}
+      style={isCard ? styles.card : styles.map}
     >
       <RouteMap
         polyline={line.polyline}
         straightRanges={line.straightRanges}
         distanceKm={line.distanceKm}
         meetingPoint={meetingPoint}
-        padding={{ ...MAP_PADDING, top: insets.top + spacing.lg }}
-        attributionInset={radii.sheet}
+        padding={isCard ? spacing.xxl : { ...HEADER_PADDING, top: insets.top + spacing.lg }}
+        attributionInset={coveredHeight}
         style={styles.map}
       />
-      {!isOffline && (
-        <View style={styles.expandIcon}>
+      {canOpen && (
+        <View style={[styles.expandIcon, isCard ? styles.cardIcon : styles.headerIcon]}>
           <Icon icon={Maximize2} size={14} color="onFill" />
         </View>
       )}
@@ -46,14 +55,15 @@ export function DetailMap({ routeId, line, meetingPoint }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   map: { flex: 1 },
+  card: { height: sizes.heroMap, overflow: 'hidden', borderRadius: radii.card },
   expandIcon: {
     position: 'absolute',
-    right: spacing.xxl,
-    bottom: radii.sheet + 2 * spacing.xl,
     padding: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.heroSurface,
   },
+  cardIcon: { top: spacing.md, right: spacing.md },
+  headerIcon: { right: spacing.xxl, bottom: radii.sheet + 2 * spacing.xl },
 }));

@@ -3,29 +3,17 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
-import { useToast } from '../../data/useToast';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-
-function buildMapsAppUrl({ meetLat, meetLon, meetLabel }) {
-  const position = `${meetLat},${meetLon}`;
-  return Platform.OS === 'ios'
-    ? `maps://?ll=${position}&q=${encodeURIComponent(meetLabel)}`
-    : `geo:${position}?q=${position}`;
-}
+import { useDirections } from '../useDirections';
 
 export function RideMeetingRows({ ride }) {
   const { t } = useTranslation('rides');
   const { formatLongDate, formatTime } = useFormatters();
-  const { showInfoToast } = useToast();
+  const openDirections = useDirections();
 
   const { startAt, timeZone, visibility } = ride;
-
-  function openMapsApp() {
-    Linking.openURL(buildMapsAppUrl(ride)).catch(() => showInfoToast(t('meeting.noMapsApp')));
-  }
 
   return (
     <RowGroup>
@@ -38,7 +26,7 @@ export function RideMeetingRows({ ride }) {
         icon={MapPin}
         title={ride.meetLabel}
         facts={[t('meeting.point'), t('meeting.openInMaps')]}
-        onPress={openMapsApp}
+        onPress={() => openDirections({ lat: ride.meetLat, lon: ride.meetLon })}
       />
       <ListRow
         icon={visibility === 'friends' ? Lock : Globe}

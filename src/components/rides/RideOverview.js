@@ -5,7 +5,6 @@ import { Card } from '../Card';
 import { ElevationProfile } from '../charts/ElevationProfile';
 import { Column } from '../Column';
 import { ListRow } from '../ListRow';
-import { RouteLineNotice } from '../routes/RouteLineNotice';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
 import { EffortNotice } from './EffortNotice';
@@ -13,6 +12,7 @@ import { isRideOver } from './isRideOver';
 import { RideHeadline } from './RideHeadline';
 import { RideMeetingRows } from './RideMeetingRows';
 import { RidePaceCard } from './RidePaceCard';
+import { RideRouteCard } from './RideRouteCard';
 import { RideStatistics } from './RideStatistics';
 import { useFitScoreSheet } from './useFitScoreSheet';
 
@@ -20,7 +20,7 @@ import { useFitScoreSheet } from './useFitScoreSheet';
  * Everything below the map of a ride detail, published or previewed. It makes no request.
  * `notice` follows the title, and `children` follow the elevation profile.
  */
-export function RideOverview({ ride, notice, onOpenParticipants, children }) {
+export function RideOverview({ ride, notice, onOpenParticipants, onOpenRoute, children }) {
   const { t } = useTranslation('rides');
   const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
   const isCompactWidth = useIsCompactWidth();
@@ -57,7 +57,7 @@ export function RideOverview({ ride, notice, onOpenParticipants, children }) {
           <Text selectable>{ride.description}</Text>
         </Card>
       )}
-      <RouteLineNotice route={route} />
+      {!ride.isSummary && <RideRouteCard route={route} onPress={onOpenRoute} />}
       {scoreSheet}
     </Column>
   );

@@ -5,14 +5,19 @@ import { TrackReview } from './TrackReview';
 
 /**
  * Makes a route by drawing, from a file or from a recorded activity. It fills a screen that does
- * not scroll. `editor` is the result of `useRouteEditor`.
+ * not scroll. `editor` is the result of `useRouteEditor`. `trackActions` follow the totals of a file
+ * or an activity.
  */
-export function RouteEditor({ editor: { mode, source, setSource, preview } }) {
+export function RouteEditor({ editor: { mode, source, setSource, preview }, trackActions }) {
   if (mode === 'draw') {
     return <RouteDrawing source={source} preview={preview} onChange={setSource} />;
   }
   if (source) {
-    return <TrackReview source={source} preview={preview} onChange={setSource} />;
+    return (
+      <TrackReview source={source} preview={preview} onChange={setSource}>
+        {trackActions}
+      </TrackReview>
+    );
   }
   const Picker = mode === 'upload' ? RouteFilePicker : ActivityPicker;
   return <Picker onPick={setSource} />;

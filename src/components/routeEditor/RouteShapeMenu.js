@@ -1,3 +1,4 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -23,12 +24,20 @@ export function RouteShapeMenu({ waypoints, onEdit, ...sheetProps }) {
       icon: ArrowLeftRight,
     },
   ];
-  const clearOption = { value: [], label: t('draw.clear'), icon: Eraser, isDestructive: true };
+  const otherOptions = [
+    {
+      value: [...waypoints].reverse(),
+      label: t('routes:variant.reverse'),
+      description: t('draw.reverseHint'),
+      icon: ArrowDownUp,
+    },
+    { value: [], label: t('draw.clear'), icon: Eraser, isDestructive: true },
+  ];
 
   return (
     <OptionSheet
       title={t('draw.shape')}
-      options={isClosedLoop(waypoints) ? [clearOption] : [...returnOptions, clearOption]}
+      options={isClosedLoop(waypoints) ? otherOptions : [...returnOptions, ...otherOptions]}
       onSelect={onEdit}
       {...sheetProps}
     />

@@ -6,6 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 import { ChartFrame } from '../charts/ChartFrame';
 import { PLOT_TOP_PADDING } from '../charts/plotLayout';
 import { ProfileArea } from '../charts/ProfileArea';
+import { hasStraightLegs } from '../routes/RouteLineNotice';
 import { RouteLinePill } from '../routes/RouteLinePill';
 import { Row } from '../Row';
 import { Skeleton } from '../states/Skeleton';
@@ -22,7 +23,7 @@ function LineStatus({ line, isUpdating, isDrawn }) {
   if (isUpdating) {
     return <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />;
   }
-  if (line.straightRanges.length > 0) {
+  if (hasStraightLegs(line)) {
     return <RouteLinePill kind="straight" />;
   }
   if (line.isOverview) {
@@ -83,7 +84,9 @@ export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...stat
         </ChartFrame>
       )}
       {line.straightRanges.length > 0 && !isCompact && (
-        <Text variant="secondary">{t('line.straightHint')}</Text>
+        <Text variant="secondary">
+          {t(hasStraightLegs(line) ? 'line.straightHint' : 'line.gapHint')}
+        </Text>
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { SwitchRow } from '../SwitchRow';
 import { RouteReview } from './RouteReview';
 
 /** The line of an uploaded file or an activity. A recording's ends can be trimmed. */
-export function TrackReview({ source, preview, onChange }) {
+export function TrackReview({ source, preview, onChange, children }) {
   const { t } = useTranslation('routeEditor');
 
   const isRecording = Boolean(source.activityId) || source.isRecording;
@@ -30,6 +30,7 @@ export function TrackReview({ source, preview, onChange }) {
           />
         </View>
       )}
+      {children}
     </RouteReview>
   );
 }

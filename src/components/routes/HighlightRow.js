@@ -14,7 +14,7 @@ export function HighlightRow({ highlight, index }) {
   return (
     <Row accessible gap="md" align="flex-start" style={styles.row}>
       <View style={styles.number}>
-        <Text variant="label" color="onInverse">
+        <Text variant="label" color="onPoints">
           {index + 1}
         </Text>
       </View>
@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.inverseSurface,
+    backgroundColor: colors.points,
   },
   name: { flex: 1 },
 }));

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -8,8 +7,8 @@ import { FactLine } from '../FactLine';
 import { Icon } from '../Icon';
 import { RouteThumbnail } from '../RouteThumbnail';
 import { Row } from '../Row';
-import { roundExpectedTimeS } from './roundExpectedTimeS';
 import { RouteName } from './RouteName';
+import { useRouteFacts } from './useRouteFacts';
 
 /**
  * A saved or curated route in a list. `trailing` replaces the chevron, and `children` follow the
@@ -17,28 +16,25 @@ import { RouteName } from './RouteName';
  */
 export function RouteCard({ route, trailing, children, ...cardProps }) {
   const { t } = useTranslation('routes');
-  const { formatDistance, formatDuration, formatElevation } = useFormatters();
   const isCompact = useIsCompactWidth();
+  const { shape, distance, duration, climbing, distanceAway } = useRouteFacts(route);
 
-  const { expectedPace, elevationGainM, distanceFromRiderKm } = route;
   const captionFacts = [
     route.regionLabel,
-    Number.isFinite(distanceFromRiderKm)
-      ? t('distanceAway', { distance: formatDistance(distanceFromRiderKm, 0) })
-      : t(`difficultyLevels.${route.difficulty}`),
+    shape,
+    distanceAway || t(`difficultyLevels.${route.difficulty}`),
   ];
-  const totals = [
-    formatDistance(route.distanceKm, route.distanceKm < 20 ? 1 : 0),
-    expectedPace
-      ? t('timeForYou', { duration: formatDuration(roundExpectedTimeS(expectedPace)) })
-      : elevationGainM !== null && t('climbing', { elevation: formatElevation(elevationGainM) }),
-  ];
+  const totals = [distance, duration ? t('timeForYou', { duration }) : climbing];
 
   const chevron = !isCompact && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
   return (
     <Card {...cardProps}>
       <Row gap="md">
-        <RouteThumbnail polyline={route.thumbnailPolyline} isDashed={route.hasStraightLines} />
+        <RouteThumbnail
+          cover={route.cover}
+          polyline={route.thumbnailPolyline}
+          isDashed={route.hasStraightLines}
+        />
         <Column gap="xs" isFlexible>
           <FactLine variant="caption" facts={captionFacts} />
           <RouteName name={route.name} variant="cardTitle" />

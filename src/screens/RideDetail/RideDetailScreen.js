@@ -37,6 +37,7 @@ function LoadedRide({ ride, query }) {
         ride={ride}
         notice={<RideStateNotice ride={ride} />}
         onOpenParticipants={() => navigation.navigate('RideParticipants', { rideId: ride.id })}
+        onOpenRoute={() => navigation.navigate('RouteDetail', { routeId: ride.routeId })}
       >
         {ride.isSummary && <MissingDetail query={query} />}
         {ride.canManage && <OrganiserCard ride={ride} />}

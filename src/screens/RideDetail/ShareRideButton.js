@@ -28,9 +28,10 @@ export function ShareRideButton({ ride }) {
   const calendarExport = useFileExport(api.endpoints.exportRideCalendar);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
+  const gpxHint = t(ride.route.isOverview ? 'routes:line.overviewHint' : 'share.gpxHint');
   const formats = [
-    { name: 'gpx', icon: Download, ...gpxExport },
-    { name: 'calendar', icon: CalendarPlus, ...calendarExport },
+    { name: 'gpx', icon: Download, hint: gpxHint, ...gpxExport },
+    { name: 'calendar', icon: CalendarPlus, hint: t('share.calendarHint'), ...calendarExport },
   ];
 
   // iOS can neither close a modal beneath its share sheet nor present one while a modal closes.
@@ -65,12 +66,12 @@ export function ShareRideButton({ ride }) {
             subtitle={t('share.linkHint')}
             onPress={() => shareAfterClosing(shareLink)}
           />
-          {formats.map(({ name, icon, exportFile }) => (
+          {formats.map(({ name, icon, hint, exportFile }) => (
             <ListRow
               key={name}
               icon={icon}
               title={t(`share.${name}`)}
-              subtitle={offlineReason ?? t(`share.${name}Hint`)}
+              subtitle={offlineReason ?? hint}
               disabled={Boolean(offlineReason)}
               onPress={() => shareAfterClosing(() => exportFile({ id: ride.id }))}
             />

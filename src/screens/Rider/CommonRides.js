@@ -23,7 +23,9 @@ export function CommonRides({ rides }) {
       {rides.map(ride => (
         <ListRow
           key={ride.id}
-          leading={<RouteThumbnail polyline={ride.thumbnailPolyline} size={52} />}
+          leading={
+            <RouteThumbnail cover={ride.cover} polyline={ride.thumbnailPolyline} size={52} />
+          }
           title={ride.title}
           subtitle={formatDate(ride.startAt, ride.timeZone)}
           onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}

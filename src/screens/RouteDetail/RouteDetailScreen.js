@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { Card } from '../../components/Card';
+import { ElevationProfile } from '../../components/charts/ElevationProfile';
 import { DetailMap } from '../../components/map/DetailMap';
-import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
 import { ExpectedPaceCard } from '../../components/routes/ExpectedPaceCard';
 import { RouteLineNotice } from '../../components/routes/RouteLineNotice';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
-import { api, useGetRouteQuery } from '../../data/api';
-import { useFileExport } from '../../data/useFileExport';
+import { useGetRouteQuery } from '../../data/api';
+import { BookmarkButton } from './BookmarkButton';
+import { ClimbList } from './ClimbList';
+import { HeaderCover } from './HeaderCover';
 import { OwnRouteActions } from './OwnRouteActions';
+import { RouteActions } from './RouteActions';
 import { RouteFacts } from './RouteFacts';
 import { RouteGuide } from './RouteGuide';
 import { UpcomingRides } from './UpcomingRides';
@@ -21,18 +23,11 @@ import { UpcomingRides } from './UpcomingRides';
 function LoadedRoute({ route, query }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
-  const { exportFile, isExporting } = useFileExport(api.endpoints.exportRouteGpx);
 
-  const routeId = route.id;
-  const map = <DetailMap routeId={routeId} line={route} markers={buildHighlightMarkers(route)} />;
-  const actions = (
-    <IconButton
-      icon={Share}
-      label={t('detail.exportGpx')}
-      isBusy={isExporting}
-      onPress={() => exportFile({ id: routeId })}
-    />
-  );
+  const { id: routeId, cover } = route;
+  const isRideCopy = !route.curated && !route.canEdit;
+
+  const map = <DetailMap routeId={routeId} line={route} isCard={Boolean(cover)} />;
   const footer = (
     <Button
       label={t('detail.useForRide')}
@@ -42,17 +37,25 @@ function LoadedRoute({ route, query }) {
   return (
     <MapDetailScreen
       title={route.name}
-      map={map}
-      actions={actions}
+      map={cover ? <HeaderCover cover={cover} /> : map}
+      actions={route.curated && <BookmarkButton routeId={routeId} />}
       footer={footer}
       updatedAt={query.updatedAt}
       onRefresh={query.refetch}
     >
       <RouteFacts route={route} />
-      <ExpectedPaceCard expectedPace={route.expectedPace} />
-      {route.guide && <RouteGuide guide={route.guide} safetyNotes={route.notes} />}
+      {cover && map}
+      {route.elevationProfile && (
+        <Card>
+          <ElevationProfile line={route} />
+        </Card>
+      )}
+      <ClimbList climbs={route.climbs} />
+      <RouteActions route={route} />
       <RouteLineNotice route={route} />
-      <UpcomingRides routeId={routeId} />
+      <ExpectedPaceCard expectedPace={route.expectedPace} />
+      <RouteGuide guide={route.guide} advice={route.advice} />
+      {!isRideCopy && <UpcomingRides routeId={routeId} />}
       {route.canEdit && <OwnRouteActions route={route} />}
     </MapDetailScreen>
   );

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRouteDetail } from '../../../test/factories/routes';
 import { pressButton } from '../../../test/pressButton';
@@ -47,10 +48,32 @@ describe('any route', () => {
     expect(fileSystem.writeTemporaryFile.mock.calls[0][0].text).toBe('<gpx/>');
   });
 
+  it('opens directions to its start', async () => {
+    Linking.openURL.mockResolvedValue();
+    await renderRoute();
+
+    await pressButton('To the start');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('maps://?daddr=35.6,139.7');
+  });
+
+  it('credits OpenStreetMap for a line that follows its roads', async () => {
+    await renderRoute({ hasOsmData: true });
+
+    expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
+  });
+
+  it('does not warn of straight lines for a ferry crossing', async () => {
+    const straightRanges = [{ startIndex: 1, endIndex: 2, isGap: true }];
+    await renderRoute({ hasStraightLines: true, straightRanges });
+
+    expect(screen.queryByText(/Straight lines|don't follow roads/)).toBeNull();
+  });
+
   it('opens an upcoming ride on it', async () => {
     const ride = { id: crypto.randomUUID(), title: 'Sunday lap', timeZone: 'Asia/Tokyo' };
     apiServer.respond('listRides', { items: [ride] });
-    const { onNavigate } = await renderRoute();
+    const { onNavigate } = await renderRoute({ curated: true });
 
     await userEvent.press(await screen.findByText('Sunday lap'));
 
@@ -75,7 +98,62 @@ describe('any route', () => {
   });
 });
 
+describe('the climbs', () => {
+  const CLIMB = { startKm: 2, lengthKm: 11.8, gainM: 662, gradientPercent: 5.6 };
+
+  it("give the rider's time as a range of minutes", async () => {
+    await renderRoute({ climbs: [{ ...CLIMB, expectedTime: { minS: 3010, maxS: 4070 } }] });
+
+    expect(screen.getByText('50–68')).toBeOnTheScreen();
+  });
+
+  it('give the gain to a rider without a forecast', async () => {
+    await renderRoute({ climbs: [CLIMB] });
+
+    expect(screen.getByText('662')).toBeOnTheScreen();
+  });
+
+  it('are at first the three with the most gain, in riding order', async () => {
+    await renderRoute({ climbs: [50, 30, 90, 70].map(gainM => ({ ...CLIMB, gainM })) });
+
+    const titles = screen.getAllByText(/^Climb \d/).map(text => text.props.children.slice(0, 7));
+    expect(titles).toEqual(['Climb 1', 'Climb 3', 'Climb 4']);
+  });
+});
+
 describe('a curated route', () => {
+  it('is bookmarked by Save route', async () => {
+    const { route } = await renderRoute({ curated: true });
+
+    await pressButton('Save route');
+
+    await screen.findByText(/^Saved to My routes/);
+    expect(apiServer.listRequests('bookmarkRoute')[0].params).toEqual({ id: route.id });
+  });
+
+  it('offers to remove its bookmark', async () => {
+    const id = crypto.randomUUID();
+    apiServer.respond('listBookmarkedRoutes', { items: [{ id }] });
+    await renderRoute({ id, curated: true });
+
+    await pressButton('Remove from saved routes');
+
+    await screen.findByText('Removed from My routes');
+    expect(apiServer.listRequests('unbookmarkRoute')[0].params).toEqual({ id });
+  });
+
+  it("gives the date of a curator's check", async () => {
+    await renderRoute({ curated: true, guide: { checkedAt: '2020-05-06T03:00:00.000Z' } });
+
+    expect(screen.getByText('Checked by a curator on 6 May 2020')).toBeOnTheScreen();
+  });
+
+  it('says that a bike computer chooses the roads of an overview', async () => {
+    await renderRoute({ curated: true, isOverview: true });
+
+    expect(screen.getByText(/A bike computer will choose its own roads/)).toBeOnTheScreen();
+  });
+
   it('is labelled when it is an overview', async () => {
     await renderRoute({ curated: true, isOverview: true });
 

@@ -1,19 +1,28 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import { ElevationProfile } from '../../components/charts/ElevationProfile';
+import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
+import { FactLine } from '../../components/FactLine';
+import { hasStraightLegs } from '../../components/routes/RouteLineNotice';
 import { RouteLinePill } from '../../components/routes/RouteLinePill';
 import { RouteName } from '../../components/routes/RouteName';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
+import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 export function RouteFacts({ route }) {
   const { t } = useTranslation('routes');
+  const { formatShortDate } = useFormatters();
   const isCompact = useIsCompactWidth();
 
-  const { guide, difficulty, elevationProfile, isOverview, hasStraightLines } = route;
-  const caption = route.canEdit ? t('detail.yourRoute') : guide?.regionLabel;
+  const { guide, difficulty, isOverview } = route;
+  const captionFacts = [
+    route.canEdit ? t('detail.yourRoute') : guide?.regionLabel,
+    t(`shapes.${route.shape}`),
+  ];
   const statistics = [
     { label: t('common:statistics.distance'), quantity: 'distance', value: route.distanceKm },
     { label: t('common:statistics.climb'), quantity: 'elevation', value: route.elevationGainM },
@@ -25,11 +34,11 @@ export function RouteFacts({ route }) {
       <Column gap="xs">
         <Row>
           <Column isFlexible>
-            <Text variant="caption">{caption}</Text>
+            <FactLine variant="caption" facts={captionFacts} />
           </Column>
           {isOverview && <RouteLinePill kind="overview" />}
           {route.curated && !isOverview && <RouteLinePill kind="exact" />}
-          {hasStraightLines && <RouteLinePill kind="straight" />}
+          {hasStraightLegs(route) && <RouteLinePill kind="straight" />}
         </Row>
         <RouteName
           name={route.name}
@@ -38,8 +47,19 @@ export function RouteFacts({ route }) {
         />
         {Boolean(guide?.tagline) && <Text variant="secondary">{guide.tagline}</Text>}
       </Column>
+      {guide?.checkedAt && (
+        <StatusPill
+          icon={BadgeCheck}
+          tone="success"
+          label={t('detail.checked', { date: formatShortDate(guide.checkedAt) })}
+          style={styles.pill}
+        />
+      )}
       <StatisticRow statistics={statistics} />
-      {elevationProfile && <ElevationProfile line={route} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { alignSelf: 'flex-start' },
+});

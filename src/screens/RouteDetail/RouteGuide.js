@@ -1,16 +1,16 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
-import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { buildAdviceRows } from '../../components/routes/buildAdviceRows';
 import { HighlightRow } from '../../components/routes/HighlightRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { groupMonthRanges } from './groupMonthRanges';
 
-export function RouteGuide({ guide, safetyNotes }) {
+/** A ride's copy of a curated route has `advice` but no `guide`. A rider's route has neither. */
+export function RouteGuide({ guide, advice }) {
   const { t } = useTranslation('routes');
   const { formatShortMonthName } = useFormatters();
 
@@ -24,26 +24,29 @@ export function RouteGuide({ guide, safetyNotes }) {
     return rangeTexts.join(t('season.separator')) || t('season.allYear');
   }
 
-  const season = guide.bestMonths.length > 0 ? formatSeason(guide.bestMonths) : '';
-  const adviceRows = [
-    { icon: ShieldCheck, title: t('detail.safetyNotes'), subtitle: safetyNotes },
-    { icon: Sun, title: t('detail.bestSeason'), subtitle: season },
-    { icon: TrainFront, title: t('detail.trainAccess'), subtitle: guide.trainAccess },
-  ].filter(row => row.subtitle);
+  const { description, highlights = [], bestMonths = [] } = guide ?? {};
+  const adviceRows = buildAdviceRows(advice, t);
+  if (bestMonths.length > 0) {
+    adviceRows.push({
+      icon: Sun,
+      title: t('detail.bestSeason'),
+      subtitle: formatSeason(bestMonths),
+    });
+  }
 
   return (
     <>
-      {Boolean(guide.description) && (
+      {Boolean(description) && (
         <Card>
           <Text variant="overline" role="heading">
             {t('detail.about')}
           </Text>
-          <Text>{guide.description}</Text>
+          <Text>{description}</Text>
         </Card>
       )}
-      {guide.highlights.length > 0 && (
+      {highlights.length > 0 && (
         <RowGroup title={t('detail.highlights')}>
-          {guide.highlights.map((highlight, index) => (
+          {highlights.map((highlight, index) => (
             <HighlightRow key={index} highlight={highlight} index={index} />
           ))}
         </RowGroup>

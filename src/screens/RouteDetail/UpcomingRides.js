@@ -27,7 +27,7 @@ function UpcomingRideRow({ ride }) {
 
   return (
     <ListRow
-      leading={ride.fitScore !== null && <ScoreRing score={ride.fitScore} />}
+      leading={ride.fitScore !== null && <ScoreRing score={ride.fitScore} verdict={ride.verdict} />}
       title={ride.title}
       subtitle={joinFacts([startTime, formatPaceBand(ride.paceMinKmh, ride.paceMaxKmh)])}
       hasChevron={!isCompactWidth}

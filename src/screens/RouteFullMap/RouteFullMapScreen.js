@@ -1,56 +1,108 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column } from '../../components/Column';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LocateButton } from '../../components/map/LocateButton';
+import { RouteCursorProvider } from '../../components/map/RouteCursor';
 import { RouteMap } from '../../components/map/RouteMap';
-import { buildHighlightMarkers } from '../../components/routes/buildHighlightMarkers';
-import { HighlightRow } from '../../components/routes/HighlightRow';
-import { RowGroup } from '../../components/RowGroup';
-import { StackScreen } from '../../components/screen/StackScreen';
-import { useBottomClearance } from '../../components/screen/useBottomClearance';
-import { QueryContent } from '../../components/states/QueryContent';
+import { ScreenFrame } from '../../components/screen/ScreenFrame';
+import { StackHeader } from '../../components/screen/StackHeader';
+import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
+import { isUnavailable } from '../../components/states/isUnavailable';
 import { Skeleton } from '../../components/states/Skeleton';
+import { useBottomInset } from '../../components/useBottomInset';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { useGetRouteQuery } from '../../data/api';
-import { radii, spacing } from '../../theme/dimensions';
+import { spacing } from '../../theme/dimensions';
+import { buildHighlightMarkers } from './buildHighlightMarkers';
+import { RouteMapPanel } from './RouteMapPanel';
 
-function InteractiveRouteMap({ route, meetingPoint }) {
-  const bottomClearance = useBottomClearance();
-  const [selectedIndex, setSelectedIndex] = useState(0);
+// Clears the header's buttons, and a pin at the top of the line.
+const HEADER_CLEARANCE = 96;
+const MAX_DISTANCE_MARKER_COUNT = 15;
 
-  const highlight = route.guide?.highlights[selectedIndex];
+function FloatingHeader({ actions }) {
+  const { top } = useSafeAreaInsets();
 
   return (
-    <Column isFlexible style={[styles.content, { paddingBottom: bottomClearance }]}>
-      <RouteMap
-        polyline={route.polyline}
-        straightRanges={route.straightRanges}
-        meetingPoint={meetingPoint}
-        markers={buildHighlightMarkers(route, selectedIndex)}
-        isInteractive
-        onMarkerPress={markerId => setSelectedIndex(Number(markerId))}
-        style={styles.map}
-      />
-      {highlight && (
-        <RowGroup>
-          <HighlightRow highlight={highlight} index={selectedIndex} />
-        </RowGroup>
-      )}
-    </Column>
+    <View style={[styles.overlay, { top }]}>
+      <StackHeader actions={actions} />
+    </View>
+  );
+}
+
+function LoadedMap({ route, meetingPoint }) {
+  const { t } = useTranslation('routes');
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const { height: panelHeight, onLayout } = useLayoutSize();
+  const [selectedMarkerId, setSelectedMarkerId] = useState(null);
+  const [position, setPosition] = useState(null);
+
+  const highlightMarkers = buildHighlightMarkers(route, selectedMarkerId);
+  const positionMarker = {
+    id: 'position',
+    kind: 'position',
+    coordinate: position,
+    accessibilityLabel: t('position.marker'),
+  };
+
+  const locateButton = (
+    <LocateButton
+      label={t('position.show')}
+      unavailableMessage={t('position.unavailable')}
+      onLocate={setPosition}
+    />
+  );
+  return (
+    <ScreenFrame hasDarkTop>
+      <RouteCursorProvider>
+        <RouteMap
+          isInteractive
+          polyline={route.polyline}
+          straightRanges={route.straightRanges}
+          distanceKm={route.distanceKm}
+          maxDistanceMarkerCount={MAX_DISTANCE_MARKER_COUNT}
+          meetingPoint={meetingPoint}
+          markers={position ? [...highlightMarkers, positionMarker] : highlightMarkers}
+          padding={{ top: insets.top + HEADER_CLEARANCE, bottom: panelHeight + spacing.xxxl }}
+          attributionInset={panelHeight}
+          onPress={() => setSelectedMarkerId(null)}
+          onMarkerPress={setSelectedMarkerId}
+          style={styles.map}
+        />
+        <View onLayout={onLayout} style={[styles.overlay, styles.panel, { paddingBottom }]}>
+          <RouteMapPanel
+            route={route}
+            highlightIndex={highlightMarkers.findIndex(marker => marker.isSelected)}
+          />
+        </View>
+      </RouteCursorProvider>
+      <FloatingHeader actions={locateButton} />
+    </ScreenFrame>
   );
 }
 
 export function RouteFullMapScreen({ route: { params } }) {
+  const { t } = useTranslation('routes');
   const query = useGetRouteQuery({ id: params.routeId });
 
+  if (query.currentData && !isUnavailable(query.error)) {
+    return <LoadedMap route={query.currentData} meetingPoint={params.meetingPoint} />;
+  }
+  if (query.error && !query.isFetching) {
+    return <DetailErrorScreen title={t('detail.title')} query={query} />;
+  }
   return (
-    <StackScreen title={query.currentData?.name} isScrollable={false}>
-      <QueryContent query={query} skeleton={<Skeleton style={styles.map} />}>
-        {route => <InteractiveRouteMap route={route} meetingPoint={params.meetingPoint} />}
-      </QueryContent>
-    </StackScreen>
+    <ScreenFrame>
+      <Skeleton radius={0} style={styles.map} />
+      <FloatingHeader />
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.sm },
-  map: { flex: 1, borderRadius: radii.hero },
+  map: { flex: 1 },
+  overlay: { position: 'absolute', right: 0, left: 0 },
+  panel: { bottom: 0, paddingHorizontal: spacing.sm },
 });

@@ -1,24 +1,58 @@
 import { Column } from '../../components/Column';
-import { RouteCard } from '../../components/routes/RouteCard';
-import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { Row } from '../../components/Row';
 import { PagedList } from '../../components/states/PagedList';
+import { Skeleton } from '../../components/states/Skeleton';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
+import { radii } from '../../theme/dimensions';
 import { RouteHero, RouteHeroSkeleton } from './RouteHero';
+import { RouteTile } from './RouteTile';
+
+/** The first route alone, and the others in pairs. */
+function groupIntoRows(routes) {
+  const rows = routes.length > 0 ? [[routes[0]]] : [];
+  for (let index = 1; index < routes.length; index += 2) {
+    rows.push(routes.slice(index, index + 2));
+  }
+  return rows;
+}
+
+function TileRow({ tiles: [leftTile, rightTile] }) {
+  return (
+    <Row gap="md" align="stretch">
+      <Column isFlexible>{leftTile}</Column>
+      <Column isFlexible>{rightTile}</Column>
+    </Row>
+  );
+}
 
 export function CuratedRouteList({ queryArgs, empty, onOpenRoute }) {
   const query = usePagedQuery(api.endpoints.listCuratedRoutes, queryArgs);
 
-  function renderRoute({ item: route, index }) {
-    const ListItem = index === 0 ? RouteHero : RouteCard;
-    return <ListItem route={route} onPress={() => onOpenRoute(route.id)} />;
+  function renderRow({ item: routes, index }) {
+    const ListItem = index === 0 ? RouteHero : RouteTile;
+    const items = routes.map(route => (
+      <ListItem key={route.id} route={route} onPress={() => onOpenRoute(route.id)} />
+    ));
+    return index === 0 ? items[0] : <TileRow tiles={items} />;
   }
 
+  const tileSkeleton = <Skeleton height={190} radius={radii.card} />;
   const skeleton = (
     <Column>
       <RouteHeroSkeleton />
-      <CardSkeleton />
+      <TileRow tiles={[tileSkeleton, tileSkeleton]} />
     </Column>
   );
-  return <PagedList query={query} renderItem={renderRoute} skeleton={skeleton} empty={empty} />;
+  return (
+    <PagedList
+      query={{ ...query, items: groupIntoRows(query.items) }}
+      keyExtractor={routes => routes[0].id}
+      renderItem={renderRow}
+      // A cover is about a hundred native views.
+      initialNumToRender={3}
+      skeleton={skeleton}
+      empty={empty}
+    />
+  );
 }

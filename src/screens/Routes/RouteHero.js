@@ -1,49 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Column';
+import { RouteCover } from '../../components/covers/RouteCover';
 import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
-import { RouteMap } from '../../components/map/RouteMap';
 import { roundExpectedTimeS } from '../../components/routes/roundExpectedTimeS';
-import { RouteLinePill } from '../../components/routes/RouteLinePill';
 import { RouteName } from '../../components/routes/RouteName';
+import { useRouteFacts } from '../../components/routes/useRouteFacts';
 import { Row } from '../../components/Row';
 import { Skeleton } from '../../components/states/Skeleton';
 import { TextSkeleton } from '../../components/states/TextSkeleton';
 import { StatisticRow } from '../../components/StatisticRow';
-import { Text } from '../../components/Text';
-import { useGetCuratedRouteQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
-import { sizes, spacing } from '../../theme/dimensions';
+import { sizes } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
-function useMapHeight() {
+function useCoverHeight() {
   return useIsCompactWidth() ? sizes.compactHeroMap : sizes.heroMap;
 }
 
 export function RouteHeroSkeleton() {
-  const mapHeight = useMapHeight();
+  const coverHeight = useCoverHeight();
 
   return (
-    <HeroCard media={<Skeleton height={mapHeight} radius={0} />}>
+    <HeroCard media={<Skeleton height={coverHeight} radius={0} />}>
       <Row>
         <TextSkeleton />
       </Row>
-      <Skeleton height={60} />
+      <Skeleton height={50} />
     </HeroCard>
   );
 }
 
 export function RouteHero({ route, onPress }) {
   const { t } = useTranslation('routes');
-  const { formatDistance, formatDurationValue } = useFormatters();
-  const mapHeight = useMapHeight();
-  // The list holds only a thumbnail's line, which is too coarse for a map.
-  const { currentData: routeDetail } = useGetCuratedRouteQuery({ id: route.id });
+  const { formatDurationValue } = useFormatters();
+  const coverHeight = useCoverHeight();
+  const { shape, distanceAway } = useRouteFacts(route);
 
-  const { distanceKm, elevationGainM, expectedPace, difficulty, distanceFromRiderKm } = route;
-  const distanceAway =
-    Number.isFinite(distanceFromRiderKm) &&
-    t('distanceAway', { distance: formatDistance(distanceFromRiderKm, 0) });
+  const { distanceKm, elevationGainM, expectedPace, difficulty } = route;
   const statistics = [
     { label: t('common:statistics.distance'), quantity: 'distance', value: distanceKm },
     expectedPace
@@ -52,26 +46,16 @@ export function RouteHero({ route, onPress }) {
     { label: t('difficulty'), value: t('difficultyOfFive', { difficulty }) },
   ].filter(statistic => statistic.value !== null);
 
-  const map = (
-    <RouteMap
-      polyline={routeDetail?.polyline ?? route.thumbnailPolyline}
-      padding={spacing.xxl}
-      style={{ height: mapHeight }}
-    />
-  );
+  const cover = <RouteCover cover={route.cover} style={{ height: coverHeight }} />;
   return (
-    <HeroCard media={map} aria-label={route.name} onPress={onPress}>
-      <Column gap="xs">
-        <Row>
-          <Column isFlexible>
-            <FactLine variant="caption" facts={[route.regionLabel, distanceAway]} />
-          </Column>
-          {route.isOverview && <RouteLinePill kind="overview" />}
-        </Row>
-        <RouteName name={route.name} variant="heading" />
-        {Boolean(route.tagline) && <Text variant="secondary">{route.tagline}</Text>}
+    <HeroCard media={cover} aria-label={route.name} onPress={onPress}>
+      <Column gap="sm">
+        <Column gap="none">
+          <FactLine variant="secondary" facts={[route.regionLabel, shape, distanceAway]} />
+          <RouteName name={route.name} variant="heading" />
+        </Column>
+        <StatisticRow statistics={statistics} />
       </Column>
-      <StatisticRow statistics={statistics} size="medium" />
     </HeroCard>
   );
 }

@@ -1,16 +1,19 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { buildRouteDetail, buildRouteSummary } from '../../../test/factories/routes';
+import { buildRouteSummary } from '../../../test/factories/routes';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { RoutesScreen } from './RoutesScreen';
 
 const shimanami = buildRouteSummary({
   name: 'Shimanami Kaido',
+  shape: 'one_way',
   expectedPace: { movingTimeS: 11_160 },
 });
 const biwaichi = buildRouteSummary({
   name: 'Biwaichi',
+  cover: 'biwaichi',
+  shape: 'loop',
   distanceKm: 200,
   expectedPace: { movingTimeS: 28_860 },
 });
@@ -20,7 +23,6 @@ async function renderRoutes(options) {
     items: query.tag === 'river' ? [] : [shimanami, biwaichi],
     areas: [{ area: 'Shiga', name: 'Shiga' }],
   }));
-  apiServer.respond('getCuratedRoute', buildRouteDetail());
   const result = await renderScreen(RoutesScreen, options);
   await screen.findByText('Biwaichi');
   return result;
@@ -67,7 +69,19 @@ describe('the list', () => {
   it("shows a card's expected time", async () => {
     await renderRoutes();
 
-    expect(screen.getByText('8 h for you')).toBeOnTheScreen();
+    expect(screen.getByText('8 h')).toBeOnTheScreen();
+  });
+
+  it("shows a card's cover", async () => {
+    await renderRoutes();
+
+    expect(screen.getByTestId('cover-biwaichi')).toBeOnTheScreen();
+  });
+
+  it.each(['One way', 'Loop'])('gives the shape %s', async shapeText => {
+    await renderRoutes();
+
+    expect(screen.getByText(shapeText)).toBeOnTheScreen();
   });
 
   it('opens a route', async () => {

@@ -10,8 +10,8 @@ const UNPROCESSABLE_STATUS = 422;
 
 /**
  * The route step's state: the editor, and for each mode the id of a stored route. A source becomes
- * a draft route on the server once `isConfirmed`. An uploaded file does so at once, because it is
- * too large to keep in the ride's draft.
+ * a draft route on the server once `isConfirmed`. A file or an activity does so at once: a file is
+ * too large to keep in the ride's draft, and only a stored track can be reversed.
  */
 export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   const editor = useRouteEditor({
@@ -25,8 +25,8 @@ export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   // A draft can outlast its route. A source is then stored again, and a picked route is missing.
   const routeId = isUnavailable(routeQuery.error) ? undefined : routeIds[mode];
   const isSourceUsable = isSourceComplete(source) && preview.error?.status !== UNPROCESSABLE_STATUS;
-  const isFileReady = mode === 'upload' && Boolean(preview.currentData);
-  const needsSaving = !routeId && isSourceUsable && (isConfirmed || isFileReady);
+  const isTrackReady = mode !== 'draw' && Boolean(preview.currentData);
+  const needsSaving = !routeId && isSourceUsable && (isConfirmed || isTrackReady);
   const newRoute = useMemo(
     () => (needsSaving ? { name: defaultName, ...source, isDraft: true } : null),
     [needsSaving, defaultName, source],

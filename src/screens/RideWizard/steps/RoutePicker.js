@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { MyRouteList } from '../../../components/routes/MyRouteList';
 import { RouteCard } from '../../../components/routes/RouteCard';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { EmptyState } from '../../../components/states/EmptyState';
@@ -6,18 +7,19 @@ import { PagedList } from '../../../components/states/PagedList';
 import { api } from '../../../data/api';
 import { usePagedQuery } from '../../../data/usePagedQuery';
 
-const LISTS = {
-  curated: { endpoint: api.endpoints.listCuratedRoutes, args: { sort: 'nearest' } },
-  saved: { endpoint: api.endpoints.listRoutes },
-};
+function NearestRouteList(listProps) {
+  const query = usePagedQuery(api.endpoints.listCuratedRoutes, { sort: 'nearest' });
+
+  return <PagedList query={query} {...listProps} />;
+}
 
 export function RoutePicker({ mode, selectedRouteId, onPick, onDraw }) {
   const { t } = useTranslation('wizard');
-  const query = usePagedQuery(LISTS[mode].endpoint, LISTS[mode].args);
+
+  const RouteList = mode === 'curated' ? NearestRouteList : MyRouteList;
 
   return (
-    <PagedList
-      query={query}
+    <RouteList
       extraData={selectedRouteId}
       empty={
         <EmptyState

@@ -7,6 +7,7 @@ import { Row } from '../../../components/Row';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useProfile } from '../../../data/useSession';
 import { RoutePicker } from './RoutePicker';
+import { RouteVariantChips } from './RouteVariantChips';
 import { StepHeader } from './StepHeader';
 import { StoredRoute } from './StoredRoute';
 
@@ -29,17 +30,23 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
 
   function pickRoute(pickedRouteId) {
     setReplacedRouteId(null);
+    editor.setSource(null);
     route.setRouteId(pickedRouteId);
   }
 
   function renderContent() {
     if (showsStoredRoute) {
-      return <StoredRoute query={route.routeQuery} onReplace={() => setReplacedRouteId(routeId)} />;
+      return (
+        <StoredRoute
+          query={route.routeQuery}
+          onPick={pickRoute}
+          onReplace={() => setReplacedRouteId(routeId)}
+        />
+      );
     }
     if (LIST_MODES.includes(mode)) {
       return (
         <RoutePicker
-          key={mode}
           mode={mode}
           selectedRouteId={routeId}
           onPick={pickRoute}
@@ -47,7 +54,11 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
         />
       );
     }
-    return <RouteEditor editor={editor} />;
+    const storedTrack = route.routeQuery.currentData;
+    const trackActions = storedTrack && (
+      <RouteVariantChips route={storedTrack} onChange={pickRoute} />
+    );
+    return <RouteEditor editor={editor} trackActions={trackActions} />;
   }
 
   return (

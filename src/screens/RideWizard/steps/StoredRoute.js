@@ -1,28 +1,50 @@
 import { useTranslation } from 'react-i18next';
-import { RouteReview } from '../../../components/routeEditor/RouteReview';
+import { Card } from '../../../components/Card';
+import { ElevationProfile } from '../../../components/charts/ElevationProfile';
+import { Chip } from '../../../components/Chip';
+import { RouteCursorProvider } from '../../../components/map/RouteCursor';
+import { RouteLineNotice } from '../../../components/routes/RouteLineNotice';
+import { Row } from '../../../components/Row';
+import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
+import { ErrorNotice } from '../../../components/states/ErrorNotice';
+import { HeroSkeleton } from '../../../components/states/HeroSkeleton';
 import { isUnavailable } from '../../../components/states/isUnavailable';
-import { api } from '../../../data/api';
-import { useWrite } from '../../../data/useWrite';
+import { RouteVariantChips } from './RouteVariantChips';
+import { StoredRouteCard } from './StoredRouteCard';
 
-/** The chosen route, from its `getRoute` query. Its owner may enter unknown climbing. */
-export function StoredRoute({ query, onReplace }) {
-  const { t } = useTranslation('wizard');
-  const [updateRoute, { isLoading }] = useWrite(api.endpoints.updateRoute);
+/** The chosen route, from its `getRoute` query. `onPick` receives the id of a variant of it. */
+export function StoredRoute({ query, onPick, onReplace }) {
+  const { t } = useTranslation('routeEditor');
 
-  const route = isUnavailable(query.error) ? undefined : query.currentData;
+  const route = query.currentData;
+  const changeChip = <Chip label={t('change')} onPress={onReplace} />;
 
-  function saveClimb(elevationGainM) {
-    updateRoute({ id: route.id, body: { elevationGainM } });
+  if (!route || isUnavailable(query.error)) {
+    return (
+      <ScreenScrollView>
+        {query.error ? (
+          <ErrorNotice error={query.error} onRetry={query.refetch} />
+        ) : (
+          <HeroSkeleton />
+        )}
+        <Row>{changeChip}</Row>
+      </ScreenScrollView>
+    );
   }
-
   return (
-    <RouteReview
-      title={route?.name ?? t('route.label')}
-      line={route}
-      query={query}
-      isUpdating={isLoading}
-      onClimbChange={route?.canEdit ? saveClimb : undefined}
-      onReplace={onReplace}
-    />
+    <ScreenScrollView>
+      <RouteCursorProvider key={route.id}>
+        <StoredRouteCard route={route} />
+        <RouteVariantChips route={route} onChange={onPick}>
+          {changeChip}
+        </RouteVariantChips>
+        <RouteLineNotice route={route} />
+        {route.elevationProfile && (
+          <Card>
+            <ElevationProfile line={route} />
+          </Card>
+        )}
+      </RouteCursorProvider>
+    </ScreenScrollView>
   );
 }

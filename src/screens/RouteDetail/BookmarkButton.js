@@ -1,0 +1,36 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { api } from '../../data/api';
+import { useBookmarkedRoutes } from '../../data/routes/useBookmarkedRoutes';
+import { useIsOffline } from '../../data/useIsOffline';
+import { useToast } from '../../data/useToast';
+import { useWrite } from '../../data/useWrite';
+
+export function BookmarkButton({ routeId }) {
+  const { t } = useTranslation('routes');
+  const { showToast } = useToast();
+  const isOffline = useIsOffline();
+  const bookmarkedRoutes = useBookmarkedRoutes();
+  const [addBookmark, addition] = useWrite(api.endpoints.bookmarkRoute, {
+    onSuccess: () => showToast(t('bookmark.added')),
+  });
+  const [removeBookmark, removal] = useWrite(api.endpoints.unbookmarkRoute, {
+    onSuccess: () => showToast(t('bookmark.removed')),
+  });
+
+  const isBookmarked = bookmarkedRoutes.some(route => route.id === routeId);
+  const toggleBookmark = isBookmarked ? removeBookmark : addBookmark;
+
+  return (
+    <IconButton
+      icon={isBookmarked ? BookmarkCheck : Bookmark}
+      label={t(isBookmarked ? 'bookmark.remove' : 'bookmark.add')}
+      variant={isBookmarked ? 'accent' : 'surface'}
+      isBusy={addition.isLoading || removal.isLoading}
+      isDisabled={isOffline}
+      onPress={() => toggleBookmark({ id: routeId })}
+    />
+  );
+}
