@@ -1,4 +1,4 @@
-/** A failure that the operator can fix. Its message is one sentence that says how. */
+/** A startup failure that the operator can fix. Its message states the required action. */
 export class StartupError extends Error {}
 
 /** Runs an entry point, and reports a StartupError without a stack trace. */

@@ -10,7 +10,7 @@ import { createTrackPool } from './uploads/createTrackPool.js';
 // A network partition reports no error, and would otherwise hold connections and locks for hours.
 const DATABASE_TIMEOUT_MS = 120_000;
 
-/** Builds what operations and jobs receive. An entry point may hand in its own gateways. */
+/** Builds the dependencies of operations and jobs. An entry point may inject its own gateways. */
 export async function createDependencies({
   configuration,
   logger = createLogger(configuration.logLevel),

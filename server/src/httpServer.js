@@ -36,7 +36,8 @@ export async function startHttpServer(app, dependencies) {
   const socketServer = await startSocketServer(server, dependencies);
 
   async function stopHttpServer() {
-    // `close` ends idle connections only. A busy one would go on taking requests until the timeout.
+    // `close` ends idle connections only. A busy one would accept further requests until the
+    // timeout.
     openResponses.forEach(disableKeepAlive);
     const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([once(server.close(), 'close'), socketServer.stop()]);

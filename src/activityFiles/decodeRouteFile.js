@@ -25,7 +25,7 @@ export async function decodeRouteFile(bytes, options = {}) {
   };
 }
 
-// A planner invents its times.
+// A route planner's timestamps are synthetic.
 function removeTimes(points) {
   return points.map(point => ({ ...point, timeMs: null }));
 }

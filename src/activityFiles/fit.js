@@ -42,7 +42,7 @@ function isTrackFile(fileId) {
   return TRACK_FILE_TYPES.includes(fileId?.type ?? 'activity');
 }
 
-/** Stops at a slice that is damaged, or that shows the file to hold no track. */
+/** Stops at a corrupt slice, or at one whose file type has no track. */
 async function parseSlices(fileBytes, onSlice) {
   const parser = new FitParser();
   const slices = [];
@@ -89,7 +89,7 @@ function splitIntoSessions({ fileId, points, sessions, sports }) {
 }
 
 function readSport({ sport, sub_sport: subSport }) {
-  // The parser leaves a number that the profile does not name as it is.
+  // The parser returns the numeric value of an enum that its profile lacks.
   if (typeof sport !== 'string') {
     return 'unknown';
   }

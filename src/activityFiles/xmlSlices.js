@@ -5,7 +5,7 @@ import { forEachChunk } from './forEachChunk.js';
 import { visitElements } from './xmlNodes.js';
 
 const CHUNK_SIZE_BYTES = 32 * 1024;
-// Text without a point in it cannot be sliced, and parsing more at once would freeze the screen.
+// Text without a point element cannot be sliced, and a longer slice would block the UI thread.
 const MAX_SLICE_LENGTH = 2 * 1024 * 1024;
 
 // Extensions and comments. The length bounds keep the search linear when their ends are missing.

@@ -36,7 +36,7 @@ function Tab({ label, icon, badgeCount, isActive, onPress }) {
   );
 }
 
-/** Floats over the bottom of its parent. TabScreen keeps content clear of it. */
+/** Overlays the bottom of its parent. TabScreen pads its content by the bar's height. */
 export function TabBar({ tabs, activeKey, onSelect }) {
   const styles = useStyles();
   const bottom = useBottomInset();

@@ -10,8 +10,8 @@ import { TextAction } from './TextAction';
 import { useSlideInStyle } from './useAnimation';
 
 /**
- * Appears at the top, where no keyboard, footer or tab bar can cover it. An error stays longer, so
- * it leaves the header's buttons free.
+ * Appears at the top, where no keyboard, footer or tab bar covers it. An error has a longer
+ * duration, so it is offset below the header's buttons.
  */
 export function Toast({ message, icon = CircleCheck, isError, onRetry }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useToast } from '../data/useToast';
 
-/** A phone without a browser or a mail app cannot open a URL, so the rider is shown it instead. */
+/** Displays the URL when the phone has no app that can open it. */
 export function useOpenUrl() {
   const { t } = useTranslation('account');
   const { showInfoToast } = useToast();

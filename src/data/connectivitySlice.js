@@ -10,7 +10,7 @@ export const connectivitySlice = createSlice({
     serverResponded(state) {
       state.serverStatus = 'reachable';
     },
-    // One slow or lost request does not make the app offline; the health check decides.
+    // Only a failed health check sets `unreachable`; one unanswered request does not.
     requestUnanswered(state) {
       if (state.serverStatus === 'reachable') {
         state.serverStatus = 'unconfirmed';

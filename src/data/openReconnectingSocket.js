@@ -5,10 +5,10 @@ const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30_000;
 // The server sends a heartbeat frame every 25 s.
 const SILENCE_TIMEOUT_MS = 40_000;
-/** The session has ended (4401), or the rider is no longer on the ride (4403). */
+/** The session has ended (4401), or the rider is no longer a participant (4403). */
 const FINAL_CLOSE_CODES = [4401, 4403];
 
-/** The jitter spreads out the clients of a server process that has just stopped. */
+/** Jitter prevents simultaneous reconnections after a server process stops. */
 function computeBackoffMs(failureCount) {
   return Math.min(FIRST_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS) * (1 - Math.random() / 2);
 }

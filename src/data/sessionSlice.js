@@ -26,7 +26,7 @@ export const { selectToken, selectProfile } = sessionSlice.selectors;
 
 export const deviceLocaleRead = createAction('deviceLocale/read');
 
-/** Language and units follow the phone until there is a profile; the time zone always does. */
+/** Language and units come from the profile, or else the device. The time zone is the device's. */
 export const selectLocale = createSelector(
   [selectProfile, state => state.deviceLocale],
   (profile, deviceLocale) => ({
@@ -44,7 +44,7 @@ export function startSession({ token, profile }) {
   };
 }
 
-/** Keeps the account's own data. `message` tells the rider on Sign-in why the session ended. */
+/** Keeps the account's stored values. `message` is displayed on Sign-in. */
 export function endSession({ message = null } = {}) {
   return async (dispatch, _getState, { secureStorage }) => {
     dispatch(sessionEnded(message));

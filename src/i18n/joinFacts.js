@@ -1,4 +1,4 @@
-/** Joins short texts into one line, leaving out the absent ones. */
+/** Joins the truthy texts into one line. */
 export function joinFacts(facts) {
   return facts.filter(Boolean).join(' · ');
 }

@@ -43,7 +43,7 @@ export function createMeasurementFormatters({ units, t }) {
     return appendUnit(quantity, formatValue(quantity, apiValue, fractionDigits));
   }
 
-  // Targets round up and progress rounds down, so an unfinished challenge never looks finished.
+  // Targets round up and progress down, so an incomplete challenge never displays as complete.
   function formatTargetValue(quantity, apiValue) {
     const displayValue = convertToDisplay(quantity, apiValue);
     return formatTrimmedNumber(roundUp(displayValue, FRACTION_DIGITS[quantity]));

@@ -2,7 +2,7 @@ const SIGNIFICANT_DIGIT_COUNT = 12;
 
 const numberFormatsByKey = new Map();
 
-/** English and Japanese write numbers alike. Instances are cached: Hermes builds them slowly. */
+/** English and Japanese share one number format. Instances are cached: Hermes builds them slowly. */
 function getNumberFormat(minimumFractionDigits, maximumFractionDigits) {
   const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
   if (!numberFormatsByKey.has(key)) {

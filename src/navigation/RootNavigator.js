@@ -39,7 +39,7 @@ export function RootNavigator() {
   const [isReady, setIsReady] = useState(false);
   useOpenedFiles({ canImport: isReady && Boolean(token && profile) });
 
-  // The iOS keychain outlives a reinstall, which leaves a token without a stored profile.
+  // The iOS keychain persists across a reinstall, which leaves a token without a stored profile.
   if (token && !profile) {
     return (
       <FallbackPage

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-// By default NetInfo polls a Google address on iOS, which says nothing about this app's server.
+// By default NetInfo polls a Google address on iOS, which does not test this app's server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const networkStatus = {

@@ -1,7 +1,7 @@
 export const EXCLUSION_REASONS = ['virtual', 'ebike', 'too_short', 'rider_choice'];
 export const MIN_RIDE_DISTANCE_KM = 1;
 
-/** Why a new activity starts left out of matching; null when it counts. */
+/** The default exclusion reason of a new activity, or null when matching includes it. */
 export function getDefaultExclusionReason({ source, rideType, distanceKm }) {
   if (rideType !== 'standard') {
     return rideType;
@@ -9,14 +9,14 @@ export function getDefaultExclusionReason({ source, rideType, distanceKm }) {
   return source !== 'manual' && distanceKm < MIN_RIDE_DISTANCE_KM ? 'too_short' : null;
 }
 
-/** Why a stored activity is left out of matching; null when it counts. */
+/** The exclusion reason of a stored activity, or null when matching includes it. */
 export function getExclusionReason(activity) {
   return activity.isExcludedFromMatching
     ? (getDefaultExclusionReason(activity) ?? 'rider_choice')
     : null;
 }
 
-/** Whether the rider has changed the switch from the value that the activity started with. */
+/** Whether `isExcludedFromMatching` differs from the activity's default. */
 export function isExclusionOverridden(activity) {
   return activity.isExcludedFromMatching !== (getDefaultExclusionReason(activity) !== null);
 }

@@ -1,4 +1,4 @@
-/** What an activity contributes to a challenge or a battle, in km, seconds, metres or rides. */
+/** An activity's value for a challenge or battle metric, in km, seconds, metres or rides. */
 export const METRIC_GETTERS = {
   distance: activity => activity.distanceKm,
   time: activity => activity.movingTimeS,

@@ -7,7 +7,7 @@ const OPEN_AFTER_END_MS = 7 * MS_PER_DAY;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const READ_ONLY_CODES = ['CHAT_CANCELLED', 'CHAT_EXPIRED'];
 
-/** Returns why the ride's chat takes no more messages, or null while it does. */
+/** Returns one of READ_ONLY_CODES, or null while the ride's chat accepts messages. */
 export function getReadOnlyCode(ride, now) {
   if (ride.cancelledAt) {
     return 'CHAT_CANCELLED';

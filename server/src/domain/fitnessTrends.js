@@ -16,7 +16,10 @@ export function getTrendStart({ now, timeZone }) {
     .toDate();
 }
 
-/** Distance in each of the last 12 weeks, oldest first. An activity's week is local to its own zone. */
+/**
+ * Distance in each of the last 12 weeks, oldest first. An activity's own time zone selects its
+ * week.
+ */
 export function computeWeeklyDistances({ activities, now, timeZone }) {
   const distanceKmByStartDate = rollup(
     activities,
@@ -29,7 +32,7 @@ export function computeWeeklyDistances({ activities, now, timeZone }) {
   });
 }
 
-/** Each month's median speed with climbing taken out, so that a hilly month does not look slow. */
+/** Each month's median flat speed, which is comparable between months of different climbing. */
 export function computePaceTrend(activities) {
   const monthlySpeeds = rollups(
     fillUnknownClimbing(activities.filter(activity => !activity.isExcludedFromMatching)),

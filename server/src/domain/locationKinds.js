@@ -1,6 +1,6 @@
 /**
- * How far from its position a location of each kind still names the spot. A pin takes its label
- * from the first kind in this order that is in range.
+ * The maximum distance between a position and the location that labels it, by kind. The first kind
+ * in this order with a location in range is used.
  */
 export const RADIUS_M_BY_LOCATION_KIND = {
   roadside_station: 250,

@@ -67,7 +67,7 @@ export function parseLocationQuery(query) {
   };
 }
 
-/** What remains of a result of `parseLocationQuery` without one of its `phrases`. */
+/** Returns a result of `parseLocationQuery` with one of its `phrases` removed. */
 export function removePhrase({ text, phrases, terms }, phrase) {
   const remainingText = text.replaceAll(phrase, '');
   const isRemaining = part => remainingText.includes(part);

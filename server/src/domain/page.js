@@ -13,7 +13,7 @@ export function encodeCursor(sortKey) {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
-/** Returns the sort key inside `cursor`, or null when it is not one of ours. */
+/** Returns the sort key inside `cursor`, or null when `cursor` is malformed. */
 export function decodeCursor(cursor) {
   try {
     return JSON.parse(Buffer.from(cursor, 'base64url'));

@@ -27,7 +27,7 @@ export function getRideStatus(ride, now) {
   return ride.joinedCount >= ride.capacity ? 'full' : 'open';
 }
 
-/** Returns why the ride and its participants can no longer change, or null while they can. */
+/** Returns the error code that refuses a change to the ride or its participants, or null. */
 export function getChangeRefusalCode(ride, now) {
   if (ride.cancelledAt) {
     return 'RIDE_CANCELLED';
@@ -35,7 +35,7 @@ export function getChangeRefusalCode(ride, now) {
   return ride.startAt <= now ? 'RIDE_STARTED' : null;
 }
 
-/** Returns why the viewer of `ride` cannot join it, or null when they can. */
+/** Returns one of JOIN_REFUSAL_CODES, or null when the viewer of `ride` can join it. */
 export function getJoinRefusalCode(ride, now) {
   const changeRefusalCode = getChangeRefusalCode(ride, now);
   if (changeRefusalCode) {

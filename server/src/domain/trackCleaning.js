@@ -86,8 +86,8 @@ function findRepeats(points) {
   );
 }
 
-// Some apps begin each segment by repeating the ride so far. A repeat stays only where it starts
-// the step to a new point and reaching it adds no distance.
+// Some apps begin each segment with a copy of all earlier points. A repeated point is kept only if
+// it starts the step to a new point and the step to it adds no distance.
 function removeRepeats(points, repeats) {
   const isNew = points.map(point => !repeats.has(point));
   const uniquePoints = [];

@@ -48,7 +48,7 @@ function cancelSpikes(samples) {
     const runM = distancesM[index] - distancesM[index - 1];
     return Math.abs(stepM) > Math.max(SPIKE_MIN_STEP_M, SPIKE_MIN_GRADIENT * runM) ? stepM : 0;
   });
-  // The first elevations are often the wrong ones, so the majority of points keep theirs.
+  // Initial elevations are often uncalibrated, so the majority of points set the reference level.
   const medianOffsetM = median(offsetsM);
   return {
     ...samples,

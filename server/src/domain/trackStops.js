@@ -9,8 +9,8 @@ const STOP_RADIUS_M = 30;
 const SEARCH_STEP_RATIO = 0.1;
 
 /**
- * Some devices log more often than they get a GPS fix, and repeat the position in between, which
- * reads as standing and then sprinting. This moves each repeat along the way to the next fix.
+ * Some devices repeat a position between GPS fixes, which gives alternating zero and excessive
+ * speeds. This interpolates each repeated position between the fixes.
  */
 export function interpolateRepeatedPositions(points) {
   const interpolatedPoints = [...points];

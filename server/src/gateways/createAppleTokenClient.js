@@ -1,7 +1,7 @@
 import { SignJWT } from 'jose';
 
 const APPLE_URL = 'https://appleid.apple.com';
-// Well under the app's timeout, because a sign-in waits for this request.
+// Shorter than the app's request timeout, because a sign-in waits for this request.
 const REQUEST_TIMEOUT_MS = 5000;
 
 /**

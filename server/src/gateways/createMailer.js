@@ -19,7 +19,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  /** Sends plain text only, so that nothing a rider wrote is read as markup. */
+  /** Sends plain text only, so that user input is never interpreted as markup. */
   async function sendMail({ to, subject, text }) {
     await transport.sendMail({
       from: mailFrom,

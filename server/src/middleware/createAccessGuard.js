@@ -1,7 +1,7 @@
 import { HttpError } from '../HttpError.js';
 import { authenticateSession } from '../services/auth/sessions.js';
 
-/** Admits a request by its session, role and rate. It runs before the body is read. */
+/** Checks a request's session, role and rate limit. It runs before the body is read. */
 export function createAccessGuard(operation, { database, rateLimiter }) {
   return async function guardAccess(request, _response, next) {
     if (operation.access !== 'public') {

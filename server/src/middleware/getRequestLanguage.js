@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../i18n/translate.js';
 
-/** The Accept-Language header decides; without a supported one, the rider's profile does. */
+/** Returns the supported language of the Accept-Language header, or else the profile's language. */
 export function getRequestLanguage(request) {
   const defaultLanguage = request.user?.language ?? 'en';
   return request.acceptsLanguages(defaultLanguage, ...LANGUAGES) || defaultLanguage;

@@ -46,7 +46,7 @@ export async function receiveChatFrames(dependencies, connection) {
     highWaterMark: MAX_QUEUED_FRAME_COUNT,
   });
   for await (const [data] of frames) {
-    // A client can go on sending after the server has started to close its socket.
+    // A client can still send frames after the server has started to close its socket.
     if (connection.isClosedByServer) {
       continue;
     }

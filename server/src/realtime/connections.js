@@ -13,7 +13,7 @@ export const CLOSE_CODES = { reconnect: 1012, unauthenticated: 4401, forbidden: 
  * @property {boolean} [isClosedByServer]
  */
 
-/** Drops a client that reads too slowly. It reconnects and catches up. */
+/** Terminates a connection whose send buffer is full. The client reconnects and refetches. */
 export function sendFrame({ socket }, frame) {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
     socket.terminate();

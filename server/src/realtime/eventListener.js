@@ -47,7 +47,7 @@ export async function startEventListener({ databaseUrl, logger, onEvent, onInter
     }
   }
 
-  // A connection that a network fault has cut reports no error until something is sent on it.
+  // After a network fault, an idle connection reports no error until a query is sent.
   function probeConnection() {
     const client = currentClient;
     client?.query('SELECT 1').catch(error => handleFailure(client, error));

@@ -28,7 +28,10 @@ export function deleteUnsharedRides(transaction, { organiserId, now }) {
   `);
 }
 
-/** The rides stay in other riders' history, with their titles and lines. */
+/**
+ * The ride rows remain, with their titles and lines, because other participants' history lists
+ * them.
+ */
 export async function anonymizeOrganisedRides(transaction, userId) {
   await transaction.executeStatement(sql`
     UPDATE rides

@@ -24,7 +24,7 @@ const SECTIONS = {
   finished: { condition: sql`closed_at IS NOT NULL`, sortColumn: sql`closed_at`, ...DESCENDING },
 };
 
-// A view is a battle as one of its riders sees it: their own progress, and their rival's.
+// A view is a battle row with the progress of `userId` and of the other rider.
 const VIEW_COLUMNS = sql`
   ${BATTLE_COLUMNS}, own.value AS own_value, rival.value AS rival_value,
   ${ACTIVE_DISPLAY_NAME} AS rival_name

@@ -78,7 +78,7 @@ export function markProgressStale(transaction, { userId, challengeIds }) {
   `);
 }
 
-/** Makes the next evaluation measure the activity's track again. */
+/** Invalidates the stored coverage, so that the next evaluation measures the activity's track. */
 export function deleteRouteCoverages(transaction, { userId, activityId }) {
   return transaction.executeStatement(sql`
     UPDATE challenge_progress

@@ -5,7 +5,7 @@ import { buildReachableProfilePredicate, selectFriendIds } from './relationshipP
 
 const FRIENDSHIP_COLUMNS = sql`id, requester_id, addressee_id, status, created_at, answered_at`;
 
-/** True for the one row of `friendships` between two riders, whichever of them asked. */
+/** True for the one row of `friendships` between two riders, whichever is the requester. */
 export function buildPairPredicate(userId, otherUserId) {
   return sql`(
     LEAST(requester_id, addressee_id) = LEAST(${userId}::uuid, ${otherUserId})

@@ -30,7 +30,7 @@ export function listSuspendedProfiles(database, { cursor, rowCount }) {
   `);
 }
 
-/** Replaces all that the organiser typed, in the ride, its route and its cancellation notices. */
+/** Replaces the organiser's text in the ride, its route and its cancellation notifications. */
 export function replaceRideText(transaction, { rideId, title, meetLabel }) {
   return transaction.executeStatement(sql`
     WITH ride AS (

@@ -21,9 +21,9 @@ const SELECT_NOTIFICATIONS = sql`
 `;
 
 /**
- * A block also hides what the other rider caused before it. A notification about a ride or a chat
- * quotes the ride's current title and time, so it is hidden along with its subject. The notice of
- * a removal stays, and omits the title of a ride that the removal has hidden.
+ * A block also hides the blocked actor's earlier notifications. One about a ride or a chat contains
+ * the ride's current title and time, so it has the ride's visibility. A removal notification stays
+ * visible, without the title if the ride is no longer visible.
  */
 function buildInboxPredicate(userId) {
   return sql`(

@@ -33,7 +33,7 @@ export function lockProfile(transaction, userId) {
   `);
 }
 
-/** Creates the profile of `authSubject`. When it exists, only its email is brought up to date. */
+/** Inserts the profile of `authSubject`, or updates only the email of an existing one. */
 export function upsertProfile(database, profile) {
   const searchName = buildSearchName(profile.displayName);
   return database.queryRow(sql`

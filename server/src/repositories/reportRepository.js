@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 
-/** A rider's second report of one subject amends their open one. Resolves to `{id}`. */
+/** A second report by one reporter of one subject updates the open report. Resolves to `{id}`. */
 export function upsertReport(transaction, report) {
   return transaction.queryRow(sql`
     INSERT INTO reports (

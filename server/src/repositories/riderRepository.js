@@ -47,7 +47,7 @@ export function listFriendRows(database, { userId, searchText, cursor, rowCount 
   return database.queryRows(sql`${selectRiderSummaries(userId, page)} ORDER BY sort_name, user_id`);
 }
 
-/** The riders at the other end of pending requests, latest first. */
+/** The other rider of each pending request, latest first. */
 export function listRequestRows(database, { userId, direction, cursor, rowCount }) {
   const [ownId, otherId] =
     direction === 'sent'

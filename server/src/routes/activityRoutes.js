@@ -35,7 +35,7 @@ export const activityOperations = [
     path: '/v1/activities',
     tag: 'Activities',
     summary: 'Save a manual entry or the trackpoints of a recording',
-    // Enough to import about ten years of daily rides in one sitting.
+    // Allows one import of about ten years of daily activities.
     rateLimit: { name: 'createActivity', maxCount: 4000, windowS: 3600 },
     status: 201,
     response: createdActivitySchema,

@@ -8,8 +8,8 @@ import { revokeSession } from '../services/auth/sessions.js';
 import { signIn } from '../services/auth/signIn.js';
 import { defineOperation } from './defineOperation.js';
 
-// A mobile carrier puts many riders behind one IP address, so these limits are wide. The limits on
-// an email address are the ones that stop guessing.
+// Carrier NAT shares one IP address among many riders, so these limits are high. The limits on each
+// email address prevent brute-forcing a code.
 const EMAIL_CODE_IP_LIMIT = { name: 'emailCodeIp', maxCount: 300, windowS: 60 * 60 };
 const SIGN_IN_IP_LIMIT = { name: 'signInIp', maxCount: 300, windowS: 60 };
 

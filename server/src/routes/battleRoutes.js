@@ -10,7 +10,7 @@ import { createBattle } from '../services/battles/createBattle.js';
 import { getBattle, listBattles, loadBattleDetail } from '../services/battles/readBattles.js';
 import { defineOperation } from './defineOperation.js';
 
-/** A write to a pending battle, which answers with the battle as it then stands. */
+/** A write to a pending battle, which responds with the updated battle. */
 function defineBattleAnswer({ action, summary, answerBattle }) {
   return defineOperation({
     operationId: `${action}Battle`,

@@ -25,7 +25,7 @@ import { publishRide } from '../services/rides/publishRide.js';
 import { getRide, loadRideDetail } from '../services/rides/rideDetail.js';
 import { defineOperation } from './defineOperation.js';
 
-/** A write to one ride, which answers with the ride as it then stands. */
+/** A write to one ride, which responds with the updated ride. */
 function defineRideWrite({ write, ...operation }) {
   return defineOperation({
     method: 'post',

@@ -51,7 +51,7 @@ export function requireAllOrNone(keys) {
   };
 }
 
-/** Text that a rider types. It is trimmed, and its length is counted in Unicode code points. */
+/** User-entered text. It is trimmed, and its length is counted in Unicode code points. */
 export function createTextSchema({ minLength = 0, maxLength, isMultiline = false }) {
   const forbiddenPattern = isMultiline ? /(?![\t\n\r])[\p{Cc}\p{Cs}]/u : /[\p{Cc}\p{Cs}]/u;
   return z

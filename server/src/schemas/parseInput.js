@@ -2,7 +2,7 @@ import { HttpError } from '../HttpError.js';
 
 export const MAX_DETAIL_COUNT = 20;
 
-/** Returns `input` as `schema` parses it, or throws a 422 that names the fields at fault. */
+/** Returns `input` as `schema` parses it, or throws a 422 that lists the invalid fields. */
 export function parseInput(schema, input) {
   if (!schema) {
     return undefined;

@@ -7,14 +7,14 @@ import {
   countUpcomingRides,
 } from '../repositories/quotaRepository.js';
 
-/** Bounds on what one rider stores or sends to others. Each is far above ordinary use. */
+/** Per-rider limits on stored rows and sent invitations, set well above typical use. */
 export const QUOTAS = {
   activities: { maxCount: 20_000, code: 'TOO_MANY_ACTIVITIES', countUses: countActivities },
   routes: { maxCount: 2000, code: 'TOO_MANY_ROUTES', countUses: countSavedRoutes },
   // The app keeps every bookmarked route in its offline cache.
   bookmarks: { maxCount: 20, code: 'TOO_MANY_BOOKMARKS', countUses: countBookmarks },
   rides: { maxCount: 500, code: 'TOO_MANY_RIDES', countUses: countUpcomingRides },
-  // An invitation is mailed, and its recipient may be a stranger.
+  // An invitation is mailed, and its recipient need not be a friend.
   invitations: {
     maxCount: 200,
     code: 'TOO_MANY_DAILY_INVITATIONS',

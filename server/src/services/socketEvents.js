@@ -16,7 +16,7 @@ export function closeAccountSockets(transaction, userId) {
   return publishEvents(transaction, [{ type: 'accountClosed', userId }]);
 }
 
-/** Turns the ride's open chats read-only. */
+/** Makes the ride's connected chats read-only. */
 export function broadcastRideCancelled(transaction, rideId) {
   return publishEvents(transaction, [{ type: 'rideCancelled', rideId }]);
 }

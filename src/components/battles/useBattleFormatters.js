@@ -31,7 +31,7 @@ export function useBattleFormatters() {
     return metric === 'time' ? formatDuration(value) : formatMeasurement(metric, value);
   }
 
-  /** "You lead by 19.4 km". A margin that would be displayed as zero is put into words. */
+  /** "You lead by 19.4 km". A margin that rounds to zero gets a text without a number. */
   function formatStanding(battle) {
     const margin = formatAmount(battle.metric, Math.abs(battle.ownValue - battle.rivalValue));
     return t(`standing.${getStandingKey(battle)}`, {

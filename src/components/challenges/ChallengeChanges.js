@@ -5,7 +5,7 @@ import { ChallengeCard } from './ChallengeCard';
 import { selectClosestChallenges } from './challengeProgress';
 import { useChallengeFormatters } from './useChallengeFormatters';
 
-// One ride advances nearly every challenge of the month.
+// One activity changes the progress of most of the month's challenges.
 const MAX_CHALLENGE_COUNT = 3;
 
 /** The challenges closest to completion among `changes`, saved activities' `progress.challenges`. */

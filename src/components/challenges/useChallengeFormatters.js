@@ -4,7 +4,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 
 const COVERAGE_RADIUS_M = 50;
 
-/** Progress is rounded down and targets up, so an unfinished challenge never looks finished. */
+/** Progress is rounded down and targets up, so an incomplete challenge never displays as complete. */
 export function useChallengeFormatters() {
   const { t } = useTranslation('challenges');
   const currentMonth = useCurrentMonth();

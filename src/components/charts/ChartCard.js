@@ -4,7 +4,7 @@ import { Card } from '../Card';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
-/** The unit of `quantity` stands apart from the title, which is set in capitals. */
+/** The unit of `quantity` is a separate Text, because the title is uppercased. */
 export function ChartCard({ title, quantity, children }) {
   const { getUnitLabel } = useFormatters();
 

@@ -10,7 +10,7 @@ export const GRADIENT_CLASSES = [
 
 // Elevations are whole metres, so the gradient of a shorter band would be mostly rounding error.
 const MIN_BAND_KM = 0.4;
-// A smaller range would stretch a flat lakeside route into mountains.
+// The minimum axis range, which keeps a flat route's profile from being exaggerated.
 const MIN_RANGE_M = 400;
 // In the rider's unit of elevation.
 const AXIS_START_STEP = 200;

@@ -4,7 +4,7 @@ import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useToast } from '../../data/useToast';
 import { IconButton } from '../IconButton';
 
-/** Asks for the rider's position when it is pressed. Other props are those of IconButton. */
+/** Requests the device's position on press. Other props are those of IconButton. */
 export function LocateButton({ unavailableMessage, onLocate, ...buttonProps }) {
   const { geolocation } = usePlatformAdapters();
   const { showInfoToast } = useToast();

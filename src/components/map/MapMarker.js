@@ -113,7 +113,7 @@ const RENDERERS_BY_KIND = {
   ),
 };
 
-/** Gives the point of a marker's box that stands on its coordinate, as fractions of the box. */
+/** Returns the anchor point of a marker's box, as fractions of the box. */
 export function getMarkerAnchor({ kind }) {
   return { x: 0.5, y: kind === 'pin' || kind === 'highlight' ? 1 : 0.5 };
 }

@@ -1,10 +1,10 @@
 import { ScrollView } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-/** How much of the map the panel covers, and so the map's `attributionInset`. */
+/** The height by which the panel overlaps the map, and so the map's `attributionInset`. */
 export const MAP_PANEL_OVERLAP = 24;
 
-/** The least height of the map above the panel, which scrolls instead of covering more. */
+/** The minimum map height above the panel. A taller panel scrolls. */
 export const MIN_MAP_HEIGHT = 150;
 
 /** The rounded panel between a screen-filling map and the screen's footer. */

@@ -41,7 +41,7 @@ function ReasonField({ control }) {
   );
 }
 
-/** The `title`, `footer` and `children` of a Sheet. The typed comment outlasts closing it. */
+/** The `title`, `footer` and `children` of a Sheet. The form state persists while it is closed. */
 export function useReportSheetProps({ subjectType, subjectId, onSent }) {
   const { t } = useTranslation('moderation');
   const { showToast } = useToast();

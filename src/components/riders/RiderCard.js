@@ -39,7 +39,7 @@ export const RiderCard = memo(function RiderCard({ rider }) {
   const { userId, displayName, areaName, paceRange, relationship, reasons } = rider;
   const action = ACTIONS_BY_RELATIONSHIP[relationship];
   const pace = paceRange && formatPaceBand(paceRange.minKmh, paceRange.maxKmh);
-  // Among suggestions, nothing else says what Accept and Decline answer.
+  // In a list of suggestions, Accept and Decline need this label.
   const showsRequestStatus =
     relationship === 'request_sent' || (relationship === 'request_received' && reasons);
   // The subtitle shows the area.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Notice } from '../Notice';
 
-/** Renders nothing unless the distance or the climbing is well beyond `recentRides`. */
+/** Renders nothing unless the server flags the distance or the climbing in `recentRides`. */
 export function EffortNotice({ recentRides }) {
   const { t } = useTranslation('rides');
   const { formatDistance, formatElevation } = useFormatters();

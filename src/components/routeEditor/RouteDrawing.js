@@ -54,7 +54,7 @@ function DrawingSummary({ source, preview, onChange }) {
 export function RouteDrawing({ source, preview, onChange }) {
   const isCompact = useIsCompactWidth();
 
-  // Entered climbing outlasts an adjustment, but must not pass from a cleared route to the next.
+  // Entered climbing is kept when waypoints change, and reset when they are cleared.
   function changeWaypoints(waypoints) {
     onChange(waypoints.length > 0 ? { ...source, waypoints } : { waypoints });
   }
@@ -76,6 +76,6 @@ export function RouteDrawing({ source, preview, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // As high as the totals, so that their arrival does not shift the map between two taps.
+  // Has the height of the totals, so that loading them does not resize the map.
   summary: { minHeight: 96, justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { Button } from '../Button';
 import { useOfflineReason } from '../states/useOfflineReason';
 import { isSourceComplete } from './useRoutePreview';
 
-/** Its label says what `editor` still needs, since a reason beneath it would shift the map. */
+/** Shows the disabled reason as its label, because a second line would resize the map. */
 export function RouteSubmitButton({ editor: { mode, source }, label, ...buttonProps }) {
   const { t } = useTranslation('routeEditor');
   const offlineReason = useOfflineReason();

@@ -13,7 +13,9 @@ const MAP_HEIGHT = 230;
 // The scroll offset at which the content's top edge reaches the header.
 const COLLAPSE_OFFSET = 142;
 
-/** Content that overlaps a map. The header gains a background and `title` once the map is gone. */
+/**
+ * Content that overlaps a map. The header shows a background and `title` once the map scrolls out.
+ */
 export function MapDetailScreen({ map, title, actions, footer, updatedAt, onRefresh, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -17,7 +17,7 @@ export function ScreenFrame({ footer, hasDarkTop = false, hasTabBar = false, chi
   const bottomInset = useBottomInset() + (hasTabBar ? sizes.tabBar : 0);
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding.
-  // The keyboard covers the bottom inset, which the offset therefore takes back.
+  // The offset subtracts the bottom inset, which the keyboard covers.
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -3,7 +3,7 @@ import { useWrite } from '../../data/useWrite';
 import { useOfflineReason } from '../states/useOfflineReason';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Sends `args` to `endpoint` once confirmed. Mount it only while the question is open. */
+/** Sends `args` to `endpoint` once confirmed. It is visible whenever it is mounted. */
 export function ConfirmWriteSheet({
   endpoint,
   args,

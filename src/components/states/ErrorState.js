@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 import { isUnavailable } from './isUnavailable';
 
-/** Takes the place of content that failed to load. Pass either `onRetry` or another `action`. */
+/** Replaces content that failed to load. Pass either `onRetry` or another `action`. */
 export function ErrorState({ error, onRetry, action, variant }) {
   const { t } = useTranslation();
 

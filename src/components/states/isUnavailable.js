@@ -1,4 +1,4 @@
-/** Whether the requested content is gone or hidden from this rider, so a cached copy is void. */
+/** Whether the requested content is deleted or forbidden, which invalidates a cached copy. */
 export function isUnavailable(error) {
   return error?.status === 403 || error?.status === 404;
 }

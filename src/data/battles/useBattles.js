@@ -6,7 +6,7 @@ export function useBattles(section) {
   return usePagedQuery(api.endpoints.listBattles, { section });
 }
 
-/** Whether a pending battle waits for this rider's answer. */
+/** Whether a pending battle needs this rider's response. */
 export function isBattleInvitation(battle) {
   return battle.canDecline;
 }

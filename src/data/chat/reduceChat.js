@@ -1,4 +1,4 @@
-/** What has happened in an open chat, on top of its fetched history. */
+/** The socket state of an open chat, which is merged with its fetched history. */
 export const INITIAL_CHAT_STATE = {
   receivedMessages: [],
   outgoingMessages: [],

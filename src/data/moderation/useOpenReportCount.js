@@ -1,7 +1,7 @@
 import { api } from '../api';
 import { usePagedQuery } from '../usePagedQuery';
 
-// A badge shows "99+" from 100 on, so the first page is enough to count from.
+// A badge shows "99+" from 100 on, so one page of this size gives the count.
 const PAGE_SIZE = 100;
 
 /** For curators only. */

@@ -10,7 +10,7 @@ const SUBJECT_SCREENS = [
 
 const SUBJECT_TYPE_BY_COMPETE_SECTION = { challenges: 'challenge', battles: 'battle' };
 
-/** A type that only a newer server knows leads to the inbox. */
+/** An unknown `subjectType`, from a newer server, opens the inbox. */
 export function getSubjectRoute({ subjectType, subjectId }) {
   const { name = 'Inbox', idParam } =
     SUBJECT_SCREENS.find(screen => screen.subjectType === subjectType) ?? {};

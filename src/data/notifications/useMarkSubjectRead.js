@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 import { useMarkNotificationsReadMutation } from '../api';
 import { useUnreadCounts } from './useUnreadCounts';
 
-/** Seeing a subject reads its notifications, however it was opened. A chat has its read marker. */
+/**
+ * Marks a subject's notifications read when its screen opens. A chat uses its read marker instead.
+ */
 export function useMarkSubjectRead(visibleSubject) {
   const { total: unreadCount } = useUnreadCounts();
   const [markNotificationsRead] = useMarkNotificationsReadMutation();

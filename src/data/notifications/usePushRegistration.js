@@ -5,7 +5,7 @@ import { useIsAppActive } from '../useIsAppActive';
 import { useIsOffline } from '../useIsOffline';
 import { useProfile } from '../useSession';
 
-/** A profile has one `pushToken`, so the device that the rider is using takes it over. */
+/** A profile has one `pushToken`, so the device in the foreground overwrites it. */
 export function usePushRegistration() {
   const { pushGateway } = usePlatformAdapters();
   const profile = useProfile();

@@ -48,7 +48,7 @@ export function useRideReminders() {
     }
   }, [page, fulfilledTimeStamp]);
 
-  // Android also unmounts the app when its activity is destroyed, and reminders must outlast that.
+  // Android also unmounts the app when its activity is destroyed, which must not cancel reminders.
   useEffect(
     () => () => {
       if (!selectToken(store.getState())) {

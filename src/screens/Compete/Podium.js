@@ -77,7 +77,7 @@ export function PodiumSkeleton() {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  // The steps stand on the card's bottom edge.
+  // Aligns the podium steps with the card's bottom edge.
   steps: { marginTop: -spacing.xs, marginBottom: -spacing.xl, marginHorizontal: spacing.xs },
   column: { flex: 1, maxWidth: '42%', alignItems: 'center', gap: spacing.xs },
   texts: { alignSelf: 'stretch', marginBottom: spacing.xs },

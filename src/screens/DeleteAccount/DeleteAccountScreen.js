@@ -48,7 +48,8 @@ export function DeleteAccountScreen() {
 
   async function confirmDeletion() {
     const result = await deleteAccount({ skipsInvalidation: true });
-    // After a lost or overtaken response, the end of the session is the only sign of the deletion.
+    // When the response is lost or a 401 precedes it, only the ended session indicates the
+    // deletion.
     if (result.error?.status === 401 || result.error?.name === 'AbortError') {
       dispatch(accountDataErased(profile.id));
     }

@@ -56,7 +56,7 @@ export function RidePinMap({ search, onLoadError }) {
   });
 
   function handleRegionChange({ bounds, isUserInteraction }) {
-    // Zooming into a cluster is not a gesture, but it does change the area on offer.
+    // Zooming into a cluster is not a gesture, but it changes the searchable bounds.
     setUnsearchedBounds(current => (isUserInteraction || current ? bounds : null));
   }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const MS_PER_SECOND = 1000;
 
-/** Counts against the clock, because timers pause while the rider is in their mail app. */
+/** Computes from the current time, because timers pause while the app is in the background. */
 export function useCountdown(durationS) {
   const [startedAtMs, setStartedAtMs] = useState(Date.now);
   const [nowMs, setNowMs] = useState(startedAtMs);

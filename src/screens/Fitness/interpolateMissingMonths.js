@@ -11,7 +11,7 @@ function interpolateMonths(previous, next) {
   }));
 }
 
-/** Gives months without a ride their width on the chart, so that a break does not look like a drop. */
+/** Interpolates months without an activity, so that the chart's time axis stays linear. */
 export function interpolateMissingMonths(paceTrend) {
   return paceTrend.flatMap((entry, index) =>
     index === 0 ? [entry] : interpolateMonths(paceTrend[index - 1], entry),

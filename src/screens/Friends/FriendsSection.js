@@ -9,7 +9,7 @@ import { RiderList } from './RiderList';
 
 const MAX_LEADING_REQUEST_COUNT = 2;
 
-/** The latest requests lead the list, since their notification opens this section. */
+/** The latest requests are listed first, because their notification opens this section. */
 export function FriendsSection({ onSelectSection }) {
   const { t } = useTranslation('friends');
   const friends = usePagedQuery(api.endpoints.listFriends);

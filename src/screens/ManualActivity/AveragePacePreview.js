@@ -7,7 +7,7 @@ import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
 import { computeAverageSpeedKmh } from './manualActivityForm';
 
-/** Shows the pace that the typed values give, so that a slip is seen before it is saved. */
+/** Shows the average speed of the entered values, which exposes an input error before saving. */
 export function AveragePacePreview({ control, schema }) {
   const { t } = useTranslation('activities');
   const { data: body } = schema.safeParse(useWatch({ control }));

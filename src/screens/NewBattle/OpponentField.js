@@ -41,7 +41,7 @@ export function OpponentField({ control, friends }) {
   const { t } = useTranslation('battles');
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: 'opponentId' });
-  // A friend who was preselected or found by search comes first, where they can be seen.
+  // A preselected or searched friend is listed first, inside the viewport.
   const [firstFriendId, setFirstFriendId] = useState(field.value);
   const [isSearching, setIsSearching] = useState(false);
 

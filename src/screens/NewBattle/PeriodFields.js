@@ -24,7 +24,7 @@ export function PeriodFields({ form: { control, setValue }, timeZone }) {
     FIELD_NAMES.forEach(name => setValue(name, values[name], { shouldDirty: true }));
   }
 
-  /** A date that passes the other one moves it too, so the period is never reversed. */
+  /** Sets both dates to `instant` when `endAt` would precede `startAt`. */
   function handleDateChange(name, instant) {
     const newPeriod = expandToWholeDays({ ...period, [name]: instant }, timeZone);
     if (newPeriod.endAt < newPeriod.startAt) {

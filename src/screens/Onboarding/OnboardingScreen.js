@@ -19,7 +19,7 @@ export function OnboardingScreen({ navigation }) {
   const offlineReason = useOfflineReason();
   const isCompactWidth = useIsCompactWidth();
   const { displayName } = useProfile();
-  // Stored, because the phone may close the app while the rider fetches files for the next step.
+  // Persisted, because the OS may kill the app in the background during the next step.
   const [hasChosenName, setHasChosenName] = useAccountValue('hasChosenName');
   const { control, formState, handleSubmit } = useDisplayNameForm(hasChosenName ? displayName : '');
   const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile, {

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useProfile } from '../../data/useSession';
 import { joinFacts } from '../../i18n/joinFacts';
 
-/** What other riders will see: the typed name, or else the neutral one that Skip keeps. */
+/** Previews the public profile with the entered name, or else the generated one. */
 export function ProfilePreview({ control }) {
   const { t } = useTranslation('account');
   const { id, displayName, areaName } = useProfile();

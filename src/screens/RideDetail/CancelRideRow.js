@@ -17,7 +17,7 @@ import { useToast } from '../../data/useToast';
 const REASON_LIMITS = FIELD_LIMITS.cancelRide.reason;
 const resolver = zodResolver(z.object({ reason: createTextSchema(REASON_LIMITS) }));
 
-/** The typed reason outlasts closing the sheet. */
+/** The form state persists while the sheet is closed. */
 export function CancelRideRow({ ride }) {
   const { t } = useTranslation('rides');
   const { showToast } = useToast();

@@ -4,7 +4,7 @@ import { Skeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../data/useIsOffline';
 
-/** Takes the elevation profile's position while only the ride's summary is known. */
+/** Replaces the elevation profile while only the ride's summary is loaded. */
 export function MissingDetail({ query }) {
   const { t } = useTranslation('rides');
   const isOffline = useIsOffline();

@@ -16,7 +16,7 @@ import { RideFooter } from './RideFooter';
 import { RideStateNotice } from './RideStateNotice';
 import { ShareRideButton } from './ShareRideButton';
 
-// The answer to a link whose ride id is malformed.
+// The HTTP status for a malformed ride id.
 const INVALID_REQUEST_STATUS = 422;
 
 function LoadedRide({ ride, query }) {

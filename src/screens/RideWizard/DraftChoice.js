@@ -43,7 +43,7 @@ function PublishedDraft({ ride, onDiscard }) {
   );
 }
 
-/** Asks what to do with the stored draft. `isPrefilled`: the rider came from a route or a ride. */
+/** Offers to resume or discard the stored draft. `isPrefilled`: opened from a route or a ride. */
 export function DraftChoice({ draft, isPrefilled, onResume, onDiscard }) {
   const { t } = useTranslation('wizard');
   const rideQuery = useGetRideQuery({ id: draft.rideId }, { skip: !draft.isUnconfirmed });

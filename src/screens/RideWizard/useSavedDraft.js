@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useAccountValue } from '../../data/useAccountValue';
 
 /**
- * Stores the wizard's state as the account's draft on every change, from the first thing that the
- * organiser types or confirms.
+ * Stores the wizard's state as the account's draft on every change, once the title, description or
+ * step differs from `initialDraft`.
  */
 export function useSavedDraft({ step, values, route }, initialDraft) {
   const [storedDraft, setStoredDraft] = useAccountValue('rideDraft');

@@ -16,7 +16,7 @@ import { radii, spacing } from '../../theme/dimensions';
 const PAGE_SIZE = FIELD_LIMITS.listCuratedRoutes.limit.maximum;
 const CAMERA_PADDING = 40;
 const NEAREST_ROUTE_COUNT = 5;
-// Below this zoom a line is no larger than the point that stands for it.
+// Below this zoom a line is no larger than its point marker.
 const MIN_LINE_ZOOM = 5.5;
 
 /** Every matching route. Pressing one zooms to it and shows its card. Near me frames the nearest. */

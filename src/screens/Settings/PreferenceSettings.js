@@ -11,7 +11,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useProfile } from '../../data/useSession';
 
-// Each language is named in itself, so a rider who cannot read the current one still finds theirs.
+// Each label is in its own language, so that it is readable whichever language is active.
 const LANGUAGE_NAMES = { en: 'English', ja: '日本語' };
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 

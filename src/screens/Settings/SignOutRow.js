@@ -8,7 +8,7 @@ import { useActivityQueue } from '../../data/activityQueue';
 import { useAccountValue } from '../../data/useAccountValue';
 import { useSession } from '../../data/useSession';
 
-/** Signing out erases what exists only on this phone, so it asks first when there is any. */
+/** Asks for confirmation when signing out would erase a draft or queued activities. */
 export function SignOutRow() {
   const { t } = useTranslation('account');
   const { signOut } = useSession();

@@ -7,8 +7,8 @@ import { interpolateElevationM } from '../../domain/trackElevation.js';
 const MAX_GAP_M = 7000;
 const MAX_END_GAP_M = 2000;
 
-// SRTM cells are up to 90 m wide, so a road along a hillside picks up the slope beside it. A
-// wider window also flattens the short hills of a rolling road.
+// SRTM cells are up to 90 m wide, so a road's samples include the adjacent slope. A wider window
+// would also remove short real climbs.
 const WINDOW_RADIUS_M = 100;
 const WINDOW_OFFSETS = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75, 1];
 

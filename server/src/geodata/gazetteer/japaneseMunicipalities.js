@@ -7,14 +7,14 @@ import { loadJapaneseTownPositions } from './japaneseTownPositions.js';
 import { computeTownImportance, normalizeNames } from './locationRecord.js';
 import { getMunicipalityId } from './postalCodes.js';
 
-// The gazetteers know these names only as distant towns of the same prefecture.
+// The gazetteers match these names only to distant towns of the same prefecture.
 const AMBIGUOUS_NAMES = new Set(['江差町', '小山町']);
 const TYPICAL_CITY_POPULATION = 50_000;
 const SUFFIX_READING_PATTERN = /(シ|ク|チョウ|マチ|ムラ|ソン)$/;
 
 // Japan Post prefixes a ward with its city, and a town or village with its district or island.
 const PARENT_RULES = [
-  // The lookahead passes over the シ in キタキュウシュウ and ヒロシマ.
+  // The lookahead skips the シ in キタキュウシュウ and ヒロシマ.
   { namePattern: /^(.+?市)(.+区)$/, readingPattern: /^(.{2,}?シ)(?![ュマ])(.+)$/ },
   { namePattern: /^(.+?郡)(.+[町村])$/, readingPattern: /^(.+グン)(.+)$/ },
   { namePattern: /^(三宅島|八丈島)(.+)$/, readingPattern: /^(.+?ジマ)(.+)$/ },
@@ -102,7 +102,7 @@ function createLocationRecord(municipality, municipalities) {
       reading.replace(SUFFIX_READING_PATTERN, ''),
       romanizeReading(reading),
       romanName,
-      // A prefecture's name finds its capital.
+      // A prefecture's name is a search name of its capital.
       ...(isCapital ? [...prefectureNames, romanPrefecture] : []),
     ]),
     areaEn: romanPrefecture,

@@ -47,7 +47,7 @@ async function listCountryStateCityTowns() {
   }));
 }
 
-/** Each source misplaces a few towns, so the entry nearest to the others gives the position. */
+/** Each source has some wrong positions, so the entry nearest to the others is used. */
 function mergeEntries(entries) {
   const { lat, lon } = least(entries, entry =>
     sum(entries, other => computeDistanceM(entry, other)),

@@ -12,7 +12,7 @@ const SNAP_RADIUS_M = 1000;
 // Towards a pole, the snap radius spans thousands of tiles.
 const MAX_LATITUDE = 80;
 const MAX_CANDIDATE_COUNT = 100;
-// A road from which less than this can be reached is a fragment, such as a fenced car park.
+// A connected component under this size is a fragment, such as a fenced car park.
 const MIN_NETWORK_VERTEX_COUNT = 200;
 const MIN_NETWORK_COST = 10_000;
 // This close to a junction, the direction of a one-way edge does not matter.
@@ -50,7 +50,7 @@ function projectOntoEdge(tile, edge, waypoint) {
   return nearest;
 }
 
-// A waypoint above a tunnel means the surface.
+// Excludes tunnels, so that a waypoint above one snaps to a surface road.
 function listProjections(tile, waypoint) {
   return range(tile.edgeTunnelFlags.length)
     .filter(edge => !tile.edgeTunnelFlags[edge])

@@ -49,7 +49,7 @@ export async function deleteAccount(transaction, { user, now }) {
   });
 }
 
-/** Erases what belongs to an anonymised profile. Safe to repeat. */
+/** Deletes the rows of an anonymised profile. Idempotent. */
 export async function eraseAccountData(transaction, userId) {
   await lockProfile(transaction, userId);
   await revokeRiderSessions(transaction, userId);

@@ -6,7 +6,7 @@ import { computeSpeedKmh, MS_PER_SECOND, SECONDS_PER_HOUR } from '../../domain/u
 import { HttpError } from '../../HttpError.js';
 
 const MAX_AVERAGE_SPEED_KMH = 100;
-// A phone's clock may run slightly ahead of the server's.
+// Tolerates clock skew between the phone and the server.
 const CLOCK_SKEW_TOLERANCE_MS = 2 * 60 * MS_PER_SECOND;
 const MAX_RECORDING_MOVING_HOURS = 1000;
 
@@ -60,7 +60,7 @@ function readRecording(input, { errorCode, startPoint, ...track }, user) {
     source,
     rideType,
     boundaryTimesMs: [...track.boundaryTimesMs, ...omittedTimesMs],
-    // A virtual ride's positions say nothing of where its rider is.
+    // A virtual ride's coordinates are unrelated to the rider's time zone.
     timeZone:
       rideType === 'virtual' ? user.timeZone : lookUpTimeZone(startPoint.lat, startPoint.lon),
   };

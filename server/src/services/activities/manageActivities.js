@@ -21,7 +21,7 @@ export async function listActivities(database, { userId, kind, cursor, limit }) 
   });
 }
 
-/** An activity is visible to its owner only; for anyone else it does not exist. */
+/** Throws 404 unless the rider owns the activity. */
 export async function getActivity(database, { activityId, userId }) {
   return presentActivity(requireActivity(await findActivity(database, { activityId, userId })));
 }

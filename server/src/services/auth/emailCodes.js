@@ -53,7 +53,9 @@ export async function sendEmailCode(
   });
 }
 
-/** Uses up the code. Call it outside any transaction, so that a wrong attempt stays counted. */
+/**
+ * Consumes the code. Call it outside any transaction, so that a failed attempt is not rolled back.
+ */
 export async function consumeEmailCode(database, { email, code, now }) {
   const attempt = await recordEmailCodeAttempt(database, {
     email,

@@ -38,7 +38,7 @@ export async function authenticateSession(database, { authorization = '', now })
 
   const { sessionId, sessionExpiresAt, ...user } = row;
   const expiresAt = computeExpiry(now);
-  // Renewing at most once a day keeps a write out of almost every request.
+  // Renews at most once a day, so that most requests need no write.
   if (moment.utc(expiresAt).diff(sessionExpiresAt, 'days') >= 1) {
     await updateSessionExpiry(database, { sessionId, expiresAt });
   }

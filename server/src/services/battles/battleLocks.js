@@ -2,7 +2,7 @@ import { listRiderIds } from '../../domain/battleRules.js';
 import { findBattle } from '../../repositories/battleRepository.js';
 import { lockProfiles } from '../../repositories/profileRepository.js';
 
-/** Locks both riders, then resolves to the battle as it stands, or to null when there is none. */
+/** Locks both profiles, then resolves to the current battle row, or to null when there is none. */
 export async function lockBattle(transaction, battleId) {
   const battle = await findBattle(transaction, battleId);
   if (!battle) {

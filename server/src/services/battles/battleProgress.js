@@ -6,7 +6,7 @@ import {
 } from '../../repositories/battleProgressRepository.js';
 import { listOpenBattleViews } from '../../repositories/battleViewRepository.js';
 
-/** The activities that start within the battle's period and arrived by its end. */
+/** The activities that start within the battle's period and were saved by its end. */
 function selectBattleActivities({ startAt, endAt }, activities) {
   return activities.filter(
     ({ startedAt, createdAt }) => startAt <= startedAt && startedAt < endAt && createdAt < endAt,

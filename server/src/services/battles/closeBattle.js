@@ -17,7 +17,7 @@ export function scheduleClosing(transaction, battle) {
   });
 }
 
-/** Expires or settles a battle. Of any number of concurrent calls, only the first finds it due. */
+/** Expires or settles a battle. Of concurrent calls, only the first changes it. */
 export async function closeBattleIfDue(transaction, { battleId, now }) {
   const battle = await lockBattle(transaction, battleId);
   if (isBattleDue(battle, now)) {
@@ -27,8 +27,8 @@ export async function closeBattleIfDue(transaction, { battleId, now }) {
 }
 
 /**
- * Precedes each read of battles and points, which is then right even when a job is late.
- * Resolves to the rider's profile with the resulting balance.
+ * Precedes each read of battles and points, so that a delayed job causes no stale result. Resolves
+ * to the rider's profile with the resulting balance.
  */
 export async function closeDueBattles(database, { user, now }) {
   const openBattles = await listOpenBattles(database, { userId: user.id });

@@ -5,7 +5,7 @@ import { refreshRiderChallenges } from './evaluateChallenges.js';
 
 export const BACKFILL_BATCH_SIZE = 100;
 
-/** Queues the awards of a new or edited challenge to the riders who have already earned it. */
+/** Queues the evaluation of a new or edited challenge for riders who already meet its target. */
 export function enqueueChallengeBackfill(database, { challenge, afterUserId = null, now }) {
   const { id: challengeId, revision } = challenge;
   return enqueueJob(database, {
@@ -19,7 +19,7 @@ export function enqueueChallengeBackfill(database, { challenge, afterUserId = nu
 /** Evaluates one batch of riders and queues the next, so that other jobs run in between. */
 export async function backfillChallenge(database, { challengeId, revision, afterUserId, now }) {
   const challenge = await findChallenge(database, challengeId);
-  // An edit has queued a backfill of its own.
+  // A later revision has its own backfill job.
   if (challenge?.revision !== revision) {
     return;
   }

@@ -30,7 +30,7 @@ export function isChallengeAvailable(challenge, user) {
   return challenge.kind !== 'route' || isCuratedRegion(user);
 }
 
-/** The rider's activities of `month` that were saved in time, oldest first. */
+/** The rider's activities of `month` that were saved before its deadline, oldest first. */
 export async function listEligibleActivities(database, { userId, month }) {
   const activities = await listMonthActivities(database, { userId, month });
   return activities.filter(activity => activity.createdAt < getSubmissionDeadline(activity));

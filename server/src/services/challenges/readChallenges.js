@@ -51,12 +51,12 @@ export async function listChallenges(database, { user, language, now }) {
   };
 }
 
-/** An archived challenge remains for those who earned it, and a planned one waits for its month. */
+/** An archived challenge is visible only to awarded riders, and a planned one from its month on. */
 function isChallengeVisible(challenge, { user, now }) {
   if (challenge.archivedAt) {
     return challenge.completedAt !== null;
   }
-  // A ride recorded further east can belong to a month that has not begun at home.
+  // An activity's time zone can put it in a month that has not begun in the profile's time zone.
   return challenge.month <= getMonthKey(now, user.timeZone) || challenge.evaluatedRevision !== null;
 }
 

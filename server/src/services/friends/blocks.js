@@ -11,7 +11,7 @@ import { lockFutureRides } from '../../repositories/rideRepository.js';
 import { leaveFutureRides } from '../rides/participation.js';
 import { endFriendship } from './friendships.js';
 
-/** Ends what the two riders share. From then on `buildNotBlockedPredicate` keeps them apart. */
+/** Removes the riders' friendship and shared rides. `buildNotBlockedPredicate` enforces the block. */
 export async function blockRider(transaction, { userId, blockedId, now }) {
   if (blockedId === userId) {
     throw new HttpError(422, 'CANNOT_BLOCK_SELF');
@@ -33,12 +33,12 @@ export async function blockRider(transaction, { userId, blockedId, now }) {
 }
 
 async function leaveOrganiserRides(transaction, { userId, organiserId, now }) {
-  // With all of the organiser's rides locked, a concurrent join either is undone or sees the block.
+  // The locks on the organiser's rides serialise this with a concurrent join.
   await lockFutureRides(transaction, { userId: organiserId, organiserId, now });
   await leaveFutureRides(transaction, { userId, organiserId, now });
 }
 
-/** Restores nothing that the block ended. */
+/** Does not restore the friendship or participations that the block removed. */
 export async function unblockRider(transaction, { userId, blockedId }) {
   await deleteBlock(transaction, { blockerId: userId, blockedId });
 }

@@ -28,7 +28,7 @@ const KIND_OPTIONS = { category: 'friends', subjectType: 'friendship' };
 const FRIEND_REQUEST = defineNotificationKind({ name: 'friend_request', ...KIND_OPTIONS });
 const FRIEND_ACCEPTED = defineNotificationKind({ name: 'friend_accepted', ...KIND_OPTIONS });
 
-/** Resolves to the friendship, which is accepted at once when the addressee has asked too. */
+/** Resolves to the friendship, which is accepted when the addressee has a pending reverse request. */
 export async function requestFriendship(transaction, { userId, addresseeId, now }) {
   if (addresseeId === userId) {
     throw new HttpError(422, 'CANNOT_BEFRIEND_SELF', { field: 'addresseeId' });

@@ -5,7 +5,7 @@ import { LOCATION_KINDS, RADIUS_M_BY_LOCATION_KIND } from '../../domain/location
 import { findNearestTown, listNearestOfEachKind } from '../../repositories/locationRepository.js';
 import { createNearbyLabel } from './presentLocation.js';
 
-/** Labels a dropped pin with the most recognisable location near it, or else its coordinates. */
+/** Labels a position with the highest-priority location in range, or else its coordinates. */
 export async function describePosition(database, { position, language }) {
   const box = computeBoundingBox(position, RADIUS_M_BY_LOCATION_KIND.neighbourhood);
   const [nearbyLocations, town] = await Promise.all([

@@ -1,7 +1,7 @@
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
 import { createNotification } from '../notifications/createNotification.js';
 
-/** Tells a rider, in the inbox and by mail, what a curator decided. The curator is not named. */
+/** Notifies a rider of a moderation decision, in the inbox and by mail, without an actor. */
 export function notifyOfDecision(transaction, { userId, kindName, now }) {
   const kind = defineNotificationKind({
     name: kindName,

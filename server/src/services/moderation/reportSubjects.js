@@ -8,7 +8,7 @@ import { createNeutralName } from '../profile/createProfileIfMissing.js';
 import { updateProfile } from '../profile/updateProfile.js';
 import { cancelRideAsCurator } from '../rides/cancelRide.js';
 
-// A block does not prevent this report, so a rider cannot escape one by blocking first.
+// Ignores blocks, so that blocking the reporter cannot prevent a report.
 async function findRiderContent(transaction, { subjectId }) {
   const rider = await findProfile(transaction, subjectId);
   return rider && { authorId: rider.id, content: rider.displayName };

@@ -21,7 +21,7 @@ const RESOLVED_REPORT_RETENTION_DAYS = 365;
 export async function createReport(transaction, { userId, report, now }) {
   const { findContent } = REPORT_SUBJECTS[report.subjectType];
   const subject = await findContent(transaction, { subjectId: report.subjectId, userId });
-  // The lock keeps a copy of the content from outliving a concurrent account deletion.
+  // The lock prevents storing a copy of the content after a concurrent account deletion.
   const author = subject && (await lockProfile(transaction, subject.authorId));
   if (!author || author.deletedAt) {
     throw new HttpError(404, 'NOT_FOUND');

@@ -16,7 +16,7 @@ export async function suspendRider(transaction, { rider, now }) {
     throw new HttpError(409, 'CANNOT_SUSPEND_CURATOR');
   }
   const { id: userId } = rider;
-  // A suspended account is sent no notification, so this one comes first.
+  // Precedes the suspension, because a suspended account receives no notifications.
   await notifyOfDecision(transaction, { userId, kindName: 'account_suspended', now });
   await updateSuspension(transaction, { userId, suspendedAt: rider.suspendedAt ?? now });
   await revokeRiderSessions(transaction, userId);

@@ -1,7 +1,7 @@
 import { getAreaName, getCountryName, getHomeCenter } from '../../geodata/regions.js';
 import { isCuratedRegion } from '../curatedRegion.js';
 
-/** The profile as its owner sees it. */
+/** The response of GET /v1/me, including private fields. */
 export function presentProfile(user) {
   const homeCenter = getHomeCenter(user);
   return {

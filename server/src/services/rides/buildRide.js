@@ -2,7 +2,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
 import { HttpError } from '../../HttpError.js';
 
-/** Adds what follows from the route and the meeting point to the fields that an organiser enters. */
+/** Adds to `fields` the values that are derived from `route` and the meeting point. */
 export function buildRide(fields, route) {
   const timeZone = lookUpTimeZone(fields.meetLat, fields.meetLon);
   return {

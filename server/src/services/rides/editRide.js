@@ -7,7 +7,7 @@ import { assertValidRide, buildRide } from './buildRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
 
-/** The changes that participants are told of, each with the fields that make it up. */
+/** The changes that notify participants, each with the fields that are compared. */
 const NOTIFIED_CHANGES = {
   time: ['startAt'],
   meetingPoint: ['meetLat', 'meetLon', 'meetLabel'],

@@ -60,8 +60,8 @@ export async function removeParticipant(transaction, { rideId, userId, participa
 }
 
 /**
- * Frees the rider's seats and drops their invitations on other riders' future rides.
- * With `organiserId`, as after a block, only on that organiser's.
+ * Removes the rider's participations and invitations on other riders' future rides. With
+ * `organiserId`, only on that organiser's.
  */
 export async function leaveFutureRides(transaction, { userId, organiserId, now }) {
   const rides = await lockFutureRides(transaction, { userId, organiserId, now });

@@ -13,7 +13,7 @@ import { assertValidRide, buildRide } from './buildRide.js';
 import { inviteRiders } from './inviteRiders.js';
 import { presentRideDetail } from './rideDetail.js';
 
-/** Resolves to the new ride's id. Riders are matched in a job, so their number costs no time here. */
+/** Resolves to the new ride's id. Matching runs in a job, outside the request. */
 export async function publishRide(
   transaction,
   { user, body: { inviteeIds = [], ...fields }, now },

@@ -14,7 +14,7 @@ export async function getRide(database, { rideId, user, position, now }) {
   return loadRideDetail(database, { rideId, user, position, now });
 }
 
-/** The caller checks visibility, because leaving a ride can end it and must still get an answer. */
+/** The caller checks visibility, because leaving can revoke it and must still return the ride. */
 export async function loadRideDetail(database, { rideId, user, position, now }) {
   const [card] = await listRideCards(database, {
     rideIds: [rideId],

@@ -31,7 +31,7 @@ export async function notifyParticipants(transaction, { ride, kind, values, now 
   await notifyRiders(transaction, { ride, userIds, kind, values, now });
 }
 
-/** Notifies `userIds` on behalf of the ride's organiser, and resolves to those who were reached. */
+/** Notifies `userIds` with the organiser as the actor, and resolves to the notified ids. */
 export function notifyRiders(transaction, { ride, ...notification }) {
   return createNotifications(transaction, {
     ...notification,

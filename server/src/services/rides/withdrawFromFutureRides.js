@@ -2,7 +2,7 @@ import { lockFutureRides } from '../../repositories/rideRepository.js';
 import { cancelFutureRides } from './cancelRide.js';
 import { leaveFutureRides } from './participation.js';
 
-/** For a deleted or suspended account: cancels its rides, and frees its seats on the others. */
+/** For a deleted or suspended account: cancels its future rides, and leaves those of others. */
 export async function withdrawFromFutureRides(transaction, { userId, now }) {
   // Organised and joined rides are locked together, so that they are all locked in id order.
   await lockFutureRides(transaction, { userId, now });

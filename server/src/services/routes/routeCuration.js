@@ -52,7 +52,7 @@ export async function editCuratedRoute(
     { database: transaction, roadRouter, trackPool },
     { userId: user.id, route, changes, track },
   );
-  // Published totals outlast a new line. Totals that were measured on the previous line do not.
+  // A new line keeps published totals, and discards those measured on the previous line.
   const enteredTotals = line && !route.isOverview ? changes : { ...route, ...changes };
   const totals = selectTotals(line ?? route, enteredTotals);
   const isRemeasured = line || totals.distanceKm !== route.distanceKm;

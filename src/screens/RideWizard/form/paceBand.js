@@ -17,8 +17,8 @@ export function convertBandFromDisplay(speeds, { convertFromDisplay }) {
 }
 
 /**
- * The slider's `{min, max}` in the rider's units. The API's whole range would crowd the usual
- * speeds together, so the scale widens only as the band approaches one of its ends.
+ * The slider's `{min, max}` in the rider's units: USUAL_RANGE_KMH, widened to hold the band and its
+ * margin. The API's whole range would give too low a resolution.
  */
 export function computeSliderScale({ minKmh, maxKmh }, { convertToDisplay }) {
   const { minimum, maximum } = RIDE_LIMITS.paceMinKmh;

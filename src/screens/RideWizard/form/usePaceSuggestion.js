@@ -4,8 +4,8 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { convertBandFromDisplay, convertBandToDisplay } from './paceBand';
 
 /**
- * Keeps the pace band around the organiser's forecast for the route, until they move it. A band
- * that `isConfirmed` is left alone, so that a late forecast cannot change it unseen.
+ * Sets the pace band from the organiser's forecast until `isPaceChosen`. Once `isConfirmed`, a late
+ * response does not change it.
  */
 export function usePaceSuggestion(form, { routeId, isConfirmed }) {
   const formatters = useFormatters();

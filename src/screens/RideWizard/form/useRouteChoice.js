@@ -22,7 +22,8 @@ export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   const [routeIds, setRouteIds] = useState(initialChoice.routeIds);
   const routeQuery = useGetRouteQuery({ id: routeIds[mode] }, { skip: !routeIds[mode] });
 
-  // A draft can outlast its route. A source is then stored again, and a picked route is missing.
+  // A draft's route may have been deleted. A source is then stored again; a picked route is
+  // cleared.
   const routeId = isUnavailable(routeQuery.error) ? undefined : routeIds[mode];
   const isSourceUsable = isSourceComplete(source) && preview.error?.status !== UNPROCESSABLE_STATUS;
   const isTrackReady = mode !== 'draw' && Boolean(preview.currentData);

@@ -18,7 +18,7 @@ function getStateName({ audience, isUnavailable }) {
   return audience.matchCount === null ? 'few' : 'matches';
 }
 
-/** About how many nearby riders match the planned ride. */
+/** The estimated number of nearby riders who match the planned ride. */
 export function AudienceCard({ audience, isUnavailable, visibility }) {
   const { t } = useTranslation('wizard');
   const { formatNumber } = useFormatters();

@@ -26,7 +26,7 @@ export function MeetingStep({ wizard, heading }) {
   const lines = useRouteLines(route.line);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isSearching, setIsSearching] = useState(false);
-  // The map follows the meeting point, except when the organiser places the pin on it by hand.
+  // The camera follows the meeting point, except after a press or drag on the map.
   const [heldCenter, setHeldCenter] = useState(null);
 
   const { lat, lon } = meetingPoint ?? homeCentre;
