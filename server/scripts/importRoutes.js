@@ -4,6 +4,7 @@ import { runDatabaseScript } from './runDatabaseScript.js';
 
 const TEXT_BY_STRAIGHT_REASON = {
   no_road_data: 'no roads are imported around',
+  outdated_road_data: 'import:osm must run again for the roads around',
   no_road_nearby: 'no road is within 1 km of',
   not_connected: 'no imported road leads to',
 };

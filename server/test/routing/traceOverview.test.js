@@ -159,10 +159,12 @@ describe('roads that 1.1.0 imported', () => {
     expect((await previewMapRoute('0,0 1000,3000')).distanceKm).toBeCloseTo(4);
   });
 
-  it('are traced by the waypoints alone', async () => {
+  it('are refused for a route that declares relations', async () => {
     await importWithoutRelationIds(SIGNED_MAP);
 
-    expect(await getTracedKm('0,0 10000,0', { relationIds: [2] })).toBeCloseTo(10, 1);
+    const { failure } = await traceMapPoints('0,0 10000,0', { relationIds: [2] });
+
+    expect(failure.reason).toBe('outdated_road_data');
   });
 
   it('gain their relations when the same file is imported again', async () => {

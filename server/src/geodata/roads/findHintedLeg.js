@@ -41,6 +41,9 @@ export async function findHintedLeg(graph, { waypoints, relationIds }) {
   if (ends.straightReason) {
     return ends;
   }
+  if (relationIds.length > 0 && !ends.origin.tile.edgesByRelationId) {
+    return { straightReason: 'outdated_road_data', waypoint: waypoints[0] };
+  }
   const getCostFactor = (tile, arc) =>
     relationIds.length === 0 || relationIds.some(id => isArcInRelation(tile, arc, id))
       ? 1

@@ -1,4 +1,4 @@
-import { decodePolyline } from '../../domain/geometry.js';
+import { decodeTrackpoints } from '../../domain/geometry.js';
 import { writeGpxDocument } from '../../domain/gpxDocument.js';
 import { buildFileName } from '../../domain/fileName.js';
 import { splitAtGaps } from '../../domain/routeGaps.js';
@@ -29,9 +29,5 @@ function formatWaypointName({ names }) {
 }
 
 async function loadTrackpoints(database, route) {
-  const elevationsM = await findRouteElevations(database, route.id);
-  return decodePolyline(route.polyline).map((point, index) => ({
-    ...point,
-    elevationM: elevationsM[index],
-  }));
+  return decodeTrackpoints(route.polyline, await findRouteElevations(database, route.id));
 }

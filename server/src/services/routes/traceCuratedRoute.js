@@ -30,7 +30,7 @@ function createTraceError(failure, { waypoints, distanceKm }) {
     const percent = Math.round((100 * failure.distanceKm) / distanceKm);
     return new HttpError(422, 'TRACE_WRONG_DISTANCE', { values: { percent } });
   }
-  if (failure.reason === 'no_road_data') {
+  if (['no_road_data', 'outdated_road_data'].includes(failure.reason)) {
     return new HttpError(422, 'TRACE_NO_ROAD_DATA');
   }
   const number = 1 + waypoints.findIndex(waypoint => isEqual(waypoint, failure.waypoint));
