@@ -32,6 +32,7 @@ test('a curator turns an overview into an exact track with a GPX file', async ({
   await page.getByRole('button', { name: /Yabitsu Pass/ }).click();
   await page.getByLabel('Tagline').fill('Now with every bend.');
   await page.getByRole('button', { name: 'Make it an exact track' }).click();
+  await page.getByRole('button', { name: 'Draw or upload instead' }).click();
   await uploadLine(page);
   // The summit highlight is at the overview's published 11.8 km, past the end of the new line.
   await page.getByLabel('Distance from the start').last().fill('11.1');

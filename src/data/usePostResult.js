@@ -11,8 +11,9 @@ const OFFLINE_ERROR = { status: null, code: 'NETWORK_UNREACHABLE', message: null
  *
  * @param {object} endpoint A mutation of `api.endpoints`.
  * @param {object | null} body Memoized by the caller. Null sends nothing.
+ * @param {string} [id] The operation's path parameter, which must not change.
  */
-export function usePostResult(endpoint, body) {
+export function usePostResult(endpoint, body, id) {
   const dispatch = useDispatch();
   const isOffline = useIsOffline();
   const [response, setResponse] = useState(null);
@@ -31,7 +32,7 @@ export function usePostResult(endpoint, body) {
     }
     let isSuperseded = false;
     setFailure(null);
-    dispatch(endpoint.initiate({ body }, { track: false })).then(({ data, error }) => {
+    dispatch(endpoint.initiate({ id, body }, { track: false })).then(({ data, error }) => {
       if (!isSuperseded) {
         setResponse(error ? null : { body, data });
         setFailure(error ? { body, error } : null);
@@ -40,7 +41,7 @@ export function usePostResult(endpoint, body) {
     return () => {
       isSuperseded = true;
     };
-  }, [dispatch, endpoint, body, needsResponse, isOffline, retryCount]);
+  }, [dispatch, endpoint, id, body, needsResponse, isOffline, retryCount]);
 
   const requestError = failure?.body === body ? failure.error : undefined;
   const error = needsResponse && isOffline ? (requestError ?? OFFLINE_ERROR) : requestError;

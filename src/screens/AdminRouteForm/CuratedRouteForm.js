@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '../../components/DeleteRow';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -9,7 +8,6 @@ import { useEditForm } from '../../components/form/useEditForm';
 import { RowGroup } from '../../components/RowGroup';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SwitchRow } from '../../components/SwitchRow';
 import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
@@ -23,9 +21,18 @@ import {
   createFormSchema,
   findLanguageWithError,
 } from './routeForm';
+import { StatusFields } from './StatusFields';
 import { TextFields } from './TextFields';
 
-/** `newLine` is the `{source, preview}` that replaces the route's line when the form is saved. */
+/** With a new line, the server discards the previous one's climbing and checked mark. */
+function buildLineFields({ source }, { elevationGainM, isChecked }) {
+  return { ...(source ? { line: source } : { shouldTrace: true }), elevationGainM, isChecked };
+}
+
+/**
+ * `newLine` is the `{source, preview}` that replaces the route's line when the form is saved. A
+ * trace has no `source`.
+ */
 export function CuratedRouteForm({ route, newLine }) {
   const { t, i18n } = useTranslation('routes');
   const navigation = useNavigation();
@@ -38,13 +45,13 @@ export function CuratedRouteForm({ route, newLine }) {
     isNewRoute ? api.endpoints.createCuratedRoute : api.endpoints.updateCuratedRoute,
     { showsErrorToast: false, onSuccess: handleSaved },
   );
+  const schema = createFormSchema({ route, line, formatters, t });
   const { form, pickChanges } = useEditForm({
     savedValues: buildFormValues(route, formatters),
-    resolver: zodResolver(createFormSchema({ line, formatters, t })),
+    resolver: zodResolver(schema),
     write,
   });
   const { control, handleSubmit, setValue, formState } = form;
-  const { field: publishedField } = useController({ control, name: 'isPublished' });
   const { discardSheet, allowLeaving } = useDiscardConfirmation(
     formState.isDirty || Boolean(newLine),
   );
@@ -63,6 +70,19 @@ export function CuratedRouteForm({ route, newLine }) {
       setValue('elevationGainM', enteredClimbText, { shouldDirty: true });
     }
   }, [enteredClimbText, setValue]);
+
+  useEffect(() => {
+    if (newLine) {
+      setValue('isChecked', false, { shouldDirty: true });
+    }
+  }, [newLine, setValue]);
+
+  function editLine() {
+    const { data: distanceKm } = schema.shape.distanceKm.safeParse(form.getValues('distanceKm'));
+    // The server traces the stored waypoints, so a new overview must be saved first.
+    const trace = route.isOverview && !newLine ? { routeId: route.id, distanceKm } : undefined;
+    navigation.navigate('AdminRouteLine', { waypoints: line.waypoints ?? [], trace });
+  }
 
   function closeForm() {
     allowLeaving();
@@ -84,8 +104,7 @@ export function CuratedRouteForm({ route, newLine }) {
 
   function handleValid(values) {
     const fields = isNewRoute ? values : pickChanges(values);
-    // The server discards the previous line's climbing.
-    const lineFields = newLine && { line: newLine.source, elevationGainM: values.elevationGainM };
+    const lineFields = newLine && buildLineFields(newLine, values);
     saveRoute({ id: route.id, body: { ...lineFields, ...fields } });
   }
 
@@ -101,15 +120,8 @@ export function CuratedRouteForm({ route, newLine }) {
       disabledReason={line.polyline ? undefined : t('form.line.required')}
       onSubmit={handleSubmit(handleValid, handleInvalid)}
     >
-      <LineCard line={line} />
-      <RowGroup>
-        <SwitchRow
-          title={t('form.publish')}
-          subtitle={t(publishedField.value ? 'form.publishHint' : 'form.draftHint')}
-          value={publishedField.value}
-          onChange={publishedField.onChange}
-        />
-      </RowGroup>
+      <LineCard line={line} isReplaced={Boolean(newLine) && !isNewRoute} onEdit={editLine} />
+      <StatusFields control={control} checkedAt={newLine ? null : route.checkedAt} />
       <TextFields key={language} control={control} language={language} />
       <FactFields control={control} line={line} />
       <HighlightFields control={control} language={language} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,14 +9,9 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 
-export function LineCard({ line }) {
+export function LineCard({ line, isReplaced, onEdit }) {
   const { t } = useTranslation('routes');
-  const navigation = useNavigation();
   const { formatDistance } = useFormatters();
-
-  function openLineEditor() {
-    navigation.navigate('AdminRouteLine', { waypoints: line.waypoints ?? [] });
-  }
 
   if (!line.polyline) {
     return (
@@ -25,26 +19,34 @@ export function LineCard({ line }) {
         variant="card"
         title={t('form.line.title')}
         message={t('form.line.missing')}
-        action={{ label: t('form.line.add'), onPress: openLineEditor }}
+        action={{ label: t('form.line.add'), onPress: onEdit }}
       />
     );
   }
   return (
     <HeroCard
       isCompact
-      media={<RouteMap polyline={line.polyline} padding={spacing.xl} style={styles.map} />}
+      media={
+        <RouteMap
+          polyline={line.polyline}
+          straightRanges={line.straightRanges}
+          padding={spacing.xl}
+          style={styles.map}
+        />
+      }
     >
       <Column gap="xs">
         <Text variant="cardTitle">{t(line.isOverview ? 'line.overview' : 'line.exact')}</Text>
         <Text variant="secondary">
           {line.isOverview ? t('form.line.overviewHint') : formatDistance(line.distanceKm)}
         </Text>
+        {isReplaced && <Text variant="secondary">{t('form.line.replacedHint')}</Text>}
       </Column>
       <Button
         label={t(line.isOverview ? 'form.line.makeExact' : 'form.line.replace')}
         variant="secondary"
         size="small"
-        onPress={openLineEditor}
+        onPress={onEdit}
       />
     </HeroCard>
   );

@@ -31,6 +31,7 @@ export function AdminRoutesScreen({ navigation }) {
             tone={route.isPublished ? 'success' : 'warning'}
           />
           <StatusPill label={t(route.isOverview ? 'line.overview' : 'line.exact')} />
+          {route.checkedAt && <StatusPill label={t('admin.checked')} tone="accent" />}
         </Row>
       </RouteCard>
     );

@@ -13,13 +13,13 @@ import {
   updateRouteFacts,
 } from '../../repositories/routeRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
-import { resolveRouteSource } from './resolveRouteSource.js';
+import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
 
 const DRAFT_RETENTION_DAYS = 90;
 
 export async function previewRouteSource(dependencies, { userId, source, track }) {
   const line = await resolveRouteSource(dependencies, { userId, source, track });
-  return omit(line, ['thumbnailPolyline', 'elevationsM', 'waypoints', 'isOverview']);
+  return presentRouteLine(line);
 }
 
 /** `roadRouter` is needed only when `body` has waypoints, and `trackPool` for an activity. */

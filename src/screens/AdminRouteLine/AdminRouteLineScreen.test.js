@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
+import { buildRouteDetail } from '../../../test/factories/routes';
+import { pressButton } from '../../../test/pressButton';
+import { renderScreen } from '../../../test/renderScreen';
+import { AdminRouteLineScreen } from './AdminRouteLineScreen';
+
+const { id: routeId, polyline } = buildRouteDetail();
+const REFUSAL = { status: 422, message: 'No imported road leads to point 2.' };
+
+function renderTrace() {
+  const params = { waypoints: [], trace: { routeId, distanceKm: 75 } };
+  return renderScreen(AdminRouteLineScreen, { params });
+}
+
+it('asks for a trace against the distance in the form', async () => {
+  apiServer.respond('previewCuratedRouteTrace', { polyline, hasOsmData: true });
+
+  await renderTrace();
+
+  await screen.findByText(/OpenStreetMap/);
+  expect(apiServer.listRequests('previewCuratedRouteTrace')[0].body).toEqual({ distanceKm: 75 });
+});
+
+it('returns an accepted trace to the form', async () => {
+  apiServer.respond('previewCuratedRouteTrace', { polyline, hasOsmData: true });
+  const { onNavigate } = await renderTrace();
+  await screen.findByText(/OpenStreetMap/);
+
+  await pressButton('Use this line');
+
+  expect(onNavigate).toHaveBeenCalledWith('AdminRouteForm', {
+    newLine: { preview: expect.objectContaining({ polyline }) },
+  });
+});
+
+it('offers the editor after a refused trace', async () => {
+  apiServer.refuse('previewCuratedRouteTrace', REFUSAL);
+  await renderTrace();
+  await screen.findByText(REFUSAL.message);
+
+  await pressButton('Draw or upload instead');
+
+  expect(screen.getByText('Upload GPX')).toBeOnTheScreen();
+});
