@@ -163,6 +163,13 @@ export const scenarios = [
     steps: pressButtons('routes:delete.action'),
   },
   { name: 'admin-list', screen: 'AdminRoutes', login: 'curator' },
+  {
+    name: 'admin-cover',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectExactTrack,
+    steps: pressButtons('routes:form.cover'),
+  },
   { name: 'admin-new', screen: 'AdminRouteForm', login: 'curator' },
   {
     name: 'admin-form',

@@ -16,6 +16,7 @@ import {
   checkedAtSchema,
   difficultySchema,
   routeClimbingSchema,
+  routeCoverSchema,
   routeDetailSchema,
   routeNameSchema,
   routeSourceSchema,
@@ -64,6 +65,7 @@ const highlightSchema = z.object({
 
 const contentShape = {
   isPublished: z.boolean(),
+  cover: routeCoverSchema,
   difficulty: difficultySchema,
   texts: z.object({ en: textsSchema, ja: textsSchema }),
   highlights: z

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { selectCover } from '../../src/domain/routeCovers.js';
-import { readCatalogue } from '../../src/services/routes/importCatalogue.js';
+import { readCatalogue } from '../../src/services/routes/readCatalogue.js';
 import { createActivity } from '../factories/activities.js';
 import { createCurator, createRider } from '../factories/riders.js';
 import { buildRideBody } from '../factories/rides.js';
@@ -22,6 +22,13 @@ describe('the cover', () => {
 
   it("of a new route is its first tag's by default", async () => {
     expect((await createCuratedRoute({ tags: ['lake', 'climb'] })).cover).toBe('lake');
+  });
+
+  it('can be changed by a curator', async () => {
+    const curator = await createCurator();
+    const path = `/v1/admin/curated-routes/${(await createCuratedRoute({ tags: ['lake'] })).id}`;
+
+    expect((await curator.patch(path, { cover: 'island' })).body.cover).toBe('island');
   });
 
   it("of a route is in its ride's summary", async () => {

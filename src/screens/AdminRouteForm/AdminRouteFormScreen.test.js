@@ -32,6 +32,15 @@ it("sends only the edited text, so that another curator's changes remain", async
   expect(await saveForm()).toEqual({ texts: { en: { name: 'Lake circuit' } } });
 });
 
+it('sends a chosen cover', async () => {
+  await renderForm({ cover: 'river' });
+
+  await pressButton('Cover');
+  await userEvent.press(screen.getByRole('radio', { name: 'Mountain road' }));
+
+  expect(await saveForm()).toEqual({ cover: 'climb' });
+});
+
 it('sends none of the changes that a refetch brought', async () => {
   const { route, adapters } = await renderForm({ isPublished: true });
   fireEvent.changeText(screen.getByLabelText('Name'), 'Lake circuit');

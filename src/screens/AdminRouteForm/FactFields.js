@@ -13,6 +13,7 @@ import { SearchableOptionSheet } from '../../components/sheets/SearchableOptionS
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { useListAreasQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
+import { CoverField } from './CoverField';
 import { isClimbingMeasured } from './routeForm';
 
 const PREFECTURE_QUERY = { countryCode: 'JP' };
@@ -106,6 +107,7 @@ export function FactFields({ control, line }) {
       <PrefectureField control={control} />
       <ToggleChips label={t('form.scenery')} options={tagOptions} field={tagsField} />
       <ToggleChips label={t('detail.bestSeason')} options={monthOptions} field={monthsField} />
+      <CoverField control={control} />
     </>
   );
 }

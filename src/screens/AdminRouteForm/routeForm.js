@@ -55,9 +55,10 @@ export function isClimbingMeasured({ isOverview, elevationProfile }) {
 }
 
 export function buildFormValues(route, { formatFieldText }) {
-  const { isPublished, difficulty, texts, areas, tags, bestMonths } = route;
+  const { isPublished, cover, difficulty, texts, areas, tags, bestMonths } = route;
   return {
     isPublished,
+    cover,
     difficulty,
     texts,
     areas,
