@@ -20,10 +20,18 @@ export async function chooseFiles(page, files, buttonName = 'Choose files') {
   await (await fileChooser).setFiles(files);
 }
 
-/** Fills and saves the form of the open ManualActivity screen. */
-export async function enterRide(page, { distance, hours }, t = i18n.getFixedT('en')) {
+/** Fills the form of the open ManualActivity screen, and presses Save. */
+export async function submitRide(page, { distance, hours }, t) {
   const getField = key => page.getByRole('textbox', { name: t(`activities:manual.${key}`) });
   await getField('distance').fill(distance);
   await getField('hours').fill(hours);
   await page.getByRole('button', { name: t('activities:manual.save') }).click();
+}
+
+/** Also confirms the ride if asked to, as a long one is when the test runs soon after midnight. */
+export async function enterRide(page, ride, t = i18n.getFixedT('en')) {
+  const confirmButton = page.getByRole('button', { name: t('activities:confirmation.confirm') });
+  await page.removeLocatorHandler(confirmButton);
+  await page.addLocatorHandler(confirmButton, () => confirmButton.click());
+  await submitRide(page, ride, t);
 }

@@ -8,7 +8,7 @@ const COORDINATE_UNITS_PER_DEGREE = 1e7;
  * Decodes a recording into the body of `POST /v1/activities`.
  * @param {Uint8Array} bytes
  * @param {object} [options]
- * @param {string} [options.sportName] From an archive's index. If recognised, it outranks the file.
+ * @param {string} [options.sportName] From an archive's index. It adds to what the file declares.
  * @param {AbortSignal} [options.signal]
  * @param {(fraction: number) => void} [options.onProgress]
  * @throws {ActivityFileError}

@@ -2,19 +2,24 @@ import {
   buildTrackpoints,
   encodeFit,
   FILE_START_TIME_MS,
+  FIT_FILE_TYPES,
   FIT_SPORTS,
   formatGpx,
   formatGpxRide,
   formatGpxSegment,
   formatTcx,
+  formatTcxCourse,
   formatTcxTrack,
 } from '../../test/factories/activityFiles';
 import { decodeActivityFile } from './decodeActivityFile';
 
 const POINTS = buildTrackpoints(3);
+const RIDE_SESSIONS = [{ sport: FIT_SPORTS.cycling, points: POINTS }];
+const ZWIFT_MANUFACTURER = 260;
+const OTHER_SPORT_NAMES = ['2', '9', 'trail_running', 'VirtualRun', 'Walk', 'hiking', 'open_water_swimming', 'AlpineSki', 'resort_skiing', 'golf', 'boating', 'Kayaking', 'motorcycling', 'Motorbike'];
 
-function decodeContent(content) {
-  return decodeActivityFile(Buffer.from(content));
+function decodeContent(content, options) {
+  return decodeActivityFile(Buffer.from(content), options);
 }
 
 function formatTypedGpx(type) {
@@ -40,7 +45,13 @@ it.each([
   ['1', 'standard'],
   ['road_biking', 'standard'],
   ['race_bike', 'standard'],
+  ['generic', 'standard'],
+  ['Other', 'standard'],
+  ['Rennrad', 'standard'],
+  ['Training', 'standard'],
+  ['Handcycle', 'standard'],
   ['VirtualRide', 'virtual'],
+  ['indoor_cycling', 'virtual'],
   ['EBikeRide', 'ebike'],
   ['EMountainBikeRide', 'ebike'],
   ['e_bike_fitness', 'ebike'],
@@ -49,7 +60,7 @@ it.each([
 });
 
 it.each([
-  ...['9', 'trail_running', 'Walk', 'hiking', 'open_water_swimming'].map(type => [
+  ...OTHER_SPORT_NAMES.map(type => [
     `the GPX type ${type}`,
     formatTypedGpx(type),
   ]),
@@ -58,6 +69,9 @@ it.each([
     formatGpx(`<trk>${formatGpxSegment(buildTrackpoints(1000))}<type>run</type></trk>`),
   ],
   ['a TCX run', formatTcx([formatTcxTrack(POINTS)], 'Running')],
+  ['a FIT round of golf', encodeFit([{ sport: FIT_SPORTS.golf, points: POINTS }])],
+  ['a FIT gym session', encodeFit([{ sport: FIT_SPORTS.training, points: POINTS }])],
+  ['a TCX run without positions', formatTcx([''], 'Running')],
   ['a FIT run', encodeFit([{ sport: FIT_SPORTS.running, points: POINTS }])],
 ])('rejects %s as an unsupported sport', async (_name, content) => {
   await expect(decodeContent(content)).rejects.toMatchObject({ code: 'UNSUPPORTED_SPORT' });
@@ -73,12 +87,12 @@ it("does not take a waypoint's type for the sport", async () => {
   expect(segments).toHaveLength(1);
 });
 
-it('keeps only the ride of a multisport file', async () => {
+it.each(['running', 'transition', 'generic'])('drops a %s session beside a ride', async name => {
   const points = buildTrackpoints(5);
 
   const { segments } = await decodeContent(
     encodeFit([
-      { sport: FIT_SPORTS.running, points: points.slice(0, 3) },
+      { sport: FIT_SPORTS[name], points: points.slice(0, 3) },
       { sport: FIT_SPORTS.cycling, points: points.slice(3) },
     ]),
   );
@@ -90,4 +104,52 @@ it('rejects a track without timestamps', async () => {
   const content = formatGpxRide(POINTS).replace(/<time>.*<\/time>/g, '');
 
   await expect(decodeContent(content)).rejects.toMatchObject({ code: 'TOO_FEW_TIMED_POINTS' });
+});
+
+it('gives the first and last time of a dropped session', async () => {
+  const points = buildTrackpoints(5);
+
+  const { omittedTimesMs } = await decodeContent(
+    encodeFit([
+      { sport: FIT_SPORTS.transition, points: points.slice(0, 3) },
+      { sport: FIT_SPORTS.cycling, points: points.slice(3) },
+    ]),
+  );
+
+  expect(omittedTimesMs).toEqual([FILE_START_TIME_MS, FILE_START_TIME_MS + 40_000]);
+});
+
+it('reads a generic FIT session on its own as a ride', async () => {
+  const content = encodeFit([{ sport: FIT_SPORTS.generic, points: POINTS }]);
+
+  expect((await decodeContent(content)).rideType).toBe('standard');
+});
+
+it.each([
+  ['a FIT course', encodeFit(RIDE_SESSIONS, { fileType: FIT_FILE_TYPES.course }), 'PLANNED_ROUTE'],
+  ['a TCX course', formatTcxCourse(POINTS), 'PLANNED_ROUTE'],
+  ['a FIT monitoring file', encodeFit([], { fileType: FIT_FILE_TYPES.monitoring }), 'NOT_AN_ACTIVITY'],
+])('rejects %s with a code of its own', async (_name, content, code) => {
+  await expect(decodeContent(content)).rejects.toMatchObject({ code });
+});
+
+it.each([
+  ['GPX', formatGpxRide(POINTS).replace('<gpx', '<gpx creator="ROUVY"')],
+  [
+    'TCX',
+    formatTcx([formatTcxTrack(POINTS)]).replace('</Lap>', '</Lap><Creator><Name>MyWhoosh</Name></Creator>'),
+  ],
+  ['FIT', encodeFit(RIDE_SESSIONS, { manufacturer: ZWIFT_MANUFACTURER })],
+])('reads a %s file whose creator is an indoor app as virtual', async (_format, content) => {
+  expect((await decodeContent(content)).rideType).toBe('virtual');
+});
+
+it.each([
+  ['E-Bike Ride', 'ebike'],
+  ['Virtual Ride', 'virtual'],
+  ['Radfahrt', 'standard'],
+])("reads the sport %s of an archive's index as %s", async (sportName, expectedRideType) => {
+  const { rideType } = await decodeContent(formatGpxRide(POINTS), { sportName });
+
+  expect(rideType).toBe(expectedRideType);
 });

@@ -1,8 +1,12 @@
 import {
   buildTrackpoints,
+  encodeFit,
+  FIT_FILE_TYPES,
+  FIT_SPORTS,
   formatGpx,
   formatGpxRide,
   formatGpxSegment,
+  formatTcxCourse,
 } from '../../test/factories/activityFiles';
 import { decodeRouteFile } from './decodeRouteFile';
 
@@ -21,6 +25,17 @@ it('reads an <rte> without timestamps', async () => {
 
 it('marks a track with timestamps as a recording', async () => {
   expect((await decodeRouteFile(Buffer.from(formatGpxRide()))).isRecording).toBe(true);
+});
+
+it.each([
+  ['a TCX course', formatTcxCourse(buildTrackpoints(3))],
+  [
+    'a FIT course',
+    encodeFit([{ sport: FIT_SPORTS.cycling, points: buildTrackpoints(3) }], { fileType: FIT_FILE_TYPES.course }),
+  ],
+  ['an <rte>', formatGpx(ROUTE.replace('<ele>', '<time>2026-05-02T22:00:00Z</time><ele>'))],
+])('does not mark %s with timestamps as a recording', async (_name, content) => {
+  expect((await decodeRouteFile(Buffer.from(content))).isRecording).toBe(false);
 });
 
 it('gives a recorded point its time, from which the server finds gaps', async () => {

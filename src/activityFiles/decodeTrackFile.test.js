@@ -126,7 +126,7 @@ describe('failures', () => {
     ['a web page', '<html><body>Sign in</body></html>'],
     ['truncated GPX', formatGpxRide(POINTS).slice(0, -30)],
     ['truncated TCX', formatTcx([formatTcxTrack(POINTS)]).slice(0, -30)],
-    ['truncated FIT', encodeFit([{ sport: FIT_SPORTS.cycling, points: POINTS }]).slice(0, -30)],
+    ['a FIT header alone', encodeFit([]).slice(0, 14)],
     ['truncated gzip', gzipSync(Buffer.from(formatGpxRide(POINTS))).slice(0, -30)],
   ])('rejects %s as malformed', async (_name, content) => {
     await expect(decodeSegments(content)).rejects.toMatchObject({ code: 'MALFORMED_FILE' });

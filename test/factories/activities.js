@@ -13,9 +13,12 @@ export function buildActivity(fields) {
     distanceKm: 40,
     movingTimeS: 5760,
     elevationGainM: 300,
+    isClimbingKnown: true,
     avgSpeedKmh: 25,
+    vehicleDistanceKm: 0,
     thumbnailPolyline: null,
     isExcludedFromMatching: false,
+    exclusionReason: null,
     ...fields,
   };
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Card } from '../Card';
 import { Column } from '../Column';
+import { FactLine } from '../FactLine';
 import { RouteThumbnail } from '../RouteThumbnail';
 import { Row } from '../Row';
 import { StatusPill } from '../StatusPill';
@@ -27,7 +28,7 @@ export function ActivityCard({ activity, children, ...cardProps }) {
   const details = [
     ...(isCompactWidth ? [] : [formatDuration(activity.movingTimeS)]),
     formatSpeed(activity.avgSpeedKmh),
-    formatElevation(activity.elevationGainM),
+    activity.isClimbingKnown ? formatElevation(activity.elevationGainM) : t('list.unknownClimbing'),
   ];
 
   return (
@@ -45,14 +46,18 @@ export function ActivityCard({ activity, children, ...cardProps }) {
         <Column gap="none" isFlexible>
           <Text variant="caption">{formatDateTime(activity.startedAt, activity.timeZone)}</Text>
           <Text variant="subheading">{formatDistance(activity.distanceKm)}</Text>
-          <Text variant="secondary">{joinFacts(details)}</Text>
+          <FactLine variant="secondary" facts={details} />
         </Column>
       </Row>
       {children}
-      {activity.isExcludedFromMatching && (
-        <Row>
-          <StatusPill tone="neutral" icon={EyeOff} label={t('list.leftOut')} />
-        </Row>
+      {activity.vehicleDistanceKm > 0 && (
+        <StatusPill
+          icon={TrainFront}
+          label={t('vehicle.label', { distance: formatDistance(activity.vehicleDistanceKm) })}
+        />
+      )}
+      {activity.exclusionReason && (
+        <StatusPill icon={EyeOff} label={t(`leftOut.labels.${activity.exclusionReason}`)} />
       )}
     </Card>
   );

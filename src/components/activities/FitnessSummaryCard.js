@@ -10,6 +10,7 @@ import { ErrorNotice } from '../states/ErrorNotice';
 import { QueryContent } from '../states/QueryContent';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { AllLeftOutState } from './AllLeftOutState';
 import { FitnessHeadline } from './FitnessHeadline';
 import { FitnessHeroSkeleton } from './FitnessHeroSkeleton';
 
@@ -40,6 +41,9 @@ export function FitnessSummaryCard() {
     return (
       <ErrorNotice title={t('fitness.loadFailed')} error={query.error} onRetry={query.refetch} />
     );
+  }
+  if (query.currentData?.exclusionReasons.length > 0) {
+    return <AllLeftOutState reasons={query.currentData.exclusionReasons} />;
   }
   return (
     <QueryContent

@@ -6,7 +6,7 @@ import { ManualActivityScreen } from '../../screens/ManualActivity/ManualActivit
 import { EDGE_SWIPE_OPTIONS } from '../screenOptions';
 
 export const activityScreens = [
-  { name: 'Activities', component: ActivitiesScreen },
+  { name: 'Activities', component: ActivitiesScreen, isAvailableInOnboarding: true },
   {
     name: 'ActivityDetail',
     component: ActivityDetailScreen,

@@ -25,6 +25,18 @@ it('offers the import when there are no activities', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Import', undefined);
 });
 
+it.each([
+  [{ isClimbingKnown: false, elevationGainM: 0 }, 'Climb unknown'],
+  [{ vehicleDistanceKm: 14 }, '14.0 km by car or train left out'],
+  [{ exclusionReason: 'too_short' }, 'Too short: left out of matching'],
+])('labels an activity with %o', async (fields, expectedText) => {
+  apiServer.respond('listActivities', { items: [buildActivity(fields)] });
+
+  await renderScreen(ActivitiesScreen);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('loads the next page at the end of the list', async () => {
   apiServer.respond('listActivities', ({ query }) =>
     query.cursor

@@ -1,8 +1,10 @@
+import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { RouteMap } from '../../components/map/RouteMap';
+import { Notice } from '../../components/Notice';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
@@ -19,7 +21,7 @@ const MAP_PADDING = { top: 64, right: 64, bottom: 52, left: 64 };
 
 export function ActivityDetailScreen({ route }) {
   const { t } = useTranslation('activities');
-  const { formatDuration } = useFormatters();
+  const { formatDistance, formatDuration } = useFormatters();
   const query = useActivityDetail(route.params.activityId);
 
   const activity = query.currentData;
@@ -36,6 +38,12 @@ export function ActivityDetailScreen({ route }) {
   const headline = <ActivityHeadline activity={activity} />;
   const details = (
     <>
+      {activity.vehicleDistanceKm > 0 && (
+        <Notice
+          icon={TrainFront}
+          message={t('vehicle.message', { distance: formatDistance(activity.vehicleDistanceKm) })}
+        />
+      )}
       <Card>
         <DetailRow label={t('manual.movingTime')} value={formatDuration(activity.movingTimeS)} />
         <DetailRow label={t('detail.source')} value={t(`detail.sources.${activity.source}`)} />

@@ -55,3 +55,22 @@ it('offers to close when the activity no longer exists', async () => {
 
   expect(await screen.findByText('Previous screen')).toBeOnTheScreen();
 });
+
+it.each([
+  [{ isClimbingKnown: false, elevationGainM: 0 }, 'Unknown'],
+  [{ vehicleDistanceKm: 14 }, /We left out 14.0\skm/],
+  [{ exclusionReason: 'too_short' }, /Very short recordings start left out/],
+])('explains a recording with %o', async (fields, expectedText) => {
+  await renderDetail({ source: 'gpx', ...fields });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['manual', 1],
+  ['gpx', 0],
+])('gives a %s activity %i Edit rows', async (source, rowCount) => {
+  await renderDetail({ source });
+
+  expect(screen.queryAllByText('Edit activity')).toHaveLength(rowCount);
+});

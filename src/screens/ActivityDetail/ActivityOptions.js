@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +27,9 @@ export function ActivityOptions({ activity }) {
   });
 
   const { isExcludedFromMatching } = update.isLoading ? update.originalArgs.body : activity;
+  const { exclusionReason } = activity;
+  const isLeftOutByDefault = exclusionReason && exclusionReason !== 'rider_choice';
+  const footnoteKey = isLeftOutByDefault ? `leftOut.explanations.${exclusionReason}` : 'detail.leaveOutHint';
 
   function handleExclusionChange(isExcluded) {
     updateActivity({ id: activity.id, body: { isExcludedFromMatching: isExcluded } });
@@ -33,7 +37,7 @@ export function ActivityOptions({ activity }) {
 
   return (
     <>
-      <RowGroup footnote={t('detail.leaveOutHint')}>
+      <RowGroup footnote={t('detail.leaveOutFootnote', { explanation: t(footnoteKey) })}>
         <SwitchRow
           icon={EyeOff}
           title={t('detail.leaveOut')}
@@ -44,6 +48,13 @@ export function ActivityOptions({ activity }) {
         />
       </RowGroup>
       <RowGroup>
+        {activity.source === 'manual' && (
+          <ListRow
+            icon={PencilLine}
+            title={t('manual.editTitle')}
+            onPress={() => navigation.navigate('ManualActivity', { activityId: activity.id })}
+          />
+        )}
         <ListRow
           icon={Trash}
           title={t('detail.delete')}

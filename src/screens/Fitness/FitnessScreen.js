@@ -4,6 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
 import { NavigationRow } from '../../components/account/NavigationRow';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { AllLeftOutState } from '../../components/activities/AllLeftOutState';
 import { EasedPaceNotice } from '../../components/activities/EasedPaceNotice';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { HeroCard } from '../../components/HeroCard';
@@ -65,6 +66,8 @@ export function FitnessScreen() {
   const { t } = useTranslation('activities');
   const query = useGetFitnessProfileQuery();
 
+  const exclusionReasons = query.currentData?.exclusionReasons ?? [];
+
   return (
     <StackScreen title={t('fitness.title')} onRefresh={query.refetch}>
       <QueryContent
@@ -72,7 +75,7 @@ export function FitnessScreen() {
         skeleton={<FitnessSkeleton />}
         isEmpty={profile => profile.ftpProxySpeedKmh === null}
         empty={
-          <AddRidesEmptyState title={t('fitness.emptyTitle')} message={t('fitness.emptyMessage')} />
+exclusionReasons.length > 0 ? <AllLeftOutState reasons={exclusionReasons} /> : <AddRidesEmptyState title={t('fitness.emptyTitle')} message={t('fitness.emptyMessage')} />
         }
       >
         {profile => <FitnessContent profile={profile} />}

@@ -5,11 +5,9 @@ import { Field } from '../../components/form/Field';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { Row } from '../../components/Row';
-import { useProfile } from '../../data/useSession';
 
-export function ManualActivityFields({ form }) {
+export function ManualActivityFields({ form, timeZone, onStartTimeChange }) {
   const { t } = useTranslation('activities');
-  const { timeZone } = useProfile();
 
   const { control, setFocus } = form;
   const startProps = { control, name: 'startedAt', timeZone };
@@ -38,44 +36,45 @@ export function ManualActivityFields({ form }) {
           mode="time"
           label={t('manual.startTime')}
           error={undefined}
+          onChange={onStartTimeChange}
           style={styles.field}
         />
       </Row>
       <Row gap="md" align="flex-start">
         <FormNumberField
           {...numberProps}
-          name="distance"
+          name="distanceKm"
           quantity="distance"
           label={t('manual.distance')}
-          {...getNextFieldProps('elevationGain')}
+          {...getNextFieldProps('elevationGainM')}
         />
         <FormNumberField
           {...numberProps}
-          name="elevationGain"
+          name="elevationGainM"
           quantity="elevation"
           label={t('manual.elevationGain')}
-          {...getNextFieldProps('movingTime.hours')}
+          {...getNextFieldProps('movingTimeS.hours')}
         />
       </Row>
       <Field label={t('manual.movingTime')} hint={t('manual.movingTimeHint')}>
         <Row gap="md" align="flex-start">
           <FormNumberField
             {...numberProps}
-            name="movingTime.hours"
+            name="movingTimeS.hours"
             label={t('manual.hours')}
             isLabelHidden
             suffix={t('manual.hoursUnit')}
             isInteger
-            {...getNextFieldProps('movingTime.minutes')}
+            {...getNextFieldProps('movingTimeS.minutes')}
           />
           <FormNumberField
             {...numberProps}
-            name="movingTime.minutes"
+            name="movingTimeS.minutes"
             label={t('manual.minutes')}
             isLabelHidden
             suffix={t('manual.minutesUnit')}
             isInteger
-            rules={{ deps: ['movingTime.hours'] }}
+            rules={{ deps: ['movingTimeS.hours'] }}
           />
         </Row>
       </Field>

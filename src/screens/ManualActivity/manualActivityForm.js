@@ -9,6 +9,14 @@ const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_MINUTE = 60;
 
 const durationPartSchema = createNumberSchema({ minimum: 0, emptyValue: 0 });
+const durationSchema = z
+  .object({ hours: durationPartSchema, minutes: durationPartSchema })
+  .transform(({ hours, minutes }) => Math.round(hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE));
+
+/** Undefined while the typed `hours` or `minutes` are not a number. */
+export function parseMovingTimeS({ hours, minutes }) {
+  return durationSchema.safeParse({ hours, minutes }).data;
+}
 
 function createMovingTimeSchema({ formatDuration }) {
   const { minimum, maximum } = LIMITS.movingTimeS;
@@ -16,11 +24,7 @@ function createMovingTimeSchema({ formatDuration }) {
     minimum: formatDuration(minimum),
     maximum: formatDuration(maximum),
   });
-  return z
-    .object({ hours: durationPartSchema, minutes: durationPartSchema })
-    .transform(({ hours, minutes }) =>
-      Math.round(hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE),
-    )
+  return durationSchema
     .refine(timeS => timeS >= minimum && timeS <= maximum, { message, path: ['hours'] });
 }
 
@@ -31,30 +35,24 @@ export function createManualActivitySchema(formatters) {
       startedAt: z
         .string()
         .refine(text => new Date(text) <= new Date(), i18n.t('activities:manual.future')),
-      distance: createMeasurementSchema({ quantity: 'distance', formatters, ...LIMITS.distanceKm }),
-      movingTime: createMovingTimeSchema(formatters),
-      elevationGain: createMeasurementSchema({
+      distanceKm: createMeasurementSchema({ quantity: 'distance', formatters, ...LIMITS.distanceKm }),
+      movingTimeS: createMovingTimeSchema(formatters),
+      elevationGainM: createMeasurementSchema({
         quantity: 'elevation',
         formatters,
         ...LIMITS.elevationGainM,
         emptyValue: 0,
       }),
     })
-    .transform(values => ({
-      source: 'manual',
-      startedAt: values.startedAt,
-      distanceKm: values.distance,
-      movingTimeS: values.movingTime,
-      elevationGainM: values.elevationGain,
-    }));
+    .transform(values => ({ source: 'manual', ...values }));
 }
 
 export function createEmptyValues() {
   return {
     startedAt: moment().startOf('minute').toISOString(),
-    distance: '',
-    movingTime: { hours: '', minutes: '' },
-    elevationGain: '',
+    distanceKm: '',
+    movingTimeS: { hours: '', minutes: '' },
+    elevationGainM: '',
   };
 }
 
@@ -65,12 +63,12 @@ export function convertToFormValues(
   const formatInput = value => String(Number(value.toFixed(2)));
   return {
     startedAt,
-    distance: formatInput(convertToDisplay('distance', distanceKm)),
-    movingTime: {
+    distanceKm: formatInput(convertToDisplay('distance', distanceKm)),
+    movingTimeS: {
       hours: formatInput(Math.floor(movingTimeS / SECONDS_PER_HOUR)),
       minutes: formatInput((movingTimeS % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE),
     },
-    elevationGain: formatInput(convertToDisplay('elevation', elevationGainM)),
+    elevationGainM: formatInput(convertToDisplay('elevation', elevationGainM)),
   };
 }
 

@@ -12,7 +12,7 @@ import { useIsOffline } from '../../data/useIsOffline';
 export function useSaveManualActivity(replacedEntryId) {
   const isOffline = useIsOffline();
   const { addEntry, removeEntry } = useActivityQueue();
-  const [createActivity, { error: latestError }] = useCreateActivityMutation();
+  const [createActivity, { error: latestError, isLoading }] = useCreateActivityMutation();
   // One key for the life of the form: neither a second tap nor a lost response stores it twice.
   const [id] = useState(() => generateUuid());
 
@@ -35,5 +35,5 @@ export function useSaveManualActivity(replacedEntryId) {
     return { outcome, progress };
   }
 
-  return { saveActivity, refusal: latestError && !isRetryable(latestError) ? latestError : null };
+  return { saveActivity, isSaving: isLoading, refusal: latestError && !isRetryable(latestError) ? latestError : null };
 }

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { AllLeftOutState } from '../../components/activities/AllLeftOutState';
 import { EasedPaceNotice } from '../../components/activities/EasedPaceNotice';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { Button } from '../../components/Button';
@@ -20,6 +21,7 @@ export function OnboardingRidesScreen({ navigation }) {
   const { finishOnboarding, isFinishing } = useFinishOnboarding();
 
   const hasRides = Boolean(fitnessProfile?.ftpProxySpeedKmh);
+  const isAllLeftOut = fitnessProfile?.exclusionReasons.length > 0;
 
   const footer = (
     <Button
@@ -37,7 +39,7 @@ export function OnboardingRidesScreen({ navigation }) {
       footer={footer}
       onBack={() => navigation.goBack()}
     >
-      {hasRides ? (
+      {hasRides && (
         <HeroCard>
           <Illustration name="route" />
           <FitnessHeadline profile={fitnessProfile} />
@@ -48,7 +50,9 @@ export function OnboardingRidesScreen({ navigation }) {
             onPress={() => navigation.navigate('Import')}
           />
         </HeroCard>
-      ) : (
+      )}
+      {isAllLeftOut && <AllLeftOutState reasons={fitnessProfile.exclusionReasons} />}
+      {!hasRides && !isAllLeftOut && (
         <AddRidesEmptyState
           variant="hero"
           title={t('onboarding.importTitle')}

@@ -48,3 +48,11 @@ it('counts the refused queue entries on the Activities row', async () => {
 
   expect(screen.getByLabelText('Activities, 1 new')).toBeOnTheScreen();
 });
+
+it('says why no ride counts for matching', async () => {
+  apiServer.respond('getFitnessProfile', { ftpProxySpeedKmh: null, exclusionReasons: ['ebike'] });
+
+  await renderScreen(YouScreen);
+
+  expect(await screen.findByText(/^E-bike rides start left out/)).toBeOnTheScreen();
+});

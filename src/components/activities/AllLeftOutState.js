@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { Column } from '../Column';
+import { HeroCard } from '../HeroCard';
+import { Text } from '../Text';
+
+/** Stands in for the fitness profile of a rider whose activities are all left out, for `reasons`. */
+export function AllLeftOutState({ reasons }) {
+  const { t } = useTranslation('activities');
+  const navigation = useNavigation();
+
+  return (
+    <HeroCard>
+      <Column gap="sm">
+        <Text variant="subheading" role="heading">
+          {t('leftOut.allTitle')}
+        </Text>
+        {reasons.map(reason => (
+          <Text key={reason} color="textSecondary">
+            {t(`leftOut.explanations.${reason}`)}
+          </Text>
+        ))}
+        <Text color="textSecondary">{t('leftOut.allMessage')}</Text>
+      </Column>
+      <Column>
+        <Button
+          label={t('actions.import')}
+          icon={Upload}
+          onPress={() => navigation.navigate('Import')}
+        />
+        <Button
+          variant="secondary"
+          label={t('fitness.activitiesHint')}
+          onPress={() => navigation.navigate('Activities')}
+        />
+      </Column>
+    </HeroCard>
+  );
+}
