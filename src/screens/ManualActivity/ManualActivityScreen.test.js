@@ -10,7 +10,7 @@ import { ManualActivityScreen } from './ManualActivityScreen';
 const VALID_TEXTS = { Distance: '40', Hours: '1', Minutes: '36' };
 
 beforeEach(() => {
-  jest.spyOn(moment, 'now').mockReturnValue(Date.parse('2025-06-10T12:00:00+09:00'));
+  jest.spyOn(moment, 'now').mockReturnValue(Date.parse('2026-06-10T12:00:00+09:00'));
 });
 
 async function fillForm(textsByLabel, options) {
@@ -149,7 +149,7 @@ describe('the start', () => {
   it('defaults to one moving time before noon, which is now', async () => {
     await submitForm(VALID_TEXTS);
 
-    expect((await waitForSavedBody()).startedAt).toBe('2025-06-10T01:24:00.000Z');
+    expect((await waitForSavedBody()).startedAt).toBe('2026-06-10T01:24:00.000Z');
   });
 
   it("never defaults to before the day's midnight", async () => {
@@ -157,19 +157,19 @@ describe('the start', () => {
 
     fireEvent.press(await screen.findByText("Yes, it's right"));
 
-    expect((await waitForSavedBody()).startedAt).toBe('2025-06-09T15:00:00.000Z');
+    expect((await waitForSavedBody()).startedAt).toBe('2026-06-09T15:00:00.000Z');
   });
 
   it('keeps a time that the rider chose', async () => {
-    await submitAfterPicking(/Start time/, '2025-06-10T07:00:00+09:00');
+    await submitAfterPicking(/Start time/, '2026-06-10T07:00:00+09:00');
 
-    expect((await waitForSavedBody()).startedAt).toBe('2025-06-09T22:00:00.000Z');
+    expect((await waitForSavedBody()).startedAt).toBe('2026-06-09T22:00:00.000Z');
   });
 
   it('keeps a date that the rider chose', async () => {
-    await submitAfterPicking(/Date/, '2025-06-07T12:00:00+09:00');
+    await submitAfterPicking(/Date/, '2026-06-07T12:00:00+09:00');
 
-    expect((await waitForSavedBody()).startedAt).toBe('2025-06-07T01:00:00.000Z');
+    expect((await waitForSavedBody()).startedAt).toBe('2026-06-07T01:00:00.000Z');
   });
 });
 
