@@ -19,7 +19,11 @@ function addRecording(rider, { ageDays, rideType, legs }) {
       timeMs: startMs + index * 60_000,
     };
   });
-  return rider.post('/v1/activities', { source: 'gpx', rideType, segments: [encodeUploadedSegment(points)] });
+  return rider.post('/v1/activities', {
+    source: 'gpx',
+    rideType,
+    segments: [encodeUploadedSegment(points)],
+  });
 }
 
 async function createRiderWithLeftOutRides({ createRider }, settings) {
@@ -31,7 +35,14 @@ async function createRiderWithLeftOutRides({ createRider }, settings) {
 
 async function createRiderWithTrainTrip(fixtures) {
   const rider = await createRiderWithLeftOutRides(fixtures);
-  await addRecording(rider, { ageDays: 1, legs: [[90, 24], [3, 0], [10, 85]] });
+  await addRecording(rider, {
+    ageDays: 1,
+    legs: [
+      [90, 24],
+      [3, 0],
+      [10, 85],
+    ],
+  });
   return rider;
 }
 
@@ -77,8 +88,20 @@ export const scenarios = [
     params: createParamsFinder('fit'),
     isFullHeight: true,
   },
-  { name: 'detail-train', screen: 'ActivityDetail', login: createRiderWithTrainTrip, params: createParamsFinder('gpx'), isFullHeight: true },
-  { name: 'detail-too-short', screen: 'ActivityDetail', login: createRiderWithLeftOutRides, params: createParamsFinder('gpx'), isFullHeight: true },
+  {
+    name: 'detail-train',
+    screen: 'ActivityDetail',
+    login: createRiderWithTrainTrip,
+    params: createParamsFinder('gpx'),
+    isFullHeight: true,
+  },
+  {
+    name: 'detail-too-short',
+    screen: 'ActivityDetail',
+    login: createRiderWithLeftOutRides,
+    params: createParamsFinder('gpx'),
+    isFullHeight: true,
+  },
   { name: 'detail-manual', screen: 'ActivityDetail', params: createParamsFinder('manual') },
   {
     name: 'detail-loading',
@@ -146,7 +169,11 @@ export const scenarios = [
     },
   },
   { name: 'left-out-you', screen: 'You', login: createRiderWithLeftOutRides },
-  { name: 'left-out-onboarding', screen: 'OnboardingRides', login: fixtures => createRiderWithLeftOutRides(fixtures, { isOnboarded: false }) },
+  {
+    name: 'left-out-onboarding',
+    screen: 'OnboardingRides',
+    login: fixtures => createRiderWithLeftOutRides(fixtures, { isOnboarded: false }),
+  },
   { name: 'fitness-empty', screen: 'Fitness', login: 'new' },
   { name: 'fitness-loading', screen: 'Fitness', loading: ['getFitnessProfile'] },
 ];

@@ -16,7 +16,22 @@ import { decodeActivityFile } from './decodeActivityFile';
 const POINTS = buildTrackpoints(3);
 const RIDE_SESSIONS = [{ sport: FIT_SPORTS.cycling, points: POINTS }];
 const ZWIFT_MANUFACTURER = 260;
-const OTHER_SPORT_NAMES = ['2', '9', 'trail_running', 'VirtualRun', 'Walk', 'hiking', 'open_water_swimming', 'AlpineSki', 'resort_skiing', 'golf', 'boating', 'Kayaking', 'motorcycling', 'Motorbike'];
+const OTHER_SPORT_NAMES = [
+  '2',
+  '9',
+  'trail_running',
+  'VirtualRun',
+  'Walk',
+  'hiking',
+  'open_water_swimming',
+  'AlpineSki',
+  'resort_skiing',
+  'golf',
+  'boating',
+  'Kayaking',
+  'motorcycling',
+  'Motorbike',
+];
 
 function decodeContent(content, options) {
   return decodeActivityFile(Buffer.from(content), options);
@@ -60,10 +75,7 @@ it.each([
 });
 
 it.each([
-  ...OTHER_SPORT_NAMES.map(type => [
-    `the GPX type ${type}`,
-    formatTypedGpx(type),
-  ]),
+  ...OTHER_SPORT_NAMES.map(type => [`the GPX type ${type}`, formatTypedGpx(type)]),
   [
     'a GPX type after the points',
     formatGpx(`<trk>${formatGpxSegment(buildTrackpoints(1000))}<type>run</type></trk>`),
@@ -128,7 +140,11 @@ it('reads a generic FIT session on its own as a ride', async () => {
 it.each([
   ['a FIT course', encodeFit(RIDE_SESSIONS, { fileType: FIT_FILE_TYPES.course }), 'PLANNED_ROUTE'],
   ['a TCX course', formatTcxCourse(POINTS), 'PLANNED_ROUTE'],
-  ['a FIT monitoring file', encodeFit([], { fileType: FIT_FILE_TYPES.monitoring }), 'NOT_AN_ACTIVITY'],
+  [
+    'a FIT monitoring file',
+    encodeFit([], { fileType: FIT_FILE_TYPES.monitoring }),
+    'NOT_AN_ACTIVITY',
+  ],
 ])('rejects %s with a code of its own', async (_name, content, code) => {
   await expect(decodeContent(content)).rejects.toMatchObject({ code });
 });
@@ -137,7 +153,10 @@ it.each([
   ['GPX', formatGpxRide(POINTS).replace('<gpx', '<gpx creator="ROUVY"')],
   [
     'TCX',
-    formatTcx([formatTcxTrack(POINTS)]).replace('</Lap>', '</Lap><Creator><Name>MyWhoosh</Name></Creator>'),
+    formatTcx([formatTcxTrack(POINTS)]).replace(
+      '</Lap>',
+      '</Lap><Creator><Name>MyWhoosh</Name></Creator>',
+    ),
   ],
   ['FIT', encodeFit(RIDE_SESSIONS, { manufacturer: ZWIFT_MANUFACTURER })],
 ])('reads a %s file whose creator is an indoor app as virtual', async (_format, content) => {

@@ -31,7 +31,9 @@ it.each([
   ['a TCX course', formatTcxCourse(buildTrackpoints(3))],
   [
     'a FIT course',
-    encodeFit([{ sport: FIT_SPORTS.cycling, points: buildTrackpoints(3) }], { fileType: FIT_FILE_TYPES.course }),
+    encodeFit([{ sport: FIT_SPORTS.cycling, points: buildTrackpoints(3) }], {
+      fileType: FIT_FILE_TYPES.course,
+    }),
   ],
   ['an <rte>', formatGpx(ROUTE.replace('<ele>', '<time>2026-05-02T22:00:00Z</time><ele>'))],
 ])('does not mark %s with timestamps as a recording', async (_name, content) => {

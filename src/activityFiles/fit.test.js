@@ -23,15 +23,22 @@ it('reads every file of a chain', async () => {
   ]);
 });
 
-it.each([0, 1_000_000])('reads the intact records of a cut file that declares %i bytes', async dataSizeBytes => {
-  const bytes = encodeRide(POINTS.slice(0, 3)).subarray(0, -LOST_BYTE_COUNT);
-  bytes.writeUInt32LE(dataSizeBytes, 4);
+it.each([0, 1_000_000])(
+  'reads the intact records of a cut file that declares %i bytes',
+  async dataSizeBytes => {
+    const bytes = encodeRide(POINTS.slice(0, 3)).subarray(0, -LOST_BYTE_COUNT);
+    bytes.writeUInt32LE(dataSizeBytes, 4);
 
-  expect(await decodeLatitudes(bytes)).toEqual([[35, 35.001]]);
-});
+    expect(await decodeLatitudes(bytes)).toEqual([[35, 35.001]]);
+  },
+);
 
 it.each([
-  ['interpolates them while the distance advances', [0, 30, 150, 300], [35, 35.0003, 35.0015, 35.003]],
+  [
+    'interpolates them while the distance advances',
+    [0, 30, 150, 300],
+    [35, 35.0003, 35.0015, 35.003],
+  ],
   ['drops them while the distance stands still', [0, 0, 0, 300], [35, 35.003]],
 ])('given records without a position, %s', async (_name, odometersM, expectedLatitudes) => {
   const points = odometersM.map((odometerM, index) => ({

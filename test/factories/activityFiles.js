@@ -1,7 +1,14 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 
 export const FILE_START_TIME_MS = Date.UTC(2026, 4, 2, 22);
-export const FIT_SPORTS = { generic: 0, running: 1, cycling: 2, transition: 3, training: 10, golf: 25 };
+export const FIT_SPORTS = {
+  generic: 0,
+  running: 1,
+  cycling: 2,
+  transition: 3,
+  training: 10,
+  golf: 25,
+};
 export const FIT_FILE_TYPES = { activity: 4, course: 6, monitoring: 32 };
 
 const FIT_FILE_ID_MESSAGE = 0;
@@ -57,11 +64,6 @@ ${laps.map(content => `<Lap>${content}</Lap>`).join('')}
 </Activity></Activities></TrainingCenterDatabase>`;
 }
 
-export function formatTcxCourse(points) {
-  return `<?xml version="1.0"?>
-<TrainingCenterDatabase><Courses><Course>${formatTcxTrack(points)}</Course></Courses></TrainingCenterDatabase>`;
-}
-
 /** @param {{sport: number, subSport?: number, points: object[]}[]} sessions */
 export function encodeFit(sessions, { fileType = FIT_FILE_TYPES.activity, manufacturer = 1 } = {}) {
   const { Enum, Sint32, Uint16, Uint32 } = FitBaseType;
@@ -79,7 +81,9 @@ export function encodeFit(sessions, { fileType = FIT_FILE_TYPES.activity, manufa
         { number: 0, size: 4, baseType: Sint32, value: convertAngle(point.lat) },
         { number: 1, size: 4, baseType: Sint32, value: convertAngle(point.lon) },
         { number: 2, size: 2, baseType: Uint16, value: (point.elevationM + 500) * 5 },
-        ...('odometerM' in point ? [{ number: 5, size: 4, baseType: Uint32, value: point.odometerM * 100 }] : []),
+        ...('odometerM' in point
+          ? [{ number: 5, size: 4, baseType: Uint32, value: point.odometerM * 100 }]
+          : []),
       ]);
     }
     encoder.writeMessage(FIT_SESSION_MESSAGE, [

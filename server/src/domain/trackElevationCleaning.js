@@ -1,4 +1,4 @@
-import { cumsum, mean, median } from 'd3-array';
+import { median, sum } from 'd3-array';
 import { clamp, round } from 'es-toolkit';
 import { computeDistanceM } from './geometry.js';
 
@@ -17,7 +17,8 @@ const SMOOTHING_RADIUS_M = 400;
  */
 export function cleanElevations(lines) {
   const lineSamples = lines.map(points => cancelSpikes(listSamples(points)));
-  const isNoisy = mean(lineSamples.flatMap(measureNoiseM)) > MAX_MEAN_NOISE_M;
+  const sampleCount = sum(lineSamples, samples => samples.elevationsM.length);
+  const isNoisy = sum(lineSamples, sumNoiseM) / sampleCount > MAX_MEAN_NOISE_M;
   return lineSamples.map((samples, lineIndex) => {
     const elevationsM = isNoisy
       ? averageElevationsM(samples, SMOOTHING_RADIUS_M).map(elevationM => round(elevationM, 1))
@@ -43,11 +44,18 @@ function listSamples(points) {
 
 function cancelSpikes(samples) {
   const { distancesM, elevationsM } = samples;
-  const offsetsM = cumsum(elevationsM, (elevationM, index) => {
+  let offsetM = 0;
+  const offsetsM = elevationsM.map((elevationM, index) => {
     const stepM = elevationM - elevationsM[index - 1];
     const runM = distancesM[index] - distancesM[index - 1];
-    return Math.abs(stepM) > Math.max(SPIKE_MIN_STEP_M, SPIKE_MIN_GRADIENT * runM) ? stepM : 0;
+    if (Math.abs(stepM) > Math.max(SPIKE_MIN_STEP_M, SPIKE_MIN_GRADIENT * runM)) {
+      offsetM += stepM;
+    }
+    return offsetM;
   });
+  if (!offsetsM.some(Boolean)) {
+    return samples;
+  }
   // Initial elevations are often uncalibrated, so the majority of points set the reference level.
   const medianOffsetM = median(offsetsM);
   return {
@@ -62,8 +70,8 @@ function cancelSpikes(samples) {
   };
 }
 
-function measureNoiseM(samples) {
-  return averageElevationsM(samples, NOISE_RADIUS_M).map((averageM, index) =>
+function sumNoiseM(samples) {
+  return sum(averageElevationsM(samples, NOISE_RADIUS_M), (averageM, index) =>
     Math.abs(samples.elevationsM[index] - averageM),
   );
 }
@@ -74,11 +82,13 @@ function averageElevationsM({ distancesM, elevationsM }, radiusM) {
   let endIndex = 0;
   let sumM = 0;
   return distancesM.map(distanceM => {
-    for (; distancesM[endIndex] <= distanceM + radiusM; endIndex += 1) {
+    while (endIndex < distancesM.length && distancesM[endIndex] <= distanceM + radiusM) {
       sumM += elevationsM[endIndex];
+      endIndex += 1;
     }
-    for (; distancesM[startIndex] < distanceM - radiusM; startIndex += 1) {
+    while (distancesM[startIndex] < distanceM - radiusM) {
       sumM -= elevationsM[startIndex];
+      startIndex += 1;
     }
     return sumM / (endIndex - startIndex);
   });

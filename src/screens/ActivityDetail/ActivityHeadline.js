@@ -13,7 +13,11 @@ export function ActivityHeadline({ activity }) {
   const statistics = [
     { label: t('statistics.distance'), quantity: 'distance', value: activity.distanceKm },
     { label: t('statistics.pace'), quantity: 'speed', value: activity.avgSpeedKmh },
-    { label: t('statistics.climb'), quantity: 'elevation', value: activity.isClimbingKnown ? activity.elevationGainM : null },
+    {
+      label: t('statistics.climb'),
+      quantity: 'elevation',
+      value: activity.isClimbingKnown ? activity.elevationGainM : null,
+    },
   ];
 
   return (

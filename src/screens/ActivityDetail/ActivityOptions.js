@@ -29,7 +29,9 @@ export function ActivityOptions({ activity }) {
   const { isExcludedFromMatching } = update.isLoading ? update.originalArgs.body : activity;
   const { exclusionReason } = activity;
   const isLeftOutByDefault = exclusionReason && exclusionReason !== 'rider_choice';
-  const footnoteKey = isLeftOutByDefault ? `leftOut.explanations.${exclusionReason}` : 'detail.leaveOutHint';
+  const footnoteKey = isLeftOutByDefault
+    ? `leftOut.explanations.${exclusionReason}`
+    : 'detail.leaveOutHint';
 
   function handleExclusionChange(isExcluded) {
     updateActivity({ id: activity.id, body: { isExcludedFromMatching: isExcluded } });

@@ -75,7 +75,14 @@ export function FitnessScreen() {
         skeleton={<FitnessSkeleton />}
         isEmpty={profile => profile.ftpProxySpeedKmh === null}
         empty={
-exclusionReasons.length > 0 ? <AllLeftOutState reasons={exclusionReasons} /> : <AddRidesEmptyState title={t('fitness.emptyTitle')} message={t('fitness.emptyMessage')} />
+          exclusionReasons.length > 0 ? (
+            <AllLeftOutState reasons={exclusionReasons} />
+          ) : (
+            <AddRidesEmptyState
+              title={t('fitness.emptyTitle')}
+              message={t('fitness.emptyMessage')}
+            />
+          )
         }
       >
         {profile => <FitnessContent profile={profile} />}

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { ACTIVITY_ID, buildActivity, REFUSED_QUEUE_ENTRY } from '../../../test/factories/activities';
+import {
+  ACTIVITY_ID,
+  buildActivity,
+  REFUSED_QUEUE_ENTRY,
+} from '../../../test/factories/activities';
 import { buildChallenge } from '../../../test/factories/challenges';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { renderScreen } from '../../../test/renderScreen';

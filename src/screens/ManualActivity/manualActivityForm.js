@@ -11,7 +11,9 @@ const SECONDS_PER_MINUTE = 60;
 const durationPartSchema = createNumberSchema({ minimum: 0, emptyValue: 0 });
 const durationSchema = z
   .object({ hours: durationPartSchema, minutes: durationPartSchema })
-  .transform(({ hours, minutes }) => Math.round(hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE));
+  .transform(({ hours, minutes }) =>
+    Math.round(hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE),
+  );
 
 /** Undefined while the typed `hours` or `minutes` are not a number. */
 export function parseMovingTimeS({ hours, minutes }) {
@@ -24,8 +26,10 @@ function createMovingTimeSchema({ formatDuration }) {
     minimum: formatDuration(minimum),
     maximum: formatDuration(maximum),
   });
-  return durationSchema
-    .refine(timeS => timeS >= minimum && timeS <= maximum, { message, path: ['hours'] });
+  return durationSchema.refine(timeS => timeS >= minimum && timeS <= maximum, {
+    message,
+    path: ['hours'],
+  });
 }
 
 /** Turns the form's text, typed in the rider's units, into the body of `POST /v1/activities`. */
@@ -35,7 +39,11 @@ export function createManualActivitySchema(formatters) {
       startedAt: z
         .string()
         .refine(text => new Date(text) <= new Date(), i18n.t('activities:manual.future')),
-      distanceKm: createMeasurementSchema({ quantity: 'distance', formatters, ...LIMITS.distanceKm }),
+      distanceKm: createMeasurementSchema({
+        quantity: 'distance',
+        formatters,
+        ...LIMITS.distanceKm,
+      }),
       movingTimeS: createMovingTimeSchema(formatters),
       elevationGainM: createMeasurementSchema({
         quantity: 'elevation',

@@ -35,5 +35,9 @@ export function useSaveManualActivity(replacedEntryId) {
     return { outcome, progress };
   }
 
-  return { saveActivity, isSaving: isLoading, refusal: latestError && !isRetryable(latestError) ? latestError : null };
+  return {
+    saveActivity,
+    isSaving: isLoading,
+    refusal: latestError && !isRetryable(latestError) ? latestError : null,
+  };
 }
