@@ -11,7 +11,7 @@ export const MARKER_SIZE = sizes.touchTarget;
 const CENTER = MARKER_SIZE / 2;
 const PIN_CENTER_Y = 17.5;
 const PIN_PATH = 'M22 42.5C13 32.5 8.5 24.5 8.5 17.5a13.5 13.5 0 0 1 27 0c0 7-4.5 15-13.5 25Z';
-const NORTH_ARROW_PATH = 'M22 14.5l6.5 13.5-6.5-3-6.5 3Z';
+const NORTH_ARROW_PATH = 'M22 13.5l6.5 15-6.5-3.2-6.5 3.2Z';
 
 function Disc({ colors, radius, fill = colors.marker, strokeWidth = 2 }) {
   return (
@@ -72,8 +72,8 @@ const RENDERERS_BY_KIND = {
       {...ROUND_STROKE}
       d={NORTH_ARROW_PATH}
       transform={`rotate(${bearingDeg} ${CENTER} ${CENTER})`}
-      fill={colors.line}
-      stroke={colors.lineCasing}
+      fill={colors.marker}
+      stroke={colors.onMarker}
       strokeWidth={1.5}
     />
   ),

@@ -80,8 +80,10 @@ describe('moving between steps', () => {
 
   it('offers no curated routes outside Japan', async () => {
     await renderWizard({ profile: { hasCuratedRoutes: false } });
-
     await advanceThrough('Next: route');
+    await screen.findByText('Lake loop');
+
+    await pressButton('Change');
 
     expect(await screen.findAllByRole('tab')).toHaveLength(3);
     expect(screen.queryByRole('tab', { name: 'Curated' })).toBeNull();

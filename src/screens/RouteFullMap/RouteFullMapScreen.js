@@ -19,6 +19,8 @@ import { RouteMapPanel } from './RouteMapPanel';
 
 // Clears the header's buttons, and a pin at the top of the line.
 const HEADER_CLEARANCE = 96;
+// Not the panel's measured height: the camera would lose the rider's zoom whenever that changed.
+const PANEL_CLEARANCE = 200;
 const MAX_DISTANCE_MARKER_COUNT = 15;
 
 function FloatingHeader({ actions }) {
@@ -65,7 +67,7 @@ function LoadedMap({ route, meetingPoint }) {
           maxDistanceMarkerCount={MAX_DISTANCE_MARKER_COUNT}
           meetingPoint={meetingPoint}
           markers={position ? [...highlightMarkers, positionMarker] : highlightMarkers}
-          padding={{ top: insets.top + HEADER_CLEARANCE, bottom: panelHeight + spacing.xxxl }}
+          padding={{ top: insets.top + HEADER_CLEARANCE, bottom: paddingBottom + PANEL_CLEARANCE }}
           attributionInset={panelHeight}
           onPress={() => setSelectedMarkerId(null)}
           onMarkerPress={setSelectedMarkerId}

@@ -24,6 +24,7 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
   const { editor } = route;
   const { mode, setMode } = editor;
   const routeId = route.routeIds[mode];
+  const storedRoute = route.routeQuery.currentData;
   const isOwnMode = OWN_MODES.includes(mode);
   const tabModes = TAB_MODES.filter(tabMode => hasCuratedRoutes || tabMode !== 'curated');
   const showsStoredRoute = Boolean(routeId) && !editor.source && routeId !== replacedRouteId;
@@ -48,15 +49,14 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
       return (
         <RoutePicker
           mode={mode}
-          selectedRouteId={routeId}
+          selectedRouteId={storedRoute?.variant?.baseRouteId ?? routeId}
           onPick={pickRoute}
           onDraw={() => setMode('draw')}
         />
       );
     }
-    const storedTrack = route.routeQuery.currentData;
-    const trackActions = storedTrack && (
-      <RouteVariantChips route={storedTrack} onChange={pickRoute} />
+    const trackActions = storedRoute && (
+      <RouteVariantChips route={storedRoute} onChange={pickRoute} />
     );
     return <RouteEditor editor={editor} trackActions={trackActions} />;
   }
@@ -65,13 +65,15 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
     <>
       <StepHeader>
         {heading}
-        <Field error={errors.hasRoute?.message}>
-          <SegmentedControl
-            options={tabModes.map(value => ({ value, label: t(`route.tabs.${value}`) }))}
-            value={isOwnMode ? OWN_MODES[0] : mode}
-            onChange={setMode}
-          />
-        </Field>
+        {(!showsStoredRoute || errors.hasRoute) && (
+          <Field error={errors.hasRoute?.message}>
+            <SegmentedControl
+              options={tabModes.map(value => ({ value, label: t(`route.tabs.${value}`) }))}
+              value={isOwnMode ? OWN_MODES[0] : mode}
+              onChange={setMode}
+            />
+          </Field>
+        )}
         {isOwnMode && !showsStoredRoute && !editor.source && (
           <Row>
             {OWN_MODES.map(ownMode => (
