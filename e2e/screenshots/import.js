@@ -4,7 +4,7 @@ import {
   formatTcxCourse,
 } from '../../test/factories/activityFiles';
 import { chooseFiles, createFile, createRideFile } from '../support/activityControls';
-import { getButton, openScreen } from '../support/appControls';
+import { getButton, openScreen, restartApp, waitUntilStored } from '../support/appControls';
 import { createStravaArchive, openFileInApp } from '../support/importControls';
 import { MS_PER_DAY } from '../support/rides';
 
@@ -64,6 +64,19 @@ export const scenarios = [
       ]);
       await getButton(page, t('fileImport:saveAsRoute')).last().click();
       await page.getByText(t('fileImport:statuses.savedAsRoute')).waitFor();
+    },
+  },
+  {
+    name: 'interrupted',
+    screen: 'Import',
+    loading: ['createActivity'],
+    steps: async ({ page, t }) => {
+      const archive = createStravaArchive(['Ride', 'Run']);
+      await importFiles({ page, t }, [archive]);
+      // A resume key starts with the archive's size.
+      await waitUntilStored(page, `${archive.buffer.length}:`);
+      await restartApp(page);
+      await openScreen(page, 'Import');
     },
   },
   {

@@ -16,16 +16,16 @@ const TOOL_WRITTEN_ZIPS = {
 };
 const DIRECTORY_FIELD_OFFSETS = { flags: 8, compressionMethod: 10, sizeBytes: 24 };
 
-async function pickZip(bytes, fields) {
+async function pickZip(bytes) {
   const { documentPicker, fileSystem } = createFakeFileAdapters();
-  documentPicker.selectFiles([{ name: 'export', bytes, ...fields }]);
+  documentPicker.selectFiles([{ name: 'export', bytes }]);
   const [file] = await documentPicker.pickFiles();
   return { file, fileSystem };
 }
 
 async function listFiles(bytes, fields) {
-  const { file, fileSystem } = await pickZip(bytes, fields);
-  return listArchiveFiles(file, { fileSystem });
+  const { file, fileSystem } = await pickZip(bytes);
+  return listArchiveFiles({ ...file, ...fields }, { fileSystem });
 }
 
 async function listNames(contentsByPath) {

@@ -21,7 +21,7 @@ function BannerContent({ summary, style }) {
   const { dismissImport } = useImportActions();
   const heading = useImportHeading(summary);
 
-  const hasEnded = summary.phase === 'idle';
+  const { hasEnded } = summary;
 
   return (
     <Row gap="none" style={[styles.banner, style]}>
@@ -51,14 +51,19 @@ export function ImportBanner({ showsResult, style }) {
   const summary = useImportSummary();
   const isFocused = useIsFocused();
 
-  if (!summary || !isFocused || (summary.phase === 'idle' && !showsResult)) {
+  if (!summary || !isFocused || (summary.hasEnded && !showsResult)) {
     return null;
   }
   return <BannerContent summary={summary} style={style} />;
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  banner: { borderRadius: radii.card, backgroundColor: colors.accentSubtle },
+  banner: {
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -9,6 +9,7 @@ const RATE_LIMITED_STATUS = 429;
  * @property {Record<string, object[]>} entriesByStatus An entry is `{id, file}` with its
  *   ImportResult. While the import runs, the first pending entry is the one in progress.
  * @property {number} fileFraction The progress of that entry.
+ * @property {object[]} progresses The `progress` of each saved activity, in the order of saving.
  */
 
 /** @type {ImportState} */
@@ -25,15 +26,12 @@ const INITIAL_STATE = {
     failed: [],
   },
   fileFraction: 0,
+  progresses: [],
 };
 
 /** Identifies a file in an archive across restarts. Null for any other file. */
 export function getResumeKey({ zipEntry }) {
   return zipEntry ? `${zipEntry.zip.sizeBytes}:${zipEntry.headerOffset}:${zipEntry.crc}` : null;
-}
-
-function createEntry(file) {
-  return { id: generateUuid(), file, status: 'pending' };
 }
 
 /**
@@ -43,9 +41,17 @@ function createEntry(file) {
  *   archive starts there, and ends with the files before it.
  */
 export function createImportJob({ fileSystem, uploadActivity, isOffline, resumeKey, onChange }) {
+  const jobId = generateUuid();
   const jobController = new AbortController();
   let runController;
   let state = INITIAL_STATE;
+  let entryCount = 0;
+
+  /** The entry's Idempotency-Keys derive from its id. */
+  function createEntry(file) {
+    entryCount += 1;
+    return { id: `${jobId}-${entryCount}`, file, status: 'pending' };
+  }
 
   function updateState(changes) {
     state = { ...state, ...changes };
@@ -70,6 +76,18 @@ export function createImportJob({ fileSystem, uploadActivity, isOffline, resumeK
     return index < 0 ? files : files.slice(index).concat(files.slice(0, index));
   }
 
+  /** A fragment that this import saved, and that `activity` has replaced, becomes a duplicate. */
+  function recordSavedActivity(activity) {
+    const { imported } = state.entriesByStatus;
+    const isReplaced = entry => entry.activity.id === activity.id;
+    updateState({ progresses: state.progresses.concat(activity.progress) });
+    if (activity.outcome !== 'created') {
+      imported
+        .filter(isReplaced)
+        .forEach(entry => recordResult(entry, { status: 'duplicate', conflictingId: activity.id }));
+    }
+  }
+
   function recordResult({ id, file, status, onManualMatch }, result) {
     const otherEntries = state.entriesByStatus[status].filter(entry => entry.id !== id);
     if (result.status === 'archive') {
@@ -86,6 +104,9 @@ export function createImportJob({ fileSystem, uploadActivity, isOffline, resumeK
 
   async function importEntry(entry, options) {
     const result = await importFile(entry, { fileSystem, uploadActivity, ...options });
+    if (result.activity) {
+      recordSavedActivity(result.activity);
+    }
     recordResult(entry, result);
     return result;
   }

@@ -4,9 +4,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import Watch from 'lucide-react-native/icons/watch';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { useAccountValue } from '../../data/useAccountValue';
 
 const EXPORT_GUIDES = [
   { name: 'strava', icon: Globe },
@@ -17,9 +19,11 @@ const EXPORT_GUIDES = [
 export function ImportIntro({ onChooseFiles, onEnterManually }) {
   const { t } = useTranslation('fileImport');
   const offlineReason = useOfflineReason();
+  const [resumeKey] = useAccountValue('importResumeKey');
 
   return (
     <>
+      {resumeKey !== null && <Notice message={t('interrupted')} />}
       <EmptyState
         variant="hero"
         illustration="upload"

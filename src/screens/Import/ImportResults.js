@@ -29,7 +29,7 @@ export function ImportResults({ summary, onChooseFiles }) {
   const scrollViewProps = useScrollViewProps({});
   const [isExpandedByStatus, setIsExpandedByStatus] = useState({});
 
-  const { entriesByStatus, phase } = summary;
+  const { entriesByStatus, hasEnded, progresses } = summary;
   const sections = SECTION_STATUSES.map(status => ({
     key: status,
     data: isExpandedByStatus[status]
@@ -44,20 +44,18 @@ export function ImportResults({ summary, onChooseFiles }) {
       label: isExpanded ? t('showFewer') : t('showAll', { total: formatNumber(rowCount) }),
       onPress: () => setIsExpandedByStatus({ ...isExpandedByStatus, [status]: !isExpanded }),
     };
-    return <SectionHeader title={t(`sections.${status}`)} action={action} />;
+    return (
+      <Column>
+        {status === 'imported' && hasEnded && <ProgressSummary progresses={progresses} />}
+        <SectionHeader title={t(`sections.${status}`)} action={action} />
+      </Column>
+    );
   }
 
   const header = (
     <Column>
       <ImportSummary summary={summary} onChooseFiles={onChooseFiles} />
-      {phase === 'idle' && (
-        <>
-          <ErrorNotice error={entriesByStatus.unsent.at(-1)?.apiError} />
-          <ProgressSummary
-            progresses={entriesByStatus.imported.map(entry => entry.activity.progress)}
-          />
-        </>
-      )}
+      {hasEnded && <ErrorNotice error={entriesByStatus.unsent.at(-1)?.apiError} />}
     </Column>
   );
 

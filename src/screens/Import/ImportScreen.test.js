@@ -129,7 +129,7 @@ it("counts a file that Strava's index calls a run as skipped", async () => {
 
   await importFiles([{ name: 'export.zip', bytes: encodeZip(buildStravaExport([run])) }]);
 
-  expect(await screen.findByText('It is another sport, not a ride.')).toBeOnTheScreen();
+  expect(await screen.findByText('It records another sport.')).toBeOnTheScreen();
   expect(screen.queryByText('File could not be read')).toBeNull();
 });
 
@@ -142,6 +142,15 @@ it.each([
   await importFiles([RIDE_FILE]);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('counts a fragment and the file that replaces it as one ride', async () => {
+  const outcomes = ['created', 'replaced_fragment'];
+  apiServer.respond('createActivity', () => buildActivity({ outcome: outcomes.shift() }));
+
+  await importFiles([RIDE_FILE, OTHER_RIDE_FILE]);
+
+  expect(await screen.findByText('1 ride imported')).toBeOnTheScreen();
 });
 
 it('opens the ride that a duplicate matched', async () => {

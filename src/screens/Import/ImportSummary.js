@@ -24,12 +24,10 @@ export function ImportSummary({ summary, onChooseFiles }) {
     { label: t('sections.skipped'), value: formatNumber(skipped.length + plannedRoute.length) },
     { label: t('sections.failed'), value: formatNumber(failed.length) },
   ];
-  const hasEnded = summary.phase === 'idle';
+  const { hasEnded } = summary;
   const hasCelebration =
     hasEnded &&
-    imported.some(({ activity }) =>
-      activity.progress.challenges.some(change => change.isNewlyCompleted),
-    );
+    summary.progresses.some(({ challenges }) => challenges.some(change => change.isNewlyCompleted));
   // A screen has one hero card, and a celebration takes precedence.
   const Container = hasCelebration ? Card : HeroCard;
 

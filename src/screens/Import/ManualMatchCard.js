@@ -34,6 +34,7 @@ export function ManualMatchCard({ entry }) {
             size="small"
             label={t(`manualMatch.${choice}`)}
             isBusy={entry.onManualMatch === choice}
+            isDisabled={Boolean(entry.onManualMatch)}
             disabledReason={offlineReason}
             style={styles.button}
             onPress={() => resolveManualMatch(entry, choice)}

@@ -114,13 +114,13 @@ it('resumes by itself on reconnection', async () => {
 });
 
 it('starts with the remaining files when the archive is opened again after a restart', async () => {
-  const { adapters } = await renderApp();
+  const { adapters, profile } = await renderApp();
   const sendResponse = await openArchiveWithHeldResponse(adapters);
   fireEvent.press(screen.getByText('Cancel import'));
   sendResponse();
   await waitUntilStored(adapters, 'accountData', `${ARCHIVE.bytes.length}:`);
   screen.unmount();
-  await renderApp({ adapters });
+  await renderApp({ adapters, profile });
 
   await openFiles(adapters, [ARCHIVE]);
 
