@@ -83,10 +83,7 @@ export async function optimizeLocationIndexes(transaction) {
   await transaction.executeStatement(sql`
     SELECT
       gin_clean_pending_list('locations_search_names_index'),
-      gin_clean_pending_list('locations_search_bigrams_index'),
-      gin_clean_pending_list('locations_sample_bigrams_index'),
-      gin_clean_pending_list('locations_sample_shop_names_index'),
-      gin_clean_pending_list('locations_kind_bigrams_index')
+      gin_clean_pending_list('locations_search_bigrams_index')
   `);
   await transaction.executeStatement(sql`ANALYZE locations`);
 }

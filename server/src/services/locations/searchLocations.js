@@ -10,15 +10,12 @@ import { listMunicipalityIds } from '../../geodata/gazetteer/postalCodes.js';
 import { listLocationsById } from '../../repositories/locationRepository.js';
 import {
   findChainName,
-  listSampleScores,
   searchLocationRows,
 } from '../../repositories/locationSearchRepository.js';
 import { presentLocation } from './presentLocation.js';
 
 const RESULT_COUNT = 10;
 const CANDIDATE_COUNT = 30;
-// About 200 matches score as much as the fourth of a 2% sample, and once in 400 times under 30 do.
-const THRESHOLD_SAMPLE_INDEX = 3;
 
 /** An extract maps a station once for each line, and repeats the well-known meeting points. */
 function isSameLocation(first, second) {
@@ -31,26 +28,12 @@ function isSameLocation(first, second) {
   );
 }
 
-/** Gives the result of ranking every match, but reads only the prominent ones of a common name. */
-async function listCandidates(database, criteria) {
-  const search = { ...criteria, rowCount: CANDIDATE_COUNT };
-  const sampleScores = await listSampleScores(database, search);
-  if (sampleScores.length === CANDIDATE_COUNT) {
-    const threshold = sampleScores[THRESHOLD_SAMPLE_INDEX];
-    const rows = await searchLocationRows(database, { ...search, threshold });
-    if (rows.length === CANDIDATE_COUNT) {
-      return rows;
-    }
-  }
-  return searchLocationRows(database, search);
-}
-
 /** Keeps the matches that account for most of the query: for an address, its most specific part. */
 async function findBestMatches(database, criteria) {
   if (!criteria.parsedQuery.text) {
     return [];
   }
-  const rows = await listCandidates(database, criteria);
+  const rows = await searchLocationRows(database, { ...criteria, rowCount: CANDIDATE_COUNT });
   return rows.filter(row => row.missingLength === rows[0].missingLength);
 }
 
