@@ -8,6 +8,7 @@ import { getRoadDataVersion } from '../../repositories/roadRepository.js';
 // Routing scales with the number of server processes.
 const WORKER_COUNT = 1;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
 const MAX_QUEUED_LEG_COUNT = 50;
 const ROUTE_TIMEOUT_MS = 10_000;
 const CACHED_POINT_COUNT = 30_000;
@@ -15,20 +16,22 @@ const MAX_ROUTE_POINT_COUNT = 60_000;
 
 const countPoints = leg => leg.points?.length ?? 1;
 
-/** Routes in a child process, so that a search's time and memory do not affect other requests. */
+/** Routes in a worker thread, so that a search does not block the event loop. */
 export function createRoadRouter({ databaseUrl, logger }) {
   // Callers may hold a connection of the server's pool, so waiting for another could deadlock.
   const database = createDatabase({ databaseUrl, logger });
   const workers = new Tinypool({
     filename: new URL('routingWorker.js', import.meta.url).href,
-    runtime: 'child_process',
     env: { ...process.env, DATABASE_URL: databaseUrl },
     minThreads: 0,
     maxThreads: WORKER_COUNT,
     idleTimeout: WORKER_IDLE_TIMEOUT_MS,
+    resourceLimits: WORKER_HEAP_LIMITS,
+    // An idle worker's event loop must run, to notice a lost database connection.
+    useAtomics: false,
   });
   // The pool starts another worker for the next leg.
-  workers.on('error', error => logger.warn({ err: error }, 'The routing process ended'));
+  workers.on('error', error => logger.warn({ err: error }, 'The routing worker ended'));
   // The route editor sends every waypoint after each edit, which changes at most two legs.
   const legCache = new LRUCache({
     maxSize: CACHED_POINT_COUNT,
