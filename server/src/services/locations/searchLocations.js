@@ -8,10 +8,7 @@ import {
 } from '../../domain/locationText.js';
 import { listMunicipalityIds } from '../../geodata/gazetteer/postalCodes.js';
 import { listLocationsById } from '../../repositories/locationRepository.js';
-import {
-  findChainName,
-  searchLocationRows,
-} from '../../repositories/locationSearchRepository.js';
+import { findChainName, searchLocationRows } from '../../repositories/locationSearchRepository.js';
 import { presentLocation } from './presentLocation.js';
 
 const RESULT_COUNT = 10;
