@@ -1,5 +1,6 @@
 import { attemptAsync, memoize } from 'es-toolkit';
 import pg from 'pg';
+import { hashText } from '../domain/hashText.js';
 import { StartupError } from '../StartupError.js';
 import { isDatabaseUnavailableError, isDeadlockError } from './databaseErrors.js';
 
@@ -27,12 +28,14 @@ function buildRows({ fields, rows }) {
   });
 }
 
+const getStatementName = memoize(text => hashText(text).toString('base64url'));
+
 /**
- * Has each connection plan a query once. Its text must never vary under one `name`, and one plan
- * must suit all of its values.
+ * Has each connection plan a query once. The query must have few distinct texts, and one plan must
+ * suit all of its values.
  */
-export function prepareQuery(name, { text, values }) {
-  return { name, text, values };
+export function prepareQuery({ text, values }) {
+  return { name: getStatementName(text), text, values };
 }
 
 /** Each method takes a statement made with the `sql` template tag. */

@@ -24,6 +24,16 @@ export function selectHeroRide(rides, { origin, ownRides }) {
   return sortBy(sortByVerdict(rides), [getRingIndex]).find(ride => canBeHero(ride, ownRides));
 }
 
+/** Whether no ride with a lower score than all of `rides` could be selected as the hero. */
+export function containsFinalHero(rides, { origin, ownRides }) {
+  return rides.some(
+    ride =>
+      ride.verdict === 'good_match' &&
+      computeDistanceToRideKm(origin, ride) < HERO_RING_KM &&
+      canBeHero(ride, ownRides),
+  );
+}
+
 function canBeHero(ride, ownRides) {
   const isDeclinedOrLeft = ownRides.some(
     ({ id, viewerState }) => id === ride.id && !isActiveState(viewerState),

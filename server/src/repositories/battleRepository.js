@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
 
 export const BATTLE_COLUMNS = sql`
@@ -36,13 +37,14 @@ export function findBattle(database, battleId) {
 
 /** The rider's pending and active battles; with `rivalId`, only those against that rider. */
 export function listOpenBattles(database, { userId, rivalId }) {
-  return database.queryRows(sql`
+  const query = sql`
     SELECT ${BATTLE_COLUMNS}
     FROM battles
     WHERE closed_at IS NULL
       AND ${buildOwnBattlePredicate(userId)}
       ${rivalId ? sql`AND ${buildOwnBattlePredicate(rivalId)}` : empty}
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }
 
 export async function updateBattleStatus(

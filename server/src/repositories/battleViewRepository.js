@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import {
   BATTLE_COLUMNS,
   buildOwnBattlePredicate,
@@ -62,7 +63,7 @@ export function listOpenBattleViews(database, userId) {
 
 export function listBattleViews(database, { userId, section, cursor, rowCount }) {
   const { condition, sortColumn, direction, comparison } = SECTIONS[section];
-  return database.queryRows(sql`
+  const query = sql`
     SELECT ${VIEW_COLUMNS}, sort_at
     FROM (
       SELECT ${BATTLE_COLUMNS}, ${sortColumn} AS sort_at
@@ -75,5 +76,6 @@ export function listBattleViews(database, { userId, section, cursor, rowCount })
     ) AS battles
     ${buildViewJoins(userId)}
     ORDER BY sort_at ${direction}, battles.id ${direction}
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }

@@ -1,4 +1,5 @@
 import sql, { empty, join } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { CHALLENGE_COLUMNS, CHALLENGE_TABLES } from './challengeRepository.js';
 
 /** Challenges with the rider's progress. `evaluatedRevision` is null before the first evaluation. */
@@ -22,11 +23,12 @@ export function listRiderChallengesById(database, { userId, challengeIds }) {
 }
 
 export function listRiderChallenges(database, { userId, month }) {
-  return database.queryRows(sql`
+  const query = sql`
     ${selectRiderChallenges(userId)}
     WHERE challenges.month = ${month} AND challenges.archived_at IS NULL
     ORDER BY challenges.sort_index
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }
 
 /** Awarded challenges, archived ones included, latest month first. */

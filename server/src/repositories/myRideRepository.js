@@ -22,7 +22,7 @@ export function listOwnRides(database, { userId, now }) {
       AND ${buildNotBlockedPredicate(userId, sql`rides.organiser_id`)}
     ORDER BY rides.start_at, rides.id
   `;
-  return database.queryRows(prepareQuery('listOwnRides', query));
+  return database.queryRows(prepareQuery(query));
 }
 
 function buildSectionPredicate({ section, endedRideIds, now }) {
@@ -40,7 +40,7 @@ export function listMyRideKeys(database, { userId, section, endedRideIds, cursor
   const cursorPredicate = cursor
     ? sql`AND (rides.start_at, rides.id) ${comparison} (${cursor.startAt}, ${cursor.id})`
     : empty;
-  return database.queryRows(sql`
+  const query = sql`
     SELECT rides.id, rides.start_at
     FROM rides
     WHERE ${buildParticipationPredicate(userId, section === 'invited' ? 'invited' : 'joined')}
@@ -49,5 +49,6 @@ export function listMyRideKeys(database, { userId, section, endedRideIds, cursor
       ${cursorPredicate}
     ORDER BY rides.start_at ${direction}, rides.id ${direction}
     LIMIT ${rowCount}
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }

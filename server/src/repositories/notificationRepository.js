@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { buildJoinedPredicate } from './chatRepository.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
@@ -86,12 +87,13 @@ export function listInboxNotifications(database, { userId, cursor, rowCount }) {
 }
 
 export function countUnreadByCategory(database, userId) {
-  return database.queryRows(sql`
+  const query = sql`
     SELECT category, count(*) AS unread_count
     FROM notifications
     WHERE ${buildInboxPredicate(userId)} AND read_at IS NULL
     GROUP BY category
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }
 
 /** Each of `ids`, `subjectType` and `subjectId` that is given narrows the update. */

@@ -44,7 +44,10 @@ function selectJoinedRiders({ userId, participantCount }) {
  * The rides as `userId` is shown them, in the order of `rideIds`, each with its first
  * `participantCount` joined riders. The caller has checked that the rider may see them.
  */
-export function listRideCards(database, { rideIds, userId, participantCount }) {
+export async function listRideCards(database, { rideIds, userId, participantCount }) {
+  if (rideIds.length === 0) {
+    return [];
+  }
   const query = sql`
     SELECT ${RIDE_COLUMNS}, ${VIEWER_COLUMNS},
            (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
@@ -58,7 +61,7 @@ export function listRideCards(database, { rideIds, userId, participantCount }) {
     WHERE rides.id = ANY(${rideIds})
     ORDER BY array_position(${rideIds}, rides.id)
   `;
-  return database.queryRows(prepareQuery('listRideCards', query));
+  return database.queryRows(prepareQuery(query));
 }
 
 /** The `fit` of `listRideCards`, for a ride that is not stored. */

@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
 export function listRidesToRemind(database, { userId, now, rowCount }) {
-  return database.queryRows(sql`
+  const query = sql`
     SELECT id, title, start_at, time_zone, meet_label
     FROM rides
     WHERE start_at > ${now}
@@ -13,5 +14,6 @@ export function listRidesToRemind(database, { userId, now, rowCount }) {
       AND ${buildCategoryEnabledPredicate(userId, 'rideReminders')}
     ORDER BY start_at
     LIMIT ${rowCount}
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }

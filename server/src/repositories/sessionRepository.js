@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { PROFILE_COLUMNS } from './profileRepository.js';
 
 export function insertSession(database, { tokenHash, userId, expiresAt }) {
@@ -9,7 +10,7 @@ export function insertSession(database, { tokenHash, userId, expiresAt }) {
 }
 
 export function findSessionProfile(database, { tokenHash, now }) {
-  return database.queryRow(sql`
+  const query = sql`
     SELECT sessions.id AS session_id, sessions.expires_at AS session_expires_at, ${PROFILE_COLUMNS}
     FROM sessions
     JOIN profiles ON profiles.id = sessions.user_id
@@ -17,7 +18,8 @@ export function findSessionProfile(database, { tokenHash, now }) {
       AND sessions.expires_at > ${now}
       AND profiles.suspended_at IS NULL
       AND profiles.deleted_at IS NULL
-  `);
+  `;
+  return database.queryRow(prepareQuery(query));
 }
 
 export function updateSessionExpiry(database, { sessionId, expiresAt }) {

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { buildPairPredicate } from './friendshipRepository.js';
 import { buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { selectRiderSummaries } from './riderRepository.js';
@@ -68,5 +69,6 @@ export function listRidersByTraits(database, { user, traitClassLists, areas, row
     ${rankOrder}
     LIMIT ${rowCount}
   `;
-  return database.queryRows(sql`${selectRiderSummaries(user.id, matches)} ${rankOrder}`);
+  const query = sql`${selectRiderSummaries(user.id, matches)} ${rankOrder}`;
+  return database.queryRows(prepareQuery(query));
 }

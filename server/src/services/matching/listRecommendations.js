@@ -1,6 +1,6 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact, memoize, uniqBy } from 'es-toolkit';
 import { MAX_SCORE, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
-import { HERO_RING_KM, selectHeroRide, sortByVerdict } from '../../domain/rideRanking.js';
+import { containsFinalHero, HERO_RING_KM, selectHeroRide, sortByVerdict } from '../../domain/rideRanking.js';
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { findRoutePolylines } from '../../repositories/routeRepository.js';
 import { presentRides } from '../rides/presentRide.js';
@@ -9,6 +9,7 @@ import {
   buildSearch,
   buildSearchPage,
   getNearestDistanceKm,
+  listBestRides,
   searchRides,
 } from './searchRides.js';
 
@@ -43,7 +44,10 @@ export async function listRecommendations(database, { viewer, query: { sort, cur
     cursor: sort === 'verdict' ? undefined : cursor,
     rowCount: CANDIDATE_COUNT,
   });
-  const candidates = await searchCandidates(database, search, viewer);
+  const candidates = await searchCandidates(database, search, {
+    viewer,
+    isSufficient: rides => !cursor && containsFirstPage(rides, { limit, viewer }),
+  });
   const emptyPage = { ...NO_RECOMMENDATIONS, isPaceEased: fitness.ridesLast28d === 0 };
   if (candidates.length === 0 && !cursor) {
     return { ...emptyPage, ...(await explainEmptySearch(database, search)) };
@@ -55,9 +59,17 @@ export async function listRecommendations(database, { viewer, query: { sort, cur
   return { ...emptyPage, ...(await presentPage(database, { page, hero, cursor, viewer })) };
 }
 
-async function searchCandidates(database, search, { assessRide }) {
-  const rides = await searchRides(database, search);
-  return rides.map(ride => ({ verdict: assessRide(ride).verdict, ...ride }));
+/** The rows of `search`, each with its verdict. */
+async function searchCandidates(database, search, { viewer, isSufficient }) {
+  const addVerdict = memoize(ride => ({ verdict: viewer.assessRide(ride).verdict, ...ride }));
+  const rides = await listBestRides(database, search, rows => isSufficient(rows.map(addVerdict)));
+  return rides.map(addVerdict);
+}
+
+/** Good matches sort first, so no lower score can enter a first page that they already fill. */
+function containsFirstPage(rides, { limit, viewer }) {
+  const goodMatches = rides.filter(ride => ride.verdict === 'good_match');
+  return goodMatches.length > limit && containsFinalHero(goodMatches, viewer);
 }
 
 function listByVerdictAfter(rides, cursor) {
@@ -72,11 +84,11 @@ function listByVerdictAfter(rides, cursor) {
 async function findHeroRide(database, { candidates, search, viewer }) {
   // Within a wide radius, distant rides can hold all of the highest scores.
   const isRadiusWide = (search.filters.radiusKm ?? Infinity) > HERO_RING_KM;
-  if (!isRadiusWide || candidates.length < CANDIDATE_COUNT) {
+  if (!isRadiusWide || candidates.length < CANDIDATE_COUNT || containsFinalHero(candidates, viewer)) {
     return selectHeroRide(candidates, viewer);
   }
   const filters = { ...search.filters, radiusKm: HERO_RING_KM };
-  const nearbyCandidates = await searchCandidates(database, { ...search, filters }, viewer);
+  const nearbyCandidates = await searchCandidates(database, { ...search, filters }, { viewer, isSufficient: rides => containsFinalHero(rides, viewer) });
   return selectHeroRide([...nearbyCandidates, ...candidates], viewer);
 }
 

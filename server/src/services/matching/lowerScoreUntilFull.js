@@ -4,17 +4,19 @@ const RANGE_MIN_SCORES = [97, 93, 85, 75, 60, 0];
 
 /**
  * Resolves to the `rowCount` best rows whose `fitScore` is `minScore` to `maxScore`. It calls
- * `listRows({minScore, maxScore, rowCount})` for ever lower ranges of scores until it has enough.
+ * `listRows({minScore, maxScore, rowCount})` for ever lower ranges of scores until it has enough,
+ * or until `isSufficient(rows)`.
  */
 export async function lowerScoreUntilFull({
   minScore = 0,
   maxScore = MAX_SCORE,
   rowCount,
   listRows,
+  isSufficient = () => false,
 }) {
   const rows = [];
   let upperScore = maxScore;
-  while (rows.length < rowCount && upperScore >= minScore) {
+  while (rows.length < rowCount && upperScore >= minScore && !isSufficient(rows)) {
     const rangeMinScore = RANGE_MIN_SCORES.find(score => score <= upperScore);
     const lowerScore = Math.max(minScore, rangeMinScore);
     const range = { minScore: lowerScore, maxScore: upperScore, rowCount: rowCount - rows.length };

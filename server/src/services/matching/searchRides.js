@@ -30,12 +30,14 @@ export function searchRides(database, search) {
   return listRides[search.sort](database, search);
 }
 
-function listBestRides(database, search) {
+/** `searchRides` by fit. It reads no lower scores once `isSufficient(rides)`. */
+export function listBestRides(database, search, isSufficient) {
   const { filters, cursor } = search;
   return lowerScoreUntilFull({
     minScore: filters.scoreRange?.minScore,
     maxScore: cursor && Math.round(-cursor.sortValue),
     rowCount: search.rowCount,
+    isSufficient,
     listRows: ({ rowCount, ...scoreRange }) =>
       listUpcomingRides(database, { ...search, filters: { ...filters, scoreRange }, rowCount }),
   });
