@@ -5,16 +5,17 @@ const START = { lat: 35.68, lon: 139.77 };
 
 /** Publishes a 50 km ride from Tokyo Station at 23 to 27 km/h, with a unique title. */
 export async function publishRide(organiser, { elevationGainM, ...fields } = {}) {
+  const { meetLat: lat = START.lat, meetLon: lon = START.lon } = fields;
   const route = await organiser.post('/v1/routes', {
     name: 'North and back',
-    coordinates: [START, { lat: START.lat + 0.225, lon: START.lon }, START],
+    coordinates: [0, 0.225, 0].map(offsetDeg => ({ lat: lat + offsetDeg, lon })),
     elevationGainM,
   });
   return organiser.post('/v1/rides', {
     title: `Ride ${randomUUID().slice(0, 8)}`,
     startAt: new Date(Date.now() + 6 * MS_PER_DAY).toISOString(),
-    meetLat: START.lat,
-    meetLon: START.lon,
+    meetLat: lat,
+    meetLon: lon,
     meetLabel: 'Tokyo Station',
     routeId: route.id,
     paceMinKmh: 23,

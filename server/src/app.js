@@ -8,6 +8,9 @@ import { createOperationHandler } from './middleware/createOperationHandler.js';
 import { handleError } from './middleware/handleError.js';
 import { operations } from './routes/operations.js';
 
+// Half the CPU time of the default level, for a tenth more bytes.
+const GZIP_LEVEL = 3;
+
 function convertToExpressPath(openApiPath) {
   return openApiPath.replace(/\{(\w+)\}/g, ':$1');
 }
@@ -28,7 +31,7 @@ export function createApp(dependencies) {
   app.set('trust proxy', configuration.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(logger));
-  app.use(helmet(), compression(), preventCaching);
+  app.use(helmet(), compression({ level: GZIP_LEVEL }), preventCaching);
 
   for (const operation of operations) {
     app[operation.method](

@@ -54,6 +54,26 @@ describe('the hero of GET /v1/recommendations', () => {
     expect((await getHero(rider)).title).toBe('Sunday');
   });
 
+  it('has a lower score when clashing good matches fill the first page', async () => {
+    const rider = await createActiveRider();
+    await createRide({ title: 'Joined', participants: [rider] });
+    await createRide({ title: 'First clash' });
+    await createRide({ title: 'Second clash' });
+    await createRide(SUNDAY_RIDE);
+
+    expect((await getHero(rider, { limit: 1 })).title).toBe('Sunday');
+  });
+
+  it('has a lower score when distant good matches fill the first page', async () => {
+    await createRide(OSAKA);
+    await createRide(OSAKA);
+    await createRide(SUNDAY_RIDE);
+
+    expect((await getHero(await createActiveRider(ANY_DISTANCE), { limit: 1 })).title).toBe(
+      'Sunday',
+    );
+  });
+
   it('is not a declined invitation', async () => {
     const rider = await createActiveRider();
     const { id } = await createRide({ inviteeIds: [rider.id] });

@@ -12,30 +12,30 @@ import { ClashLabel } from './ClashLabel';
 import { isRideOver } from './isRideOver';
 import { useRideFormatters } from './useRideFormatters';
 
-export function RideHeadline({ ride, onScorePress, children }) {
+export function RideHeadline({ ride, onScorePress }) {
   const { t } = useTranslation('rides');
   const { formatDateTime } = useFormatters();
   const profile = useProfile();
-  const { formatDistanceFromHome } = useRideFormatters();
+  const { formatDistanceFromHome, formatVerdictReason } = useRideFormatters();
   const isCompactWidth = useIsCompactWidth();
 
-  const facts = [
-    formatDateTime(ride.startAt, ride.timeZone),
-    ride.meetLabel,
-    formatDistanceFromHome(ride, profile),
-  ];
+  const showsFit = ride.fit !== null && !isRideOver(ride);
+  const reason = showsFit && formatVerdictReason(ride.verdictReason);
 
   return (
     <Row gap="md">
       <Column gap="xs" isFlexible>
-        <FactLine variant="caption" facts={facts} />
+        <FactLine
+          variant="caption"
+          facts={[formatDateTime(ride.startAt, ride.timeZone), ride.meetLabel]}
+        />
         <Text variant={isCompactWidth ? 'subheading' : 'heading'} role="heading">
           {ride.title}
         </Text>
-        {children}
+        <FactLine variant="secondary" facts={[reason, formatDistanceFromHome(ride, profile)]} />
         <ClashLabel clash={ride.clash} />
       </Column>
-      {ride.fit && !isRideOver(ride) && (
+      {showsFit && (
         <Touchable aria-label={t('score.open', { score: ride.fitScore })} onPress={onScorePress}>
           <ScoreRing score={ride.fitScore} verdict={ride.verdict} size={isCompactWidth ? 48 : 60} />
         </Touchable>

@@ -184,6 +184,14 @@ describe('without a hero', () => {
     expect(onNavigate).toHaveBeenCalledWith(screenName, undefined);
   });
 
+  it('says so when every activity is left out of matching', async () => {
+    apiServer.respond('getHome', { recommendations: { emptyReason: 'no_activities' } });
+    apiServer.respond('getFitnessProfile', { exclusionReasons: ['virtual'] });
+    await renderScreen(HomeScreen);
+
+    expect(await screen.findByText('Your rides are all left out of matching')).toBeOnTheScreen();
+  });
+
   it('says that none fits above rides that are all too hard', async () => {
     const items = [buildRideSummary({ title: 'Race pace', verdict: 'too_hard' })];
     apiServer.respond('getHome', { recommendations: { items } });

@@ -3,17 +3,29 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
+import { AllLeftOutState } from '../../components/activities/AllLeftOutState';
 import { HexagonBadge } from '../../components/HexagonBadge';
 import { ListRow } from '../../components/ListRow';
 import { TravelRadiusSheet } from '../../components/rides/TravelRadiusSheet';
 import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { RowGroup } from '../../components/RowGroup';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useGetFitnessProfileQuery } from '../../data/api';
 import { useProfile } from '../../data/useSession';
 
 /** Null when a ride suits the rider, although a clash or a declined invitation keeps it from the hero. */
 function getEmptyReason({ emptyReason, items }) {
   return emptyReason ?? (items.every(ride => ride.verdict === 'too_hard') ? 'too_hard' : null);
+}
+
+function NoActivities(emptyStateProps) {
+  const reasons = useGetFitnessProfileQuery().data?.exclusionReasons ?? [];
+
+  return reasons.length > 0 ? (
+    <AllLeftOutState reasons={reasons} />
+  ) : (
+    <AddRidesEmptyState {...emptyStateProps} />
+  );
 }
 
 /** Says why the first page of `recommendations` by verdict has no hero, and offers next steps. */
@@ -43,7 +55,7 @@ export function NoRecommendations({ recommendations }) {
   return (
     <>
       {reason === 'no_activities' ? (
-        <AddRidesEmptyState {...heroProps} />
+        <NoActivities {...heroProps} />
       ) : (
         <EmptyState
           {...heroProps}

@@ -12,7 +12,6 @@ import { RideHeadline } from '../../components/rides/RideHeadline';
 import { RideStatePill } from '../../components/rides/RideStatePill';
 import { RideStatistics } from '../../components/rides/RideStatistics';
 import { useFitScoreSheet } from '../../components/rides/useFitScoreSheet';
-import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { VerdictPill } from '../../components/rides/VerdictPill';
 import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
@@ -64,7 +63,6 @@ function JoinRow({ ride, ...joinHandlers }) {
 export function RideHero({ ride, onJoinStart, onJoined }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
-  const { formatVerdictReason } = useRideFormatters();
   const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
 
   const Actions = ride.participantState === 'invited' ? InvitationPrompt : JoinRow;
@@ -88,9 +86,7 @@ export function RideHero({ ride, onJoinStart, onJoined }) {
         aria-label={joinFacts([ride.title, t(`verdict.${ride.verdict}`)])}
         onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
       >
-        <RideHeadline ride={ride} onScorePress={openScoreSheet}>
-          <Text variant="secondary">{formatVerdictReason(ride.verdictReason)}</Text>
-        </RideHeadline>
+        <RideHeadline ride={ride} onScorePress={openScoreSheet} />
         <RideStatistics ride={ride} size="medium" />
         <Actions ride={ride} onJoinStart={onJoinStart} onJoined={onJoined} />
       </HeroCard>

@@ -5,9 +5,8 @@ import { listRecommendations } from '../matching/listRecommendations.js';
 import { listMyRides } from '../rides/listMyRides.js';
 import { loadViewer } from '../rides/loadViewer.js';
 
-const RECOMMENDATION_COUNT = 10;
+const PAGE_SIZE = 20;
 const OWN_RIDE_COUNT = 50;
-const BATTLE_COUNT = 20;
 const SIMILAR_RIDER_COUNT = 2;
 
 /** The first page of each list on Home. The ride lists share one viewer, and so one forecast. */
@@ -17,11 +16,11 @@ export async function getHome(database, { user, language, now }) {
     await Promise.all([
       listRecommendations(database, {
         viewer,
-        query: { sort: 'verdict', limit: RECOMMENDATION_COUNT },
+        query: { sort: 'verdict', limit: PAGE_SIZE },
       }),
       listMyRides(database, { viewer, query: { section: 'upcoming', limit: OWN_RIDE_COUNT } }),
       listMyRides(database, { viewer, query: { section: 'invited', limit: OWN_RIDE_COUNT } }),
-      listBattles(database, { user, query: { section: 'pending', limit: BATTLE_COUNT }, now }),
+      listBattles(database, { user, query: { section: 'pending', limit: PAGE_SIZE }, now }),
       listChallenges(database, { user, language, now }),
       listSimilarRiders(
         database,

@@ -1,6 +1,11 @@
 import { compact, memoize, uniqBy } from 'es-toolkit';
 import { MAX_SCORE, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
-import { containsFinalHero, HERO_RING_KM, selectHeroRide, sortByVerdict } from '../../domain/rideRanking.js';
+import {
+  containsFinalHero,
+  HERO_RING_KM,
+  selectHeroRide,
+  sortByVerdict,
+} from '../../domain/rideRanking.js';
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { findRoutePolylines } from '../../repositories/routeRepository.js';
 import { presentRides } from '../rides/presentRide.js';
@@ -84,11 +89,19 @@ function listByVerdictAfter(rides, cursor) {
 async function findHeroRide(database, { candidates, search, viewer }) {
   // Within a wide radius, distant rides can hold all of the highest scores.
   const isRadiusWide = (search.filters.radiusKm ?? Infinity) > HERO_RING_KM;
-  if (!isRadiusWide || candidates.length < CANDIDATE_COUNT || containsFinalHero(candidates, viewer)) {
+  if (
+    !isRadiusWide ||
+    candidates.length < CANDIDATE_COUNT ||
+    containsFinalHero(candidates, viewer)
+  ) {
     return selectHeroRide(candidates, viewer);
   }
   const filters = { ...search.filters, radiusKm: HERO_RING_KM };
-  const nearbyCandidates = await searchCandidates(database, { ...search, filters }, { viewer, isSufficient: rides => containsFinalHero(rides, viewer) });
+  const nearbyCandidates = await searchCandidates(
+    database,
+    { ...search, filters },
+    { viewer, isSufficient: rides => containsFinalHero(rides, viewer) },
+  );
   return selectHeroRide([...nearbyCandidates, ...candidates], viewer);
 }
 
