@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useProfileWrite } from '../../data/useProfileWrite';
 import { useProfile } from '../../data/useSession';
-import { useWrite } from '../../data/useWrite';
 import { Button } from '../Button';
 import { LocationSearch } from '../locations/LocationSearchSheet';
 import { Notice } from '../Notice';
@@ -62,7 +62,7 @@ function PhonePositionButton({ onSelect }) {
 export function useHomeTownSheetProps({ onClose }) {
   const { t } = useTranslation('rides');
   const { countryCode } = useProfile();
-  const [updateProfile] = useWrite(api.endpoints.updateProfile);
+  const [updateProfile] = useProfileWrite();
 
   function saveHomeTown({ label, lat, lon }) {
     onClose();

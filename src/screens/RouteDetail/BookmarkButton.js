@@ -12,23 +12,18 @@ export function BookmarkButton({ routeId }) {
   const { t } = useTranslation('routes');
   const { showToast } = useToast();
   const isOffline = useIsOffline();
-  const bookmarkedRoutes = useBookmarkedRoutes();
-  const [addBookmark, addition] = useWrite(api.endpoints.bookmarkRoute, {
-    onSuccess: () => showToast(t('bookmark.added')),
-  });
-  const [removeBookmark, removal] = useWrite(api.endpoints.unbookmarkRoute, {
-    onSuccess: () => showToast(t('bookmark.removed')),
-  });
-
-  const isBookmarked = bookmarkedRoutes.some(route => route.id === routeId);
-  const toggleBookmark = isBookmarked ? removeBookmark : addBookmark;
+  const isBookmarked = useBookmarkedRoutes().some(route => route.id === routeId);
+  const [toggleBookmark, { isLoading }] = useWrite(
+    isBookmarked ? api.endpoints.unbookmarkRoute : api.endpoints.bookmarkRoute,
+    { onSuccess: () => showToast(t(isBookmarked ? 'bookmark.removed' : 'bookmark.added')) },
+  );
 
   return (
     <IconButton
       icon={isBookmarked ? BookmarkCheck : Bookmark}
       label={t(isBookmarked ? 'bookmark.remove' : 'bookmark.add')}
       variant={isBookmarked ? 'accent' : 'surface'}
-      isBusy={addition.isLoading || removal.isLoading}
+      isBusy={isLoading}
       isDisabled={isOffline}
       onPress={() => toggleBookmark({ id: routeId })}
     />
