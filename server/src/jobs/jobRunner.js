@@ -1,33 +1,12 @@
 import { addAbortListener } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { attemptAsync, noop, partition } from 'es-toolkit';
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { parseCronItems, run } from 'graphile-worker';
+import { buildWorkerOptions } from './buildWorkerOptions.js';
 import { jobs } from './jobs.js';
 
 const JOB_CONCURRENCY = 3;
 const RESTART_DELAY_MS = 1000;
-const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
-
-export function buildWorkerOptions(dependencies, jobGroup = jobs) {
-  const { database, logger } = dependencies;
-  const tasks = jobGroup.map(job => [
-    job.name,
-    async payload => {
-      await job.run({ ...dependencies, payload, now: new Date() });
-    },
-  ]);
-  return {
-    pgPool: database.pool,
-    taskList: Object.fromEntries(tasks),
-    logger: new Logger(() => (level, message) => logger[PINO_LEVELS[level]](message)),
-    // A job compares deadlines with this process's clock, so the queue must use the same one.
-    useNodeTime: true,
-    noHandleSignals: true,
-    // Unbatched, nothing awaits the write of a job's result: workers stop before it commits, and
-    // its failure is an unhandled rejection that ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  };
-}
 
 function startWorkers(dependencies, jobGroup) {
   const cronItems = jobGroup

@@ -5,7 +5,7 @@ const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 10_000;
 const DATABASE_TIMEOUT_MS = 10_000;
 
-export const LISTENER_APPLICATION_NAME = 'ashinami-event-listener';
+const LISTENER_APPLICATION_NAME = 'ashinami-event-listener';
 
 /**
  * Holds one connection that receives what `publishEvents` sends, and replaces it when it is lost.

@@ -27,7 +27,7 @@ function buildInvitablePredicate({ ride, excludedIds, name }) {
   `;
 }
 
-function buildDiscoverableStrangerPredicate(userId) {
+function buildDiscoverableNonFriendPredicate(userId) {
   return sql`profiles.is_discoverable AND NOT ${buildFriendsPredicate(userId, sql`profiles.id`)}`;
 }
 
@@ -51,7 +51,7 @@ export function listNamedCandidates(database, search) {
       SELECT id, display_name, country_code, area
       FROM profiles
       WHERE ${buildInvitablePredicate(search)}
-        AND ${buildDiscoverableStrangerPredicate(search.ride.organiserId)}
+        AND ${buildDiscoverableNonFriendPredicate(search.ride.organiserId)}
       LIMIT ${MAX_RANKED_NAME_COUNT}
     ) AS profiles
     ORDER BY length(display_name), user_id
@@ -78,7 +78,7 @@ export function listSuggestedCandidates(database, { ride, excludedIds, rowCount 
         AND public_pace_min_kmh >= ${Math.ceil(computeRangeStartKmh(ride.paceMinKmh))}::bigint
         AND public_pace_min_kmh <= ${Math.floor(computeRangeStartKmh(ride.paceMaxKmh))}::bigint
         AND ${buildTravellingRiderPredicate(ride, COARSE_HOME_POSITION)}
-        AND ${buildDiscoverableStrangerPredicate(ride.organiserId)}
+        AND ${buildDiscoverableNonFriendPredicate(ride.organiserId)}
         AND profiles.id <> ALL(${excludedIds})
       ORDER BY public_pace_min_kmh
       LIMIT ${rowCount}

@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { startServerProcess } from '../../dev/startServerProcess.js';
-import { LISTENER_APPLICATION_NAME } from '../../src/realtime/eventListener.js';
 import { createRide, createRiders } from '../factories/rides.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 import { createReconnectingClient } from './createReconnectingClient.js';
@@ -81,7 +80,7 @@ it('gives 50 clients every message once, in order, when the LISTEN connection is
     testServer.database.executeStatement(sql`
       SELECT pg_terminate_backend(pid)
       FROM pg_stat_activity
-      WHERE datname = current_database() AND application_name = ${LISTENER_APPLICATION_NAME}
+      WHERE datname = current_database() AND application_name = 'ashinami-event-listener'
     `),
   );
 

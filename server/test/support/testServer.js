@@ -6,7 +6,7 @@ import { createLocalConfiguration } from '../../dev/localConfiguration.js';
 import { createApp } from '../../src/app.js';
 import { closeDependencies, createDependencies } from '../../src/dependencies.js';
 import { startHttpServer } from '../../src/httpServer.js';
-import { buildWorkerOptions } from '../../src/jobs/jobRunner.js';
+import { buildWorkerOptions } from '../../src/jobs/buildWorkerOptions.js';
 import { jobs } from '../../src/jobs/jobs.js';
 import { setTime, START_TIME } from './clock.js';
 import { createTestDatabase, deleteAllRows } from './testDatabase.js';
@@ -61,7 +61,7 @@ export function setUpTestServer(createOverrides = () => ({})) {
 
 /** Runs, through the real queue, every queued job that is due at the current test time. */
 export function runDueJobs() {
-  return runOnce(buildWorkerOptions(testServer.dependencies));
+  return runOnce(buildWorkerOptions(testServer.dependencies, jobs));
 }
 
 /** Runs the failed jobs again. Their backoff follows PostgreSQL's clock, not the test time. */

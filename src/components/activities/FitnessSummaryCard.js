@@ -36,7 +36,7 @@ export function FitnessSummaryCard() {
   const navigation = useNavigation();
   const query = useGetFitnessProfileQuery();
 
-  // The full error state would push the rest of the screen out of view.
+  // The full-size error state would move the rest of the screen out of the viewport.
   if (query.error && !query.currentData && !query.isFetching) {
     return (
       <ErrorNotice title={t('fitness.loadFailed')} error={query.error} onRetry={query.refetch} />

@@ -94,7 +94,7 @@ export function InviteePicker({ ride, header, invitees, error, onChange }) {
 
   const maxCount = FIELD_LIMITS.createRide.inviteeIds.maxItems;
   const limit = candidates.firstPage?.remainingInvitationCount ?? maxCount;
-  const strangersTitle = t(query ? 'invitees.others' : 'invitees.suggested');
+  const nonFriendsTitle = t(query ? 'invitees.others' : 'invitees.suggested');
   const isSelected = ({ userId }) => invitees.some(invitee => invitee.userId === userId);
 
   function toggleInvitee({ userId, displayName }) {
@@ -128,7 +128,7 @@ export function InviteePicker({ ride, header, invitees, error, onChange }) {
       skeleton={<RowSkeleton />}
       empty={<NoCandidates query={query} isWaiting={!ride.routeId} />}
       keyExtractor={candidate => candidate.userId}
-      getSectionTitle={candidate => (candidate.isFriend ? t('invitees.friends') : strangersTitle)}
+      getSectionTitle={candidate => (candidate.isFriend ? t('invitees.friends') : nonFriendsTitle)}
       renderItem={({ item }) => (
         <InviteeCard
           candidate={item}

@@ -2,9 +2,9 @@ import { createContext, useContext, useState } from 'react';
 
 /**
  * `[cursorKm, setCursorKm]`: the distance along a route that its ElevationProfile selects and its
- * RouteMap marks, or null. A screen that needs that distance provides its own state.
+ * RouteMap marks, or null.
  */
-export const RouteCursorContext = createContext([null, () => {}]);
+const RouteCursorContext = createContext([null, () => {}]);
 
 /** Holds the cursor below the screen, so that a drag renders only the profile and the map. */
 export function RouteCursorProvider({ children }) {
