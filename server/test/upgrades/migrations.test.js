@@ -74,3 +74,21 @@ it.each(RELEASES)(
     });
   },
 );
+
+it('migrating gives a cover to each curated route of 1.1.0 and to its copies', async () => {
+  await withReleaseDatabase(RELEASES[1], async database => {
+    await migrateDatabase(database);
+
+    const covers = await database.queryRows(sql`
+      SELECT DISTINCT slug, cover
+      FROM curated_routes
+      JOIN routes ON route_id IN (routes.id, routes.source_route_id)
+      ORDER BY slug
+    `);
+
+    expect(covers).toEqual([
+      { slug: 'yabitsu-pass', cover: 'yabitsu-pass' },
+      { slug: null, cover: 'river' },
+    ]);
+  });
+});
