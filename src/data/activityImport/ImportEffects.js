@@ -20,6 +20,8 @@ function useThrottledEffect(callback, { count, isRunning }) {
       throttledCallback.flush();
     }
   }, [throttledCallback, count, isRunning]);
+
+  useEffect(() => throttledCallback.cancel, [throttledCallback]);
 }
 
 /** Keeps the other screens and the stored resume key up to date with an import. */
