@@ -10,6 +10,7 @@ import home from './en/home.json';
 import locations from './en/locations.json';
 import moderation from './en/moderation.json';
 import notifications from './en/notifications.json';
+import rideDay from './en/rideDay.json';
 import rides from './en/rides.json';
 import routeEditor from './en/routeEditor.json';
 import routes from './en/routes.json';
@@ -28,6 +29,7 @@ export const en = {
   locations,
   moderation,
   notifications,
+  rideDay,
   rides,
   routeEditor,
   routes,

@@ -10,6 +10,7 @@ import home from './ja/home.json';
 import locations from './ja/locations.json';
 import moderation from './ja/moderation.json';
 import notifications from './ja/notifications.json';
+import rideDay from './ja/rideDay.json';
 import rides from './ja/rides.json';
 import routeEditor from './ja/routeEditor.json';
 import routes from './ja/routes.json';
@@ -28,6 +29,7 @@ export const ja = {
   locations,
   moderation,
   notifications,
+  rideDay,
   rides,
   routeEditor,
   routes,
