@@ -27,6 +27,7 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
           isInteractive
           polyline={line.polyline}
           straightRanges={line.straightRanges}
+          distanceKm={line.distanceKm}
           colorScheme={isDark ? 'dark' : 'light'}
           padding={MAP_PADDING}
           attributionInset={MAP_PANEL_OVERLAP}

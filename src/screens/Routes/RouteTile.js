@@ -15,8 +15,10 @@ export function RouteTile({ route, onPress }) {
       <RouteCover cover={route.cover} style={styles.cover} />
       <Column gap="none" style={styles.body}>
         <RouteName name={route.name} variant="cardTitle" />
-        <FactLine variant="secondary" facts={[distance, duration || climbing]} />
-        <FactLine variant="secondary" facts={[shape, distanceAway]} />
+        <FactLine
+          variant="secondary"
+          facts={[distance, duration || climbing, shape, distanceAway]}
+        />
       </Column>
     </Card>
   );
