@@ -30,14 +30,18 @@ export function listGridCells(center, radiusKm) {
     listCellIndexes(west + 180, east + 180),
     (row, column) => row * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT),
   );
-  return uniq(cells)
-    .map(cell => ({ cell, distanceKm: computeMinDistanceKm(center, cell) }))
+  return measureCells(center, uniq(cells))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
-    .sort((first, second) => first.distanceKm - second.distanceKm)
     .map(({ cell }) => cell);
 }
 
-/** A distance that no part of `cell` is nearer than. */
+/** Gives each `cell` a `distanceKm` that no part of it is nearer than, and sorts them by it. */
+export function measureCells(origin, cells) {
+  return cells
+    .map(cell => ({ cell, distanceKm: computeMinDistanceKm(origin, cell) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
 function computeMinDistanceKm(origin, cell) {
   const cellCenter = {
     lat: (Math.floor(cell / COLUMN_COUNT) + 0.5) / CELLS_PER_DEGREE - 90,

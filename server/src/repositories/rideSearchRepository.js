@@ -40,12 +40,13 @@ const FILTERS = {
   scoreRange: buildScorePredicate,
   flatSpeedRange: ({ minKmh, maxKmh }) =>
     sql`rides.flat_pace_max_kmh >= ${minKmh} AND rides.flat_pace_min_kmh <= ${maxKmh}`,
+  gridCells: buildCellPredicate,
   // Two forms of one condition: cells combine with the fit index, and bounds suit a small circle.
   radiusKm: (radiusKm, search) =>
     radiusKm < MIN_CELL_SEARCH_RADIUS_KM
       ? buildCirclePredicate(radiusKm, search)
       : sql`
-          rides.grid_cell = ANY(${listGridCells(search.origin, radiusKm)})
+          ${buildCellPredicate(listGridCells(search.origin, radiusKm))}
           AND ${buildDistanceKm(search.origin)} <= ${radiusKm}
         `,
   nearRadiusKm: buildCirclePredicate,
@@ -67,6 +68,10 @@ function buildMaxPacePredicate(speedKmh, { units }) {
     rides.pace_min_kmh < ${speedKmh + marginKmh}
     AND NOT (rides.pace_min_kmh >= ${speedKmh - marginKmh} AND rides.pace_max_kmh >= ${speedKmh + marginKmh})
   `;
+}
+
+function buildCellPredicate(cells) {
+  return sql`rides.grid_cell = ANY(${cells})`;
 }
 
 function buildCirclePredicate(radiusKm, { origin }) {
@@ -167,4 +172,10 @@ export function listUpcomingRides(database, search) {
     ORDER BY sort_value, rides.start_at, rides.id
     LIMIT ${search.rowCount}
   `);
+}
+
+/** The grid cells that hold a listed ride. */
+export async function listOccupiedCells(database) {
+  const rows = await database.queryRows(sql`SELECT DISTINCT grid_cell FROM rides WHERE is_listed`);
+  return rows.map(row => row.gridCell);
 }

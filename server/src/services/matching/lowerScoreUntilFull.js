@@ -1,6 +1,7 @@
 import { MAX_SCORE } from '../../domain/fitBounds.js';
 
-const RANGE_MIN_SCORES = [97, 93, 85, 75, 60, 0];
+// 86 is the lowest score that needs a preferred day, which narrows the index range.
+const RANGE_MIN_SCORES = [97, 93, 86, 75, 60, 0];
 
 /**
  * Resolves to the `rowCount` best rows whose `fitScore` is `minScore` to `maxScore`. It calls
