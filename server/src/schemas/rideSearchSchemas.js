@@ -99,7 +99,6 @@ export const ridePinsSchema = z
         meetLat: z.number(),
         meetLon: z.number(),
         fitScore: z.int().nullable(),
-        verdict: verdictSchema.nullable(),
       }),
     ),
     isTruncated: z.boolean().describe('Later rides match too, and are left out'),

@@ -1,7 +1,7 @@
 import { MAX_SCORE } from '../../domain/fitBounds.js';
 
 // 86 is the lowest score that needs a preferred day, which narrows the index range.
-const RANGE_MIN_SCORES = [97, 93, 86, 75, 60, 0];
+const RANGE_MIN_SCORES = [99, 97, 93, 86, 75, 60, 0];
 
 /**
  * Resolves to the `rowCount` best rows whose `fitScore` is `minScore` to `maxScore`. It calls
