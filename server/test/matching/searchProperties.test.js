@@ -78,7 +78,7 @@ async function storeScenario(scenario, { rider, route }) {
   const { home, travelRadiusKm, fitness } = scenario;
   await rider.patch('/v1/me', { homeTown: { name: 'Home', ...home }, travelRadiusKm });
   const storedFitness = (await rider.get('/v1/me/fitness-profile')).body;
-  await upsertFitnessProfiles(database, [{ ...storedFitness, ...fitness }]);
+  await upsertFitnessProfiles(database, [{ ...storedFitness, ...fitness, isClimbingKnown: true }]);
   await database.executeStatement(sql`DELETE FROM rides`);
 
   const rides = scenario.rideDraws.map(draw => buildDrawnRide(scenario, draw));

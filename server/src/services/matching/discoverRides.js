@@ -32,7 +32,9 @@ export async function listRidePins(database, { viewer, query }) {
     rowCount: MAX_PIN_COUNT + 1,
   });
   return {
-    items: rides.slice(0, MAX_PIN_COUNT).map(ride => pick(ride, ['id', 'meetLat', 'meetLon', 'fitScore'])),
+    items: rides
+      .slice(0, MAX_PIN_COUNT)
+      .map(ride => pick(ride, ['id', 'meetLat', 'meetLon', 'fitScore'])),
     isTruncated: rides.length > MAX_PIN_COUNT || resumeCursor !== undefined,
     nearestRideDistanceKm,
   };

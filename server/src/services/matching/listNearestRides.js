@@ -12,7 +12,10 @@ export async function listNearestRides(database, search) {
     if (circle.nearRadiusKm >= maxRadiusKm) {
       break;
     }
-    const rides = await listUpcomingRides(database, { ...search, filters: { ...filters, ...circle } });
+    const rides = await listUpcomingRides(database, {
+      ...search,
+      filters: { ...filters, ...circle },
+    });
     if (rides.length === rowCount) {
       return rides;
     }
