@@ -16,6 +16,7 @@ const LONG_HISTORY_DAYS = 300;
 const BREAK_DAYS = 152;
 /** The regular test login's rides of these last days are recordings, with tracks. */
 const RECORDED_DAYS = 60;
+const EBIKE_RIDE_AGE_DAYS = 64;
 const ROUTE_CANDIDATE_COUNT = 3;
 
 /** For each kind of rider, the probability of a ride on each weekday, from Sunday. */
@@ -65,10 +66,20 @@ function convertToRecording({ rider, entry, random }) {
   });
 }
 
+/** Shows an activity that is left out of matching. */
+function createEbikeRide({ rider, now }) {
+  const recording = buildDemoRecording({
+    route: DEMO_ROUTES.find(route => route.region === rider.region),
+    startedAt: moment.tz(now, rider.timeZone).subtract(EBIKE_RIDE_AGE_DAYS, 'days').hour(15).toDate(),
+    flatSpeedKmh: rider.flatSpeedKmh,
+  });
+  return { ...recording, rideType: 'ebike' };
+}
+
 function createHistory({ rider, riderIndex, now }) {
   const random = randomLcg((riderIndex + 1) / 100);
   const weeklyPattern = WEEKLY_PATTERNS[riderIndex % WEEKLY_PATTERNS.length];
-  return listDayOffsets(rider).flatMap(dayOffset => {
+  const inputs = listDayOffsets(rider).flatMap(dayOffset => {
     const date = moment.tz(now, rider.timeZone).subtract(dayOffset, 'days').startOf('day');
     if (random() >= weeklyPattern[date.day()]) {
       return [];
@@ -77,6 +88,7 @@ function createHistory({ rider, riderIndex, now }) {
     const isRecorded = rider.key === 'regular' && dayOffset <= RECORDED_DAYS;
     return isRecorded ? convertToRecording({ rider, entry, random }) : entry;
   });
+  return rider.key === 'regular' ? [...inputs, createEbikeRide({ rider, now })] : inputs;
 }
 
 export async function seedActivities(transaction, { riders, now }) {

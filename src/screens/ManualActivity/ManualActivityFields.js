@@ -23,13 +23,13 @@ export function ManualActivityFields({ form, timeZone, onStartTimeChange }) {
 
   return (
     <Column gap="lg">
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align="flex-start" style={styles.startFields}>
         <FormDateTimeField
           {...startProps}
           mode="date"
           label={t('manual.date')}
           maximumDate={new Date()}
-          style={styles.wideField}
+          style={styles.dateField}
         />
         <FormDateTimeField
           {...startProps}
@@ -37,7 +37,7 @@ export function ManualActivityFields({ form, timeZone, onStartTimeChange }) {
           label={t('manual.startTime')}
           error={undefined}
           onChange={onStartTimeChange}
-          style={styles.field}
+          style={styles.timeField}
         />
       </Row>
       <Row gap="md" align="flex-start">
@@ -84,5 +84,8 @@ export function ManualActivityFields({ form, timeZone, onStartTimeChange }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  wideField: { flex: 1.35 },
+  // On a narrow phone, a date with its year needs a row of its own.
+  startFields: { flexWrap: 'wrap' },
+  dateField: { flexGrow: 1, flexBasis: 196 },
+  timeField: { flexGrow: 1, flexBasis: 116 },
 });

@@ -69,12 +69,13 @@ export function convertToFormValues(
   { convertToDisplay },
 ) {
   const formatInput = value => String(Number(value.toFixed(2)));
+  const movingTime = moment.duration(Math.round(movingTimeS / SECONDS_PER_MINUTE), 'minutes');
   return {
     startedAt,
     distanceKm: formatInput(convertToDisplay('distance', distanceKm)),
     movingTimeS: {
-      hours: formatInput(Math.floor(movingTimeS / SECONDS_PER_HOUR)),
-      minutes: formatInput((movingTimeS % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE),
+      hours: String(Math.floor(movingTime.asHours())),
+      minutes: String(movingTime.minutes()),
     },
     elevationGainM: formatInput(convertToDisplay('elevation', elevationGainM)),
   };
