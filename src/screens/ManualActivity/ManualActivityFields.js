@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   // On a narrow phone, a date with its year needs a row of its own.
   startFields: { flexWrap: 'wrap' },
-  dateField: { flexGrow: 1, flexBasis: 196 },
-  timeField: { flexGrow: 1, flexBasis: 116 },
+  dateField: { flexGrow: 1, flexBasis: 182 },
+  timeField: { flexGrow: 1, flexBasis: 132 },
 });
