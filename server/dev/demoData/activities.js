@@ -70,7 +70,11 @@ function convertToRecording({ rider, entry, random }) {
 function createEbikeRide({ rider, now }) {
   const recording = buildDemoRecording({
     route: DEMO_ROUTES.find(route => route.region === rider.region),
-    startedAt: moment.tz(now, rider.timeZone).subtract(EBIKE_RIDE_AGE_DAYS, 'days').hour(15).toDate(),
+    startedAt: moment
+      .tz(now, rider.timeZone)
+      .subtract(EBIKE_RIDE_AGE_DAYS, 'days')
+      .hour(15)
+      .toDate(),
     flatSpeedKmh: rider.flatSpeedKmh,
   });
   return { ...recording, rideType: 'ebike' };

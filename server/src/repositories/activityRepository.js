@@ -3,7 +3,7 @@ import { FITNESS_WINDOW_DAYS } from '../domain/fitnessProfile.js';
 
 const IS_CLIMBING_KNOWN = sql`(source = 'manual' OR elevation_profile IS NOT NULL)`;
 /** Null for a recording without elevations, whose stored gain is 0. */
-const KNOWN_ELEVATION_GAIN_M = sql`CASE WHEN ${IS_CLIMBING_KNOWN} THEN elevation_gain_m END`;
+export const KNOWN_ELEVATION_GAIN_M = sql`CASE WHEN ${IS_CLIMBING_KNOWN} THEN elevation_gain_m END`;
 
 const SUMMARY_COLUMNS = sql`
   id, owner_id, source, ride_type, started_at, time_zone, day_of_week, start_hour, distance_km,

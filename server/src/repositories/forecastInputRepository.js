@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { FORECAST_ACTIVITY_COUNT } from '../domain/paceForecast.js';
+import { KNOWN_ELEVATION_GAIN_M } from './activityRepository.js';
 
 const FIELD_BYTE_COUNT = 8;
 const ACTIVITY_BYTE_COUNT = 4 * FIELD_BYTE_COUNT;
@@ -9,9 +10,7 @@ const ACTIVITY_BYTE_COUNT = 4 * FIELD_BYTE_COUNT;
 const PACKED_ACTIVITY = sql`
   float8send(extract(epoch FROM started_at) * 1000) || float8send(distance_km)
     || float8send(moving_time_s)
-    || float8send(
-      CASE WHEN source <> 'manual' AND elevation_profile IS NULL THEN 'NaN' ELSE elevation_gain_m END
-    )
+    || float8send(coalesce(${KNOWN_ELEVATION_GAIN_M}, 'NaN'))
 `;
 
 function unpackActivities({ packedActivities: bytes, activityCellIds }) {
