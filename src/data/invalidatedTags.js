@@ -32,6 +32,7 @@ const OPERATION_OVERRIDES = {
   createReport: [],
   createRoutePreview: [],
   previewRide: [],
+  previewRideTimes: [],
   previewRouteSource: [],
   previewCuratedRouteTrace: [],
   markChatRead: ['Notifications'],

@@ -12,6 +12,7 @@ import { joinRide } from '../../src/services/rides/participation.js';
 import { publishRide } from '../../src/services/rides/publishRide.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
 import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
+import { EXTRAS_BY_RIDE_TITLE } from './demoRideExtras.js';
 import { getDemoRoute } from './demoRoutes.js';
 import { findExactCuratedRoute } from './routes.js';
 
@@ -71,6 +72,7 @@ async function publishPlan(transaction, { plan, user, inviteeIds, startAt, now }
     capacity: plan.capacity,
     visibility: plan.visibility ?? 'public',
     inviteeIds,
+    ...EXTRAS_BY_RIDE_TITLE[plan.title],
   };
   const rideId = await publishRide(transaction, { user, body, now });
   if (!curatedRoute) {

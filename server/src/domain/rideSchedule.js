@@ -1,11 +1,9 @@
-import { computeMovingTimeS } from './paceForecast.js';
 import { isJoinedState } from './rideRoles.js';
-import { MS_PER_SECOND } from './units.js';
+import { getFinishAt } from './rideTimeline.js';
 
-/** When a group that rides at the bottom of the pace band finishes. */
+/** The end of the ride's timeline: the finish at the bottom of the pace band. */
 export function getExpectedEndAt(ride) {
-  const durationS = computeMovingTimeS(ride, ride.paceMinKmh);
-  return new Date(ride.startAt.getTime() + durationS * MS_PER_SECOND);
+  return getFinishAt(ride, ride.paceMinKmh);
 }
 
 /** The first other ride that the rider has joined and that overlaps `ride` in time. */

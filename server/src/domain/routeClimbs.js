@@ -14,7 +14,7 @@ const TIME_MARGIN_RATIO = 0.15;
  * @param {import('./routeTerrain.js').Terrain} terrain
  * @returns {{startKm: number, lengthKm: number, gainM: number, gradientPercent: number}[]}
  */
-function findClimbs({ stepKm, risesM, gradientsPercent }) {
+export function findClimbs({ stepKm, risesM, gradientsPercent }) {
   const candidates = findCandidateRanges(gradientsPercent).map(({ startIndex, endIndex }) => {
     const lengthKm = (endIndex - startIndex) * stepKm;
     const gainM = sum(risesM.slice(startIndex, endIndex));

@@ -5,7 +5,7 @@ import { interpolateKnots } from './interpolation.js';
 export const ROUTE_SHAPES = ['loop', 'one_way', 'out_and_back'];
 
 // Trimming leaves the ends of a recorded loop up to 1 km apart.
-const MAX_END_DISTANCE_M = 1200;
+export const MAX_END_DISTANCE_M = 1200;
 const MAX_END_DISTANCE_RATIO = 0.15;
 // A prime, so that the samples do not coincide on a route of several laps.
 const INTERVAL_COUNT = 23;

@@ -35,7 +35,7 @@ export function deleteUnsharedRides(transaction, { organiserId, now }) {
 export async function anonymizeOrganisedRides(transaction, userId) {
   await transaction.executeStatement(sql`
     UPDATE rides
-    SET description = '', cancellation_reason = NULL
+    SET description = '', cancellation_reason = NULL, stops = '[]'
     WHERE organiser_id = ${userId}
   `);
   await transaction.executeStatement(sql`

@@ -35,7 +35,8 @@ export function replaceRideText(transaction, { rideId, title, meetLabel }) {
   return transaction.executeStatement(sql`
     WITH ride AS (
       UPDATE rides
-      SET title = ${title}, meet_label = ${meetLabel}, description = '', cancellation_reason = NULL
+      SET title = ${title}, meet_label = ${meetLabel}, description = '', cancellation_reason = NULL,
+          stops = '[]'
       WHERE id = ${rideId}
       RETURNING route_id
     ), notices AS (

@@ -14,7 +14,7 @@ function buildCancelledOrDonePredicate(now) {
 export function listOwnRides(database, { userId, now }) {
   const query = sql`
     SELECT rides.id, rides.title, rides.start_at, rides.distance_km, rides.pace_min_kmh,
-           ride_participants.state AS viewer_state
+           rides.stops, ride_participants.state AS viewer_state
     FROM ride_participants
     JOIN rides ON rides.id = ride_participants.ride_id
     WHERE ride_participants.user_id = ${userId}

@@ -1,18 +1,22 @@
 import {
   inviteeCandidatePageSchema,
   inviteeQuerySchema,
-  paceSuggestionQuerySchema,
   paceSuggestionSchema,
   rideAudienceSchema,
   ridePlanQuerySchema,
+  rideTimesRequestSchema,
+  routeQuerySchema,
 } from '../schemas/ridePlanSchemas.js';
 import { newRideSchema, rideDetailSchema } from '../schemas/rideSchemas.js';
+import { rideTimesSchema, stopSuggestionsSchema } from '../schemas/rideTimelineSchemas.js';
 import {
   getAudience,
   getPaceSuggestion,
   listInviteeCandidates,
 } from '../services/matching/planRide.js';
 import { previewRide } from '../services/rides/publishRide.js';
+import { listStopSuggestions } from '../services/rides/rideStops.js';
+import { previewRideTimes } from '../services/rides/rideTimeline.js';
 import { defineOperation } from './defineOperation.js';
 
 const RIDER_SEARCH_RATE_LIMIT = {
@@ -21,6 +25,7 @@ const RIDER_SEARCH_RATE_LIMIT = {
   windowS: 60,
   isPerProcess: true,
 };
+const STOP_PLANNING_RATE_LIMIT = { ...RIDER_SEARCH_RATE_LIMIT, name: 'stopPlanning' };
 
 export const ridePlanOperations = [
   defineOperation({
@@ -29,9 +34,33 @@ export const ridePlanOperations = [
     path: '/v1/ride-plans/pace',
     tag: 'Rides',
     summary: "Read the organiser's forecast for a route, and a pace band around it",
-    query: paceSuggestionQuerySchema,
+    query: routeQuerySchema,
     response: paceSuggestionSchema,
     handle: ({ database, user, query, now }) => getPaceSuggestion(database, { user, query, now }),
+  }),
+  defineOperation({
+    operationId: 'listStopSuggestions',
+    method: 'get',
+    path: '/v1/ride-plans/stops',
+    tag: 'Rides',
+    summary: "Suggest stops at a route's big climbs and highlights",
+    query: routeQuerySchema,
+    response: stopSuggestionsSchema,
+    rateLimit: STOP_PLANNING_RATE_LIMIT,
+    handle: ({ database, user, query: { routeId }, language }) =>
+      listStopSuggestions(database, { routeId, user, language }),
+  }),
+  defineOperation({
+    operationId: 'previewRideTimes',
+    method: 'post',
+    path: '/v1/ride-plans/times',
+    tag: 'Rides',
+    summary: 'Estimate when a planned ride reaches its stops and its finish',
+    isReadOnly: true,
+    body: rideTimesRequestSchema,
+    response: rideTimesSchema,
+    rateLimit: STOP_PLANNING_RATE_LIMIT,
+    handle: ({ database, user, body }) => previewRideTimes(database, { user, body }),
   }),
   defineOperation({
     operationId: 'getRideAudience',

@@ -66,6 +66,13 @@ export function createTextSchema({ minLength = 0, maxLength, isMultiline = false
     .meta({ minLength, maxLength });
 }
 
+export function createSetSchema(itemSchema, maxItemCount) {
+  return z
+    .array(itemSchema)
+    .max(maxItemCount)
+    .refine(items => new Set(items).size === items.length, 'Must not repeat an item');
+}
+
 /** The `cursor` and `limit` parameters. `cursor` is parsed to the sort key in `sortKeySchema`. */
 export function createPageQuerySchema(sortKeySchema) {
   return z.object({

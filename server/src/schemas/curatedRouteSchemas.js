@@ -5,6 +5,7 @@ import {
   createPageQuerySchema,
   createPageSchema,
   createQueryNumberSchema,
+  createSetSchema,
   createTextSchema,
   idSchema,
   positionQuerySchema,
@@ -31,13 +32,6 @@ const areaSchema = z
   .enum(PREFECTURES.map(prefecture => prefecture.area))
   .meta({ id: 'Prefecture' });
 const paragraphSchema = createTextSchema({ maxLength: 1000, isMultiline: true });
-
-function createSetSchema(itemSchema, maxItemCount) {
-  return z
-    .array(itemSchema)
-    .max(maxItemCount)
-    .refine(items => new Set(items).size === items.length, 'Must not repeat an item');
-}
 
 const optionalTextsShape = {
   regionLabel: createTextSchema({ maxLength: 40 }),

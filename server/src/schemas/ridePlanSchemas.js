@@ -10,16 +10,27 @@ import {
 } from './commonSchemas.js';
 import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
 import { paceSchema } from './rideSchemas.js';
+import { newStopsSchema } from './rideTimelineSchemas.js';
 
-export const paceSuggestionQuerySchema = z.object({ routeId: idSchema });
+export const routeQuerySchema = z.object({ routeId: idSchema });
 
-export const ridePlanQuerySchema = paceSuggestionQuerySchema.extend({
+export const ridePlanQuerySchema = routeQuerySchema.extend({
   startAt: dateTimeSchema,
   meetLat: createQueryNumberSchema(latitudeSchema),
   meetLon: createQueryNumberSchema(longitudeSchema),
   paceMinKmh: createQueryNumberSchema(paceSchema),
   paceMaxKmh: createQueryNumberSchema(paceSchema),
 });
+
+export const rideTimesRequestSchema = z
+  .object({
+    routeId: idSchema,
+    startAt: dateTimeSchema,
+    paceMinKmh: paceSchema,
+    paceMaxKmh: paceSchema,
+    stops: newStopsSchema.default([]),
+  })
+  .meta({ id: 'RideTimesRequest' });
 
 export const inviteeQuerySchema = ridePlanQuerySchema.extend({
   query: createTextSchema({ maxLength: 30 }).optional().describe('Part of a display name'),

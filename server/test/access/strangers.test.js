@@ -64,6 +64,10 @@ describe('a stranger gets a 404 for a private id in a body or a query', () => {
         stranger.post('/v1/ride-plans/preview', buildRideBody({ routeId: route.id })),
       'asking for the pace of a route': (stranger, { route }) =>
         stranger.get('/v1/ride-plans/pace', { routeId: route.id }),
+      'asking for the stops of a route': (stranger, { route }) =>
+        stranger.get('/v1/ride-plans/stops', { routeId: route.id }),
+      'previewing the times on a route': (stranger, { route }) =>
+        stranger.post('/v1/ride-plans/times', buildRideBody({ routeId: route.id })),
       'listing invitees for a ride': async (stranger, { ride }) =>
         stranger.get('/v1/ride-plans/invitees', {
           ...buildRideBody({ routeId: (await createRoute(stranger)).id }),

@@ -21,8 +21,16 @@ export function buildRideBody(fields = {}) {
     paceMaxKmh: 27,
     capacity: 10,
     visibility: 'public',
+    stops: [],
+    tags: [],
+    bring: [],
     ...fields,
   };
+}
+
+/** A stop in the body of POST /v1/rides: by default 30 minutes for food, after 20 km. */
+export function buildStop(fields = {}) {
+  return { kind: 'food', name: 'Bakery', distanceKm: 20, durationMinutes: 30, ...fields };
 }
 
 /**

@@ -5,10 +5,10 @@ import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-/** 50 km from 25 km/h, so it lasts two hours. */
+/** 50 km from 27.5 km/h, so it lasts two hours with traffic lights. */
 function createRideAt(time, fields) {
   const startAt = new Date(`2027-01-16T${time}:00Z`);
-  return createRide({ startAt, paceMinKmh: 25, ...fields });
+  return createRide({ startAt, paceMinKmh: 27.5, paceMaxKmh: 30, ...fields });
 }
 
 async function viewRide(rider, { id }, query) {

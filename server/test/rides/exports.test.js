@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { describe, expect, it } from 'vitest';
 import { createRider } from '../factories/riders.js';
-import { createRide } from '../factories/rides.js';
+import { buildStop, createRide } from '../factories/rides.js';
 import { createCuratedRoute } from '../factories/routes.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -21,6 +21,19 @@ describe('GET /v1/rides/{id}/gpx', () => {
     expect(new XMLParser().parse(response.body.content).gpx.trk.name).toBe('Hills & <cake>');
   });
 
+  it('writes a stop as a waypoint on the line', async () => {
+    // A tenth of a degree of latitude is 11.12 km.
+    const ride = await createRide({
+      stops: [buildStop({ name: 'Tea & <cake>', distanceKm: 11.12 })],
+    });
+
+    const response = await ride.organiser.get(`/v1/rides/${ride.id}/gpx`);
+
+    expect(response.body.content).toMatch(
+      /<wpt lat="35.7800\d" lon="139.77000"><name>Tea &amp; &lt;cake&gt;<\/name><\/wpt>/,
+    );
+  });
+
   it('serves a ride on a curated route to a rider outside Japan', async () => {
     const ride = await createRide({ routeId: (await createCuratedRoute()).id });
     const visitor = await createRider({ countryCode: 'US' });
@@ -32,11 +45,13 @@ describe('GET /v1/rides/{id}/gpx', () => {
 });
 
 describe('GET /v1/rides/{id}/calendar', () => {
-  it('lasts 2.5 hours for 50 km from 20 km/h', async () => {
-    const lines = await readCalendarLines(await createRide({ paceMinKmh: 20 }));
+  it('lasts 3.25 hours for 50 km from 20 km/h with a stop of 30 minutes', async () => {
+    const lines = await readCalendarLines(
+      await createRide({ paceMinKmh: 20, stops: [buildStop()] }),
+    );
 
     expect(lines).toContain('DTSTART:20270115T220000Z');
-    expect(lines).toContain('DTEND:20270116T003000Z');
+    expect(lines).toContain('DTEND:20270116T011500Z');
   });
 
   it("keeps the organiser's text from adding calendar lines", async () => {

@@ -40,8 +40,8 @@ describe('GET /v1/me/rides', () => {
   });
 
   it('moves a ride to the past at its expected end, before it is done', async () => {
-    // 50 km at 23 km/h take 2 hours and 10 minutes, of which one hour has passed.
-    advanceTime({ minutes: 71 });
+    // 50 km at 23 km/h take 2 hours and 25 minutes with traffic lights, of which one hour has passed.
+    advanceTime({ minutes: 85 });
 
     expect(await listSection('upcoming')).toEqual(['Tomorrow', 'Other organiser']);
     expect(await listSection('past')).toEqual(['Under way', 'Done second', 'Done first']);

@@ -8,10 +8,8 @@ import { createNearbyLabel } from './presentLocation.js';
 /** Labels a position with the highest-priority location in range, or else its coordinates. */
 export async function describePosition(database, { position, language }) {
   const box = computeBoundingBox(position, RADIUS_M_BY_LOCATION_KIND.neighbourhood);
-  const [nearbyLocations, town] = await Promise.all([
-    listNearestOfEachKind(database, { position, box }),
-    findNearestTown(database, position),
-  ]);
+  const nearbyLocations = await listNearestOfEachKind(database, { position, box });
+  const town = await findNearestTown(database, position);
   const locationsInRange = compact([...nearbyLocations, town]).filter(
     row => computeDistanceM(position, row) <= RADIUS_M_BY_LOCATION_KIND[row.kind],
   );

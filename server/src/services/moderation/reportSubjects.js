@@ -19,7 +19,14 @@ async function findRideContent(transaction, { subjectId, userId }) {
   if (!ride) {
     return null;
   }
-  const texts = [ride.title, ride.meetLabel, ride.description, ride.cancellationReason];
+  const stopNames = ride.stops.map(stop => stop.name);
+  const texts = [
+    ride.title,
+    ride.meetLabel,
+    ride.description,
+    ...stopNames,
+    ride.cancellationReason,
+  ];
   return { authorId: ride.organiserId, content: texts.filter(Boolean).join('\n') };
 }
 

@@ -1,6 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import moment from 'moment-timezone';
 import { HttpError } from '../../HttpError.js';
+import { resolveStops } from './rideStops.js';
 
 /** Adds to `fields` the values that are derived from `route` and the meeting point. */
 export function buildRide(fields, route) {
@@ -13,6 +14,20 @@ export function buildRide(fields, route) {
     routeId: route.id,
     distanceKm: route.distanceKm,
     elevationGainM: route.elevationGainM,
+  };
+}
+
+/** `buildRide`, with the stops located on `route`. */
+export async function resolveRide(
+  database,
+  { stops = [], tags = [], bring = [], ...fields },
+  route,
+) {
+  return {
+    ...buildRide(fields, route),
+    stops: await resolveStops(database, stops, route),
+    tags,
+    bring,
   };
 }
 

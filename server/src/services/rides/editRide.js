@@ -3,7 +3,7 @@ import { HttpError } from '../../HttpError.js';
 import { updateRideDetails } from '../../repositories/rideRepository.js';
 import { deleteRoute, findRouteDetail } from '../../repositories/routeRepository.js';
 import { copyRouteForRide } from '../routes/routeAccess.js';
-import { assertValidRide, buildRide } from './buildRide.js';
+import { assertValidRide, resolveRide } from './buildRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
 
@@ -31,7 +31,10 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   const route = isRouteReplaced
     ? await copyRouteForRide(transaction, { routeId: fields.routeId, user, now })
     : previousRoute;
-  const editedRide = buildRide(fields, route);
+  if (route.polyline !== previousRoute.polyline && ride.stops.length > 0 && !changes.stops) {
+    throw new HttpError(422, 'STOPS_NOT_PLACED', { field: 'stops' });
+  }
+  const editedRide = await resolveRide(transaction, fields, route);
   await updateRideDetails(transaction, editedRide);
   if (isRouteReplaced) {
     await deleteRoute(transaction, previousRoute.id);

@@ -8,7 +8,7 @@ import { loadVisibleRide } from './rideAccess.js';
 export async function exportRideGpx(database, { rideId, userId }) {
   const ride = await loadVisibleRide(database, { rideId, userId });
   const route = await findRouteDetail(database, ride.routeId);
-  return createGpxFile(database, { ...route, name: ride.title });
+  return createGpxFile(database, { ...route, name: ride.title }, ride.stops);
 }
 
 export async function exportRideCalendar(database, { rideId, userId, now }) {

@@ -1,4 +1,5 @@
 import { pick, round } from 'es-toolkit';
+import { classifyEffort } from '../../domain/rideEffort.js';
 import { describeFit } from '../../domain/rideFit.js';
 import { isOrganiser } from '../../domain/rideRoles.js';
 import { findClashingRide, getExpectedEndAt } from '../../domain/rideSchedule.js';
@@ -31,6 +32,7 @@ const SUMMARY_FIELDS = [
   'capacity',
   'joinedCount',
   'visibility',
+  'tags',
 ];
 
 /**
@@ -43,6 +45,7 @@ export function presentRideSummary(card, viewer) {
     distanceFromRiderKm: round(computeDistanceToRideKm(viewer.origin, card), 1),
     distanceOrigin: viewer.origin.kind,
     expectedEndAt: getExpectedEndAt(card),
+    effort: classifyEffort(card),
     clash: presentClash(card, viewer),
     status: getRideStatus(card, viewer.now),
     isOrganiser: isOrganiser(card, viewer.user.id),

@@ -9,7 +9,7 @@ import { markParticipantJoined } from '../../repositories/rideParticipantReposit
 import { findRide, insertRide } from '../../repositories/rideRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
-import { assertValidRide, buildRide } from './buildRide.js';
+import { assertValidRide, resolveRide } from './buildRide.js';
 import { inviteRiders } from './inviteRiders.js';
 import { presentRideDetail } from './rideDetail.js';
 
@@ -25,7 +25,7 @@ export async function publishRide(
   await assertWithinQuota(transaction, QUOTAS.rides, { userId: user.id, now });
   const route = await copyRouteForRide(transaction, { routeId: fields.routeId, user, now });
   const rideId = await insertRide(transaction, {
-    ...buildRide(fields, route),
+    ...(await resolveRide(transaction, fields, route)),
     organiserId: user.id,
     createdAt: now,
   });
@@ -52,7 +52,7 @@ async function assertNotPublished(transaction, { rideId, userId }) {
 export async function previewRide(database, { user, body, now }) {
   assertValidRide(body, now);
   const route = await loadVisibleRoute(database, { routeId: body.routeId, user });
-  const ride = buildRide(body, route);
+  const ride = await resolveRide(database, body, route);
   const card = {
     ...ride,
     id: randomUUID(),

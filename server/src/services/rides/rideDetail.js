@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { listAnonymousSpeedsKmh } from '../../domain/ridePlan.js';
 import { isJoinedState } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode, MAX_CAPACITY } from '../../domain/rideStatus.js';
@@ -8,6 +9,7 @@ import { describeRoute } from '../routes/describeRoute.js';
 import { loadViewer } from './loadViewer.js';
 import { presentRideSummary } from './presentRide.js';
 import { loadVisibleRide } from './rideAccess.js';
+import { loadTimeline } from './rideTimeline.js';
 
 export async function getRide(database, { rideId, user, position, now }) {
   await loadVisibleRide(database, { rideId, userId: user.id });
@@ -41,6 +43,9 @@ export async function presentRideDetail(database, { card, user, position, now })
     ...summary,
     description: card.description,
     route: await describeRoute(database, route, user.language),
+    stops: card.stops.map(stop => pick(stop, ['kind', 'name', 'distanceKm', 'durationMinutes'])),
+    timeline: await loadTimeline(database, { ride: card, route, language: user.language }),
+    bring: card.bring,
     cancellationReason: card.cancellationReason,
     otherRiderSpeedsKmh: listAnonymousSpeedsKmh(otherPaceRanges, card),
     canLeave: isJoined && isChangeable && !summary.isOrganiser,

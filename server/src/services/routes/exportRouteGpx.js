@@ -6,13 +6,13 @@ import { findRouteElevations } from '../../repositories/routeRepository.js';
 import { loadVisibleRoute } from './routeAccess.js';
 
 export async function exportRouteGpx(database, { routeId, user, language }) {
-  return createGpxFile(database, await loadVisibleRoute(database, { routeId, user, language }));
+  const route = await loadVisibleRoute(database, { routeId, user, language });
+  return createGpxFile(database, route, route.guide?.highlights ?? []);
 }
 
-/** Resolves to the ExportedFile of a RouteDetail, named after `route.name`. */
-export async function createGpxFile(database, route) {
+/** Resolves to the ExportedFile of a RouteDetail, named after `route.name`, with `highlights` as waypoints. */
+export async function createGpxFile(database, route, highlights) {
   const { name, isOverview, hasOsmData } = route;
-  const highlights = route.guide?.highlights ?? [];
   const lines = isOverview
     ? [route.waypoints.map(waypoint => ({ ...waypoint, name: formatWaypointName(waypoint) }))]
     : splitAtGaps(await loadTrackpoints(database, route), route.straightRanges);

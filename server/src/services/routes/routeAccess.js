@@ -38,12 +38,15 @@ export async function getRoute(database, { routeId, user, language, now }) {
     routes: [route],
     now,
   });
-  const terrain = buildTerrain(route, await findRouteElevations(database, routeId));
   return {
     ...(await describeRoute(database, route, language)),
     expectedPace,
-    climbs: forecastClimbs(terrain, expectedPace),
+    climbs: forecastClimbs(await loadTerrain(database, route), expectedPace),
   };
+}
+
+export async function loadTerrain(database, route) {
+  return buildTerrain(route, await findRouteElevations(database, route.id));
 }
 
 export async function copyRouteForRide(transaction, { routeId, user, now }) {
