@@ -1,5 +1,5 @@
 import { median, pairs } from 'd3-array';
-import { computeDistanceM } from './geometry.js';
+import { computeDistanceM, decodePolyline } from './geometry.js';
 import {
   hasValidCoordinates,
   measureStep,
@@ -47,6 +47,23 @@ export function splitAtGaps(points, straightRanges) {
     startIndex = gap.endIndex + 1;
   }
   return [...lines, points.slice(startIndex)];
+}
+
+/** The `straightRanges` of the steps with which an activity's `trackPolyline` crosses its gaps. */
+export function findTrackGaps({ trackPolyline, riddenPolylines }) {
+  const formatPoint = ({ lat, lon }) => `${lat},${lon}`;
+  const gaps = pairs(riddenPolylines.map(decodePolyline))
+    .map(([line, nextLine]) => ({ from: line.at(-1), to: nextLine[0] }))
+    .filter(({ from, to }) => computeDistanceM(from, to) >= MIN_GAP_DISTANCE_M);
+  const fromKeys = new Set(gaps.map(gap => formatPoint(gap.from)));
+  const toKeys = new Set(gaps.map(gap => formatPoint(gap.to)));
+  return pairs(decodePolyline(trackPolyline)).flatMap(([from, to], index) => {
+    // `trackPolyline` is simplified further, and may lack one end of a gap.
+    const isGap =
+      (fromKeys.has(formatPoint(from)) || toKeys.has(formatPoint(to))) &&
+      computeDistanceM(from, to) >= MIN_GAP_DISTANCE_M;
+    return isGap ? [{ startIndex: index, endIndex: index + 1, isGap }] : [];
+  });
 }
 
 function splitIntoSegments(coordinates) {

@@ -50,7 +50,7 @@ export function overwriteActivity(transaction, activity) {
 
 export function findActivity(database, { activityId, userId }) {
   return database.queryRow(sql`
-    SELECT ${DETAIL_COLUMNS}
+    SELECT ${DETAIL_COLUMNS}, ridden_polylines
     FROM activities
     WHERE id = ${activityId} AND owner_id = ${userId}
   `);

@@ -131,6 +131,9 @@ export const activityPageSchema = createPageSchema(activitySchema);
 export const activityDetailSchema = activitySchema
   .extend({
     trackPolyline: z.string().nullable(),
+    straightRanges: z
+      .array(z.object({ startIndex: z.int(), endIndex: z.int(), isGap: z.literal(true) }))
+      .describe('The steps of trackPolyline that were not ridden, as on a train'),
     elevationProfile: z.array(z.int()).nullable().describe('Metres, evenly spaced along the track'),
   })
   .meta({ id: 'ActivityDetail' });

@@ -66,6 +66,7 @@ export function ActivityDetailScreen({ route }) {
       map={
         <RouteMap
           polyline={activity.trackPolyline}
+          straightRanges={activity.straightRanges}
           distanceKm={activity.distanceKm}
           padding={MAP_PADDING}
           attributionInset={radii.sheet}

@@ -1,4 +1,5 @@
 import { buildPage } from '../../domain/page.js';
+import { findTrackGaps } from '../../domain/routeGaps.js';
 import { HttpError } from '../../HttpError.js';
 import {
   deleteActivityRow,
@@ -23,7 +24,11 @@ export async function listActivities(database, { userId, kind, cursor, limit }) 
 
 /** Throws 404 unless the rider owns the activity. */
 export async function getActivity(database, { activityId, userId }) {
-  return presentActivity(requireActivity(await findActivity(database, { activityId, userId })));
+  const { riddenPolylines, ...activity } = requireActivity(
+    await findActivity(database, { activityId, userId }),
+  );
+  const straightRanges = riddenPolylines ? findTrackGaps({ ...activity, riddenPolylines }) : [];
+  return { ...presentActivity(activity), straightRanges };
 }
 
 export async function updateActivity(transaction, { activityId, userId, changes, now }) {
