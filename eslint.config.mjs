@@ -28,6 +28,7 @@ const LAYERS = {
     'httpServer.js',
     'app.js',
     'dependencies.js',
+    'pages',
     'routes',
     'realtime',
     'middleware',

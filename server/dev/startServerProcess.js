@@ -29,6 +29,7 @@ export async function startServerProcess(databaseUrl) {
       DATABASE_URL: databaseUrl,
       SMTP_URL: smtpListener.url,
       MAIL_FROM: 'hello@ashinami.example',
+      PUBLIC_URL: 'https://ashinami.example',
       HOST: '127.0.0.1',
       PORT: '0',
       LOG_LEVEL: 'info',

@@ -6,6 +6,8 @@ import { createRequestLogger } from './logger.js';
 import { createAccessGuard } from './middleware/createAccessGuard.js';
 import { createOperationHandler } from './middleware/createOperationHandler.js';
 import { handleError } from './middleware/handleError.js';
+import { createAssetRouter } from './pages/createAssetRouter.js';
+import { createPageRouter } from './pages/createPageRouter.js';
 import { operations } from './routes/operations.js';
 
 // Half the CPU time of the default level, for a tenth more bytes.
@@ -30,8 +32,11 @@ export function createApp(dependencies) {
   const app = express();
   app.set('trust proxy', configuration.trustedProxyCount);
   app.set('etag', false);
+  app.locals.storeLinks = configuration.storeLinks;
   app.use(createRequestLogger(logger));
-  app.use(helmet(), compression({ level: GZIP_LEVEL }), preventCaching);
+  app.use(helmet(), compression({ level: GZIP_LEVEL }));
+  app.use('/assets', createAssetRouter());
+  app.use(preventCaching);
 
   for (const operation of operations) {
     app[operation.method](
@@ -41,6 +46,6 @@ export function createApp(dependencies) {
     );
   }
 
-  app.use(rejectUnknownPath, handleError);
+  app.use(createPageRouter(dependencies), rejectUnknownPath, handleError);
   return app;
 }

@@ -4,10 +4,16 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './StartupError.js';
 
-const clientIdsSchema = z
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+const listSchema = z
   .string()
   .default('')
   .transform(list => list.split(/[\s,]+/).filter(Boolean));
+
+const storeUrlSchema = z
+  .url({ protocol: /^https$/, error: "the https address of the app's page in the store" })
+  .optional();
 
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z
@@ -21,14 +27,31 @@ const environmentSchema = databaseEnvironmentSchema.extend({
     error: "the mail server's address, such as smtps://user:password@host",
   }),
   MAIL_FROM: z.string('the sender address, such as "Ashinami <hello@example.com>"').includes('@'),
+  PUBLIC_URL: z.preprocess(
+    parsePublicOrigin,
+    z.string("this server's https address, without a path, such as https://ashinami.example"),
+  ),
   HOST: z.string().optional(),
   PORT: z.coerce.number('a port from 0 to 65535').int().min(0).max(65535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number('the number of reverse proxies').int().min(0).default(0),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),
-  APPLE_CLIENT_IDS: clientIdsSchema,
-  GOOGLE_CLIENT_IDS: clientIdsSchema,
+  APPLE_CLIENT_IDS: listSchema,
+  GOOGLE_CLIENT_IDS: listSchema,
+  APP_STORE_URL: storeUrlSchema,
+  PLAY_STORE_URL: storeUrlSchema,
+  APPLE_APP_IDS: listSchema.pipe(
+    z.array(z.string('app ids such as ABCDE12345.app.ashinami').regex(/^\w{10}\.[\w.-]+$/)),
+  ),
+  ANDROID_CERT_FINGERPRINTS: listSchema.pipe(
+    z.array(
+      z
+        .string('SHA-256 fingerprints, each as 32 hexadecimal bytes separated by colons')
+        .toUpperCase()
+        .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/),
+    ),
+  ),
 });
 
 const appleKeyEnvironmentSchema = z.object({
@@ -44,6 +67,16 @@ const appleKeyEnvironmentSchema = z.object({
 function parsePrivateKey(pemText) {
   const [, privateKey] = attempt(() => createPrivateKey(pemText));
   return privateKey;
+}
+
+/** Returns null unless `text` is an origin: the association files must be at the host's root. */
+function parsePublicOrigin(text) {
+  if (!URL.canParse(text)) {
+    return null;
+  }
+  const { href, origin, protocol, hostname } = new URL(text);
+  const protocols = LOOPBACK_HOSTNAMES.includes(hostname) ? ['http:', 'https:'] : ['https:'];
+  return protocols.includes(protocol) && href === `${origin}/` ? origin : null;
 }
 
 function parseEnvironment(schema, environment) {
@@ -91,6 +124,7 @@ export function parseConfiguration(environment) {
     databaseUrl: variables.DATABASE_URL,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
+    publicUrl: variables.PUBLIC_URL,
     host: variables.HOST,
     port: variables.PORT,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
@@ -98,5 +132,11 @@ export function parseConfiguration(environment) {
     appleClientIds: variables.APPLE_CLIENT_IDS,
     appleKey: parseAppleKey(environment),
     googleClientIds: variables.GOOGLE_CLIENT_IDS,
+    appleAppIds: variables.APPLE_APP_IDS,
+    androidCertFingerprints: variables.ANDROID_CERT_FINGERPRINTS,
+    storeLinks: [
+      { name: 'App Store', url: variables.APP_STORE_URL },
+      { name: 'Google Play', url: variables.PLAY_STORE_URL },
+    ].filter(link => link.url),
   };
 }

@@ -1,15 +1,22 @@
 import pino from 'pino';
 import { pinoHttp } from 'pino-http';
+import { LINK_PATHS } from './domain/links.js';
+
+const SHARE_TOKEN_PATTERN = new RegExp(`(?<=${LINK_PATHS.sharedRide}/)[^/]+`, 'i');
 
 /** Omits an error's other properties: PostgreSQL's `detail`, for one, quotes whole rows. */
 function serializeError({ name, code, stack }) {
   return { name, code, stack };
 }
 
+/** Headers hold tokens, and query strings hold tokens, positions and search text. */
+function serializeRequest({ id, method, url }) {
+  return { id, method, path: url.split('?')[0].replace(SHARE_TOKEN_PATTERN, ':token') };
+}
+
 const LOG_SERIALIZERS = {
   err: serializeError,
-  // Headers hold tokens, and query strings hold positions and search text.
-  req: request => ({ id: request.id, method: request.method, path: request.url.split('?')[0] }),
+  req: serializeRequest,
   res: response => ({ status: response.statusCode }),
 };
 

@@ -20,14 +20,24 @@ export function convertToHttpError(error) {
   return new HttpError(500, 'INTERNAL_ERROR');
 }
 
-export function handleError(error, request, response, _next) {
-  const { status, code, values, field, details, conflictingId } = convertToHttpError(error);
-  if (status >= 500) {
+/** Sets the response's status for `error`, and returns it as an HttpError. */
+export function applyErrorStatus(response, error) {
+  const httpError = convertToHttpError(error);
+  if (httpError.status >= 500) {
     // pino-http logs this with the request.
     response.err = error;
   }
+  response.status(httpError.status);
+  return httpError;
+}
+
+export function handleError(error, request, response, _next) {
+  const { code, values, field, details, conflictingId } = applyErrorStatus(response, error);
   const message = translateText(getRequestLanguage(request), `errors.${code}`, values);
-  response
-    .status(status)
-    .json({ code, message, details: field ? [{ path: field, message }] : details, conflictingId });
+  response.json({
+    code,
+    message,
+    details: field ? [{ path: field, message }] : details,
+    conflictingId,
+  });
 }

@@ -11,6 +11,7 @@ const ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/ashinami',
   SMTP_URL: 'smtp://localhost',
   MAIL_FROM: 'hello@ashinami.example',
+  PUBLIC_URL: 'https://ashinami.example',
 };
 
 describe('startup', () => {
@@ -24,6 +25,25 @@ describe('startup', () => {
     expect(() => parseConfiguration({ ...ENVIRONMENT, PORT: '70000' })).toThrow(
       'to a port from 0 to 65535.',
     );
+  });
+
+  it.each([
+    ['https://ashinami.example/', 'https://ashinami.example'],
+    ['http://localhost:3000', 'http://localhost:3000'],
+    ['http://127.0.0.1:3000', 'http://127.0.0.1:3000'],
+  ])('reads the PUBLIC_URL %s as %s', (value, expectedUrl) => {
+    expect(parseConfiguration({ ...ENVIRONMENT, PUBLIC_URL: value }).publicUrl).toBe(expectedUrl);
+  });
+
+  it.each([
+    ['PUBLIC_URL', 'http://ashinami.example'],
+    ['PUBLIC_URL', 'https://ashinami.example/app'],
+    ['PUBLIC_URL', 'ashinami.example'],
+    ['APP_STORE_URL', 'id123456'],
+    ['APPLE_APP_IDS', 'app.ashinami'],
+    ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
+  ])('refuses the %s %s', (name, value) => {
+    expect(() => parseConfiguration({ ...ENVIRONMENT, [name]: value })).toThrow(`Set ${name},`);
   });
 
   it('says what to do when the database cannot be reached', async () => {

@@ -25,7 +25,7 @@ describe.each([
   '=?utf-8?Q?a?=',
   '=?utf-8?B?QmNjOiB4?= =?utf-8?Q?=0D=0A?=',
   'しまなみ海道 🚲 =?utf-8?Q?a?=',
-  '{{body}} $t(mail.decision) $& <b>',
+  '{{body}} $t(mail.settingsHint) $& <b>',
 ])('the ride title %s', title => {
   it('is unchanged in the subject', async () => {
     const { subject } = await receiveInvitation({ title });

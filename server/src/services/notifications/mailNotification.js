@@ -1,21 +1,35 @@
+import { buildRideUrl } from '../../domain/links.js';
 import { translateText } from '../../i18n/translate.js';
 import { findNotification } from '../../repositories/notificationRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
 import { presentNotification } from './presentNotification.js';
 
+const RIDE_SUBJECT_TYPES = ['ride', 'chat'];
+
+function buildMail(row, { language, publicUrl }) {
+  const { title, body } = presentNotification(row, language);
+  const paragraphs = [title, body];
+  if (RIDE_SUBJECT_TYPES.includes(row.subjectType)) {
+    const url = buildRideUrl(publicUrl, row.subjectId);
+    paragraphs.push(translateText(language, 'mail.rideLink', { url }));
+  }
+  // A curator's decision has no setting.
+  if (row.category !== 'moderation') {
+    paragraphs.push(translateText(language, 'mail.settingsHint'));
+  }
+  return { subject: title, text: paragraphs.join('\n\n') };
+}
+
 /** Mails nothing when the notification has been deleted, or the rider has no address. */
-export async function mailNotification({ database, mailer, payload }) {
+export async function mailNotification({ configuration, database, mailer, payload }) {
   const row = await findNotification(database, payload.notificationId);
   const recipient = row && (await findProfile(database, row.userId));
   if (!recipient?.email) {
     return;
   }
 
-  const { title, body } = presentNotification(row, recipient.language);
-  // A curator's decision has no setting, and a suspended rider cannot open the app.
-  const textKey = row.category === 'moderation' ? 'mail.decision' : 'mail.notification';
-  const text = translateText(recipient.language, textKey, { title, body });
-  await mailer.sendMail({ to: recipient.email, subject: title, text }).catch(error => {
+  const mail = buildMail(row, { language: recipient.language, publicUrl: configuration.publicUrl });
+  await mailer.sendMail({ to: recipient.email, ...mail }).catch(error => {
     // The job's error is logged and stored, and an SMTP error's message may quote the recipient.
     throw new Error(`Mail failed with code ${error.code}, responseCode ${error.responseCode}`);
   });

@@ -1,0 +1,12 @@
+/** The first path segment of each link that opens the app. The app and its manifest repeat them. */
+export const LINK_PATHS = { sharedRide: '/r', ride: '/rides', rider: '/riders' };
+
+/** Opens a ride in the app. In a browser it shows nothing about the ride. */
+export function buildRideUrl(publicUrl, rideId) {
+  return `${publicUrl}${LINK_PATHS.ride}/${rideId}`;
+}
+
+/** A browser does not hand a link within one site to the app, so pages use the custom scheme. */
+export function buildAppUrl(linkPath, id) {
+  return `ashinami:/${linkPath}/${encodeURIComponent(id)}`;
+}

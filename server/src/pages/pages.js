@@ -1,0 +1,4 @@
+import { appLinkPages } from './appLinkPages.js';
+import { associationFiles } from './associationFiles.js';
+
+export const pages = [...appLinkPages, ...associationFiles];

@@ -1,0 +1,41 @@
+import { fileURLToPath } from 'node:url';
+import { Eta } from 'eta';
+import * as icons from 'lucide-static';
+import { LANGUAGES, translateText } from '../i18n/translate.js';
+import { getRequestLanguage } from '../middleware/getRequestLanguage.js';
+
+const eta = new Eta({ views: fileURLToPath(new URL('./templates', import.meta.url)), cache: true });
+
+/** In a template, `<%= %>` escapes its value. `<%~ %>` does not, and is for icons and partials. */
+export function renderTemplate(templateName, values) {
+  return eta.render(templateName, { icons, ...values });
+}
+
+/** The `lang` query parameter takes precedence over Accept-Language. */
+export function getPageLanguage(request, defaultLanguage) {
+  const { lang } = request.query;
+  return LANGUAGES.includes(lang) ? lang : getRequestLanguage(request, defaultLanguage);
+}
+
+/** A link cannot repeat a POST, so a form's result has none. */
+function listLanguageLinks({ method, query }, language) {
+  const otherLanguages = method === 'POST' ? [] : LANGUAGES.filter(lang => lang !== language);
+  return otherLanguages.map(lang => ({
+    language: lang,
+    name: translateText(lang, 'pages.languageName'),
+    url: `?${new URLSearchParams({ ...query, lang })}`,
+  }));
+}
+
+/** Renders templates/`templateName`.eta, which reads `values`, `t` and `icons` from `it`. */
+export function sendPage(response, templateName, values = {}) {
+  const { language = getPageLanguage(response.req) } = values;
+  const html = renderTemplate(templateName, {
+    ...values,
+    language,
+    languageLinks: listLanguageLinks(response.req, language),
+    storeLinks: response.app.locals.storeLinks,
+    t: (key, textValues) => translateText(language, key, textValues),
+  });
+  response.send(html);
+}
