@@ -15,7 +15,9 @@ export function AdminRouteFormScreen({ route: { params } }) {
   const route = routeId ? query.currentData : NEW_ROUTE;
 
   if (route) {
-    return <CuratedRouteForm route={route} newLine={params?.newLine} />;
+    // A trace has no source, and is dropped once the stored route is an exact track.
+    const newLine = params?.newLine?.source || route.isOverview ? params?.newLine : undefined;
+    return <CuratedRouteForm route={route} newLine={newLine} />;
   }
   return (
     <StackScreen title={t('edit.title')}>
