@@ -34,8 +34,6 @@ test('a curator turns an overview into an exact track with a GPX file', async ({
   await page.getByRole('button', { name: 'Make it an exact track' }).click();
   await page.getByRole('button', { name: 'Draw or upload instead' }).click();
   await uploadLine(page);
-  // The summit highlight is at the overview's published 11.8 km, past the end of the new line.
-  await page.getByLabel('Distance from the start').last().fill('11.1');
   await saveForm(page);
 
   expect(await listPublishedRoutes(curator)).toContainEqual(

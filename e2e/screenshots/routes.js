@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getButton } from '../support/appControls';
+import { getButton, interceptOperation } from '../support/appControls';
 
 /** Returns the `params` of a scenario: the first route of a list that `isMatch` accepts. */
 function selectRoute(path, isMatch = () => true) {
@@ -51,6 +51,16 @@ async function selectRideOnExactTrack(context) {
 }
 
 const ROUTE_STEP_KEYS = ['wizard:start.open', 'wizard:route.open'];
+
+/** The demo data has no roads, so its exact track stands in for the trace. */
+async function openTrace(context) {
+  const { routeId } = await selectExactTrack(context);
+  const line = { ...(await context.rider.get(`/v1/routes/${routeId}`)), hasOsmData: true };
+  await interceptOperation(context.page, 'previewCuratedRouteTrace', request =>
+    request.fulfill({ json: line }),
+  );
+  await pressButtons('routes:form.line.makeExact')(context);
+}
 
 const selectOverview = selectRoute('/v1/curated-routes');
 const selectExactTrack = selectRoute('/v1/curated-routes', route => route.cover === 'climb');
@@ -203,6 +213,31 @@ export const scenarios = [
     screen: 'AdminRouteForm',
     login: 'curator',
     params: selectAdminRoute,
+    steps: pressButtons('routes:form.line.makeExact', 'routes:form.line.editInstead'),
+  },
+  {
+    name: 'admin-trace',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
+    steps: openTrace,
+  },
+  {
+    name: 'admin-trace-refused',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
     steps: pressButtons('routes:form.line.makeExact'),
+  },
+  {
+    name: 'admin-trace-checked',
+    screen: 'AdminRouteForm',
+    login: 'curator',
+    params: selectAdminRoute,
+    async steps(context) {
+      await openTrace(context);
+      await pressButtons('routes:form.line.use')(context);
+      await context.page.getByRole('switch', { name: context.t('routes:admin.checked') }).click();
+    },
   },
 ];

@@ -9,12 +9,12 @@ async function renderForm(fields, { profile, newLine } = {}) {
   const texts = { en: { name: 'Lake loop' }, ja: { name: '湖一周' } };
   const route = buildRouteDetail({ texts, isOverview: true, ...fields });
   apiServer.respond('getAdminRoute', route);
-  const { adapters } = await renderScreen(AdminRouteFormScreen, {
+  const { adapters, onNavigate } = await renderScreen(AdminRouteFormScreen, {
     params: { routeId: route.id, newLine },
     profile,
   });
   await screen.findByDisplayValue('Lake loop');
-  return { route, adapters };
+  return { route, adapters, onNavigate };
 }
 
 async function saveForm() {
@@ -169,7 +169,8 @@ describe('a highlight on a 70 km route', () => {
   }
 
   it('is refused at 71 km', async () => {
-    await renderHighlight(71);
+    await renderHighlight(60);
+    fireEvent.changeText(screen.getByLabelText(/^Distance from the start/), '71');
 
     await pressButton('Save');
 
@@ -182,5 +183,57 @@ describe('a highlight on a 70 km route', () => {
     fireEvent.changeText(screen.getByLabelText('Place'), 'Old pier');
 
     expect((await saveForm()).highlights).toHaveLength(1);
+  });
+});
+
+it('asks for the trace of an overview with the published distance as typed', async () => {
+  const { route, onNavigate } = await renderForm();
+  fireEvent.changeText(screen.getByLabelText(/^Published distance/), '75');
+
+  await pressButton('Make it an exact track');
+
+  expect(onNavigate.mock.lastCall[1].trace).toEqual({ routeId: route.id, distanceKm: 75 });
+});
+
+it('sends the checked mark', async () => {
+  await renderForm({ checkedAt: null });
+
+  await userEvent.press(screen.getByText('Checked'));
+
+  expect(await saveForm()).toEqual({ isChecked: true });
+});
+
+describe('a checked route with a new trace of 10 km', () => {
+  function renderTrace(fields) {
+    const newLine = { preview: { polyline: buildRouteDetail().polyline, distanceKm: 10 } };
+    return renderForm({ checkedAt: '2020-05-06T03:00:00.000Z', ...fields }, { newLine });
+  }
+
+  it('is saved as unchecked', async () => {
+    await renderTrace();
+
+    expect(await saveForm()).toMatchObject({ shouldTrace: true, isChecked: false });
+  });
+
+  it('can be checked again in the same save', async () => {
+    await renderTrace();
+
+    await userEvent.press(screen.getByText('Checked'));
+
+    expect((await saveForm()).isChecked).toBe(true);
+  });
+
+  it('leaves a highlight at 12 km for the server to measure', async () => {
+    await renderTrace({
+      highlights: [{ distanceKm: 12, en: { name: 'Pier' }, ja: { name: '桟橋' } }],
+    });
+
+    expect(await saveForm()).not.toHaveProperty('highlights');
+  });
+
+  it('drops the trace when the stored route has become an exact track', async () => {
+    await renderTrace({ isOverview: false });
+
+    expect(await saveForm()).not.toHaveProperty('shouldTrace');
   });
 });

@@ -58,6 +58,7 @@ export function buildFormValues(route, { formatFieldText }) {
   const { isPublished, cover, difficulty, texts, areas, tags, bestMonths } = route;
   return {
     isPublished,
+    isChecked: Boolean(route.checkedAt),
     cover,
     difficulty,
     texts,
@@ -75,17 +76,21 @@ export function buildFormValues(route, { formatFieldText }) {
   };
 }
 
-function checkHighlightDistances({ distanceKm, highlights }, context, { line, message }) {
+/** The server measures a highlight with an unchanged distance again, so that one is not checked. */
+function checkHighlightDistances({ distanceKm, highlights }, context, { route, line, message }) {
   const routeDistanceKm = (line.isOverview && distanceKm) || line.distanceKm;
   highlights.forEach((highlight, index) => {
-    if (highlight.distanceKm > routeDistanceKm + ROUNDING_TOLERANCE_KM) {
+    const isUnchanged = route.highlights.some(
+      stored => Math.abs(stored.distanceKm - highlight.distanceKm) < ROUNDING_TOLERANCE_KM / 2,
+    );
+    if (!isUnchanged && highlight.distanceKm > routeDistanceKm + ROUNDING_TOLERANCE_KM) {
       context.addIssue({ code: 'custom', path: ['highlights', index, 'distanceKm'], message });
     }
   });
 }
 
 /** Its output is a request body. Fields that are chosen and not typed pass through unchecked. */
-export function createFormSchema({ line, formatters, t }) {
+export function createFormSchema({ route, line, formatters, t }) {
   const createFieldSchema = (path, quantity, emptyValue) =>
     createMeasurementSchema({ ...LIMITS[path], quantity, formatters, emptyValue });
 
@@ -101,7 +106,7 @@ export function createFormSchema({ line, formatters, t }) {
     ),
   });
   return fieldsSchema.superRefine((values, context) =>
-    checkHighlightDistances(values, context, { line, message: t('form.highlightPastEnd') }),
+    checkHighlightDistances(values, context, { route, line, message: t('form.highlightPastEnd') }),
   );
 }
 
