@@ -58,7 +58,7 @@ export function CuratedRouteForm({ route, newLine }) {
 
   const enteredClimbText = formatters.formatFieldText(
     'elevation',
-    newLine?.source.elevationGainM ?? null,
+    newLine?.source?.elevationGainM ?? null,
   );
   const languageOptions = TEXT_LANGUAGES.map(value => ({
     value,
