@@ -31,6 +31,7 @@ export function createOperationHandler(operation, dependencies) {
       user: request.user,
       sessionId: request.sessionId,
       language: getRequestLanguage(request),
+      publicUrl: dependencies.configuration.publicUrl,
       now: new Date(),
       ...dependencies,
     };

@@ -7,7 +7,8 @@ export const RIDE_COLUMNS = sql`
   rides.day_of_week, rides.meet_lat, rides.meet_lon, rides.meet_label, rides.route_id,
   rides.distance_km, rides.elevation_gain_m, rides.pace_min_kmh, rides.pace_max_kmh,
   rides.pace_mid_kmh, rides.capacity, rides.joined_count, rides.visibility, rides.notified_count,
-  rides.cancelled_at, rides.cancellation_reason, rides.revision, rides.stops, rides.tags, rides.bring
+  rides.cancelled_at, rides.cancellation_reason, rides.revision, rides.stops, rides.tags,
+  rides.bring, rides.share_token
 `;
 
 export const VIEWER_COLUMNS = sql`viewer.state AS viewer_state, viewer.removed_at AS viewer_removed_at`;
@@ -71,7 +72,7 @@ export async function insertRide(transaction, ride) {
     INSERT INTO rides (
       id, organiser_id, title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon,
       meet_label, route_id, distance_km, elevation_gain_m, pace_min_kmh, pace_max_kmh, capacity,
-      visibility, stops, tags, bring, created_at
+      visibility, stops, tags, bring, share_token, created_at
     )
     VALUES (
       COALESCE(${ride.id}, gen_random_uuid()),
@@ -79,7 +80,7 @@ export async function insertRide(transaction, ride) {
       ${ride.dayOfWeek}, ${ride.meetLat}, ${ride.meetLon}, ${ride.meetLabel}, ${ride.routeId},
       ${ride.distanceKm}, ${ride.elevationGainM}, ${ride.paceMinKmh}, ${ride.paceMaxKmh},
       ${ride.capacity}, ${ride.visibility}, ${JSON.stringify(ride.stops)}, ${ride.tags},
-      ${ride.bring}, ${ride.createdAt}
+      ${ride.bring}, ${ride.shareToken}, ${ride.createdAt}
     )
     RETURNING id
   `);
@@ -107,6 +108,7 @@ export async function updateRideDetails(transaction, ride) {
         stops = ${JSON.stringify(ride.stops)},
         tags = ${ride.tags},
         bring = ${ride.bring},
+        share_token = ${ride.shareToken},
         is_listed = true,
         revision = revision + 1
     WHERE id = ${ride.id}

@@ -8,7 +8,7 @@ const WRITE_RATE_LIMIT = { name: 'write', maxCount: 1200, windowS: 60 };
  * Declares one API operation. The Express route and the entry in openapi.json are both made from it.
  *
  * `handle(context)` resolves to the response body. Its context holds the server's dependencies,
- * `user`, `sessionId`, `language`, `now`, and the parsed `params`, `query` and `body`.
+ * `user`, `sessionId`, `language`, `publicUrl`, `now`, and the parsed `params`, `query` and `body`.
  * An authenticated write gets `transaction` in place of `database`.
  *
  * @param {object} operation

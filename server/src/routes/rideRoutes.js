@@ -10,6 +10,7 @@ import {
 } from '../schemas/rideSchemas.js';
 import { rideDetailQuerySchema } from '../schemas/rideSearchSchemas.js';
 import { exportedFileSchema } from '../schemas/routeSchemas.js';
+import { sharedRideQuerySchema, sharedRideSchema } from '../schemas/shareSchemas.js';
 import { cancelRide } from '../services/rides/cancelRide.js';
 import { editRide } from '../services/rides/editRide.js';
 import { exportRideCalendar, exportRideGpx } from '../services/rides/exportRide.js';
@@ -23,6 +24,7 @@ import {
 } from '../services/rides/participation.js';
 import { publishRide } from '../services/rides/publishRide.js';
 import { getRide, loadRideDetail } from '../services/rides/rideDetail.js';
+import { resolveShareToken, shareRide } from '../services/rides/shareRide.js';
 import { defineOperation } from './defineOperation.js';
 
 /** A write to one ride, which responds with the updated ride. */
@@ -33,9 +35,9 @@ function defineRideWrite({ write, ...operation }) {
     params: idParamsSchema,
     response: rideDetailSchema,
     ...operation,
-    async handle({ transaction, user, params: { id: rideId }, body, now }) {
+    async handle({ transaction, user, params: { id: rideId }, body, publicUrl, now }) {
       await write(transaction, { ...body, rideId, userId: user.id, now });
-      return loadRideDetail(transaction, { rideId, user, now });
+      return loadRideDetail(transaction, { rideId, user, publicUrl, now });
     },
   });
 }
@@ -51,9 +53,9 @@ export const rideOperations = [
     response: rideDetailSchema,
     status: 201,
     rateLimit: { name: 'createRide', maxCount: 300, windowS: 3600 },
-    async handle({ transaction, user, body, now }) {
+    async handle({ transaction, user, body, publicUrl, now }) {
       const rideId = await publishRide(transaction, { user, body, now });
-      return loadRideDetail(transaction, { rideId, user, now });
+      return loadRideDetail(transaction, { rideId, user, publicUrl, now });
     },
   }),
   defineOperation({
@@ -65,8 +67,8 @@ export const rideOperations = [
     params: idParamsSchema,
     query: rideDetailQuerySchema,
     response: rideDetailSchema,
-    handle: ({ database, user, params, query: position, now }) =>
-      getRide(database, { rideId: params.id, user, position, now }),
+    handle: ({ database, user, params, query: position, publicUrl, now }) =>
+      getRide(database, { rideId: params.id, user, position, publicUrl, now }),
   }),
   defineOperation({
     operationId: 'updateRide',
@@ -78,9 +80,9 @@ export const rideOperations = [
     body: rideChangesSchema,
     response: rideDetailSchema,
     rateLimit: { name: 'updateRide', maxCount: 60, windowS: 3600 },
-    async handle({ transaction, user, params: { id: rideId }, body, now }) {
+    async handle({ transaction, user, params: { id: rideId }, body, publicUrl, now }) {
       await editRide(transaction, { rideId, user, changes: body, now });
-      return loadRideDetail(transaction, { rideId, user, now });
+      return loadRideDetail(transaction, { rideId, user, publicUrl, now });
     },
   }),
   defineRideWrite({
@@ -114,6 +116,23 @@ export const rideOperations = [
     path: '/v1/rides/{id}/decline',
     summary: 'Decline an invitation',
     write: declineInvitation,
+  }),
+  defineRideWrite({
+    operationId: 'shareRide',
+    path: '/v1/rides/{id}/share',
+    summary: 'Give a public ride a shareUrl, unless it has one',
+    write: shareRide,
+  }),
+  defineOperation({
+    operationId: 'getSharedRide',
+    method: 'get',
+    path: '/v1/shared-ride',
+    tag: 'Rides',
+    summary: 'Find the ride of a shareUrl',
+    query: sharedRideQuerySchema,
+    response: sharedRideSchema,
+    handle: ({ database, user, query }) =>
+      resolveShareToken(database, { shareToken: query.token, userId: user.id }),
   }),
   defineOperation({
     operationId: 'listRideParticipants',

@@ -193,6 +193,12 @@ export const rideDetailSchema = z
       .describe(
         'From the public pace ranges of the other joined riders, ascending. Empty with fewer than three',
       ),
+    shareUrl: z
+      .url()
+      .nullable()
+      .describe(
+        'A web page that anyone can read. Null for a friends-only ride, and until shareRide for a ride from 1.1.0 or earlier',
+      ),
     canLeave: z.boolean(),
     canChat: z.boolean(),
     canManage: z.boolean().describe('Edit, invite, remove and cancel'),

@@ -49,7 +49,9 @@ export async function createRide(options = {}) {
     for (const rider of participants) {
       await joinRide(transaction, { rideId, userId: rider.id, now });
     }
-    return { ...(await loadRideDetail(transaction, { rideId, user: organiser, now })), organiser };
+    const { publicUrl } = testServer.dependencies.configuration;
+    const ride = await loadRideDetail(transaction, { rideId, user: organiser, publicUrl, now });
+    return { ...ride, organiser };
   });
 }
 

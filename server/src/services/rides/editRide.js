@@ -6,6 +6,7 @@ import { copyRouteForRide } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
+import { createShareToken } from './shareRide.js';
 
 /** The changes that notify participants, each with the fields that are compared. */
 const NOTIFIED_CHANGES = {
@@ -35,7 +36,10 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
     throw new HttpError(422, 'STOPS_NOT_PLACED', { field: 'stops' });
   }
   const editedRide = await resolveRide(transaction, fields, route);
-  await updateRideDetails(transaction, editedRide);
+  // A revoked link stays revoked when the ride becomes public again.
+  const shareToken =
+    fields.visibility === ride.visibility ? ride.shareToken : createShareToken(fields);
+  await updateRideDetails(transaction, { ...editedRide, shareToken });
   if (isRouteReplaced) {
     await deleteRoute(transaction, previousRoute.id);
   }

@@ -12,6 +12,7 @@ import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
 import { inviteRiders } from './inviteRiders.js';
 import { presentRideDetail } from './rideDetail.js';
+import { createShareToken } from './shareRide.js';
 
 /** Resolves to the new ride's id. Matching runs in a job, outside the request. */
 export async function publishRide(
@@ -27,6 +28,7 @@ export async function publishRide(
   const rideId = await insertRide(transaction, {
     ...(await resolveRide(transaction, fields, route)),
     organiserId: user.id,
+    shareToken: createShareToken(fields),
     createdAt: now,
   });
   await markParticipantJoined(transaction, { rideId, userId: user.id, now });

@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { buildShareUrl } from '../../domain/links.js';
 import { listAnonymousSpeedsKmh } from '../../domain/ridePlan.js';
 import { isJoinedState } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode, MAX_CAPACITY } from '../../domain/rideStatus.js';
@@ -11,23 +12,23 @@ import { presentRideSummary } from './presentRide.js';
 import { loadVisibleRide } from './rideAccess.js';
 import { loadTimeline } from './rideTimeline.js';
 
-export async function getRide(database, { rideId, user, position, now }) {
+export async function getRide(database, { rideId, user, position, publicUrl, now }) {
   await loadVisibleRide(database, { rideId, userId: user.id });
-  return loadRideDetail(database, { rideId, user, position, now });
+  return loadRideDetail(database, { rideId, user, position, publicUrl, now });
 }
 
 /** The caller checks visibility, because leaving can revoke it and must still return the ride. */
-export async function loadRideDetail(database, { rideId, user, position, now }) {
+export async function loadRideDetail(database, { rideId, user, position, publicUrl, now }) {
   const [card] = await listRideCards(database, {
     rideIds: [rideId],
     userId: user.id,
     participantCount: MAX_CAPACITY,
   });
-  return presentRideDetail(database, { card, user, position, now });
+  return presentRideDetail(database, { card, user, position, publicUrl, now });
 }
 
 /** `card` is a row of `listRideCards` that holds every joined rider. */
-export async function presentRideDetail(database, { card, user, position, now }) {
+export async function presentRideDetail(database, { card, user, position, publicUrl, now }) {
   const route = await findRouteDetail(database, card.routeId);
   const viewer = await loadViewer(database, { user, position, now });
   const riders = await listParticipantProfiles(database, { ride: card, userId: user.id });
@@ -48,6 +49,7 @@ export async function presentRideDetail(database, { card, user, position, now })
     bring: card.bring,
     cancellationReason: card.cancellationReason,
     otherRiderSpeedsKmh: listAnonymousSpeedsKmh(otherPaceRanges, card),
+    shareUrl: buildShareUrl(publicUrl, card.shareToken),
     canLeave: isJoined && isChangeable && !summary.isOrganiser,
     canChat: isJoined,
     canManage: summary.isOrganiser && isChangeable,
