@@ -2,6 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import i18next from 'i18next';
 
 export const LANGUAGES = ['en', 'ja'];
+// British English matches the app's dates, such as "Sat 16 Jan, 7:30".
+export const LOCALES = { en: 'en-GB', ja: 'ja-JP' };
 
 /** A direction override in a rider's text would also reverse the sentence around it. */
 function removeBidiControls(value) {

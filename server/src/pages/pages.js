@@ -1,4 +1,6 @@
+import { accountDeletionPages } from './accountDeletionPages.js';
 import { appLinkPages } from './appLinkPages.js';
 import { associationFiles } from './associationFiles.js';
+import { ridePages } from './ridePages.js';
 
-export const pages = [...appLinkPages, ...associationFiles];
+export const pages = [...ridePages, ...appLinkPages, ...accountDeletionPages, ...associationFiles];

@@ -35,7 +35,7 @@ export function deleteUnsharedRides(transaction, { organiserId, now }) {
 export async function anonymizeOrganisedRides(transaction, userId) {
   await transaction.executeStatement(sql`
     UPDATE rides
-    SET description = '', cancellation_reason = NULL, stops = '[]'
+    SET description = '', cancellation_reason = NULL, share_token = NULL, stops = '[]'
     WHERE organiser_id = ${userId}
   `);
   await transaction.executeStatement(sql`
@@ -71,4 +71,9 @@ export function anonymizeProfile(transaction, { userId, displayName, now }) {
         deleted_at = ${now}
     WHERE id = ${userId}
   `);
+}
+
+export async function listProfileIdsOfAddress(database, email) {
+  const rows = await database.queryRows(sql`SELECT id FROM profiles WHERE email = ${email}`);
+  return rows.map(row => row.id);
 }

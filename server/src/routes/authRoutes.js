@@ -24,7 +24,7 @@ export const authOperations = [
     rateLimit: EMAIL_CODE_IP_LIMIT,
     body: emailCodeRequestSchema,
     handle: ({ body, language, now, ...dependencies }) =>
-      sendEmailCode(dependencies, { email: body.email, language, now }),
+      sendEmailCode(dependencies, { email: body.email, purpose: 'signIn', language, now }),
   }),
   defineOperation({
     operationId: 'createSession',

@@ -12,7 +12,7 @@ export const emailSchema = z
   // A mail server could decode an RFC 2047 encoded word into another address.
   .refine(email => !email.includes('=?'), 'Must not contain =?');
 
-const codeSchema = z
+export const codeSchema = z
   .string()
   .normalize('NFKC')
   .overwrite(text => text.replace(/\s/g, ''))

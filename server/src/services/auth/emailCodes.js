@@ -15,14 +15,17 @@ const ADDRESS_BURST_LIMIT = { name: 'emailCodeBurst', maxCount: 5, windowS: 15 *
 const ADDRESS_DAILY_LIMIT = { name: 'emailCodeDaily', maxCount: 20, windowS: 24 * 60 * 60 };
 
 // There are only a million codes, so a fast hash of one could be reversed at once.
-function hashCode(code, salt) {
-  return promisify(scrypt)(code, salt, 32);
+function hashCode({ purpose, code }, salt) {
+  return promisify(scrypt)(`${purpose}:${code}`, salt, 32);
 }
 
-/** Never reads profiles, so its result cannot reveal whether the address has an account. */
+/**
+ * Never reads profiles, so its result cannot reveal whether the address has an account.
+ * The code is valid only for its `purpose`, which is 'signIn' or 'deletion'.
+ */
 export async function sendEmailCode(
   { database, mailer, rateLimiter, logger },
-  { email, language, now },
+  { email, purpose, language, now },
 ) {
   await rateLimiter.enforceLimit(ADDRESS_BURST_LIMIT, email);
   await rateLimiter.enforceLimit(ADDRESS_DAILY_LIMIT, email);
@@ -31,15 +34,15 @@ export async function sendEmailCode(
   try {
     await mailer.sendMail({
       to: email,
-      subject: translateText(language, 'mail.signInCode.subject'),
-      text: translateText(language, 'mail.signInCode.text', {
+      subject: translateText(language, `mail.${purpose}Code.subject`),
+      text: translateText(language, `mail.${purpose}Code.text`, {
         code,
         minutes: CODE_LIFETIME_MINUTES,
       }),
     });
   } catch (error) {
     // An SMTP error's message may quote the recipient.
-    logger.error({ code: error.code, responseCode: error.responseCode }, 'Sign-in mail failed');
+    logger.error({ code: error.code, responseCode: error.responseCode }, 'Code mail failed');
     throw new HttpError(503, 'MAIL_UNAVAILABLE');
   }
 
@@ -48,7 +51,7 @@ export async function sendEmailCode(
   await upsertEmailCode(database, {
     email,
     salt,
-    codeHash: await hashCode(code, salt),
+    codeHash: await hashCode({ purpose, code }, salt),
     expiresAt: moment(now).add(CODE_LIFETIME_MINUTES, 'minutes').toDate(),
   });
 }
@@ -56,7 +59,7 @@ export async function sendEmailCode(
 /**
  * Consumes the code. Call it outside any transaction, so that a failed attempt is not rolled back.
  */
-export async function consumeEmailCode(database, { email, code, now }) {
+export async function consumeEmailCode(database, { email, purpose, code, now }) {
   const attempt = await recordEmailCodeAttempt(database, {
     email,
     maxAttemptCount: MAX_ATTEMPT_COUNT,
@@ -65,7 +68,7 @@ export async function consumeEmailCode(database, { email, code, now }) {
   if (!attempt) {
     throw new HttpError(401, 'INVALID_CODE', { field: 'code' });
   }
-  const codeHash = await hashCode(code, attempt.salt);
+  const codeHash = await hashCode({ purpose, code }, attempt.salt);
   const deletedCount = await deleteEmailCode(database, { email, codeHash });
   if (deletedCount === 0) {
     throw new HttpError(401, 'INVALID_CODE', { field: 'code' });

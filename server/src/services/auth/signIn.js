@@ -11,7 +11,7 @@ async function verifyCredentials({ database, socialVerifier }, { credentials, no
     return socialVerifier.verifyIdToken(credentials);
   }
   const { email, code } = credentials;
-  await consumeEmailCode(database, { email, code, now });
+  await consumeEmailCode(database, { email, purpose: 'signIn', code, now });
   return { subject: email, email };
 }
 

@@ -1,9 +1,6 @@
 import { mapValues, memoize } from 'es-toolkit';
-import { translateText } from '../../i18n/translate.js';
+import { LOCALES, translateText } from '../../i18n/translate.js';
 import { presentDisplayName } from '../publicProfile.js';
-
-// British English matches the app's dates, such as "Sat 16 Jan, 7:30".
-const LOCALES = { en: 'en-GB', ja: 'ja-JP' };
 
 const getRideTimeFormat = memoize(
   ({ language, timeZone }) =>

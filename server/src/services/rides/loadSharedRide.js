@@ -1,15 +1,12 @@
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { findSharedRide } from '../../repositories/sharedRideRepository.js';
-import { loadTimeline } from './rideTimeline.js';
+import { shareTokenSchema } from '../../schemas/shareSchemas.js';
 
-/** Resolves to the ride of a web page, with its `route` and `timeline`, or to null. */
-export async function loadSharedRide(database, { shareToken, language }) {
-  const ride = await findSharedRide(database, shareToken);
-  if (!ride) {
+/** Resolves to the ride with its `route`, or to null for a malformed, unknown or revoked token. */
+export async function loadSharedRide(database, shareToken) {
+  if (!shareTokenSchema.safeParse(shareToken).success) {
     return null;
   }
-  const route = await findRouteDetail(database, ride.routeId);
-  const pageLanguage = language ?? ride.organiserLanguage;
-  const timeline = await loadTimeline(database, { ride, route, language: pageLanguage });
-  return { ...ride, route, timeline, pageLanguage };
+  const ride = await findSharedRide(database, shareToken);
+  return ride && { ...ride, route: await findRouteDetail(database, ride.routeId) };
 }

@@ -1,0 +1,3 @@
+-- Up Migration
+
+CREATE INDEX profiles_email_index ON profiles (email);

@@ -1,0 +1,35 @@
+import { LOCALES } from '../i18n/translate.js';
+
+const MILES_PER_KM = 1 / 1.609344;
+const FEET_PER_METRE = 1 / 0.3048;
+
+const UNITS_BY_SYSTEM = {
+  metric: {
+    distance: { symbol: 'km', factor: 1 },
+    speed: { symbol: 'km/h', factor: 1 },
+    elevation: { symbol: 'm', factor: 1 },
+  },
+  imperial: {
+    distance: { symbol: 'mi', factor: MILES_PER_KM },
+    speed: { symbol: 'mph', factor: MILES_PER_KM },
+    elevation: { symbol: 'ft', factor: FEET_PER_METRE },
+  },
+};
+
+/** The measurement formatters take metric values, and return a number without its unit. */
+export function createPageFormatters({ language, timeZone, unitSystem }) {
+  const locale = LOCALES[language];
+  const units = UNITS_BY_SYSTEM[unitSystem];
+  const createDateFormat = options => new Intl.DateTimeFormat(locale, { ...options, timeZone });
+  const formatNumber = (value, maximumFractionDigits) =>
+    value.toLocaleString(locale, { maximumFractionDigits });
+
+  return {
+    units,
+    formatDate: createDateFormat({ weekday: 'short', month: 'short', day: 'numeric' }).format,
+    formatTime: createDateFormat({ hour: 'numeric', minute: '2-digit' }).format,
+    formatDistance: distanceKm => formatNumber(distanceKm * units.distance.factor, 1),
+    formatSpeed: speedKmh => formatNumber(speedKmh * units.speed.factor, 0),
+    formatElevation: elevationM => formatNumber(elevationM * units.elevation.factor, 0),
+  };
+}
