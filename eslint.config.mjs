@@ -49,6 +49,7 @@ const LAYERS = {
     'moderation',
     'auth',
     'matching',
+    'rideResults',
     'friends',
     'chat',
     'rides',

@@ -1,4 +1,6 @@
 import { round, sum } from 'es-toolkit';
+import { getAttendance } from './rideDay.js';
+import { isOrganiser } from './rideRoles.js';
 
 export const PACE_RATINGS = ['slower', 'as_advertised', 'faster'];
 
@@ -11,6 +13,14 @@ const EMPTY_TOTALS = {
 
 function countRatings(counts) {
   return sum(Object.values(counts));
+}
+
+/** Returns the error code that refuses the rider's rating of a finished ride, or null. */
+export function getPaceRatingRefusalCode({ ride, userId, answers }) {
+  if (isOrganiser(ride, userId) || getAttendance(answers) === 'absent') {
+    return 'CANNOT_RATE_PACE';
+  }
+  return answers.hasRatedPace ? 'PACE_ALREADY_RATED' : null;
 }
 
 /** `totals` is null before an organiser's first rating. */

@@ -1,12 +1,18 @@
 import { unlistStartedRides } from '../repositories/rideRepository.js';
 import { fillActivityCellIds, fillRouteCellIds } from '../services/matching/fillCellIds.js';
 import { notifyMatchingRiders } from '../services/matching/notifyMatchingRiders.js';
+import { remindOfWeatherCall } from '../services/rides/weatherCalls.js';
 
 export const rideJobs = [
   {
     name: 'notifyMatchingRiders',
     run: ({ database, payload: { rideId }, now }) =>
       database.runTransaction(transaction => notifyMatchingRiders(transaction, { rideId, now })),
+  },
+  {
+    name: 'remindOfWeatherCall',
+    run: ({ database, payload: { rideId }, now }) =>
+      database.runTransaction(transaction => remindOfWeatherCall(transaction, { rideId, now })),
   },
   {
     name: 'fillRouteCellIds',

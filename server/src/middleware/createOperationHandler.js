@@ -6,7 +6,8 @@ import { getRequestLanguage } from './getRequestLanguage.js';
 
 function runWrite(operation, request, { database, ...context }) {
   const headers = parseInput(idempotencyHeadersSchema, request.headers);
-  const { user, params, query, body, now } = context;
+  const { user, params, query, now } = context;
+  const body = operation.isBodySecret ? undefined : context.body;
   return runIdempotentWrite(
     database,
     {

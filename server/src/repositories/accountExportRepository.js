@@ -42,7 +42,7 @@ export const EXPORT_SECTIONS = [
     selectRows: userId => sql`
       SELECT id, created_at AS at, title, description, start_at, time_zone, meet_label, meet_lat,
              meet_lon, route_id, pace_min_kmh, pace_max_kmh, capacity, visibility, cancelled_at,
-             cancellation_reason, stops, tags, bring
+             cancellation_reason, stops, tags, bring, weather_call_lead_minutes, weather_confirmed_at
       FROM rides
       WHERE organiser_id = ${userId}
     `,
@@ -55,6 +55,25 @@ export const EXPORT_SECTIONS = [
       FROM ride_participants
       JOIN rides ON rides.id = ride_id
       WHERE user_id = ${userId} AND state = 'joined' AND organiser_id <> user_id
+    `,
+  },
+  {
+    name: 'rideAnswers',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT ride_id AS id, joined_at AS at, is_absent, has_rated_pace
+      FROM ride_participants
+      WHERE user_id = ${userId} AND (is_absent OR has_rated_pace)
+    `,
+  },
+  {
+    name: 'announcements',
+    pageSize: 500,
+    selectRows: userId => sql`
+      SELECT ride_announcements.id, posted_at AS at, ride_id, text
+      FROM ride_announcements
+      JOIN rides ON rides.id = ride_id
+      WHERE organiser_id = ${userId}
     `,
   },
   {

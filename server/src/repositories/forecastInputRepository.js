@@ -28,24 +28,29 @@ function unpackActivities({ packedActivities: bytes, activityCellIds }) {
   return activities;
 }
 
+/** A subquery that packs the latest matching activities that meet `condition`. */
+function selectPackedHistory(condition) {
+  return sql`
+    SELECT string_agg(${PACKED_ACTIVITY}, '' ORDER BY started_at DESC, id) AS packed_activities,
+           jsonb_agg(cell_ids ORDER BY started_at DESC, id) AS activity_cell_ids
+    FROM (
+      SELECT id, source, started_at, distance_km, moving_time_s, elevation_gain_m,
+             elevation_profile, cell_ids
+      FROM activities
+      WHERE ${condition} AND NOT is_excluded_from_matching
+      ORDER BY started_at DESC
+      LIMIT ${FORECAST_ACTIVITY_COUNT}
+    ) AS latest
+  `;
+}
+
 /** A statement that stores the latest matching activities of the riders in the subquery `riderIds`. */
 export function buildForecastInputUpsert(riderIds) {
   return sql`
     INSERT INTO forecast_inputs (owner_id, packed_activities, activity_cell_ids)
     SELECT riders.id, packed_activities, activity_cell_ids
     FROM (${riderIds}) AS riders (id)
-    CROSS JOIN LATERAL (
-      SELECT string_agg(${PACKED_ACTIVITY}, '' ORDER BY started_at DESC, id) AS packed_activities,
-             jsonb_agg(cell_ids ORDER BY started_at DESC, id) AS activity_cell_ids
-      FROM (
-        SELECT id, source, started_at, distance_km, moving_time_s, elevation_gain_m,
-               elevation_profile, cell_ids
-        FROM activities
-        WHERE owner_id = riders.id AND NOT is_excluded_from_matching
-        ORDER BY started_at DESC
-        LIMIT ${FORECAST_ACTIVITY_COUNT}
-      ) AS latest
-    ) AS history
+    CROSS JOIN LATERAL (${selectPackedHistory(sql`owner_id = riders.id`)}) AS history
     WHERE packed_activities IS NOT NULL
     ON CONFLICT (owner_id) DO UPDATE
     SET packed_activities = excluded.packed_activities,
@@ -69,4 +74,12 @@ export async function findForecastActivities(database, userIds) {
     WHERE owner_id = ANY(${userIds})
   `);
   return new Map(rows.map(row => [row.ownerId, unpackActivities(row)]));
+}
+
+/** The rider's `PastActivity` list, from the activities that had ended and were saved by `instant`. */
+export async function listForecastActivitiesAt(database, { userId, instant }) {
+  const history = await database.queryRow(
+    selectPackedHistory(sql`owner_id = ${userId} AND GREATEST(ended_at, created_at) <= ${instant}`),
+  );
+  return history.packedActivities ? unpackActivities(history) : [];
 }

@@ -1,6 +1,8 @@
 import sql, { empty } from 'sql-template-tag';
 import { prepareQuery } from '../database/createDatabase.js';
+import { ATTENDANCE_QUESTION_DAYS } from '../domain/rideDay.js';
 import { RIDE_DURATION_MS } from '../domain/rideStatus.js';
+import { subtractDays } from '../domain/units.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
@@ -10,15 +12,16 @@ function buildCancelledOrDonePredicate(now) {
   )`;
 }
 
-/** The rides, neither cancelled nor done, in which the rider has any `viewerState`; soonest first. */
+/** The upcoming and recent rides, not cancelled, in which the rider has any `viewerState`, by start. */
 export function listOwnRides(database, { userId, now }) {
   const query = sql`
     SELECT rides.id, rides.title, rides.start_at, rides.distance_km, rides.pace_min_kmh,
-           rides.stops, ride_participants.state AS viewer_state
+           rides.stops, rides.time_zone, ride_participants.state AS viewer_state
     FROM ride_participants
     JOIN rides ON rides.id = ride_participants.ride_id
     WHERE ride_participants.user_id = ${userId}
-      AND NOT ${buildCancelledOrDonePredicate(now)}
+      AND rides.cancelled_at IS NULL
+      AND rides.start_at > ${subtractDays(now, ATTENDANCE_QUESTION_DAYS)}
       AND ${buildNotBlockedPredicate(userId, sql`rides.organiser_id`)}
     ORDER BY rides.start_at, rides.id
   `;

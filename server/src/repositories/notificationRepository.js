@@ -12,13 +12,16 @@ const SELECT_NOTIFICATIONS = sql`
          notifications.subject_id, notifications.text_values, notifications.created_at,
          notifications.read_at, actors.id AS actor_id, actors.display_name AS actor_name,
          rides.title AS ride_title, rides.start_at AS ride_start_at,
-         rides.time_zone AS ride_time_zone, chat_messages.text AS message_text
+         rides.time_zone AS ride_time_zone,
+         COALESCE(chat_messages.text, ride_announcements.text) AS message_text
   FROM notifications
   LEFT JOIN profiles AS actors ON actors.id = notifications.actor_id AND actors.deleted_at IS NULL
   LEFT JOIN rides
     ON rides.id = notifications.subject_id
     AND ${buildRideVisiblePredicate(sql`notifications.user_id`)}
   LEFT JOIN chat_messages ON chat_messages.id = (notifications.text_values ->> 'messageId')::uuid
+  LEFT JOIN ride_announcements
+    ON ride_announcements.id = (notifications.text_values ->> 'announcementId')::uuid
 `;
 
 /**

@@ -8,7 +8,8 @@ export const RIDE_COLUMNS = sql`
   rides.distance_km, rides.elevation_gain_m, rides.pace_min_kmh, rides.pace_max_kmh,
   rides.pace_mid_kmh, rides.capacity, rides.joined_count, rides.visibility, rides.notified_count,
   rides.cancelled_at, rides.cancellation_reason, rides.revision, rides.stops, rides.tags,
-  rides.bring, rides.share_token
+  rides.bring, rides.share_token,
+  rides.weather_call_lead_minutes, rides.weather_confirmed_at
 `;
 
 export const VIEWER_COLUMNS = sql`viewer.state AS viewer_state, viewer.removed_at AS viewer_removed_at`;
@@ -72,7 +73,7 @@ export async function insertRide(transaction, ride) {
     INSERT INTO rides (
       id, organiser_id, title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon,
       meet_label, route_id, distance_km, elevation_gain_m, pace_min_kmh, pace_max_kmh, capacity,
-      visibility, stops, tags, bring, share_token, created_at
+      visibility, stops, tags, bring, weather_call_lead_minutes, share_token, created_at
     )
     VALUES (
       COALESCE(${ride.id}, gen_random_uuid()),
@@ -80,7 +81,7 @@ export async function insertRide(transaction, ride) {
       ${ride.dayOfWeek}, ${ride.meetLat}, ${ride.meetLon}, ${ride.meetLabel}, ${ride.routeId},
       ${ride.distanceKm}, ${ride.elevationGainM}, ${ride.paceMinKmh}, ${ride.paceMaxKmh},
       ${ride.capacity}, ${ride.visibility}, ${JSON.stringify(ride.stops)}, ${ride.tags},
-      ${ride.bring}, ${ride.shareToken}, ${ride.createdAt}
+      ${ride.bring}, ${ride.weatherCallLeadMinutes}, ${ride.shareToken}, ${ride.createdAt}
     )
     RETURNING id
   `);
@@ -108,6 +109,7 @@ export async function updateRideDetails(transaction, ride) {
         stops = ${JSON.stringify(ride.stops)},
         tags = ${ride.tags},
         bring = ${ride.bring},
+        weather_call_lead_minutes = ${ride.weatherCallLeadMinutes},
         share_token = ${ride.shareToken},
         is_listed = true,
         revision = revision + 1

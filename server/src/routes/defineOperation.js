@@ -25,6 +25,8 @@ const WRITE_RATE_LIMIT = { name: 'write', maxCount: 1200, windowS: 60 };
  * @param {number} [operation.status]
  * @param {boolean} [operation.isReadOnly] Marks a POST that stores nothing.
  * @param {boolean} [operation.isExclusive] No other write by the same rider runs concurrently.
+ * @param {boolean} [operation.isBodySecret] Leaves the body out of the request's stored hash, from
+ *   which a body with few possible values could be recovered.
  * @param {import('../services/createRateLimiter.js').RateLimit} [operation.rateLimit] For each
  *   rider, or for each IP address when the operation is public.
  * @param {(context: object) => unknown} operation.handle

@@ -10,6 +10,7 @@ export const homeOperations = [
     tag: 'Home',
     summary: 'Get the first page of each list on Home, with the recommendations sorted by verdict',
     response: homeSchema,
-    handle: ({ database, user, language, now }) => getHome(database, { user, language, now }),
+    handle: ({ database, user, language, publicUrl, now }) =>
+      getHome(database, { user, language, publicUrl, now }),
   }),
 ];

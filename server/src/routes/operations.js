@@ -15,6 +15,7 @@ import { pointsOperations } from './pointsRoutes.js';
 import { profileOperations } from './profileRoutes.js';
 import { regionOperations } from './regionRoutes.js';
 import { ridePlanOperations } from './ridePlanRoutes.js';
+import { rideResultOperations } from './rideResultRoutes.js';
 import { rideOperations } from './rideRoutes.js';
 import { riderOperations } from './riderRoutes.js';
 import { rideSearchOperations } from './rideSearchRoutes.js';
@@ -34,6 +35,7 @@ export const operations = [
   ...curatedRouteOperations,
   ...activityOperations,
   ...rideOperations,
+  ...rideResultOperations,
   ...rideSearchOperations,
   ...ridePlanOperations,
   ...riderOperations,

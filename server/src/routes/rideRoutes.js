@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../schemas/commonSchemas.js';
+import { newAnnouncementSchema } from '../schemas/rideDaySchemas.js';
 import {
   newRideSchema,
   participantParamsSchema,
@@ -11,6 +12,7 @@ import {
 import { rideDetailQuerySchema } from '../schemas/rideSearchSchemas.js';
 import { exportedFileSchema } from '../schemas/routeSchemas.js';
 import { sharedRideQuerySchema, sharedRideSchema } from '../schemas/shareSchemas.js';
+import { postAnnouncement } from '../services/rides/announcements.js';
 import { cancelRide } from '../services/rides/cancelRide.js';
 import { editRide } from '../services/rides/editRide.js';
 import { exportRideCalendar, exportRideGpx } from '../services/rides/exportRide.js';
@@ -25,6 +27,7 @@ import {
 import { publishRide } from '../services/rides/publishRide.js';
 import { getRide, loadRideDetail } from '../services/rides/rideDetail.js';
 import { resolveShareToken, shareRide } from '../services/rides/shareRide.js';
+import { confirmWeather } from '../services/rides/weatherCalls.js';
 import { defineOperation } from './defineOperation.js';
 
 /** A write to one ride, which responds with the updated ride. */
@@ -103,6 +106,19 @@ export const rideOperations = [
     summary: 'Cancel a ride and notify its participants',
     body: rideCancellationSchema,
     write: cancelRide,
+  }),
+  defineRideWrite({
+    operationId: 'postRideAnnouncement',
+    path: '/v1/rides/{id}/announcements',
+    summary: 'Pin an announcement on a ride, and send it to the joined riders',
+    body: newAnnouncementSchema,
+    write: postAnnouncement,
+  }),
+  defineRideWrite({
+    operationId: 'confirmRideWeather',
+    path: '/v1/rides/{id}/confirm-weather',
+    summary: 'Answer the weather call: the ride takes place',
+    write: confirmWeather,
   }),
   defineRideWrite({
     operationId: 'inviteRiders',

@@ -8,6 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from './commonSchemas.js';
+import { announcementSchema } from './rideDaySchemas.js';
 
 export const messageTextSchema = createTextSchema({
   minLength: 1,
@@ -49,6 +50,8 @@ export const chatSchema = z
     startAt: timestampSchema,
     timeZone: z.string(),
     meetLabel: z.string(),
+    isOrganiser: z.boolean(),
+    announcement: announcementSchema.nullable(),
     joinedCount: z.int(),
     maxMessageLength: z.int(),
     readOnlyCode: z.enum(READ_ONLY_CODES).nullable(),

@@ -7,7 +7,7 @@ import {
   timestampSchema,
 } from './commonSchemas.js';
 
-const subjectTypeSchema = z.enum(['rider', 'ride', 'message']);
+const subjectTypeSchema = z.enum(['rider', 'ride', 'message', 'announcement']);
 const reasonSchema = z.enum(['harassment', 'offensive', 'spam', 'unsafe', 'other']);
 const resolutionSchema = z.enum(['dismissed', 'content_removed', 'suspended']);
 

@@ -22,6 +22,7 @@ import {
   timestampSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { rideDayShape, weatherCallLeadSchema } from './rideDaySchemas.js';
 import { newStopsSchema, rideStopSchema, rideTimelineSchema } from './rideTimelineSchemas.js';
 import { describedRouteSchema, routeCoverSchema } from './routeSchemas.js';
 
@@ -47,6 +48,7 @@ const rideFieldsSchema = z.object({
   stops: newStopsSchema.describe('Required when the route of a ride that has stops is replaced'),
   tags: rideTagsSchema,
   bring: createSetSchema(bringItemSchema, BRING_ITEMS.length),
+  weatherCallLeadMinutes: weatherCallLeadSchema.optional(),
 });
 
 export const newRideSchema = rideFieldsSchema
@@ -160,6 +162,7 @@ const rideSummaryShape = {
   tags: z.array(rideTagSchema),
   effort: rideEffortSchema,
   status: z.enum(RIDE_STATUSES),
+  revision: z.int().describe('Increases with every edit, announcement and weather decision'),
   fitScore: z.int().nullable(),
   fit: rideFitSchema.nullable(),
   expectedPace: expectedPaceSchema.nullable(),
@@ -182,6 +185,7 @@ export const rideSummarySchema = z.object(rideSummaryShape).meta({ id: 'RideSumm
 export const rideDetailSchema = z
   .object({
     ...rideSummaryShape,
+    ...rideDayShape,
     description: z.string(),
     route: describedRouteSchema,
     stops: z.array(rideStopSchema).describe('In riding order'),

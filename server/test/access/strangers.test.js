@@ -27,8 +27,11 @@ function buildValidBody(operationId, stranger) {
     createRouteVariant: { isReversed: true, isOutAndBack: false },
     inviteRiders: { inviteeIds: [stranger.id] },
     markChatRead: { sentAt: new Date() },
+    postRideAnnouncement: { text: 'Changed' },
+    rateRidePace: { rating: 'faster' },
     updateActivity: { isExcludedFromMatching: true },
     updateRide: { title: 'Changed' },
+    updateRideAttendance: { isAbsent: true },
     updateRoute: { name: 'Changed' },
   }[operationId];
 }

@@ -100,6 +100,9 @@ export async function createFullAccount() {
     activityId: activity.id,
   });
   const futureRide = await addOrganisedRide(rider, friend, getTimeFromNow({ days: 3 }));
+  await postSuccessfully(rider, `/v1/rides/${futureRide.id}/announcements`, {
+    text: 'Zephyrine brings a pump',
+  });
   const cancelledRide = await addOrganisedRide(rider, friend, getTimeFromNow({ days: 4 }));
   await postSuccessfully(rider, `/v1/rides/${cancelledRide.id}/cancel`, {
     reason: 'Zephyrine is ill',

@@ -28,6 +28,7 @@ it("holds the rider's data from every feature", async () => {
     bookmarkedRoutes: [{ name: 'Lake loop' }],
     organisedRides: { length: 3 },
     joinedRides: [{ id: friendRide.id }],
+    announcements: [{ text: 'Zephyrine brings a pump' }],
     chatMessages: [{ text: 'My gate code is tangerine' }],
     friends: [{ displayName: 'Mika' }],
     blockedRiders: { length: 1 },

@@ -7,6 +7,7 @@ import {
   deleteUnsharedRides,
 } from '../../repositories/accountRepository.js';
 import { deleteActivitiesOfRider } from '../../repositories/activityRepository.js';
+import { deleteAnnouncementsOfOrganiser } from '../../repositories/announcementRepository.js';
 import { eraseRiderChallengeProgress } from '../../repositories/challengeProgressRepository.js';
 import { deleteEmailCodeOfAddress } from '../../repositories/emailCodeRepository.js';
 import { deleteFitnessProfiles } from '../../repositories/fitnessProfileRepository.js';
@@ -21,6 +22,7 @@ import { eraseRiderMessages } from '../chat/removeMessages.js';
 import { eraseRiderRelationships } from '../friends/eraseRiderRelationships.js';
 import { eraseRiderResponses } from '../idempotency.js';
 import { eraseRiderNotifications } from '../notifications/eraseRiderNotifications.js';
+import { eraseRideAnswers } from '../rideResults/rideAnswers.js';
 import { withdrawFromFutureRides } from '../rides/withdrawFromFutureRides.js';
 
 const REPEAT_ERASURE_DELAY_MINUTES = 1;
@@ -61,6 +63,8 @@ export async function eraseAccountData(transaction, userId) {
   await eraseRiderChallengeProgress(transaction, userId);
   await eraseRiderRelationships(transaction, userId);
   await eraseRiderMessages(transaction, userId);
+  await deleteAnnouncementsOfOrganiser(transaction, userId);
+  await eraseRideAnswers(transaction, userId);
   await eraseRiderNotifications(transaction, userId);
   await eraseRiderResponses(transaction, userId);
 }

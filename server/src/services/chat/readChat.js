@@ -1,5 +1,6 @@
 import { getReadOnlyCode, MAX_MESSAGE_LENGTH } from '../../domain/chatStatus.js';
 import { buildPage } from '../../domain/page.js';
+import { isOrganiser } from '../../domain/rideRoles.js';
 import {
   countUnreadMessages,
   listMessagesAfter,
@@ -7,6 +8,7 @@ import {
 } from '../../repositories/chatMessageRepository.js';
 import { upsertReadMarker } from '../../repositories/chatRepository.js';
 import { updateNotificationsRead } from '../../repositories/notificationRepository.js';
+import { findPinnedAnnouncement } from '../rides/announcements.js';
 import { loadJoinedRide } from './chatAccess.js';
 
 export async function getChat(database, { rideId, userId, now }) {
@@ -17,6 +19,8 @@ export async function getChat(database, { rideId, userId, now }) {
     startAt: ride.startAt,
     timeZone: ride.timeZone,
     meetLabel: ride.meetLabel,
+    isOrganiser: isOrganiser(ride, userId),
+    announcement: await findPinnedAnnouncement(database, ride),
     joinedCount: ride.joinedCount,
     maxMessageLength: MAX_MESSAGE_LENGTH,
     readOnlyCode: getReadOnlyCode(ride, now),

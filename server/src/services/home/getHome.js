@@ -2,15 +2,17 @@ import { listBattles } from '../battles/readBattles.js';
 import { listChallenges } from '../challenges/readChallenges.js';
 import { listSimilarRiders } from '../friends/listSimilarRiders.js';
 import { listRecommendations } from '../matching/listRecommendations.js';
+import { findRecentFinishedRide } from '../rideResults/finishedRides.js';
 import { listMyRides } from '../rides/listMyRides.js';
 import { loadViewer } from '../rides/loadViewer.js';
+import { findRideDay } from './findRideDay.js';
 
 const PAGE_SIZE = 20;
 const OWN_RIDE_COUNT = 50;
 const SIMILAR_RIDER_COUNT = 2;
 
 /** The first page of each list on Home. The ride lists share one viewer, and so one forecast. */
-export async function getHome(database, { user, language, now }) {
+export async function getHome(database, { user, language, publicUrl, now }) {
   const viewer = await loadViewer(database, { user, now });
   const [recommendations, upcomingRides, invitedRides, pendingBattles, challenges, similarRiders] =
     await Promise.all([
@@ -29,6 +31,8 @@ export async function getHome(database, { user, language, now }) {
       ),
     ]);
   return {
+    rideDay: await findRideDay(database, { viewer, publicUrl }),
+    finishedRide: await findRecentFinishedRide(database, viewer),
     recommendations,
     upcomingRides,
     invitedRides,

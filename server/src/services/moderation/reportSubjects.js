@@ -1,4 +1,9 @@
 import { translateText } from '../../i18n/translate.js';
+import {
+  deleteAnnouncement,
+  deleteAnnouncementsOfRide,
+  findVisibleAnnouncement,
+} from '../../repositories/announcementRepository.js';
 import { findVisibleMessage } from '../../repositories/chatMessageRepository.js';
 import { replaceRideText } from '../../repositories/moderationRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
@@ -35,6 +40,11 @@ async function findMessageContent(transaction, { subjectId, userId }) {
   return message && { authorId: message.senderId, content: message.text };
 }
 
+async function findAnnouncementContent(transaction, { subjectId: announcementId, userId }) {
+  const announcement = await findVisibleAnnouncement(transaction, { announcementId, userId });
+  return announcement && { authorId: announcement.organiserId, content: announcement.text };
+}
+
 function removeRiderContent(transaction, { author }) {
   const changes = { displayName: createNeutralName(author.language) };
   return updateProfile(transaction, { userId: author.id, changes });
@@ -46,11 +56,16 @@ async function removeRideContent(transaction, { subjectId: rideId, author, now }
     title: translateText(author.language, 'removedRide.title'),
     meetLabel: translateText(author.language, 'removedRide.meetLabel'),
   });
+  await deleteAnnouncementsOfRide(transaction, rideId);
   await cancelRideAsCurator(transaction, { rideId, now });
 }
 
 function removeMessageContent(transaction, { subjectId }) {
   return removeMessage(transaction, subjectId);
+}
+
+function removeAnnouncementContent(transaction, { subjectId }) {
+  return deleteAnnouncement(transaction, subjectId);
 }
 
 /**
@@ -61,4 +76,5 @@ export const REPORT_SUBJECTS = {
   rider: { findContent: findRiderContent, removeContent: removeRiderContent },
   ride: { findContent: findRideContent, removeContent: removeRideContent },
   message: { findContent: findMessageContent, removeContent: removeMessageContent },
+  announcement: { findContent: findAnnouncementContent, removeContent: removeAnnouncementContent },
 };

@@ -4,6 +4,7 @@ import { deleteNotifications } from '../../repositories/notificationRepository.j
 import { broadcastRideCancelled } from '../socketEvents.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CANCELLED, RIDE_INVITATION } from './rideNotifications.js';
+import { deleteWeatherCallNotifications } from './weatherCalls.js';
 
 export async function cancelRide(transaction, { rideId, userId, reason, now }) {
   const ride = await lockManagedRide(transaction, { rideId, userId, now });
@@ -29,6 +30,7 @@ export async function cancelFutureRides(transaction, { organiserId, now }) {
 async function cancelLockedRide(transaction, { ride, reason = '', now }) {
   await markRideCancelled(transaction, { rideId: ride.id, reason: reason || null, now });
   await deleteNotifications(transaction, { subjectId: ride.id, kind: RIDE_INVITATION });
+  await deleteWeatherCallNotifications(transaction, ride.id);
   await notifyParticipants(transaction, { ride, kind: RIDE_CANCELLED, values: { reason }, now });
   await broadcastRideCancelled(transaction, ride.id);
 }

@@ -6,6 +6,7 @@ import { copyRouteForRide } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
+import { rescheduleWeatherCall } from './weatherCalls.js';
 import { createShareToken } from './shareRide.js';
 
 /** The changes that notify participants, each with the fields that are compared. */
@@ -40,6 +41,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   const shareToken =
     fields.visibility === ride.visibility ? ride.shareToken : createShareToken(fields);
   await updateRideDetails(transaction, { ...editedRide, shareToken });
+  await rescheduleWeatherCall(transaction, { previousRide: ride, editedRide, now });
   if (isRouteReplaced) {
     await deleteRoute(transaction, previousRoute.id);
   }

@@ -12,6 +12,7 @@ import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
 import { inviteRiders } from './inviteRiders.js';
 import { presentRideDetail } from './rideDetail.js';
+import { scheduleWeatherCall } from './weatherCalls.js';
 import { createShareToken } from './shareRide.js';
 
 /** Resolves to the new ride's id. Matching runs in a job, outside the request. */
@@ -35,6 +36,7 @@ export async function publishRide(
   if (inviteeIds.length > 0) {
     await inviteRiders(transaction, { rideId, userId: user.id, inviteeIds, now });
   }
+  await scheduleWeatherCall(transaction, { ...fields, id: rideId });
   await enqueueJob(transaction, { name: 'notifyMatchingRiders', payload: { rideId }, runAt: now });
   return rideId;
 }
@@ -69,6 +71,7 @@ export async function previewRide(database, { user, body, now }) {
     viewerState: 'joined',
     cancellationReason: null,
     notifiedCount: null,
+    revision: 0,
   };
   // The preview of an edit would clash with the ride that it replaces.
   return { ...(await presentRideDetail(database, { card, user, now })), clash: null };

@@ -7,6 +7,7 @@ import { listRideCards } from '../../repositories/rideCardRepository.js';
 import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { describeRoute } from '../routes/describeRoute.js';
+import { describeRideDay } from './describeRideDay.js';
 import { loadViewer } from './loadViewer.js';
 import { presentRideSummary } from './presentRide.js';
 import { loadVisibleRide } from './rideAccess.js';
@@ -42,6 +43,7 @@ export async function presentRideDetail(database, { card, user, position, public
   const isJoined = isJoinedState(card.viewerState);
   return {
     ...summary,
+    ...(await describeRideDay(database, { ride: card, userId: user.id, now })),
     description: card.description,
     route: await describeRoute(database, route, user.language),
     stops: card.stops.map(stop => pick(stop, ['kind', 'name', 'distanceKm', 'durationMinutes'])),

@@ -12,6 +12,9 @@ const MAILED_UPDATE = { category: 'rideUpdates', isMailed: true };
 export const RIDE_CANCELLED = defineRideKind('ride_cancelled', MAILED_UPDATE);
 export const RIDE_CHANGED = defineRideKind('ride_changed', MAILED_UPDATE);
 export const RIDE_REMOVED = defineRideKind('ride_removed', MAILED_UPDATE);
+export const RIDE_ANNOUNCEMENT = defineRideKind('ride_announcement', MAILED_UPDATE);
+export const WEATHER_CALL_DUE = defineRideKind('weather_call_due', MAILED_UPDATE);
+export const WEATHER_CONFIRMED = defineRideKind('weather_confirmed', MAILED_UPDATE);
 export const RIDE_MATCH = defineRideKind('ride_match', { category: 'rideMatches' });
 export const RIDE_INVITATION = defineRideKind('ride_invitation', {
   category: 'rideInvitations',
