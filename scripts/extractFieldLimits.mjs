@@ -22,8 +22,11 @@ function createObjectUnlessEmpty(entries) {
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
+/** An array also has the limits of its items. */
 function extractLimits(schema, document) {
-  const entries = listVariants(schema, document).flatMap(Object.entries);
+  const entries = [schema, schema.items ?? {}]
+    .flatMap(part => listVariants(part, document))
+    .flatMap(Object.entries);
   return createObjectUnlessEmpty(entries.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
 }
 

@@ -46,6 +46,7 @@ export function createDateFormatters({ language, phoneTimeZone, t }) {
       createLocalMoment(instant, timeZone).format(t('datePatterns.shortDate')),
     formatLongDate: (instant, timeZone) => formatPattern('longDate', instant, timeZone),
     formatTime: (instant, timeZone) => formatPatternWithZone('time', instant, timeZone),
+    formatTimeWithoutZone: (instant, timeZone) => formatPattern('time', instant, timeZone),
     formatDateTime: (instant, timeZone) => formatPatternWithZone('dateTime', instant, timeZone),
     formatMonth: monthKey => formatPattern('month', `${monthKey}-01`),
     formatShortMonthName: month => moment.localeData(language).monthsShort()[month - 1],

@@ -4,6 +4,14 @@ import { buildResponseBody } from '../standIn/contract';
 const SUMMARY_FIELDS = Object.keys(document.components.schemas.RideSummary.properties);
 const POLYLINE = '_p~iF~ps|U_ulLnnqC_mqNvxq`@';
 
+/** Meets at 07:20 in Tokyo, and finishes at 11:10, between 10:55 and 11:30. */
+export const RIDE_TIMELINE = {
+  meetAt: '2030-01-18T22:20:00.000Z',
+  finishAt: '2030-01-19T02:10:00.000Z',
+  earliestFinishAt: '2030-01-19T01:55:00.000Z',
+  latestFinishAt: '2030-01-19T02:30:00.000Z',
+};
+
 export const JOINED_RIDE_FIELDS = {
   participantState: 'joined',
   canJoin: false,
@@ -36,6 +44,7 @@ export function buildRide(fields) {
     elevationGainM: 620,
     thumbnailPolyline: POLYLINE,
     route: { polyline: POLYLINE },
+    timeline: RIDE_TIMELINE,
     paceMinKmh: 22,
     paceMaxKmh: 26,
     capacity: 8,

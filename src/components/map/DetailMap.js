@@ -19,7 +19,7 @@ const HEADER_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl }
  * A map that opens the route `routeId` at full size: the `map` of a MapDetailScreen or, with
  * `isCard`, a card in its content.
  */
-export function DetailMap({ routeId, line, meetingPoint, isCard = false }) {
+export function DetailMap({ routeId, line, meetingPoint, stops, isCard = false }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const styles = useStyles();
@@ -34,7 +34,7 @@ export function DetailMap({ routeId, line, meetingPoint, isCard = false }) {
     <Touchable
       aria-label={t('detail.openMap')}
       disabled={!canOpen}
-      onPress={() => navigation.navigate('RouteFullMap', { routeId, meetingPoint })}
+      onPress={() => navigation.navigate('RouteFullMap', { routeId, meetingPoint, stops })}
       style={isCard ? styles.card : styles.map}
     >
       <RouteMap
@@ -42,6 +42,7 @@ export function DetailMap({ routeId, line, meetingPoint, isCard = false }) {
         straightRanges={line.straightRanges}
         distanceKm={line.distanceKm}
         meetingPoint={meetingPoint}
+        stops={stops}
         padding={isCard ? spacing.xxl : { ...HEADER_PADDING, top: insets.top + spacing.lg }}
         attributionInset={coveredHeight}
         style={styles.map}

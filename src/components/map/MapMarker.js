@@ -5,6 +5,7 @@ import { sizes } from '../../theme/dimensions';
 import { mapColors } from '../../theme/mapColors';
 import { fonts } from '../../theme/typography';
 import { ROUND_STROKE } from '../svgPaths';
+import { STOP_ICONS } from './stopIcons';
 
 export const MARKER_SIZE = sizes.touchTarget;
 
@@ -54,6 +55,7 @@ function selectFill({ isSelected }, colors) {
 const RENDERERS_BY_KIND = {
   start: (_marker, colors) => <Disc colors={colors} radius={7} strokeWidth={2.5} />,
   finish: (_marker, colors) => <Disc colors={colors} radius={11} />,
+  stop: (_marker, colors) => <Disc colors={colors} radius={11.5} fill={colors.markerContrast} />,
   cursor: (_marker, colors) => <Disc colors={colors} radius={7} fill={colors.cursor} />,
   position: (_marker, colors) => (
     <>
@@ -121,6 +123,7 @@ export function getMarkerAnchor({ kind }) {
 /** Draws one of MapView's `markers` in a box the size of a touch target. */
 export function MapMarker({ marker, colorScheme }) {
   const colors = mapColors[colorScheme];
+  const MarkerIcon = marker.kind === 'finish' ? Flag : STOP_ICONS[marker.stopKind];
 
   // Mapbox draws a bitmap of one native view, so the box must not be flattened.
   return (
@@ -128,9 +131,9 @@ export function MapMarker({ marker, colorScheme }) {
       <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
         {RENDERERS_BY_KIND[marker.kind](marker, colors)}
       </Svg>
-      {marker.kind === 'finish' && (
+      {MarkerIcon && (
         <View style={styles.icon}>
-          <Flag size={12} strokeWidth={2.6} color={colors.onMarker} />
+          <MarkerIcon size={12} strokeWidth={2.6} color={colors.onMarker} />
         </View>
       )}
     </View>

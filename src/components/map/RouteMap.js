@@ -9,7 +9,7 @@ import { FallbackMap } from './FallbackMap';
 import { computeBounds, decodeCoordinates, splitRouteLines } from './mapGeometry';
 import { MapView } from './MapView';
 import { useRouteCursor } from './RouteCursor';
-import { buildEndMarkers, buildProgressMarkers } from './routeMarkers';
+import { buildEndMarkers, buildProgressMarkers, buildStopMarkers } from './routeMarkers';
 
 const EMPTY_LIST = [];
 
@@ -44,7 +44,7 @@ function OnlineMap(mapProps) {
  * A map fitted to an encoded polyline, its `meetingPoint` and its `markers`. A route's
  * `straightRanges` are dashed. With `distanceKm`, it also shows direction, distances and the route
  * cursor. Offline, or when tiles fail, all of that is drawn without a base map.
- * Other props are those of MapView.
+ * `stops` are those of a ride's timeline. Other props are those of MapView.
  */
 export function RouteMap({
   polyline,
@@ -52,6 +52,7 @@ export function RouteMap({
   distanceKm = 0,
   maxDistanceMarkerCount = 5,
   meetingPoint,
+  stops = EMPTY_LIST,
   markers = EMPTY_LIST,
   padding,
   colorScheme = 'dark',
@@ -64,7 +65,11 @@ export function RouteMap({
   const [cursorKm] = useRouteCursor();
   const route = useRouteGeometry({ polyline, straightRanges, distanceKm, maxDistanceMarkerCount });
 
-  const framedMarkers = [...buildEndMarkers(route.coordinates, meetingPoint), ...markers];
+  const framedMarkers = [
+    ...buildEndMarkers(route.coordinates, meetingPoint),
+    ...buildStopMarkers(stops),
+    ...markers,
+  ];
   const framedCoordinates = framedMarkers.map(marker => marker.coordinate);
   const cursorMarkers =
     cursorKm === null

@@ -20,6 +20,16 @@ export function buildEndMarkers(coordinates, meetingPoint) {
   return markers;
 }
 
+export function buildStopMarkers(stops) {
+  return stops.map(({ kind, name, lat, lon }, index) => ({
+    id: `${kind}-${index}`,
+    kind: 'stop',
+    stopKind: kind,
+    coordinate: { lat, lon },
+    accessibilityLabel: name,
+  }));
+}
+
 /**
  * Up to `maxCount` markers at a round interval, each preceded by an arrow.
  *

@@ -1,6 +1,6 @@
 import { RouteMap } from '../map/RouteMap';
 
-/** A ride detail's route and meeting point. Other props are those of RouteMap. */
+/** A ride detail's route, meeting point and stops. Other props are those of RouteMap. */
 export function RideMap({ ride, ...mapProps }) {
   return (
     <RouteMap
@@ -8,6 +8,7 @@ export function RideMap({ ride, ...mapProps }) {
       straightRanges={ride.route.straightRanges}
       distanceKm={ride.distanceKm}
       meetingPoint={{ lat: ride.meetLat, lon: ride.meetLon }}
+      stops={ride.timeline.stops}
       {...mapProps}
     />
   );

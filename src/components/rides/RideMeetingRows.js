@@ -1,6 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -8,12 +6,13 @@ import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
 import { useDirections } from '../useDirections';
 
+/** Replaces the timeline while only the ride's summary is loaded. */
 export function RideMeetingRows({ ride }) {
   const { t } = useTranslation('rides');
   const { formatLongDate, formatTime } = useFormatters();
   const openDirections = useDirections();
 
-  const { startAt, timeZone, visibility } = ride;
+  const { startAt, timeZone } = ride;
 
   return (
     <RowGroup>
@@ -27,11 +26,6 @@ export function RideMeetingRows({ ride }) {
         title={ride.meetLabel}
         facts={[t('meeting.point'), t('meeting.openInMaps')]}
         onPress={() => openDirections({ lat: ride.meetLat, lon: ride.meetLon })}
-      />
-      <ListRow
-        icon={visibility === 'friends' ? Lock : Globe}
-        title={t(`visibility.${visibility}.title`)}
-        subtitle={t(`visibility.${visibility}.description`)}
       />
     </RowGroup>
   );

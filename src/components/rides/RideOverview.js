@@ -6,58 +6,81 @@ import { ElevationProfile } from '../charts/ElevationProfile';
 import { Column } from '../Column';
 import { ListRow } from '../ListRow';
 import { RowGroup } from '../RowGroup';
-import { Text } from '../Text';
+import { BringCard } from './BringCard';
+import { EffortCard } from './EffortCard';
 import { EffortNotice } from './EffortNotice';
 import { isRideOver } from './isRideOver';
+import { LeaderCard } from './LeaderCard';
 import { RideHeadline } from './RideHeadline';
 import { RideMeetingRows } from './RideMeetingRows';
 import { RidePaceCard } from './RidePaceCard';
 import { RideRouteCard } from './RideRouteCard';
 import { RideStatistics } from './RideStatistics';
+import { RideTags } from './RideTags';
+import { RideTimeline } from './RideTimeline';
 import { useFitScoreSheet } from './useFitScoreSheet';
+
+function RiderPace({ ride, onImport }) {
+  if (!ride.expectedPace) {
+    return <EffortCard effort={ride.effort} onImport={onImport} />;
+  }
+  return (
+    <>
+      <RidePaceCard ride={ride} />
+      <EffortNotice recentRides={ride.recentRides} />
+    </>
+  );
+}
 
 /**
  * Everything below the map of a ride detail, published or previewed. It makes no request.
- * `notice` follows the title, and `children` follow the elevation profile.
+ * `notice` follows the title, and `children` follow the statistics. A preview has no callbacks.
  */
-export function RideOverview({ ride, notice, onOpenParticipants, onOpenRoute, children }) {
+export function RideOverview({
+  ride,
+  notice,
+  onImport,
+  onOpenOrganiser,
+  onOpenParticipants,
+  onOpenRoute,
+  children,
+}) {
   const { t } = useTranslation('rides');
   const { scoreSheet, openScoreSheet } = useFitScoreSheet(ride);
   const isCompactWidth = useIsCompactWidth();
 
-  const { route, joinedCount, capacity } = ride;
+  const { route, joinedCount, capacity, isSummary } = ride;
 
   return (
     <Column>
       <RideHeadline ride={ride} onScorePress={openScoreSheet} />
       {notice}
       <RideStatistics ride={ride} />
-      {route.elevationProfile && <ElevationProfile line={route} height={48} />}
       {children}
-      {!isRideOver(ride) && (
+      {!isRideOver(ride) && <RiderPace ride={ride} onImport={onImport} />}
+      <RideTags ride={ride} />
+      <LeaderCard ride={ride} onPress={onOpenOrganiser} />
+      {isSummary ? (
+        <RideMeetingRows ride={ride} />
+      ) : (
         <>
-          <RidePaceCard ride={ride} />
-          <EffortNotice recentRides={ride.recentRides} />
+          <RideTimeline ride={ride} />
+          <BringCard items={ride.bring} />
         </>
       )}
       <RowGroup>
         <ListRow
           leading={<AvatarStack riders={ride.participants} maxCount={isCompactWidth ? 3 : 4} />}
           title={t('riderCount', { joinedCount, capacity })}
-          subtitle={t('ledBy', { name: ride.organiserName })}
           onPress={onOpenParticipants}
         />
       </RowGroup>
-      <RideMeetingRows ride={ride} />
-      {Boolean(ride.description) && (
+      {route.elevationProfile && (
         <Card>
-          <Text variant="overline" role="heading">
-            {t('about')}
-          </Text>
-          <Text selectable>{ride.description}</Text>
+          <ElevationProfile line={route} />
         </Card>
       )}
-      {!ride.isSummary && <RideRouteCard route={route} onPress={onOpenRoute} />}
+      {!isSummary && <RideRouteCard route={route} onPress={onOpenRoute} />}
       {scoreSheet}
     </Column>
   );

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
 
+const SECONDS_PER_MINUTE = 60;
+
 /** The quantity of a verdict reason's `value`, by its `kind`. */
 const REASON_QUANTITIES = {
   expected_speed: 'speed',
@@ -14,7 +16,7 @@ const REASON_QUANTITIES = {
 
 export function useRideFormatters() {
   const { t } = useTranslation('rides');
-  const { convertToDisplay, formatDistance, formatMeasurement } = useFormatters();
+  const { convertToDisplay, formatDistance, formatDuration, formatMeasurement } = useFormatters();
 
   /** Whole units, except that a value under 1 keeps a fraction digit so that it is not "0". */
   function formatRoundedMeasurement(quantity, value) {
@@ -57,6 +59,10 @@ export function useRideFormatters() {
       : t('travelRadius.within', { distance: formatDistance(radiusKm, 0) });
   }
 
+  function listStopFacts({ distanceKm, durationMinutes }) {
+    return [formatDistance(distanceKm, 0), formatDuration(durationMinutes * SECONDS_PER_MINUTE)];
+  }
+
   return {
     formatDistanceAway,
     formatDistanceFromHome,
@@ -64,5 +70,6 @@ export function useRideFormatters() {
     formatOrigin,
     formatTravelRadius,
     formatVerdictReason,
+    listStopFacts,
   };
 }

@@ -18,6 +18,8 @@ const formValuesSchema = z.looseObject({
   isPaceChosen: z.boolean().catch(false),
   capacity: z.int().catch(DEFAULT_CAPACITY),
   visibility: z.string().catch('public'),
+  tags: z.array(z.string()).catch([]),
+  bring: z.array(z.string()).catch([]),
   invitees: z.array(z.looseObject({ userId: z.string() })).catch([]),
 });
 

@@ -7,6 +7,7 @@ import { selectSavedResponse } from '../offlineCacheSlice';
 const COMPARED_FIELDS = [
   'title',
   'startAt',
+  'expectedEndAt',
   'meetLat',
   'meetLon',
   'meetLabel',

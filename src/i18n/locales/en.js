@@ -11,6 +11,7 @@ import locations from './en/locations.json';
 import moderation from './en/moderation.json';
 import notifications from './en/notifications.json';
 import rideDay from './en/rideDay.json';
+import ridePlan from './en/ridePlan.json';
 import rides from './en/rides.json';
 import routeEditor from './en/routeEditor.json';
 import routes from './en/routes.json';
@@ -30,6 +31,7 @@ export const en = {
   moderation,
   notifications,
   rideDay,
+  ridePlan,
   rides,
   routeEditor,
   routes,

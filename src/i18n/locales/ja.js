@@ -11,6 +11,7 @@ import locations from './ja/locations.json';
 import moderation from './ja/moderation.json';
 import notifications from './ja/notifications.json';
 import rideDay from './ja/rideDay.json';
+import ridePlan from './ja/ridePlan.json';
 import rides from './ja/rides.json';
 import routeEditor from './ja/routeEditor.json';
 import routes from './ja/routes.json';
@@ -30,6 +31,7 @@ export const ja = {
   moderation,
   notifications,
   rideDay,
+  ridePlan,
   rides,
   routeEditor,
   routes,

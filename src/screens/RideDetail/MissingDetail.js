@@ -4,7 +4,7 @@ import { Skeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../data/useIsOffline';
 
-/** Replaces the elevation profile while only the ride's summary is loaded. */
+/** Shown while only the ride's summary is loaded. */
 export function MissingDetail({ query }) {
   const { t } = useTranslation('rides');
   const isOffline = useIsOffline();

@@ -27,7 +27,14 @@ function LoadedRide({ ride, query }) {
   return (
     <MapDetailScreen
       title={ride.title}
-      map={<DetailMap routeId={ride.routeId} line={ride.route} meetingPoint={meetingPoint} />}
+      map={
+        <DetailMap
+          routeId={ride.routeId}
+          line={ride.route}
+          meetingPoint={meetingPoint}
+          stops={ride.timeline?.stops}
+        />
+      }
       actions={<ShareRideButton ride={ride} />}
       footer={<RideFooter ride={ride} />}
       updatedAt={query.updatedAt}
@@ -36,6 +43,8 @@ function LoadedRide({ ride, query }) {
       <RideOverview
         ride={ride}
         notice={<RideStateNotice ride={ride} />}
+        onImport={() => navigation.navigate('Import')}
+        onOpenOrganiser={() => navigation.navigate('Rider', { userId: ride.organiserId })}
         onOpenParticipants={() => navigation.navigate('RideParticipants', { rideId: ride.id })}
         onOpenRoute={() => navigation.navigate('RouteDetail', { routeId: ride.routeId })}
       >

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { STEP_COUNT } from './form/rideSteps';
+import { ExtrasStep } from './steps/ExtrasStep';
 import { InviteesStep } from './steps/InviteesStep';
 import { MeetingStep } from './steps/MeetingStep';
 import { PaceStep } from './steps/PaceStep';
@@ -25,6 +26,7 @@ const STEP_COMPONENTS = {
   route: RouteStep,
   meeting: MeetingStep,
   pace: PaceStep,
+  extras: ExtrasStep,
   invitees: InviteesStep,
   preview: PreviewStep,
 };

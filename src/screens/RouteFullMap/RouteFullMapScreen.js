@@ -33,7 +33,7 @@ function FloatingHeader({ actions }) {
   );
 }
 
-function LoadedMap({ route, meetingPoint }) {
+function LoadedMap({ route, meetingPoint, stops }) {
   const { t } = useTranslation('routes');
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
@@ -66,6 +66,7 @@ function LoadedMap({ route, meetingPoint }) {
           distanceKm={route.distanceKm}
           maxDistanceMarkerCount={MAX_DISTANCE_MARKER_COUNT}
           meetingPoint={meetingPoint}
+          stops={stops}
           markers={position ? [...highlightMarkers, positionMarker] : highlightMarkers}
           padding={{ top: insets.top + HEADER_CLEARANCE, bottom: paddingBottom + PANEL_CLEARANCE }}
           attributionInset={panelHeight}
@@ -90,7 +91,13 @@ export function RouteFullMapScreen({ route: { params } }) {
   const query = useGetRouteQuery({ id: params.routeId });
 
   if (query.currentData && !isUnavailable(query.error)) {
-    return <LoadedMap route={query.currentData} meetingPoint={params.meetingPoint} />;
+    return (
+      <LoadedMap
+        route={query.currentData}
+        meetingPoint={params.meetingPoint}
+        stops={params.stops}
+      />
+    );
   }
   if (query.error && !query.isFetching) {
     return <DetailErrorScreen title={t('detail.title')} query={query} />;

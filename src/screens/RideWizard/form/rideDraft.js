@@ -52,6 +52,8 @@ export function createEditDraft(ride) {
       isPaceChosen: true,
       capacity,
       visibility,
+      tags: ride.tags,
+      bring: ride.bring,
       invitees: [],
     },
   };

@@ -12,5 +12,7 @@ export function buildRideFields(values, routeId) {
     paceMaxKmh: values.paceBand.maxKmh,
     capacity: values.capacity,
     visibility: values.visibility,
+    tags: values.tags,
+    bring: values.bring,
   };
 }

@@ -9,7 +9,10 @@ function translateError(name) {
   return { error: () => i18n.t(`wizard:errors.${name}`) };
 }
 
-/** The wizard's pages, each with the schemas of its fields. The last three make up step 5. */
+/**
+ * The wizard's pages, each with the schemas of its fields. Several make up step 5. Next and Back
+ * skip an optional page.
+ */
 export const RIDE_STEPS = [
   {
     name: 'title',
@@ -45,6 +48,12 @@ export const RIDE_STEPS = [
       capacity: z.int().min(RIDE_LIMITS.capacity.minimum).max(RIDE_LIMITS.capacity.maximum),
       visibility: z.enum(RIDE_LIMITS.visibility.enum),
     },
+  },
+  {
+    name: 'extras',
+    number: 5,
+    isOptional: true,
+    shape: { tags: z.array(z.string()), bring: z.array(z.string()) },
   },
   {
     name: 'invitees',

@@ -17,6 +17,10 @@ function findStepIndex(stepName) {
   return RIDE_STEPS.findIndex(step => step.name === stepName);
 }
 
+function isRequiredStep(step) {
+  return !step.isOptional;
+}
+
 /**
  * The state that the wizard's steps share. A new ride takes the steps in order. An edited ride
  * starts on the preview, from which each step opens and to which it returns.
@@ -91,7 +95,7 @@ export function useWizard(initialDraft, editedRide) {
     if (editedRide) {
       advanceTo('preview');
     } else {
-      openStep(RIDE_STEPS[stepIndex - 1].name);
+      openStep(RIDE_STEPS.slice(0, stepIndex).findLast(isRequiredStep).name);
     }
   }
 
@@ -122,7 +126,7 @@ export function useWizard(initialDraft, editedRide) {
     backgroundQueries: [route.saving, meetingLookup],
     editedRide,
     step: RIDE_STEPS[stepIndex],
-    nextStep: RIDE_STEPS[stepIndex + 1],
+    nextStep: RIDE_STEPS.slice(stepIndex + 1).find(isRequiredStep),
     canGoBack: editedRide ? !isPreviewOpen : stepIndex > 0,
     canSkipToPreview,
     openStep,

@@ -1,9 +1,11 @@
 import { useDebounce } from 'use-debounce';
+import { RowGroup } from '../../../components/RowGroup';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { useGetRideAudienceQuery } from '../../../data/api';
 import { pickRidePlan } from '../../../data/rides/pickRidePlan';
 import { useIsOffline } from '../../../data/useIsOffline';
 import { AudienceCard } from './AudienceCard';
+import { ExtrasRow } from './ExtrasRow';
 import { GroupCard } from './GroupCard';
 import { PaceBandCard } from './PaceBandCard';
 
@@ -29,6 +31,9 @@ export function PaceStep({ wizard, heading }) {
         visibility={wizard.values.visibility}
       />
       <GroupCard wizard={wizard} />
+      <RowGroup>
+        <ExtrasRow wizard={wizard} />
+      </RowGroup>
     </ScreenScrollView>
   );
 }

@@ -8,12 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { ExtrasRow } from './ExtrasRow';
 
 /** A row for each earlier step, which opens it. It needs no request, so it also shows offline. */
-export function StepSummary({ wizard: { values, route, editedRide, openStep }, ...groupProps }) {
+export function StepSummary({ wizard, ...groupProps }) {
   const { t } = useTranslation('wizard');
   const { formatDateTime, formatDistance, formatPaceBand } = useFormatters();
 
+  const { values, route, editedRide, openStep } = wizard;
   const groupFacts = [
     formatPaceBand(values.paceBand.minKmh, values.paceBand.maxKmh),
     t('group.capacity', { capacity: values.capacity }),
@@ -49,6 +51,7 @@ export function StepSummary({ wizard: { values, route, editedRide, openStep }, .
           onPress={() => openStep(stepName)}
         />
       ))}
+      <ExtrasRow wizard={wizard} />
     </RowGroup>
   );
 }

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { Row } from './Row';
+import { StatusPill } from './StatusPill';
+
+/** A wrapping row. Each of `pills` holds the props of a StatusPill. */
+export function PillRow({ pills }) {
+  if (pills.length === 0) {
+    return null;
+  }
+  return (
+    <Row style={styles.row}>
+      {pills.map(pill => (
+        <StatusPill key={pill.label} {...pill} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../theme/dimensions';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+
+/** The organiser, and their description of the ride. */
+export function LeaderCard({ ride, onPress }) {
+  const { t } = useTranslation('rides');
+
+  const { organiserId, organiserName, description } = ride;
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar name={organiserName} userId={organiserId} size={sizes.touchTarget} />}
+        title={t('ledBy', { name: organiserName })}
+        onPress={onPress}
+      />
+      {Boolean(description) && (
+        <Text selectable style={styles.description}>
+          {description}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs },
+  description: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
