@@ -165,7 +165,8 @@ export function listUpcomingRides(database, search) {
   return database.queryRows(sql`
     SELECT rides.id, rides.start_at, rides.meet_lat, rides.meet_lon, rides.route_id,
            rides.distance_km, rides.elevation_gain_m, rides.pace_min_kmh, rides.pace_max_kmh,
-           ${RIDE_CELL_IDS} AS cell_ids, fit.fit_score, ${buildSortValue(search)} AS sort_value
+           rides.stops, ${RIDE_CELL_IDS} AS cell_ids, fit.fit_score,
+           ${buildSortValue(search)} AS sort_value
     FROM rides
     CROSS JOIN ${buildFitSource(search.fitness)} AS fit
     WHERE ${buildSearchPredicate(search)}
