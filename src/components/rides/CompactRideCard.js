@@ -15,7 +15,7 @@ export function CompactRideCard({ ride }) {
   const navigation = useNavigation();
   const { formatDistanceAway, formatVerdictReason } = useRideFormatters();
 
-  const facts = [formatVerdictReason(ride.verdictReason), formatDistanceAway(ride)];
+  const facts = [formatVerdictReason(ride), formatDistanceAway(ride)];
 
   return (
     <Card

@@ -18,6 +18,7 @@ it('shows the score, the verdict and its reason', async () => {
 
 it.each([
   ['expected_speed', 25.2, "You'd ride this at 25 km/h"],
+  ['expected_speed', 26.2, "You'd ride this at 26.2 km/h"],
   ['faster_than_rider', 3.4, '3 km/h faster than you'],
   ['faster_than_rider', 0.4, '0.4 km/h faster than you'],
   ['slowed_by_climbing', 16.8, 'The climbs slow you to 17 km/h'],

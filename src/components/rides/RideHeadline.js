@@ -20,7 +20,7 @@ export function RideHeadline({ ride, onScorePress }) {
   const isCompactWidth = useIsCompactWidth();
 
   const showsFit = ride.fit !== null && !isRideOver(ride);
-  const reason = showsFit && formatVerdictReason(ride.verdictReason);
+  const reason = showsFit && formatVerdictReason(ride);
 
   return (
     <Row gap="md">

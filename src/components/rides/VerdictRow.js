@@ -12,7 +12,7 @@ export function VerdictRow({ ride }) {
   return (
     <Row style={styles.row}>
       <VerdictPill verdict={ride.verdict} />
-      <Text variant="caption">{formatVerdictReason(ride.verdictReason)}</Text>
+      <Text variant="caption">{formatVerdictReason(ride)}</Text>
     </Row>
   );
 }

@@ -3,30 +3,35 @@ import { useFormatters } from '../../i18n/useFormatters';
 
 const SECONDS_PER_MINUTE = 60;
 
-/** The quantity of a verdict reason's `value`, by its `kind`. */
-const REASON_QUANTITIES = {
-  expected_speed: 'speed',
-  faster_than_rider: 'speed',
-  slowed_by_climbing: 'speed',
-  over_longest_distance: 'distance',
-  over_typical_distance: 'distance',
-  over_most_climbing: 'elevation',
-  over_typical_climbing: 'elevation',
-};
-
 export function useRideFormatters() {
   const { t } = useTranslation('rides');
-  const { convertToDisplay, formatDistance, formatDuration, formatMeasurement } = useFormatters();
+  const { convertToDisplay, formatDistance, formatDuration, formatMeasurement, formatSpeed } =
+    useFormatters();
 
   /** Whole units, except that a value under 1 keeps a fraction digit so that it is not "0". */
   function formatRoundedMeasurement(quantity, value) {
     return formatMeasurement(quantity, value, convertToDisplay(quantity, value) < 1 ? 1 : 0);
   }
 
-  function formatVerdictReason({ kind, value }) {
-    const amount =
-      kind === 'pace_within' ? value : formatRoundedMeasurement(REASON_QUANTITIES[kind], value);
-    return t(`reason.${kind}`, { amount });
+  /** Keeps a fraction digit where whole units would equal a limit of the ride's pace band. */
+  function formatForecast(speedKmh, { paceMinKmh, paceMaxKmh }) {
+    const limits = [paceMinKmh, paceMaxKmh].map(limitKmh => formatSpeed(limitKmh, 0));
+    return formatSpeed(speedKmh, limits.includes(formatSpeed(speedKmh, 0)) ? 1 : 0);
+  }
+
+  function formatVerdictReason(ride) {
+    const { kind, value } = ride.verdictReason;
+    const formatAmount = {
+      pace_within: () => value,
+      expected_speed: () => formatForecast(value, ride),
+      slowed_by_climbing: () => formatForecast(value, ride),
+      faster_than_rider: () => formatRoundedMeasurement('speed', value),
+      over_longest_distance: () => formatRoundedMeasurement('distance', value),
+      over_typical_distance: () => formatRoundedMeasurement('distance', value),
+      over_most_climbing: () => formatRoundedMeasurement('elevation', value),
+      over_typical_climbing: () => formatRoundedMeasurement('elevation', value),
+    }[kind];
+    return t(`reason.${kind}`, { amount: formatAmount() });
   }
 
   function formatDistanceAway({ distanceFromRiderKm }) {
