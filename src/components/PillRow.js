@@ -9,8 +9,8 @@ export function PillRow({ pills }) {
   }
   return (
     <Row style={styles.row}>
-      {pills.map(pill => (
-        <StatusPill key={pill.label} {...pill} />
+      {pills.map((pill, index) => (
+        <StatusPill key={index} {...pill} style={styles.pill} />
       ))}
     </Row>
   );
@@ -18,4 +18,5 @@ export function PillRow({ pills }) {
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', gap: 6 },
+  pill: { maxWidth: '100%' },
 });

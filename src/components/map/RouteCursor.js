@@ -4,7 +4,7 @@ import { createContext, useContext, useState } from 'react';
  * `[cursorKm, setCursorKm]`: the distance along a route that its ElevationProfile selects and its
  * RouteMap marks, or null.
  */
-const RouteCursorContext = createContext([null, () => {}]);
+export const RouteCursorContext = createContext([null, () => {}]);
 
 /** Holds the cursor below the screen, so that a drag renders only the profile and the map. */
 export function RouteCursorProvider({ children }) {

@@ -11,6 +11,11 @@ const formValuesSchema = z.looseObject({
   // The phone's, until a meeting point has been looked up.
   timeZone: z.string().catch('UTC'),
   hasRoute: z.boolean().catch(false),
+  // Each is a stop of the API with its `lat` and `lon`, on the route `stopsRouteId`.
+  stops: z
+    .array(z.looseObject({ distanceKm: z.number(), lat: z.number(), lon: z.number() }))
+    .catch([]),
+  stopsRouteId: z.string().nullable().catch(null),
   meetingPoint: z.looseObject({ lat: z.number(), lon: z.number() }).nullable().catch(null),
   meetLabel: z.string().catch(''),
   // Follows the organiser's forecast until `isPaceChosen`.

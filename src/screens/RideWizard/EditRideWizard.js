@@ -13,6 +13,7 @@ import { Wizard } from './Wizard';
 const LINKED_FIELDS = [
   ['meetLat', 'meetLon'],
   ['paceMinKmh', 'paceMaxKmh'],
+  ['routeId', 'stops'],
 ];
 
 /** Edits a published ride. It neither reads nor writes the account's draft. */

@@ -18,6 +18,7 @@ import { PreviewStep } from './steps/PreviewStep';
 import { RouteStep } from './steps/RouteStep';
 import { StartStep } from './steps/StartStep';
 import { TitleStep } from './steps/TitleStep';
+import { RouteChangeSheet } from './stops/RouteChangeSheet';
 import { WizardFooter } from './WizardFooter';
 
 const STEP_COMPONENTS = {
@@ -68,6 +69,13 @@ export function Wizard({ wizard, title, subtitle, submission, onClose, children 
       isScrollable={false}
     >
       <Step wizard={wizard} heading={heading} />
+      {wizard.areStopsOutdated && wizard.route.routeId && wizard.route.line && (
+        <RouteChangeSheet
+          stops={wizard.values.stops}
+          route={wizard.route.line}
+          onChange={wizard.setStops}
+        />
+      )}
       {children}
     </StackScreen>
   );

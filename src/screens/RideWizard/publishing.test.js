@@ -79,7 +79,7 @@ describe('Publish', () => {
 
     await advanceThrough('Next: preview');
 
-    expect(await screen.findByText('Where will you ride?')).toBeOnTheScreen();
+    expect(await screen.findByText('Where to?')).toBeOnTheScreen();
     expect(screen.getByText('That route is gone.')).toBeOnTheScreen();
   });
 

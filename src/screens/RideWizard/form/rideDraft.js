@@ -46,6 +46,8 @@ export function createEditDraft(ride) {
       startAt,
       timeZone,
       hasRoute: true,
+      stops: ride.timeline.stops,
+      stopsRouteId: ride.routeId,
       meetingPoint: { lat: ride.meetLat, lon: ride.meetLon, label: meetLabel, isLookedUp: true },
       meetLabel,
       paceBand: { minKmh: ride.paceMinKmh, maxKmh: ride.paceMaxKmh },

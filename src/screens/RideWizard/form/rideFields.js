@@ -8,6 +8,12 @@ export function buildRideFields(values, routeId) {
     meetLon: values.meetingPoint?.lon,
     meetLabel: values.meetLabel.trim(),
     routeId,
+    stops: values.stops.map(({ kind, name, distanceKm, durationMinutes }) => ({
+      kind,
+      name,
+      distanceKm,
+      durationMinutes,
+    })),
     paceMinKmh: values.paceBand.minKmh,
     paceMaxKmh: values.paceBand.maxKmh,
     capacity: values.capacity,

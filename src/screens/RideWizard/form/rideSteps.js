@@ -31,7 +31,14 @@ export const RIDE_STEPS = [
         .refine(startAt => Date.parse(startAt) > Date.now(), translateError('pastStart')),
     },
   },
-  { name: 'route', number: 3, shape: { hasRoute: z.literal(true, translateError('noRoute')) } },
+  {
+    name: 'route',
+    number: 3,
+    shape: {
+      hasRoute: z.literal(true, translateError('noRoute')),
+      stops: z.array(z.looseObject({})).max(RIDE_LIMITS.stops.maxItems),
+    },
+  },
   {
     name: 'meeting',
     number: 4,
@@ -86,6 +93,6 @@ export function findStepWithField(fieldNames) {
 
 /** The form field that an API error is about, or undefined. */
 export function findRefusedFieldName({ code, details }) {
-  const path = ROUTE_ERROR_CODES.includes(code) ? 'routeId' : details?.[0]?.path;
+  const path = ROUTE_ERROR_CODES.includes(code) ? 'routeId' : details?.[0]?.path.split('.')[0];
   return FIELD_NAMES_BY_API_PATH[path] ?? path;
 }

@@ -10,8 +10,8 @@ const UNPROCESSABLE_STATUS = 422;
 
 /**
  * The route step's state: the editor, and for each mode the id of a stored route. A source becomes
- * a draft route on the server once `isConfirmed`. A file or an activity does so at once: a file is
- * too large to keep in the ride's draft, and only a stored track can be reversed.
+ * a draft route on the server once `isConfirmed`, or to plan its stops. A file or an activity does
+ * so at once: a file is too large to keep in the ride's draft, and only a stored track can be reversed.
  */
 export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   const editor = useRouteEditor({
@@ -20,6 +20,7 @@ export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   });
   const { mode, source, preview } = editor;
   const [routeIds, setRouteIds] = useState(initialChoice.routeIds);
+  const [isPlanningStops, setIsPlanningStops] = useState(false);
   const routeQuery = useGetRouteQuery({ id: routeIds[mode] }, { skip: !routeIds[mode] });
 
   // A draft's route may have been deleted. A source is then stored again; a picked route is
@@ -27,7 +28,8 @@ export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   const routeId = isUnavailable(routeQuery.error) ? undefined : routeIds[mode];
   const isSourceUsable = isSourceComplete(source) && preview.error?.status !== UNPROCESSABLE_STATUS;
   const isTrackReady = mode !== 'draw' && Boolean(preview.currentData);
-  const needsSaving = !routeId && isSourceUsable && (isConfirmed || isTrackReady);
+  const needsSaving =
+    !routeId && isSourceUsable && (isConfirmed || isPlanningStops || isTrackReady);
   const newRoute = useMemo(
     () => (needsSaving ? { name: defaultName, ...source, isDraft: true } : null),
     [needsSaving, defaultName, source],
@@ -66,6 +68,8 @@ export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
     line,
     coordinates,
     saving,
+    isPlanningStops,
+    setIsPlanningStops,
     hasRoute: Boolean(routeId) || isSourceUsable,
   };
 }

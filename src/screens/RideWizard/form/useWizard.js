@@ -51,8 +51,10 @@ export function useWizard(initialDraft, editedRide) {
     isConfirmed: isPastStep('pace'),
   });
   const fields = useMemo(() => buildRideFields(values, route.routeId), [values, route.routeId]);
+  const areStopsOutdated = values.stops.length > 0 && values.stopsRouteId !== route.routeId;
   // The start time is final only once the meeting point's time zone is known.
-  const areFieldsComplete = Boolean(route.routeId && values.meetingPoint?.isLookedUp);
+  const areFieldsComplete =
+    Boolean(route.routeId && values.meetingPoint?.isLookedUp) && !areStopsOutdated;
   const preview = useRidePreview(isPreviewOpen && areFieldsComplete ? fields : null, showRefusal);
 
   useEffect(() => {
@@ -65,6 +67,16 @@ export function useWizard(initialDraft, editedRide) {
   // A route chosen offline can be refused later, and a file read offline is lost in a restart.
   if (!route.hasRoute && isPastStep('route')) {
     setStepName('route');
+  }
+
+  /** `stops` lie on the current route. */
+  function setStops(stops) {
+    form.setValue(
+      'stops',
+      [...stops].sort((first, second) => first.distanceKm - second.distanceKm),
+    );
+    form.setValue('stopsRouteId', route.routeId);
+    form.clearErrors('stops');
   }
 
   function openStep(nextStepName) {
@@ -120,6 +132,8 @@ export function useWizard(initialDraft, editedRide) {
     errors: form.formState.errors,
     fields,
     areFieldsComplete,
+    areStopsOutdated,
+    setStops,
     route,
     paceSuggestion,
     preview,

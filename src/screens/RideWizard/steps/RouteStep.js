@@ -5,6 +5,8 @@ import { Field } from '../../../components/form/Field';
 import { RouteEditor } from '../../../components/routeEditor/RouteEditor';
 import { Row } from '../../../components/Row';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { TextAction } from '../../../components/TextAction';
+import { useIsOffline } from '../../../data/useIsOffline';
 import { useProfile } from '../../../data/useSession';
 import { RoutePicker } from './RoutePicker';
 import { RouteVariantChips } from './RouteVariantChips';
@@ -16,21 +18,27 @@ const TAB_MODES = ['draw', 'upload', 'curated', 'saved'];
 const OWN_MODES = ['saved', 'activity'];
 const LIST_MODES = ['curated', 'saved'];
 
-export function RouteStep({ wizard: { route, errors }, heading }) {
+export function RouteStep({ wizard, heading }) {
   const { t } = useTranslation('wizard');
   const { hasCuratedRoutes } = useProfile();
+  const isOffline = useIsOffline();
   const [replacedRouteId, setReplacedRouteId] = useState(null);
 
-  const { editor } = route;
+  const { route, errors, values } = wizard;
+  const { editor, isPlanningStops, setIsPlanningStops } = route;
   const { mode, setMode } = editor;
   const routeId = route.routeIds[mode];
   const storedRoute = route.routeQuery.currentData;
   const isOwnMode = OWN_MODES.includes(mode);
   const tabModes = TAB_MODES.filter(tabMode => hasCuratedRoutes || tabMode !== 'curated');
-  const showsStoredRoute = Boolean(routeId) && !editor.source && routeId !== replacedRouteId;
+  const showsStoredRoute =
+    isPlanningStops || (Boolean(routeId) && !editor.source && routeId !== replacedRouteId);
+  const canPlanStops = !showsStoredRoute && Boolean(editor.preview.currentData) && !isOffline;
+  const stopCount = values.stops.length;
 
   function pickRoute(pickedRouteId) {
     setReplacedRouteId(null);
+    setIsPlanningStops(false);
     editor.setSource(null);
     route.setRouteId(pickedRouteId);
   }
@@ -39,9 +47,12 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
     if (showsStoredRoute) {
       return (
         <StoredRoute
-          query={route.routeQuery}
-          onPick={pickRoute}
-          onReplace={() => setReplacedRouteId(routeId)}
+          wizard={wizard}
+          // A variant would replace the waypoints of a drawing, which the editor reverses itself.
+          onPick={editor.source?.waypoints ? undefined : pickRoute}
+          onReplace={() =>
+            isPlanningStops ? setIsPlanningStops(false) : setReplacedRouteId(routeId)
+          }
         />
       );
     }
@@ -64,7 +75,17 @@ export function RouteStep({ wizard: { route, errors }, heading }) {
   return (
     <>
       <StepHeader>
-        {heading}
+        <Row justify="space-between">
+          {heading}
+          {canPlanStops && (
+            <TextAction
+              label={t(stopCount > 0 ? 'ridePlan:stops.count' : 'ridePlan:stops.open', {
+                count: stopCount,
+              })}
+              onPress={() => setIsPlanningStops(true)}
+            />
+          )}
+        </Row>
         {(!showsStoredRoute || errors.hasRoute) && (
           <Field error={errors.hasRoute?.message}>
             <SegmentedControl

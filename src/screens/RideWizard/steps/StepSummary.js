@@ -28,7 +28,10 @@ export function StepSummary({ wizard, ...groupProps }) {
     {
       stepName: 'route',
       icon: Route,
-      facts: [route.line && formatDistance(route.line.distanceKm)],
+      facts: [
+        route.line && formatDistance(route.line.distanceKm),
+        values.stops.length > 0 && t('ridePlan:stops.count', { count: values.stops.length }),
+      ],
     },
     { stepName: 'meeting', icon: MapPin, facts: [values.meetLabel] },
     { stepName: 'pace', icon: Gauge, facts: groupFacts },

@@ -9,13 +9,15 @@ import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ErrorNotice } from '../../../components/states/ErrorNotice';
 import { HeroSkeleton } from '../../../components/states/HeroSkeleton';
 import { isUnavailable } from '../../../components/states/isUnavailable';
+import { StopsCard } from '../stops/StopsCard';
 import { RouteVariantChips } from './RouteVariantChips';
 import { StoredRouteCard } from './StoredRouteCard';
 
-/** The chosen route, from its `getRoute` query. `onPick` receives the id of a variant of it. */
-export function StoredRoute({ query, onPick, onReplace }) {
+/** The chosen route and its stops. With `onPick`, which receives its id, a variant can be made. */
+export function StoredRoute({ wizard, onPick, onReplace }) {
   const { t } = useTranslation('routeEditor');
 
+  const query = wizard.route.routeQuery;
   const route = query.currentData;
   const changeChip = <Chip label={t('change')} onPress={onReplace} />;
 
@@ -34,10 +36,15 @@ export function StoredRoute({ query, onPick, onReplace }) {
   return (
     <ScreenScrollView>
       <RouteCursorProvider key={route.id}>
-        <StoredRouteCard route={route} />
-        <RouteVariantChips route={route} onChange={onPick}>
-          {changeChip}
-        </RouteVariantChips>
+        <StoredRouteCard route={route} wizard={wizard} />
+        {onPick ? (
+          <RouteVariantChips route={route} onChange={onPick}>
+            {changeChip}
+          </RouteVariantChips>
+        ) : (
+          <Row>{changeChip}</Row>
+        )}
+        <StopsCard route={route} wizard={wizard} />
         <RouteLineNotice route={route} />
         {route.elevationProfile && (
           <Card>

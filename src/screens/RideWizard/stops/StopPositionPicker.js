@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ElevationProfile } from '../../../components/charts/ElevationProfile';
+import { findNearestPass } from '../../../components/map/createLineLocator';
+import { RouteCursorContext } from '../../../components/map/RouteCursor';
+import { RouteMap } from '../../../components/map/RouteMap';
+import { Text } from '../../../components/Text';
+import { radii, sizes, spacing } from '../../../theme/dimensions';
+
+/** Selects a distance along `route`, by a tap on its line or its profile. */
+export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) {
+  const { t } = useTranslation('ridePlan');
+
+  // On Android, gestures inside a modal need a root view of their own.
+  return (
+    <GestureHandlerRootView style={styles.picker}>
+      <RouteCursorContext value={[distanceKm, onChange]}>
+        <Text variant="secondary">
+          {t('stops.hint', { context: route.elevationProfile ? 'profile' : undefined })}
+        </Text>
+        <RouteMap
+          isInteractive
+          accessibilityLabel={t('stops.mapLabel')}
+          polyline={route.polyline}
+          straightRanges={route.straightRanges}
+          distanceKm={route.distanceKm}
+          stops={otherStops}
+          padding={spacing.lg}
+          onPress={coordinate =>
+            onChange(findNearestPass(route, coordinate, distanceKm).distanceKm)
+          }
+          style={styles.map}
+        />
+        {route.elevationProfile && <ElevationProfile line={route} height={40} />}
+      </RouteCursorContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.sm },
+  map: { height: sizes.compactHeroMap, borderRadius: radii.card },
+});
