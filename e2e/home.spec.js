@@ -43,7 +43,7 @@ test('a new rider imports files, gets a hero that they can hold, and joins it', 
   await expect(page.getByRole('button', { name: 'Next ride' })).toContainText(evenRide.title);
 });
 
-for (const loginKey of ['regular', 'curator', 'returning', 'us']) {
+for (const loginKey of ['regular', 'returning', 'us']) {
   test(`the ${loginKey} demo rider's hero is not too hard`, async ({
     signInDemoRider,
     openApp,

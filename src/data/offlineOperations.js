@@ -10,6 +10,7 @@ export const OFFLINE_RESPONSE_LIMITS = {
   getActivity: 10,
 
   getRide: 80,
+  getRideResult: 5,
   listRecommendations: 1,
   listRides: 12,
   listMyRides: 3,

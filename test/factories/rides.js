@@ -45,6 +45,7 @@ export function buildRide(fields) {
     thumbnailPolyline: POLYLINE,
     route: { polyline: POLYLINE },
     timeline: RIDE_TIMELINE,
+    rideDayStartAt: '2030-01-18T08:00:00.000Z',
     paceMinKmh: 22,
     paceMaxKmh: 26,
     capacity: 8,

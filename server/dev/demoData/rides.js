@@ -12,6 +12,7 @@ import { joinRide } from '../../src/services/rides/participation.js';
 import { publishRide } from '../../src/services/rides/publishRide.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
 import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
+import { TEST_LOGINS } from '../testLogins.js';
 import { EXTRAS_BY_RIDE_TITLE } from './demoRideExtras.js';
 import { getDemoRoute } from './demoRoutes.js';
 import { findExactCuratedRoute } from './routes.js';
@@ -24,11 +25,14 @@ const PUBLISHING_INTERVAL_MINUTES = 40;
 const JOINING_INTERVAL_MINUTES = 7;
 const SPEED_JITTER_KMH = 2;
 
-function getStartAt({ week, start }, { region }, now) {
+function getStartAt({ week, start, organiserKey, joinedKey }, { region }, now) {
   const today = moment.tz(now, region === 'california' ? 'America/Los_Angeles' : 'Asia/Tokyo');
   const [weekday, hour, minute] = start.split(/[ :]/);
   const dayCount = (today.clone().day(weekday).day() - today.day() + 7) % 7;
-  const weekCount = dayCount === 0 && week >= 0 ? week + 1 : week;
+  // From this evening, a joined ride tomorrow would replace the recommendation on a login's Home.
+  const hasTestLogin = TEST_LOGINS.some(({ key }) => key === organiserKey || key === joinedKey);
+  const minDayCount = hasTestLogin ? 2 : 1;
+  const weekCount = dayCount < minDayCount && week >= 0 ? week + 1 : week;
   return today
     .add({ days: dayCount, weeks: weekCount })
     .startOf('day')

@@ -5,10 +5,12 @@ import { Avatar } from '../Avatar';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
+import { useOrganiserFacts } from './useOrganiserFacts';
 
 /** The organiser, and their description of the ride. */
 export function LeaderCard({ ride, onPress }) {
   const { t } = useTranslation('rides');
+  const facts = useOrganiserFacts(ride.organiserRecord);
 
   const { organiserId, organiserName, description } = ride;
 
@@ -17,6 +19,7 @@ export function LeaderCard({ ride, onPress }) {
       <ListRow
         leading={<Avatar name={organiserName} userId={organiserId} size={sizes.touchTarget} />}
         title={t('ledBy', { name: organiserName })}
+        facts={facts}
         onPress={onPress}
       />
       {Boolean(description) && (

@@ -5,6 +5,8 @@ import { Card } from '../Card';
 import { ElevationProfile } from '../charts/ElevationProfile';
 import { Column } from '../Column';
 import { ListRow } from '../ListRow';
+import { AnnouncementCard } from '../rideDay/AnnouncementCard';
+import { isWeatherCallDue, WeatherCallNotice } from '../rideDay/WeatherCallNotice';
 import { RowGroup } from '../RowGroup';
 import { BringCard } from './BringCard';
 import { EffortCard } from './EffortCard';
@@ -39,6 +41,7 @@ function RiderPace({ ride, onImport }) {
 export function RideOverview({
   ride,
   notice,
+  weatherCallActions,
   onImport,
   onOpenOrganiser,
   onOpenParticipants,
@@ -50,11 +53,20 @@ export function RideOverview({
   const isCompactWidth = useIsCompactWidth();
 
   const { route, joinedCount, capacity, isSummary } = ride;
+  const weatherCall = (
+    <>
+      <WeatherCallNotice ride={ride} />
+      {weatherCallActions}
+    </>
+  );
+  const isWeatherFirst = isWeatherCallDue(ride) || ride.weatherCall?.status === 'confirmed';
 
   return (
     <Column>
       <RideHeadline ride={ride} onScorePress={openScoreSheet} />
       {notice}
+      {isWeatherFirst && weatherCall}
+      <AnnouncementCard ride={ride} />
       <RideStatistics ride={ride} />
       {children}
       {!isRideOver(ride) && <RiderPace ride={ride} onImport={onImport} />}
@@ -65,6 +77,7 @@ export function RideOverview({
       ) : (
         <>
           <RideTimeline ride={ride} />
+          {!isWeatherFirst && weatherCall}
           <BringCard items={ride.bring} />
         </>
       )}

@@ -4,21 +4,7 @@ import { api, useGetHomeQuery } from '../api';
 import { computeCacheKey } from '../computeCacheKey';
 import { selectSavedResponse } from '../offlineCacheSlice';
 
-const COMPARED_FIELDS = [
-  'title',
-  'startAt',
-  'expectedEndAt',
-  'meetLat',
-  'meetLon',
-  'meetLabel',
-  'routeId',
-  'paceMinKmh',
-  'paceMaxKmh',
-  'capacity',
-  'status',
-  'joinedCount',
-  'participantState',
-];
+const COMPARED_FIELDS = ['revision', 'status', 'joinedCount', 'participantState'];
 
 function isDetailSaved(state, summary) {
   const cacheKey = computeCacheKey({ endpointName: 'getRide', queryArgs: { id: summary.id } });

@@ -1,4 +1,5 @@
 import Bike from 'lucide-react-native/icons/bike';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { DecisionButtons } from './DecisionButtons';
 
-const SUBJECT_ICONS = { rider: User, ride: Bike, message: MessageCircle };
+const SUBJECT_ICONS = { rider: User, ride: Bike, message: MessageCircle, announcement: Megaphone };
 const RESOLUTION_TONES = { dismissed: 'neutral', content_removed: 'warning', suspended: 'danger' };
 
 export function ReportCard({ report }) {

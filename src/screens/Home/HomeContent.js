@@ -6,10 +6,12 @@ import { MissingHomeTownNotice } from '../../components/rides/MissingHomeTownNot
 import { useRefetchAll } from '../../data/useRefetchAll';
 import { ActiveChallengesSection } from './ActiveChallengesSection';
 import { BattleInvitationsSection } from './BattleInvitationsSection';
+import { FinishedRideSection } from './FinishedRideSection';
 import { JoinedRideSheet } from './JoinedRideSheet';
 import { NextRideSection } from './NextRideSection';
 import { NoRecommendations } from './NoRecommendations';
 import { RecommendationList } from './RecommendationList';
+import { RideDayHero } from './RideDayHero';
 import { RideHero } from './RideHero';
 import { RideInvitationsSection } from './RideInvitationsSection';
 import { SimilarRidersSection } from './SimilarRidersSection';
@@ -17,17 +19,19 @@ import { usePinnedHero } from './usePinnedHero';
 
 const MAX_INVITATION_COUNT = 2;
 
-/** The sections of a `getHome` response. A ride appears in one section only. */
-export function HomeContent({ home }) {
+/** The sections of a `getHome` response. A ride appears in one section only, and there is one hero. */
+export function HomeContent({ home, nextRide, rideDay }) {
   const { t } = useTranslation('home');
-  const { recommendations } = home;
-  const { hero, pinHero, unpinHero } = usePinnedHero(recommendations.hero);
+  const { recommendations, finishedRide } = home;
+  const { hero, pinHero, unpinHero } = usePinnedHero(rideDay ? null : recommendations.hero);
   const refetchAll = useRefetchAll();
   const [joinedRide, setJoinedRide] = useState(null);
 
   const invitations = home.invitedRides.items
     .filter(ride => ride.id !== hero?.id)
     .slice(0, MAX_INVITATION_COUNT);
+  // A rider with an unanswered ride may have had no break.
+  const showsEasedPace = recommendations.isPaceEased && !finishedRide;
 
   function handleJoined(ride) {
     unpinHero();
@@ -41,12 +45,14 @@ export function HomeContent({ home }) {
 
   const header = (
     <>
-      <NextRideSection rides={home.upcomingRides.items} />
+      {rideDay && <RideDayHero {...rideDay} />}
+      {finishedRide && <FinishedRideSection key={finishedRide.ride.id} {...finishedRide} />}
+      {nextRide && !rideDay && <NextRideSection ride={nextRide} />}
       {recommendations.emptyReason !== 'no_activities' && <MissingHomeTownNotice />}
-      {recommendations.isPaceEased && <Notice icon={Sprout} message={t('easedPace')} />}
+      {showsEasedPace && <Notice icon={Sprout} message={t('easedPace')} />}
       {hero && <RideHero key={hero.id} ride={hero} onJoinStart={pinHero} onJoined={handleJoined} />}
       <RideInvitationsSection rides={invitations} onJoined={handleJoined} />
-      {!hero && <NoRecommendations recommendations={recommendations} />}
+      {!hero && !recommendations.hero && <NoRecommendations recommendations={recommendations} />}
       <BattleInvitationsSection battles={home.pendingBattles.items} />
     </>
   );

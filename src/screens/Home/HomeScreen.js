@@ -8,11 +8,17 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { useGetHomeQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
 import { HomeContent } from './HomeContent';
+import { useRideDay } from './useRideDay';
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
-  const { formatLongDate } = useFormatters();
+  const { formatLongDate, getDateKey } = useFormatters();
   const query = useGetHomeQuery();
+  const { nextRide, rideDay } = useRideDay(query.currentData);
+
+  const now = new Date();
+  const isRideTomorrow = rideDay && getDateKey(now) < getDateKey(rideDay.ride.startAt);
+  const rideDayTitle = t(isRideTomorrow ? 'rideDay:day.tomorrow' : 'rideDay:day.today');
 
   const actions = (
     <>
@@ -28,13 +34,13 @@ export function HomeScreen() {
   );
   return (
     <TabScreen
-      title={t('title')}
-      caption={formatLongDate(new Date())}
+      title={rideDay ? rideDayTitle : t('title')}
+      caption={formatLongDate(now)}
       actions={actions}
       isScrollable={!query.currentData}
     >
       <QueryContent query={query} skeleton={skeleton}>
-        {home => <HomeContent home={home} />}
+        {home => <HomeContent home={home} nextRide={nextRide} rideDay={rideDay} />}
       </QueryContent>
     </TabScreen>
   );

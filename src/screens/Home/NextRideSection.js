@@ -7,22 +7,12 @@ import { TextAction } from '../../components/TextAction';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
-/** An offline copy of `rides` can include one that has ended since it was saved. */
-function findNextRide(rides) {
-  return rides.find(ride => Date.parse(ride.expectedEndAt) > Date.now());
-}
-
-export function NextRideSection({ rides }) {
+export function NextRideSection({ ride }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const isCompactWidth = useIsCompactWidth();
 
-  const ride = findNextRide(rides);
-
-  if (!ride) {
-    return null;
-  }
   const myRidesButton = (
     <TextAction label={t('allRides')} onPress={() => navigation.navigate('MyRides')} />
   );

@@ -20,13 +20,16 @@ function StoredEntry({ activityId }) {
   );
 }
 
-/** The parameter `activityId` opens a stored entry, and `queuedActivityId` a refused one. */
+/**
+ * The parameter `activityId` opens a stored entry, and `queuedActivityId` a refused one.
+ * `rideValues` fills a new entry from a group ride.
+ */
 export function ManualActivityScreen({ route }) {
-  const { activityId, queuedActivityId } = route.params ?? {};
+  const { activityId, queuedActivityId, rideValues } = route.params ?? {};
 
   return activityId ? (
     <StoredEntry activityId={activityId} />
   ) : (
-    <NewEntryForm queuedActivityId={queuedActivityId} />
+    <NewEntryForm queuedActivityId={queuedActivityId} rideValues={rideValues} />
   );
 }

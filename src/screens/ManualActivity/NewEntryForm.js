@@ -12,7 +12,7 @@ import { AveragePacePreview } from './AveragePacePreview';
 import { ManualActivityFields } from './ManualActivityFields';
 import {
   convertToFormValues,
-  createEmptyValues,
+  createInitialValues,
   createManualActivitySchema,
 } from './manualActivityForm';
 import { SavedActivityResult } from './SavedActivityResult';
@@ -22,7 +22,7 @@ import { useEntryConfirmation } from './useEntryConfirmation';
 import { useErrorUntilEdit } from './useErrorUntilEdit';
 import { useSaveManualActivity } from './useSaveManualActivity';
 
-export function NewEntryForm({ queuedActivityId }) {
+export function NewEntryForm({ queuedActivityId, rideValues }) {
   const { t } = useTranslation('activities');
   const formatters = useFormatters();
   const { timeZone } = useProfile();
@@ -33,9 +33,12 @@ export function NewEntryForm({ queuedActivityId }) {
     resolver: zodResolver(schema),
     defaultValues: refusedEntry
       ? convertToFormValues(refusedEntry.body, formatters)
-      : createEmptyValues(),
+      : createInitialValues(rideValues, formatters),
   });
-  const markStartChosen = useDefaultStart(form, { timeZone, isChosen: Boolean(refusedEntry) });
+  const markStartChosen = useDefaultStart(form, {
+    timeZone,
+    isChosen: Boolean(refusedEntry ?? rideValues),
+  });
   const error = useErrorUntilEdit(form, refusal ?? refusedEntry?.refusal);
   const { completeEntry, savedProgress, discardSheet } = useEntryCompletion(form);
   const { requestSave, confirmationSheet } = useEntryConfirmation(handleSave);

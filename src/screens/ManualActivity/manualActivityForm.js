@@ -55,12 +55,13 @@ export function createManualActivitySchema(formatters) {
     .transform(values => ({ source: 'manual', ...values }));
 }
 
-export function createEmptyValues() {
+/** The time stays empty even with `rideValues`, because an entry is an input of the forecast. */
+export function createInitialValues(rideValues, { formatFieldText }) {
   return {
-    startedAt: moment().startOf('minute').toISOString(),
-    distanceKm: '',
+    startedAt: rideValues?.startedAt ?? moment().startOf('minute').toISOString(),
+    distanceKm: formatFieldText('distance', rideValues?.distanceKm ?? null),
     movingTimeS: { hours: '', minutes: '' },
-    elevationGainM: '',
+    elevationGainM: formatFieldText('elevation', rideValues?.elevationGainM ?? null),
   };
 }
 

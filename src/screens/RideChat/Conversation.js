@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { AnnouncementCard } from '../../components/rideDay/AnnouncementCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -41,6 +42,12 @@ export function Conversation({ chat, historyQuery }) {
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
+  const pinnedContent = (
+    <>
+      <MeetingBanner chat={chat} />
+      <AnnouncementCard ride={chat} numberOfLines={2} />
+    </>
+  );
   return (
     <StackScreen
       title={chat.title}
@@ -52,7 +59,7 @@ export function Conversation({ chat, historyQuery }) {
           onPress={() => navigation.navigate('RideDetail', { rideId }, { pop: true })}
         />
       }
-      toolbar={!readOnlyCode && !isKeyboardVisible && <MeetingBanner chat={chat} />}
+      toolbar={!readOnlyCode && !isKeyboardVisible && pinnedContent}
       updatedAt={historyQuery.updatedAt}
       isScrollable={messages.length === 0}
       footer={

@@ -17,12 +17,24 @@ import { useToast } from '../../data/useToast';
 const REASON_LIMITS = FIELD_LIMITS.cancelRide.reason;
 const resolver = zodResolver(z.object({ reason: createTextSchema(REASON_LIMITS) }));
 
-/** The form state persists while the sheet is closed. */
 export function CancelRideRow({ ride }) {
+  const { t } = useTranslation('rides');
+
+  return (
+    <RideCancellation ride={ride}>
+      {openSheet => (
+        <ListRow icon={Ban} title={t('cancel.action')} isDestructive onPress={openSheet} />
+      )}
+    </RideCancellation>
+  );
+}
+
+/** `children(openSheet)` renders the control. The form state persists while the sheet is closed. */
+export function RideCancellation({ ride, defaultReason: reason = '', children }) {
   const { t } = useTranslation('rides');
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason: '' } });
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason } });
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelRide, { isLoading, error, reset }] = useRideWrite(api.endpoints.cancelRide, {
     showsErrorToast: false,
@@ -36,7 +48,7 @@ export function CancelRideRow({ ride }) {
 
   return (
     <>
-      <ListRow icon={Ban} title={t('cancel.action')} isDestructive onPress={openSheet} />
+      {children(openSheet)}
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('cancel.title')}

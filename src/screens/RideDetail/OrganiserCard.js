@@ -11,6 +11,7 @@ import { HexagonBadge } from '../../components/HexagonBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
+import { AnnounceButton } from './AnnounceButton';
 
 const POLLING_INTERVAL_MS = 2000;
 
@@ -62,6 +63,7 @@ export function OrganiserCard({ ride }) {
           onPress={() => navigation.navigate('RideInvite', { rideId: ride.id })}
         />
       </Row>
+      <AnnounceButton rideId={ride.id} />
     </Card>
   );
 }

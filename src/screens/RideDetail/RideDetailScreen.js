@@ -8,21 +8,28 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
+import { api } from '../../data/api';
 import { useRideDetail } from '../../data/rides/useRideDetail';
+import { useRidePolling } from '../../data/rides/useRidePolling';
+import { AnnounceButton } from './AnnounceButton';
 import { MissingDetail } from './MissingDetail';
 import { OrganiserCard } from './OrganiserCard';
+import { RideResult } from './result/RideResult';
 import { RideActionMenu } from './RideActionMenu';
 import { RideFooter } from './RideFooter';
 import { RideStateNotice } from './RideStateNotice';
 import { ShareRideButton } from './ShareRideButton';
+import { WeatherCallButtons } from './WeatherCallButtons';
 
 // The HTTP status for a malformed ride id.
 const INVALID_REQUEST_STATUS = 422;
 
 function LoadedRide({ ride, query }) {
   const navigation = useNavigation();
+  useRidePolling(api.endpoints.getRide, ride);
 
   const meetingPoint = { lat: ride.meetLat, lon: ride.meetLon };
+  const canCallWeather = ride.canManage && ride.weatherCall?.status === 'pending';
 
   return (
     <MapDetailScreen
@@ -43,6 +50,7 @@ function LoadedRide({ ride, query }) {
       <RideOverview
         ride={ride}
         notice={<RideStateNotice ride={ride} />}
+        weatherCallActions={canCallWeather && <WeatherCallButtons ride={ride} />}
         onImport={() => navigation.navigate('Import')}
         onOpenOrganiser={() => navigation.navigate('Rider', { userId: ride.organiserId })}
         onOpenParticipants={() => navigation.navigate('RideParticipants', { rideId: ride.id })}
@@ -50,6 +58,7 @@ function LoadedRide({ ride, query }) {
       >
         {ride.isSummary && <MissingDetail query={query} />}
         {ride.canManage && <OrganiserCard ride={ride} />}
+        {ride.canAnnounce && !ride.canManage && <AnnounceButton rideId={ride.id} />}
       </RideOverview>
       <RideActionMenu ride={ride} />
     </MapDetailScreen>
@@ -63,7 +72,12 @@ export function RideDetailScreen({ navigation, route: { params } }) {
   const isMissing = isUnavailable(query.error) || query.error?.status === INVALID_REQUEST_STATUS;
 
   if (query.currentData && !isMissing) {
-    return <LoadedRide ride={query.currentData} query={query} />;
+    const ride = query.currentData;
+    return ride.hasResult && !params.showsPlan ? (
+      <RideResult ride={ride} />
+    ) : (
+      <LoadedRide ride={ride} query={query} />
+    );
   }
   if (!query.error || query.isFetching) {
     return <MapDetailSkeleton hasScore />;

@@ -14,7 +14,7 @@ export function RideStateNotice({ ride }) {
       : { message: t('detail.cancelledTitle') };
     return <Notice tone="danger" icon={Ban} {...text} />;
   }
-  if (ride.status === 'done') {
+  if (ride.status === 'done' || ride.hasResult) {
     return <Notice tone="neutral" message={t('detail.done')} />;
   }
   if (ride.joinRefusalCode === 'RIDE_STARTED') {

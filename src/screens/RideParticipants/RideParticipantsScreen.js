@@ -7,12 +7,13 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { Text } from '../../components/Text';
-import { useGetRideQuery, useListRideParticipantsQuery } from '../../data/api';
+import { api, useGetRideQuery, useListRideParticipantsQuery } from '../../data/api';
+import { useRidePolling } from '../../data/rides/useRidePolling';
 import { joinFacts } from '../../i18n/joinFacts';
 import { ParticipantRow } from './ParticipantRow';
 import { RemoveParticipantSheet } from './RemoveParticipantSheet';
 
-function ParticipantGroup({ state, participants, onRemove }) {
+function ParticipantGroup({ state, rideStatus, participants, onRemove }) {
   const { t } = useTranslation('rides');
   const members = participants.filter(participant => participant.state === state);
 
@@ -20,7 +21,9 @@ function ParticipantGroup({ state, participants, onRemove }) {
     return null;
   }
   return (
-    <RowGroup title={joinFacts([t(`participants.${state}`), members.length])}>
+    <RowGroup
+      title={joinFacts([t(`participants.${state}`, { context: rideStatus }), members.length])}
+    >
       {members.map(member => (
         <ParticipantRow key={member.userId} participant={member} onRemove={onRemove} />
       ))}
@@ -33,6 +36,7 @@ export function RideParticipantsScreen({ navigation, route: { params } }) {
   const query = useListRideParticipantsQuery({ id: params.rideId });
   const { currentData: ride } = useGetRideQuery({ id: params.rideId });
   const [participantToRemove, setParticipantToRemove] = useState(null);
+  useRidePolling(api.endpoints.listRideParticipants, ride);
 
   const inviteButton = ride?.canManage && (
     <Button
@@ -54,6 +58,7 @@ export function RideParticipantsScreen({ navigation, route: { params } }) {
           <>
             <ParticipantGroup
               state="joined"
+              rideStatus={ride?.status}
               participants={items}
               onRemove={setParticipantToRemove}
             />

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { api } from '../../data/api';
+import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useIsOffline } from '../../data/useIsOffline';
+import { useToast } from '../../data/useToast';
+import { RideCancellation } from './CancelRideRow';
+
+/** The organiser's two answers to a pending weather call. */
+export function WeatherCallButtons({ ride }) {
+  const { t } = useTranslation('rideDay');
+  const { showToast } = useToast();
+  const isOffline = useIsOffline();
+  const [confirmWeather, { isLoading }] = useRideWrite(api.endpoints.confirmRideWeather, {
+    onSuccess: () => showToast(t('weather.sent')),
+  });
+
+  const buttonProps = { size: 'small', isDisabled: isOffline, style: styles.button };
+
+  return (
+    <Row>
+      <RideCancellation ride={ride} defaultReason={t('weather.reason')}>
+        {openSheet => (
+          <Button
+            {...buttonProps}
+            label={t('weather.callOff')}
+            variant="dangerSubtle"
+            onPress={openSheet}
+          />
+        )}
+      </RideCancellation>
+      <Button
+        {...buttonProps}
+        label={t('weather.weRide')}
+        isBusy={isLoading}
+        onPress={() => confirmWeather({ id: ride.id })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});
