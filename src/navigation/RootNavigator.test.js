@@ -29,7 +29,13 @@ it('opens on Home from the stored session when the server is unreachable', async
 
 it('sends every request of Home before any of them is answered', async () => {
   // server/bench/support/httpLoad.js models the same requests.
-  const operationIds = ['getHome', 'getProfile', 'getUnreadCounts', 'listRideReminders'];
+  const operationIds = [
+    'getHome',
+    'getProfile',
+    'getUnreadCounts',
+    'listBookmarkedRoutes',
+    'listRideReminders',
+  ];
   const readIds = Object.keys(OPERATIONS).filter(id => OPERATIONS[id].method === 'get');
   operationIds.forEach(operationId => apiServer.stall(operationId));
 
