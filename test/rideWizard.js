@@ -25,6 +25,7 @@ function seedWizardOperations() {
   apiServer.respondByDefault('previewRouteSource', {
     polyline: WIZARD_ROUTE.polyline,
     distanceKm: 70,
+    maxElevationGainM: 8000,
   });
   apiServer.respondByDefault('getLocationLabel', {
     label: 'Near Ōokayama',

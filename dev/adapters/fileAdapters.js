@@ -54,6 +54,8 @@ export const openedFiles = {
   receiveFiles: async uris => uris.map(describeFile),
 };
 
+const DRAFT_CACHE_NAME = 'drafts';
+
 const temporaryUris = [];
 const importCopyUris = [];
 
@@ -87,6 +89,18 @@ export const fileSystem = {
   },
   async deleteTemporaryFiles() {
     temporaryUris.splice(0).forEach(deleteFile);
+  },
+  async writeDraftFile({ draftId, text }) {
+    const cache = await caches.open(DRAFT_CACHE_NAME);
+    await cache.put(draftId, new Response(text));
+  },
+  async readDraftFile(draftId) {
+    const response = await caches.match(draftId, { cacheName: DRAFT_CACHE_NAME });
+    return response.text();
+  },
+  async deleteDraftFile(draftId) {
+    const cache = await caches.open(DRAFT_CACHE_NAME);
+    await cache.delete(draftId);
   },
 };
 

@@ -164,7 +164,7 @@ export const scenarios = [
     name: 'own-edit',
     screen: 'RouteDetail',
     params: selectOwnRoute,
-    steps: pressButtons('routes:edit.rename'),
+    steps: pressButtons('routes:edit.nameAndClimb'),
   },
   {
     name: 'own-delete',

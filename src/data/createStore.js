@@ -6,6 +6,7 @@ import { connectivitySlice } from './connectivitySlice';
 import { createIdempotencyKeyRegistry } from './idempotencyKeys';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { persistSlice } from './persisted/persistSlice';
+import { createDraftFileMiddleware } from './rides/createDraftFileMiddleware';
 import { createHttpClient } from './sendRequest';
 import {
   deviceLocaleRead,
@@ -92,7 +93,11 @@ export async function createStore({
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, createSessionMiddleware(fileSystem)),
+      }).concat(
+        api.middleware,
+        createSessionMiddleware(fileSystem),
+        createDraftFileMiddleware(fileSystem),
+      ),
   });
 
   const [token] = await Promise.all([

@@ -17,6 +17,8 @@ import { v4 as generateUuid } from 'uuid';
 // react-native-share's Android file provider exposes the cache directory.
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 const IMPORT_DIRECTORY = `${CachesDirectoryPath}/imports`;
+// Outside backups, because a draft's file can show where the rider lives.
+const DRAFT_DIRECTORY = `${CachesDirectoryPath}/drafts`;
 // A multiple of 4, so that each slice is valid base64.
 const BASE64_SLICE_LENGTH = 256 * 1024;
 // react-native-fs parses a path as a URI on Android, so # and % are unsafe too.
@@ -42,7 +44,7 @@ async function decodeBase64InSlices(base64) {
   return bytes;
 }
 
-async function deleteDirectory(path) {
+async function deleteIfExists(path) {
   if (await exists(path)) {
     await unlink(path);
   }
@@ -118,6 +120,13 @@ export const fileSystem = {
     return uri;
   },
   async deleteTemporaryFiles() {
-    await Promise.all([EXPORT_DIRECTORY, IMPORT_DIRECTORY].map(deleteDirectory));
+    await Promise.all([EXPORT_DIRECTORY, IMPORT_DIRECTORY].map(deleteIfExists));
   },
+  /** A draft's file survives a restart, but the system may delete it when storage is low. */
+  async writeDraftFile({ draftId, text }) {
+    await mkdir(DRAFT_DIRECTORY);
+    await writeFile(`${DRAFT_DIRECTORY}/${draftId}`, text, 'utf8');
+  },
+  readDraftFile: draftId => readFile(`${DRAFT_DIRECTORY}/${draftId}`, 'utf8'),
+  deleteDraftFile: draftId => deleteIfExists(`${DRAFT_DIRECTORY}/${draftId}`),
 };

@@ -4,6 +4,7 @@ import { createEmitter } from './createEmitter';
 export function createFakeFileAdapters() {
   const bytesByUri = new Map();
   const filesByUri = new Map();
+  const textsByDraftId = new Map();
   const openings = createEmitter();
   const pickFiles = jest.fn(async () => []);
 
@@ -43,6 +44,12 @@ export function createFakeFileAdapters() {
         return uri;
       }),
       deleteTemporaryFiles: jest.fn(async () => {}),
+      writeDraftFile: jest.fn(async ({ draftId, text }) => textsByDraftId.set(draftId, text)),
+      readDraftFile: jest.fn(
+        async draftId => textsByDraftId.get(draftId) ?? Promise.reject(new Error('ENOENT')),
+      ),
+      deleteDraftFile: jest.fn(async draftId => textsByDraftId.delete(draftId)),
+      countDraftFiles: () => textsByDraftId.size,
     },
   };
 }

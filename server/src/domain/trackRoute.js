@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { computeLineLengthM, decodePolyline } from './geometry.js';
 import { applyElevationProfile } from './profileElevations.js';
+import { hasImpossibleClimbing } from './routeClimbing.js';
 import { connectLines, splitFileCoordinates } from './routeGaps.js';
 import { buildRouteLine, getDistanceErrorCode } from './routeLine.js';
 import { trimRecordingEnds } from './routeTrimming.js';
@@ -8,9 +9,15 @@ import { computeElevationGainM } from './trackElevation.js';
 import { cleanElevations } from './trackElevationCleaning.js';
 import { METRES_PER_KM } from './units.js';
 
-/** The stored form of a route along a file's `coordinates`, or `{errorCode}`. */
+const UNKNOWN_ELEVATIONS = { elevationsM: [], elevationProfile: null, elevationGainM: null };
+
+/**
+ * The stored form of a route along a file's `coordinates`, or `{errorCode}`. Elevations that climb
+ * more than a road can are discarded.
+ */
 export function buildRouteFromFile({ coordinates, isRecording = false, trimEnds = isRecording }) {
-  return buildRouteFromLines(cleanElevations(splitFileCoordinates(coordinates)), trimEnds);
+  const route = buildRouteFromLines(cleanElevations(splitFileCoordinates(coordinates)), trimEnds);
+  return hasImpossibleClimbing(route) ? { ...route, ...UNKNOWN_ELEVATIONS } : route;
 }
 
 /** The stored form of a route along a recorded `activity`, or `{errorCode}`. */

@@ -72,6 +72,10 @@ export const routeSourceSchema = createRouteSourceSchema({}).meta({ id: 'RouteSo
 export const newRouteSchema = createRouteSourceSchema({
   name: routeNameSchema,
   elevationGainM: routeClimbingSchema.nullish().describe('Used when the line has no elevations'),
+  isClimbingCorrected: z
+    .boolean()
+    .optional()
+    .describe('Makes elevationGainM replace the measured climbing too'),
   isDraft: z.boolean().optional().describe('Left out of the saved routes until a ride uses it'),
 }).meta({ id: 'NewRoute' });
 
@@ -94,6 +98,7 @@ export const newRouteVariantSchema = z
   .meta({ id: 'NewRouteVariant' });
 
 const totalsShape = { distanceKm: z.number(), elevationGainM: z.number().nullable() };
+const maxGainSchema = z.int().describe('The most that a road of this length can climb');
 
 const lineShape = {
   polyline: z.string(),
@@ -112,7 +117,12 @@ const lineShape = {
 };
 
 export const routeLineSchema = z
-  .object({ ...totalsShape, ...lineShape, isTrimmed: z.boolean() })
+  .object({
+    ...totalsShape,
+    ...lineShape,
+    isTrimmed: z.boolean(),
+    maxElevationGainM: maxGainSchema,
+  })
   .meta({ id: 'RouteLine' });
 
 const routeFactsSchema = z.object({
@@ -194,6 +204,8 @@ export const viewedRouteSchema = describedRouteSchema
       .describe('Empty for an overview, and for a line without elevations'),
     variant: z.object({ baseRouteId: idSchema, ...variantShape }).nullable(),
     canEdit: z.boolean(),
+    canEditClimbing: z.boolean(),
+    maxElevationGainM: maxGainSchema,
   })
   .meta({ id: 'ViewedRoute' });
 

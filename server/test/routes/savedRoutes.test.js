@@ -60,9 +60,9 @@ describe('saved routes', () => {
     expect(body).toMatchObject({ elevationGainM: 1500, difficulty: 3 });
   });
 
-  it('refuse a change to measured climbing', async () => {
+  it('refuse a change to the climbing measured between waypoints', async () => {
     const rider = await createRider();
-    const route = await createRoute(rider, { elevationGainM: 400 });
+    const route = await createRoute(rider, { elevationGainM: 400, isOverview: true });
 
     const { body } = await rider.patch(`/v1/routes/${route.id}`, { elevationGainM: 10 });
 

@@ -15,15 +15,18 @@ import { Sheet } from '../sheets/Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** Makes `children` a button that asks for a route's climbing. `climbM` is null when unknown. */
-export function ClimbEntry({ climbM, onChange, children }) {
+/** Makes `children` a button that asks for the climbing of `line`. `climbM` is null when unknown. */
+export function ClimbEntry({ line, climbM, onChange, children }) {
   const { t } = useTranslation('routeEditor');
   const formatters = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ elevationGainM: createClimbSchema(formatters) })),
+    resolver: zodResolver(z.object({ elevationGainM: createClimbSchema(line, formatters) })),
     values: { elevationGainM: formatters.formatFieldText('elevation', climbM) },
   });
+
+  const isMeasured = Boolean(line.elevationProfile);
+  const textKey = isMeasured ? 'climbCorrection' : 'climb';
 
   const submitForm = handleSubmit(({ elevationGainM }) => {
     setIsOpen(false);
@@ -33,7 +36,7 @@ export function ClimbEntry({ climbM, onChange, children }) {
   return (
     <>
       <Touchable
-        aria-label={t('climb.title')}
+        aria-label={t(`${textKey}.title`)}
         aria-valuetext={climbM === null ? t('routes:unknown') : formatters.formatElevation(climbM)}
         onPress={() => setIsOpen(true)}
         style={styles.button}
@@ -43,18 +46,18 @@ export function ClimbEntry({ climbM, onChange, children }) {
       </Touchable>
       <Sheet
         isVisible={isOpen}
-        title={t('climb.title')}
+        title={t(`${textKey}.title`)}
         footer={<Button label={t('common:actions.done')} onPress={submitForm} />}
         onClose={() => setIsOpen(false)}
       >
-        <Text color="textSecondary">{t('climb.message')}</Text>
+        <Text color="textSecondary">{t(`${textKey}.message`)}</Text>
         <FormNumberField
           autoFocus
           control={control}
           name="elevationGainM"
           quantity="elevation"
           label={t('common:statistics.climb')}
-          hint={t('routes:edit.climbHint')}
+          hint={isMeasured ? undefined : t('routes:edit.climbHint')}
           onSubmitEditing={submitForm}
         />
       </Sheet>

@@ -8,13 +8,22 @@ import { TrackReview } from './TrackReview';
  * not scroll. `editor` is the result of `useRouteEditor`. `trackActions` follow the totals of a file
  * or an activity.
  */
-export function RouteEditor({ editor: { mode, source, setSource, preview }, trackActions }) {
+export function RouteEditor({
+  editor: { mode, source, setSource, preview },
+  canCorrectClimb = true,
+  trackActions,
+}) {
   if (mode === 'draw') {
     return <RouteDrawing source={source} preview={preview} onChange={setSource} />;
   }
   if (source) {
     return (
-      <TrackReview source={source} preview={preview} onChange={setSource}>
+      <TrackReview
+        source={source}
+        preview={preview}
+        canCorrectClimb={canCorrectClimb}
+        onChange={setSource}
+      >
         {trackActions}
       </TrackReview>
     );

@@ -43,14 +43,22 @@ export function RouteTotalsSkeleton() {
 
 /**
  * The distance, climbing and elevation profile of a RouteLine or a RouteDetail. With
- * `onClimbChange`, climbing that the line cannot measure may be entered.
+ * `onClimbChange`, climbing that the line cannot measure may be entered. With
+ * `canCorrectClimb`, measured climbing may be too.
  */
-export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...statusProps }) {
+export function RouteTotals({
+  line,
+  enteredClimbM = null,
+  canCorrectClimb,
+  onClimbChange,
+  ...statusProps
+}) {
   const { t } = useTranslation('routes');
   const isCompact = useIsCompactWidth();
 
   const size = isCompact ? 'compact' : 'small';
-  const climbM = line.elevationGainM ?? enteredClimbM;
+  const isClimbEditable = Boolean(onClimbChange) && (canCorrectClimb || !line.elevationProfile);
+  const climbM = isClimbEditable ? (enteredClimbM ?? line.elevationGainM) : line.elevationGainM;
   const climbProps = {
     label: t('common:statistics.climb'),
     quantity: 'elevation',
@@ -68,8 +76,8 @@ export function RouteTotals({ line, enteredClimbM = null, onClimbChange, ...stat
             value={line.distanceKm}
             size={size}
           />
-          {onClimbChange && !line.elevationProfile ? (
-            <ClimbEntry climbM={climbM} onChange={onClimbChange}>
+          {isClimbEditable ? (
+            <ClimbEntry line={line} climbM={climbM} onChange={onClimbChange}>
               <Statistic {...climbProps} />
             </ClimbEntry>
           ) : (

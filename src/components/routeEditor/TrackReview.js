@@ -5,7 +5,7 @@ import { SwitchRow } from '../SwitchRow';
 import { RouteReview } from './RouteReview';
 
 /** The line of an uploaded file or an activity. A recording's ends can be trimmed. */
-export function TrackReview({ source, preview, onChange, children }) {
+export function TrackReview({ source, preview, canCorrectClimb, onChange, children }) {
   const { t } = useTranslation('routeEditor');
 
   const isRecording = Boolean(source.activityId) || source.isRecording;
@@ -17,7 +17,10 @@ export function TrackReview({ source, preview, onChange, children }) {
       query={preview}
       isUpdating={preview.isFetching}
       enteredClimbM={source.elevationGainM}
-      onClimbChange={elevationGainM => onChange({ ...source, elevationGainM })}
+      canCorrectClimb={canCorrectClimb}
+      onClimbChange={elevationGainM =>
+        onChange({ ...source, elevationGainM, isClimbingCorrected: elevationGainM !== null })
+      }
       onReplace={() => onChange(null)}
     >
       {isRecording && (

@@ -4,8 +4,8 @@ import { useRoutePreview } from './useRoutePreview';
 /**
  * The state of a RouteEditor. Each mode keeps its own source, so switching modes loses nothing.
  *
- * A source is the API's RouteSource, and may also have the `name` of its file and an
- * `elevationGainM` that the rider entered.
+ * A source is the API's RouteSource, and may also have the `name` of its file, and the
+ * `elevationGainM` and `isClimbingCorrected` of a NewRoute.
  */
 export function useRouteEditor({ initialMode = 'draw', initialSources = {} } = {}) {
   const [mode, setMode] = useState(initialMode);

@@ -1,10 +1,13 @@
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { createMeasurementSchema } from '../form/fieldSchemas';
 
-/** The climbing that a rider enters for a route. Empty text means unknown. */
-export function createClimbSchema(formatters) {
+const LIMITS = FIELD_LIMITS.createRoute.elevationGainM;
+
+/** The climbing that a rider enters for a route or a previewed line. Empty text gives null. */
+export function createClimbSchema({ maxElevationGainM }, formatters) {
   return createMeasurementSchema({
-    ...FIELD_LIMITS.createRoute.elevationGainM,
+    minimum: LIMITS.minimum,
+    maximum: Math.min(LIMITS.maximum, maxElevationGainM),
     quantity: 'elevation',
     formatters,
     emptyValue: null,

@@ -60,7 +60,7 @@ export function LineEditor({ waypoints, onAccept }) {
       footer={footer}
       isScrollable={false}
     >
-      <RouteEditor editor={editor} />
+      <RouteEditor editor={editor} canCorrectClimb={false} />
       {discardSheet}
     </StackScreen>
   );

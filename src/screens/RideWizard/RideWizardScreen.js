@@ -6,6 +6,7 @@ import { useGetRideQuery, useGetRouteQuery } from '../../data/api';
 import { useAccountValue } from '../../data/useAccountValue';
 import { useFormatters } from '../../i18n/useFormatters';
 import { DraftChoice } from './DraftChoice';
+import { useDraftFileReader } from './draftFile';
 import { EditRideWizard } from './EditRideWizard';
 import { createEmptyDraft, createRepeatDraft, createRouteDraft } from './form/rideDraft';
 import { NewRideWizard } from './NewRideWizard';
@@ -19,6 +20,7 @@ export function RideWizardScreen({
   const [storedDraft, setStoredDraft] = useAccountValue('rideDraft');
   const [isChoosingDraft, setIsChoosingDraft] = useState(storedDraft !== null && !editRideId);
   const [resumedDraft, setResumedDraft] = useState(null);
+  const attachDraftFile = useDraftFileReader();
   const rideId = editRideId ?? repeatRideId;
   const rideQuery = useGetRideQuery({ id: rideId }, { skip: !rideId });
   const routeQuery = useGetRouteQuery({ id: routeId }, { skip: !routeId });
@@ -26,9 +28,13 @@ export function RideWizardScreen({
   const isPrefilled = Boolean(rideId ?? routeId);
   const prefillQuery = rideId ? rideQuery : routeQuery;
 
-  function chooseDraft(draft) {
-    setStoredDraft(draft);
-    setResumedDraft(draft);
+  async function resumeDraft() {
+    setResumedDraft(await attachDraftFile(storedDraft));
+    setIsChoosingDraft(false);
+  }
+
+  function discardDraft() {
+    setStoredDraft(null);
     setIsChoosingDraft(false);
   }
 
@@ -48,8 +54,8 @@ export function RideWizardScreen({
       <DraftChoice
         draft={storedDraft}
         isPrefilled={isPrefilled}
-        onResume={() => chooseDraft(storedDraft)}
-        onDiscard={() => chooseDraft(null)}
+        onResume={resumeDraft}
+        onDiscard={discardDraft}
       />
     );
   }

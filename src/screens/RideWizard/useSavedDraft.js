@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAccountValue } from '../../data/useAccountValue';
+import { omitCoordinates, useDraftFileWriter } from './draftFile';
 
 /**
  * Stores the wizard's state as the account's draft on every change, once the title, description or
@@ -9,6 +10,7 @@ export function useSavedDraft({ step, values, route }, initialDraft) {
   const [storedDraft, setStoredDraft] = useAccountValue('rideDraft');
   const [isUnconfirmed, setIsUnconfirmed] = useState(initialDraft.isUnconfirmed);
   const isErased = useRef(false);
+  useDraftFileWriter(route.editor.sources.upload, initialDraft);
 
   const { rideId } = initialDraft;
   const { routeIds } = route;
@@ -24,7 +26,7 @@ export function useSavedDraft({ step, values, route }, initialDraft) {
       setStoredDraft({
         stepName: step.name,
         values,
-        route: { mode, routeIds, sources: { ...sources, upload: null } },
+        route: { mode, routeIds, sources: omitCoordinates(sources) },
         rideId,
         isUnconfirmed,
       });

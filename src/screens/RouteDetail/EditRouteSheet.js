@@ -18,15 +18,15 @@ import { useFormatters } from '../../i18n/useFormatters';
 
 const LIMITS = FIELD_LIMITS.updateRoute;
 
-function createFormSchema(formatters) {
+function createFormSchema(route, formatters) {
   return z.object({
     name: createTextSchema(LIMITS.name),
-    elevationGainM: createClimbSchema(formatters),
+    elevationGainM: createClimbSchema(route, formatters),
   });
 }
 
 /** Stays mounted while it is closed, so that dismissing it does not lose typed text. */
-export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, onClose }) {
+export function EditRouteSheet({ route, title, isVisible, onClose }) {
   const { t } = useTranslation('routes');
   const formatters = useFormatters();
   const { showToast } = useToast();
@@ -40,7 +40,7 @@ export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, on
       name: route.name,
       elevationGainM: formatters.formatFieldText('elevation', route.elevationGainM),
     },
-    resolver: zodResolver(createFormSchema(formatters)),
+    resolver: zodResolver(createFormSchema(route, formatters)),
     write,
   });
 
@@ -71,7 +71,7 @@ export function EditRouteSheet({ route, title, isClimbingEditable, isVisible, on
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      {isClimbingEditable && (
+      {route.canEditClimbing && (
         <FormNumberField
           control={form.control}
           name="elevationGainM"

@@ -13,8 +13,7 @@ export function OwnRouteActions({ route }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
 
-  const isClimbingEditable = route.elevationProfile === null;
-  const editTitle = t(isClimbingEditable ? 'edit.nameAndClimb' : 'edit.rename');
+  const editTitle = t(route.canEditClimbing ? 'edit.nameAndClimb' : 'edit.rename');
 
   return (
     <>
@@ -30,7 +29,6 @@ export function OwnRouteActions({ route }) {
       <EditRouteSheet
         route={route}
         title={editTitle}
-        isClimbingEditable={isClimbingEditable}
         isVisible={isEditing}
         onClose={() => setIsEditing(false)}
       />

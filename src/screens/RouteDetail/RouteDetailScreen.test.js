@@ -185,7 +185,7 @@ describe('a curated route', () => {
 
 describe("the rider's own route", () => {
   it('saves a new name and entered climbing', async () => {
-    await renderRoute({ canEdit: true, elevationGainM: null });
+    await renderRoute({ canEdit: true, canEditClimbing: true, maxElevationGainM: 8000 });
     await pressButton('Edit name and climbing');
 
     fireEvent.changeText(screen.getByLabelText('Name'), 'Home loop');

@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import { computeMaxGainM } from '../../domain/routeClimbing.js';
 import { buildRouteLine, getDistanceErrorCode } from '../../domain/routeLine.js';
 import { buildRouteFromActivity } from '../../domain/trackRoute.js';
 import { HttpError } from '../../HttpError.js';
@@ -30,7 +31,10 @@ export async function resolveRouteSource(dependencies, { userId, source, track }
 
 /** The RouteLine of a line in its stored form. */
 export function presentRouteLine(line) {
-  return omit(line, ['thumbnailPolyline', 'elevationsM', 'waypoints', 'isOverview']);
+  return {
+    ...omit(line, ['thumbnailPolyline', 'elevationsM', 'waypoints', 'isOverview']),
+    maxElevationGainM: computeMaxGainM(line),
+  };
 }
 
 function buildSourceLine({ database, roadRouter, trackPool }, { userId, source, track }) {

@@ -1,3 +1,4 @@
+import { computeMaxGainM, isClimbingFromRoads } from '../../domain/routeClimbing.js';
 import { forecastClimbs } from '../../domain/routeClimbs.js';
 import { buildTerrain } from '../../domain/routeTerrain.js';
 import { HttpError } from '../../HttpError.js';
@@ -42,6 +43,8 @@ export async function getRoute(database, { routeId, user, language, now }) {
     ...(await describeRoute(database, route, language)),
     expectedPace,
     climbs: forecastClimbs(await loadTerrain(database, route), expectedPace),
+    canEditClimbing: route.canEdit && !isClimbingFromRoads(route),
+    maxElevationGainM: computeMaxGainM(route),
   };
 }
 

@@ -16,6 +16,7 @@ import {
   updateRouteLine,
 } from '../../repositories/routeRepository.js';
 import { CURATED_COUNTRY_CODE } from '../curatedRegion.js';
+import { assertPossibleClimbing } from './assertPossibleClimbing.js';
 import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
 import { traceCuratedRoute } from './traceCuratedRoute.js';
 
@@ -39,6 +40,7 @@ export async function createCuratedRoute(
     { database: transaction, roadRouter, trackPool },
     { userId: user.id, source: body.line, track, previousWaypoints: [] },
   );
+  assertPossibleClimbing(selectTotals(line, body));
   const content = { ...body, isEdited: true, checkedAt: body.isChecked ? now : null };
   return insertCuratedRoute(transaction, { content, line, now });
 }
@@ -55,6 +57,7 @@ export async function editCuratedRoute(
   // A new line keeps published totals, and discards those measured on the previous line.
   const enteredTotals = line && !route.isOverview ? changes : { ...route, ...changes };
   const totals = selectTotals(line ?? route, enteredTotals);
+  assertPossibleClimbing(totals);
   const isRemeasured = line || totals.distanceKm !== route.distanceKm;
   const highlights = mergeHighlights(changes.highlights ?? route.highlights, {
     route,

@@ -1,5 +1,6 @@
 import { omit, pick } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
+import { isClimbingFromRoads } from '../../domain/routeClimbing.js';
 import { estimateDifficulty } from '../../domain/routeLine.js';
 import { classifyShape } from '../../domain/routeShape.js';
 import { subtractDays } from '../../domain/units.js';
@@ -13,6 +14,7 @@ import {
   updateRouteFacts,
 } from '../../repositories/routeRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
+import { assertPossibleClimbing } from './assertPossibleClimbing.js';
 import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
 
 const DRAFT_RETENTION_DAYS = 90;
@@ -32,7 +34,11 @@ export async function saveRoute(
     { database: transaction, roadRouter, trackPool },
     { userId: user.id, source: body, track },
   );
-  const elevationGainM = line.elevationGainM ?? body.elevationGainM ?? null;
+  const isClimbingEntered = body.isClimbingCorrected || line.elevationGainM === null;
+  const elevationGainM = isClimbingEntered ? (body.elevationGainM ?? null) : line.elevationGainM;
+  if (isClimbingEntered) {
+    assertPossibleClimbing({ ...line, elevationGainM });
+  }
   return insertRoute(transaction, {
     ...line,
     ownerId: user.id,
@@ -57,10 +63,13 @@ export async function listSavedRoutes(database, { userId, cursor, limit }) {
 
 export async function updateSavedRoute(transaction, { routeId, userId, changes }) {
   const route = await lockOwnRoute(transaction, { routeId, userId });
-  if (changes.elevationGainM !== undefined && route.elevationProfile !== null) {
-    throw new HttpError(409, 'ROUTE_CLIMBING_IS_MEASURED', { field: 'elevationGainM' });
-  }
   const changedRoute = { ...route, ...changes };
+  if (changes.elevationGainM !== undefined) {
+    if (isClimbingFromRoads(route)) {
+      throw new HttpError(409, 'ROUTE_CLIMBING_IS_MEASURED', { field: 'elevationGainM' });
+    }
+    assertPossibleClimbing(changedRoute);
+  }
   return updateRouteFacts(transaction, {
     ...changedRoute,
     difficulty: estimateDifficulty(changedRoute),

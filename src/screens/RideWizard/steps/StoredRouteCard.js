@@ -15,7 +15,6 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { sizes, spacing } from '../../../theme/dimensions';
 import { useIsCompactWidth } from '../../../theme/useIsCompactWidth';
 
-/** The route's owner may enter climbing that its line cannot measure. */
 function ClimbStatistic({ route, size }) {
   const { t } = useTranslation();
   const [updateRoute] = useWrite(api.endpoints.updateRoute, { record: route });
@@ -24,11 +23,12 @@ function ClimbStatistic({ route, size }) {
   const statistic = (
     <Statistic label={t('statistics.climb')} quantity="elevation" value={climbM} size={size} />
   );
-  if (!route.canEdit || route.elevationProfile) {
+  if (!route.canEditClimbing) {
     return statistic;
   }
   return (
     <ClimbEntry
+      line={route}
       climbM={climbM}
       onChange={elevationGainM => updateRoute({ id: route.id, body: { elevationGainM } })}
     >
