@@ -7,6 +7,8 @@ import { seedChats } from './chats.js';
 import { seedFriendships } from './friendships.js';
 import { seedLocations } from './locations.js';
 import { seedReports } from './reports.js';
+import { seedRideDays } from './rideDays.js';
+import { seedRideResults } from './rideResults.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
 import { seedRides } from './rides.js';
 import { seedRoutes } from './routes.js';
@@ -21,6 +23,8 @@ const STEPS = [
   seedFriendships,
   seedRides,
   seedChats,
+  seedRideDays,
+  seedRideResults,
   seedChallenges,
   seedBattles,
   seedReports,
