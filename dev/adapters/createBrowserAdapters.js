@@ -3,6 +3,7 @@ import { createSocketPushGateway } from '../../src/data/notifications/createSock
 import { MapLibreMapView } from '../map/MapLibreMapView';
 import { BrowserAppleSignInButton } from './BrowserAppleSignInButton';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { calendar } from './calendar';
 import { createBrowserNotifications } from './createBrowserNotifications';
 import {
   geolocation,
@@ -20,6 +21,7 @@ export function createBrowserAdapters({ apiUrl }) {
   return {
     configuration: {
       apiUrl,
+      publicUrl: apiUrl,
       appVersion: version,
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',
@@ -36,6 +38,7 @@ export function createBrowserAdapters({ apiUrl }) {
     openedFiles,
     fileSystem,
     share,
+    calendar,
     socialSignIn,
     notifications: createBrowserNotifications(),
     pushGateway: createSocketPushGateway({ apiUrl, storage, secureStorage }),

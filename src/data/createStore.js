@@ -5,6 +5,7 @@ import { api } from './api';
 import { connectivitySlice } from './connectivitySlice';
 import { createIdempotencyKeyRegistry } from './idempotencyKeys';
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { pendingLinkSlice } from './pendingLinkSlice';
 import { persistSlice } from './persisted/persistSlice';
 import { createDraftFileMiddleware } from './rides/createDraftFileMiddleware';
 import { createHttpClient } from './sendRequest';
@@ -26,6 +27,7 @@ function createReducers({ storage, locale }) {
     ),
     session: persistSlice(sessionSlice, storage),
     accountData: persistSlice(accountDataSlice, storage),
+    pendingLink: persistSlice(pendingLinkSlice, storage),
     offlineCache: persistSlice(offlineCacheSlice, storage),
   };
 }

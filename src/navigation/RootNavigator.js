@@ -8,7 +8,7 @@ import { FallbackPage } from './FallbackPage';
 import { navigationRef } from './navigationRef';
 import { screensByStage } from './screens';
 import { SignedInEffects } from './SignedInEffects';
-import { usePendingLink } from './useDeepLinks';
+import { useStoreIncomingLinks } from './useDeepLinks';
 import { useOpenedFiles } from './useOpenedFiles';
 
 const Stack = createNativeStackNavigator();
@@ -34,9 +34,9 @@ export function RootNavigator() {
   const profile = useProfile();
   // This subscription keeps the session's profile current.
   const profileQuery = useGetProfileQuery(undefined, { skip: !token });
-  const pendingLink = usePendingLink();
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
+  useStoreIncomingLinks();
   useOpenedFiles({ canImport: isReady && Boolean(token && profile) });
 
   // The iOS keychain persists across a reinstall, which leaves a token without a stored profile.
@@ -59,7 +59,7 @@ export function RootNavigator() {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      {isReady && stage === 'signedIn' && <SignedInEffects pendingLink={pendingLink} />}
+      {isReady && stage === 'signedIn' && <SignedInEffects />}
     </NavigationContainer>
   );
 }

@@ -6,8 +6,8 @@ import { useOpenPendingLink } from './useDeepLinks';
 import { useNotificationEffects } from './useNotificationEffects';
 
 /** Runs for as long as an onboarded rider is signed in, whichever screen is open. */
-export function SignedInEffects({ pendingLink }) {
-  useOpenPendingLink(pendingLink);
+export function SignedInEffects() {
+  useOpenPendingLink();
   useActivitySync();
   useTimeZoneSync();
   useJoinedRidePrefetch();

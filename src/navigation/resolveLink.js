@@ -1,14 +1,14 @@
 import { getStateFromPath } from '@react-navigation/native';
 
-const LINK_PREFIX = 'ashinami://';
+const SCHEME_PREFIX = 'ashinami://';
 
 /**
- * @param {string} url
- * @param {{name: string, linkPath?: string}[]} screens
+ * @param {string} url An `ashinami://` link, or one under `publicUrl`.
+ * @param {{screens: {name: string, linkPath?: string}[], publicUrl: string}} options
  * @returns {{name: string, params?: object} | null} null when no screen's `linkPath` matches.
  */
-export function resolveLink(url, screens) {
-  const [, linkPath] = url.split(LINK_PREFIX);
+export function resolveLink(url, { screens, publicUrl }) {
+  const [, linkPath] = url.replace(`${publicUrl}/`, SCHEME_PREFIX).split(SCHEME_PREFIX);
   if (!linkPath) {
     return null;
   }

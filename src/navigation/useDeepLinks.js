@@ -1,35 +1,45 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { linkOpened, linkReceived, selectPendingLinkUrl } from '../data/pendingLinkSlice';
+import { usePlatformAdapters } from '../data/PlatformAdaptersContext';
 import { navigationRef } from './navigationRef';
 import { resolveLink } from './resolveLink';
 import { signedInScreens } from './screens';
 
 /**
- * Holds the latest `ashinami://` link until it can be opened. React Navigation's `linking` option
- * would drop a link that arrives before sign-in and onboarding are complete.
+ * Stores the latest link until it can be opened. React Navigation's `linking` option would drop a
+ * link that arrives before sign-in and onboarding are complete.
  */
-export function usePendingLink() {
-  const [url, setUrl] = useState(null);
+export function useStoreIncomingLinks() {
+  const dispatch = useDispatch();
+  const { publicUrl } = usePlatformAdapters().configuration;
 
   useEffect(() => {
-    Linking.getInitialURL().then(initialUrl => initialUrl && setUrl(initialUrl));
-    const subscription = Linking.addEventListener('url', event => setUrl(event.url));
-    return () => subscription.remove();
-  }, []);
+    // Opened files also arrive as URLs, and must not replace a pending link.
+    function storeLink(url) {
+      if (url && resolveLink(url, { screens: signedInScreens, publicUrl })) {
+        dispatch(linkReceived(url));
+      }
+    }
 
-  return { url, setUrl };
+    Linking.getInitialURL().then(storeLink);
+    const subscription = Linking.addEventListener('url', event => storeLink(event.url));
+    return () => subscription.remove();
+  }, [dispatch, publicUrl]);
 }
 
-export function useOpenPendingLink({ url, setUrl }) {
+export function useOpenPendingLink() {
+  const dispatch = useDispatch();
+  const { publicUrl } = usePlatformAdapters().configuration;
+  const url = useSelector(selectPendingLinkUrl);
+
   useEffect(() => {
-    if (!url) {
-      return;
-    }
-    setUrl(null);
-    const route = resolveLink(url, signedInScreens);
+    const route = url && resolveLink(url, { screens: signedInScreens, publicUrl });
     if (route) {
+      dispatch(linkOpened());
       navigationRef.dispatch(StackActions.push(route.name, route.params));
     }
-  }, [url, setUrl]);
+  }, [dispatch, publicUrl, url]);
 }

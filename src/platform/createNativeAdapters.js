@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createSocketPushGateway } from '../data/notifications/createSocketPushGateway';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { AppleSignInButton } from './AppleSignInButton';
+import { calendar } from './calendar';
 import { createNotifications } from './createNotifications';
 import { createSocialSignIn } from './createSocialSignIn';
 import { documentPicker } from './documentPicker';
@@ -38,6 +39,7 @@ export function createNativeAdapters() {
     openedFiles,
     fileSystem,
     share,
+    calendar,
     socialSignIn: createSocialSignIn(configuration),
     notifications: createNotifications(),
     pushGateway: createSocketPushGateway({ apiUrl: configuration.apiUrl, storage, secureStorage }),

@@ -9,26 +9,27 @@ const PURPOSE_KEYS_BY_API = {
   CBCentralManager: 'NSBluetoothAlwaysUsageDescription',
   CMMotionActivityManager: 'NSMotionUsageDescription',
   CNContactStore: 'NSContactsUsageDescription',
+  EKEventEditViewController: 'NSContactsUsageDescription',
   EKEventStore: 'NSCalendarsUsageDescription',
   PHPhotoLibrary: 'NSPhotoLibraryUsageDescription',
   requestAlwaysAuthorization: 'NSLocationAlwaysAndWhenInUseUsageDescription',
   requestWhenInUseAuthorization: 'NSLocationWhenInUseUsageDescription',
 };
 
-function readIosSources(packageName) {
-  const directory = path.join('node_modules', packageName);
+function readIosSources(directory) {
   return readdirSync(directory, { recursive: true })
     .filter(file => /\.(m|mm|swift)$/.test(file))
     .map(file => readFileSync(path.join(directory, file), 'utf8'));
 }
 
-const sources = Object.keys(dependencies).flatMap(readIosSources);
+const packageDirectories = Object.keys(dependencies).map(name => path.join('node_modules', name));
+const sources = ['ios/Ashinami', ...packageDirectories].flatMap(readIosSources);
 const requiredKeys = Object.entries(PURPOSE_KEYS_BY_API)
   .filter(([apiName]) => sources.some(source => source.includes(apiName)))
   .map(([, key]) => key);
 
 it.each(['Info.plist', 'en.lproj/InfoPlist.strings', 'ja.lproj/InfoPlist.strings'])(
-  'has a purpose string in %s for each protected API that a dependency links',
+  'has a purpose string in %s for each protected API that the app links',
   file => {
     const text = readFileSync(path.join('ios/Ashinami', file), 'utf8');
 

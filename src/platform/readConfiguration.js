@@ -10,8 +10,10 @@ function getRequiredValue(name) {
 
 /** Gives the values that the native build compiled in from .env. */
 export function readConfiguration() {
+  const apiUrl = getRequiredValue('API_URL').replace(/\/+$/, '');
   return {
-    apiUrl: getRequiredValue('API_URL').replace(/\/+$/, ''),
+    apiUrl,
+    publicUrl: Config.PUBLIC_HOST ? `https://${Config.PUBLIC_HOST}` : apiUrl,
     appVersion: version,
     termsUrl: getRequiredValue('TERMS_URL'),
     privacyUrl: getRequiredValue('PRIVACY_URL'),

@@ -24,3 +24,12 @@ it('names a required value that is empty', () => {
 
   expect(readConfiguration).toThrow('MAPBOX_ACCESS_TOKEN is not set');
 });
+
+it.each([
+  ['ashinami.example', 'https://ashinami.example'],
+  [undefined, 'https://api.example.com'],
+])('with the PUBLIC_HOST %s, builds links on %s', (host, expectedUrl) => {
+  Config.PUBLIC_HOST = host;
+
+  expect(readConfiguration().publicUrl).toBe(expectedUrl);
+});

@@ -61,6 +61,7 @@ export function createFakeAdapters(overrides) {
   return {
     configuration: {
       apiUrl: 'http://localhost',
+      publicUrl: 'https://ashinami.example',
       appVersion: '1.0.0',
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',
@@ -82,6 +83,7 @@ export function createFakeAdapters(overrides) {
     geolocation: { getCurrentPosition: jest.fn(async () => null) },
     ...createFakeFileAdapters(),
     share: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    calendar: { openEventEditor: jest.fn(async () => true) },
     socialSignIn: {
       providers: Object.keys(SOCIAL_CREDENTIALS),
       signIn: jest.fn(async provider => ({ provider, ...SOCIAL_CREDENTIALS[provider] })),

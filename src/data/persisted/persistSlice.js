@@ -1,6 +1,6 @@
 import { createMigrate, persistReducer } from 'redux-persist';
 import { API_CHECKSUM } from '../generated/operations';
-import { accountDataSchema, offlineCacheSchema, sessionSchema } from './schemas';
+import { accountDataSchema, offlineCacheSchema, pendingLinkSchema, sessionSchema } from './schemas';
 
 const CACHE_WRITE_THROTTLE_MS = 100;
 
@@ -39,6 +39,7 @@ const OPTIONS_BY_SLICE_NAME = {
     version: 2,
     migrate: createMigrate(ACCOUNT_DATA_MIGRATIONS),
   },
+  pendingLink: { schema: pendingLinkSchema, version: 1, migrate: discardOtherVersions },
   // Responses saved under another API contract may lack fields that the screens now read.
   offlineCache: {
     schema: offlineCacheSchema,

@@ -35,6 +35,9 @@ export const sessionSchema = z.object({
   profile: z.looseObject({ id: z.string() }).nullable().catch(null),
 });
 
+/** Stored because the system may end the app while the rider reads their sign-in mail. */
+export const pendingLinkSchema = z.object({ url: z.string().nullable().catch(null) });
+
 const savedResponseSchema = z.object({
   cacheKey: z.string(),
   endpointName: z.string(),

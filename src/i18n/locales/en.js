@@ -15,6 +15,7 @@ import ridePlan from './en/ridePlan.json';
 import rides from './en/rides.json';
 import routeEditor from './en/routeEditor.json';
 import routes from './en/routes.json';
+import sharing from './en/sharing.json';
 import wizard from './en/wizard.json';
 
 export const en = {
@@ -35,5 +36,6 @@ export const en = {
   rides,
   routeEditor,
   routes,
+  sharing,
   wizard,
 };

@@ -15,6 +15,7 @@ import ridePlan from './ja/ridePlan.json';
 import rides from './ja/rides.json';
 import routeEditor from './ja/routeEditor.json';
 import routes from './ja/routes.json';
+import sharing from './ja/sharing.json';
 import wizard from './ja/wizard.json';
 
 export const ja = {
@@ -35,5 +36,6 @@ export const ja = {
   rides,
   routeEditor,
   routes,
+  sharing,
   wizard,
 };

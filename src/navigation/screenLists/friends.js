@@ -4,6 +4,6 @@ import { RiderScreen } from '../../screens/Rider/RiderScreen';
 
 export const friendScreens = [
   { name: 'Friends', component: FriendsScreen },
-  { name: 'Rider', component: RiderScreen },
+  { name: 'Rider', component: RiderScreen, linkPath: 'riders/:userId' },
   { name: 'BlockedRiders', component: BlockedRidersScreen },
 ];

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRider } from '../../../test/factories/friends';
 import { renderScreen } from '../../../test/renderScreen';
@@ -15,6 +15,19 @@ it("shows a friend's pace range in the viewer's units", async () => {
   await renderScreen(FriendsScreen, { profile: { units: 'imperial' } });
 
   expect(await screen.findByText('15–17 mph · Tokyo')).toBeOnTheScreen();
+});
+
+it("invites a friend with a link to the rider's own page", async () => {
+  const { adapters, profile } = await renderScreen(FriendsScreen);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Invite a friend' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Send link' }));
+
+  await waitFor(() =>
+    expect(adapters.share.shareText).toHaveBeenCalledWith({
+      message: expect.stringContaining(`https://ashinami.example/riders/${profile.id}`),
+    }),
+  );
 });
 
 describe('a received request', () => {

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { api } from '../../data/api';
 import { useFriendRequests } from '../../data/friends/useFriendRequests';
 import { usePagedQuery } from '../../data/usePagedQuery';
+import { InviteFriendRow } from './InviteFriendRow';
 import { RiderList } from './RiderList';
 
 const MAX_LEADING_REQUEST_COUNT = 2;
@@ -19,7 +20,7 @@ export function FriendsSection({ onSelectSection }) {
     label: t('common:actions.seeAll'),
     onPress: () => onSelectSection('requests'),
   };
-  const header = requests.items.length > 0 && (
+  const latestRequests = requests.items.length > 0 && (
     <>
       <SectionHeader
         title={t('requests.title')}
@@ -41,7 +42,12 @@ export function FriendsSection({ onSelectSection }) {
   return (
     <RiderList
       query={friends}
-      header={header}
+      header={
+        <>
+          <InviteFriendRow />
+          {latestRequests}
+        </>
+      }
       empty={empty}
       getSectionTitle={() => t('list.count', { count: friends.firstPage.totalCount })}
       onRefresh={() => Promise.all([friends.refetch(), requests.refetch()])}

@@ -6,76 +6,60 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { useRideCalendar } from '../../components/rides/useRideCalendar';
 import { RowGroup } from '../../components/RowGroup';
+import { runAfterClosing } from '../../components/sheets/runAfterClosing';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
-import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useFileExport } from '../../data/useFileExport';
-import { useToast } from '../../data/useToast';
-import { joinFacts } from '../../i18n/joinFacts';
-import { useFormatters } from '../../i18n/useFormatters';
+import { useLinkSharing } from './useLinkSharing';
 
-const MODAL_DISMISSAL_DELAY_MS = 150;
+const ACTIVE_STATUSES = ['open', 'full'];
 
 export function ShareRideButton({ ride }) {
-  const { t } = useTranslation('rides');
-  const { share } = usePlatformAdapters();
-  const { formatDateTime } = useFormatters();
-  const { showErrorToast } = useToast();
+  const { t } = useTranslation('sharing');
   const offlineReason = useOfflineReason();
-  const gpxExport = useFileExport(api.endpoints.exportRideGpx);
-  const calendarExport = useFileExport(api.endpoints.exportRideCalendar);
+  const { shareLink, isPageLink, isCreatingPage } = useLinkSharing(ride);
+  const { exportFile, isExporting } = useFileExport(api.endpoints.exportRideGpx);
+  const addToCalendar = useRideCalendar(ride);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const gpxHint = t(ride.route.isOverview ? 'routes:line.overviewHint' : 'share.gpxHint');
-  const formats = [
-    { name: 'gpx', icon: Download, hint: gpxHint, ...gpxExport },
-    { name: 'calendar', icon: CalendarPlus, hint: t('share.calendarHint'), ...calendarExport },
-  ];
+  const gpxHint = t(ride.route.isOverview ? 'routes:line.overviewHint' : 'ride.gpxHint');
 
-  // iOS can neither close a modal beneath its share sheet nor present one while a modal closes.
-  function shareAfterClosing(openShareSheet) {
-    setIsSheetVisible(false);
-    setTimeout(openShareSheet, MODAL_DISMISSAL_DELAY_MS);
-  }
-
-  function shareLink() {
-    const meeting = joinFacts([formatDateTime(ride.startAt, ride.timeZone), ride.meetLabel]);
-    const message = [ride.title, meeting, `ashinami://rides/${ride.id}`].join('\n');
-    share.shareText({ message }).catch(showErrorToast);
-  }
+  const closeSheet = () => setIsSheetVisible(false);
 
   return (
     <>
       <IconButton
         icon={Share}
-        label={t('share.title')}
-        isBusy={formats.some(format => format.isExporting)}
+        label={t('ride.title')}
+        isBusy={isCreatingPage || isExporting}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
-        isVisible={isSheetVisible}
-        title={t('share.title')}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <Sheet isVisible={isSheetVisible} title={t('ride.title')} onClose={closeSheet}>
         <RowGroup>
           <ListRow
             icon={Link}
-            title={t('share.link')}
-            subtitle={t('share.linkHint')}
-            onPress={() => shareAfterClosing(shareLink)}
+            title={t('ride.link')}
+            subtitle={t(isPageLink ? 'ride.pageHint' : 'ride.appLinkHint')}
+            onPress={() => runAfterClosing(closeSheet, shareLink)}
           />
-          {formats.map(({ name, icon, hint, exportFile }) => (
+          <ListRow
+            icon={Download}
+            title={t('ride.gpx')}
+            subtitle={offlineReason ?? gpxHint}
+            disabled={Boolean(offlineReason)}
+            onPress={() => runAfterClosing(closeSheet, () => exportFile({ id: ride.id }))}
+          />
+          {ACTIVE_STATUSES.includes(ride.status) && (
             <ListRow
-              key={name}
-              icon={icon}
-              title={t(`share.${name}`)}
-              subtitle={offlineReason ?? hint}
-              disabled={Boolean(offlineReason)}
-              onPress={() => shareAfterClosing(() => exportFile({ id: ride.id }))}
+              icon={CalendarPlus}
+              title={t('calendar.add')}
+              subtitle={t('calendar.hint')}
+              onPress={() => runAfterClosing(closeSheet, addToCalendar)}
             />
-          ))}
+          )}
         </RowGroup>
       </Sheet>
     </>

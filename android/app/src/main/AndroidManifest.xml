@@ -42,6 +42,17 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="ashinami" />
         </intent-filter>
+        <!-- Verified against the server's /.well-known/assetlinks.json. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" />
+            <data android:host="${publicHost}" />
+            <data android:pathPrefix="/r/" />
+            <data android:pathPrefix="/rides/" />
+            <data android:pathPrefix="/riders/" />
+        </intent-filter>
         <!-- Android knows no MIME type for GPX, FIT or TCX, so senders also use the generic ones. -->
         <intent-filter>
             <action android:name="android.intent.action.VIEW" />

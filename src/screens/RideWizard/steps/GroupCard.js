@@ -40,6 +40,7 @@ export function GroupCard({ wizard: { form, values, errors, editedRide } }) {
         value={values.visibility}
         onChange={visibility => form.setValue('visibility', visibility)}
       />
+      <Text variant="caption">{t(`group.visibilityHint.${values.visibility}`)}</Text>
     </Card>
   );
 }
