@@ -1,4 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import '../i18n/i18n';
 import { RangeSlider } from './RangeSlider';
 
@@ -14,6 +16,7 @@ function renderSlider(values) {
       formatValue={String}
       onChange={onChange}
     />,
+    { wrapper: GestureHandlerRootView },
   );
   fireThumbEvent('Pace, minimum', 'layout', { layout: { width: 228, height: 44 } });
   return onChange;
@@ -23,9 +26,9 @@ function fireThumbEvent(label, eventName, nativeEvent) {
   fireEvent(screen.getByLabelText(label), eventName, { nativeEvent });
 }
 
-function dragThumb(label, offsetX) {
-  fireThumbEvent(label, 'responderGrant', { pageX: 100 });
-  fireThumbEvent(label, 'responderMove', { pageX: 100 + offsetX });
+function dragThumb(label, translationX) {
+  const events = [{ translationX: 0 }, { translationX: 0 }, { translationX }, { translationX }];
+  act(() => fireGestureHandler(getByGestureTestId(label), events));
 }
 
 it('snaps a drag to the nearest whole number', () => {

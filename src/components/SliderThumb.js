@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 export const THUMB_SIZE = 28;
@@ -12,7 +13,16 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
  */
 export function SliderThumb({ label, value, valueText, min, max, unitWidth, centerX, onChange }) {
   const styles = useStyles();
-  const dragStart = useRef(null);
+  const dragStartValue = useRef(value);
+  const gesture = usePanGesture({
+    testID: label,
+    // Activates before an enclosing scroll view does, whatever the direction of the drag.
+    minDistance: 0,
+    onBegin: () => {
+      dragStartValue.current = value;
+    },
+    onUpdate: ({ translationX }) => changeValue(dragStartValue.current + translationX / unitWidth),
+  });
 
   function changeValue(requestedValue) {
     const nextValue = Math.min(max, Math.max(min, Math.round(requestedValue)));
@@ -21,37 +31,22 @@ export function SliderThumb({ label, value, valueText, min, max, unitWidth, cent
     }
   }
 
-  function handleGrant({ nativeEvent }) {
-    dragStart.current = { pageX: nativeEvent.pageX, value };
-    // Returning true stops an enclosing Android scroll view from intercepting the drag.
-    return true;
-  }
-
-  function handleMove({ nativeEvent }) {
-    const dragDistance = nativeEvent.pageX - dragStart.current.pageX;
-    changeValue(dragStart.current.value + dragDistance / unitWidth);
-  }
-
   function handleAccessibilityAction({ nativeEvent }) {
     changeValue(nativeEvent.actionName === 'increment' ? value + 1 : value - 1);
   }
 
   return (
-    <View
+    <GestureDetector gesture={gesture}><View
       accessible
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={handleGrant}
-      onResponderMove={handleMove}
       style={[styles.touchTarget, { left: centerX }]}
     >
       <View style={styles.thumb} />
-    </View>
+    </View></GestureDetector>
   );
 }
 

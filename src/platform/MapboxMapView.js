@@ -6,6 +6,7 @@ import { CAMERA_ANIMATION_MS, MAX_ZOOM, useCameraTarget } from '../components/ma
 import { convertToBounds, convertToCoordinate } from '../components/map/mapGeometry';
 import { createMapSources, POINTS_SOURCE_ID } from '../components/map/mapSources';
 import { spacing } from '../theme/dimensions';
+import { MapboxAttribution } from './MapboxAttribution';
 import { MapboxMarker } from './MapboxMarker';
 import { MapboxSource } from './MapboxSource';
 
@@ -89,13 +90,17 @@ export function MapboxMapView(props) {
     hasUserMovedRef.current = false;
   }
 
+  // The event also fires for each failed tile, which leaves a loaded map usable.
+  function handleLoadingError() {
+    if (!isLoaded) {
+      props.onLoadError?.();
+    }
+  }
+
   return (
-    <View
-      aria-label={props.accessibilityLabel}
-      style={[styles.frame, !isInteractive && styles.static, props.style]}
-    >
+    <View aria-label={props.accessibilityLabel} style={[styles.frame, props.style]}>
       <MapView
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isInteractive && styles.static]}
         styleURL={STYLE_URLS[colorScheme]}
         projection="mercator"
         localizeLabels={{ locale: props.languageCode }}
@@ -103,6 +108,7 @@ export function MapboxMapView(props) {
         rotateEnabled={false}
         scaleBarEnabled={false}
         logoPosition={{ bottom: ornamentBottom, left: spacing.md }}
+        attributionEnabled={isInteractive}
         attributionPosition={{ bottom: ornamentBottom, right: spacing.sm }}
         // Android cannot clip a SurfaceView to a card's rounded corners.
         surfaceView={false}
@@ -111,7 +117,7 @@ export function MapboxMapView(props) {
         onCameraChanged={handleCameraChanged}
         onMapIdle={handleMapIdle}
         onDidFinishLoadingStyle={() => setIsLoaded(true)}
-        onMapLoadingError={() => props.onLoadError?.()}
+        onMapLoadingError={handleLoadingError}
       >
         <Camera ref={cameraRef} defaultSettings={initialCameraStop} maxZoomLevel={MAX_ZOOM} />
         {sources.map(source => (
@@ -134,6 +140,7 @@ export function MapboxMapView(props) {
           />
         ))}
       </MapView>
+      {!isInteractive && <MapboxAttribution colorScheme={colorScheme} bottom={props.attributionInset} />}
     </View>
   );
 }

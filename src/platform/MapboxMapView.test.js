@@ -1,4 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Alert, Linking } from 'react-native';
+import { pressButton } from '../../test/pressButton';
+import { renderScreen } from '../../test/renderScreen';
 import { MapboxMapView } from './MapboxMapView';
 
 const mockSetCamera = jest.fn();
@@ -148,4 +151,34 @@ it('attributes only the first region after a gesture to the rider', () => {
     true,
     false,
   ]);
+});
+
+it('reports an error before the map has loaded', () => {
+  const onLoadError = jest.fn();
+  render(<TestMap onLoadError={onLoadError} />);
+
+  fireEvent(screen.getByTestId('mapbox'), 'mapLoadingError');
+
+  expect(onLoadError).toHaveBeenCalledTimes(1);
+});
+
+it('ignores a failed tile of a loaded map', () => {
+  const onLoadError = jest.fn();
+  renderLoadedMap({ onLoadError });
+
+  fireEvent(screen.getByTestId('mapbox'), 'mapLoadingError');
+
+  expect(onLoadError).not.toHaveBeenCalled();
+});
+
+it("opens a data source's page from the attribution of a non-interactive map", async () => {
+  jest.spyOn(Alert, 'alert');
+  jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderScreen(() => <TestMap isInteractive={false} />);
+
+  await pressButton('© Mapbox © OpenStreetMap');
+  const [, , buttons] = Alert.alert.mock.lastCall;
+  buttons.find(({ text }) => text === '© OpenStreetMap').onPress();
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
 });

@@ -5,6 +5,8 @@ const POSITION_OPTIONS = {
   accuracy: { android: 'balanced', ios: 'hundredMeters' },
   timeout: 10_000,
   maximumAge: 60_000,
+  // Without it, Android gives no position after Google's location accuracy dialog is declined.
+  forceRequestLocation: true,
 };
 
 async function requestPermission() {

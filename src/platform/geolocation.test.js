@@ -45,6 +45,17 @@ it('returns null when Android denies both permissions', async () => {
   expect(await geolocation.getCurrentPosition()).toBeNull();
 });
 
+it("returns the position after Google's accuracy dialog is declined", async () => {
+  mockAndroidPermissions({ coarse: 'granted', fine: 'granted' });
+  Geolocation.getCurrentPosition.mockImplementation((onSuccess, onError, options) =>
+    options.forceRequestLocation
+      ? onSuccess({ coords: { latitude: 35.6, longitude: 139.7 } })
+      : onError({ code: 5 }),
+  );
+
+  expect(await geolocation.getCurrentPosition()).toEqual({ lat: 35.6, lon: 139.7 });
+});
+
 it('returns null when the position times out', async () => {
   Geolocation.getCurrentPosition.mockImplementation((_onSuccess, onError) => onError({ code: 3 }));
 

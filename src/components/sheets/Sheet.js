@@ -11,6 +11,7 @@ import {
   ScrollView,
   View,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/dimensions';
@@ -57,9 +58,10 @@ function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose,
   // A link or a notification can open another screen, which the modal would cover.
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
+  // An Android modal is a separate window, which the app's gesture root does not cover.
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
-      <KeyboardAvoidingView
+      <GestureHandlerRootView><KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={spacing.md - paddingBottom}
         style={[styles.container, { paddingTop: insets.top }]}
@@ -86,7 +88,7 @@ function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose,
           {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingView></GestureHandlerRootView>
     </Modal>
   );
 }
