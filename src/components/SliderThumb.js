@@ -36,17 +36,19 @@ export function SliderThumb({ label, value, valueText, min, max, unitWidth, cent
   }
 
   return (
-    <GestureDetector gesture={gesture}><View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={[styles.touchTarget, { left: centerX }]}
-    >
-      <View style={styles.thumb} />
-    </View></GestureDetector>
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={[styles.touchTarget, { left: centerX }]}
+      >
+        <View style={styles.thumb} />
+      </View>
+    </GestureDetector>
   );
 }
 

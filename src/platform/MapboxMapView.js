@@ -140,7 +140,9 @@ export function MapboxMapView(props) {
           />
         ))}
       </MapView>
-      {!isInteractive && <MapboxAttribution colorScheme={colorScheme} bottom={props.attributionInset} />}
+      {!isInteractive && (
+        <MapboxAttribution colorScheme={colorScheme} bottom={props.attributionInset} />
+      )}
     </View>
   );
 }

@@ -61,34 +61,36 @@ function SheetModal({ title, footer, isScrollable = true, isFullHeight, onClose,
   // An Android modal is a separate window, which the app's gesture root does not cover.
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
-      <GestureHandlerRootView><KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={spacing.md - paddingBottom}
-        style={[styles.container, { paddingTop: insets.top }]}
-      >
-        <Animated.View style={[styles.scrim, scrimStyle]}>
-          <Pressable aria-hidden onPress={dismissSheet} style={styles.backdrop} />
-        </Animated.View>
-        <Animated.View
-          onAccessibilityEscape={dismissSheet}
-          style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }, panelStyle]}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={spacing.md - paddingBottom}
+          style={[styles.container, { paddingTop: insets.top }]}
         >
-          <View style={styles.handle} />
-          <Row style={styles.header} {...dragHandlers}>
-            <Text variant="subheading" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon={X}
-              variant="control"
-              label={t('actions.close')}
-              onPress={dismissSheet}
-            />
-          </Row>
-          {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView></GestureHandlerRootView>
+          <Animated.View style={[styles.scrim, scrimStyle]}>
+            <Pressable aria-hidden onPress={dismissSheet} style={styles.backdrop} />
+          </Animated.View>
+          <Animated.View
+            onAccessibilityEscape={dismissSheet}
+            style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }, panelStyle]}
+          >
+            <View style={styles.handle} />
+            <Row style={styles.header} {...dragHandlers}>
+              <Text variant="subheading" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon={X}
+                variant="control"
+                label={t('actions.close')}
+                onPress={dismissSheet}
+              />
+            </Row>
+            {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { ElevationProfile } from '../../../components/charts/ElevationProfile';
 import { findNearestPass } from '../../../components/map/createLineLocator';
 import { RouteCursorContext } from '../../../components/map/RouteCursor';
@@ -12,9 +11,8 @@ import { radii, sizes, spacing } from '../../../theme/dimensions';
 export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) {
   const { t } = useTranslation('ridePlan');
 
-  // On Android, gestures inside a modal need a root view of their own.
   return (
-    <GestureHandlerRootView style={styles.picker}>
+    <View style={styles.picker}>
       <RouteCursorContext value={[distanceKm, onChange]}>
         <Text variant="secondary">
           {t('stops.hint', { context: route.elevationProfile ? 'profile' : undefined })}
@@ -34,7 +32,7 @@ export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) 
         />
         {route.elevationProfile && <ElevationProfile line={route} height={40} />}
       </RouteCursorContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
