@@ -70,7 +70,7 @@ function measureScrollOverflow() {
     .filter(element => getComputedStyle(element).overflowY === 'auto')
     .filter(element => !element.closest('[aria-hidden=true]'))
     .map(element => element.scrollHeight - element.clientHeight);
-  return Math.max(0, ...overflows);
+  return Math.max(document.documentElement.scrollHeight - window.innerHeight, ...overflows);
 }
 
 /** Reaches the scenario's state once, then switches theme and width within that page load. */
