@@ -3,7 +3,6 @@ import { Column } from '../../../components/Column';
 import { HeroCard } from '../../../components/HeroCard';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { ClimbEntry } from '../../../components/routeEditor/ClimbEntry';
-import { roundExpectedTimeS } from '../../../components/routes/roundExpectedTimeS';
 import { RouteName } from '../../../components/routes/RouteName';
 import { RouteThumbnail } from '../../../components/RouteThumbnail';
 import { Row } from '../../../components/Row';
@@ -11,9 +10,9 @@ import { Statistic } from '../../../components/Statistic';
 import { Text } from '../../../components/Text';
 import { api } from '../../../data/api';
 import { useWrite } from '../../../data/useWrite';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { sizes, spacing } from '../../../theme/dimensions';
 import { useIsCompactWidth } from '../../../theme/useIsCompactWidth';
+import { FinishStatistic } from '../stops/FinishStatistic';
 
 function ClimbStatistic({ route, size }) {
   const { t } = useTranslation();
@@ -37,9 +36,8 @@ function ClimbStatistic({ route, size }) {
   );
 }
 
-export function StoredRouteCard({ route }) {
+export function StoredRouteCard({ route, wizard }) {
   const { t } = useTranslation('routes');
-  const { formatDurationValue } = useFormatters();
   const isCompact = useIsCompactWidth();
 
   const size = isCompact ? 'compact' : 'small';
@@ -49,6 +47,7 @@ export function StoredRouteCard({ route }) {
       polyline={route.polyline}
       straightRanges={route.straightRanges}
       distanceKm={route.distanceKm}
+      stops={wizard.areStopsOutdated ? undefined : wizard.values.stops}
       padding={spacing.xxl}
       style={{ height: isCompact ? sizes.compactHeroMap : sizes.heroMap }}
     />
@@ -71,13 +70,7 @@ export function StoredRouteCard({ route }) {
             size={size}
           />
           <ClimbStatistic route={route} size={size} />
-          {route.expectedPace && (
-            <Statistic
-              label={t('yourTime')}
-              value={formatDurationValue(roundExpectedTimeS(route.expectedPace))}
-              size={size}
-            />
-          )}
+          <FinishStatistic route={route} wizard={wizard} size={size} />
         </Row>
       </Column>
     </HeroCard>
