@@ -10,15 +10,20 @@ function getLabelKey({ min, max }) {
   return min ? 'filters.over' : 'filters.upTo';
 }
 
-/** A MenuChip whose `value` is the index of one of the ranges of `quantity`. */
-export function RangeChip({ quantity, ...chipProps }) {
+/** An option for each filter range of `quantity`, with its index as the `value`. */
+export function useRangeOptions(quantity) {
   const { t } = useTranslation('routes');
   const { units, getUnitLabel } = useFormatters();
 
-  const options = FILTER_RANGES[quantity][units].map((range, index) => ({
+  return FILTER_RANGES[quantity][units].map((range, index) => ({
     value: index,
     label: t(getLabelKey(range), { ...range, unit: getUnitLabel(quantity) }),
   }));
+}
+
+/** A MenuChip whose `value` is the index of one of the ranges of `quantity`. */
+export function RangeChip({ quantity, ...chipProps }) {
+  const options = useRangeOptions(quantity);
 
   return <MenuChip options={options} {...chipProps} />;
 }

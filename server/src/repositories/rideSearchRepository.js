@@ -35,6 +35,8 @@ const FILTERS = {
   maxPaceKmh: buildMaxPacePredicate,
   routeId: routeId =>
     sql`rides.route_id IN (SELECT id FROM routes WHERE source_route_id = ${routeId})`,
+  tags: tags => sql`rides.tags @> ${tags}`,
+  welcomesBeginners: isTagged => sql`(rides.tags @> '{beginners}') = ${isTagged}`,
   bounds: buildBoundsPredicate,
   joinableByUserId: buildJoinablePredicate,
   scoreRange: buildScorePredicate,

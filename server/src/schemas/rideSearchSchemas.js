@@ -9,7 +9,7 @@ import {
   longitudeSchema,
   requireAllOrNone,
 } from './commonSchemas.js';
-import { rideSummarySchema, verdictSchema } from './rideSchemas.js';
+import { rideSummarySchema, rideTagsSchema, verdictSchema } from './rideSchemas.js';
 
 const amountSchema = createQueryNumberSchema(z.number().min(0).max(10_000));
 const queryLatitudeSchema = createQueryNumberSchema(latitudeSchema);
@@ -40,6 +40,10 @@ const filtersSchema = z
       .enum(['in_band'])
       .describe('"On my pace". A page can then be short or empty and still have a nextCursor'),
     routeId: idSchema.describe('Keeps rides that were made from this route'),
+    // A parameter that occurs once arrives as a string.
+    tags: z
+      .preprocess(tags => [tags].flat(), rideTagsSchema)
+      .describe('Keeps rides that have them all'),
     ...positionShape,
     radiusKm: createQueryNumberSchema(z.number().min(1).max(1000)),
     south: queryLatitudeSchema,
@@ -60,7 +64,10 @@ export const ridePinQuerySchema = requireCompleteGroups(filtersSchema);
 export const rideQuerySchema = requireCompleteGroups(
   createPageQuerySchema(searchKeySchema).extend({
     ...filtersSchema.shape,
-    sort: z.enum(['date', 'fit', 'nearest']).default('date'),
+    sort: z
+      .enum(['date', 'fit', 'nearest', 'beginners'])
+      .default('date')
+      .describe('beginners lists the rides with that tag by date, and then the others'),
   }),
 );
 

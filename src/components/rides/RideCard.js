@@ -18,6 +18,7 @@ import { Touchable } from '../Touchable';
 import { ClashLabel } from './ClashLabel';
 import { isRideOver } from './isRideOver';
 import { RideStatePill } from './RideStatePill';
+import { RideTags } from './RideTags';
 import { SeatCount } from './SeatCount';
 import { useRideFormatters } from './useRideFormatters';
 import { VerdictRow } from './VerdictRow';
@@ -50,6 +51,27 @@ function OrganiserRow({ ride }) {
   );
 }
 
+/** The verdict or, for a rider without activities, the effort. A ride that is over has neither. */
+function RideAssessment({ ride }) {
+  const { t } = useTranslation('ridePlan');
+
+  if (isRideOver(ride)) {
+    return <OrganiserRow ride={ride} />;
+  }
+  if (ride.fit !== null) {
+    return <VerdictRow ride={ride} />;
+  }
+  const { pace, terrain } = ride.effort;
+  return (
+    <Column isFlexible>
+      <FactLine
+        variant="label"
+        facts={[t(`effort.pace.${pace}.title`), terrain && t(`effort.terrain.${terrain}.title`)]}
+      />
+    </Column>
+  );
+}
+
 /** A verdict takes the width of the seat count, unless the ride is full or for friends only. */
 function RideBadge({ ride }) {
   if (isRideOver(ride) || ride.participantState === 'joined') {
@@ -66,7 +88,12 @@ function RideBadge({ ride }) {
  * @param {object} props
  * @param {boolean} [props.showsDate] false under a heading that names the day.
  */
-export const RideCard = memo(function RideCard({ ride, showsDate = true, children }) {
+export const RideCard = memo(function RideCard({
+  ride,
+  showsDate = true,
+  showsTags = false,
+  children,
+}) {
   const navigation = useNavigation();
   const { formatDateTime, formatTime } = useFormatters();
   const { formatDistanceAway } = useRideFormatters();
@@ -111,9 +138,10 @@ export const RideCard = memo(function RideCard({ ride, showsDate = true, childre
         </Row>
         {hasTotalsRow && <RideTotals ride={ride} />}
         <Row>
-          {showsFit ? <VerdictRow ride={ride} /> : <OrganiserRow ride={ride} />}
+          <RideAssessment ride={ride} />
           {!isCompactWidth && <RideBadge ride={ride} />}
         </Row>
+        {showsTags && <RideTags ride={ride} />}
         <ClashLabel clash={ride.clash} />
       </Touchable>
       {children && <View style={styles.actions}>{children}</View>}

@@ -17,6 +17,8 @@ const queuedActivitySchema = z.looseObject({
 
 /** One account's values that exist only on this phone. They survive a 401, but not a sign-out. */
 export const accountValuesSchema = z.looseObject({
+  // Given during onboarding, and erased once Discover has opened with them.
+  firstRideAnswers: z.object({ distanceIndex: z.int(), paceIndex: z.int() }).nullable().catch(null),
   hasChosenName: z.boolean().catch(false),
   importResumeKey: z.string().nullable().catch(null),
   queuedActivities: z

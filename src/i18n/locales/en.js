@@ -5,6 +5,7 @@ import challenges from './en/challenges.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
 import fileImport from './en/fileImport.json';
+import firstRide from './en/firstRide.json';
 import friends from './en/friends.json';
 import home from './en/home.json';
 import locations from './en/locations.json';
@@ -26,6 +27,7 @@ export const en = {
   chat,
   common,
   fileImport,
+  firstRide,
   friends,
   home,
   locations,

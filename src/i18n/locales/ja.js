@@ -5,6 +5,7 @@ import challenges from './ja/challenges.json';
 import chat from './ja/chat.json';
 import common from './ja/common.json';
 import fileImport from './ja/fileImport.json';
+import firstRide from './ja/firstRide.json';
 import friends from './ja/friends.json';
 import home from './ja/home.json';
 import locations from './ja/locations.json';
@@ -26,6 +27,7 @@ export const ja = {
   chat,
   common,
   fileImport,
+  firstRide,
   friends,
   home,
   locations,

@@ -12,11 +12,11 @@ import { RidePinMap } from './RidePinMap';
 import { useRideSearch } from './useRideSearch';
 import { ViewSwitch } from './ViewSwitch';
 
-export function DiscoverScreen() {
+export function DiscoverScreen({ route }) {
   const { t } = useTranslation('rides');
   const { showInfoToast } = useToast();
   const isOffline = useIsOffline();
-  const search = useRideSearch();
+  const search = useRideSearch(route.params?.firstRideAnswers);
   const [requestedView, setRequestedView] = useState('list');
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
 

@@ -45,6 +45,14 @@ describe('list', () => {
     expect(await screen.findByText('The nearest ride starts 271 km away.')).toBeOnTheScreen();
   });
 
+  it('filters by a tag', async () => {
+    await renderScreen(DiscoverScreen);
+
+    await userEvent.press(screen.getByRole('button', { name: "Women's ride" }));
+
+    await expectLastQuery('listRides', { sort: 'date', tags: 'women' });
+  });
+
   it('filters by climbing', async () => {
     await renderScreen(DiscoverScreen);
 

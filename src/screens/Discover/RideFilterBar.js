@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { MenuChip } from '../../components/MenuChip';
 import { RangeChip } from '../../components/RangeChip';
+import { TagChips } from '../../components/rides/TagChips';
 import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { useProfile } from '../../data/useSession';
 import { DATE_RANGE_NAMES } from './dateRanges';
@@ -67,10 +68,14 @@ export function RideFilterBar({ search, onChangeRadius }) {
         value={filters.climbIndex}
         onChange={climbIndex => changeFilters({ climbIndex })}
       />
+      <TagChips tags={filters.tags} onChange={tags => changeFilters({ tags })} />
       <MenuChip
         label={t('discover.sort.title')}
         anyLabel={t('discover.sort.date')}
-        options={['fit', 'nearest'].map(value => ({ value, label: t(`discover.sort.${value}`) }))}
+        options={['fit', 'nearest', 'beginners'].map(value => ({
+          value,
+          label: t(`discover.sort.${value}`),
+        }))}
         value={sort === 'date' ? null : sort}
         onChange={value => changeSort(value ?? 'date')}
       />

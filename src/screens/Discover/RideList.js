@@ -81,20 +81,29 @@ function NoScoresNotice() {
 }
 
 export function RideList({ search, onChangeRadius }) {
+  const { t } = useTranslation('rides');
   const { formatLongDate } = useFormatters();
   const listArgs = { ...search.queryArgs, sort: search.sort };
   const query = useRidePages(listArgs);
 
-  const isByDate = search.sort === 'date';
+  const getSectionTitle = {
+    date: ride => formatLongDate(ride.startAt, ride.timeZone),
+    beginners: ride =>
+      t(ride.tags.includes('beginners') ? 'ridePlan:tags.beginners' : 'firstRide:otherRides'),
+  }[search.sort];
 
   // The key returns the list to its top when the search changes.
   return (
     <PagedList
       key={JSON.stringify(listArgs)}
       query={query}
-      header={query.items[0]?.fitScore === null && <NoScoresNotice />}
-      getSectionTitle={isByDate ? ride => formatLongDate(ride.startAt, ride.timeZone) : undefined}
-      renderItem={({ item }) => <RideCard ride={item} showsDate={!isByDate} />}
+      header={
+        query.items[0]?.fitScore === null && search.sort !== 'beginners' && <NoScoresNotice />
+      }
+      getSectionTitle={getSectionTitle}
+      renderItem={({ item }) => (
+        <RideCard ride={item} showsDate={search.sort !== 'date'} showsTags />
+      )}
       empty={<NoRides search={search} page={query.firstPage} onChangeRadius={onChangeRadius} />}
     />
   );

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { getFilterRange } from '../../components/rangeFilters';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
@@ -12,11 +13,12 @@ const NO_FILTERS = {
   paceIndex: null,
   climbIndex: null,
   isOnMyPace: false,
+  tags: [],
   bounds: null,
 };
 
 function buildFilterArgs(filters, { travelRadiusKm, formatters }) {
-  const { dateRange, distanceIndex, paceIndex, climbIndex, isOnMyPace, bounds } = filters;
+  const { dateRange, distanceIndex, paceIndex, climbIndex, isOnMyPace, tags, bounds } = filters;
   const distance = getFilterRange('distance', distanceIndex, formatters);
   const pace = getFilterRange('speed', paceIndex, formatters);
   const climb = getFilterRange('elevation', climbIndex, formatters);
@@ -31,11 +33,15 @@ function buildFilterArgs(filters, { travelRadiusKm, formatters }) {
     minElevationGainM: climb.min,
     maxElevationGainM: climb.max,
     paceStatus: isOnMyPace ? 'in_band' : undefined,
+    tags: tags.length > 0 ? tags : undefined,
   };
 }
 
-/** The filters and order that the list and the map share. `queryArgs` leaves out `sort`. */
-export function useRideSearch() {
+/**
+ * The filters and order that the list and the map share. `queryArgs` leaves out `sort`.
+ * Each new `firstRideAnswers` object replaces the filters, and puts beginners' rides first.
+ */
+export function useRideSearch(firstRideAnswers) {
   const { geolocation } = usePlatformAdapters();
   const { travelRadiusKm } = useProfile();
   const formatters = useFormatters();
@@ -44,6 +50,13 @@ export function useRideSearch() {
   const [isNearMe, setIsNearMe] = useState(false);
   // Undefined until it has been requested, and null when it was denied or is unavailable.
   const [position, setPosition] = useState();
+  const [appliedAnswers, setAppliedAnswers] = useState();
+
+  if (firstRideAnswers && firstRideAnswers !== appliedAnswers) {
+    setAppliedAnswers(firstRideAnswers);
+    setFilters({ ...NO_FILTERS, ...firstRideAnswers });
+    setSort('beginners');
+  }
 
   async function changeSort(nextSort) {
     setSort(nextSort);
@@ -71,7 +84,7 @@ export function useRideSearch() {
       ...buildFilterArgs(filters, { travelRadiusKm, formatters }),
       ...(isNearMe && position),
     },
-    hasFilters: Object.keys(NO_FILTERS).some(name => filters[name] !== NO_FILTERS[name]),
+    hasFilters: !isEqual(filters, NO_FILTERS),
     isPositionUnavailable: isNearMe && position === null,
     changeSort,
     toggleNearMe,

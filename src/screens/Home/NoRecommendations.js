@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRidesEmptyState } from '../../components/activities/AddRidesEmptyState';
 import { AllLeftOutState } from '../../components/activities/AllLeftOutState';
+import { FindFirstRideRow } from '../../components/firstRide/FindFirstRideRow';
 import { HexagonBadge } from '../../components/HexagonBadge';
 import { ListRow } from '../../components/ListRow';
 import { TravelRadiusSheet } from '../../components/rides/TravelRadiusSheet';
@@ -64,6 +65,11 @@ export function NoRecommendations({ recommendations }) {
         />
       )}
       <RowGroup>
+        {reason === 'no_activities' && (
+          <FindFirstRideRow
+            onSubmit={firstRideAnswers => navigation.navigate('Discover', { firstRideAnswers })}
+          />
+        )}
         <ListRow
           leading={<HexagonBadge icon={Flag} />}
           title={t('rides:createRide')}

@@ -6,11 +6,14 @@ import { AllLeftOutState } from '../../components/activities/AllLeftOutState';
 import { EasedPaceNotice } from '../../components/activities/EasedPaceNotice';
 import { FitnessHeadline } from '../../components/activities/FitnessHeadline';
 import { Button } from '../../components/Button';
+import { FindFirstRideRow } from '../../components/firstRide/FindFirstRideRow';
 import { HeroCard } from '../../components/HeroCard';
 import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
 import { Illustration } from '../../components/states/Illustration';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useGetFitnessProfileQuery } from '../../data/api';
+import { useAccountValue } from '../../data/useAccountValue';
 import { OnboardingStep } from './OnboardingStep';
 import { useFinishOnboarding } from './useFinishOnboarding';
 
@@ -19,9 +22,15 @@ export function OnboardingRidesScreen({ navigation }) {
   const offlineReason = useOfflineReason();
   const { data: fitnessProfile } = useGetFitnessProfileQuery();
   const { finishOnboarding, isFinishing } = useFinishOnboarding();
+  const [, setFirstRideAnswers] = useAccountValue('firstRideAnswers');
 
   const hasRides = Boolean(fitnessProfile?.ftpProxySpeedKmh);
   const isAllLeftOut = fitnessProfile?.exclusionReasons.length > 0;
+
+  function findFirstRide(answers) {
+    setFirstRideAnswers(answers);
+    finishOnboarding();
+  }
 
   const footer = (
     <Button
@@ -59,7 +68,13 @@ export function OnboardingRidesScreen({ navigation }) {
           message={t('onboarding.importMessage')}
         />
       )}
-      {hasRides && <EasedPaceNotice profile={fitnessProfile} />}
+      {hasRides ? (
+        <EasedPaceNotice profile={fitnessProfile} />
+      ) : (
+        <RowGroup>
+          <FindFirstRideRow onSubmit={findFirstRide} />
+        </RowGroup>
+      )}
       <Notice icon={Lock} message={t('onboarding.privacy')} />
     </OnboardingStep>
   );

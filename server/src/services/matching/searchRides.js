@@ -1,6 +1,7 @@
 import { pick, round } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
 import { listUpcomingRides } from '../../repositories/rideSearchRepository.js';
+import { listBeginnerRidesFirst } from './listBeginnerRidesFirst.js';
 import { listNearestRides } from './listNearestRides.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
@@ -26,7 +27,12 @@ export function getNearestDistanceKm([nearestRide]) {
  * @param {import('../../repositories/rideSearchRepository.js').RideSearch} search
  */
 export function searchRides(database, search) {
-  const listRides = { date: listUpcomingRides, fit: listBestRides, nearest: listNearestRides };
+  const listRides = {
+    date: listUpcomingRides,
+    fit: listBestRides,
+    nearest: listNearestRides,
+    beginners: listBeginnerRidesFirst,
+  };
   return listRides[search.sort](database, search);
 }
 

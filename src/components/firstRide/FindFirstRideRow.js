@@ -1,0 +1,45 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { HexagonBadge } from '../HexagonBadge';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../sheets/Sheet';
+import { useOfflineReason } from '../states/useOfflineReason';
+import { RangeQuestion } from './RangeQuestion';
+
+/** `onSubmit` receives the `firstRideAnswers` parameter of Discover. */
+export function FindFirstRideRow({ onSubmit }) {
+  const { t } = useTranslation('firstRide');
+  const offlineReason = useOfflineReason();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [distanceIndex, setDistanceIndex] = useState(0);
+  const [paceIndex, setPaceIndex] = useState(0);
+
+  function submitAnswers() {
+    setIsSheetVisible(false);
+    onSubmit({ distanceIndex, paceIndex });
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<HexagonBadge icon={Sprout} />}
+        title={t('title')}
+        subtitle={t('hint')}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('title')}
+        footer={
+          <Button label={t('submit')} disabledReason={offlineReason} onPress={submitAnswers} />
+        }
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <RangeQuestion quantity="distance" value={distanceIndex} onChange={setDistanceIndex} />
+        <RangeQuestion quantity="speed" value={paceIndex} onChange={setPaceIndex} />
+      </Sheet>
+    </>
+  );
+}
