@@ -147,6 +147,23 @@ test('redrawing a route before publishing leaves one route in My routes', async 
   expect((await organiser.get('/v1/routes')).items).toMatchObject([{ distanceKm }]);
 });
 
+test('a stop on a drawn route reaches the timeline of the published ride', async ({
+  createRider,
+  openApp,
+}) => {
+  const page = await openApp(await createRider());
+  await planRide(page, async () => {
+    await drawRoute(page);
+    await pressButtons(page, 'Add stops', 'Add a stop');
+    await page.getByLabel('Name', { exact: true }).fill('Corner bakery');
+    await pressButtons(page, 'Save stop');
+  });
+
+  await publishPlan(page);
+
+  await expect(page.getByText('Corner bakery')).toBeVisible();
+});
+
 test('dragging the slider widens the published pace band', async ({ createRider, openApp }) => {
   const organiser = await createRider();
   const page = await openApp(organiser);

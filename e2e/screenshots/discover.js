@@ -63,9 +63,26 @@ async function filterNearMe({ page, t }) {
   await page.getByRole('radio', { name: t('rides:discover.date.nextWeekend') }).click();
 }
 
+function openFirstRideSheet({ page, t }) {
+  return page.getByRole('button', { name: t('firstRide:title') }).click();
+}
+
+async function findFirstRide({ page, t }) {
+  await openFirstRideSheet({ page, t });
+  await page.getByRole('button', { name: t('firstRide:submit') }).click();
+  await page.getByRole('heading', { name: t('ridePlan:tags.beginners') }).waitFor();
+}
+
 export const scenarios = [
   { name: 'list' },
   { name: 'no-activities', login: 'new' },
+  { name: 'first-ride-questions', login: 'new', screen: 'Home', steps: openFirstRideSheet },
+  {
+    name: 'first-ride',
+    login: ({ createRider }) => createRider({ isOnboarded: false }),
+    screen: 'OnboardingRides',
+    steps: findFirstRide,
+  },
   { name: 'imperial', login: 'us' },
   { name: 'long-names', login: inviteToLongNamedRide, steps: sortByFit },
   { name: 'none-nearby', login: remoteLogin },

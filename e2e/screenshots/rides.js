@@ -71,7 +71,9 @@ export const scenarios = [
     name: 'detail-scrolled',
     ...openRide('Miura coast loop'),
     steps: ({ page, t }) =>
-      page.getByRole('button', { name: t('rides:detail.planOnRoute') }).scrollIntoViewIfNeeded(),
+      page
+        .getByRole('heading', { name: t('ridePlan:timeline.title') })
+        .evaluate(heading => heading.scrollIntoView({ block: 'center' })),
   },
   {
     name: 'score',
@@ -107,7 +109,7 @@ export const scenarios = [
   { name: 'error-unlisted', ...openRide('Miura tuna run'), failing: ['getRide'] },
   { name: 'unavailable', screen: 'RideDetail', params: { rideId: 'unknown' } },
   { name: 'long-names', ...openLongNamedRide('RideDetail'), isFullHeight: true },
-  { name: 'no-activities', ...openRide('Miura coast loop'), login: 'new' },
+  { name: 'no-activities', ...openRide('Arakawa coffee ride'), login: 'new', isFullHeight: true },
   { name: 'eased-pace', ...openRide('Miura coast loop'), login: 'returning' },
   { name: 'imperial', ...openRide('Miura coast loop'), login: 'us' },
   {

@@ -148,6 +148,39 @@ export const scenarios = [
   },
   { name: '3-chosen', ...repeatRide('route') },
   {
+    name: '3-stop-edit',
+    ...repeatRide('route', ({ page }) => getButton(page, /^Tuna bowls.+45/).click()),
+  },
+  {
+    name: '3-stop-suggestions',
+    ...chooseRoute('curated', ({ page }) =>
+      page
+        .getByRole('radio', { name: /Yabitsu|ヤビツ/ })
+        .first()
+        .click(),
+    ),
+  },
+  {
+    name: '3-stops-drawn',
+    ...chooseRoute('draw', async context => {
+      await drawRoute(context);
+      await findButton(context, 'ridePlan:stops.open').click();
+    }),
+  },
+  {
+    name: '3-stops-reversed',
+    ...repeatRide('route', context => findButton(context, 'routes:variant.reverse').click()),
+  },
+  {
+    name: '3-stops-missed',
+    ...repeatRide('route', async context => {
+      const { page, t } = context;
+      await findButton(context, 'routeEditor:change').click();
+      await page.getByRole('tab', { name: t('wizard:route.tabs.curated') }).click();
+      await page.getByRole('radio').first().click();
+    }),
+  },
+  {
     name: '4-route-start',
     ...chooseRoute('curated', async context => {
       await context.page.getByRole('radio').nth(3).click();
@@ -183,6 +216,12 @@ export const scenarios = [
       page.getByRole('tab', { name: t('wizard:group.visibility.friends') }).click(),
     ),
     login: 'new',
+  },
+  {
+    name: '5-extras',
+    ...repeatRide('pace', ({ page, t }) =>
+      page.getByRole('button', { name: t('wizard:extras.label') }).click(),
+    ),
   },
   { name: '5-pace-imperial', ...repeatRide('pace'), login: 'us' },
   { name: '5-pace-outside-band', ...repeatRide('pace'), login: 'returning' },
