@@ -49,6 +49,14 @@ async function signInWithUpcomingBattle(fixtures) {
   return rivals.creator;
 }
 
+async function signInWithBlockedRival(fixtures) {
+  const { creator, opponent } = await createRivals(fixtures);
+  await opponent.post(`/v1/battles/${await createBattle({ creator, opponent })}/accept`);
+  await logDistance(creator, 42);
+  await creator.put(`/v1/blocked-riders/${opponent.id}`);
+  return creator;
+}
+
 async function signInWithoutPoints(fixtures) {
   const rivals = await createRivals(fixtures, { opponentName: LONGEST_NAME });
   await createBattle(rivals, { stake: 50 });
@@ -77,6 +85,7 @@ export const scenarios = [
   },
   { name: 'detail-shortfall', ...openBattle('pending'), login: signInShortInvitee },
   { name: 'detail-upcoming', ...openBattle('active'), login: signInWithUpcomingBattle },
+  { name: 'detail-hidden-rival', ...openBattle('active'), login: signInWithBlockedRival },
   { name: 'detail-finished', ...openBattle('finished', battle => battle.status === 'finished') },
   { name: 'detail-won', ...openEndedBattle([80, 60]) },
   { name: 'detail-lost', ...openEndedBattle([42, 60]) },

@@ -1,11 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { usePhotoUri } from '../data/usePhotoUri';
 import { radii } from '../theme/dimensions';
 import { selectAvatarColors } from '../theme/selectAvatarColors';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
-/** A rider's initial, on a colour derived from `userId` unless `color` names a theme colour. */
-export function Avatar({ name, userId, size = 40, color, style }) {
+function AvatarPhoto({ photoId }) {
+  const uri = usePhotoUri(photoId);
+
+  return (
+    uri && (
+      <Image accessibilityIgnoresInvertColors source={{ uri }} style={StyleSheet.absoluteFill} />
+    )
+  );
+}
+
+/**
+ * A rider's photo or, without one, their initial. Its background is derived from `userId` unless
+ * `color` names a theme colour.
+ */
+export function Avatar({ name, userId, photoId, size = 40, color, style }) {
   const { colors } = useTheme();
 
   const [initial] = name.toUpperCase();
@@ -24,10 +38,16 @@ export function Avatar({ name, userId, size = 40, color, style }) {
       >
         {initial}
       </Text>
+      {photoId && <AvatarPhoto photoId={photoId} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
 });

@@ -15,13 +15,14 @@ export function AvatarStack({ riders, maxCount = 4, size = 30 }) {
 
   return (
     <Row gap="none">
-      {visibleRiders.map(({ displayName }, index) => (
+      {visibleRiders.map(({ displayName, photoId }, index) => (
         <View
           key={userIds[index]}
           style={[styles.outline, index > 0 && { marginLeft: -size * 0.24 }]}
         >
           <Avatar
             name={displayName}
+            photoId={photoId}
             size={size - 2 * OUTLINE_WIDTH}
             style={{ backgroundColor: fillColors[index] }}
           />

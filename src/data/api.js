@@ -16,6 +16,10 @@ function enhanceDefinition(definition, operationId) {
   if (operationId === 'getHome') {
     definition.providesTags = HOME_TAGS;
   }
+  // No write changes the content of a photo id.
+  if (operationId === 'getPhoto') {
+    definition.providesTags = [];
+  }
   if (method !== 'get') {
     definition.invalidatesTags = (_result, _error, args) =>
       args?.skipsInvalidation ? [] : listInvalidatedTags(operationId);

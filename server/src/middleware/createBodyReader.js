@@ -23,7 +23,7 @@ async function runParser(parser, request) {
   return request.body ?? {};
 }
 
-/** Returns a function of the request that resolves to `{body}`, or `{body, track}` for an upload. */
+/** Returns a function of the request that resolves to `{body}`, or as `parseUploadBody`. */
 export function createBodyReader({ operationId, body: schema, maxBodyBytes }, { trackPool }) {
   // By default, a body of another media type would be ignored and the write applied without it.
   const parserOptions = { limit: maxBodyBytes, type: () => true };
@@ -33,7 +33,8 @@ export function createBodyReader({ operationId, body: schema, maxBodyBytes }, { 
   async function readUpload(request, declaredByteCount) {
     const encoding = request.get('Content-Encoding')?.toLowerCase() ?? 'identity';
     const byteCount = request.get('Transfer-Encoding') ? maxBodyBytes : declaredByteCount;
-    if (encoding === 'identity' && byteCount <= MAX_INLINE_UPLOAD_BYTES) {
+    const isCompressed = encoding !== 'identity' || 'buildPhoto' in UPLOAD_BODIES[operationId];
+    if (!isCompressed && byteCount <= MAX_INLINE_UPLOAD_BYTES) {
       return parseUploadBody(operationId, await runParser(jsonParser, request));
     }
     // Keeps Express from decompressing: a queued body could expand a thousandfold.

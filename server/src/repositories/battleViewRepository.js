@@ -6,6 +6,7 @@ import {
   buildRivalIdExpression,
 } from './battleRepository.js';
 import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
+import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 
 const ASCENDING = { direction: sql`ASC`, comparison: sql`>` };
 const DESCENDING = { direction: sql`DESC`, comparison: sql`<` };
@@ -25,11 +26,14 @@ const SECTIONS = {
   finished: { condition: sql`closed_at IS NOT NULL`, sortColumn: sql`closed_at`, ...DESCENDING },
 };
 
-// A view is a battle row with the progress of `userId` and of the other rider.
-const VIEW_COLUMNS = sql`
-  ${BATTLE_COLUMNS}, own.value AS own_value, rival.value AS rival_value,
-  ${ACTIVE_DISPLAY_NAME} AS rival_name
-`;
+/** A view is a battle row with the progress of `userId` and of the other rider. */
+function buildViewColumns(userId) {
+  return sql`
+    ${BATTLE_COLUMNS}, own.value AS own_value, rival.value AS rival_value,
+    ${ACTIVE_DISPLAY_NAME} AS rival_name, profiles.photo_id AS rival_photo_id,
+    NOT ${buildNotBlockedPredicate(userId, sql`profiles.id`)} AS is_rival_hidden
+  `;
+}
 
 function buildViewJoins(userId) {
   return sql`
@@ -42,7 +46,7 @@ function buildViewJoins(userId) {
 /** Resolves to null unless `userId` is one of the battle's riders. */
 export function findBattleView(database, { battleId, userId }) {
   return database.queryRow(sql`
-    SELECT ${VIEW_COLUMNS},
+    SELECT ${buildViewColumns(userId)},
            own.manual_value AS own_manual_value, own.daily_totals AS own_daily_totals,
            rival.manual_value AS rival_manual_value, rival.daily_totals AS rival_daily_totals
     FROM battles
@@ -53,7 +57,7 @@ export function findBattleView(database, { battleId, userId }) {
 
 export function listOpenBattleViews(database, userId) {
   return database.queryRows(sql`
-    SELECT ${VIEW_COLUMNS}
+    SELECT ${buildViewColumns(userId)}
     FROM battles
     ${buildViewJoins(userId)}
     WHERE closed_at IS NULL AND ${buildOwnBattlePredicate(userId)}
@@ -64,7 +68,7 @@ export function listOpenBattleViews(database, userId) {
 export function listBattleViews(database, { userId, section, cursor, rowCount }) {
   const { condition, sortColumn, direction, comparison } = SECTIONS[section];
   const query = sql`
-    SELECT ${VIEW_COLUMNS}, sort_at
+    SELECT ${buildViewColumns(userId)}, sort_at
     FROM (
       SELECT ${BATTLE_COLUMNS}, ${sortColumn} AS sort_at
       FROM battles

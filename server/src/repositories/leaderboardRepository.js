@@ -7,9 +7,9 @@ import {
 
 const MAX_INTEGER = 2 ** 31 - 1;
 
-// Both queries resolve to rows of {rank, userId, displayName, points, isPinned}: a page in rank
-// order, and the rider's own row once more as the pinned one. A rank is one more than the number
-// of riders with more points.
+// Both queries resolve to rows of {rank, userId, displayName, photoId, points, isPinned}: a page in
+// rank order, and the rider's own row once more as the pinned one. A rank is one more than the
+// number of riders with more points.
 
 function buildCursorPredicate(cursor) {
   return cursor ? sql`(points, user_id) < (${cursor.points}, ${cursor.userId})` : sql`true`;
@@ -54,7 +54,7 @@ export function listGlobalRankings(database, { userId, period, cursor, rowCount 
           AND counts.points <= ranges.max_points
       ) AS ahead
     )
-    SELECT rank, user_id, display_name, points, is_pinned
+    SELECT rank, user_id, display_name, photo_id, points, is_pinned
     FROM entries
     JOIN ranks USING (points)
     JOIN profiles ON profiles.id = user_id
@@ -67,21 +67,21 @@ export function listFriendRankings(database, { userId, period, cursor, rowCount 
   return database.queryRows(sql`
     WITH entries AS (
       SELECT rank() OVER (ORDER BY points DESC NULLS LAST) AS rank, profiles.id AS user_id,
-             display_name, COALESCE(points, 0) AS points
+             display_name, photo_id, COALESCE(points, 0) AS points
       FROM (${selectFriendIds(userId)} UNION ALL SELECT ${userId}) AS riders (id)
       JOIN profiles ON profiles.id = riders.id
       LEFT JOIN leaderboard_totals ON user_id = riders.id AND period = ${period}
       WHERE ${buildReachableProfilePredicate(userId)}
     )
     (
-      SELECT rank, user_id, display_name, points, false AS is_pinned
+      SELECT rank, user_id, display_name, photo_id, points, false AS is_pinned
       FROM entries
       WHERE ${buildCursorPredicate(cursor)}
       ORDER BY points DESC, user_id DESC
       LIMIT ${rowCount}
     )
     UNION ALL
-    SELECT rank, user_id, display_name, points, true FROM entries WHERE user_id = ${userId}
+    SELECT rank, user_id, display_name, photo_id, points, true FROM entries WHERE user_id = ${userId}
     ORDER BY points DESC, user_id DESC
   `);
 }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { prepareQuery } from '../database/createDatabase.js';
+import { buildRideVisiblePredicate } from './rideVisibility.js';
 
 /** A ride counts as led once it has started with at least one other rider. */
 export function findPublishedTotals(database, { organiserId, now }) {
@@ -15,6 +16,20 @@ export function findPublishedTotals(database, { organiserId, now }) {
       AND joined_count > 1
   `;
   return database.queryRow(prepareQuery(query));
+}
+
+/** The `id` of the organiser's upcoming rides that `userId` may see, soonest first. */
+export function listNextOrganisedRides(database, { organiserId, userId, rowCount, now }) {
+  return database.queryRows(sql`
+    SELECT id
+    FROM rides
+    WHERE organiser_id = ${organiserId}
+      AND start_at > ${now}
+      AND cancelled_at IS NULL
+      AND ${buildRideVisiblePredicate(userId)}
+    ORDER BY start_at, id
+    LIMIT ${rowCount}
+  `);
 }
 
 export function findPaceRatingTotals(database, organiserId) {

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildRivalIdExpression } from './battleRepository.js';
+import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 
 /** Ledger entries, newest first, each with what it refers to. */
 export function listPointsEntries(database, { userId, language, cursor, rowCount }) {
@@ -7,6 +8,7 @@ export function listPointsEntries(database, { userId, language, cursor, rowCount
     SELECT entries.id, sequence_number, delta, reason, ref_id, earned_points, at,
            battles.metric, battles.status, battles.winner_id, battles.expires_at, battles.closed_at,
            rivals.display_name AS rival_name,
+           NOT ${buildNotBlockedPredicate(userId, buildRivalIdExpression(userId))} AS is_rival_hidden,
            ${language === 'ja' ? sql`COALESCE(title_ja, title)` : sql`title`} AS challenge_title
     FROM (
       SELECT id, sequence_number, delta, reason, ref_id, earned_points, at

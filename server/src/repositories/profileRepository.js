@@ -7,7 +7,8 @@ export const PROFILE_COLUMNS = sql`
   profiles.home_lon, profiles.travel_radius_km, profiles.is_travel_radius_chosen, profiles.units,
   profiles.language, profiles.time_zone, profiles.role, profiles.points_balance,
   profiles.points_earned_total, profiles.push_token, profiles.is_discoverable,
-  profiles.is_onboarded, profiles.created_at, profiles.suspended_at, profiles.deleted_at
+  profiles.is_onboarded, profiles.created_at, profiles.suspended_at, profiles.deleted_at,
+  profiles.introduction, profiles.photo_id
 `;
 
 /** Null for a deleted rider. */
@@ -59,6 +60,7 @@ export function updateProfileSettings(transaction, profile) {
     SET display_name = ${profile.displayName},
         search_name = ${searchName.text},
         search_name_terms = ${searchName.terms},
+        introduction = ${profile.introduction},
         country_code = ${profile.countryCode},
         area = ${profile.area},
         home_town_name = ${profile.homeTownName},

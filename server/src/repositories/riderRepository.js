@@ -10,7 +10,7 @@ import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVi
  */
 export function selectRiderSummaries(userId, subquery) {
   return sql`
-    SELECT riders.*, profiles.display_name, profiles.country_code, profiles.area,
+    SELECT riders.*, profiles.display_name, profiles.photo_id, profiles.country_code, profiles.area,
            ${PUBLIC_PACE_RANGE} AS pace_range, friendships.id AS friendship_id,
            friendships.status, friendships.requester_id, friendships.answered_at
     FROM (${subquery}) AS riders
@@ -22,7 +22,7 @@ export function selectRiderSummaries(userId, subquery) {
 
 export function findReachableRider(database, { userId, riderId }) {
   const rider = sql`
-    SELECT id AS user_id, points_earned_total
+    SELECT id AS user_id, points_earned_total, introduction, created_at, time_zone
     FROM profiles
     WHERE id = ${riderId} AND ${buildReachableProfilePredicate(userId)}
   `;

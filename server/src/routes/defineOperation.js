@@ -45,7 +45,7 @@ export function defineOperation(operation) {
 
 /**
  * As `defineOperation`, for an operation whose body is declared in UPLOAD_BODIES. Its context also
- * holds `track`, which is computed from the body's points before the transaction starts.
+ * holds `track` or `photoJpeg`, which is computed from the body before the transaction starts.
  */
 export function defineUploadOperation(operation) {
   return {

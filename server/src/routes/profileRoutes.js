@@ -1,7 +1,8 @@
 import { profileChangesSchema, profileSchema } from '../schemas/profileSchemas.js';
+import { replacePhoto } from '../services/profile/photos.js';
 import { presentProfile } from '../services/profile/presentProfile.js';
 import { updateProfile } from '../services/profile/updateProfile.js';
-import { defineOperation } from './defineOperation.js';
+import { defineOperation, defineUploadOperation } from './defineOperation.js';
 
 export const profileOperations = [
   defineOperation({
@@ -23,5 +24,26 @@ export const profileOperations = [
     response: profileSchema,
     handle: async ({ transaction, user, body }) =>
       presentProfile(await updateProfile(transaction, { userId: user.id, changes: body })),
+  }),
+  defineUploadOperation({
+    operationId: 'updatePhoto',
+    method: 'put',
+    path: '/v1/me/photo',
+    tag: 'Profile',
+    summary: "Replace the rider's photo",
+    response: profileSchema,
+    rateLimit: { name: 'updatePhoto', maxCount: 30, windowS: 3600 },
+    handle: ({ transaction, user, photoJpeg }) =>
+      replacePhoto(transaction, { userId: user.id, photoJpeg }),
+  }),
+  defineOperation({
+    operationId: 'deletePhoto',
+    method: 'delete',
+    path: '/v1/me/photo',
+    tag: 'Profile',
+    summary: "Remove the rider's photo",
+    response: profileSchema,
+    handle: ({ transaction, user }) =>
+      replacePhoto(transaction, { userId: user.id, photoJpeg: null }),
   }),
 ];

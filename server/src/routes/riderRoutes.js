@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../schemas/commonSchemas.js';
+import { photoSchema } from '../schemas/photoSchemas.js';
 import {
   riderDetailSchema,
   riderSearchQuerySchema,
@@ -9,6 +10,7 @@ import {
 import { getRider } from '../services/friends/getRider.js';
 import { listSimilarRiders } from '../services/friends/listSimilarRiders.js';
 import { searchRiders } from '../services/friends/searchRiders.js';
+import { getPhoto } from '../services/profile/photos.js';
 import { defineOperation } from './defineOperation.js';
 
 export const riderOperations = [
@@ -43,6 +45,17 @@ export const riderOperations = [
     params: idParamsSchema,
     response: riderDetailSchema,
     handle: ({ database, user, params, language, now }) =>
-      getRider(database, params.id, { userId: user.id, language, now }),
+      getRider(database, { riderId: params.id, user, language, now }),
+  }),
+  defineOperation({
+    operationId: 'getPhoto',
+    method: 'get',
+    path: '/v1/photos/{id}',
+    tag: 'Riders',
+    summary: 'Read the photo of a rider whose page the caller may see',
+    params: idParamsSchema,
+    response: photoSchema,
+    handle: ({ database, user, params }) =>
+      getPhoto(database, { photoId: params.id, userId: user.id }),
   }),
 ];

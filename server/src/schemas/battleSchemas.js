@@ -7,13 +7,16 @@ import {
   idSchema,
   timestampSchema,
 } from './commonSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
 
 // Twice this amount still fits the ledger's integer column.
 const MAX_STAKE = 1_000_000_000;
 
 const metricSchema = z.enum(BATTLE_METRICS);
 const valueSchema = z.number().describe('In km, m or s, by metric');
-const concealedValueSchema = valueSchema.nullable().describe("The rival's is null until Accept");
+const concealedValueSchema = valueSchema
+  .nullable()
+  .describe("The rival's is null until Accept, and while isRivalHidden");
 const dailyTotalsSchema = z.array(z.number()).describe('The running total on each day so far');
 
 export const newBattleSchema = z
@@ -55,7 +58,9 @@ export const battleSchema = z
     expiresAt: timestampSchema.describe('When the battle is cancelled if it is still pending'),
     closedAt: timestampSchema.nullable(),
     rivalId: idSchema.describe('Whichever of the two riders is not the caller'),
-    rivalName: z.string().nullable().describe('Null for a deleted account'),
+    rivalName: z.string().nullable().describe('Null for a deleted account or a hidden rival'),
+    rivalPhotoId: photoIdSchema,
+    isRivalHidden: z.boolean().describe('Either rider has blocked the other'),
     ownValue: valueSchema,
     rivalValue: concealedValueSchema,
     outcome: z.enum(BATTLE_OUTCOMES).nullable(),

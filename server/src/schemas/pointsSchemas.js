@@ -7,6 +7,7 @@ import {
   idSchema,
   timestampSchema,
 } from './commonSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
 
 export const leaderboardQuerySchema = createPageQuerySchema(
   z.object({ points: z.int32(), userId: idSchema }),
@@ -20,6 +21,7 @@ const leaderboardRowSchema = z
     rank: z.int().describe('Equal points share a rank'),
     userId: idSchema,
     displayName: z.string(),
+    photoId: photoIdSchema,
     points: z.int(),
   })
   .meta({ id: 'LeaderboardRow' });
@@ -44,7 +46,9 @@ const pointsEntrySchema = z
     at: timestampSchema,
     earnedPoints: z.int().describe('The part of delta that counts for the leaderboard'),
     challengeTitle: z.string().nullable(),
-    battle: battleSchema.pick({ metric: true, rivalName: true, outcome: true }).nullable(),
+    battle: battleSchema
+      .pick({ metric: true, rivalName: true, isRivalHidden: true, outcome: true })
+      .nullable(),
   })
   .meta({ id: 'PointsEntry' });
 

@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 import { LANGUAGES } from '../i18n/translate.js';
 import { createTextSchema, idSchema, positionSchema, timestampSchema } from './commonSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
 import { countryCodeSchema } from './regionSchemas.js';
 
 const unitsSchema = z.enum(['metric', 'imperial']);
@@ -30,6 +31,7 @@ export const deviceLocaleSchema = z.object({
 export const profileChangesSchema = z
   .strictObject({
     displayName: displayNameSchema,
+    introduction: createTextSchema({ maxLength: 160, isMultiline: true }),
     countryCode: countryCodeSchema,
     area: createTextSchema({ maxLength: 80 }).nullable(),
     homeTown: homeTownSchema.nullable(),
@@ -50,6 +52,8 @@ export const profileSchema = z
     authSubject: z.string(),
     email: z.string().nullable(),
     displayName: z.string(),
+    photoId: photoIdSchema,
+    introduction: z.string(),
     countryCode: z.string(),
     countryName: z.string(),
     area: z.string().nullable(),

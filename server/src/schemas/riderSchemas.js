@@ -3,6 +3,9 @@ import { RELATIONSHIPS } from '../domain/relationship.js';
 import { SIMILARITY_REASONS } from '../domain/riderSimilarity.js';
 import { createPageSchema, createTextSchema, idSchema, timestampSchema } from './commonSchemas.js';
 import { paceRangeSchema } from './fitnessSchemas.js';
+import { organiserRecordSchema } from './organiserSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
+import { rideSummarySchema } from './rideSchemas.js';
 import { routeCoverSchema } from './routeSchemas.js';
 
 export const nameQuerySchema = createTextSchema({ maxLength: 100 });
@@ -11,6 +14,7 @@ export const riderSummarySchema = z
   .object({
     userId: idSchema,
     displayName: z.string(),
+    photoId: photoIdSchema,
     areaName: z.string().nullable(),
     paceRange: paceRangeSchema.nullable(),
     relationship: z.enum(RELATIONSHIPS),
@@ -49,6 +53,10 @@ const commonRideSchema = z
 
 export const riderDetailSchema = riderSummarySchema
   .extend({
+    introduction: z.string(),
+    memberSince: z.string().describe('"YYYY-MM"'),
+    organiserRecord: organiserRecordSchema,
+    nextRides: z.array(rideSummarySchema).describe('The next three that the rider organises'),
     isViewer: z.boolean(),
     viewerPaceRange: paceRangeSchema.nullable(),
     pointsEarnedTotal: z.int(),

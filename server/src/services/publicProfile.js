@@ -11,6 +11,7 @@ export function presentPublicProfile(row, language) {
   return {
     userId: row.userId,
     displayName: presentDisplayName(row.displayName, language),
+    photoId: row.photoId,
     areaName: getAreaName(row, language),
     paceRange: row.paceRange,
   };

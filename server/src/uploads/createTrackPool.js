@@ -8,7 +8,10 @@ const WORKER_IDLE_TIMEOUT_MS = 60_000;
 const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 48 };
 const MAX_QUEUED_TASK_COUNT = 100;
 
-/** Computes long tracks in a worker thread, so that they do not block the event loop. */
+/**
+ * Computes long tracks in a worker thread, so that they do not block the event loop. Photos share
+ * its queue, so that only one upload of either kind is decoded at a time.
+ */
 export function createTrackPool() {
   const workers = new Tinypool({
     filename: new URL('trackWorker.js', import.meta.url).href,

@@ -21,10 +21,10 @@ function decodeJson(bytes, encoding) {
   }
 }
 
-/** Returns `{upload}` or `{refusal}`: a thrown HttpError would lose its fields between threads. */
-export function parseUpload({ operationId, bytes, encoding }) {
+/** Resolves to `{upload}` or `{refusal}`: a thrown HttpError would lose its fields between threads. */
+export async function parseUpload({ operationId, bytes, encoding }) {
   try {
-    return { upload: parseUploadBody(operationId, decodeJson(bytes, encoding)) };
+    return { upload: await parseUploadBody(operationId, decodeJson(bytes, encoding)) };
   } catch (error) {
     if (error instanceof HttpError) {
       return { refusal: { ...error } };

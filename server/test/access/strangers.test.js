@@ -14,7 +14,7 @@ import { setUpTestServer } from '../support/testServer.js';
 
 // Any other collection is private, and must be in `createPrivateResources`.
 const SHARED_COLLECTION_PATTERN =
-  /^\/v1\/(admin|blocked-riders|challenges|countries|curated-routes|riders)\//;
+  /^\/v1\/(admin|blocked-riders|challenges|countries|curated-routes|photos|riders)\//;
 
 const privateOperations = documentedOperations.filter(
   ({ path }) => path.includes('{') && !SHARED_COLLECTION_PATTERN.test(path),

@@ -1,5 +1,6 @@
 import { createPendingBattle } from '../factories/battles.js';
 import { createChallenge, createRouteChallenge } from '../factories/challenges.js';
+import { createPhoto } from '../factories/photos.js';
 import { createPrivateResources } from '../factories/privateResources.js';
 import { postReport, resolveNewReport } from '../factories/reports.js';
 import { createCurator, createRider } from '../factories/riders.js';
@@ -43,6 +44,7 @@ export async function createFuzzFixture() {
       '/v1/blocked-riders': riderIds,
       '/v1/challenges': challengeIds,
       '/v1/curated-routes': curatedRouteIds,
+      '/v1/photos': [await createPhoto(stranger)],
       '/v1/riders': riderIds,
       '/v1/rides': rideIds,
     },

@@ -60,7 +60,13 @@ describe.each(['all', 'friends'])('GET /v1/leaderboard?scope=%s', scope => {
 
     const { ownRow } = await getLeaderboard(viewer, { scope, limit: 1 });
 
-    expect(ownRow).toEqual({ rank: 5, userId: viewer.id, displayName: 'Rider 10', points: 10 });
+    expect(ownRow).toEqual({
+      rank: 5,
+      userId: viewer.id,
+      displayName: 'Rider 10',
+      photoId: null,
+      points: 10,
+    });
   });
 
   it.each([

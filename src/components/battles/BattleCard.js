@@ -38,7 +38,7 @@ export function BattleCard({ battle }) {
   return (
     <Card onPress={() => navigation.navigate('BattleDetail', { battleId: battle.id })}>
       <Row gap="md">
-        <Avatar name={rivalName} userId={battle.rivalId} size={46} />
+        <Avatar name={rivalName} userId={battle.rivalId} photoId={battle.rivalPhotoId} size={46} />
         <Column gap="none" isFlexible>
           <Text variant="cardTitle" numberOfLines={2}>
             {rivalName}

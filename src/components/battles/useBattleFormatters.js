@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
-import { isBattleUpcoming } from './battleStatus';
+import { isBattleUpcoming, isBattleVoid } from './battleStatus';
 
 const TIME_LEFT_UNITS = ['days', 'hours', 'minutes'];
 
-function getStandingKey({ status, canDecline, ownValue, rivalValue, outcome }) {
+function getStandingKey(battle) {
+  const { status, canDecline, ownValue, rivalValue, outcome } = battle;
   if (status === 'pending') {
     return canDecline ? 'invited' : 'waiting';
+  }
+  if (battle.isRivalHidden && !isBattleVoid(battle)) {
+    return 'hidden';
   }
   if (outcome) {
     return outcome;
@@ -23,8 +27,8 @@ export function useBattleFormatters() {
   const { formatDate, formatDateTime, formatDuration, formatMeasurement, formatShortDate } =
     useFormatters();
 
-  function formatRivalName({ rivalName }) {
-    return rivalName ?? t('formerRider');
+  function formatRivalName({ rivalName, isRivalHidden }) {
+    return rivalName ?? t(isRivalHidden ? 'hiddenRider' : 'formerRider');
   }
 
   function formatAmount(metric, value) {

@@ -18,6 +18,7 @@ describe('BattleDetailScreen', () => {
     ['Neck and neck', { ownValue: 61 }],
     ['You won by a whisker', { status: 'finished', outcome: 'won', ownValue: 61.02 }],
     ['Not answered in time', { status: 'cancelled', outcome: 'expired', rivalValue: null }],
+    ['Only your total is shown', { isRivalHidden: true, rivalName: null, rivalValue: null }],
   ])('describes the standing as "%s"', async (expectedText, fields) => {
     await renderBattle(fields);
 

@@ -46,15 +46,15 @@ function Headline({ battle }) {
 }
 
 export function BattleHero({ battle }) {
-  const { displayName } = useProfile();
+  const { displayName, photoId } = useProfile();
   const { formatRivalName, formatStanding } = useBattleFormatters();
 
   return (
     <>
       <Headline battle={battle} />
       <Row gap="lg">
-        <BattleSide battle={battle} name={displayName} isOwn />
-        <BattleSide battle={battle} name={formatRivalName(battle)} />
+        <BattleSide battle={battle} name={displayName} photoId={photoId} isOwn />
+        <BattleSide battle={battle} name={formatRivalName(battle)} photoId={battle.rivalPhotoId} />
       </Row>
       {battle.rivalValue === null ? <Divider /> : <VersusBar battle={battle} height={12} />}
       <Text variant="label" align="center" aria-live="polite">

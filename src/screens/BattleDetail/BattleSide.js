@@ -40,7 +40,7 @@ function SideTotal({ label, metric, value, isOwn }) {
   );
 }
 
-export function BattleSide({ battle, name, isOwn = false }) {
+export function BattleSide({ battle, name, photoId, isOwn = false }) {
   const { t } = useTranslation('battles');
 
   const label = isOwn ? t('you') : name;
@@ -50,7 +50,12 @@ export function BattleSide({ battle, name, isOwn = false }) {
   return (
     <Column accessible gap="sm" isFlexible>
       <Row style={!isOwn && styles.mirrored}>
-        <Avatar name={name} size={46} color={isOwn ? 'accentFill' : 'opponentFill'} />
+        <Avatar
+          name={name}
+          photoId={photoId}
+          size={46}
+          color={isOwn ? 'accentFill' : 'opponentFill'}
+        />
         {isWinner && <Icon icon={Crown} size={24} color="points" />}
       </Row>
       {isBattleVoid(battle) ? (

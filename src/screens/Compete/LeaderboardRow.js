@@ -18,7 +18,7 @@ export function LeaderboardRow({ row, isPinned = false }) {
       >
         {texts.rank}
       </Text>
-      <Avatar name={row.displayName} userId={row.userId} size={32} />
+      <Avatar name={row.displayName} userId={row.userId} photoId={row.photoId} size={32} />
       <Text
         weight="semiBold"
         color={isOwn ? 'accent' : 'text'}

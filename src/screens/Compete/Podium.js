@@ -31,7 +31,12 @@ function PodiumStep({ row }) {
   return (
     <Touchable style={styles.column} {...buttonProps}>
       {isFirst && <Icon icon={Crown} size={18} color="points" />}
-      <Avatar name={row.displayName} userId={row.userId} size={isCompactWidth ? 40 : 48} />
+      <Avatar
+        name={row.displayName}
+        userId={row.userId}
+        photoId={row.photoId}
+        size={isCompactWidth ? 40 : 48}
+      />
       <Column gap="none" style={styles.texts}>
         <Text
           variant={isCompactWidth ? 'caption' : 'label'}

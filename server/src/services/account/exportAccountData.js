@@ -1,7 +1,9 @@
 import { encodeCursor } from '../../domain/page.js';
 import { EXPORT_SECTIONS, listExportRows } from '../../repositories/accountExportRepository.js';
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
+import { findPhotoOfRider } from '../../repositories/photoRepository.js';
 import { getNotificationSettings } from '../notifications/notificationSettings.js';
+import { presentPhoto } from '../profile/photos.js';
 import { presentProfile } from '../profile/presentProfile.js';
 
 const FILE_FIELDS = { fileName: 'ashinami-data.json', mimeType: 'application/json' };
@@ -12,6 +14,7 @@ async function formatDocumentStart(database, { user, now }) {
     exportedAt: now,
     polylineFormat: 'Encoded Polyline Algorithm Format, 5 decimal places',
     profile: presentProfile(user),
+    photo: presentPhoto(await findPhotoOfRider(database, user.id)),
     fitnessProfile: await findFitnessProfile(database, user.id),
     notificationSettings: await getNotificationSettings(database, user.id),
   };

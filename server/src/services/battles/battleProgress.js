@@ -27,7 +27,10 @@ export async function refreshBattleProgress(transaction, { battles, userId }) {
   return progressByBattleId;
 }
 
-/** Updates the battles in which `activity` counts, and resolves to the active ones that moved. */
+/**
+ * Updates the battles in which `activity` counts. Resolves to the active ones that moved, except
+ * those with a hidden rival.
+ */
 export async function recomputeBattles(transaction, { userId, activity, now }) {
   const openBattles = await listOpenBattleViews(transaction, userId);
   const battles = openBattles.filter(
@@ -38,7 +41,7 @@ export async function recomputeBattles(transaction, { userId, activity, now }) {
   }
   const progressByBattleId = await refreshBattleProgress(transaction, { battles, userId });
   return battles
-    .filter(battle => battle.status === 'active')
+    .filter(battle => battle.status === 'active' && !battle.isRivalHidden)
     .map(battle => ({
       battleId: battle.id,
       metric: battle.metric,

@@ -26,23 +26,25 @@ const SUMMARY_FIELDS = [
   'winnerId',
   'expiresAt',
   'closedAt',
-  'rivalName',
+  'isRivalHidden',
   'ownValue',
 ];
 
-function isAccepted({ status }) {
-  return status === 'active' || status === 'finished';
+function isRivalProgressVisible({ status, isRivalHidden }) {
+  return (status === 'active' || status === 'finished') && !isRivalHidden;
 }
 
 function presentBattle(view, userId) {
   const isCreator = view.creatorId === userId;
-  const rivalValue = isAccepted(view) ? view.rivalValue : null;
+  const rivalValue = isRivalProgressVisible(view) ? view.rivalValue : null;
   return {
     ...pick(view, SUMMARY_FIELDS),
     prize: getPrize(view),
     creatorValue: isCreator ? view.ownValue : rivalValue,
     opponentValue: isCreator ? rivalValue : view.ownValue,
     rivalId: getRivalId(view, userId),
+    rivalName: view.isRivalHidden ? null : view.rivalName,
+    rivalPhotoId: view.isRivalHidden ? null : view.rivalPhotoId,
     rivalValue,
     outcome: getBattleOutcome(view, userId),
     canDecline: view.status === 'pending' && !isCreator,
@@ -56,8 +58,10 @@ function presentBreakdown(view, now) {
     dayCount: view.ownDailyTotals.length,
     ownManualValue: view.ownManualValue,
     ownDailyTotals: view.ownDailyTotals.slice(0, elapsedDayCount),
-    rivalManualValue: isAccepted(view) ? view.rivalManualValue : null,
-    rivalDailyTotals: isAccepted(view) ? view.rivalDailyTotals.slice(0, elapsedDayCount) : [],
+    rivalManualValue: isRivalProgressVisible(view) ? view.rivalManualValue : null,
+    rivalDailyTotals: isRivalProgressVisible(view)
+      ? view.rivalDailyTotals.slice(0, elapsedDayCount)
+      : [],
   };
 }
 

@@ -18,8 +18,10 @@ function presentEntry(row, userId) {
   if (row.reason === 'challenge') {
     return { ...entry, battle: null };
   }
-  const { metric, rivalName } = row;
-  return { ...entry, battle: { metric, rivalName, outcome: getBattleOutcome(row, userId) } };
+  const { metric, isRivalHidden } = row;
+  const rivalName = isRivalHidden ? null : row.rivalName;
+  const outcome = getBattleOutcome(row, userId);
+  return { ...entry, battle: { metric, rivalName, isRivalHidden, outcome } };
 }
 
 async function sumHeldPoints(database, userId) {

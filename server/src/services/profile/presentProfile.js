@@ -9,6 +9,8 @@ export function presentProfile(user) {
     authSubject: user.authSubject,
     email: user.email,
     displayName: user.displayName,
+    photoId: user.photoId,
+    introduction: user.introduction,
     countryCode: user.countryCode,
     countryName: getCountryName(user.countryCode, user.language),
     area: user.area,

@@ -1,0 +1,23 @@
+import { HttpError } from '../../HttpError.js';
+import { findVisiblePhoto, updateProfilePhoto } from '../../repositories/photoRepository.js';
+import { presentProfile } from './presentProfile.js';
+
+/** Returns null for a null `row`, or for one whose `photoJpeg` is null. */
+export function presentPhoto(row) {
+  return row?.photoJpeg
+    ? { dataUri: `data:image/jpeg;base64,${row.photoJpeg.toString('base64')}` }
+    : null;
+}
+
+export async function getPhoto(database, { photoId, userId }) {
+  const row = await findVisiblePhoto(database, { photoId, userId });
+  if (!row) {
+    throw new HttpError(404, 'NOT_FOUND');
+  }
+  return presentPhoto(row);
+}
+
+/** `photoJpeg` is a result of `encodePhoto`, or null to remove the photo. */
+export async function replacePhoto(transaction, { userId, photoJpeg }) {
+  return presentProfile(await updateProfilePhoto(transaction, { userId, photoJpeg }));
+}
