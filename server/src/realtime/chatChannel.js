@@ -1,5 +1,6 @@
 import { on } from 'node:events';
 import { attempt } from 'es-toolkit';
+import { hasVisibleCharacter } from '../domain/chatStatus.js';
 import { HttpError } from '../HttpError.js';
 import { filterReaderSessionIds, findMessage } from '../repositories/chatMessageRepository.js';
 import { messageTextSchema, sendFrameSchema } from '../schemas/chatSchemas.js';
@@ -27,7 +28,7 @@ async function handleSendFrame({ database, rateLimiter }, connection, frame) {
     throw new HttpError(400, 'MALFORMED_REQUEST');
   }
   const { data: text } = messageTextSchema.safeParse(frame.text);
-  if (!text) {
+  if (!text || !hasVisibleCharacter(text)) {
     throw new HttpError(422, 'INVALID_MESSAGE_TEXT');
   }
 

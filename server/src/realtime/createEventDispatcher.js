@@ -44,6 +44,10 @@ export function createEventDispatcher({ database, logger }, registry) {
       enqueueTask(getPushTopic(event.userId), connections =>
         deliverNotification(database, connections, event),
       ),
+    subjectChanged: ({ userId, subjectType, subjectId }) =>
+      enqueueTask(getPushTopic(userId), connections =>
+        broadcastFrame(connections, { type: 'changed', subjectType, subjectId }),
+      ),
     messageRemoved: ({ rideId, messageId }) =>
       enqueueChatFrame({ type: 'removed', rideId, id: messageId }),
     rideCancelled: ({ rideId }) =>

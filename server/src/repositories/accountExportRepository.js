@@ -1,5 +1,13 @@
 import sql, { empty } from 'sql-template-tag';
 
+/** Joins a row of `friendships` to the profile of the rider who is not `userId`. */
+function buildOtherRiderJoin(userId) {
+  return sql`
+    JOIN profiles
+      ON profiles.id = CASE requester_id WHEN ${userId} THEN addressee_id ELSE requester_id END
+  `;
+}
+
 /**
  * The lists in a rider's data export. Each query has the columns `id` and `at`, by which it is
  * paged. `pageSize` keeps a page of the largest rows to a few megabytes.
@@ -91,9 +99,19 @@ export const EXPORT_SECTIONS = [
     selectRows: userId => sql`
       SELECT profiles.id, friendships.created_at AS at, display_name
       FROM friendships
-      JOIN profiles
-        ON profiles.id = CASE requester_id WHEN ${userId} THEN addressee_id ELSE requester_id END
+      ${buildOtherRiderJoin(userId)}
       WHERE ${userId} IN (requester_id, addressee_id) AND status = 'accepted'
+    `,
+  },
+  {
+    name: 'friendRequests',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT profiles.id, friendships.created_at AS at, display_name,
+             CASE requester_id WHEN ${userId} THEN 'sent' ELSE 'received' END AS direction
+      FROM friendships
+      ${buildOtherRiderJoin(userId)}
+      WHERE ${userId} IN (requester_id, addressee_id) AND status = 'pending'
     `,
   },
   {

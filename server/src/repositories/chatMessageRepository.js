@@ -25,7 +25,7 @@ function buildMessageVisiblePredicate(userId) {
 
 /**
  * Stores a message at `now`, or 1 ms after the ride's previous one if that is later.
- * Resolves to false when `id` is taken.
+ * Resolves to false when `id` belongs to a stored or a removed message.
  */
 export async function insertMessage(transaction, { id, rideId, senderId, text, now }) {
   const insertedCount = await transaction.executeStatement(sql`
@@ -33,12 +33,14 @@ export async function insertMessage(transaction, { id, rideId, senderId, text, n
       INSERT INTO chats (ride_id, last_sent_at)
       VALUES (${rideId}, ${now})
       ON CONFLICT (ride_id) DO UPDATE
-      SET last_sent_at = GREATEST(excluded.last_sent_at, chats.last_sent_at + interval '1 ms')
+      SET last_sent_at = GREATEST(excluded.last_sent_at, chats.last_sent_at + interval '1 ms'),
+          revision = chats.revision + 1
       RETURNING ride_id, last_sent_at
     )
     INSERT INTO chat_messages (id, ride_id, sender_id, text, sent_at)
     SELECT ${id}, ride_id, ${senderId}, ${text}, last_sent_at
     FROM chat
+    WHERE NOT EXISTS (SELECT FROM removed_chat_messages WHERE id = ${id})
     ON CONFLICT (id) DO NOTHING
   `);
   return insertedCount === 1;
@@ -93,17 +95,24 @@ export function listMessagesAfter(database, { rideId, userId, sentAt, rowCount }
   `);
 }
 
+/** True for a row of `chat_messages` that the rider has not read. Each id is a value or a column. */
+export function buildUnreadPredicate({ rideId, userId }) {
+  return sql`(
+    chat_messages.ride_id = ${rideId}
+    AND chat_messages.sender_id <> ${userId}
+    AND ${buildSenderNotBlockedPredicate(userId)}
+    AND chat_messages.sent_at > COALESCE(
+      (SELECT last_read_sent_at FROM chat_read_markers WHERE user_id = ${userId} AND ride_id = ${rideId}),
+      '-infinity'
+    )
+  )`;
+}
+
 export async function countUnreadMessages(database, { rideId, userId }) {
   const { unreadCount } = await database.queryRow(sql`
     SELECT count(*) AS unread_count
     FROM chat_messages
-    WHERE ride_id = ${rideId}
-      AND sender_id <> ${userId}
-      AND ${buildSenderNotBlockedPredicate(userId)}
-      AND sent_at > COALESCE(
-        (SELECT last_read_sent_at FROM chat_read_markers WHERE user_id = ${userId} AND ride_id = ${rideId}),
-        '-infinity'
-      )
+    WHERE ${buildUnreadPredicate({ rideId, userId })}
   `);
   return unreadCount;
 }
@@ -123,4 +132,12 @@ export function deleteMessage(transaction, messageId) {
 
 export function deleteMessagesOfSender(transaction, senderId) {
   return deleteMessages(transaction, sql`sender_id = ${senderId}`);
+}
+
+export function insertRemovedMessageId(transaction, messageId) {
+  return transaction.executeStatement(sql`
+    INSERT INTO removed_chat_messages (id)
+    VALUES (${messageId})
+    ON CONFLICT (id) DO NOTHING
+  `);
 }

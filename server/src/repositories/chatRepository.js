@@ -11,6 +11,14 @@ export function buildJoinedPredicate(userId) {
   )`;
 }
 
+export function incrementChatRevisions(transaction, rideIds) {
+  return transaction.executeStatement(sql`
+    UPDATE chats
+    SET revision = revision + 1
+    WHERE ride_id = ANY(${rideIds})
+  `);
+}
+
 /** The marker only moves forward, and never past the latest message. */
 export function upsertReadMarker(transaction, { rideId, userId, sentAt }) {
   return transaction.executeStatement(sql`

@@ -53,6 +53,7 @@ export async function listRideCards(database, { rideIds, userId, participantCoun
            (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = rides.organiser_id) AS organiser_name,
            (SELECT thumbnail_polyline FROM routes WHERE id = rides.route_id) AS thumbnail_polyline,
            (SELECT cover FROM routes WHERE id = rides.route_id) AS cover,
+           COALESCE((SELECT chats.revision FROM chats WHERE ride_id = rides.id), 0) AS chat_revision,
            ${RIDE_CELL_IDS} AS cell_ids,
            (${selectFit(userId)}) AS fit,
            to_json(ARRAY(${selectJoinedRiders({ userId, participantCount })})) AS participants

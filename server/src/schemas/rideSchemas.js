@@ -163,6 +163,10 @@ const rideSummaryShape = {
   effort: rideEffortSchema,
   status: z.enum(RIDE_STATUSES),
   revision: z.int().describe('Increases with every edit, announcement and weather decision'),
+  chatRevision: z
+    .int()
+    .nullable()
+    .describe('Increases when a chat message is sent or removed; null unless the rider has joined'),
   fitScore: z.int().nullable(),
   fit: rideFitSchema.nullable(),
   expectedPace: expectedPaceSchema.nullable(),

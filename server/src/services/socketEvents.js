@@ -1,4 +1,6 @@
 import { publishEvents } from '../database/eventChannel.js';
+import { isActiveState } from '../domain/rideRoles.js';
+import { listParticipantStates } from '../repositories/rideParticipantRepository.js';
 
 // Each function reaches the sockets of every server process, once `transaction` commits.
 
@@ -19,4 +21,22 @@ export function closeAccountSockets(transaction, userId) {
 /** Makes the ride's connected chats read-only. */
 export function broadcastRideCancelled(transaction, rideId) {
   return publishEvents(transaction, [{ type: 'rideCancelled', rideId }]);
+}
+
+/**
+ * Makes the running apps of `userIds` refetch a subject, whatever their notification settings.
+ * `subjectType` is that of a notification.
+ */
+export function broadcastChange(transaction, { userIds, subjectType, subjectId }) {
+  return publishEvents(
+    transaction,
+    userIds.map(userId => ({ type: 'subjectChanged', userId, subjectType, subjectId })),
+  );
+}
+
+/** `broadcastChange` to the ride's joined and invited riders. */
+export async function broadcastRideChanged(transaction, rideId) {
+  const participants = await listParticipantStates(transaction, rideId);
+  const userIds = participants.filter(row => isActiveState(row.state)).map(row => row.userId);
+  await broadcastChange(transaction, { userIds, subjectType: 'ride', subjectId: rideId });
 }

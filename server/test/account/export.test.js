@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 import { expect, it } from 'vitest';
 import { createActivity } from '../factories/activities.js';
 import { createRider } from '../factories/riders.js';
+import { advanceTime } from '../support/clock.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createFullAccount } from './createFullAccount.js';
 
@@ -37,6 +38,20 @@ it("holds the rider's data from every feature", async () => {
     badges: [{ points: 50 }],
     points: expect.arrayContaining([expect.objectContaining({ delta: -10 })]),
   });
+});
+
+it('holds the pending friend requests, sent and received', async () => {
+  const rider = await createRider();
+  const addressee = await createRider({ displayName: 'Mika' });
+  const requester = await createRider({ displayName: 'Kenji' });
+  await rider.post('/v1/friendships', { addresseeId: addressee.id });
+  advanceTime({ minutes: 1 });
+  await requester.post('/v1/friendships', { addresseeId: rider.id });
+
+  expect((await downloadDocument(rider)).friendRequests).toMatchObject([
+    { displayName: 'Mika', direction: 'sent' },
+    { displayName: 'Kenji', direction: 'received' },
+  ]);
 });
 
 it("holds none of another rider's private data", async () => {

@@ -80,6 +80,24 @@ describe('a resent frame', () => {
     expect((await participant.get(`/v1/rides/${ride.id}/messages`)).body.items).toHaveLength(1);
   });
 
+  it('is answered with the original after the chat has become read-only', async () => {
+    const { ride, organiser, sendText, readFrame } = await openParticipantSocket();
+    const { id } = await sendText('Meet at 7');
+    await organiser.post(`/v1/rides/${ride.id}/cancel`);
+    await readFrame();
+
+    expect(await sendText('Meet at 7', { id })).toMatchObject({ type: 'duplicate', id });
+  });
+
+  it('does not restore a removed message', async () => {
+    const { sendText, readFrame } = await openParticipantSocket();
+    const { id } = await sendText('Spam');
+    await removeMessage(testServer.database, id);
+    await readFrame();
+
+    expect(await sendText('Spam', { id })).toMatchObject({ id, code: 'MESSAGE_REMOVED' });
+  });
+
   it("is refused when its id belongs to another rider's message", async () => {
     const { sendText } = await openParticipantSocket();
     const otherChat = await createChat();
@@ -96,9 +114,19 @@ describe('limits', () => {
     expect((await sendText('🚲'.repeat(1000))).text).toBe('🚲'.repeat(1000));
   });
 
+  it('keeps the invisible characters inside an emoji', async () => {
+    const { sendText } = await openParticipantSocket();
+
+    expect((await sendText('🚴\u200d♀\ufe0f')).text).toBe('🚴\u200d♀\ufe0f');
+  });
+
   it.each([
     ['1,001 characters', 'あ'.repeat(1001)],
     ['only white space', ' \n '],
+    ['only a zero-width space', '\u200b'],
+    ['only a Hangul filler', '\u3164'],
+    ['only a blank braille pattern', '\u2800'],
+    ['only joiners, selectors and direction marks', '\u200d \ufe0f\u200e'],
     ['a NUL character', 'a\u0000b'],
   ])('refuses text with %s', async (_description, text) => {
     const { sendText } = await openParticipantSocket();

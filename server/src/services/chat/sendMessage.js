@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { difference } from 'es-toolkit';
 import { publishEvents } from '../../database/eventChannel.js';
 import { getReadOnlyCode } from '../../domain/chatStatus.js';
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
@@ -8,6 +9,7 @@ import { listChatMemberIds } from '../../repositories/chatRepository.js';
 import { lockRide } from '../../repositories/rideRepository.js';
 import { lockOpenAccount } from '../lockOpenAccount.js';
 import { createNotifications } from '../notifications/createNotification.js';
+import { broadcastChange } from '../socketEvents.js';
 import { loadJoinedRide } from './chatAccess.js';
 
 const CHAT_MESSAGE = defineNotificationKind({
@@ -19,10 +21,31 @@ const CHAT_MESSAGE = defineNotificationKind({
 
 async function loadOriginalMessage(transaction, { id, rideId, senderId, text }) {
   const original = await findMessage(transaction, id);
-  if (original?.rideId !== rideId || original.senderId !== senderId || original.text !== text) {
+  if (!original) {
+    throw new HttpError(409, 'MESSAGE_REMOVED');
+  }
+  if (original.rideId !== rideId || original.senderId !== senderId || original.text !== text) {
     throw new HttpError(422, 'IDEMPOTENCY_KEY_REUSED');
   }
   return original;
+}
+
+/** A member who has switched chat notifications off still needs the unread count. */
+async function notifyMembers(transaction, { id, rideId, senderId, now }) {
+  const memberIds = await listChatMemberIds(transaction, rideId);
+  const notifiedIds = await createNotifications(transaction, {
+    userIds: memberIds,
+    kind: CHAT_MESSAGE,
+    subjectId: rideId,
+    actorId: senderId,
+    values: { messageId: id },
+    now,
+  });
+  await broadcastChange(transaction, {
+    userIds: difference(memberIds, [senderId, ...notifiedIds]),
+    subjectType: 'chat',
+    subjectId: rideId,
+  });
 }
 
 /**
@@ -35,7 +58,7 @@ export async function sendMessage(transaction, { id = randomUUID(), rideId, send
   await lockRide(transaction, rideId);
   const ride = await loadJoinedRide(transaction, { rideId, userId: senderId });
   const readOnlyCode = getReadOnlyCode(ride, now);
-  if (readOnlyCode) {
+  if (readOnlyCode && !(await findMessage(transaction, id))) {
     throw new HttpError(409, readOnlyCode);
   }
 
@@ -46,13 +69,6 @@ export async function sendMessage(transaction, { id = randomUUID(), rideId, send
   }
 
   await publishEvents(transaction, [{ type: 'messageCreated', rideId, messageId: id }]);
-  await createNotifications(transaction, {
-    userIds: await listChatMemberIds(transaction, rideId),
-    kind: CHAT_MESSAGE,
-    subjectId: rideId,
-    actorId: senderId,
-    values: { messageId: id },
-    now,
-  });
+  await notifyMembers(transaction, { ...message, now });
   return { original: null };
 }

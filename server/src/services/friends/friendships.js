@@ -15,6 +15,7 @@ import { lockProfiles } from '../../repositories/profileRepository.js';
 import { findReachableRider } from '../../repositories/riderRepository.js';
 import { withdrawFromPendingBattles } from '../battles/withdrawFromBattles.js';
 import { createNotification } from '../notifications/createNotification.js';
+import { broadcastChange } from '../socketEvents.js';
 
 const MAX_FRIEND_COUNT = 1000;
 const MAX_SENT_REQUEST_COUNT = 100;
@@ -98,6 +99,11 @@ export async function endFriendship(transaction, { friendship, userId, now }) {
   await withdrawFromPendingBattles(transaction, { userId, rivalId, now });
   await deleteNotifications(transaction, { subjectId: friendship.id });
   await deleteFriendship(transaction, friendship.id);
+  await broadcastChange(transaction, {
+    userIds: [rivalId],
+    subjectType: 'friendship',
+    subjectId: friendship.id,
+  });
 }
 
 function getOtherRiderId({ requesterId, addresseeId }, userId) {

@@ -1,7 +1,7 @@
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
 import { lockFutureRides, lockRide, markRideCancelled } from '../../repositories/rideRepository.js';
 import { deleteNotifications } from '../../repositories/notificationRepository.js';
-import { broadcastRideCancelled } from '../socketEvents.js';
+import { broadcastRideCancelled, broadcastRideChanged } from '../socketEvents.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CANCELLED, RIDE_INVITATION } from './rideNotifications.js';
 import { deleteWeatherCallNotifications } from './weatherCalls.js';
@@ -33,4 +33,5 @@ async function cancelLockedRide(transaction, { ride, reason = '', now }) {
   await deleteWeatherCallNotifications(transaction, ride.id);
   await notifyParticipants(transaction, { ride, kind: RIDE_CANCELLED, values: { reason }, now });
   await broadcastRideCancelled(transaction, ride.id);
+  await broadcastRideChanged(transaction, ride.id);
 }

@@ -3,6 +3,7 @@ import { HttpError } from '../../HttpError.js';
 import { updateRideDetails } from '../../repositories/rideRepository.js';
 import { deleteRoute, findRouteDetail } from '../../repositories/routeRepository.js';
 import { copyRouteForRide } from '../routes/routeAccess.js';
+import { broadcastRideChanged } from '../socketEvents.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
@@ -54,6 +55,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
     const values = { changes: changeNames };
     await notifyParticipants(transaction, { ride, kind: RIDE_CHANGED, values, now });
   }
+  await broadcastRideChanged(transaction, ride.id);
 }
 
 function listChangeNames(previousRide, editedRide) {

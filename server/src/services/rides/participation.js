@@ -8,7 +8,7 @@ import {
 } from '../../repositories/rideParticipantRepository.js';
 import { lockFutureRides } from '../../repositories/rideRepository.js';
 import { createNotification } from '../notifications/createNotification.js';
-import { closeParticipantSockets } from '../socketEvents.js';
+import { broadcastRideChanged, closeParticipantSockets } from '../socketEvents.js';
 import { assertRideChangeable, lockManagedRide, lockVisibleRide } from './rideAccess.js';
 import { notifyRiders, RIDE_JOINED, RIDE_REMOVED } from './rideNotifications.js';
 
@@ -27,6 +27,7 @@ export async function joinRide(transaction, { rideId, userId, now }) {
     values: { joinedCount: ride.joinedCount + 1, capacity: ride.capacity },
     now,
   });
+  await broadcastRideChanged(transaction, rideId);
 }
 
 export async function leaveRide(transaction, { rideId, userId, now }) {
@@ -71,6 +72,8 @@ export async function leaveFutureRides(transaction, { userId, organiserId, now }
 }
 
 async function releaseParticipant(transaction, { rideId, userId, removedAt }) {
+  // Before the update, so that `userId` is among the recipients.
+  await broadcastRideChanged(transaction, rideId);
   await markParticipantLeft(transaction, { rideId, userId, removedAt });
   await closeParticipantSockets(transaction, { rideId, userId });
 }

@@ -1,7 +1,7 @@
 import { pick, round } from 'es-toolkit';
 import { classifyEffort } from '../../domain/rideEffort.js';
 import { describeFit } from '../../domain/rideFit.js';
-import { isOrganiser } from '../../domain/rideRoles.js';
+import { isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
 import { findClashingRide, getExpectedEndAt } from '../../domain/rideSchedule.js';
 import {
   getChangeRefusalCode,
@@ -51,6 +51,7 @@ export function presentRideSummary(card, viewer) {
     status: getRideStatus(card, viewer.now),
     isOrganiser: isOrganiser(card, viewer.user.id),
     participantState: card.viewerState,
+    chatRevision: isJoinedState(card.viewerState) ? card.chatRevision : null,
     canJoin: joinRefusalCode === null,
     joinRefusalCode,
     ...pick(card, SUMMARY_FIELDS),
