@@ -7,6 +7,7 @@ export const TAB_BY_CATEGORY = {
   rideParticipants: 'home',
   chat: 'home',
   rideMatches: 'home',
+  seatAlerts: 'home',
   challenges: 'compete',
   battles: 'compete',
   friends: 'you',
@@ -15,9 +16,12 @@ export const TAB_BY_CATEGORY = {
 
 export const NOTIFICATION_CATEGORIES = Object.keys(TAB_BY_CATEGORY);
 
-/** A curator's decision is always delivered. The app schedules `rideReminders` on the phone. */
+/** A curator's decision, and an alert that the rider requested, have no switch. */
+const MANDATORY_CATEGORIES = ['moderation', 'seatAlerts'];
+
+/** The app schedules `rideReminders` on the phone. */
 export const CONFIGURABLE_CATEGORIES = [
-  ...NOTIFICATION_CATEGORIES.filter(category => category !== 'moderation'),
+  ...NOTIFICATION_CATEGORIES.filter(category => !MANDATORY_CATEGORIES.includes(category)),
   'rideReminders',
 ];
 

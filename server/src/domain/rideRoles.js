@@ -13,3 +13,8 @@ export function isActiveState(participantState) {
 export function isJoinedState(participantState) {
   return participantState === 'joined';
 }
+
+/** True for an invitee who declined, or who joined and then left. */
+export function hasDeclined({ state, invitedAt, removedAt }) {
+  return state === 'left' && Boolean(invitedAt) && !removedAt;
+}

@@ -28,5 +28,6 @@ for (const language of LANGUAGES) {
 }
 
 export function translateText(language, key, values = {}) {
-  return translator.t(key, { lng: language, count: values.count, replace: values });
+  const { count, context } = values;
+  return translator.t(key, { lng: language, count, context, replace: values });
 }

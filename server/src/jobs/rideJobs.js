@@ -1,6 +1,8 @@
 import { unlistStartedRides } from '../repositories/rideRepository.js';
+import { deleteSeatAlertsOfStartedRides } from '../repositories/seatAlertRepository.js';
 import { fillActivityCellIds, fillRouteCellIds } from '../services/matching/fillCellIds.js';
 import { notifyMatchingRiders } from '../services/matching/notifyMatchingRiders.js';
+import { continueSeries } from '../services/rides/continueSeries.js';
 import { remindOfWeatherCall } from '../services/rides/weatherCalls.js';
 
 export const rideJobs = [
@@ -8,6 +10,11 @@ export const rideJobs = [
     name: 'notifyMatchingRiders',
     run: ({ database, payload: { rideId }, now }) =>
       database.runTransaction(transaction => notifyMatchingRiders(transaction, { rideId, now })),
+  },
+  {
+    name: 'continueSeries',
+    run: ({ database, payload: { rideId }, now }) =>
+      database.runTransaction(transaction => continueSeries(transaction, { rideId, now })),
   },
   {
     name: 'remindOfWeatherCall',
@@ -28,5 +35,10 @@ export const rideJobs = [
     name: 'unlistStartedRides',
     schedule: '20 * * * *',
     run: ({ database, now }) => unlistStartedRides(database, now),
+  },
+  {
+    name: 'deleteExpiredSeatAlerts',
+    schedule: '25 * * * *',
+    run: ({ database, now }) => deleteSeatAlertsOfStartedRides(database, now),
   },
 ];

@@ -2,9 +2,22 @@ import { getRideStatus } from '../domain/rideStatus.js';
 import { translateText } from '../i18n/translate.js';
 import { createPageFormatters } from './createPageFormatters.js';
 
-const CHIP_ICON_NAMES = { no_drop: 'ShieldCheck', beginners: 'Sprout', women: 'Venus' };
+const CHIP_ICON_NAMES = {
+  no_drop: 'ShieldCheck',
+  beginners: 'Sprout',
+  women: 'Venus',
+  weekly: 'Repeat',
+};
 const STOP_ICON_NAMES = { regroup: 'Users', food: 'Coffee', sight: 'Camera' };
 const NOTICE_ICON_NAMES = { cancelled: 'CalendarX', finished: 'Flag' };
+
+function listChips({ tags, isWeekly }, t) {
+  return (isWeekly ? [...tags, 'weekly'] : tags).map(name => ({
+    iconName: CHIP_ICON_NAMES[name],
+    label: t(`chips.${name}`),
+    className: tags.includes(name) ? 'accent' : '',
+  }));
+}
 
 function getAvailability(ride, now) {
   const status = getRideStatus(ride, now);
@@ -96,7 +109,7 @@ export function presentSharedRide(ride, { language, now }) {
     ],
     figures,
     hasOsmData: ride.route.hasOsmData,
-    chips: ride.tags.map(name => ({ iconName: CHIP_ICON_NAMES[name], label: t(`chips.${name}`) })),
+    chips: listChips(ride, t),
     timelineEntries: listTimelineEntries(ride, { t, ...formatters }),
     description: ride.description,
     bringItems: ride.bring.map(item => t(`bring.items.${item}`)),

@@ -56,6 +56,24 @@ export const EXPORT_SECTIONS = [
     `,
   },
   {
+    name: 'weeklyRides',
+    pageSize: 200,
+    selectRows: userId => sql`
+      SELECT id, created_at AS at, plan, route_id
+      FROM ride_series
+      WHERE organiser_id = ${userId}
+    `,
+  },
+  {
+    name: 'seatAlerts',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT ride_id AS id, created_at AS at
+      FROM seat_alerts
+      WHERE user_id = ${userId}
+    `,
+  },
+  {
     name: 'joinedRides',
     pageSize: 1000,
     selectRows: userId => sql`

@@ -8,6 +8,7 @@ import {
 } from './matchingRiderRepository.js';
 import { buildFriendsPredicate, buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { buildRiderNamePredicate } from './riderNameSearch.js';
+import { buildRideVisiblePredicate } from './rideVisibility.js';
 
 // Two letters can match a fifth of all riders, so only the first matches found are ranked.
 const MAX_RANKED_NAME_COUNT = 500;
@@ -29,6 +30,21 @@ function buildInvitablePredicate({ ride, excludedIds, name }) {
 
 function buildDiscoverableNonFriendPredicate(userId) {
   return sql`profiles.is_discoverable AND NOT ${buildFriendsPredicate(userId, sql`profiles.id`)}`;
+}
+
+/** The joined riders of `search.previousRideId`, or none if the organiser may not see that ride. */
+export function listPreviousRiderCandidates(database, search) {
+  return database.queryRows(sql`
+    SELECT ${CANDIDATE_COLUMNS},
+           ${buildFriendsPredicate(search.ride.organiserId, sql`profiles.id`)} AS is_friend
+    FROM rides
+    JOIN ride_participants ON ride_id = rides.id AND state = 'joined'
+    JOIN profiles ON profiles.id = ride_participants.user_id
+    WHERE rides.id = ${search.previousRideId}
+      AND ${buildRideVisiblePredicate(search.ride.organiserId)}
+      AND ${buildInvitablePredicate(search)}
+    ORDER BY profiles.display_name, profiles.id
+  `);
 }
 
 /** The organiser's friends, narrowed by `search.name` unless it is empty. */

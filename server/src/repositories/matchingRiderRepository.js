@@ -80,8 +80,8 @@ function selectRankedRiders({ ride, minScore, maxScore, speedMargin, cursor }) {
 }
 
 /**
- * The `id` and `fitScore`, best first, of nearby riders who may see the ride, have no part in it
- * yet and can be sent a notification of `quota.kind`.
+ * The `id` and `fitScore`, best first, of nearby riders who may see the ride, have neither a part
+ * in it nor a notification of it yet, and can be sent a notification of `quota.kind`.
  * @param {object} database
  * @param {object} search
  * @param {object} search.ride
@@ -101,6 +101,7 @@ export function listNotifiableRiders(database, search) {
     WHERE (
       SELECT ${buildTravellingRiderPredicate(ride, HOME_POSITION)}
         AND id NOT IN (SELECT user_id FROM ride_participants WHERE ride_id = ${ride.id})
+        AND id NOT IN (SELECT user_id FROM notifications WHERE subject_id = ${ride.id})
         AND ${buildCategoryEnabledPredicate(sql`profiles.id`, quota.kind.category)}
         AND ${buildUnderQuotaPredicate(quota)}
       FROM profiles

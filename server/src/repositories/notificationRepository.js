@@ -99,6 +99,13 @@ export function countUnreadByCategory(database, userId) {
   return database.queryRows(prepareQuery(query));
 }
 
+export async function countNotifications(database, { subjectId, kind }) {
+  const { count } = await database.queryRow(sql`
+    SELECT count(*) FROM notifications WHERE subject_id = ${subjectId} AND kind = ${kind.name}
+  `);
+  return count;
+}
+
 /** Each of `ids`, `subjectType` and `subjectId` that is given narrows the update. */
 export function updateNotificationsRead(transaction, { userId, ids, subjectType, subjectId, now }) {
   return transaction.executeStatement(sql`

@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { ACTIVE_PARTICIPANT_STATES } from '../domain/rideRoles.js';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
 import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 import {
@@ -11,23 +10,24 @@ import {
 
 export function listParticipantStates(database, rideId) {
   return database.queryRows(sql`
-    SELECT user_id, state, invited_at, removed_at
+    SELECT user_id, state, invited_at, removed_at, is_reinvited
     FROM ride_participants
     WHERE ride_id = ${rideId}
   `);
 }
 
-/** The joined, then the invited riders whom `userId` may see. The organiser is first. */
+/** The joined riders, then the invitees, whom `userId` may see. The organiser is first. */
 export function listParticipantProfiles(database, { ride, userId }) {
   return database.queryRows(sql`
     SELECT ride_participants.user_id, ride_participants.state, ride_participants.joined_at,
+           invited_at, removed_at, is_reinvited,
            ${ACTIVE_DISPLAY_NAME} AS display_name, profiles.country_code, profiles.area,
            ${PUBLIC_PACE_RANGE} AS pace_range
     FROM ride_participants
     JOIN profiles ON profiles.id = ride_participants.user_id
     LEFT JOIN fitness_profiles ON fitness_profiles.owner_id = profiles.id
     WHERE ride_participants.ride_id = ${ride.id}
-      AND ride_participants.state = ANY(${ACTIVE_PARTICIPANT_STATES})
+      AND (state = 'joined' OR (invited_at IS NOT NULL AND removed_at IS NULL))
       AND ${buildNotBlockedPredicate(userId, sql`profiles.id`)}
     ORDER BY profiles.id <> ${ride.organiserId}, ride_participants.joined_at,
              profiles.display_name, profiles.id
@@ -70,6 +70,9 @@ export function insertInvitations(transaction, { ride, userIds, now }) {
     SELECT ${ride.id}, profiles.id, 'invited', ${now}
     FROM profiles
     WHERE profiles.id = ANY(${userIds}) AND ${buildReachableProfilePredicate(ride.organiserId)}
-    ON CONFLICT (ride_id, user_id) DO UPDATE SET state = 'invited', invited_at = excluded.invited_at
+    ON CONFLICT (ride_id, user_id) DO UPDATE
+    SET state = 'invited',
+        invited_at = excluded.invited_at,
+        is_reinvited = ride_participants.invited_at IS NOT NULL
   `);
 }

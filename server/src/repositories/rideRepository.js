@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { ACTIVE_PARTICIPANT_STATES } from '../domain/rideRoles.js';
-import { buildRideVisiblePredicate } from './rideVisibility.js';
+import { buildRideViewerPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
 export const RIDE_COLUMNS = sql`
   rides.id, rides.organiser_id, rides.title, rides.description, rides.start_at, rides.time_zone,
@@ -9,7 +9,8 @@ export const RIDE_COLUMNS = sql`
   rides.pace_mid_kmh, rides.capacity, rides.joined_count, rides.visibility, rides.notified_count,
   rides.cancelled_at, rides.cancellation_reason, rides.revision, rides.stops, rides.tags,
   rides.bring, rides.share_token,
-  rides.weather_call_lead_minutes, rides.weather_confirmed_at
+  rides.weather_call_lead_minutes, rides.weather_confirmed_at,
+  rides.series_id, rides.series_id IS NOT NULL AS is_weekly
 `;
 
 export const VIEWER_COLUMNS = sql`viewer.state AS viewer_state, viewer.removed_at AS viewer_removed_at`;
@@ -28,6 +29,16 @@ export function findVisibleRide(database, { rideId, userId }) {
     ${buildViewerJoin(userId)}
     WHERE rides.id = ${rideId} AND ${buildRideVisiblePredicate(userId)}
   `);
+}
+
+/** Resolves to those of `userIds` who may see `ride`. */
+export async function filterRideViewerIds(database, { ride, userIds }) {
+  const rows = await database.queryRows(sql`
+    SELECT viewer_id
+    FROM unnest(${userIds}::uuid[]) AS viewer_id
+    WHERE ${buildRideViewerPredicate(ride, sql`viewer_id`)}
+  `);
+  return rows.map(row => row.viewerId);
 }
 
 export function findRide(database, rideId) {

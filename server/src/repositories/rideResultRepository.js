@@ -86,8 +86,8 @@ export function listCompanionRows(database, { ride, userId }) {
   `);
 }
 
-/** The `id` of the organiser's soonest upcoming ride that `userId` may see. */
-export function findNextOrganisedRide(database, { organiserId, userId, now }) {
+/** The `id` of the organiser's soonest upcoming ride that `userId` may see. One in `seriesId` is preferred. */
+export function findNextOrganisedRide(database, { organiserId, seriesId, userId, now }) {
   return database.queryRow(sql`
     SELECT id
     FROM rides
@@ -95,7 +95,7 @@ export function findNextOrganisedRide(database, { organiserId, userId, now }) {
       AND start_at > ${now}
       AND cancelled_at IS NULL
       AND ${buildRideVisiblePredicate(userId)}
-    ORDER BY start_at, id
+    ORDER BY series_id = ${seriesId} IS TRUE DESC, start_at, id
     LIMIT 1
   `);
 }

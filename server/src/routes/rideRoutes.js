@@ -26,6 +26,8 @@ import {
 } from '../services/rides/participation.js';
 import { publishRide } from '../services/rides/publishRide.js';
 import { getRide, loadRideDetail } from '../services/rides/rideDetail.js';
+import { stopRepeating } from '../services/rides/rideSeries.js';
+import { requestSeatAlert, withdrawSeatAlert } from '../services/rides/seatAlerts.js';
 import { resolveShareToken, shareRide } from '../services/rides/shareRide.js';
 import { confirmWeather } from '../services/rides/weatherCalls.js';
 import { defineOperation } from './defineOperation.js';
@@ -101,6 +103,28 @@ export const rideOperations = [
     write: leaveRide,
   }),
   defineRideWrite({
+    operationId: 'requestSeatAlert',
+    method: 'put',
+    path: '/v1/rides/{id}/seat-alert',
+    summary: 'Ask to be notified once when a full ride has a seat',
+    rateLimit: { name: 'requestSeatAlert', maxCount: 60, windowS: 3600 },
+    write: requestSeatAlert,
+  }),
+  defineRideWrite({
+    operationId: 'withdrawSeatAlert',
+    method: 'delete',
+    path: '/v1/rides/{id}/seat-alert',
+    summary: 'Stop waiting for a seat',
+    write: withdrawSeatAlert,
+  }),
+  defineRideWrite({
+    operationId: 'endRideSeries',
+    method: 'delete',
+    path: '/v1/rides/{id}/series',
+    summary: 'Stop repeating a weekly ride, and keep the rides that are published',
+    write: stopRepeating,
+  }),
+  defineRideWrite({
     operationId: 'cancelRide',
     path: '/v1/rides/{id}/cancel',
     summary: 'Cancel a ride and notify its participants',
@@ -155,7 +179,7 @@ export const rideOperations = [
     method: 'get',
     path: '/v1/rides/{id}/participants',
     tag: 'Rides',
-    summary: "List a ride's joined riders and, for its organiser, the invited ones",
+    summary: "List a ride's joined riders and, for its organiser, the invitees",
     params: idParamsSchema,
     response: rideParticipantPageSchema,
     handle: ({ database, user, params, language, now }) =>

@@ -37,6 +37,7 @@ export const inviteeQuerySchema = ridePlanQuerySchema.extend({
   rideId: idSchema
     .optional()
     .describe('Leaves out the riders who already have a part in this ride'),
+  previousRideId: idSchema.optional().describe('Lists the riders who joined that ride first'),
 });
 
 export const paceSuggestionSchema = z
@@ -66,6 +67,10 @@ export const inviteeCandidatePageSchema = createPageSchema(
       paceRange: paceRangeSchema.nullable(),
       paceStatus: paceStatusSchema.nullable().describe('From paceRange, not from a forecast'),
       isFriend: z.boolean(),
+      isPreviousRider: z.boolean().describe('Joined previousRideId'),
+      hasDeclined: z
+        .boolean()
+        .describe('Declined rideId. A second invitation leaves remainingInvitationCount unchanged'),
     })
     .meta({ id: 'InviteeCandidate' }),
 )

@@ -32,6 +32,12 @@ const inviteeIdsSchema = z.array(idSchema).max(MAX_INVITATION_COUNT);
 const rideTagSchema = z.enum(RIDE_TAGS).meta({ id: 'RideTag' });
 export const rideTagsSchema = createSetSchema(rideTagSchema, RIDE_TAGS.length);
 const bringItemSchema = z.enum(BRING_ITEMS).meta({ id: 'BringItem' });
+const scopeSchema = z
+  .enum(['ride', 'series'])
+  .meta({
+    id: 'RideScope',
+    description: 'For a weekly ride: it alone, which is the default, or it and those after',
+  });
 
 const rideFieldsSchema = z.object({
   title: createTextSchema({ minLength: 3, maxLength: 60 }),
@@ -49,6 +55,7 @@ const rideFieldsSchema = z.object({
   tags: rideTagsSchema,
   bring: createSetSchema(bringItemSchema, BRING_ITEMS.length),
   weatherCallLeadMinutes: weatherCallLeadSchema.optional(),
+  isWeekly: z.boolean().describe("Publishes the next week's ride at this one's start"),
 });
 
 export const newRideSchema = rideFieldsSchema
@@ -60,14 +67,21 @@ export const newRideSchema = rideFieldsSchema
     stops: newStopsSchema.default([]),
     tags: rideTagsSchema.default([]),
     bring: rideFieldsSchema.shape.bring.default([]),
+    isWeekly: rideFieldsSchema.shape.isWeekly.default(false),
     inviteeIds: inviteeIdsSchema.default([]),
   })
   .meta({ id: 'NewRide' });
 
-export const rideChangesSchema = rideFieldsSchema.partial().meta({ id: 'RideChanges' });
+export const rideChangesSchema = rideFieldsSchema
+  .extend({ scope: scopeSchema })
+  .partial()
+  .meta({ id: 'RideChanges' });
 
 export const rideCancellationSchema = z
-  .object({ reason: createTextSchema({ maxLength: 200, isMultiline: true }).optional() })
+  .object({
+    reason: createTextSchema({ maxLength: 200, isMultiline: true }).optional(),
+    scope: scopeSchema.optional(),
+  })
   .meta({ id: 'RideCancellation' });
 
 export const rideInvitationsSchema = z
@@ -160,6 +174,7 @@ const rideSummaryShape = {
     .describe('Joined riders, the organiser first. A summary has the first four'),
   visibility: visibilitySchema,
   tags: z.array(rideTagSchema),
+  isWeekly: z.boolean().describe('False once its series has ended'),
   effort: rideEffortSchema,
   status: z.enum(RIDE_STATUSES),
   revision: z.int().describe('Increases with every edit, announcement and weather decision'),
@@ -195,7 +210,16 @@ export const rideDetailSchema = z
     stops: z.array(rideStopSchema).describe('In riding order'),
     timeline: rideTimelineSchema,
     bring: z.array(bringItemSchema),
+    nextStartAt: timestampSchema
+      .nullable()
+      .describe('Until a weekly ride starts: the start of the ride that is published then'),
+    hasSeatAlert: z.boolean(),
+    waitingCount: z.int().nullable().describe('For the organiser: the riders with a seat alert'),
     cancellationReason: z.string().nullable(),
+    cancellationRecipientCounts: z
+      .object({ ride: z.int(), series: z.int() })
+      .nullable()
+      .describe('With canManage: the riders that cancelling notifies, for each RideScope'),
     otherRiderSpeedsKmh: z
       .array(z.number())
       .describe(
@@ -228,10 +252,11 @@ export const rideParticipantPageSchema = createPageSchema(
       displayName: z.string(),
       areaName: z.string().nullable(),
       paceRange: paceRangeSchema.nullable(),
-      state: z.enum(ACTIVE_PARTICIPANT_STATES),
+      state: z.enum([...ACTIVE_PARTICIPANT_STATES, 'declined']),
       joinedAt: timestampSchema.nullable(),
       isOrganiser: z.boolean(),
       canRemove: z.boolean(),
+      canInviteAgain: z.boolean(),
     })
     .meta({ id: 'RideParticipant' }),
 ).meta({ id: 'RideParticipantPage' });

@@ -71,14 +71,18 @@ describe('the inbox', () => {
     expect((await getPage(rider)).items).toEqual([]);
   });
 
-  it('quotes nothing of a friends-only ride after the rider is removed from it', async () => {
+  it('gives a rider who is removed from a friends-only ride only the start that they knew', async () => {
     const [organiser, rider] = [await createRider({ displayName: 'Kenji' }), await createRider()];
     const ride = await createRide({ organiser, visibility: 'friends', inviteeIds: [rider.id] });
 
     await organiser.delete(`/v1/rides/${ride.id}/participants/${rider.id}`);
+    await organiser.patch(`/v1/rides/${ride.id}`, { startAt: '2027-01-20T00:00:00Z' });
 
     expect((await getPage(rider)).items).toMatchObject([
-      { title: "You're no longer on a private ride", body: 'Kenji removed you from the ride.' },
+      {
+        title: "You're no longer on a private ride",
+        body: expect.stringMatching(/^Kenji removed you from the ride on Sat,? 16 Jan, 0?7:00/),
+      },
     ]);
   });
 

@@ -49,6 +49,12 @@ describe('the page of an open ride', () => {
     );
   });
 
+  it('marks a weekly ride', async () => {
+    const ride = await createRide({ isWeekly: true });
+
+    expect(await readPageText(ride.shareUrl)).toContain('Weekly');
+  });
+
   it('has a label and an icon for every tag, stop kind and item to bring', async () => {
     const stops = STOP_KINDS.map(kind => ({ ...STOP, kind }));
     const ride = await createRide({ stops, tags: RIDE_TAGS, bring: BRING_ITEMS });

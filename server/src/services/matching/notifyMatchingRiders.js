@@ -8,6 +8,7 @@ import {
   listNotifiableRiders,
   lockRidersUnderQuota,
 } from '../../repositories/matchingRiderRepository.js';
+import { countNotifications } from '../../repositories/notificationRepository.js';
 import { findRide, lockRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
 import { estimateAudience } from './estimateAudience.js';
@@ -25,7 +26,10 @@ const SEARCH_PASSES = [
   { speedMargin: 0, rowCount: 5000 },
 ];
 
-/** Notifies the riders whom a newly published ride suits best. A second run does nothing. */
+/**
+ * Notifies the riders whom a ride suits best, after it is published or its visibility changes.
+ * A second run does nothing.
+ */
 export async function notifyMatchingRiders(transaction, { rideId, now }) {
   const ride = await findRide(transaction, rideId);
   if (!ride || ride.notifiedCount !== null) {
@@ -34,12 +38,15 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   const isJoinable = getJoinRefusalCode(ride, now) === null;
   const matchingIds = isJoinable ? await findRidersToNotify(transaction, { ride, now }) : [];
   const { matchCount } = await estimateAudience(transaction, ride);
-  // The organiser may have deleted their account, and with it the ride, during the search.
-  if (!(await lockRide(transaction, rideId))) {
+  // During the search, the ride may have been deleted, or been given another visibility and job.
+  const lockedRide = await lockRide(transaction, rideId);
+  if (lockedRide?.visibility !== ride.visibility || lockedRide.notifiedCount !== null) {
     return;
   }
+  const sentCount = await countNotifications(transaction, { subjectId: rideId, kind: RIDE_MATCH });
+  const candidateIds = matchingIds.slice(0, MAX_NOTIFIED_RIDER_COUNT - sentCount);
   // Another ride's job may have notified some of them during the search.
-  const userIds = await lockRidersUnderQuota(transaction, matchingIds, buildQuota(now));
+  const userIds = await lockRidersUnderQuota(transaction, candidateIds, buildQuota(now));
   await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
   // The number sent depends on exact homes and forecasts, so the organiser must not see it.
   await updateNotifiedCount(transaction, { rideId, notifiedCount: matchCount ?? 0 });

@@ -1,14 +1,20 @@
+import { uniqBy } from 'es-toolkit';
 import { coarsenRide, getPublicPaceStatus, suggestPaceBand } from '../../domain/ridePlan.js';
 import {
   listFriendCandidates,
   listNamedCandidates,
+  listPreviousRiderCandidates,
   listSuggestedCandidates,
 } from '../../repositories/inviteeRepository.js';
 import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
 import { estimateRoutePaces } from '../activities/paceEstimators.js';
 import { presentPublicProfile } from '../publicProfile.js';
 import { buildRide } from '../rides/buildRide.js';
-import { countRemainingInvitations, listUninvitableIds } from '../rides/inviteRiders.js';
+import {
+  countRemainingInvitations,
+  listDeclinedIds,
+  listUninvitableIds,
+} from '../rides/inviteRiders.js';
 import { assertOrganiser, loadVisibleRide } from '../rides/rideAccess.js';
 import { loadVisibleRoute } from '../routes/routeAccess.js';
 import { estimateAudience } from './estimateAudience.js';
@@ -37,12 +43,16 @@ export async function listInviteeCandidates(database, { user, query, language })
     ride: coarsenRide(ride),
     excludedIds: listUninvitableIds(participants),
     name: query.query,
+    previousRideId: query.previousRideId,
   });
+  const declinedIds = listDeclinedIds(participants);
   return {
     items: candidates.map(candidate => ({
       ...presentPublicProfile(candidate, language),
       paceStatus: getPublicPaceStatus(candidate.paceRange, ride),
       isFriend: candidate.isFriend,
+      isPreviousRider: candidate.isPreviousRider ?? false,
+      hasDeclined: declinedIds.includes(candidate.userId),
     })),
     nextCursor: null,
     remainingInvitationCount: countRemainingInvitations(participants),
@@ -51,14 +61,17 @@ export async function listInviteeCandidates(database, { user, query, language })
 
 async function listCandidates(database, search) {
   const listNonFriends = search.name ? listNamedCandidates : listSuggestedCandidates;
-  const [friends, nonFriends] = await Promise.all([
+  const [previousRiders, friends, nonFriends] = await Promise.all([
+    search.previousRideId ? listPreviousRiderCandidates(database, search) : [],
     listFriendCandidates(database, { ...search, rowCount: MAX_LISTED_FRIEND_COUNT }),
     listNonFriends(database, { ...search, rowCount: MAX_LISTED_NON_FRIEND_COUNT }),
   ]);
-  return [
+  const candidates = [
+    ...previousRiders.map(rider => ({ ...rider, isPreviousRider: true })),
     ...friends.map(rider => ({ ...rider, isFriend: true })),
     ...nonFriends.map(rider => ({ ...rider, isFriend: false })),
   ];
+  return uniqBy(candidates, candidate => candidate.userId);
 }
 
 async function loadPlannedRide(database, { user, query }) {

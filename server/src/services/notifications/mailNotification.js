@@ -1,4 +1,5 @@
 import { buildRideUrl } from '../../domain/links.js';
+import { CONFIGURABLE_CATEGORIES } from '../../domain/notificationKinds.js';
 import { translateText } from '../../i18n/translate.js';
 import { findNotification } from '../../repositories/notificationRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
@@ -13,8 +14,7 @@ function buildMail(row, { language, publicUrl }) {
     const url = buildRideUrl(publicUrl, row.subjectId);
     paragraphs.push(translateText(language, 'mail.rideLink', { url }));
   }
-  // A curator's decision has no setting.
-  if (row.category !== 'moderation') {
+  if (CONFIGURABLE_CATEGORIES.includes(row.category)) {
     paragraphs.push(translateText(language, 'mail.settingsHint'));
   }
   return { subject: title, text: paragraphs.join('\n\n') };

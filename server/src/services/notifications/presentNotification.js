@@ -26,13 +26,20 @@ function translateStoredValues({ kind, textValues }, language) {
   });
 }
 
+/** A start that is stored with the notification replaces the ride's current one. */
+function formatRideTime(row, language) {
+  const { rideStartAt, rideTimeZone: timeZone } = { ...row, ...row.textValues };
+  return rideStartAt && getRideTimeFormat({ language, timeZone }).format(new Date(rideStartAt));
+}
+
 function buildTextValues(row, language) {
-  const { rideStartAt, rideTimeZone: timeZone } = row;
+  const rideTime = formatRideTime(row, language);
   return {
     ...translateStoredValues(row, language),
     actorName: presentDisplayName(row.actorName, language),
     rideTitle: row.rideTitle ?? translateText(language, 'notifications.hiddenRide'),
-    rideTime: rideStartAt && getRideTimeFormat({ language, timeZone }).format(rideStartAt),
+    rideTime,
+    context: rideTime ? undefined : 'undated',
     messageText: row.messageText ?? translateText(language, 'notifications.removedMessage'),
   };
 }

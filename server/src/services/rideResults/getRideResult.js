@@ -57,8 +57,13 @@ async function listCompanions(database, { ride, userId, language, now }) {
   }));
 }
 
-async function findNextRide(database, { ride: { organiserId }, user, now }) {
-  const nextRide = await findNextOrganisedRide(database, { organiserId, userId: user.id, now });
+async function findNextRide(database, { ride: { organiserId, seriesId }, user, now }) {
+  const nextRide = await findNextOrganisedRide(database, {
+    organiserId,
+    seriesId,
+    userId: user.id,
+    now,
+  });
   if (!nextRide) {
     return null;
   }

@@ -5,8 +5,11 @@ import { deleteRoute, findRouteDetail } from '../../repositories/routeRepository
 import { copyRouteForRide } from '../routes/routeAccess.js';
 import { broadcastRideChanged } from '../socketEvents.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
+import { scheduleMatching } from './publishRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
+import { applyEditToSeries } from './rideSeries.js';
+import { sendSeatAlerts } from './seatAlerts.js';
 import { rescheduleWeatherCall } from './weatherCalls.js';
 import { createShareToken } from './shareRide.js';
 
@@ -46,6 +49,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   if (isRouteReplaced) {
     await deleteRoute(transaction, previousRoute.id);
   }
+  await applyEditToSeries(transaction, { ride: editedRide, route, changes, now });
 
   const changeNames = listChangeNames(
     { ...ride, polyline: previousRoute.polyline },
@@ -55,6 +59,10 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
     const values = { changes: changeNames };
     await notifyParticipants(transaction, { ride, kind: RIDE_CHANGED, values, now });
   }
+  if (editedRide.visibility !== ride.visibility) {
+    await scheduleMatching(transaction, { rideId, now });
+  }
+  await sendSeatAlerts(transaction, { rideId, now });
   await broadcastRideChanged(transaction, ride.id);
 }
 

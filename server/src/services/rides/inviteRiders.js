@@ -1,5 +1,5 @@
 import { difference, uniq } from 'es-toolkit';
-import { isJoinedState } from '../../domain/rideRoles.js';
+import { hasDeclined, isJoinedState } from '../../domain/rideRoles.js';
 import { MAX_INVITATION_COUNT } from '../../domain/rideStatus.js';
 import { HttpError } from '../../HttpError.js';
 import {
@@ -10,19 +10,28 @@ import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyRiders, RIDE_INVITATION } from './rideNotifications.js';
 
-/** An invitation counts toward the limit even after it is declined. */
+/** An invitee counts toward the limit once, and even after declining. */
 export function countRemainingInvitations(participants) {
   return MAX_INVITATION_COUNT - participants.filter(({ invitedAt }) => invitedAt).length;
 }
 
-/** The riders who were invited before, have joined or were removed. */
-export function listUninvitableIds(participants) {
-  return participants
-    .filter(({ state, invitedAt, removedAt }) => isJoinedState(state) || invitedAt || removedAt)
-    .map(({ userId }) => userId);
+/** A rider is invited once, and once more after declining. */
+export function isInvitable(participant) {
+  const { state, invitedAt, removedAt, isReinvited } = participant;
+  return hasDeclined(participant)
+    ? !isReinvited
+    : !(isJoinedState(state) || invitedAt || removedAt);
 }
 
-/** Invites all of `inviteeIds` or none. A rider who was invited before or has joined is skipped. */
+export function listUninvitableIds(participants) {
+  return participants.filter(participant => !isInvitable(participant)).map(({ userId }) => userId);
+}
+
+export function listDeclinedIds(participants) {
+  return participants.filter(hasDeclined).map(({ userId }) => userId);
+}
+
+/** Invites all of `inviteeIds` or none. A rider who has joined or cannot be invited again is skipped. */
 export async function inviteRiders(transaction, { rideId, userId, inviteeIds, now }) {
   const ride = await lockManagedRide(transaction, { rideId, userId, now });
   const participants = await listParticipantStates(transaction, rideId);
@@ -30,7 +39,8 @@ export async function inviteRiders(transaction, { rideId, userId, inviteeIds, no
     throw new HttpError(422, 'INVITEE_UNAVAILABLE', { field: 'inviteeIds' });
   }
   const userIds = difference(uniq(inviteeIds), listUninvitableIds(participants));
-  if (userIds.length > countRemainingInvitations(participants)) {
+  const newInviteeIds = difference(userIds, listDeclinedIds(participants));
+  if (newInviteeIds.length > countRemainingInvitations(participants)) {
     throw new HttpError(422, 'TOO_MANY_INVITATIONS', {
       field: 'inviteeIds',
       values: { maxCount: MAX_INVITATION_COUNT },

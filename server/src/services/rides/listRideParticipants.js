@@ -1,10 +1,11 @@
-import { isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
+import { hasDeclined, isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
 import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
 import { presentPublicProfile } from '../publicProfile.js';
+import { isInvitable } from './inviteRiders.js';
 import { loadVisibleRide } from './rideAccess.js';
 
-/** The joined riders and, for the organiser alone, those who have yet to answer an invitation. */
+/** The joined riders and, for the organiser alone, the invitees who have not joined. */
 export async function listRideParticipants(database, { rideId, userId, language, now }) {
   const ride = await loadVisibleRide(database, { rideId, userId });
   const isViewerOrganiser = isOrganiser(ride, userId);
@@ -14,10 +15,11 @@ export async function listRideParticipants(database, { rideId, userId, language,
     .filter(participant => isViewerOrganiser || isJoinedState(participant.state))
     .map(participant => ({
       ...presentPublicProfile(participant, language),
-      state: participant.state,
+      state: hasDeclined(participant) ? 'declined' : participant.state,
       joinedAt: participant.joinedAt,
       isOrganiser: isOrganiser(ride, participant.userId),
-      canRemove: canManage && participant.userId !== userId,
+      canRemove: canManage && participant.userId !== userId && !hasDeclined(participant),
+      canInviteAgain: canManage && isInvitable(participant),
     }));
   return { items, nextCursor: null };
 }

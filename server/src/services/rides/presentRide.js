@@ -33,6 +33,7 @@ const SUMMARY_FIELDS = [
   'joinedCount',
   'visibility',
   'tags',
+  'isWeekly',
   'revision',
 ];
 

@@ -6,16 +6,17 @@ import { findIdempotencyRecord } from '../../repositories/idempotencyRepository.
 import { lockProfile } from '../../repositories/profileRepository.js';
 import { computeUnpublishedFit } from '../../repositories/rideCardRepository.js';
 import { markParticipantJoined } from '../../repositories/rideParticipantRepository.js';
-import { findRide, insertRide } from '../../repositories/rideRepository.js';
+import { findRide, insertRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
 import { inviteRiders } from './inviteRiders.js';
 import { presentRideDetail } from './rideDetail.js';
+import { startSeries } from './rideSeries.js';
 import { scheduleWeatherCall } from './weatherCalls.js';
 import { createShareToken } from './shareRide.js';
 
-/** Resolves to the new ride's id. Matching runs in a job, outside the request. */
+/** Resolves to the new ride's id. */
 export async function publishRide(
   transaction,
   { user, body: { inviteeIds = [], ...fields }, now },
@@ -26,19 +27,35 @@ export async function publishRide(
   assertValidRide(fields, now);
   await assertWithinQuota(transaction, QUOTAS.rides, { userId: user.id, now });
   const route = await copyRouteForRide(transaction, { routeId: fields.routeId, user, now });
-  const rideId = await insertRide(transaction, {
+  const ride = await storeRide(transaction, { fields, route, organiserId: user.id, now });
+  if (inviteeIds.length > 0) {
+    await inviteRiders(transaction, { rideId: ride.id, userId: user.id, inviteeIds, now });
+  }
+  if (fields.isWeekly) {
+    await startSeries(transaction, { ride, route, now });
+  }
+  return ride.id;
+}
+
+/** Stores a ride on `route`, its own copy, and queues its jobs. Resolves to the ride. */
+export async function storeRide(transaction, { fields, route, organiserId, now }) {
+  const newRide = {
     ...(await resolveRide(transaction, fields, route)),
-    organiserId: user.id,
+    organiserId,
     shareToken: createShareToken(fields),
     createdAt: now,
-  });
-  await markParticipantJoined(transaction, { rideId, userId: user.id, now });
-  if (inviteeIds.length > 0) {
-    await inviteRiders(transaction, { rideId, userId: user.id, inviteeIds, now });
-  }
-  await scheduleWeatherCall(transaction, { ...fields, id: rideId });
+  };
+  const ride = { ...newRide, id: await insertRide(transaction, newRide) };
+  await markParticipantJoined(transaction, { rideId: ride.id, userId: organiserId, now });
+  await scheduleWeatherCall(transaction, ride);
+  await scheduleMatching(transaction, { rideId: ride.id, now });
+  return ride;
+}
+
+/** Matching runs in a job, outside the request. The ride's `notifiedCount` is null until then. */
+export async function scheduleMatching(transaction, { rideId, now }) {
+  await updateNotifiedCount(transaction, { rideId, notifiedCount: null });
   await enqueueJob(transaction, { name: 'notifyMatchingRiders', payload: { rideId }, runAt: now });
-  return rideId;
 }
 
 async function assertNotPublished(transaction, { rideId, userId }) {

@@ -7,11 +7,14 @@ import { listRideCards } from '../../repositories/rideCardRepository.js';
 import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { describeRoute } from '../routes/describeRoute.js';
+import { countCancellationRecipients } from './cancellationRecipients.js';
 import { describeRideDay } from './describeRideDay.js';
 import { loadViewer } from './loadViewer.js';
 import { presentRideSummary } from './presentRide.js';
 import { loadVisibleRide } from './rideAccess.js';
+import { findNextStartAt } from './rideSeries.js';
 import { loadTimeline } from './rideTimeline.js';
+import { describeSeatAlerts } from './seatAlerts.js';
 
 export async function getRide(database, { rideId, user, position, publicUrl, now }) {
   await loadVisibleRide(database, { rideId, userId: user.id });
@@ -41,20 +44,26 @@ export async function presentRideDetail(database, { card, user, position, public
     .map(rider => rider.paceRange);
   const isChangeable = getChangeRefusalCode(card, now) === null;
   const isJoined = isJoinedState(card.viewerState);
+  const canManage = summary.isOrganiser && isChangeable;
   return {
     ...summary,
     ...(await describeRideDay(database, { ride: card, userId: user.id, now })),
+    ...(await describeSeatAlerts(database, { ride: card, userId: user.id, now })),
     description: card.description,
     route: await describeRoute(database, route, user.language),
     stops: card.stops.map(stop => pick(stop, ['kind', 'name', 'distanceKm', 'durationMinutes'])),
     timeline: await loadTimeline(database, { ride: card, route, language: user.language }),
     bring: card.bring,
+    nextStartAt: await findNextStartAt(database, { ride: card, now }),
     cancellationReason: card.cancellationReason,
+    cancellationRecipientCounts: canManage
+      ? await countCancellationRecipients(database, card)
+      : null,
     otherRiderSpeedsKmh: listAnonymousSpeedsKmh(otherPaceRanges, card),
     shareUrl: buildShareUrl(publicUrl, card.shareToken),
     canLeave: isJoined && isChangeable && !summary.isOrganiser,
     canChat: isJoined,
-    canManage: summary.isOrganiser && isChangeable,
+    canManage,
     notifiedCount: summary.isOrganiser && card.visibility === 'public' ? card.notifiedCount : null,
   };
 }
