@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'd3-array';
 import moment from 'moment-timezone';
 import sql from 'sql-template-tag';
@@ -5,16 +6,17 @@ import { computeChallengeValue } from '../../src/domain/challengeRules.js';
 import { listRiderChallenges } from '../../src/repositories/challengeProgressRepository.js';
 import { createActivity } from '../../src/services/activities/createActivity.js';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
-import { createChallenge } from '../../src/services/challenges/challengeCuration.js';
+import { addChallenge } from '../../src/services/challenges/addChallenge.js';
 import {
   listEligibleActivities,
   measureProgress,
   saveProgress,
 } from '../../src/services/challenges/evaluateChallenges.js';
+import { readStarterChallenges } from '../../src/services/challenges/starterChallenges.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
 import { buildRecordingTrack, buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { discardQueuedJobs } from '../discardQueuedJobs.js';
-import { CHALLENGE_ROUTES, MONTHLY_CHALLENGES } from './demoChallenges.js';
+import { CHALLENGE_ROUTES } from './demoChallenges.js';
 import { buildDemoRecording } from './demoRecordings.js';
 import { getDemoRoute } from './demoRoutes.js';
 import { findExactCuratedRoute } from './routes.js';
@@ -85,17 +87,19 @@ export async function seedChallenges(transaction, { riders, now }) {
   await addRouteAttempt(transaction, { rider: findRider('regular'), now });
   const routes = await createRoutes(transaction, { curator, now });
   const routeChallenges = routes.map(({ id, texts }) => ({
+    originId: randomUUID(),
     kind: 'route',
     routeId: id,
     basePoints: ROUTE_BASE_POINTS,
     title: texts.en.name,
     titleJa: texts.ja.name,
   }));
+  const challenges = [...(await readStarterChallenges()), ...routeChallenges];
 
   for (const monthOffset of range(-PAST_MONTH_COUNT, 1)) {
     const month = moment.tz(now, curator.timeZone).add(monthOffset, 'months').format('YYYY-MM');
-    for (const challenge of [...MONTHLY_CHALLENGES, ...routeChallenges]) {
-      await createChallenge(transaction, { input: { ...challenge, month }, now });
+    for (const challenge of challenges) {
+      await addChallenge(transaction, { input: { ...challenge, month }, now });
     }
     for (const rider of riders) {
       await replayMonth(transaction, { userId: rider.id, month, now });

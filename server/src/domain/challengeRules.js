@@ -1,17 +1,39 @@
 import { max, sum } from 'd3-array';
-import { round } from 'es-toolkit';
+import { round, uniq } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { METRIC_GETTERS } from './activityMetrics.js';
+import { getMonthKey } from './monthKey.js';
 
 export const CHALLENGE_KINDS = ['sprint', 'rally', 'route'];
 export const CHALLENGE_METRICS = Object.keys(METRIC_GETTERS);
 export const REQUIRED_COVERAGE_PERCENT = 90;
 // Values and targets are rounded, because 60.3 + 70.1 + 69.6 is under 200 in floating point.
 export const VALUE_DECIMAL_COUNT = 6;
+// A month's challenges are listed on one page, and all are evaluated for every saved activity.
+export const MAX_CHALLENGES_PER_MONTH = 100;
 const LATE_ACTIVITY_DAYS = 7;
+// Time zones span UTC-12 to UTC+14. The upper offset adds 10 hours for a delayed job.
+const LIVE_OFFSETS_HOURS = [-12, 24];
 
 export function getPreviousMonth(month) {
   return moment.utc(month).subtract(1, 'month').format('YYYY-MM');
+}
+
+/** The one or two months that are current in some time zone or about to be, earliest first. */
+export function listLiveMonths(now) {
+  return uniq(LIVE_OFFSETS_HOURS.map(hours => getMonthKey(moment.utc(now).add({ hours }), 'UTC')));
+}
+
+function hasSameGoal(first, second) {
+  const fields = first.kind === 'route' ? ['routeId'] : ['kind', 'metric', 'target'];
+  return fields.every(field => first[field] === second[field]);
+}
+
+/** Whether a copy of `source` would repeat `stored`, a challenge of the destination month. */
+export function isDuplicateChallenge(source, stored) {
+  const isSimilar = source.title === stored.title || hasSameGoal(source, stored);
+  const isDiscarded = stored.archivedAt !== null && !stored.hasAwards;
+  return source.originId === stored.originId || (isSimilar && !isDiscarded);
 }
 
 /** The first instant at which a newly saved activity of `month` no longer counts. */

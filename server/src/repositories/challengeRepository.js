@@ -4,7 +4,8 @@ export const CHALLENGE_COLUMNS = sql`
   challenges.id, challenges.sort_index, challenges.title, challenges.title_ja, challenges.kind,
   challenges.month, challenges.metric, challenges.target, challenges.route_copy_id,
   challenges.base_points, challenges.difficulty, challenges.points, challenges.revision,
-  challenges.archived_at, curated_routes.route_id,
+  challenges.origin_id, challenges.repeats_monthly, challenges.archived_at, routes.cover,
+  curated_routes.route_id,
   curated_routes.texts #>> '{en,name}' AS route_name,
   curated_routes.texts #>> '{ja,name}' AS route_name_ja
 `;
@@ -42,13 +43,6 @@ function buildEditableValues(challenge) {
     ${challenge.metric}, ${challenge.target}, ${challenge.routeCopyId}, ${challenge.basePoints},
     ${challenge.difficulty}
   `;
-}
-
-/** Serialises curators' changes, so that a month's limit and duplicate check hold. */
-export function lockChallengePlanning(transaction) {
-  return transaction.executeStatement(
-    sql`SELECT pg_advisory_xact_lock(hashtext('challenge planning'))`,
-  );
 }
 
 /** Waits for the evaluations in progress, and blocks new ones. */
@@ -90,9 +84,9 @@ export function listAdminChallengeRows(database, month) {
 
 export function insertChallenge(transaction, challenge) {
   return transaction.queryRow(sql`
-    INSERT INTO challenges (${EDITABLE_COLUMNS})
-    VALUES (${buildEditableValues(challenge)})
-    RETURNING id
+    INSERT INTO challenges (origin_id, repeats_monthly, ${EDITABLE_COLUMNS})
+    VALUES (${challenge.originId}, ${challenge.repeatsMonthly}, ${buildEditableValues(challenge)})
+    RETURNING id, revision
   `);
 }
 
@@ -108,8 +102,4 @@ export function archiveChallenge(transaction, { challengeId, now }) {
   return transaction.executeStatement(
     sql`UPDATE challenges SET archived_at = ${now} WHERE id = ${challengeId}`,
   );
-}
-
-export function deleteChallengeRow(transaction, challengeId) {
-  return transaction.executeStatement(sql`DELETE FROM challenges WHERE id = ${challengeId}`);
 }

@@ -5,14 +5,15 @@ import {
   badgePageSchema,
   challengeChangesSchema,
   challengeDetailSchema,
+  challengeListQuerySchema,
   challengeListSchema,
   challengeMonthSchema,
   copiedChallengesSchema,
   newChallengeSchema,
 } from '../schemas/challengeSchemas.js';
 import { idParamsSchema } from '../schemas/commonSchemas.js';
+import { copyPreviousMonth } from '../services/challenges/challengeCopies.js';
 import {
-  copyPreviousMonth,
   createChallenge,
   deleteChallenge,
   editChallenge,
@@ -29,9 +30,10 @@ export const challengeOperations = [
     path: '/v1/challenges',
     tag: 'Challenges',
     summary: "List this month's challenges with progress. Route challenges are for JP only",
+    query: challengeListQuerySchema,
     response: challengeListSchema,
-    handle: ({ database, user, language, now }) =>
-      listChallenges(database, { user, language, now }),
+    handle: ({ database, user, language, query, now }) =>
+      listChallenges(database, { user, language, period: query.period, now }),
   }),
   defineOperation({
     operationId: 'getChallenge',
@@ -105,7 +107,8 @@ export const challengeOperations = [
     method: 'patch',
     path: '/v1/admin/challenges/{id}',
     tag: 'Challenges',
-    summary: 'Edit a challenge. After its first award, only the titles can change',
+    summary:
+      'Edit a challenge. After its first award, only the titles and repeatsMonthly can change',
     access: 'curator',
     params: idParamsSchema,
     body: challengeChangesSchema,
@@ -118,7 +121,7 @@ export const challengeOperations = [
     method: 'delete',
     path: '/v1/admin/challenges/{id}',
     tag: 'Challenges',
-    summary: 'Delete a challenge. Badges and points that it awarded stay',
+    summary: 'Delete a challenge and stop its repetition. Badges and points that it awarded stay',
     access: 'curator',
     params: idParamsSchema,
     handle: ({ transaction, params, now }) =>

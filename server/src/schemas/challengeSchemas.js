@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CHALLENGE_KINDS, CHALLENGE_METRICS } from '../domain/challengeRules.js';
+import { ROUTE_COVERS } from '../domain/routeCovers.js';
 import {
   createPageQuerySchema,
   createPageSchema,
@@ -26,12 +27,17 @@ export const newChallengeSchema = z
     routeId: idSchema.nullish().describe('For a route challenge: a published exact curated route'),
     basePoints: z.int().min(1).max(100_000),
     difficulty: z.int().min(1).max(5).optional().describe("1 by default, or else the route's"),
+    repeatsMonthly: z.boolean().optional().describe('Applies to its copies in other months too'),
   })
   .meta({ id: 'NewChallenge' });
 
 export const challengeChangesSchema = newChallengeSchema.partial().meta({ id: 'ChallengeChanges' });
 
 export const challengeMonthSchema = z.object({ month: monthSchema });
+
+export const challengeListQuerySchema = z.object({
+  period: z.enum(['current', 'previous']).default('current').describe('The month of the items'),
+});
 
 export const badgePageQuerySchema = createPageQuerySchema(
   z.object({ month: monthSchema, sortIndex: z.int32() }),
@@ -45,8 +51,10 @@ const challengeSummarySchema = z.object({
   metric: metricSchema,
   target: z.number().describe(TARGET_UNITS),
   points: z.int(),
+  difficulty: z.int(),
   routeId: idSchema.nullable(),
   routeName: z.string().nullable(),
+  cover: z.enum(ROUTE_COVERS).nullable().describe("The illustration of a route challenge's route"),
 });
 
 const challengeSchema = challengeSummarySchema
@@ -63,14 +71,13 @@ export const challengeChangeSchema = challengeSchema
   .extend({ previousValue: z.number(), isNewlyCompleted: z.boolean() })
   .meta({ id: 'ChallengeChange' });
 
+const lateEntrySchema = z.object({ month: z.string(), closesAt: timestampSchema }).nullable();
+
 export const challengeListSchema = createPageSchema(challengeSchema)
   .extend({
     month: z.string().describe("The current month in the rider's time zone"),
     daysLeft: z.int().describe('0 on the last day'),
-    lateEntry: z
-      .object({ month: z.string(), closesAt: timestampSchema })
-      .nullable()
-      .describe('The previous month, while it still accepts activities'),
+    lateEntry: lateEntrySchema.describe('The previous month, while it still accepts activities'),
   })
   .meta({ id: 'ChallengeList' });
 
@@ -98,8 +105,8 @@ const challengeRouteSchema = z.object({
 export const challengeDetailSchema = challengeSchema
   .extend({
     basePoints: z.int(),
-    difficulty: z.int(),
     daysLeft: z.int().nullable().describe('Null once the month has ended'),
+    lateEntry: lateEntrySchema.describe('Set while the ended month still accepts activities'),
     activities: z.array(contributionSchema).describe('The activities that count, oldest first'),
     route: challengeRouteSchema.nullable(),
   })
@@ -114,10 +121,10 @@ export const adminChallengeSchema = challengeSummarySchema
     titleJa: z.string().nullable(),
     routeNameJa: z.string().nullable(),
     basePoints: z.int(),
-    difficulty: z.int(),
+    repeatsMonthly: z.boolean(),
     awardCount: z.int(),
     isAwardCountCapped: z.boolean().describe('Whether awardCount is only a lower bound'),
-    isFrozen: z.boolean().describe('Only the titles can change, and deleting archives'),
+    isFrozen: z.boolean().describe('Only the titles and repeatsMonthly can change'),
   })
   .meta({ id: 'AdminChallenge' });
 

@@ -9,8 +9,9 @@ import {
 } from '../factories/challenges.js';
 import { createCurator, createRider, getPointsBalance } from '../factories/riders.js';
 import { createCuratedRoute } from '../factories/routes.js';
+import { setTime } from '../support/clock.js';
 import { repeatSequentially } from '../support/repeatSequentially.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
+import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 const PATH = '/v1/admin/challenges';
 let curator;
@@ -90,6 +91,33 @@ describe('editing a challenge', () => {
     expect(body).toMatchObject({ routeId: route.id, points: 250 });
   });
 
+  it('renames a route challenge whose route is unpublished', async () => {
+    const { id, routeId } = await createRouteChallenge();
+    await curator.patch(`/v1/admin/curated-routes/${routeId}`, { isPublished: false });
+
+    const { body } = await curator.patch(`${PATH}/${id}`, { title: 'Lake day', routeId });
+
+    expect(body).toMatchObject({ title: 'Lake day', routeId });
+  });
+
+  it('keeps the points of a renamed challenge whose route has become harder', async () => {
+    const { id, routeId } = await createRouteChallenge();
+    await curator.patch(`/v1/admin/curated-routes/${routeId}`, { difficulty: 5 });
+
+    const { body } = await curator.patch(`${PATH}/${id}`, { title: 'Lake day' });
+
+    expect(body.points).toBe(100);
+  });
+
+  it('refuses a move into a month that has its copy', async () => {
+    const { id } = await createChallenge();
+    await curator.post(`${PATH}/copy`, { month: '2027-02' });
+
+    const { body } = await curator.patch(`${PATH}/${id}`, { month: '2027-02' });
+
+    expect(body.code).toBe('CHALLENGE_ALREADY_IN_MONTH');
+  });
+
   it.each([{ target: 300 }, { basePoints: 60 }, { difficulty: 2 }, { month: '2027-02' }])(
     'refuses %j after the first award',
     async changes => {
@@ -147,6 +175,16 @@ describe('deleting a challenge', () => {
     expect((await getProgress(rider, challenge)).awarded).toBe(true);
   });
 
+  it('lowers the progress of an archived challenge when an activity is deleted', async () => {
+    const { challenge, rider, path } = await createAwardedChallenge();
+    await curator.delete(path);
+    const [activity] = (await rider.get('/v1/activities')).body.items;
+
+    await rider.delete(`/v1/activities/${activity.id}`);
+
+    expect(await getProgress(rider, challenge)).toMatchObject({ value: 0, awarded: true });
+  });
+
   it('does not list an archived challenge', async () => {
     const { path } = await createAwardedChallenge();
 
@@ -186,6 +224,52 @@ describe('copying the previous month', () => {
     await Promise.all([copyIntoFebruary(), copyIntoFebruary()]);
 
     expect((await curator.get(`${PATH}?month=2027-02`)).body.items).toHaveLength(1);
+  });
+
+  async function createFebruaryCopy() {
+    await createChallenge();
+    await copyIntoFebruary();
+    const [copy] = (await curator.get(`${PATH}?month=2027-02`)).body.items;
+    return `${PATH}/${copy.id}`;
+  }
+
+  it.each([
+    ['renamed', path => curator.patch(path, { title: 'Winter 200' })],
+    ['deleted', path => curator.delete(path)],
+  ])('does not pay again after an earned copy is %s', async (_change, changeCopy) => {
+    const path = await createFebruaryCopy();
+    setTime('2027-02-10T03:00:00Z');
+    await createActivity(curator, { distanceKm: 200 });
+    await changeCopy(path);
+
+    await copyIntoFebruary();
+    await runDueJobs();
+
+    expect(await getPointsBalance(curator)).toBe(50);
+  });
+
+  it('recognises a copy whose title and target have both changed', async () => {
+    await curator.patch(await createFebruaryCopy(), { title: 'Winter 150', target: 150 });
+
+    expect((await copyIntoFebruary()).body).toEqual({ copiedCount: 0, skippedCount: 1 });
+  });
+
+  it.each([
+    ['title', { target: 150 }],
+    ['goal', { title: 'Winter 200' }],
+  ])('skips a challenge whose %s the month already has', async (_field, fields) => {
+    await createChallenge();
+    await createChallenge({ month: '2027-02', ...fields });
+
+    expect((await copyIntoFebruary()).body.copiedCount).toBe(0);
+  });
+
+  it('ignores an equal challenge of another origin that was deleted unearned', async () => {
+    await createChallenge();
+    const { id } = await createChallenge({ month: '2027-02' });
+    await curator.delete(`${PATH}/${id}`);
+
+    expect((await copyIntoFebruary()).body.copiedCount).toBe(1);
   });
 
   it('skips a challenge whose route has been deleted', async () => {

@@ -108,4 +108,27 @@ describe('late activities', () => {
 
     expect((await rider.get('/v1/challenges')).body.lateEntry).toEqual(expectedLateEntry);
   });
+
+  it.each([
+    ['2027-01', { month: '2027-01', closesAt: '2027-02-07T15:00:00.000Z' }],
+    ['2026-12', null],
+    ['2027-02', null],
+  ])('on 1 February, gives a challenge of %s the lateEntry %j', async (month, expected) => {
+    const { id } = await createChallenge({ month });
+    const rider = await createRider();
+    setTime('2027-02-01T09:00:00+09:00');
+
+    expect((await rider.get(`/v1/challenges/${id}`)).body.lateEntry).toEqual(expected);
+  });
+
+  it("lists the previous month's challenges with their progress", async () => {
+    await createChallenge();
+    const rider = await createRider();
+    await createActivity(rider, { distanceKm: 80 });
+    setTime('2027-02-01T09:00:00+09:00');
+
+    const { body } = await rider.get('/v1/challenges', { period: 'previous' });
+
+    expect(body.items).toMatchObject([{ month: '2027-01', progress: { value: 80 } }]);
+  });
 });

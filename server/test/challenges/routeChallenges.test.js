@@ -150,6 +150,17 @@ describe('route challenges outside JP', () => {
     expect((await rider.get(`/v1/challenges/${challenge.id}`)).status).toBe(403);
   });
 
+  it('open as a badge, without a link to the route, for a rider who earned one', async () => {
+    const challenge = await createRouteChallenge();
+    const rider = await createRider();
+    await recordAttempt(rider, 10);
+    await rider.patch('/v1/me', { countryCode: 'US' });
+
+    const { body } = await rider.get(`/v1/challenges/${challenge.id}`);
+
+    expect(body).toMatchObject({ progress: { awarded: true }, route: { isPublished: false } });
+  });
+
   it('are not paid', async () => {
     await createRouteChallenge();
     const rider = await createRider({ countryCode: 'US' });

@@ -4,6 +4,7 @@ import { expect, inject, it, onTestFinished } from 'vitest';
 import { createLocalDatabase, dropLocalDatabase, withDatabase } from '../../dev/localDatabases.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 import { rideJobs } from '../../src/jobs/rideJobs.js';
+import { copyPreviousMonth } from '../../src/services/challenges/challengeCopies.js';
 
 const RELEASES = [
   { version: '1.0.0', migrationCount: 14 },
@@ -90,5 +91,29 @@ it('migrating gives a cover to each curated route of 1.1.0 and to its copies', a
       { slug: 'yabitsu-pass', cover: 'yabitsu-pass' },
       { slug: null, cover: 'river' },
     ]);
+  });
+});
+
+it.each([
+  { change: 'renamed', title: 'Winter ten', target: 10 },
+  { change: 'given another target', title: 'New Year 200', target: 15 },
+])('a challenge that 1.1.0 copied, since $change, is not copied again', async copy => {
+  await withReleaseDatabase(RELEASES[1], async database => {
+    const { id } = await database.queryRow(sql`
+      INSERT INTO challenges (title, kind, month, metric, target, base_points, difficulty)
+      VALUES (${copy.title}, 'rally', '2027-02', 'distance', ${copy.target}, 50, 1)
+      RETURNING id
+    `);
+    await migrateDatabase(database);
+    await database.executeStatement(sql`UPDATE challenges SET title = 'Thaw' WHERE id = ${id}`);
+
+    await database.runTransaction(transaction =>
+      copyPreviousMonth(transaction, { month: '2027-02', now: new Date() }),
+    );
+
+    const rallies = await database.queryRows(
+      sql`SELECT id FROM challenges WHERE month = '2027-02' AND kind = 'rally'`,
+    );
+    expect(rallies).toEqual([{ id }]);
   });
 });

@@ -104,3 +104,17 @@ it('says that deleting an awarded challenge archives it', async () => {
 
   expect(screen.getByText(/It is archived/)).toBeOnTheScreen();
 });
+
+it.each([false, true])('saves "Repeat monthly" when isFrozen is %s', async isFrozen => {
+  await renderSavedChallenge({ isFrozen });
+
+  fireEvent.press(screen.getByText('Repeat monthly'));
+
+  expect(await saveForm('updateChallenge')).toEqual({ repeatsMonthly: true });
+});
+
+it('shows the route of a challenge after that route is unpublished', async () => {
+  await renderSavedChallenge({ kind: 'route', routeId: crypto.randomUUID(), routeName: 'Minoh' });
+
+  expect(await screen.findByText('Minoh')).toBeOnTheScreen();
+});

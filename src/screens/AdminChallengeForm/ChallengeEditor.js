@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { AdminChallengeHeading } from '../../components/challenges/AdminChallengeHeading';
@@ -12,6 +13,7 @@ import { useEditForm } from '../../components/form/useEditForm';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
+import { SwitchRow } from '../../components/SwitchRow';
 import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
@@ -30,6 +32,22 @@ function FrozenTerms({ challenge }) {
         <AdminChallengeHeading challenge={challenge} />
       </Card>
     </>
+  );
+}
+
+function RepetitionSwitch({ control }) {
+  const { t } = useTranslation('challenges');
+  const { field } = useController({ control, name: 'repeatsMonthly' });
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        title={t('form.repeatsMonthly')}
+        subtitle={t('form.repeatsMonthlyHint')}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </RowGroup>
   );
 }
 
@@ -83,7 +101,12 @@ export function ChallengeEditor({ challenge }) {
           maxCharacters={LIMITS[name].maxLength}
         />
       ))}
-      {challenge.isFrozen ? <FrozenTerms challenge={challenge} /> : <TermsFields form={form} />}
+      {challenge.isFrozen ? (
+        <FrozenTerms challenge={challenge} />
+      ) : (
+        <TermsFields form={form} challenge={challenge} />
+      )}
+      <RepetitionSwitch control={form.control} />
       {challenge.id && (
         <RowGroup>
           <DeleteRow

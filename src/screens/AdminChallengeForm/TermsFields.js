@@ -19,7 +19,7 @@ function listOfferedMonths(currentMonth, selectedMonth) {
   return [...new Set([selectedMonth, ...months])].sort();
 }
 
-export function TermsFields({ form: { control, getValues, setValue } }) {
+export function TermsFields({ form: { control, getValues, setValue }, challenge }) {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
   const { formatRule } = useChallengeFormatters();
@@ -51,7 +51,11 @@ export function TermsFields({ form: { control, getValues, setValue } }) {
       <Field label={t('form.kind')} hint={formatRule(kind)}>
         <SegmentedControl options={kindOptions} value={kind} onChange={selectKind} />
       </Field>
-      {kind === 'route' ? <RouteFields control={control} /> : <MetricFields control={control} />}
+      {kind === 'route' ? (
+        <RouteFields control={control} challenge={challenge} />
+      ) : (
+        <MetricFields control={control} />
+      )}
     </>
   );
 }

@@ -18,6 +18,7 @@ export const NEW_CHALLENGE = {
   routeId: null,
   basePoints: 50,
   difficulty: 1,
+  repeatsMonthly: false,
 };
 
 export function buildFormValues(challenge, { formatFieldText }) {
@@ -30,6 +31,7 @@ export function buildFormValues(challenge, { formatFieldText }) {
     month,
     metric,
     routeId,
+    repeatsMonthly: challenge.repeatsMonthly,
     basePoints: String(basePoints),
     // A route challenge's target and difficulty come from its route, and no other kind inherits them.
     target: kind === 'route' ? '' : formatFieldText(metric, target),
@@ -47,14 +49,15 @@ function buildMetricSchemas(metric, formatters) {
 
 /** Its output is a request body. Which fields it holds depends on the form's current `values`. */
 export function createFormSchema({ values, challenge, formatters }) {
-  const titleSchema = z.object({
+  const baseSchema = z.object({
     title: createTextSchema(LIMITS.title),
     titleJa: createTextSchema(LIMITS.titleJa),
+    repeatsMonthly: z.boolean(),
   });
   if (challenge.isFrozen) {
-    return titleSchema;
+    return baseSchema;
   }
-  return titleSchema.extend({
+  return baseSchema.extend({
     kind: z.string(),
     month: z.string(),
     basePoints: createNumberSchema({ ...LIMITS.basePoints, isInteger: true }),

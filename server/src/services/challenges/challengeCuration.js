@@ -1,23 +1,26 @@
 import { omit } from 'es-toolkit';
-import { getPreviousMonth } from '../../domain/challengeRules.js';
+import { MAX_CHALLENGES_PER_MONTH } from '../../domain/challengeRules.js';
 import { HttpError } from '../../HttpError.js';
 import {
+  listMonthChallenges,
+  lockChallengePlanning,
+  updateRepetition,
+} from '../../repositories/challengePlanningRepository.js';
+import {
   archiveChallenge,
-  deleteChallengeRow,
   findAdminChallenge,
-  insertChallenge,
   listAdminChallengeRows,
   lockChallenge,
-  lockChallengePlanning,
   updateChallengeRow,
 } from '../../repositories/challengeRepository.js';
 import { deleteRoute } from '../../repositories/routeRepository.js';
+import { addChallenge } from './addChallenge.js';
 import { enqueueChallengeBackfill } from './challengeBackfill.js';
-import { findChallengeRoute, resolveChallengeTerms } from './challengeTerms.js';
+import { repeatChallenges } from './challengeCopies.js';
+import { resolveChallengeTerms } from './challengeTerms.js';
 import { presentAdminChallenge } from './presentChallenge.js';
 
-// A month's challenges are listed on one page, and all are evaluated for every saved activity.
-const MAX_CHALLENGES_PER_MONTH = 100;
+const ROUTE_DERIVED_FIELDS = ['metric', 'target', 'difficulty'];
 const FROZEN_FIELDS = ['kind', 'month', 'metric', 'target', 'routeId', 'basePoints', 'difficulty'];
 
 export async function listAdminChallenges(database, month) {
@@ -32,51 +35,31 @@ export async function getAdminChallenge(database, challengeId) {
 export async function createChallenge(transaction, { input, now }) {
   await lockChallengePlanning(transaction);
   await assertMonthBelowLimit(transaction, input.month);
-  const terms = await resolveChallengeTerms(transaction, { input, now });
-  const { id: challengeId } = await insertChallenge(transaction, { ...input, ...terms });
-  return publishRevision(transaction, { challengeId, now });
+  const challengeId = await addChallenge(transaction, { input, now });
+  await repeatChallenges(transaction, now);
+  return getAdminChallenge(transaction, challengeId);
 }
 
 export async function editChallenge(transaction, { challengeId, changes, now }) {
-  await lockChallengePlanning(transaction);
-  await lockChallenge(transaction, challengeId);
-  const challenge = await loadChallenge(transaction, challengeId);
+  const challenge = await loadLockedChallenge(transaction, challengeId);
   if (challenge.awardCount > 0) {
     assertTermsUnchanged(challenge, changes);
     await updateChallengeRow(transaction, { ...challenge, ...changes });
   } else {
     await replaceTerms(transaction, { challenge, changes, now });
   }
-  return publishRevision(transaction, { challengeId, now });
+  await updateRepetition(transaction, { ...challenge, ...changes });
+  await repeatChallenges(transaction, now);
+  const editedChallenge = await loadChallenge(transaction, challengeId);
+  await enqueueChallengeBackfill(transaction, { challenge: editedChallenge, now });
+  return presentAdminChallenge(editedChallenge);
 }
 
-/** An awarded challenge is archived, because badges and the ledger refer to it. */
+/** The row is archived: badges and the ledger refer to it, and it prevents a second copy. */
 export async function deleteChallenge(transaction, { challengeId, now }) {
-  await lockChallenge(transaction, challengeId);
-  const challenge = await loadChallenge(transaction, challengeId);
-  if (challenge.awardCount > 0) {
-    await archiveChallenge(transaction, { challengeId, now });
-    return;
-  }
-  await deleteChallengeRow(transaction, challengeId);
-  await deleteRoute(transaction, challenge.routeCopyId);
-}
-
-/** Skips a title that `month` already has, and a route that can no longer carry a challenge. */
-export async function copyPreviousMonth(transaction, { month, now }) {
-  await lockChallengePlanning(transaction);
-  const sources = await listAdminChallengeRows(transaction, getPreviousMonth(month));
-  const existingChallenges = await listAdminChallengeRows(transaction, month);
-  let copiedCount = 0;
-  for (const source of sources) {
-    const isDuplicate = existingChallenges.some(({ title }) => title === source.title);
-    const isValid = !source.routeId || (await findChallengeRoute(transaction, source.routeId));
-    if (isValid && !isDuplicate) {
-      await createChallenge(transaction, { input: { ...source, month }, now });
-      copiedCount += 1;
-    }
-  }
-  return { copiedCount, skippedCount: sources.length - copiedCount };
+  const { originId } = await loadLockedChallenge(transaction, challengeId);
+  await archiveChallenge(transaction, { challengeId, now });
+  await updateRepetition(transaction, { originId, repeatsMonthly: false });
 }
 
 async function loadChallenge(database, challengeId) {
@@ -87,18 +70,24 @@ async function loadChallenge(database, challengeId) {
   return challenge;
 }
 
-async function publishRevision(transaction, { challengeId, now }) {
-  const challenge = await loadChallenge(transaction, challengeId);
-  await enqueueChallengeBackfill(transaction, { challenge, now });
-  return presentAdminChallenge(challenge);
+async function loadLockedChallenge(transaction, challengeId) {
+  await lockChallengePlanning(transaction);
+  await lockChallenge(transaction, challengeId);
+  return loadChallenge(transaction, challengeId);
 }
 
 async function replaceTerms(transaction, { challenge, changes, now }) {
   // A route challenge's target is a percentage, which must not become a distance.
-  const derivedFields = challenge.kind === 'route' ? ['metric', 'target', 'difficulty'] : [];
+  const derivedFields = challenge.kind === 'route' ? ROUTE_DERIVED_FIELDS : [];
   const input = { ...omit(challenge, derivedFields), ...changes };
   if (input.month !== challenge.month) {
     await assertMonthBelowLimit(transaction, input.month);
+    await assertNoCopyInMonth(transaction, input);
+  }
+  if (input.kind === 'route' && input.routeId && input.routeId === challenge.routeId) {
+    // The route copy remains, whatever has happened to the curated route since.
+    await updateChallengeRow(transaction, { ...challenge, ...omit(changes, derivedFields) });
+    return;
   }
   const terms = await resolveChallengeTerms(transaction, { input, now });
   await updateChallengeRow(transaction, { ...input, ...terms });
@@ -119,5 +108,12 @@ async function assertMonthBelowLimit(transaction, month) {
       values: { maxCount: MAX_CHALLENGES_PER_MONTH },
       field: 'month',
     });
+  }
+}
+
+async function assertNoCopyInMonth(transaction, { originId, month }) {
+  const challenges = await listMonthChallenges(transaction, month);
+  if (challenges.some(challenge => challenge.originId === originId)) {
+    throw new HttpError(409, 'CHALLENGE_ALREADY_IN_MONTH', { field: 'month' });
   }
 }

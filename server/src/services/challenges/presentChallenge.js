@@ -1,8 +1,18 @@
 import { pick } from 'es-toolkit';
 
-const SUMMARY_FIELDS = ['id', 'kind', 'month', 'metric', 'target', 'points', 'routeId'];
+const SUMMARY_FIELDS = [
+  'id',
+  'kind',
+  'month',
+  'metric',
+  'target',
+  'points',
+  'difficulty',
+  'routeId',
+  'cover',
+];
 const TEXT_FIELDS = ['title', 'titleJa', 'routeName', 'routeNameJa'];
-const ADMIN_FIELDS = ['basePoints', 'difficulty', 'awardCount', 'isAwardCountCapped'];
+const ADMIN_FIELDS = ['basePoints', 'repeatsMonthly', 'awardCount', 'isAwardCountCapped'];
 
 /** Presents a challenge with the rider's progress. */
 export function presentChallenge(challenge, language) {

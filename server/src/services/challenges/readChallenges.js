@@ -1,5 +1,6 @@
 import { maxBy, omit } from 'es-toolkit';
 import {
+  computeChallengeValue,
   countDaysLeft,
   getPreviousMonth,
   getSubmissionDeadline,
@@ -28,15 +29,16 @@ function isProgressStale(challenge) {
   return !challenge.archivedAt && challenge.evaluatedRevision !== challenge.revision;
 }
 
-function describeLateEntry({ month, timeZone, now }) {
-  const previousMonth = getPreviousMonth(month);
-  const closesAt = getSubmissionDeadline({ month: previousMonth, timeZone });
-  return now < closesAt ? { month: previousMonth, closesAt } : null;
+function describeLateEntry({ timeZone, now }) {
+  const month = getPreviousMonth(getMonthKey(now, timeZone));
+  const closesAt = getSubmissionDeadline({ month, timeZone });
+  return now < closesAt ? { month, closesAt } : null;
 }
 
-export async function listChallenges(database, { user, language, now }) {
+export async function listChallenges(database, { user, language, period, now }) {
   const { id: userId, timeZone } = user;
-  const month = getMonthKey(now, timeZone);
+  const currentMonth = getMonthKey(now, timeZone);
+  const month = period === 'previous' ? getPreviousMonth(currentMonth) : currentMonth;
   const rows = await listRiderChallenges(database, { userId, month });
   const storedChallenges = rows.filter(challenge => isChallengeAvailable(challenge, user));
   const challenges = storedChallenges.some(isProgressStale)
@@ -45,9 +47,9 @@ export async function listChallenges(database, { user, language, now }) {
   return {
     items: challenges.map(challenge => presentChallenge(challenge, language)),
     nextCursor: null,
-    month,
-    daysLeft: countDaysLeft({ month, timeZone, now }),
-    lateEntry: describeLateEntry({ month, timeZone, now }),
+    month: currentMonth,
+    daysLeft: countDaysLeft({ month: currentMonth, timeZone, now }),
+    lateEntry: describeLateEntry({ timeZone, now }),
   };
 }
 
@@ -68,7 +70,7 @@ async function loadVisibleChallenge(database, { challengeId, user, now }) {
   if (!challenge || !isChallengeVisible(challenge, { user, now })) {
     throw new HttpError(404, 'CHALLENGE_NOT_FOUND');
   }
-  if (challenge.kind === 'route') {
+  if (challenge.kind === 'route' && !challenge.completedAt) {
     assertCuratedRegion(user);
   }
   return challenge;
@@ -84,16 +86,19 @@ export async function getChallenge(database, { challengeId, user, language, now 
   }
   const activities = await listEligibleActivities(database, { userId, month });
   const contributions = listContributions(challenge, activities, challenge.routeCoverages);
-  const bestActivityId = maxBy(contributions, ({ value }) => value)?.id ?? null;
+  const bestActivityId = maxBy(contributions, contribution => contribution.value)?.id ?? null;
+  // The stored value is not updated for an archived challenge, or for a route outside its region.
+  const value = computeChallengeValue(challenge, contributions);
+  const lateEntry = describeLateEntry({ timeZone, now });
   return {
-    ...presentChallenge(challenge, language),
+    ...presentChallenge({ ...challenge, value }, language),
     basePoints: challenge.basePoints,
-    difficulty: challenge.difficulty,
     daysLeft: countDaysLeft({ month, timeZone, now }),
+    lateEntry: lateEntry?.month === month ? lateEntry : null,
     activities: contributions.map(activity => omit(activity, ['source', 'month', 'createdAt'])),
     route:
       challenge.kind === 'route'
-        ? await describeRouteAttempt(database, { userId, challenge, activityId: bestActivityId })
+        ? await describeRouteAttempt(database, { user, challenge, activityId: bestActivityId })
         : null,
   };
 }

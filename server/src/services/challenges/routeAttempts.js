@@ -5,6 +5,7 @@ import { decodeRiddenLines } from '../../domain/routeLine.js';
 import { findActivityTrack } from '../../repositories/activityRepository.js';
 import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
+import { isCuratedRegion } from '../curatedRegion.js';
 
 async function loadTrackLines(database, { userId, activityId }) {
   const track = await findActivityTrack(database, { userId, activityId });
@@ -30,15 +31,15 @@ export async function measureRouteCoverages(database, { userId, challenge, activ
 }
 
 /** The challenge's route, with the parts that `activityId` missed: all of it when that is null. */
-export async function describeRouteAttempt(database, { userId, challenge, activityId }) {
+export async function describeRouteAttempt(database, { user, challenge, activityId }) {
   const [route, curatedRoute, trackLines] = await Promise.all([
     findRouteDetail(database, challenge.routeCopyId),
     findCuratedRoute(database, challenge.routeId),
-    loadTrackLines(database, { userId, activityId }),
+    loadTrackLines(database, { userId: user.id, activityId }),
   ]);
   return {
     ...pick(route, ['distanceKm', 'elevationGainM']),
     ...buildCoverageLine(indexRoute(decodeRiddenLines(route)), trackLines),
-    isPublished: curatedRoute?.isPublished ?? false,
+    isPublished: isCuratedRegion(user) && Boolean(curatedRoute?.isPublished),
   };
 }
