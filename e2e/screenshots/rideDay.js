@@ -46,6 +46,8 @@ export const scenarios = [
     ...openRide('Onekan before work'),
     steps: pressButton('rideDay:announcement.post'),
   },
+  { name: 'plan-sheet', ...RIDE_OF_THE_DAY, steps: pressButton('rideDay:plan.open') },
+  { name: 'cancelled-riders', ...openRide('Okutama early start'), screen: 'RideParticipants' },
   { name: 'weather-pending', ...openRide('Miura coast loop'), isFullHeight: true },
   { name: 'weather-due', ...DUE_WEATHER_CALL },
   { name: 'weather-call-off', ...DUE_WEATHER_CALL, steps: pressButton('rideDay:weather.callOff') },

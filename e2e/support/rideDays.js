@@ -16,12 +16,11 @@ export async function createJoinedRide(createRider, rideFields) {
   return { organiser, rider, ride };
 }
 
-/** `createJoinedRide`, for a ride that started eight hours ago. The API takes no past start. */
+/** `createJoinedRide`, for a ride that started 12 hours ago. The API takes no past start. */
 export async function createFinishedRide({ backend, createRider }) {
   const { organiser, rider, ride } = await createJoinedRide(createRider);
-  await backend.queryRows(`UPDATE rides SET start_at = now() - interval '8 hours' WHERE id = $1`, [
-    ride.id,
-  ]);
+  const startAt = new Date(Date.now() - MS_PER_DAY / 2);
+  await backend.queryRows('UPDATE rides SET start_at = $1 WHERE id = $2', [startAt, ride.id]);
   await backend.queryRows('UPDATE activities SET created_at = ended_at WHERE owner_id = $1', [
     rider.id,
   ]);

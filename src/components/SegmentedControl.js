@@ -4,10 +4,11 @@ import { useIsCompactWidth } from '../theme/useIsCompactWidth';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Segments share the full width; a compact control is only as wide as its labels. */
-export function SegmentedControl({ options, value, onChange, isCompact = false }) {
+/** Segments share the full width, equally unless `isProportional`. A compact control fits its labels. */
+export function SegmentedControl({ options, value, onChange, isCompact = false, isProportional }) {
   const styles = useStyles();
-  const widthStyle = useIsCompactWidth() ? styles.proportionalWidth : styles.equalWidth;
+  const widthStyle =
+    useIsCompactWidth() || isProportional ? styles.proportionalWidth : styles.equalWidth;
 
   return (
     <View role="tablist" style={styles.track}>

@@ -5,8 +5,16 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { Notice } from '../Notice';
 import { useFormatWeekdayTime } from './useFormatWeekdayTime';
 
-export function isWeatherCallDue({ weatherCall }) {
-  return weatherCall?.status === 'pending' && Date.parse(weatherCall.dueAt) <= Date.now();
+function isDue({ dueAt }) {
+  return Date.parse(dueAt) <= Date.now();
+}
+
+/** True while the answer is due, and after "We ride" until the next announcement. */
+export function hasWeatherNews({ weatherCall, announcement }) {
+  if (weatherCall?.status === 'confirmed') {
+    return !announcement || announcement.postedAt < weatherCall.confirmedAt;
+  }
+  return weatherCall?.status === 'pending' && isDue(weatherCall);
 }
 
 export function WeatherCallNotice({ ride }) {
@@ -25,7 +33,7 @@ export function WeatherCallNotice({ ride }) {
     const message = t('weather.confirmed', { name, relativeTime, context });
     return <Notice tone="success" icon={Sun} title={t('weather.weRide')} message={message} />;
   }
-  const state = isWeatherCallDue(ride) ? 'due' : 'pending';
+  const state = isDue(weatherCall) ? 'due' : 'pending';
   const time = formatWeekdayTime(weatherCall.dueAt, ride.timeZone);
   return (
     <Notice

@@ -6,7 +6,7 @@ import { ElevationProfile } from '../charts/ElevationProfile';
 import { Column } from '../Column';
 import { ListRow } from '../ListRow';
 import { AnnouncementCard } from '../rideDay/AnnouncementCard';
-import { isWeatherCallDue, WeatherCallNotice } from '../rideDay/WeatherCallNotice';
+import { hasWeatherNews, WeatherCallNotice } from '../rideDay/WeatherCallNotice';
 import { RowGroup } from '../RowGroup';
 import { BringCard } from './BringCard';
 import { EffortCard } from './EffortCard';
@@ -59,7 +59,7 @@ export function RideOverview({
       {weatherCallActions}
     </>
   );
-  const isWeatherFirst = isWeatherCallDue(ride) || ride.weatherCall?.status === 'confirmed';
+  const isWeatherFirst = hasWeatherNews(ride);
 
   return (
     <Column>

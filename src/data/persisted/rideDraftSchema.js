@@ -25,6 +25,7 @@ const formValuesSchema = z.looseObject({
   visibility: z.string().catch('public'),
   tags: z.array(z.string()).catch([]),
   bring: z.array(z.string()).catch([]),
+  weatherCallLeadMinutes: z.int().nullable().catch(null),
   invitees: z.array(z.looseObject({ userId: z.string() })).catch([]),
 });
 

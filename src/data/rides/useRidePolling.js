@@ -3,11 +3,12 @@ import { useIsOffline } from '../useIsOffline';
 
 const POLLING_INTERVAL_MS = 10_000;
 
-/** Refetches a read of `ride` while its screen is visible and riders can still join or leave. */
+/** Refetches a read of an upcoming `ride` on screen, unless the rider has joined and gets pushes. */
 export function useRidePolling(endpoint, ride) {
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
 
+  const hasJoined = ride?.participantState === 'joined';
   const isUpcoming = ride?.status !== 'cancelled' && Date.parse(ride?.startAt) > Date.now();
 
   endpoint.useQuerySubscription(
@@ -16,7 +17,7 @@ export function useRidePolling(endpoint, ride) {
       pollingInterval: POLLING_INTERVAL_MS,
       skipPollingIfUnfocused: true,
       refetchOnMountOrArgChange: false,
-      skip: !isUpcoming || !isFocused || isOffline,
+      skip: hasJoined || !isUpcoming || !isFocused || isOffline,
     },
   );
 }

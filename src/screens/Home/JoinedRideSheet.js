@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
+import { JoinedRideRows } from '../../components/rideDay/JoinedRideRows';
 import { RideStatePill } from '../../components/rides/RideStatePill';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { Row } from '../../components/Row';
@@ -53,6 +54,7 @@ export function JoinedRideSheet({ ride, onClose }) {
           <RideStatePill ride={ride} />
         </Row>
       </HeroCard>
+      <JoinedRideRows ride={ride} onClose={onClose} />
       <Text color="textSecondary">{t('joined.message')}</Text>
     </Sheet>
   );

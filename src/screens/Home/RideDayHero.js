@@ -10,7 +10,7 @@ import { FactLine } from '../../components/FactLine';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { AnnouncementCard } from '../../components/rideDay/AnnouncementCard';
-import { WeatherCallNotice } from '../../components/rideDay/WeatherCallNotice';
+import { hasWeatherNews, WeatherCallNotice } from '../../components/rideDay/WeatherCallNotice';
 import { RideMap } from '../../components/rides/RideMap';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
@@ -47,11 +47,6 @@ function Countdown({ ride }) {
   );
 }
 
-/** An announcement that follows "We ride" replaces it, so that the buttons stay in view. */
-function showsWeatherCall({ weatherCall, announcement }) {
-  return !(weatherCall?.confirmedAt && announcement?.postedAt >= weatherCall.confirmedAt);
-}
-
 export function RideDayHero({ ride, unreadMessageCount }) {
   const { t } = useTranslation('rideDay');
   const navigation = useNavigation();
@@ -65,6 +60,7 @@ export function RideDayHero({ ride, unreadMessageCount }) {
     ['day.rollOut', ride.startAt],
     [finishLabel ? 'day.finish' : 'day.back', finishAt],
   ].map(([key, at]) => ({ label: t(key), value: formatTimeWithoutZone(at, ride.timeZone) }));
+  const showsWeatherCall = ride.weatherCall?.status === 'pending' || hasWeatherNews(ride);
   const chatLabel = t('rides:detail.chat');
 
   return (
@@ -82,8 +78,8 @@ export function RideDayHero({ ride, unreadMessageCount }) {
         <Countdown ride={ride} />
       </Column>
       <StatisticRow statistics={times} size="medium" />
-      {showsWeatherCall(ride) && <WeatherCallNotice ride={ride} />}
-      <AnnouncementCard ride={ride} numberOfLines={3} />
+      {showsWeatherCall && <WeatherCallNotice ride={ride} />}
+      <AnnouncementCard ride={ride} numberOfLines={2} />
       <Row>
         <Icon icon={MapPin} size={16} color="textSecondary" />
         <Text color="textSecondary" style={styles.flexible}>

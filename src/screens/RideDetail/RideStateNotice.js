@@ -2,11 +2,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useFormatters } from '../../i18n/useFormatters';
+import { JoinedNotice } from './JoinedNotice';
 
 export function RideStateNotice({ ride }) {
   const { t } = useTranslation('rides');
-  const { formatRelativeTime } = useFormatters();
 
   if (ride.status === 'cancelled') {
     const text = ride.cancellationReason
@@ -25,8 +24,7 @@ export function RideStateNotice({ ride }) {
     return <Notice icon={Mail} title={title} message={t('invitation.message')} />;
   }
   if (ride.participantState === 'joined' && !ride.isOrganiser) {
-    const message = t('detail.joinedMessage', { relativeTime: formatRelativeTime(ride.startAt) });
-    return <Notice tone="success" title={t('detail.joinedTitle')} message={message} />;
+    return <JoinedNotice ride={ride} />;
   }
   return null;
 }

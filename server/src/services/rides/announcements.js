@@ -8,6 +8,7 @@ import {
   insertAnnouncement,
 } from '../../repositories/announcementRepository.js';
 import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { broadcastRideChanged } from '../socketEvents.js';
 import { assertOrganiser, lockVisibleRide } from './rideAccess.js';
 import { notifyRiders, RIDE_ANNOUNCEMENT } from './rideNotifications.js';
 
@@ -31,6 +32,7 @@ export async function postAnnouncement(transaction, { rideId, userId, text, now 
   const userIds = participants.filter(row => isJoinedState(row.state)).map(row => row.userId);
   const values = { announcementId };
   await notifyRiders(transaction, { ride, userIds, kind: RIDE_ANNOUNCEMENT, values, now });
+  await broadcastRideChanged(transaction, rideId);
 }
 
 /** Resolves to the latest announcement, or to null. A cancellation supersedes it. */

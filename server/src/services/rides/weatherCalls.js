@@ -6,6 +6,7 @@ import { deleteNotifications } from '../../repositories/notificationRepository.j
 import { lockRide } from '../../repositories/rideRepository.js';
 import { updateWeatherConfirmation } from '../../repositories/weatherCallRepository.js';
 import { createNotification } from '../notifications/createNotification.js';
+import { broadcastRideChanged } from '../socketEvents.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, WEATHER_CALL_DUE, WEATHER_CONFIRMED } from './rideNotifications.js';
 
@@ -56,6 +57,7 @@ export async function confirmWeather(transaction, { rideId, userId, now }) {
   await updateWeatherConfirmation(transaction, { rideId, confirmedAt: now });
   await deleteWeatherCallNotifications(transaction, rideId);
   await notifyParticipants(transaction, { ride, kind: WEATHER_CONFIRMED, now });
+  await broadcastRideChanged(transaction, rideId);
 }
 
 export async function deleteWeatherCallNotifications(transaction, rideId) {

@@ -29,7 +29,7 @@ export function CompanionRow({ companion }) {
 
   return (
     <ListRow
-      leading={<Avatar name={displayName} userId={userId} />}
+      leading={<Avatar name={displayName} userId={userId} photoId={companion.photoId} />}
       title={displayName}
       facts={[
         companion.isOrganiser && t('companions.leader'),

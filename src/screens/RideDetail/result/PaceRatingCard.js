@@ -37,6 +37,7 @@ export function PaceRatingCard({ ride, result: { canRatePace, hasRatedPace } }) 
       <SegmentedControl
         options={RATINGS.map(value => ({ value, label: t(`pace.ratings.${value}`) }))}
         value={sentRating}
+        isProportional
         onChange={handleChange}
       />
       <Text variant="secondary" aria-live="polite">

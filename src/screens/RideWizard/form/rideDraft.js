@@ -56,6 +56,7 @@ export function createEditDraft(ride) {
       visibility,
       tags: ride.tags,
       bring: ride.bring,
+      weatherCallLeadMinutes: ride.weatherCallLeadMinutes,
       invitees: [],
     },
   };

@@ -20,5 +20,6 @@ export function buildRideFields(values, routeId) {
     visibility: values.visibility,
     tags: values.tags,
     bring: values.bring,
+    weatherCallLeadMinutes: values.weatherCallLeadMinutes,
   };
 }

@@ -60,7 +60,11 @@ export const RIDE_STEPS = [
     name: 'extras',
     number: 5,
     isOptional: true,
-    shape: { tags: z.array(z.string()), bring: z.array(z.string()) },
+    shape: {
+      tags: z.array(z.string()),
+      bring: z.array(z.string()),
+      weatherCallLeadMinutes: z.int().nullable(),
+    },
   },
   {
     name: 'invitees',

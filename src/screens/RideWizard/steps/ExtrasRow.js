@@ -9,6 +9,7 @@ export function ExtrasRow({ wizard: { values, openStep } }) {
   const facts = [
     ...values.tags.map(tag => t(`ridePlan:tags.${tag}`)),
     values.bring.length > 0 && t('extras.bringCount', { count: values.bring.length }),
+    values.weatherCallLeadMinutes && t('rideDay:weather.title'),
   ].filter(Boolean);
 
   return (

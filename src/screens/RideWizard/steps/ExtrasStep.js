@@ -5,6 +5,7 @@ import { TagChips } from '../../../components/rides/TagChips';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ToggleChips } from '../../../components/ToggleChips';
 import { RIDE_LIMITS } from '../form/rideSteps';
+import { WeatherCallField } from './WeatherCallField';
 
 /** The optional fields that most rides leave unset. */
 export function ExtrasStep({ wizard, heading }) {
@@ -32,6 +33,7 @@ export function ExtrasStep({ wizard, heading }) {
           />
         </ChipRow>
       </Field>
+      <WeatherCallField wizard={wizard} />
     </ScreenScrollView>
   );
 }
