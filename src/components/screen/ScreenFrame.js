@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { useBottomInset } from '../useBottomInset';
 import { ContentAgeProvider } from './ContentAgeProvider';
 import { BottomClearanceContext } from './useBottomClearance';
+import { useStatusBarStyle } from './useStatusBarStyle';
 
 /**
  * What every screen layout shares: background, status bar, keyboard avoidance and sticky footer.
@@ -13,8 +13,8 @@ import { BottomClearanceContext } from './useBottomClearance';
 export function ScreenFrame({ footer, hasDarkTop = false, hasTabBar = false, children }) {
   const styles = useStyles();
   const { isDark, sizes, spacing } = useTheme();
-  const isFocused = useIsFocused();
   const bottomInset = useBottomInset() + (hasTabBar ? sizes.tabBar : 0);
+  useStatusBarStyle(isDark || hasDarkTop ? 'light' : 'dark');
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding.
   // The offset subtracts the bottom inset, which the keyboard covers.
@@ -24,9 +24,6 @@ export function ScreenFrame({ footer, hasDarkTop = false, hasTabBar = false, chi
       keyboardVerticalOffset={footer ? spacing.md - bottomInset : 0}
       style={styles.screen}
     >
-      {isFocused && (
-        <StatusBar barStyle={isDark || hasDarkTop ? 'light-content' : 'dark-content'} />
-      )}
       <BottomClearanceContext value={spacing.lg + (footer ? 0 : bottomInset)}>
         <View style={styles.content}>
           <ContentAgeProvider>{children}</ContentAgeProvider>
