@@ -23,6 +23,7 @@ it("holds the rider's data from every feature", async () => {
   expect(await downloadDocument(rider)).toMatchObject({
     profile: { email: rider.email, displayName: 'Zephyrine', homeTown: { name: 'Kunitachi' } },
     fitnessProfile: { ridesLast28d: 1 },
+    organiserTotals: { ledRideCount: 1, paceRatingCounts: null },
     notificationSettings: { rideMatches: false },
     activities: [{ trackPolylines: [activity.trackPolyline] }],
     routes: expect.arrayContaining([expect.objectContaining({ name: 'Commute' })]),

@@ -5,6 +5,14 @@ import { createPrivateResources } from '../factories/privateResources.js';
 import { postReport, resolveNewReport } from '../factories/reports.js';
 import { createCurator, createRider } from '../factories/riders.js';
 import { createActiveRider, createRide } from '../factories/rides.js';
+import { advanceTime } from '../support/clock.js';
+
+async function createFinishedRide(fields) {
+  advanceTime({ days: -3 });
+  const ride = await createRide(fields);
+  advanceTime({ days: 3 });
+  return ride;
+}
 
 /** A curator who has a part in every feature, and the real ids that each path and field can take. */
 export async function createFuzzFixture() {
@@ -17,6 +25,7 @@ export async function createFuzzFixture() {
     stake: 1,
   });
   const joinedRide = await createRide({ organiser: friend, participants: [client] });
+  const finishedRide = await createFinishedRide({ organiser: friend, participants: [client] });
   const invitedRide = await createRide({
     organiser: friend,
     inviteeIds: [client.id],
@@ -31,7 +40,7 @@ export async function createFuzzFixture() {
   const challengeIds = challenges.map(challenge => challenge.id);
   const curatedRouteIds = [challenges[1].routeId];
   const riderIds = [friend.id, stranger.id, suspendedRider.id, client.id];
-  const rideIds = [ride.id, joinedRide.id, invitedRide.id];
+  const rideIds = [ride.id, joinedRide.id, invitedRide.id, finishedRide.id];
   return {
     client,
     idsByCollection: {

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { compareWithForecast } from '../../src/domain/forecastComparison.js';
 import { createActivity, createRecordedActivity } from '../factories/activities.js';
@@ -5,7 +6,7 @@ import { createBlock, createFriendship } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide } from '../factories/rides.js';
 import { getTimeFromNow, setTime } from '../support/clock.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
 
 // The default ride starts on this day at 07:00, and takes under three hours.
 const SATURDAY_EVENING = '2027-01-16T18:00+09:00';
@@ -78,6 +79,25 @@ describe('attendance', () => {
     await putAbsence(rider, ride, true);
 
     expect((await getResult(rider, ride)).attendance).toBe('absent');
+  });
+
+  it('is part of the data export', async () => {
+    const { rider, ride } = await createFinishedRide();
+    await putAbsence(rider, ride, true);
+
+    const { content } = (await rider.get('/v1/me/export')).body;
+
+    expect(JSON.parse(content).rideAnswers).toMatchObject([{ id: ride.id, isAbsent: true }]);
+  });
+
+  it('is erased with the account', async () => {
+    const { rider, ride } = await createFinishedRide();
+    await putAbsence(rider, ride, true);
+
+    await rider.delete('/v1/me');
+
+    const query = sql`SELECT user_id FROM ride_participants WHERE is_absent`;
+    expect(await testServer.database.queryRows(query)).toEqual([]);
   });
 
   it('is rode when an activity follows the answer no', async () => {

@@ -2,6 +2,7 @@ import { encodeCursor } from '../../domain/page.js';
 import { EXPORT_SECTIONS, listExportRows } from '../../repositories/accountExportRepository.js';
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { findPhotoOfRider } from '../../repositories/photoRepository.js';
+import { findPublishedTotals } from '../../repositories/organiserRepository.js';
 import { getNotificationSettings } from '../notifications/notificationSettings.js';
 import { presentPhoto } from '../profile/photos.js';
 import { presentProfile } from '../profile/presentProfile.js';
@@ -16,6 +17,7 @@ async function formatDocumentStart(database, { user, now }) {
     profile: presentProfile(user),
     photo: presentPhoto(await findPhotoOfRider(database, user.id)),
     fitnessProfile: await findFitnessProfile(database, user.id),
+    organiserTotals: await findPublishedTotals(database, { organiserId: user.id, now }),
     notificationSettings: await getNotificationSettings(database, user.id),
   };
   return JSON.stringify(properties).slice(0, -1);
