@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { apiServer } from '../../test/apiServer';
 import { buildProfile } from '../../test/factories/profiles';
 import { waitForNavigator, waitUntilStored } from '../../test/preparePhone';
 import { getCurrentRoute, renderApp } from '../../test/renderApp';
 import { renderAppHook } from '../../test/renderAppHook';
 import { api } from '../data/api';
-import { profileReceived } from '../data/sessionSlice';
-import { useSession } from '../data/useSession';
+import { startSession } from '../data/sessionSlice';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
@@ -65,40 +65,40 @@ it('explains a revoked shareUrl', async () => {
 });
 
 describe('a link received while signed out', () => {
-  /** Resolves to the phone, and to `signIn(profileFields)`. */
   async function launchSignedOut() {
     Linking.getInitialURL.mockResolvedValue(RIDE_LINK);
-    const { result, ...phone } = await renderAppHook(useSession, {
-      profile: null,
-      sibling: <RootNavigator />,
-    });
+    const { result, adapters } = await renderAppHook(useDispatch, { profile: null, sibling: <RootNavigator /> });
     await waitForNavigator();
-
-    function signIn(profileFields) {
-      const profile = buildProfile(profileFields);
-      apiServer.respond('getProfile', profile);
-      return act(() => result.current.signIn({ token: 'new-token', profile }));
-    }
-    return { ...phone, signIn };
+    return { adapters, dispatch: result.current };
   }
 
-  it('opens after sign-in', async () => {
-    const { signIn } = await launchSignedOut();
+  function signIn(dispatch, profile) {
+    apiServer.respond('getProfile', profile);
+    return act(() => dispatch(startSession({ token: 'new-token', profile })));
+  }
 
-    await signIn();
+  function completeOnboarding(dispatch, profile) {
+    const body = { isOnboarded: true };
+    apiServer.respond('getProfile', { ...profile, ...body });
+    apiServer.respond('updateProfile', { ...profile, ...body });
+    return act(() => dispatch(api.endpoints.updateProfile.initiate({ body })));
+  }
+
+  it('opens after sign-in and onboarding', async () => {
+    const { dispatch } = await launchSignedOut();
+    const profile = buildProfile({ isOnboarded: false });
+
+    await signIn(dispatch, profile);
+    await completeOnboarding(dispatch, profile);
 
     await waitForLinkedRide();
   });
 
-  it('opens after onboarding, also when a file was opened during it', async () => {
-    const { signIn, store } = await launchSignedOut();
-    await signIn({ isOnboarded: false });
-    await waitFor(() =>
-      expect(api.endpoints.getProfile.select()(store.getState()).isSuccess).toBe(true),
-    );
-    emitUrl('file:///inbox/ride.gpx');
+  it('is not replaced by an opened file', async () => {
+    const { dispatch } = await launchSignedOut();
 
-    await act(async () => store.dispatch(profileReceived(buildProfile())));
+    emitUrl('file:///inbox/ride.gpx');
+    await signIn(dispatch, buildProfile());
 
     await waitForLinkedRide();
   });

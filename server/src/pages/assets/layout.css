@@ -54,6 +54,7 @@ body {
     0.9375rem/1.45 Inter,
     system-ui,
     sans-serif;
+  line-break: strict;
   overflow-wrap: anywhere;
 }
 
@@ -144,8 +145,9 @@ main {
 
 .message {
   align-items: center;
-  padding: 40px 20px;
+  padding: 32px 20px;
   text-align: center;
+  word-break: auto-phrase;
 }
 
 .message-icon {

@@ -25,17 +25,26 @@
   padding: 16px 20px 20px;
 }
 
+/* The separator before each line's first fact is clipped. */
 .facts {
   display: flex;
   flex-wrap: wrap;
+  margin-left: -1em;
+  clip-path: inset(0 0 0 1em);
   color: var(--secondary-text);
   font-size: 0.8125rem;
   list-style: none;
 }
 
-.facts li:not(:last-child)::after {
+.facts li {
+  display: flex;
+}
+
+.facts li::before {
   content: '·';
-  margin-inline: 0.35em;
+  flex: 0 0 1em;
+  width: 1em;
+  text-align: center;
 }
 
 .figures {
