@@ -17,7 +17,7 @@ import { TabNavigator } from './TabNavigator';
  * @property {string} name
  * @property {Function} component
  * @property {object} [options] Native stack options.
- * @property {string} [linkPath] The path after `ashinami://`, such as `rides/:rideId`.
+ * @property {string} [linkPath] The path of its link, such as `rides/:rideId`.
  * @property {boolean} [isAvailableInOnboarding]
  */
 

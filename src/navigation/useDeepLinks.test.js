@@ -67,7 +67,10 @@ it('explains a revoked shareUrl', async () => {
 describe('a link received while signed out', () => {
   async function launchSignedOut() {
     Linking.getInitialURL.mockResolvedValue(RIDE_LINK);
-    const { result, adapters } = await renderAppHook(useDispatch, { profile: null, sibling: <RootNavigator /> });
+    const { result, adapters } = await renderAppHook(useDispatch, {
+      profile: null,
+      sibling: <RootNavigator />,
+    });
     await waitForNavigator();
     return { adapters, dispatch: result.current };
   }

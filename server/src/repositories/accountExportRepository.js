@@ -50,7 +50,8 @@ export const EXPORT_SECTIONS = [
     selectRows: userId => sql`
       SELECT id, created_at AS at, title, description, start_at, time_zone, meet_label, meet_lat,
              meet_lon, route_id, pace_min_kmh, pace_max_kmh, capacity, visibility, cancelled_at,
-             cancellation_reason, stops, tags, bring, weather_call_lead_minutes, weather_confirmed_at
+             cancellation_reason, stops, tags, bring, weather_call_lead_minutes, weather_confirmed_at,
+             share_token
       FROM rides
       WHERE organiser_id = ${userId}
     `,

@@ -65,6 +65,7 @@ export async function createFuzzFixture() {
       rideId: rideIds,
       routeId: [route.id, joinedRide.routeId, ...curatedRouteIds],
       subjectId: [friend.id, joinedRide.id, message.id],
+      token: [joinedRide.shareUrl.split('/').at(-1)],
       userId: riderIds,
     },
   };
