@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { accountValuesSchema } from './persisted/schemas';
+import { selectProfile } from './sessionSlice';
 
 const DEFAULT_ACCOUNT_VALUES = accountValuesSchema.parse({});
 
@@ -22,3 +23,29 @@ export const accountDataSlice = createSlice({
 
 export const { accountValueChanged, accountDataErased } = accountDataSlice.actions;
 export const { selectAccountValue } = accountDataSlice.selectors;
+
+/** `update` receives the stored value, and returns the next one. */
+export function updateAccountValue({ accountId, key }, update) {
+  return (dispatch, getState) => {
+    const storedValue = selectAccountValue(getState(), { accountId, key });
+    const value = update(storedValue);
+    if (value !== storedValue) {
+      dispatch(accountValueChanged({ accountId, key, value }));
+    }
+  };
+}
+
+/** `selectAccountValue` for the signed-in account. */
+export function selectOwnValue(state, key) {
+  return selectAccountValue(state, { accountId: selectProfile(state)?.id, key });
+}
+
+/** `updateAccountValue` for the signed-in account. It does nothing after the session has ended. */
+export function updateOwnValue(key, update) {
+  return (dispatch, getState) => {
+    const profile = selectProfile(getState());
+    if (profile) {
+      dispatch(updateAccountValue({ accountId: profile.id, key }, update));
+    }
+  };
+}

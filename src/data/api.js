@@ -1,6 +1,6 @@
 import { generatedApi } from './generated/endpoints';
 import { OPERATIONS } from './generated/operations';
-import { HOME_TAGS } from './homeReads';
+import { listHomeTags } from './homeReads';
 import { listInvalidatedTags } from './invalidatedTags';
 
 export * from './generated/hooks';
@@ -14,7 +14,7 @@ function enhanceDefinition(definition, operationId) {
     definition.keepUnusedDataFor = 0;
   }
   if (operationId === 'getHome') {
-    definition.providesTags = HOME_TAGS;
+    definition.providesTags = listHomeTags;
   }
   // No write changes the content of a photo id.
   if (operationId === 'getPhoto') {

@@ -12,7 +12,7 @@ import { endSession, selectLocale, selectToken } from './sessionSlice';
 
 const SESSION_CHANGED_ERROR = { status: 401, code: 'SESSION_CHANGED', message: null };
 
-async function sendWithSession(request, { dispatch, getState, extra }) {
+export async function sendWithSession(request, { dispatch, getState, extra }) {
   const { url, method, params, body, idempotencyKey } = request;
   const token = selectToken(getState());
   const result = await sendRequest(extra.httpClient, {

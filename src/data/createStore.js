@@ -2,6 +2,9 @@ import { configureStore, createListenerMiddleware, createReducer, isAnyOf } from
 import { persistStore } from 'redux-persist';
 import { accountDataSlice } from './accountDataSlice';
 import { api } from './api';
+import { chatConnectionsSlice } from './chat/chatConnectionsSlice';
+import { chatMessagesSlice } from './chat/chatMessagesSlice';
+import { createChatMiddleware } from './chat/createChatMiddleware';
 import { connectivitySlice } from './connectivitySlice';
 import { createIdempotencyKeyRegistry } from './idempotencyKeys';
 import { offlineCacheSlice } from './offlineCacheSlice';
@@ -29,6 +32,8 @@ function createReducers({ storage, locale }) {
     accountData: persistSlice(accountDataSlice, storage),
     pendingLink: persistSlice(pendingLinkSlice, storage),
     offlineCache: persistSlice(offlineCacheSlice, storage),
+    chatMessages: persistSlice(chatMessagesSlice, storage),
+    chatConnections: chatConnectionsSlice.reducer,
   };
 }
 
@@ -99,6 +104,7 @@ export async function createStore({
         api.middleware,
         createSessionMiddleware(fileSystem),
         createDraftFileMiddleware(fileSystem),
+        createChatMiddleware(),
       ),
   });
 

@@ -16,5 +16,7 @@ export const HOME_READS = {
   challenges: { endpointName: 'listChallenges', args: {} },
 };
 
-/** `getHome` is refetched when any of these tags is invalidated. */
-export const HOME_TAGS = ['Battles', 'Challenges', 'Riders', 'Rides'];
+/** `getHome` is refetched when any of these tags is invalidated. `rideDay` has an unread count. */
+export function listHomeTags(home) {
+  return ['Battles', 'Challenges', 'Riders', 'Rides', ...(home?.rideDay ? ['Chat'] : [])];
+}

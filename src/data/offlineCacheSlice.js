@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { OFFLINE_RESPONSE_LIMITS } from './offlineOperations';
+import { countStoredBytes } from './persisted/countStoredBytes';
 import { profileReceived, sessionEnded } from './sessionSlice';
 
 // The cache is one AsyncStorage entry, which Android limits to 2 MB.
@@ -11,9 +12,7 @@ const initialState = { accountId: null, responses: [] };
 
 function prepareResponse(response) {
   const datedResponse = { ...response, updatedAt: Date.now() };
-  // redux-persist encodes each field as JSON twice.
-  const storedText = JSON.stringify(JSON.stringify(datedResponse));
-  return { payload: { ...datedResponse, sizeBytes: new TextEncoder().encode(storedText).length } };
+  return { payload: { ...datedResponse, sizeBytes: countStoredBytes(datedResponse) } };
 }
 
 /** The list of bookmarks, and the route of each. They outlast all other responses. */
@@ -85,7 +84,7 @@ export const offlineCacheSlice = createSlice({
 export const { responseSaved, responseDiscarded } = offlineCacheSlice.actions;
 
 export function isSavedForOffline(operationId, args) {
-  return operationId in OFFLINE_RESPONSE_LIMITS && !args.cursor && !args.since;
+  return operationId in OFFLINE_RESPONSE_LIMITS && !args.cursor;
 }
 
 export function selectSavedResponse(state, cacheKey) {

@@ -36,8 +36,7 @@ export const OFFLINE_RESPONSE_LIMITS = {
   listSimilarRiders: 1,
   getRider: 10,
 
-  getChat: 10,
-  listChatMessages: 10,
+  getChat: 60,
   listNotifications: 1,
   getUnreadCounts: 1,
   getNotificationSettings: 1,

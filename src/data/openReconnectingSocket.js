@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 const SUBPROTOCOL = 'ashinami.v1';
 const FIRST_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30_000;
+const CONNECT_TIMEOUT_MS = 15_000;
 // The server sends a heartbeat frame every 25 s.
 const SILENCE_TIMEOUT_MS = 40_000;
 /** The session has ended (4401), or the rider is no longer a participant (4403). */
@@ -51,7 +52,12 @@ export function openReconnectingSocket({ url, protocols, onOpen, onFrame, onClos
       restartTimer(connectSocket, computeBackoffMs(failureCount));
       failureCount += 1;
     }
-    onClose?.();
+    onClose();
+  }
+
+  function handleOpen() {
+    restartTimer(handleFailure, SILENCE_TIMEOUT_MS);
+    onOpen();
   }
 
   function handleMessage({ data }) {
@@ -66,10 +72,10 @@ export function openReconnectingSocket({ url, protocols, onOpen, onFrame, onClos
   function connectSocket() {
     discardSocket();
     socket = new WebSocket(url.replace(/^http/, 'ws'), [SUBPROTOCOL, ...protocols]);
-    socket.onopen = onOpen;
+    socket.onopen = handleOpen;
     socket.onmessage = handleMessage;
     socket.onclose = ({ code }) => handleFailure(code);
-    restartTimer(handleFailure, SILENCE_TIMEOUT_MS);
+    restartTimer(handleFailure, CONNECT_TIMEOUT_MS);
   }
 
   connectSocket();
@@ -86,7 +92,6 @@ export function openReconnectingSocket({ url, protocols, onOpen, onFrame, onClos
         socket.send(JSON.stringify(frame));
       }
     },
-    reconnectNow: connectSocket,
     reconnectWithBackoff: handleFailure,
     close() {
       appStateSubscription.remove();

@@ -9,7 +9,12 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(0);
   global.WebSocket = jest.fn(() => ({ close: jest.fn() }));
-  client = openReconnectingSocket({ url: 'https://api.example.com/v1/push', protocols: [] });
+  client = openReconnectingSocket({
+    url: 'https://api.example.com/v1/push',
+    protocols: [],
+    onOpen: jest.fn(),
+    onClose: jest.fn(),
+  });
 });
 
 afterEach(() => {
@@ -43,7 +48,15 @@ it('returns to the shortest delay once a frame has arrived', () => {
 });
 
 it('replaces a socket that is silent for 40 s', () => {
+  getLatestSocket().onopen();
+
   jest.advanceTimersByTime(40_000 + 500);
+
+  expect(WebSocket).toHaveBeenCalledTimes(2);
+});
+
+it('replaces a socket that has not opened after 15 s', () => {
+  jest.advanceTimersByTime(15_000 + 500);
 
   expect(WebSocket).toHaveBeenCalledTimes(2);
 });

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useSelector, useStore } from 'react-redux';
-import { accountValueChanged, selectAccountValue } from './accountDataSlice';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectAccountValue, updateAccountValue } from './accountDataSlice';
 import { useProfile } from './useSession';
 
 /**
@@ -10,17 +10,16 @@ import { useProfile } from './useSession';
  * @param {string} key A key of `accountValuesSchema`.
  */
 export function useAccountValue(key) {
-  const store = useStore();
+  const dispatch = useDispatch();
   const accountId = useProfile()?.id;
   const storedValue = useSelector(state => selectAccountValue(state, { accountId, key }));
 
   const setValue = useCallback(
     update => {
-      const currentValue = selectAccountValue(store.getState(), { accountId, key });
-      const value = typeof update === 'function' ? update(currentValue) : update;
-      store.dispatch(accountValueChanged({ accountId, key, value }));
+      const computeValue = typeof update === 'function' ? update : () => update;
+      dispatch(updateAccountValue({ accountId, key }, computeValue));
     },
-    [store, accountId, key],
+    [dispatch, accountId, key],
   );
 
   return [storedValue, setValue];

@@ -1,3 +1,5 @@
+import { ChatConnections } from '../data/chat/ChatConnections';
+import { useChatPrefetch } from '../data/chat/useChatPrefetch';
 import { useJoinedRidePrefetch } from '../data/rides/useJoinedRidePrefetch';
 import { useBookmarkPrefetch } from '../data/routes/useBookmarkPrefetch';
 import { useActivitySync } from '../data/useActivitySync';
@@ -13,8 +15,9 @@ export function SignedInEffects() {
   useActivitySync();
   useTimeZoneSync();
   useJoinedRidePrefetch();
+  useChatPrefetch();
   useBookmarkPrefetch();
   useNotificationEffects();
 
-  return null;
+  return <ChatConnections />;
 }

@@ -15,6 +15,14 @@ export function buildChatMessage(overrides) {
   };
 }
 
+/** "Message 0" is the latest, and each later one is a minute older. */
+export function buildChatMessages(count, overrides) {
+  return Array.from({ length: count }, (_, index) => {
+    const sentAt = new Date(Date.UTC(2026, 4, 16, 3, -index)).toISOString();
+    return buildChatMessage({ text: `Message ${index}`, sentAt, ...overrides });
+  });
+}
+
 export function buildNotification(overrides) {
   return {
     id: randomUUID(),

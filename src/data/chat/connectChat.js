@@ -1,113 +1,117 @@
 import { openReconnectingSocket } from '../openReconnectingSocket';
+import { selectToken } from '../sessionSlice';
+import { connectionChanged, selectIsInterrupted } from './chatConnectionsSlice';
+import { messageRemoved, messagesReceived, selectStoredChat } from './chatMessagesSlice';
+import { markEntryRefused, selectNextEntry } from './chatOutbox';
+import { fetchMessagePage, refreshMessages } from './fetchMessages';
 
-const SEND_TIMEOUT_MS = 15_000;
+const EPOCH = new Date(0).toISOString();
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+const RESEND_DELAY_MS = 2000;
+// These do not depend on the message, so a later attempt can succeed.
+const TEMPORARY_ERROR_CODES = ['RATE_LIMITED', 'SERVICE_UNAVAILABLE'];
 
 /**
- * Speaks a ride's chat protocol, and reports what happens as actions of `reduceChat`.
+ * Connects a stored chat to the ride's socket, and returns a function that disconnects it. It sends
+ * the outbox one message at a time, each until the server confirms or refuses it.
  *
- * @param {object} options
- * @param {string} options.since The `sentAt` up to which the caller already has every message.
- * @param {(since: string) => Promise<{items, nextCursor}>} options.fetchMessagesSince
  * @param {() => void} options.onStatusChange The chat may have become read-only or unavailable.
  */
-export function connectChat({
-  apiUrl,
-  token,
-  rideId,
-  since,
-  fetchMessagesSince,
-  dispatch,
-  onStatusChange,
-}) {
-  const unconfirmedSends = new Map();
-  let lastSentAt = since;
+export function connectChat({ dispatch, getState, subscribe }, { apiUrl, rideId, onStatusChange }) {
+  let lastSentAt = selectStoredChat(getState(), rideId)?.messages[0]?.sentAt ?? EPOCH;
+  let nextEntry = selectNextEntry(getState(), rideId);
   let currentConnection = null;
+  let sendTimer;
 
-  function stopSending(id) {
-    clearTimeout(unconfirmedSends.get(id)?.timer);
-    unconfirmedSends.delete(id);
-  }
-
-  function failSend(id, errorMessage) {
-    stopSending(id);
-    dispatch({ type: 'sendFailed', id, errorMessage });
-  }
-
-  function receiveMessages(messages) {
-    messages.forEach(message => stopSending(message.id));
-    dispatch({ type: 'messagesReceived', messages });
-  }
-
-  async function fetchMissedMessages() {
-    const { items, nextCursor } = await fetchMessagesSince(lastSentAt);
-    receiveMessages(items);
-    lastSentAt = items.at(-1)?.sentAt ?? lastSentAt;
-    if (nextCursor) {
-      await fetchMissedMessages();
+  function sendNextEntry() {
+    clearTimeout(sendTimer);
+    if (nextEntry && currentConnection) {
+      socket.sendFrame({ type: 'send', id: nextEntry.id, rideId, text: nextEntry.text });
+      sendTimer = setTimeout(socket.reconnectWithBackoff, ACKNOWLEDGEMENT_TIMEOUT_MS);
     }
+  }
+
+  function handleStateChange() {
+    const entry = selectNextEntry(getState(), rideId);
+    if (entry !== nextEntry) {
+      nextEntry = entry;
+      sendNextEntry();
+    }
+  }
+
+  /** Resolves to whether every page has arrived. */
+  async function fetchMissedMessages() {
+    const { data: page, error } = await dispatch(fetchMessagePage(rideId, { since: lastSentAt }));
+    if (error) {
+      return false;
+    }
+    dispatch(messagesReceived({ rideId, messages: page.items }));
+    lastSentAt = page.items.at(-1)?.sentAt ?? lastSentAt;
+    return page.nextCursor ? fetchMissedMessages() : true;
   }
 
   async function handleOpen() {
     const connection = { isCaughtUp: false };
+    const wasInterrupted = selectIsInterrupted(getState(), rideId);
     currentConnection = connection;
-    dispatch({ type: 'connectionChanged', isInterrupted: false });
+    dispatch(connectionChanged({ rideId, isInterrupted: false }));
     onStatusChange();
-    unconfirmedSends.forEach(({ frame }) => socket.sendFrame(frame));
-    try {
-      await fetchMissedMessages();
-      connection.isCaughtUp = true;
-    } catch {
-      if (connection === currentConnection) {
-        socket.reconnectWithBackoff();
-      }
+    sendNextEntry();
+    connection.isCaughtUp = await fetchMissedMessages();
+    if (connection !== currentConnection) {
+      return;
+    }
+    if (!connection.isCaughtUp) {
+      socket.reconnectWithBackoff();
+    } else if (wasInterrupted) {
+      // A `removed` frame may have been missed too.
+      dispatch(refreshMessages(rideId));
     }
   }
 
   function handleClose() {
     currentConnection = null;
-    dispatch({ type: 'connectionChanged', isInterrupted: true });
+    clearTimeout(sendTimer);
+    dispatch(connectionChanged({ rideId, isInterrupted: true }));
     onStatusChange();
   }
 
   const frameHandlers = {
     message(message) {
-      receiveMessages([message]);
+      dispatch(messagesReceived({ rideId, messages: [message] }));
       // Before the catch-up has finished, earlier messages may still be missing.
       if (currentConnection.isCaughtUp) {
         lastSentAt = message.sentAt;
       }
     },
-    duplicate: message => receiveMessages([message]),
-    error: ({ id, message }) => {
-      failSend(id, message);
-      onStatusChange();
+    duplicate: message => dispatch(messagesReceived({ rideId, messages: [message] })),
+    error({ id, code, message }) {
+      if (TEMPORARY_ERROR_CODES.includes(code)) {
+        clearTimeout(sendTimer);
+        sendTimer = setTimeout(sendNextEntry, RESEND_DELAY_MS);
+      } else {
+        dispatch(markEntryRefused({ id, refusalMessage: message }));
+        onStatusChange();
+      }
     },
-    removed: ({ id }) => dispatch({ type: 'messageRemoved', id }),
+    removed: ({ id }) => dispatch(messageRemoved({ rideId, id })),
     readOnly: () => onStatusChange(),
   };
 
   const socket = openReconnectingSocket({
     url: `${apiUrl}/v1/rides/${rideId}/chat`,
-    protocols: [`bearer.${token}`],
+    protocols: [`bearer.${selectToken(getState())}`],
     onOpen: handleOpen,
     onClose: handleClose,
     onFrame: ({ type, ...fields }) => frameHandlers[type]?.(fields),
   });
+  const unsubscribe = subscribe(handleStateChange);
 
-  return {
-    /** Sends again after each reconnection until the server confirms, refuses or times out. */
-    sendMessage({ id, text }) {
-      const frame = { type: 'send', id, rideId, text };
-      stopSending(id);
-      unconfirmedSends.set(id, { frame, timer: setTimeout(() => failSend(id), SEND_TIMEOUT_MS) });
-      dispatch({ type: 'sendStarted', id, text });
-      socket.sendFrame(frame);
-    },
-    reconnectNow: socket.reconnectNow,
-    close() {
-      currentConnection = null;
-      [...unconfirmedSends.keys()].forEach(stopSending);
-      socket.close();
-    },
+  return () => {
+    currentConnection = null;
+    clearTimeout(sendTimer);
+    unsubscribe();
+    socket.close();
+    dispatch(connectionChanged({ rideId, isInterrupted: false }));
   };
 }

@@ -1,107 +1,164 @@
 import { waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { buildChatMessage, CHAT_RIDE_ID } from '../../../test/factories/messaging';
+import { seedChatMessages } from '../../../test/chats';
+import { createTestStore } from '../../../test/createTestStore';
+import { buildChatMessage, CHAT_RIDE_ID as rideId } from '../../../test/factories/messaging';
 import { socketServer } from '../../../test/socketServer';
+import { selectStoredChat } from './chatMessagesSlice';
+import { enqueueMessage, selectOutbox } from './chatOutbox';
 import { connectChat } from './connectChat';
+import { refreshMessages } from './fetchMessages';
 
-const HISTORY_SENT_AT = '2026-05-16T01:00:00.000Z';
-const LATER_MESSAGE = buildChatMessage({ sentAt: '2026-05-16T02:00:00.000Z' });
+const STORED_MESSAGE = buildChatMessage({ text: 'Stored', sentAt: '2026-05-16T01:00:00.000Z' });
+const LATER_MESSAGE = buildChatMessage({ text: 'Later', sentAt: '2026-05-16T02:00:00.000Z' });
 
-let chat;
-let dispatch;
-let fetchMessagesSince;
+let store;
+let disconnectChat;
 
-beforeEach(() => {
-  dispatch = jest.fn();
-  fetchMessagesSince = jest.fn(async () => ({ items: [], nextCursor: null }));
+beforeEach(async () => {
+  ({ store } = await createTestStore());
+  seedChatMessages([STORED_MESSAGE]);
+  await store.dispatch(refreshMessages(rideId));
 });
 
 afterEach(() => {
   jest.useRealTimers();
-  chat.close();
+  disconnectChat();
 });
+
+const getMessages = () => selectStoredChat(store.getState(), rideId).messages;
+const listTexts = messages => messages.map(message => message.text);
+const listCatchUpInstants = () =>
+  apiServer.listRequests('listChatMessages').flatMap(({ query }) => query.since ?? []);
 
 async function openConnection() {
-  chat = connectChat({
-    apiUrl: apiServer.getUrl(),
-    token: 'token',
-    rideId: CHAT_RIDE_ID,
-    since: HISTORY_SENT_AT,
-    fetchMessagesSince,
-    dispatch,
-    onStatusChange: jest.fn(),
+  const options = { apiUrl: apiServer.getUrl(), rideId, onStatusChange: jest.fn() };
+  disconnectChat = connectChat(store, options);
+  await waitFor(() => expect(listCatchUpInstants()).not.toEqual([]));
+}
+
+async function openCaughtUpConnection() {
+  const storedMessages = getMessages();
+  await openConnection();
+  await waitFor(() => expect(getMessages()).not.toBe(storedMessages));
+}
+
+function sendTexts(...texts) {
+  texts.forEach(text => store.dispatch(enqueueMessage({ rideId, text })));
+}
+
+function expectSentTexts(texts) {
+  return waitFor(() => expect(listTexts(socketServer.receivedFrames)).toEqual(texts));
+}
+
+/** Leaves "A" without an answer from the server, and "B" behind it. Resolves to the id of "A". */
+async function sendUnconfirmedTexts() {
+  await openCaughtUpConnection();
+  socketServer.setEchoing(false);
+  sendTexts('A', 'B');
+  await expectSentTexts(['A']);
+  socketServer.setEchoing(true);
+  return socketServer.receivedFrames[0].id;
+}
+
+describe('catching up', () => {
+  async function receiveLaterMessage() {
+    socketServer.broadcastFrame({ type: 'message', ...LATER_MESSAGE });
+    await waitFor(() => expect(getMessages()).toHaveLength(2));
+  }
+
+  function expectCatchUpsSince(...messages) {
+    const expected = messages.map(message => message.sentAt);
+    return waitFor(() => expect(listCatchUpInstants()).toEqual(expected));
+  }
+
+  it('reconnects, then fetches the messages since the last one received', async () => {
+    await openCaughtUpConnection();
+    await receiveLaterMessage();
+
+    socketServer.disconnectClients();
+
+    await expectCatchUpsSince(STORED_MESSAGE, LATER_MESSAGE);
   });
-  await waitFor(() => expect(fetchMessagesSince).toHaveBeenCalled());
-}
 
-async function receiveLaterMessage() {
-  socketServer.broadcastFrame({ type: 'message', ...LATER_MESSAGE });
-  await waitFor(() =>
-    expect(dispatch).toHaveBeenCalledWith({ type: 'messagesReceived', messages: [LATER_MESSAGE] }),
-  );
-}
+  it('repeats a failed catch-up from the same instant, although a later message has arrived', async () => {
+    const responses = [];
+    apiServer.setHandler('listChatMessages', (_request, response) => responses.push(response));
+    await openConnection();
+    await receiveLaterMessage();
 
-function expectCatchUpsSince(instants) {
-  return waitFor(() => expect(fetchMessagesSince.mock.calls.flat()).toEqual(instants));
-}
+    responses[0].destroy();
 
-it('reconnects, then fetches the messages since the last one received', async () => {
-  await openConnection();
-  await receiveLaterMessage();
+    await expectCatchUpsSince(STORED_MESSAGE, STORED_MESSAGE);
+  });
 
-  socketServer.disconnectClients();
+  it('fetches every page of the missed messages', async () => {
+    apiServer.respond('listChatMessages', ({ query }) =>
+      query.since === STORED_MESSAGE.sentAt ? { items: [LATER_MESSAGE], nextCursor: 'next' } : {},
+    );
 
-  await expectCatchUpsSince([HISTORY_SENT_AT, LATER_MESSAGE.sentAt]);
+    await openConnection();
+
+    await expectCatchUpsSince(STORED_MESSAGE, LATER_MESSAGE);
+  });
+
+  it('drops a message that was removed during the interruption', async () => {
+    await openCaughtUpConnection();
+    seedChatMessages([LATER_MESSAGE]);
+
+    socketServer.disconnectClients();
+
+    await waitFor(() => expect(listTexts(getMessages())).toEqual(['Later']));
+  });
 });
 
-it('repeats a failed catch-up from the same instant, although a later message has arrived', async () => {
-  let rejectCatchUp;
-  fetchMessagesSince.mockReturnValueOnce(
-    new Promise((_resolve, reject) => {
-      rejectCatchUp = reject;
-    }),
-  );
-  await openConnection();
-  await receiveLaterMessage();
+describe('the outbox', () => {
+  it('resends an unconfirmed message after reconnecting, before the next one', async () => {
+    await sendUnconfirmedTexts();
 
-  rejectCatchUp(new Error('Request timed out'));
+    socketServer.disconnectClients();
 
-  await expectCatchUpsSince([HISTORY_SENT_AT, HISTORY_SENT_AT]);
-});
+    await expectSentTexts(['A', 'A', 'B']);
+  });
 
-it('fetches every page of the missed messages', async () => {
-  fetchMessagesSince.mockResolvedValueOnce({ items: [LATER_MESSAGE], nextCursor: 'next' });
+  it('replaces the socket when a message is unconfirmed for 10 s', async () => {
+    await openCaughtUpConnection();
+    socketServer.setEchoing(false);
+    jest.useFakeTimers({ doNotFake: ['nextTick'] });
 
-  await openConnection();
+    sendTexts('A');
+    jest.advanceTimersByTime(10_000 + 500);
+    jest.useRealTimers();
 
-  await expectCatchUpsSince([HISTORY_SENT_AT, LATER_MESSAGE.sentAt]);
-});
+    await waitFor(() => expect(socketServer.upgradeRequests).toHaveLength(2));
+  });
 
-it('resends only the unconfirmed messages after reconnecting', async () => {
-  await openConnection();
-  chat.sendMessage({ id: 'confirmed', text: 'A' });
-  await waitFor(() => expect(socketServer.receivedFrames).toHaveLength(1));
-  socketServer.setEchoing(false);
-  chat.sendMessage({ id: 'unconfirmed', text: 'B' });
+  it('takes a fetched message as its confirmation', async () => {
+    const id = await sendUnconfirmedTexts();
+    seedChatMessages([{ ...LATER_MESSAGE, id, text: 'A' }]);
 
-  socketServer.disconnectClients();
+    await store.dispatch(refreshMessages(rideId));
 
-  await waitFor(() =>
-    expect(socketServer.receivedFrames.map(frame => frame.id)).toEqual([
-      'confirmed',
-      'unconfirmed',
-      'unconfirmed',
-    ]),
-  );
-});
+    await expectSentTexts(['A', 'B']);
+  });
 
-it('fails a message that is unconfirmed after 15 s', async () => {
-  await openConnection();
-  socketServer.setEchoing(false);
-  jest.useFakeTimers();
+  it.each(['SERVICE_UNAVAILABLE', 'RATE_LIMITED'])('resends in order after %s', async code => {
+    const id = await sendUnconfirmedTexts();
 
-  chat.sendMessage({ id: 'unconfirmed', text: 'A' });
-  jest.advanceTimersByTime(15_000);
+    socketServer.broadcastFrame({ type: 'error', id, code, message: 'Try again.' });
 
-  expect(dispatch).toHaveBeenLastCalledWith({ type: 'sendFailed', id: 'unconfirmed' });
+    await expectSentTexts(['A', 'A', 'B']);
+  });
+
+  it('keeps a refused message with its reason, and sends the next one', async () => {
+    const id = await sendUnconfirmedTexts();
+
+    socketServer.broadcastFrame({ type: 'error', id, code: 'REFUSED', message: 'Not allowed.' });
+
+    await waitFor(() =>
+      expect(selectOutbox(store.getState())).toEqual([
+        { id, rideId, text: 'A', refusalMessage: 'Not allowed.' },
+      ]),
+    );
+  });
 });

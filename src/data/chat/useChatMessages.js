@@ -1,84 +1,47 @@
-import { useEffect, useEffectEvent, useMemo, useReducer, useRef } from 'react';
-import { useStore } from 'react-redux';
-import { v4 as generateUuid } from 'uuid';
-import { api } from '../api';
-import { usePlatformAdapters } from '../PlatformAdaptersContext';
-import { useIsOffline } from '../useIsOffline';
-import { useProfile, useSession } from '../useSession';
-import { connectChat } from './connectChat';
-import { INITIAL_CHAT_STATE, listMessages, reduceChat } from './reduceChat';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useProfile } from '../useSession';
+import { chatClosed, chatOpened, selectIsInterrupted } from './chatConnectionsSlice';
+import { appendToDraft } from './chatDrafts';
+import { enqueueMessage, MAX_OUTBOX_ENTRY_COUNT, removeEntries, selectOutbox } from './chatOutbox';
 
-const EPOCH = new Date(0).toISOString();
-
-function fetchEndpoint(store, endpoint, args) {
-  return store.dispatch(endpoint.initiate(args, { subscribe: false, forceRefetch: true }));
-}
-
-function fetchMessagesSince(store, rideId, since) {
-  return fetchEndpoint(store, api.endpoints.listChatMessages, { id: rideId, since });
-}
-
-/** Keeps the messages of `historyQuery`, a paged query, up to date through the ride's socket. */
-export function useChatMessages(rideId, historyQuery) {
-  const { items: history, updatedAt: historyUpdatedAt } = historyQuery;
-  const store = useStore();
-  const { apiUrl } = usePlatformAdapters().configuration;
-  const { token } = useSession();
+/**
+ * Keeps the chat connected while mounted. `messages` is newest first: the outbox's entries, which
+ * have no `sentAt`, and then `sentMessages`.
+ */
+export function useChatMessages(rideId, sentMessages) {
+  const dispatch = useDispatch();
   const senderId = useProfile().id;
-  const isOffline = useIsOffline();
-  const [state, dispatch] = useReducer(reduceChat, INITIAL_CHAT_STATE);
-  const chatRef = useRef(null);
-  const wasOfflineRef = useRef(isOffline);
-  const getLatestSentAt = useEffectEvent(() => history[0]?.sentAt ?? EPOCH);
+  const outbox = useSelector(selectOutbox);
+  const isReconnecting = useSelector(state => selectIsInterrupted(state, rideId));
 
   useEffect(() => {
-    chatRef.current = connectChat({
-      apiUrl,
-      token,
-      rideId,
-      since: getLatestSentAt(),
-      fetchMessagesSince: since => fetchMessagesSince(store, rideId, since).unwrap(),
-      onStatusChange: () => fetchEndpoint(store, api.endpoints.getChat, { id: rideId }),
-      dispatch,
-    });
-    return chatRef.current.close;
-  }, [store, apiUrl, token, rideId]);
+    dispatch(chatOpened(rideId));
+    return () => {
+      dispatch(chatClosed(rideId));
+    };
+  }, [dispatch, rideId]);
 
-  useEffect(() => {
-    if (wasOfflineRef.current && !isOffline) {
-      chatRef.current.reconnectNow();
-    }
-    wasOfflineRef.current = isOffline;
-  }, [isOffline]);
+  const messages = useMemo(() => {
+    const entries = outbox.filter(entry => entry.rideId === rideId).reverse();
+    return [...entries.map(entry => ({ ...entry, senderId })), ...sentMessages];
+  }, [outbox, rideId, senderId, sentMessages]);
 
-  // A block, or a removal while disconnected, reaches the history but not the messages that the
-  // socket delivered. Of those, keep only the ones that the server still lists after the history.
-  const revalidateReceivedMessages = useEffectEvent(async () => {
-    const receivedIds = state.receivedMessages.map(message => message.id);
-    if (receivedIds.length === 0) {
-      return;
-    }
-    const { data: page, error } = await fetchMessagesSince(store, rideId, getLatestSentAt());
-    if (page && !error && !page.nextCursor) {
-      const ids = receivedIds.filter(id => !page.items.some(message => message.id === id));
-      dispatch({ type: 'messagesSuperseded', ids });
-    }
-  });
+  function discardMessage({ id }) {
+    dispatch(removeEntries(entry => entry.id === id));
+  }
 
-  useEffect(() => {
-    revalidateReceivedMessages();
-  }, [historyUpdatedAt]);
-
-  const messages = useMemo(
-    () => listMessages(state, { history, senderId }),
-    [state, history, senderId],
-  );
+  function moveMessageToDraft(message) {
+    dispatch(appendToDraft(message));
+    discardMessage(message);
+  }
 
   return {
     messages,
-    isReconnecting: state.isInterrupted && !isOffline,
-    sendText: text => chatRef.current.sendMessage({ id: generateUuid(), text }),
-    retryMessage: message => chatRef.current.sendMessage(message),
-    discardMessage: ({ id }) => dispatch({ type: 'sendDiscarded', id }),
+    isReconnecting,
+    isOutboxFull: messages.length - sentMessages.length >= MAX_OUTBOX_ENTRY_COUNT,
+    sendText: text => dispatch(enqueueMessage({ rideId, text })),
+    discardMessage,
+    moveMessageToDraft,
   };
 }

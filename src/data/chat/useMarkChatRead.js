@@ -1,18 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { api, useMarkChatReadMutation } from '../api';
 import { useIsAppActive } from '../useIsAppActive';
 import { useIsOffline } from '../useIsOffline';
+import { selectIsInterrupted } from './chatConnectionsSlice';
 
-/** Moves the rider's read marker to `sentAt` whenever the chat is on screen. */
+/** Moves the rider's read marker to `sentAt` whenever the chat is on screen and connected. */
 export function useMarkChatRead(rideId, sentAt) {
   const dispatch = useDispatch();
   const [markChatRead] = useMarkChatReadMutation();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isOffline = useIsOffline();
-  const canMarkRead = isFocused && isAppActive && !isOffline;
+  const isInterrupted = useSelector(state => selectIsInterrupted(state, rideId));
+  const canMarkRead = isFocused && isAppActive && !isOffline && !isInterrupted;
 
   useEffect(() => {
     if (!canMarkRead || !sentAt) {

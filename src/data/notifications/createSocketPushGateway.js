@@ -9,8 +9,9 @@ const PUSH_TOKEN_KEY = 'pushToken';
  *   token that belongs in the profile's `pushToken`.
  * @property {() => void} unregister
  * @property {(listener: (message: object) => void) => () => void} onMessage A message is
- *   `{type: 'notification', ...Notification}`, or `{type: 'connected'}` when delivery starts or
- *   resumes. Returns a function that removes the listener.
+ *   `{type: 'notification', ...Notification}`, `{type: 'changed', subjectType, subjectId}`,
+ *   `{type: 'connected'}` when delivery starts, or `{type: 'reconnected'}` after an interruption.
+ *   Returns a function that removes the listener.
  */
 
 /**
@@ -33,11 +34,18 @@ export function createSocketPushGateway({ apiUrl, storage, secureStorage }) {
   }
 
   function openSocket(sessionToken, pushToken) {
+    let isInterrupted = false;
     socket?.close();
     socket = openReconnectingSocket({
       url: `${apiUrl}/v1/push`,
       protocols: [`bearer.${sessionToken}`, `push.${pushToken}`],
-      onOpen: () => emitMessage({ type: 'connected' }),
+      onOpen() {
+        emitMessage({ type: isInterrupted ? 'reconnected' : 'connected' });
+        isInterrupted = false;
+      },
+      onClose() {
+        isInterrupted = true;
+      },
       onFrame: emitMessage,
     });
   }

@@ -46,6 +46,17 @@ it('reports the connection, then each notification', async () => {
   await waitFor(() => expect(listener.mock.calls.flat()).toEqual([{ type: 'connected' }, frame]));
 });
 
+it('reports a connection that follows an interruption', async () => {
+  const listener = jest.fn();
+  gateway.onMessage(listener);
+  await gateway.register();
+  await waitForClientCount(1);
+
+  socketServer.disconnectClients();
+
+  await waitFor(() => expect(listener).toHaveBeenLastCalledWith({ type: 'reconnected' }));
+});
+
 it('disconnects on unregister', async () => {
   await gateway.register();
   await waitForClientCount(1);

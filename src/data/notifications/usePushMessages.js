@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../api';
+import { refreshMessages } from '../chat/fetchMessages';
 import { usePlatformAdapters } from '../PlatformAdaptersContext';
 
-/** The cached data that a notification about each type of subject makes stale. */
+/** The cached data that a message about each type of subject makes stale. */
 const STALE_TAGS = {
   ride: ['Chat', 'Rides'],
   chat: ['Chat'],
@@ -12,6 +13,14 @@ const STALE_TAGS = {
   challenge: ['Challenges', 'Points', 'Profile'],
   battle: ['Battles', 'Points', 'Profile'],
 };
+
+function listStaleTags({ type, subjectType }) {
+  if (type === 'reconnected') {
+    return Object.values(STALE_TAGS).flat();
+  }
+  // A chat message can arrive between the read of an unread count and the start of delivery.
+  return type === 'connected' ? STALE_TAGS.chat : (STALE_TAGS[subjectType] ?? []);
+}
 
 /** Displays each push and refreshes the cache, except for the open chat, which has its own socket. */
 export function usePushMessages(visibleSubject) {
@@ -40,7 +49,10 @@ export function usePushMessages(visibleSubject) {
     if (isOpenChat) {
       return;
     }
-    dispatch(api.util.invalidateTags(['Notifications', ...(STALE_TAGS[subjectType] ?? [])]));
+    dispatch(api.util.invalidateTags(['Notifications', ...listStaleTags(message)]));
+    if (subjectType === 'chat') {
+      dispatch(refreshMessages(subjectId));
+    }
     if (type === 'notification') {
       displayNotification(message);
     }

@@ -1,6 +1,13 @@
-import { createMigrate, persistReducer } from 'redux-persist';
+import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 import { API_CHECKSUM } from '../generated/operations';
-import { accountDataSchema, offlineCacheSchema, pendingLinkSchema, sessionSchema } from './schemas';
+import { limitSavedChats } from './limitSavedChats';
+import {
+  accountDataSchema,
+  chatMessagesSchema,
+  offlineCacheSchema,
+  pendingLinkSchema,
+  sessionSchema,
+} from './schemas';
 
 const CACHE_WRITE_THROTTLE_MS = 100;
 
@@ -32,6 +39,13 @@ async function discardOtherVersions(storedState, currentVersion) {
   return storedState?._persist.version === currentVersion ? storedState : undefined;
 }
 
+// Responses saved under another API contract may lack fields that the screens now read.
+const CACHE_OPTIONS = {
+  version: API_CHECKSUM,
+  migrate: discardOtherVersions,
+  throttle: CACHE_WRITE_THROTTLE_MS,
+};
+
 const OPTIONS_BY_SLICE_NAME = {
   session: { schema: sessionSchema, version: 2, migrate: createMigrate(SESSION_MIGRATIONS) },
   accountData: {
@@ -40,12 +54,11 @@ const OPTIONS_BY_SLICE_NAME = {
     migrate: createMigrate(ACCOUNT_DATA_MIGRATIONS),
   },
   pendingLink: { schema: pendingLinkSchema, version: 1, migrate: discardOtherVersions },
-  // Responses saved under another API contract may lack fields that the screens now read.
-  offlineCache: {
-    schema: offlineCacheSchema,
-    version: API_CHECKSUM,
-    migrate: discardOtherVersions,
-    throttle: CACHE_WRITE_THROTTLE_MS,
+  offlineCache: { ...CACHE_OPTIONS, schema: offlineCacheSchema },
+  chatMessages: {
+    ...CACHE_OPTIONS,
+    schema: chatMessagesSchema,
+    transforms: [createTransform(limitSavedChats, null, { whitelist: ['chatsByRideId'] })],
   },
 };
 

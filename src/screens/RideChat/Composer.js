@@ -1,38 +1,38 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
+import { MAX_DRAFT_LENGTH } from '../../data/chat/chatDrafts';
+import { useChatDraft } from '../../data/chat/useChatDraft';
 import { countCharacters } from '../../i18n/countCharacters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 const COUNTER_THRESHOLD = 100;
+// The server refuses text without a match. U+2800 is the blank braille pattern.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
-/** Text over `maxLength` blocks sending and is not truncated, so pasted text is never lost. */
-export function Composer({ maxLength, onDraftChange, onSend }) {
+/** Text over `maxLength` blocks sending and is not truncated, so the rider can shorten it. */
+export function Composer({ ref, rideId, maxLength, isOutboxFull, onSend }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const offlineReason = useOfflineReason();
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useChatDraft(rideId);
 
   const text = draft.trim();
   const remainingCount = maxLength - countCharacters(text);
   const isTooLong = remainingCount < 0;
-
-  function changeDraft(nextDraft) {
-    setDraft(nextDraft);
-    onDraftChange(nextDraft.trim() !== '');
-  }
+  const disabledReason = offlineReason ?? (isOutboxFull ? t('composer.outboxFull') : undefined);
+  const canSend = VISIBLE_CHARACTER_PATTERN.test(text) && !isTooLong && !disabledReason;
 
   function handleSend() {
     onSend(text);
-    changeDraft('');
+    setDraft('');
   }
 
   return (
@@ -49,18 +49,20 @@ export function Composer({ maxLength, onDraftChange, onSend }) {
           })}
         </Text>
       )}
-      {Boolean(offlineReason && draft) && (
+      {Boolean(disabledReason && draft) && (
         <Text variant="caption" style={styles.hint}>
-          {offlineReason}
+          {disabledReason}
         </Text>
       )}
       <Row align="flex-end">
         <TextInput
+          ref={ref}
           aria-label={t('composer.label')}
           placeholder={offlineReason ?? t('composer.placeholder')}
           placeholderTextColor={colors.textSecondary}
           value={draft}
-          onChangeText={changeDraft}
+          onChangeText={setDraft}
+          maxLength={MAX_DRAFT_LENGTH}
           multiline
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -70,7 +72,7 @@ export function Composer({ maxLength, onDraftChange, onSend }) {
           icon={ArrowUp}
           variant="accent"
           label={t('composer.send')}
-          isDisabled={text === '' || isTooLong || Boolean(offlineReason)}
+          isDisabled={!canSend}
           onPress={handleSend}
         />
       </Row>

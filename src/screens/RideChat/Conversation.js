@@ -7,51 +7,45 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { AnnouncementCard } from '../../components/rideDay/AnnouncementCard';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { useChatMessages } from '../../data/chat/useChatMessages';
-import { useMarkChatRead } from '../../data/chat/useMarkChatRead';
-import { useProfile } from '../../data/useSession';
 import { Composer } from './Composer';
 import { MeetingBanner } from './MeetingBanner';
 import { MessageActions } from './MessageActions';
 import { MessageList } from './MessageList';
 
-export function Conversation({ chat, historyQuery }) {
+export function Conversation({ chat, ride, historyQuery }) {
   const { rideId, readOnlyCode } = chat;
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const profile = useProfile();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { messages, isReconnecting, sendText, retryMessage, discardMessage } = useChatMessages(
-    rideId,
-    historyQuery,
-  );
+  const { messages, isReconnecting, isOutboxFull, sendText, discardMessage, moveMessageToDraft } =
+    useChatMessages(rideId, historyQuery.items);
   const listRef = useRef(null);
-  const [hasDraft, setHasDraft] = useState(false);
+  const inputRef = useRef(null);
   const [selectedMessage, setSelectedMessage] = useState(null);
-  const { discardSheet } = useDiscardConfirmation(
-    !readOnlyCode && (hasDraft || messages.some(message => message.status !== 'sent')),
-    'chat:discard',
-  );
-  useMarkChatRead(rideId, messages.find(message => message.senderId !== profile.id)?.sentAt);
 
   function handleSend(text) {
     sendText(text);
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
+  function handleEdit(message) {
+    moveMessageToDraft(message);
+    inputRef.current.focus();
+  }
+
   const pinnedContent = (
     <>
-      <MeetingBanner chat={chat} />
-      <AnnouncementCard ride={chat} numberOfLines={2} />
+      <MeetingBanner ride={ride} />
+      <AnnouncementCard ride={ride} numberOfLines={2} />
     </>
   );
   return (
     <StackScreen
-      title={chat.title}
-      subtitle={isReconnecting ? t('reconnecting') : t('riderCount', { count: chat.joinedCount })}
+      title={ride.title}
+      subtitle={isReconnecting ? t('reconnecting') : t('riderCount', { count: ride.joinedCount })}
       actions={
         <IconButton
           icon={Info}
@@ -72,8 +66,10 @@ export function Conversation({ chat, historyQuery }) {
           />
         ) : (
           <Composer
+            ref={inputRef}
+            rideId={rideId}
             maxLength={chat.maxMessageLength}
-            onDraftChange={setHasDraft}
+            isOutboxFull={isOutboxFull}
             onSend={handleSend}
           />
         )
@@ -82,10 +78,11 @@ export function Conversation({ chat, historyQuery }) {
       {messages.length > 0 ? (
         <MessageList
           ref={listRef}
+          rideId={rideId}
           messages={messages}
           historyQuery={historyQuery}
           onSelect={setSelectedMessage}
-          onRetry={readOnlyCode ? undefined : retryMessage}
+          onEdit={readOnlyCode ? undefined : handleEdit}
           onDiscard={discardMessage}
         />
       ) : (
@@ -98,7 +95,6 @@ export function Conversation({ chat, historyQuery }) {
       {selectedMessage && (
         <MessageActions message={selectedMessage} onClose={() => setSelectedMessage(null)} />
       )}
-      {discardSheet}
     </StackScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { HeroScope } from '../../theme/ThemeProvider';
 
-export function MeetingBanner({ chat }) {
+export function MeetingBanner({ ride }) {
   const { formatDateTime } = useFormatters();
   const styles = useStyles();
 
@@ -15,10 +15,10 @@ export function MeetingBanner({ chat }) {
       <HeroScope>
         <Icon icon={MapPin} size={16} color="accent" />
         <Text variant="label" style={styles.startTime}>
-          {formatDateTime(chat.startAt, chat.timeZone)}
+          {formatDateTime(ride.startAt, ride.timeZone)}
         </Text>
         <Text variant="secondary" numberOfLines={1} style={styles.meetLabel}>
-          {chat.meetLabel}
+          {ride.meetLabel}
         </Text>
       </HeroScope>
     </Row>

@@ -1,22 +1,31 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { ListFooter } from '../../components/states/PagedList';
 import { Text } from '../../components/Text';
+import { useMarkChatRead } from '../../data/chat/useMarkChatRead';
 import { useProfile } from '../../data/useSession';
 import { useFormatDayHeading } from '../../i18n/useFormatDayHeading';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme/dimensions';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { buildMessageRows } from './buildMessageRows';
 import { IncomingMessage } from './IncomingMessage';
 import { OwnMessage } from './OwnMessage';
+import { LATEST_MESSAGE_OFFSET, useUnseenMessages } from './useUnseenMessages';
 
 /** A new message scrolls into view only when the rider is not reading older ones. */
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: LATEST_MESSAGE_OFFSET };
 
-export function MessageList({ ref, messages, historyQuery, onSelect, onRetry, onDiscard }) {
+export function MessageList({ ref, rideId, messages, historyQuery, onSelect, onEdit, onDiscard }) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
   const profile = useProfile();
   const { getDateKey } = useFormatters();
   const formatDayHeading = useFormatDayHeading();
+  const { seenSentAt, unseenCount, handleScroll } = useUnseenMessages(messages);
+  useMarkChatRead(rideId, seenSentAt);
 
   const rows = useMemo(() => buildMessageRows(messages, getDateKey), [messages, getDateKey]);
 
@@ -29,7 +38,7 @@ export function MessageList({ ref, messages, historyQuery, onSelect, onRetry, on
           </Text>
         )}
         {message.senderId === profile.id ? (
-          <OwnMessage message={message} onRetry={onRetry} onDiscard={onDiscard} />
+          <OwnMessage message={message} onEdit={onEdit} onDiscard={onDiscard} />
         ) : (
           <IncomingMessage message={message} onSelect={onSelect} />
         )}
@@ -38,27 +47,48 @@ export function MessageList({ ref, messages, historyQuery, onSelect, onRetry, on
   }
 
   return (
-    <FlatList
-      ref={ref}
-      testID="message-list"
-      inverted
-      data={rows}
-      renderItem={renderRow}
-      initialNumToRender={20}
-      onEndReached={() => historyQuery.fetchNextPage()}
-      onEndReachedThreshold={1}
-      ListFooterComponent={<ListFooter query={historyQuery} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlatList
+        ref={ref}
+        testID="message-list"
+        inverted
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={20}
+        onScroll={handleScroll}
+        onEndReached={() => historyQuery.fetchNextPage()}
+        onEndReachedThreshold={1}
+        ListFooterComponent={<ListFooter query={historyQuery} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {unseenCount > 0 && (
+        <Button
+          label={t('newMessageCount', { count: unseenCount })}
+          icon={ArrowDown}
+          variant="inverse"
+          size="small"
+          aria-live="polite"
+          onPress={() => ref.current.scrollToOffset({ offset: 0 })}
+          style={styles.newMessagesButton}
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   groupStart: { paddingTop: spacing.md },
   groupContinuation: { paddingTop: spacing.xs },
   dayHeading: { marginTop: spacing.xs, marginBottom: spacing.md },
-});
+  newMessagesButton: {
+    ...shadows.floating,
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+  },
+}));

@@ -14,27 +14,28 @@ import { useBubbleStyles } from './useBubbleStyles';
 function DeliveryStatus({ message }) {
   const { t } = useTranslation('chat');
   const { formatTime } = useFormatters();
+  const isOffline = useIsOffline();
 
-  const isSent = message.status === 'sent';
+  const isSent = Boolean(message.sentAt);
+  const pendingLabel = t(isOffline ? 'status.waiting' : 'status.sending');
 
   return (
     <Row gap="xs">
       <Icon icon={isSent ? Check : Clock} size={13} color="textSecondary" />
       <Text variant="caption">
-        {isSent ? t('status.sent', { time: formatTime(message.sentAt) }) : t('status.sending')}
+        {isSent ? t('status.sent', { time: formatTime(message.sentAt) }) : pendingLabel}
       </Text>
     </Row>
   );
 }
 
-function DeliveryFailure({ message, onRetry, onDiscard }) {
+function Refusal({ message, onEdit, onDiscard }) {
   const { t } = useTranslation('chat');
-  const isOffline = useIsOffline();
 
   return (
     <>
       <Text role="alert" variant="caption" color="danger" align="right">
-        {message.errorMessage ?? t('status.failed')}
+        {message.refusalMessage}
       </Text>
       <Row>
         <Button
@@ -43,13 +44,12 @@ function DeliveryFailure({ message, onRetry, onDiscard }) {
           size="small"
           onPress={() => onDiscard(message)}
         />
-        {onRetry && (
+        {onEdit && (
           <Button
-            label={t('common:actions.retry')}
+            label={t('actions.edit')}
             variant="inverse"
             size="small"
-            isDisabled={isOffline}
-            onPress={() => onRetry(message)}
+            onPress={() => onEdit(message)}
           />
         )}
       </Row>
@@ -57,26 +57,26 @@ function DeliveryFailure({ message, onRetry, onDiscard }) {
   );
 }
 
-export function OwnMessage({ message, onRetry, onDiscard }) {
+export function OwnMessage({ message, onEdit, onDiscard }) {
   const styles = useBubbleStyles();
 
-  const hasFailed = message.status === 'failed';
+  const isRefused = Boolean(message.refusalMessage);
 
   return (
     <Column gap="xs" align="flex-end">
       <View
         style={[
           styles.bubble,
-          hasFailed ? styles.failed : styles.own,
+          isRefused ? styles.failed : styles.own,
           message.endsGroup && styles.ownTail,
         ]}
       >
-        <Text color={hasFailed ? 'text' : 'onFill'} selectable>
+        <Text color={isRefused ? 'text' : 'onFill'} selectable>
           {message.text}
         </Text>
       </View>
-      {hasFailed && <DeliveryFailure message={message} onRetry={onRetry} onDiscard={onDiscard} />}
-      {!hasFailed && message.endsGroup && <DeliveryStatus message={message} />}
+      {isRefused && <Refusal message={message} onEdit={onEdit} onDiscard={onDiscard} />}
+      {!isRefused && message.endsGroup && <DeliveryStatus message={message} />}
     </Column>
   );
 }

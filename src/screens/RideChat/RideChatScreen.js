@@ -3,21 +3,19 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
-import { api, useGetChatQuery } from '../../data/api';
-import { usePagedQuery } from '../../data/usePagedQuery';
+import { useGetChatQuery } from '../../data/api';
+import { useChatHistory } from '../../data/chat/useChatHistory';
+import { useRideDetail } from '../../data/rides/useRideDetail';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Conversation } from './Conversation';
-
-const PAGE_SIZE = 40;
 
 export function RideChatScreen({ navigation, route }) {
   const { rideId } = route.params;
   const { t } = useTranslation('chat');
   const chatQuery = useGetChatQuery({ id: rideId });
-  const historyQuery = usePagedQuery(api.endpoints.listChatMessages, {
-    id: rideId,
-    limit: PAGE_SIZE,
-  });
+  const historyQuery = useChatHistory(rideId);
+  // The header uses Ride detail's copy of the ride, so that the two agree offline too.
+  const { currentData: ride } = useRideDetail(rideId);
 
   const chat = chatQuery.currentData;
   const error = chatQuery.isFetching ? undefined : (chatQuery.error ?? historyQuery.error);
@@ -44,8 +42,10 @@ export function RideChatScreen({ navigation, route }) {
       </StackScreen>
     );
   }
-  if (chat && historyQuery.firstPage) {
-    return <Conversation key={rideId} chat={chat} historyQuery={historyQuery} />;
+  if (chat && historyQuery.items) {
+    return (
+      <Conversation key={rideId} chat={chat} ride={ride ?? chat} historyQuery={historyQuery} />
+    );
   }
   return (
     <StackScreen title={chat?.title ?? t('title')}>

@@ -8,16 +8,19 @@ import { useActivityQueue } from '../../data/activityQueue';
 import { useAccountValue } from '../../data/useAccountValue';
 import { useSession } from '../../data/useSession';
 
-/** Asks for confirmation when signing out would erase a draft or queued activities. */
+/** Asks for confirmation when signing out would erase data that only this phone has. */
 export function SignOutRow() {
   const { t } = useTranslation('account');
   const { signOut } = useSession();
   const unsyncedCount = useActivityQueue().entries.length;
   const [rideDraft] = useAccountValue('rideDraft');
+  const [chatDrafts] = useAccountValue('chatDrafts');
+  const [chatOutbox] = useAccountValue('chatOutbox');
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
-  const hasLocalData = unsyncedCount > 0 || rideDraft !== null;
+  const unsentCount = chatDrafts.length + chatOutbox.length;
+  const hasLocalData = unsyncedCount > 0 || unsentCount > 0 || rideDraft !== null;
 
   function startSignOut() {
     setIsConfirming(false);
@@ -46,6 +49,9 @@ export function SignOutRow() {
       >
         {unsyncedCount > 0 && (
           <Notice tone="warning" message={t('signOut.unsynced', { count: unsyncedCount })} />
+        )}
+        {unsentCount > 0 && (
+          <Notice tone="warning" message={t('chat:unsentCount', { count: unsentCount })} />
         )}
         {rideDraft && <Notice tone="warning" message={t('signOut.draft')} />}
       </ConfirmSheet>

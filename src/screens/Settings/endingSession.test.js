@@ -28,6 +28,13 @@ describe('signing out', () => {
   it.each([
     ["A ride you haven't published", DRAFT_VALUES],
     ["1 activity that hasn't synced", { queuedActivities: [{ id: '1', refusal: {} }] }],
+    [
+      "2 chat messages that haven't been sent",
+      {
+        chatDrafts: [{ rideId: '1', text: 'Typed' }],
+        chatOutbox: [{ id: '1', rideId: '1', text: 'Refused', refusalMessage: 'Not allowed.' }],
+      },
+    ],
   ])('first warns of "%s"', async (warning, accountValues) => {
     await openScreenWithValues('Settings', accountValues);
 
