@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { prepareQuery } from '../database/createDatabase.js';
-import { buildRideVisiblePredicate } from './rideVisibility.js';
+import { buildRideReportablePredicate } from './rideVisibility.js';
 
 /** Also increments the ride's revision. Resolves to the announcement's id. */
 export async function insertAnnouncement(transaction, { rideId, text, now }) {
@@ -33,12 +33,12 @@ export function findLatestAnnouncement(database, rideId) {
   return database.queryRow(prepareQuery(query));
 }
 
-export function findVisibleAnnouncement(database, { announcementId, userId }) {
+export function findReportableAnnouncement(database, { announcementId, userId }) {
   return database.queryRow(sql`
     SELECT text, rides.organiser_id
     FROM ride_announcements
     JOIN rides ON rides.id = ride_announcements.ride_id
-    WHERE ride_announcements.id = ${announcementId} AND ${buildRideVisiblePredicate(userId)}
+    WHERE ride_announcements.id = ${announcementId} AND ${buildRideReportablePredicate(userId)}
   `);
 }
 

@@ -1,9 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildVisibleNameExpression } from './relationshipPredicates.js';
 
 export function insertBlock(transaction, { blockerId, blockedId, now }) {
   return transaction.executeStatement(sql`
-    INSERT INTO blocks (blocker_id, blocked_id, created_at)
-    VALUES (${blockerId}, ${blockedId}, ${now})
+    INSERT INTO blocks (blocker_id, blocked_id, blocker_name, created_at)
+    SELECT id, ${blockedId}, display_name, ${now}
+    FROM profiles
+    WHERE id = ${blockerId}
     ON CONFLICT DO NOTHING
   `);
 }
@@ -25,7 +28,8 @@ export function deleteBlocksOfRider(transaction, userId) {
 /** Latest first. */
 export function listBlockedProfiles(database, { blockerId, cursor, rowCount }) {
   return database.queryRows(sql`
-    SELECT profiles.id AS user_id, profiles.display_name, blocks.created_at AS blocked_at
+    SELECT profiles.id AS user_id, ${buildVisibleNameExpression(blockerId)} AS display_name,
+           blocks.created_at AS blocked_at
     FROM blocks
     JOIN profiles ON profiles.id = blocks.blocked_id
     WHERE blocks.blocker_id = ${blockerId}

@@ -1,17 +1,30 @@
 import sql, { empty } from 'sql-template-tag';
 import { buildJoinedPredicate } from './chatRepository.js';
-import { buildNotBlockedPredicate } from './relationshipPredicates.js';
+import { buildVisibleNameExpression } from './relationshipPredicates.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
-const SELECT_MESSAGES = sql`
-  SELECT chat_messages.id, chat_messages.ride_id, chat_messages.sender_id,
-         senders.display_name AS sender_name, chat_messages.text, chat_messages.sent_at
-  FROM chat_messages
-  JOIN profiles AS senders ON senders.id = chat_messages.sender_id
-`;
+/** The messages as `userId` is shown them. A null `userId` is in no block. */
+function selectMessages(userId) {
+  return sql`
+    SELECT chat_messages.id, chat_messages.ride_id, chat_messages.sender_id,
+           ${buildVisibleNameExpression(userId)} AS sender_name,
+           profiles.photo_id AS sender_photo_id, chat_messages.text, chat_messages.sent_at
+    FROM chat_messages
+    JOIN profiles ON profiles.id = chat_messages.sender_id
+  `;
+}
 
+/** A blocker reads none of the blocked rider's messages, who keeps those from before the block. */
 function buildSenderNotBlockedPredicate(userId) {
-  return buildNotBlockedPredicate(userId, sql`chat_messages.sender_id`);
+  return sql`(
+    chat_messages.sender_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ${userId})
+    AND NOT EXISTS (
+      SELECT FROM blocks
+      WHERE blocker_id = chat_messages.sender_id
+        AND blocked_id = ${userId}
+        AND blocks.created_at <= chat_messages.sent_at
+    )
+  )`;
 }
 
 /** True for a row of `chat_messages`, joined to its row of `rides`, that the rider may read. */
@@ -48,16 +61,20 @@ export async function insertMessage(transaction, { id, rideId, senderId, text, n
 
 export function findMessage(database, messageId) {
   return database.queryRow(sql`
-    ${SELECT_MESSAGES}
+    ${selectMessages(null)}
     WHERE chat_messages.id = ${messageId}
   `);
 }
 
-export function findVisibleMessage(database, { messageId, userId }) {
+/** Finds a message of a joined or closed chat, whatever the blocks. */
+export function findReportableMessage(database, { messageId, userId }) {
   return database.queryRow(sql`
-    ${SELECT_MESSAGES}
-    JOIN rides ON rides.id = chat_messages.ride_id
-    WHERE chat_messages.id = ${messageId} AND ${buildMessageVisiblePredicate(userId)}
+    SELECT sender_id, text
+    FROM chat_messages
+    JOIN ride_participants USING (ride_id)
+    WHERE id = ${messageId}
+      AND user_id = ${userId}
+      AND (state = 'joined' OR sent_at <= last_readable_sent_at)
   `);
 }
 
@@ -74,22 +91,24 @@ export async function filterReaderSessionIds(database, { messageId, sessionIds }
 }
 
 /** Newest first. Without `sentAt`, it starts at the latest message. */
-export function listMessagesBefore(database, { rideId, userId, sentAt, rowCount }) {
+export function listMessagesBefore(database, { rideId, userId, sentAt, maxSentAt, rowCount }) {
   return database.queryRows(sql`
-    ${SELECT_MESSAGES}
+    ${selectMessages(userId)}
     WHERE ride_id = ${rideId}
       AND ${buildSenderNotBlockedPredicate(userId)}
       ${sentAt ? sql`AND sent_at < ${sentAt}` : empty}
+      ${maxSentAt ? sql`AND sent_at <= ${maxSentAt}` : empty}
     ORDER BY sent_at DESC
     LIMIT ${rowCount}
   `);
 }
 
 /** Oldest first. */
-export function listMessagesAfter(database, { rideId, userId, sentAt, rowCount }) {
+export function listMessagesAfter(database, { rideId, userId, sentAt, maxSentAt, rowCount }) {
   return database.queryRows(sql`
-    ${SELECT_MESSAGES}
+    ${selectMessages(userId)}
     WHERE ride_id = ${rideId} AND sent_at > ${sentAt} AND ${buildSenderNotBlockedPredicate(userId)}
+      ${maxSentAt ? sql`AND sent_at <= ${maxSentAt}` : empty}
     ORDER BY sent_at
     LIMIT ${rowCount}
   `);

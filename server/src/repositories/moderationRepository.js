@@ -1,4 +1,19 @@
 import sql, { empty } from 'sql-template-tag';
+import { RIDE_COLUMNS } from './rideRepository.js';
+import { buildRideReportablePredicate } from './rideVisibility.js';
+
+export async function listCuratorIds(database) {
+  const rows = await database.queryRows(sql`SELECT id FROM profiles WHERE role = 'curator'`);
+  return rows.map(row => row.id);
+}
+
+export function findReportableRide(database, { rideId, userId }) {
+  return database.queryRow(sql`
+    SELECT ${RIDE_COLUMNS}
+    FROM rides
+    WHERE id = ${rideId} AND ${buildRideReportablePredicate(userId)}
+  `);
+}
 
 /** A null `suspendedAt` lifts the suspension. */
 export function updateSuspension(transaction, { userId, suspendedAt }) {
@@ -9,7 +24,7 @@ export function updateSuspension(transaction, { userId, suspendedAt }) {
   `);
 }
 
-/** Latest first. A name that the suspension reset is given as reported, so a curator can find it. */
+/** Latest first. A name is given as reported, so that a curator can find one that has been reset. */
 export function listSuspendedProfiles(database, { cursor, rowCount }) {
   return database.queryRows(sql`
     SELECT id AS user_id, suspended_at,

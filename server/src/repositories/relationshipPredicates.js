@@ -25,6 +25,14 @@ export function buildNotBlockedPredicate(userId, otherUserId) {
   )`;
 }
 
+/** The name of a row of `profiles`, without any change since that rider blocked `userId`. */
+export function buildVisibleNameExpression(userId) {
+  return sql`COALESCE(
+    (SELECT blocker_name FROM blocks WHERE blocker_id = profiles.id AND blocked_id = ${userId}),
+    profiles.display_name
+  )`;
+}
+
 /** True for a row of `profiles` that is not deleted, suspended or in a block with `userId`. */
 export function buildReachableProfilePredicate(userId) {
   return sql`(

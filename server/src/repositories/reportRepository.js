@@ -1,16 +1,29 @@
 import sql, { empty } from 'sql-template-tag';
 
-/** A second report by one reporter of one subject updates the open report. Resolves to `{id}`. */
+/** False for a name, photo or introduction that its author has replaced. Needs `authors`. */
+const CAN_REMOVE_CONTENT = sql`
+  content IS NOT DISTINCT FROM CASE subject_type
+    WHEN 'rider' THEN authors.display_name
+    WHEN 'photo' THEN authors.photo_id::text
+    WHEN 'introduction' THEN authors.introduction
+    ELSE content
+  END AS can_remove_content
+`;
+
+/** A second report by one reporter of the same content updates the open report. Resolves to `{id}`. */
 export function upsertReport(transaction, report) {
   return transaction.queryRow(sql`
     INSERT INTO reports (
-      reporter_id, subject_type, subject_id, author_id, content, reason, comment, created_at
+      reporter_id, subject_type, subject_id, author_id, content, photo_jpeg, reason, comment,
+      created_at
     )
     VALUES (
       ${report.reporterId}, ${report.subjectType}, ${report.subjectId}, ${report.authorId},
-      ${report.content}, ${report.reason}, ${report.comment}, ${report.createdAt}
+      ${report.content}, ${report.photoJpeg}, ${report.reason}, ${report.comment},
+      ${report.createdAt}
     )
-    ON CONFLICT (subject_id, subject_type, reporter_id) WHERE resolved_at IS NULL DO UPDATE
+    ON CONFLICT (subject_id, subject_type, reporter_id, md5(content)) WHERE resolved_at IS NULL
+    DO UPDATE
     SET reason = excluded.reason, comment = COALESCE(NULLIF(excluded.comment, ''), reports.comment)
     RETURNING id
   `);
@@ -18,9 +31,10 @@ export function upsertReport(transaction, report) {
 
 export function findReport(database, reportId) {
   return database.queryRow(sql`
-    SELECT id, subject_type, subject_id, author_id, resolved_at
+    SELECT subject_type, subject_id, author_id, content, resolved_at, ${CAN_REMOVE_CONTENT}
     FROM reports
-    WHERE id = ${reportId}
+    JOIN profiles AS authors ON authors.id = author_id
+    WHERE reports.id = ${reportId}
   `);
 }
 
@@ -38,6 +52,7 @@ export function listReportRows(database, { curatorId, status, cursor, rowCount }
            resolution, resolved_at, author_id, authors.display_name AS author_name,
            reporters.display_name AS reporter_name, resolvers.display_name AS resolver_name,
            authors.role = 'rider' AND authors.suspended_at IS NULL AS can_suspend,
+           reports.photo_jpeg, ${CAN_REMOVE_CONTENT},
            (SELECT count(*) FROM reports WHERE author_id = authors.id) AS author_report_count
     FROM reports
     JOIN profiles AS authors ON authors.id = author_id
@@ -49,7 +64,7 @@ export function listReportRows(database, { curatorId, status, cursor, rowCount }
   `);
 }
 
-/** Resolves every open report of the subject of `report`. */
+/** Resolves every open report of the subject of `report`. A dismissal leaves those of other content. */
 export function markSubjectResolved(transaction, { report, resolution, curatorId, now }) {
   return transaction.executeStatement(sql`
     UPDATE reports
@@ -57,6 +72,17 @@ export function markSubjectResolved(transaction, { report, resolution, curatorId
     WHERE subject_id = ${report.subjectId}
       AND subject_type = ${report.subjectType}
       AND resolved_at IS NULL
+      ${resolution === 'dismissed' ? sql`AND content = ${report.content}` : empty}
+  `);
+}
+
+/** Resolves to the `authorId` and `resolvedAt` of each report that was not marked before. */
+export function markReportsMailed(transaction) {
+  return transaction.queryRows(sql`
+    UPDATE reports
+    SET is_mailed = true
+    WHERE NOT is_mailed
+    RETURNING author_id, resolved_at
   `);
 }
 

@@ -30,6 +30,14 @@ export function buildRideVisiblePredicate(userId) {
   });
 }
 
+/** True for a row of `rides` that the rider may see, or that a block hides from them. */
+export function buildRideReportablePredicate(userId) {
+  return sql`(
+    ${buildRideVisiblePredicate(userId)}
+    OR NOT ${buildNotBlockedPredicate(userId, sql`rides.organiser_id`)}
+  )`;
+}
+
 /** True where the rider in `userIdColumn` may see `ride`. */
 export function buildRideViewerPredicate(ride, userIdColumn) {
   return buildVisibilityRule({

@@ -3,10 +3,11 @@ import {
   chatMessageQuerySchema,
   chatSchema,
   chatUnreadCountSchema,
+  closedChatPageSchema,
   readMarkerSchema,
 } from '../schemas/chatSchemas.js';
 import { idParamsSchema } from '../schemas/commonSchemas.js';
-import { getChat, listMessages, markChatRead } from '../services/chat/readChat.js';
+import { getChat, listClosedChats, listMessages, markChatRead } from '../services/chat/readChat.js';
 import { defineOperation } from './defineOperation.js';
 
 // Messages are sent and delivered over a WebSocket; see realtime/chatChannel.js.
@@ -45,5 +46,14 @@ export const chatOperations = [
     response: chatUnreadCountSchema,
     handle: ({ transaction, user, params, body, now }) =>
       markChatRead(transaction, { rideId: params.id, userId: user.id, sentAt: body.sentAt, now }),
+  }),
+  defineOperation({
+    operationId: 'listClosedChats',
+    method: 'get',
+    path: '/v1/closed-chats',
+    tag: 'Chat',
+    summary: 'List the latest chats that a block has closed; their earlier messages can still be listed',
+    response: closedChatPageSchema,
+    handle: ({ database, user }) => listClosedChats(database, user.id),
   }),
 ];

@@ -8,6 +8,7 @@ import {
   idSchema,
   timestampSchema,
 } from './commonSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
 import { announcementSchema } from './rideDaySchemas.js';
 
 export const messageTextSchema = createTextSchema({
@@ -30,6 +31,7 @@ const chatMessageSchema = z
     rideId: idSchema,
     senderId: idSchema,
     senderName: z.string(),
+    senderPhotoId: photoIdSchema,
     text: messageTextSchema,
     sentAt: timestampSchema,
   })
@@ -58,6 +60,10 @@ export const chatSchema = z
     unreadCount: z.int(),
   })
   .meta({ id: 'Chat' });
+
+export const closedChatPageSchema = createPageSchema(
+  z.object({ rideId: idSchema, lastSentAt: timestampSchema }),
+).meta({ id: 'ClosedChatPage' });
 
 export const readMarkerSchema = z.object({ sentAt: dateTimeSchema }).meta({ id: 'ChatReadMarker' });
 

@@ -6,15 +6,16 @@ import {
   timestampPageQuerySchema,
   timestampSchema,
 } from './commonSchemas.js';
+import { photoSchema } from './photoSchemas.js';
 
-const subjectTypeSchema = z.enum(['rider', 'ride', 'message', 'announcement']);
+const subjectTypeSchema = z.enum(['rider', 'photo', 'introduction', 'ride', 'message', 'announcement']);
 const reasonSchema = z.enum(['harassment', 'offensive', 'spam', 'unsafe', 'other']);
 const resolutionSchema = z.enum(['dismissed', 'content_removed', 'suspended']);
 
 export const newReportSchema = z
   .object({
     subjectType: subjectTypeSchema,
-    subjectId: idSchema,
+    subjectId: idSchema.describe("For a photo or an introduction, the rider's id"),
     reason: reasonSchema,
     comment: createTextSchema({ maxLength: 500, isMultiline: true }).default(''),
   })
@@ -32,6 +33,7 @@ const reportSchema = z
     subjectType: subjectTypeSchema,
     subjectId: idSchema,
     content: z.string().describe("The subject's text at the time of the report"),
+    photo: photoSchema.nullable(),
     reason: reasonSchema,
     comment: z.string(),
     createdAt: timestampSchema,
@@ -39,6 +41,7 @@ const reportSchema = z
     authorId: idSchema,
     authorName: z.string(),
     authorReportCount: z.int(),
+    canRemoveContent: z.boolean().describe('False once a name, photo or introduction has changed'),
     canSuspend: z.boolean(),
     resolution: resolutionSchema.nullable(),
     resolverName: z.string().nullable(),

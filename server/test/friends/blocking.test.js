@@ -117,13 +117,13 @@ describe.each(['blocker', 'blocked rider'])('for the %s', role => {
     expect(await waitForClose()).toBe(4403);
   });
 
-  it("hides only the other rider's messages on a third rider's ride", async () => {
+  it("hides only the other rider's later messages on a third rider's ride", async () => {
     const { rider, other, applyBlock } = await createPair();
     const ride = await createRide({ participants: [rider, other] });
+    await applyBlock();
+
     await createMessage(other, ride, 'From Mika');
     await createMessage(ride.organiser, ride, 'From the organiser');
-
-    await applyBlock();
 
     const { body } = await rider.get(`/v1/rides/${ride.id}/messages`);
     expect(body.items).toMatchObject([{ text: 'From the organiser' }]);

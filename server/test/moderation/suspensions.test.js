@@ -61,14 +61,20 @@ describe('suspending', () => {
     expect(response.body.message).toContain('This account is suspended');
   });
 
-  it('mails the rider', async () => {
+  it("keeps the rider's name", async () => {
+    const rider = await createSuspendedRider();
+
+    await liftSuspension(rider);
+
+    expect((await signInByEmail(rider)).body.profile.displayName).toBe('Mika');
+  });
+
+  it('mails the rider about the suspension alone', async () => {
     const rider = await createSuspendedRider();
 
     await runDueJobs();
 
-    expect(testServer.sentMail).toContainEqual(
-      expect.objectContaining({ to: rider.email, subject: 'Your account was suspended' }),
-    );
+    expect(testServer.sentMail).toMatchObject([{ to: rider.email, subject: 'Your account was suspended' }]);
   });
 
   it('does not point the rider to an app that they cannot open', async () => {

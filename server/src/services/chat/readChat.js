@@ -7,9 +7,12 @@ import {
   listMessagesBefore,
 } from '../../repositories/chatMessageRepository.js';
 import { upsertReadMarker } from '../../repositories/chatRepository.js';
+import { findClosedChat, listClosedChatRows } from '../../repositories/closedChatRepository.js';
 import { updateNotificationsRead } from '../../repositories/notificationRepository.js';
 import { findPinnedAnnouncement } from '../rides/announcements.js';
 import { loadJoinedRide } from './chatAccess.js';
+
+const MAX_CLOSED_CHAT_COUNT = 10;
 
 export async function getChat(database, { rideId, userId, now }) {
   const ride = await loadJoinedRide(database, { rideId, userId });
@@ -30,15 +33,24 @@ export async function getChat(database, { rideId, userId, now }) {
 
 /** Pages backward from the latest message or, given `since`, forward from that instant. */
 export async function listMessages(database, { rideId, userId, since, cursor, limit }) {
-  await loadJoinedRide(database, { rideId, userId });
+  const closedChat = await findClosedChat(database, { rideId, userId });
+  if (!closedChat) {
+    await loadJoinedRide(database, { rideId, userId });
+  }
   const listRows = since ? listMessagesAfter : listMessagesBefore;
   const rows = await listRows(database, {
     rideId,
     userId,
     sentAt: cursor ?? since,
+    maxSentAt: closedChat?.lastSentAt,
     rowCount: limit + 1,
   });
   return buildPage(rows, { limit, getCursor: message => message.sentAt });
+}
+
+export async function listClosedChats(database, userId) {
+  const items = await listClosedChatRows(database, { userId, rowCount: MAX_CLOSED_CHAT_COUNT });
+  return { items, nextCursor: null };
 }
 
 export async function markChatRead(transaction, { rideId, userId, sentAt, now }) {

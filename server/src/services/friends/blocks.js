@@ -5,6 +5,7 @@ import {
   insertBlock,
   listBlockedProfiles,
 } from '../../repositories/blockRepository.js';
+import { markChatsClosed } from '../../repositories/closedChatRepository.js';
 import { findFriendshipBetween } from '../../repositories/friendshipRepository.js';
 import { findProfile, lockProfiles } from '../../repositories/profileRepository.js';
 import { lockFutureRides } from '../../repositories/rideRepository.js';
@@ -22,19 +23,20 @@ export async function blockRider(transaction, { userId, blockedId, now }) {
     throw new HttpError(404, 'RIDER_NOT_FOUND');
   }
 
+  await leaveOrganiserRides(transaction, { userId, organiserId: blockedId, now });
+  await leaveOrganiserRides(transaction, { userId: blockedId, organiserId: userId, now });
   await insertBlock(transaction, { blockerId: userId, blockedId, now });
   const friendship = await findFriendshipBetween(transaction, userId, blockedId);
   // A declined request stays, or blocking and unblocking would reset its cooldown.
   if (friendship && friendship.status !== 'declined') {
     await endFriendship(transaction, { friendship, userId, now });
   }
-  await leaveOrganiserRides(transaction, { userId, organiserId: blockedId, now });
-  await leaveOrganiserRides(transaction, { userId: blockedId, organiserId: userId, now });
 }
 
 async function leaveOrganiserRides(transaction, { userId, organiserId, now }) {
   // The locks on the organiser's rides serialise this with a concurrent join.
   await lockFutureRides(transaction, { userId: organiserId, organiserId, now });
+  await markChatsClosed(transaction, { userId, organiserId });
   await leaveFutureRides(transaction, { userId, organiserId, now });
 }
 

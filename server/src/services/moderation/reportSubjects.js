@@ -2,25 +2,34 @@ import { translateText } from '../../i18n/translate.js';
 import {
   deleteAnnouncement,
   deleteAnnouncementsOfRide,
-  findVisibleAnnouncement,
+  findReportableAnnouncement,
 } from '../../repositories/announcementRepository.js';
-import { findVisibleMessage } from '../../repositories/chatMessageRepository.js';
-import { replaceRideText } from '../../repositories/moderationRepository.js';
+import { findReportableMessage } from '../../repositories/chatMessageRepository.js';
+import { findReportableRide, replaceRideText } from '../../repositories/moderationRepository.js';
+import { findPhotoOfRider, updateProfilePhoto } from '../../repositories/photoRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
-import { findVisibleRide } from '../../repositories/rideRepository.js';
 import { removeMessage } from '../chat/removeMessages.js';
 import { createNeutralName } from '../profile/createProfileIfMissing.js';
 import { updateProfile } from '../profile/updateProfile.js';
 import { cancelRideAsCurator } from '../rides/cancelRide.js';
 
-// Ignores blocks, so that blocking the reporter cannot prevent a report.
 async function findRiderContent(transaction, { subjectId }) {
   const rider = await findProfile(transaction, subjectId);
   return rider && { authorId: rider.id, content: rider.displayName };
 }
 
+async function findPhotoContent(transaction, { subjectId: authorId }) {
+  const photo = await findPhotoOfRider(transaction, authorId);
+  return photo && { authorId, content: photo.photoId, photoJpeg: photo.photoJpeg };
+}
+
+async function findIntroductionContent(transaction, { subjectId }) {
+  const rider = await findProfile(transaction, subjectId);
+  return rider?.introduction ? { authorId: rider.id, content: rider.introduction } : null;
+}
+
 async function findRideContent(transaction, { subjectId, userId }) {
-  const ride = await findVisibleRide(transaction, { rideId: subjectId, userId });
+  const ride = await findReportableRide(transaction, { rideId: subjectId, userId });
   if (!ride) {
     return null;
   }
@@ -36,18 +45,26 @@ async function findRideContent(transaction, { subjectId, userId }) {
 }
 
 async function findMessageContent(transaction, { subjectId, userId }) {
-  const message = await findVisibleMessage(transaction, { messageId: subjectId, userId });
+  const message = await findReportableMessage(transaction, { messageId: subjectId, userId });
   return message && { authorId: message.senderId, content: message.text };
 }
 
 async function findAnnouncementContent(transaction, { subjectId: announcementId, userId }) {
-  const announcement = await findVisibleAnnouncement(transaction, { announcementId, userId });
+  const announcement = await findReportableAnnouncement(transaction, { announcementId, userId });
   return announcement && { authorId: announcement.organiserId, content: announcement.text };
 }
 
 function removeRiderContent(transaction, { author }) {
   const changes = { displayName: createNeutralName(author.language) };
   return updateProfile(transaction, { userId: author.id, changes });
+}
+
+function removePhotoContent(transaction, { author }) {
+  return updateProfilePhoto(transaction, { userId: author.id, photoJpeg: null });
+}
+
+function removeIntroductionContent(transaction, { author }) {
+  return updateProfile(transaction, { userId: author.id, changes: { introduction: '' } });
 }
 
 async function removeRideContent(transaction, { subjectId: rideId, author, now }) {
@@ -69,11 +86,14 @@ function removeAnnouncementContent(transaction, { subjectId }) {
 }
 
 /**
- * What can be reported. `findContent` resolves to `{authorId, content}`, or to null when `userId`
- * may not see the subject. `removeContent` needs the lock of the author's profile.
+ * What can be reported. `findContent` resolves to `{authorId, content, photoJpeg?}`, or to null when
+ * `userId` may not see the subject for a reason other than a block. `removeContent` needs the lock
+ * of the author's profile.
  */
 export const REPORT_SUBJECTS = {
   rider: { findContent: findRiderContent, removeContent: removeRiderContent },
+  photo: { findContent: findPhotoContent, removeContent: removePhotoContent },
+  introduction: { findContent: findIntroductionContent, removeContent: removeIntroductionContent },
   ride: { findContent: findRideContent, removeContent: removeRideContent },
   message: { findContent: findMessageContent, removeContent: removeMessageContent },
   announcement: { findContent: findAnnouncementContent, removeContent: removeAnnouncementContent },

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { buildPage } from '../../domain/page.js';
 import { subtractDays } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
@@ -11,6 +12,7 @@ import {
   upsertReport,
 } from '../../repositories/reportRepository.js';
 import { withdrawFromPendingBattles } from '../battles/withdrawFromBattles.js';
+import { presentPhoto } from '../profile/photos.js';
 import { notifyOfDecision } from './notifyOfDecision.js';
 import { REPORT_SUBJECTS } from './reportSubjects.js';
 import { suspendRider } from './suspensions.js';
@@ -37,10 +39,11 @@ export async function listReports(database, { curatorId, status, cursor, limit }
   return buildPage(rows, {
     limit,
     getCursor: row => ({ timestamp: row.resolvedAt ?? row.createdAt, id: row.id }),
+    presentRow: row => ({ ...omit(row, ['photoJpeg']), photo: presentPhoto(row) }),
   });
 }
 
-/** Applies the decision to every open report of the subject. Suspending also removes the content. */
+/** Applies the decision to every open report of the subject. */
 export async function resolveReport(transaction, { reportId, resolution, curatorId, now }) {
   const { authorId } = await loadOpenReport(transaction, { reportId, curatorId });
   if (resolution === 'suspended') {
@@ -50,9 +53,12 @@ export async function resolveReport(transaction, { reportId, resolution, curator
   const author = await lockProfile(transaction, authorId);
   // Another curator may have resolved it while this transaction waited for the lock.
   const report = await loadOpenReport(transaction, { reportId, curatorId });
+  if (resolution === 'content_removed' && !report.canRemoveContent) {
+    throw new HttpError(409, 'REPORTED_CONTENT_CHANGED');
+  }
 
   await markSubjectResolved(transaction, { report, resolution, curatorId, now });
-  if (resolution !== 'dismissed') {
+  if (shouldRemoveContent(report, resolution)) {
     await removeReportedContent(transaction, { report, author, now });
   }
   if (resolution === 'suspended') {
@@ -73,6 +79,14 @@ async function loadOpenReport(transaction, { reportId, curatorId }) {
     throw new HttpError(409, 'REPORT_RESOLVED');
   }
   return report;
+}
+
+/** A suspension removes what was posted. It keeps a name, as a rider's conduct may be the cause. */
+function shouldRemoveContent({ subjectType, canRemoveContent }, resolution) {
+  if (resolution === 'suspended') {
+    return canRemoveContent && subjectType !== 'rider';
+  }
+  return resolution === 'content_removed';
 }
 
 async function removeReportedContent(transaction, { report, author, now }) {
