@@ -27,6 +27,7 @@ test("a block hides the blocker's ride until it is lifted", async ({ createRider
   await participant.post(`/v1/rides/${ride.id}/join`);
   const page = await openApp(organiser, { screen: 'Rider', params: { userId: participant.id } });
 
+  await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Block rider' }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
 

@@ -15,6 +15,7 @@ import {
   storage,
 } from './deviceAdapters';
 import { documentPicker, fileSystem, openedFiles, share } from './fileAdapters';
+import { photoPicker } from './photoPicker';
 import { socialSignIn } from './socialSignIn';
 
 export function createBrowserAdapters({ apiUrl }) {
@@ -35,6 +36,7 @@ export function createBrowserAdapters({ apiUrl }) {
     haptics,
     geolocation,
     documentPicker,
+    photoPicker,
     openedFiles,
     fileSystem,
     share,

@@ -109,7 +109,8 @@ export const scenarios = [
     },
   },
   { name: 'settings-offline', screen: 'Settings', isOffline: true },
-  { name: 'settings-name', screen: 'Settings', steps: pressRow('name.change') },
+  { name: 'edit-profile', screen: 'EditProfile' },
+  { name: 'edit-profile-empty', screen: 'EditProfile', login: createLongNamedRider },
   {
     name: 'settings-town',
     screen: 'Settings',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from '../support/appControls';
 import { LONGEST_NAME } from '../support/longestTexts';
 
 function findRiderParams(displayName) {
@@ -17,8 +18,12 @@ function searchByName(name) {
   };
 }
 
-function pressButton(textKey) {
-  return ({ page, t }) => page.getByRole('button', { name: t(textKey), exact: true }).click();
+function pressMenuButtons(...textKeys) {
+  return async ({ page, t }) => {
+    for (const textKey of ['friends:rider.menu', ...textKeys]) {
+      await getButton(page, t(textKey)).click();
+    }
+  };
 }
 
 const FRIENDS = { screen: 'Friends' };
@@ -58,9 +63,20 @@ export const scenarios = [
   { ...FRIENDS, name: 'search-empty', steps: searchByName('Zebedee') },
   { ...FRIEND_PAGE, name: 'rider-friend', isFullHeight: true },
   { ...FRIEND_PAGE, name: 'rider-loading', loading: ['getRider'] },
-  { ...FRIEND_PAGE, name: 'rider-remove', steps: pressButton('friends:remove.action') },
-  { ...FRIEND_PAGE, name: 'rider-block', steps: pressButton('friends:block.action') },
-  { ...FRIEND_PAGE, name: 'rider-report', steps: pressButton('moderation:report.title.rider') },
+  { name: 'rider-leader', screen: 'Rider', params: findRiderParams('Kenji Mori') },
+  { ...FRIEND_PAGE, name: 'rider-menu', steps: pressMenuButtons() },
+  { ...FRIEND_PAGE, name: 'rider-remove', steps: pressMenuButtons('friends:remove.action') },
+  { ...FRIEND_PAGE, name: 'rider-block', steps: pressMenuButtons('friends:block.action') },
+  {
+    ...FRIEND_PAGE,
+    name: 'rider-block-report',
+    steps: pressMenuButtons('friends:block.action', 'friends:block.alsoReport'),
+  },
+  {
+    ...FRIEND_PAGE,
+    name: 'rider-report',
+    steps: pressMenuButtons('moderation:report.title.rider'),
+  },
   { name: 'rider-request', screen: 'Rider', params: findRiderParams('Lucas Meyer') },
   {
     name: 'rider-stranger',

@@ -16,6 +16,7 @@ import { locale } from './locale';
 import { MapboxMapView } from './MapboxMapView';
 import { networkStatus } from './networkStatus';
 import { openedFiles } from './openedFiles';
+import { photoPicker } from './photoPicker';
 import { readConfiguration } from './readConfiguration';
 import { requestCompression } from './requestCompression';
 import { secureStorage } from './secureStorage';
@@ -36,6 +37,7 @@ export function createNativeAdapters() {
     haptics,
     geolocation,
     documentPicker,
+    photoPicker,
     openedFiles,
     fileSystem,
     share,

@@ -82,6 +82,7 @@ export function createFakeAdapters(overrides) {
     haptics: { triggerSuccess: jest.fn(), triggerSelection: jest.fn() },
     geolocation: { getCurrentPosition: jest.fn(async () => null) },
     ...createFakeFileAdapters(),
+    photoPicker: { pickPhoto: jest.fn(async () => null) },
     share: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     calendar: { openEventEditor: jest.fn(async () => true) },
     socialSignIn: {

@@ -52,7 +52,8 @@ export const chatOperations = [
     method: 'get',
     path: '/v1/closed-chats',
     tag: 'Chat',
-    summary: 'List the latest chats that a block has closed; their earlier messages can still be listed',
+    summary:
+      'List the latest chats that a block has closed; their earlier messages can still be listed',
     response: closedChatPageSchema,
     handle: ({ database, user }) => listClosedChats(database, user.id),
   }),

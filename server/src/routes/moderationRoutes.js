@@ -41,7 +41,8 @@ export const moderationOperations = [
     method: 'post',
     path: '/v1/admin/reports/{id}/resolve',
     tag: 'Moderation',
-    summary: 'Dismiss a report, remove its content, or suspend its author, which removes any content but a name',
+    summary:
+      'Dismiss a report, remove its content, or suspend its author, which removes any content but a name',
     access: 'curator',
     params: idParamsSchema,
     body: reportDecisionSchema,

@@ -8,7 +8,14 @@ import {
 } from './commonSchemas.js';
 import { photoSchema } from './photoSchemas.js';
 
-const subjectTypeSchema = z.enum(['rider', 'photo', 'introduction', 'ride', 'message', 'announcement']);
+const subjectTypeSchema = z.enum([
+  'rider',
+  'photo',
+  'introduction',
+  'ride',
+  'message',
+  'announcement',
+]);
 const reasonSchema = z.enum(['harassment', 'offensive', 'spam', 'unsafe', 'other']);
 const resolutionSchema = z.enum(['dismissed', 'content_removed', 'suspended']);
 

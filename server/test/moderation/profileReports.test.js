@@ -65,14 +65,17 @@ it.each([
   expect(body).toMatchObject({ displayName: 'Boris', ...expectedFields });
 });
 
-it.each(['photo', 'introduction'])('tells the author that their %s was removed', async subjectType => {
-  const author = await createAuthor();
+it.each(['photo', 'introduction'])(
+  'tells the author that their %s was removed',
+  async subjectType => {
+    const author = await createAuthor();
 
-  await resolveNewReport(await createRider(), subjectType, author, 'content_removed');
+    await resolveNewReport(await createRider(), subjectType, author, 'content_removed');
 
-  const { body } = await author.get('/v1/notifications');
-  expect(body.items).toMatchObject([{ title: `Your ${subjectType} was removed` }]);
-});
+    const { body } = await author.get('/v1/notifications');
+    expect(body.items).toMatchObject([{ title: `Your ${subjectType} was removed` }]);
+  },
+);
 
 it.each(['photo', 'introduction'])('answers 404 for a rider who has no %s', async subjectType => {
   const response = await postReport(await createRider(), subjectType, await createRider());

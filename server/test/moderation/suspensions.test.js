@@ -74,7 +74,9 @@ describe('suspending', () => {
 
     await runDueJobs();
 
-    expect(testServer.sentMail).toMatchObject([{ to: rider.email, subject: 'Your account was suspended' }]);
+    expect(testServer.sentMail).toMatchObject([
+      { to: rider.email, subject: 'Your account was suspended' },
+    ]);
   });
 
   it('does not point the rider to an app that they cannot open', async () => {

@@ -7,13 +7,13 @@ import { createTextSchema } from '../form/fieldSchemas';
 import { FormTextField } from '../form/FormTextField';
 
 const NAME_LIMITS = FIELD_LIMITS.updateProfile.displayName;
-const formSchema = z.object({ displayName: createTextSchema(NAME_LIMITS) });
+export const displayNameFormSchema = z.object({ displayName: createTextSchema(NAME_LIMITS) });
 
 export function useDisplayNameForm(displayName) {
-  return useForm({ resolver: zodResolver(formSchema), values: { displayName } });
+  return useForm({ resolver: zodResolver(displayNameFormSchema), values: { displayName } });
 }
 
-/** `control` comes from `useDisplayNameForm`. */
+/** `control` belongs to a form that includes `displayNameFormSchema`. */
 export function DisplayNameField(fieldProps) {
   const { t } = useTranslation('account');
 

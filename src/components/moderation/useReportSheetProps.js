@@ -18,22 +18,27 @@ import { Text } from '../Text';
 
 const LIMITS = FIELD_LIMITS.createReport;
 const resolver = zodResolver(
-  z.object({ reason: z.enum(LIMITS.reason.enum), comment: createTextSchema(LIMITS.comment) }),
+  z.object({
+    subjectType: z.string(),
+    reason: z.enum(LIMITS.reason.enum),
+    comment: createTextSchema(LIMITS.comment),
+  }),
 );
 
-function ReasonField({ control }) {
+/** The labels of `options` are under the translation key `labelKey`. */
+function ChoiceField({ control, name, options, labelKey }) {
   const { t } = useTranslation('moderation');
-  const { field, fieldState } = useController({ control, name: 'reason' });
+  const { field, fieldState } = useController({ control, name });
 
   return (
-    <Field label={t('report.reason')} error={fieldState.error && t('report.chooseReason')}>
+    <Field label={t(`report.${name}`)} error={fieldState.error && t('report.chooseReason')}>
       <ChipRow isWrapping>
-        {LIMITS.reason.enum.map(reason => (
+        {options.map(option => (
           <Chip
-            key={reason}
-            label={t(`reasons.${reason}`)}
-            isSelected={field.value === reason}
-            onPress={() => field.onChange(reason)}
+            key={option}
+            label={t(`${labelKey}.${option}`)}
+            isSelected={field.value === option}
+            onPress={() => field.onChange(option)}
           />
         ))}
       </ChipRow>
@@ -41,14 +46,23 @@ function ReasonField({ control }) {
   );
 }
 
-/** The `title`, `footer` and `children` of a Sheet. The form state persists while it is closed. */
-export function useReportSheetProps({ subjectType, subjectId, onSent }) {
+/**
+ * The `title`, `footer` and `children` of a Sheet. The form state persists while it is closed.
+ * The reporter may choose one of `otherSubjectTypes`, which share `subjectId`, instead.
+ */
+export function useReportSheetProps({
+  subjectType,
+  subjectId,
+  otherSubjectTypes = [],
+  submitLabel,
+  onSent,
+}) {
   const { t } = useTranslation('moderation');
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
   const { control, handleSubmit, reset } = useForm({
     resolver,
-    defaultValues: { reason: '', comment: '' },
+    defaultValues: { subjectType, reason: '', comment: '' },
   });
   const [createReport, { isLoading, error }] = useWrite(api.endpoints.createReport, {
     showsErrorToast: false,
@@ -65,19 +79,30 @@ export function useReportSheetProps({ subjectType, subjectId, onSent }) {
     <>
       <ErrorNotice error={error} />
       <Button
-        label={t('report.send')}
+        label={submitLabel ?? t('report.send')}
         isBusy={isLoading}
         disabledReason={offlineReason}
-        onPress={handleSubmit(values =>
-          createReport({ body: { ...values, subjectType, subjectId } }),
-        )}
+        onPress={handleSubmit(values => createReport({ body: { ...values, subjectId } }))}
       />
     </>
   );
   const children = (
     <>
       <Text color="textSecondary">{t('report.message')}</Text>
-      <ReasonField control={control} />
+      {otherSubjectTypes.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="subjectType"
+          options={[subjectType, ...otherSubjectTypes]}
+          labelKey="report.subjects"
+        />
+      )}
+      <ChoiceField
+        control={control}
+        name="reason"
+        options={LIMITS.reason.enum}
+        labelKey="reasons"
+      />
       <FormTextField
         control={control}
         name="comment"

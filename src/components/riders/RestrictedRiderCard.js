@@ -13,8 +13,9 @@ import { ConfirmWriteSheet } from '../sheets/ConfirmWriteSheet';
 /**
  * A blocked or suspended rider, with a button that lifts the restriction through `liftEndpoint`.
  * `textKey` is the namespace and prefix of the translations, such as "friends:unblock".
+ * `children` are further rows.
  */
-export function RestrictedRiderCard({ rider, restrictedAt, liftEndpoint, textKey }) {
+export function RestrictedRiderCard({ rider, restrictedAt, liftEndpoint, textKey, children }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const isCompactWidth = useIsCompactWidth();
@@ -41,6 +42,7 @@ export function RestrictedRiderCard({ rider, restrictedAt, liftEndpoint, textKey
           subtitle={getText('since')}
           trailing={!isCompactWidth && liftButton}
         />
+        {children}
         {isCompactWidth && <View style={styles.footer}>{liftButton}</View>}
       </RowGroup>
       {isConfirming && (

@@ -48,7 +48,7 @@ export const RiderCard = memo(function RiderCard({ rider }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Avatar name={displayName} userId={userId} />}
+        leading={<Avatar name={displayName} userId={userId} photoId={rider.photoId} />}
         title={displayName}
         subtitle={
           showsRequestStatus ? t(`relationships.${relationship}`) : joinFacts([pace, areaName])

@@ -1,6 +1,7 @@
 import { AboutScreen } from '../../screens/About/AboutScreen';
 import { AdminScreen } from '../../screens/Admin/AdminScreen';
 import { DeleteAccountScreen } from '../../screens/DeleteAccount/DeleteAccountScreen';
+import { EditProfileScreen } from '../../screens/EditProfile/EditProfileScreen';
 import { EmailCodeScreen } from '../../screens/EmailCode/EmailCodeScreen';
 import { LicensesScreen } from '../../screens/Licenses/LicensesScreen';
 import { OnboardingRidesScreen } from '../../screens/Onboarding/OnboardingRidesScreen';
@@ -20,6 +21,7 @@ export const onboardingScreens = [
 
 export const accountScreens = [
   { name: 'Settings', component: SettingsScreen },
+  { name: 'EditProfile', component: EditProfileScreen },
   { name: 'About', component: AboutScreen },
   { name: 'Licenses', component: LicensesScreen },
   { name: 'DeleteAccount', component: DeleteAccountScreen },

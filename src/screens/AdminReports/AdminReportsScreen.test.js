@@ -5,7 +5,15 @@ import { AdminReportsScreen } from './AdminReportsScreen';
 
 async function renderReport(fields) {
   apiServer.respond('listReports', {
-    items: [{ subjectType: 'message', content: 'Buy my wheels', canSuspend: true, ...fields }],
+    items: [
+      {
+        subjectType: 'message',
+        content: 'Buy my wheels',
+        canRemoveContent: true,
+        canSuspend: true,
+        ...fields,
+      },
+    ],
   });
   await renderScreen(AdminReportsScreen, { profile: { role: 'curator' } });
   await screen.findByText(/Buy my wheels/);
@@ -36,4 +44,10 @@ it('offers no suspension without canSuspend', async () => {
   await renderReport({ canSuspend: false });
 
   expect(screen.queryByRole('button', { name: 'Suspend' })).toBeNull();
+});
+
+it('offers no name reset without canRemoveContent', async () => {
+  await renderReport({ subjectType: 'rider', canRemoveContent: false });
+
+  expect(screen.queryByRole('button', { name: 'Reset name' })).toBeNull();
 });

@@ -10,7 +10,11 @@ export function DecisionButtons({ report }) {
   const { t } = useTranslation('moderation');
   const [chosenResolution, setChosenResolution] = useState(null);
 
-  const resolutions = ['dismissed', 'content_removed', ...(report.canSuspend ? ['suspended'] : [])];
+  const resolutions = [
+    'dismissed',
+    report.canRemoveContent && 'content_removed',
+    report.canSuspend && 'suspended',
+  ].filter(Boolean);
   const getText = (resolution, key) =>
     t(`decisions.${resolution}.${key}`, { name: report.authorName, context: report.subjectType });
 

@@ -1,9 +1,11 @@
 import Bike from 'lucide-react-native/icons/bike';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import ImageIcon from 'lucide-react-native/icons/image';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Quote from 'lucide-react-native/icons/quote';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { HexagonBadge } from '../../components/HexagonBadge';
@@ -15,15 +17,53 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { DecisionButtons } from './DecisionButtons';
 
-const SUBJECT_ICONS = { rider: User, ride: Bike, message: MessageCircle, announcement: Megaphone };
+const SUBJECT_ICONS = {
+  rider: User,
+  photo: ImageIcon,
+  introduction: Quote,
+  ride: Bike,
+  message: MessageCircle,
+  announcement: Megaphone,
+};
 const RESOLUTION_TONES = { dismissed: 'neutral', content_removed: 'warning', suspended: 'danger' };
+
+function ReportedContent({ report }) {
+  const { t } = useTranslation('moderation');
+  const styles = useStyles();
+
+  const { subjectType, content, photo } = report;
+
+  if (subjectType === 'rider') {
+    return (
+      content !== report.authorName && (
+        <Text variant="secondary">{t('queue.formerName', { name: content })}</Text>
+      )
+    );
+  }
+  return (
+    <>
+      {photo ? (
+        <Image
+          alt={t('queue.reportedPhoto')}
+          source={{ uri: photo.dataUri }}
+          style={styles.photo}
+        />
+      ) : (
+        <Text selectable>{content}</Text>
+      )}
+      {!report.resolution && !report.canRemoveContent && (
+        <Text variant="secondary">{t('queue.changed')}</Text>
+      )}
+    </>
+  );
+}
 
 export function ReportCard({ report }) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
   const { formatRelativeTime } = useFormatters();
 
-  const { subjectType, content, reporterName, resolution } = report;
+  const { subjectType, reporterName, resolution } = report;
 
   return (
     <Card role="article">
@@ -49,10 +89,7 @@ export function ReportCard({ report }) {
             {t('queue.authorReportCount', { count: report.authorReportCount })}
           </Text>
         </Row>
-        {subjectType !== 'rider' && <Text selectable>{content}</Text>}
-        {subjectType === 'rider' && content !== report.authorName && (
-          <Text variant="secondary">{t('queue.formerName', { name: content })}</Text>
-        )}
+        <ReportedContent report={report} />
       </View>
       <Column gap="none">
         <Text variant="caption">
@@ -84,6 +121,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.background,
   },
+  photo: { width: 160, height: 160, borderRadius: radii.thumbnail },
   wrappingRow: { flexWrap: 'wrap' },
   authorName: { flexShrink: 1 },
 }));

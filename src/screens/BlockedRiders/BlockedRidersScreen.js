@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ReportRow } from '../../components/moderation/ReportRow';
 import { RestrictedRiderCard } from '../../components/riders/RestrictedRiderCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -15,7 +16,9 @@ function renderBlockedRider({ item: rider }) {
       restrictedAt={rider.blockedAt}
       liftEndpoint={api.endpoints.unblockRider}
       textKey="friends:unblock"
-    />
+    >
+      <ReportRow subjectType="rider" subjectId={rider.userId} />
+    </RestrictedRiderCard>
   );
 }
 

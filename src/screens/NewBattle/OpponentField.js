@@ -22,7 +22,7 @@ function FriendOption({ friend, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
-      <Avatar name={friend.displayName} userId={friend.userId} />
+      <Avatar name={friend.displayName} userId={friend.userId} photoId={friend.photoId} />
       <Text
         variant="caption"
         weight={isSelected ? 'bold' : 'medium'}

@@ -21,7 +21,7 @@ export function IncomingMessage({ message, onSelect }) {
   const { haptics } = usePlatformAdapters();
   const bubbleStyles = useBubbleStyles();
 
-  const { senderId, senderName, text, sentAt, startsGroup } = message;
+  const { senderId, senderName, senderPhotoId, text, sentAt, startsGroup } = message;
 
   function handleLongPress() {
     haptics.triggerSelection();
@@ -37,7 +37,7 @@ export function IncomingMessage({ message, onSelect }) {
           hitSlop={AVATAR_HIT_SLOP}
           onPress={() => navigation.navigate('Rider', { userId: senderId })}
         >
-          <Avatar name={senderName} userId={senderId} size={AVATAR_SIZE} />
+          <Avatar name={senderName} userId={senderId} photoId={senderPhotoId} size={AVATAR_SIZE} />
         </Touchable>
       ) : (
         <View style={styles.avatarSpacer} />

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { useBlockSheetProps } from '../../components/moderation/useBlockSheetProps';
 import { useReportSheetProps } from '../../components/moderation/useReportSheetProps';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/sheets/Sheet';
@@ -12,11 +14,13 @@ import { Text } from '../../components/Text';
 export function MessageActions({ message, onClose }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const [isReporting, setIsReporting] = useState(false);
-  const reportSheetProps = useReportSheetProps({
-    subjectType: 'message',
-    subjectId: message.id,
-    onSent: onClose,
+  const [sheetName, setSheetName] = useState('menu');
+  const subject = { subjectType: 'message', subjectId: message.id };
+  const reportSheetProps = useReportSheetProps({ ...subject, onSent: onClose });
+  const blockSheetProps = useBlockSheetProps({
+    rider: { userId: message.senderId, displayName: message.senderName },
+    subject,
+    onClose,
   });
 
   function openSenderPage() {
@@ -24,9 +28,12 @@ export function MessageActions({ message, onClose }) {
     navigation.navigate('Rider', { userId: message.senderId });
   }
 
-  // Both branches return a Sheet at the root, so that React keeps one modal mounted.
-  if (isReporting) {
-    return <Sheet isVisible onClose={() => setIsReporting(false)} {...reportSheetProps} />;
+  // Every branch returns a Sheet at the root, so that React keeps one modal mounted.
+  if (sheetName === 'report') {
+    return <Sheet isVisible onClose={() => setSheetName('menu')} {...reportSheetProps} />;
+  }
+  if (sheetName === 'block') {
+    return <Sheet isVisible {...blockSheetProps} />;
   }
   return (
     <Sheet isVisible title={message.senderName} onClose={onClose}>
@@ -39,7 +46,13 @@ export function MessageActions({ message, onClose }) {
           icon={Flag}
           title={t('actions.report')}
           isDestructive
-          onPress={() => setIsReporting(true)}
+          onPress={() => setSheetName('report')}
+        />
+        <ListRow
+          icon={Ban}
+          title={t('friends:block.action')}
+          isDestructive
+          onPress={() => setSheetName('block')}
         />
       </RowGroup>
     </Sheet>

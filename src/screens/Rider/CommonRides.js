@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { RowGroup } from '../../components/RowGroup';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 
-export function CommonRides({ rides }) {
+export function CommonRides({ rides, totalCount }) {
   const { t } = useTranslation('friends');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
 
   return (
-    <RowGroup title={t('commonRides.title')}>
+    <RowGroup title={joinFacts([t('commonRides.title'), totalCount])}>
       {rides.length === 0 && (
         <ListRow
           icon={Bike}

@@ -1,64 +1,92 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { ReportRow } from '../../components/moderation/ReportRow';
+import { useBlockSheetProps } from '../../components/moderation/useBlockSheetProps';
+import { useReportSheetProps } from '../../components/moderation/useReportSheetProps';
 import { RowGroup } from '../../components/RowGroup';
 import { ConfirmWriteSheet } from '../../components/sheets/ConfirmWriteSheet';
+import { runAfterClosing } from '../../components/sheets/runAfterClosing';
+import { Sheet } from '../../components/sheets/Sheet';
 import { api } from '../../data/api';
 
-function DestructiveActionRow({ textKey, icon, name, ...sheetProps }) {
-  const { t } = useTranslation('friends', { keyPrefix: textKey });
-  const [isConfirming, setIsConfirming] = useState(false);
+function RemoveFriendSheet({ rider: { friendshipId, displayName: name }, onClose }) {
+  const { t } = useTranslation('friends', { keyPrefix: 'remove' });
 
   return (
-    <>
-      <ListRow
-        icon={icon}
-        title={t('action')}
-        isDestructive
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmWriteSheet
-          {...sheetProps}
-          title={t('title', { name })}
-          message={t('message')}
-          confirmLabel={t('confirm')}
-          successMessage={t('done', { name })}
-          isDestructive
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmWriteSheet
+      endpoint={api.endpoints.removeFriend}
+      args={{ id: friendshipId }}
+      title={t('title', { name })}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      successMessage={t('done', { name })}
+      isDestructive
+      onClose={onClose}
+    />
   );
 }
 
+/** `rider` needs only a `userId`. */
 export function RiderActionMenu({ rider }) {
+  const { t } = useTranslation('friends');
   const navigation = useNavigation();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+  const subject = {
+    subjectType: 'rider',
+    subjectId: rider.userId,
+    otherSubjectTypes: [rider.photoId && 'photo', rider.introduction && 'introduction'].filter(
+      Boolean,
+    ),
+  };
+  const reportSheetProps = useReportSheetProps({ ...subject, onSent: closeSheet });
+  const blockSheetProps = useBlockSheetProps({
+    rider,
+    subject,
+    onClose: closeSheet,
+    onBlocked: () => navigation.goBack(),
+  });
 
-  return (
+  const menu = (
     <RowGroup>
       {rider.relationship === 'friends' && (
-        <DestructiveActionRow
-          textKey="remove"
+        <ListRow
           icon={UserMinus}
-          name={rider.displayName}
-          endpoint={api.endpoints.removeFriend}
-          args={{ id: rider.friendshipId }}
+          title={t('remove.action')}
+          isDestructive
+          onPress={() => runAfterClosing(closeSheet, () => setSheetName('remove'))}
         />
       )}
-      <DestructiveActionRow
-        textKey="block"
+      <ListRow
         icon={Ban}
-        name={rider.displayName}
-        endpoint={api.endpoints.blockRider}
-        args={{ id: rider.userId }}
-        onSuccess={() => navigation.goBack()}
+        title={t('block.action')}
+        isDestructive
+        onPress={() => setSheetName('block')}
       />
-      <ReportRow subjectType="rider" subjectId={rider.userId} />
+      <ListRow
+        icon={Flag}
+        title={reportSheetProps.title}
+        isDestructive
+        onPress={() => setSheetName('report')}
+      />
     </RowGroup>
+  );
+  const sheetProps = {
+    menu: { title: rider.displayName ?? t('rider.title'), children: menu },
+    block: blockSheetProps,
+    report: reportSheetProps,
+  }[sheetName];
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('rider.menu')} onPress={() => setSheetName('menu')} />
+      <Sheet isVisible={Boolean(sheetProps)} onClose={closeSheet} {...sheetProps} />
+      {sheetName === 'remove' && <RemoveFriendSheet rider={rider} onClose={closeSheet} />}
+    </>
   );
 }

@@ -1,17 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Column } from '../../components/Column';
+import { FactLine } from '../../components/FactLine';
 import { Row } from '../../components/Row';
 import { StatisticRow } from '../../components/StatisticRow';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
-import { spacing } from '../../theme/dimensions';
+import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 
 const PILLS_BY_RELATIONSHIP = {
   friends: { icon: Check, tone: 'success' },
@@ -19,49 +18,54 @@ const PILLS_BY_RELATIONSHIP = {
   request_received: { icon: UserPlus, tone: 'accent' },
 };
 
-export function RiderHero({ rider }) {
+/** Earned points replace the share of "as advertised" ratings until there are enough of those. */
+function RiderStatistics({ rider: { paceRange, organiserRecord, pointsEarnedTotal } }) {
   const { t } = useTranslation('friends');
   const { formatNumber, formatPaceBandValue } = useFormatters();
 
-  const { userId, displayName, areaName, paceRange, relationship } = rider;
-  const pill = PILLS_BY_RELATIONSHIP[relationship];
+  const { ledRideCount, asAdvertisedShare } = organiserRecord;
   const statistics = [
     {
       label: t('common:statistics.pace'),
       quantity: 'speed',
       value: paceRange ? formatPaceBandValue(paceRange.minKmh, paceRange.maxKmh) : '–',
     },
-    { label: t('rider.points'), value: formatNumber(rider.pointsEarnedTotal), color: 'points' },
-    {
-      label: t(rider.isViewer ? 'rider.groupRides' : 'rider.ridesTogether'),
-      value: formatNumber(rider.commonRideCount),
-    },
+    { label: t('rider.ridesLed'), value: formatNumber(ledRideCount) },
+    asAdvertisedShare === null
+      ? { label: t('rider.points'), value: formatNumber(pointsEarnedTotal), color: 'points' }
+      : { label: t('rider.asAdvertised'), value: `${Math.round(100 * asAdvertisedShare)}%` },
   ];
+
+  return <StatisticRow statistics={statistics} />;
+}
+
+export function RiderHero({ rider }) {
+  const { t } = useTranslation('friends');
+  const { formatMonth } = useFormatters();
+  const isCompactWidth = useIsCompactWidth();
+
+  const { userId, displayName, photoId, introduction, areaName, relationship } = rider;
+  const memberSince = t('rider.memberSince', { month: formatMonth(rider.memberSince) });
+  const pill = PILLS_BY_RELATIONSHIP[relationship];
 
   return (
     <>
-      <Column align="center">
-        <Avatar name={displayName} userId={userId} size={84} />
-      </Column>
-      <Text variant="heading" align="center" role="heading">
-        {displayName}
-      </Text>
-      <Row justify="center" style={styles.pills}>
-        {Boolean(areaName) && <StatusPill icon={MapPin} label={areaName} />}
-        {pill && <StatusPill {...pill} label={t(`relationships.${relationship}`)} />}
+      <Row gap="lg">
+        <Avatar name={displayName} userId={userId} photoId={photoId} size={84} />
+        <Column gap="xs" isFlexible>
+          <Text variant={isCompactWidth ? 'subheading' : 'heading'} role="heading">
+            {displayName}
+          </Text>
+          <FactLine variant="secondary" facts={[areaName, memberSince]} />
+          {pill && (
+            <Row>
+              <StatusPill {...pill} label={t(`relationships.${relationship}`)} />
+            </Row>
+          )}
+        </Column>
       </Row>
-      <StatisticRow
-        statistics={statistics.map(statistic => ({
-          ...statistic,
-          align: 'center',
-          style: styles.statistic,
-        }))}
-      />
+      {Boolean(introduction) && <Text selectable>{introduction}</Text>}
+      <RiderStatistics rider={rider} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, minWidth: '30%' },
-  pills: { flexWrap: 'wrap', marginBottom: spacing.sm },
-});

@@ -1,57 +1,59 @@
-import Settings from 'lucide-react-native/icons/settings';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { NavigationRow } from '../../components/account/NavigationRow';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { RowGroup } from '../../components/RowGroup';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { useGetRiderQuery } from '../../data/api';
 import { CommonRides } from './CommonRides';
+import { NextRides } from './NextRides';
 import { PaceComparisonCard } from './PaceComparisonCard';
 import { RiderActionMenu } from './RiderActionMenu';
 import { RiderFooter } from './RiderFooter';
 import { RiderHero } from './RiderHero';
 import { RiderSkeleton } from './RiderSkeleton';
+import { UnavailableRider } from './UnavailableRider';
 
-export function RiderScreen({ route: { params } }) {
+export function RiderScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('friends');
   const query = useGetRiderQuery({ id: params.userId });
 
   const rider = query.currentData;
 
-  if (!rider || isUnavailable(query.error)) {
+  if (isUnavailable(query.error)) {
+    return <UnavailableRider userId={params.userId} />;
+  }
+  if (!rider) {
     return !query.error || query.isFetching ? (
-      <RiderSkeleton title={t('rider.title')} />
+      <RiderSkeleton />
     ) : (
       <DetailErrorScreen title={t('rider.title')} query={query} />
     );
   }
+  const editButton = (
+    <Button
+      label={t('account:profile.title')}
+      icon={Pencil}
+      onPress={() => navigation.navigate('EditProfile')}
+    />
+  );
   return (
     <HeroDetailScreen
-      title={t('rider.title')}
       hero={<RiderHero rider={rider} />}
-      footer={!rider.isViewer && <RiderFooter rider={rider} />}
+      actions={!rider.isViewer && <RiderActionMenu rider={rider} />}
+      footer={rider.isViewer ? editButton : <RiderFooter rider={rider} />}
       updatedAt={query.updatedAt}
       onRefresh={query.refetch}
     >
-      {rider.isViewer ? (
-        <>
-          <Notice title={t('rider.ownPageTitle')} message={t('rider.ownPageMessage')} />
-          <RowGroup>
-            <NavigationRow
-              screenName="Settings"
-              icon={Settings}
-              title={t('rider.editProfile')}
-              subtitle={t('rider.editProfileHint')}
-            />
-          </RowGroup>
-        </>
-      ) : (
+      {rider.isViewer && (
+        <Notice title={t('rider.ownPageTitle')} message={t('rider.ownPageMessage')} />
+      )}
+      <NextRides rides={rider.nextRides} />
+      {!rider.isViewer && (
         <>
           {rider.paceRange && rider.viewerPaceRange && <PaceComparisonCard rider={rider} />}
-          <CommonRides rides={rider.commonRides} />
-          <RiderActionMenu rider={rider} />
+          <CommonRides rides={rider.commonRides} totalCount={rider.commonRideCount} />
         </>
       )}
     </HeroDetailScreen>

@@ -8,7 +8,7 @@ import { RiderScreen } from './RiderScreen';
 const userId = crypto.randomUUID();
 
 async function renderRider(fields) {
-  apiServer.respond('getRider', buildRider({ userId, ...fields }));
+  apiServer.respond('getRider', buildRider({ userId, memberSince: '2026-12', ...fields }));
   const rendering = await renderScreen(RiderScreen, { params: { userId } });
   await screen.findByText('Mika');
   return rendering;
@@ -40,12 +40,13 @@ it("compares the rider's pace range with the viewer's", async () => {
 it("offers no action on the viewer's own page", async () => {
   await renderRider({ isViewer: true });
 
-  expect(screen.queryByRole('button', { name: /friend|Block|Report/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /friend|More options/ })).toBeNull();
 });
 
 it('leaves the page after a confirmed block', async () => {
   await renderRider();
 
+  await pressButton('More options');
   await pressButton('Block rider');
   await pressButton('Block');
 
@@ -53,9 +54,74 @@ it('leaves the page after a confirmed block', async () => {
   expect(apiServer.listRequests('blockRider')[0].params).toEqual({ id: userId });
 });
 
+it.each([
+  [0.9, '90%'],
+  [null, 'Points earned'],
+])('with an asAdvertisedShare of %s, shows "%s"', async (asAdvertisedShare, expectedText) => {
+  await renderRider({ organiserRecord: { ledRideCount: 31, asAdvertisedShare } });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows the month in which the rider joined', async () => {
+  await renderRider({ memberSince: '2026-03' });
+
+  expect(screen.getByText('since March 2026')).toBeOnTheScreen();
+});
+
+it('removes a friend from the menu', async () => {
+  await renderRider({ relationship: 'friends' });
+
+  await pressButton('More options');
+  await pressButton('Remove friend');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('Mika is no longer a friend')).toBeOnTheScreen();
+});
+
+it('blocks a rider whose page is unavailable', async () => {
+  apiServer.refuse('getRider', { status: 404 });
+  await renderScreen(RiderScreen, { params: { userId } });
+
+  await pressButton('More options');
+  await pressButton('Block rider');
+  await pressButton('Block');
+
+  await screen.findByText('Rider blocked');
+  expect(apiServer.listRequests('blockRider')[0].params).toEqual({ id: userId });
+});
+
+describe('"Block and report"', () => {
+  async function submitReportAndBlock() {
+    await renderRider();
+    await pressButton('More options');
+    await pressButton('Block rider');
+    await pressButton('Block and report');
+    await pressButton('Harassment');
+    await pressButton('Send and block');
+  }
+
+  it('sends both writes', async () => {
+    await submitReportAndBlock();
+
+    await screen.findByText('Mika is blocked');
+    expect(apiServer.listRequests('createReport')).toHaveLength(1);
+  });
+
+  it('offers the block again when only the report succeeded', async () => {
+    apiServer.refuse('blockRider', { status: 429, message: 'Too many attempts.' });
+
+    await submitReportAndBlock();
+
+    await screen.findByText('Too many attempts.');
+    expect(screen.getByRole('button', { name: 'Block' })).toBeEnabled();
+  });
+});
+
 describe('a report', () => {
   async function startReport() {
-    await renderRider();
+    await renderRider({ introduction: 'Coast roads' });
+    await pressButton('More options');
     await pressButton('Report rider');
     await userEvent.type(screen.getByLabelText('Details (optional)'), 'Rude');
   }
@@ -83,11 +149,23 @@ describe('a report', () => {
     });
   });
 
+  it('can be about the introduction', async () => {
+    await startReport();
+
+    await pressButton('Introduction');
+    await pressButton('Offensive');
+    await pressButton('Send report');
+
+    await screen.findByText('Report sent. Thank you.');
+    expect(apiServer.listRequests('createReport')[0].body.subjectType).toBe('introduction');
+  });
+
   it('keeps its comment when the sheet is closed', async () => {
     await startReport();
 
     await pressButton('Close');
     await waitFor(() => expect(screen.queryByLabelText('Details (optional)')).toBeNull());
+    await pressButton('More options');
     await pressButton('Report rider');
 
     expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Rude');

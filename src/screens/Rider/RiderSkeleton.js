@@ -5,14 +5,16 @@ import { CardSkeleton } from '../../components/states/CardSkeleton';
 import { Skeleton } from '../../components/states/Skeleton';
 import { radii } from '../../theme/dimensions';
 
-export function RiderSkeleton({ title }) {
+export function RiderSkeleton() {
   const hero = (
     <Column gap="xl">
-      <Column align="center">
+      <Row gap="lg">
         <Skeleton width={84} height={84} radius={radii.pill} />
-        <Skeleton width={150} height={30} />
-        <Skeleton width={110} height={26} radius={radii.pill} />
-      </Column>
+        <Column gap="sm">
+          <Skeleton width={130} height={26} />
+          <Skeleton width={170} height={14} />
+        </Column>
+      </Row>
       <Row justify="space-between">
         <Skeleton width={80} height={48} />
         <Skeleton width={80} height={48} />
@@ -22,7 +24,7 @@ export function RiderSkeleton({ title }) {
   );
 
   return (
-    <HeroDetailScreen title={title} hero={hero}>
+    <HeroDetailScreen hero={hero}>
       <CardSkeleton count={2} />
     </HeroDetailScreen>
   );

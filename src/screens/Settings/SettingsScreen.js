@@ -3,19 +3,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { NavigationRow } from '../../components/account/NavigationRow';
 import { RegionSettings } from '../../components/account/RegionSettings';
+import { Avatar } from '../../components/Avatar';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useProfile } from '../../data/useSession';
-import { NameRow } from './NameRow';
 import { PreferenceSettings } from './PreferenceSettings';
 import { PrivacySettings } from './PrivacySettings';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation('account');
-  const { authSubject, email } = useProfile();
+  const { id, displayName, photoId, authSubject, email } = useProfile();
   const isOffline = useIsOffline();
 
   const [provider] = authSubject.split(':');
@@ -27,7 +27,12 @@ export function SettingsScreen() {
     <StackScreen title={t('settings.title')}>
       {isOffline && <Notice message={t('settings.offline')} />}
       <RowGroup>
-        <NameRow />
+        <NavigationRow
+          screenName="EditProfile"
+          leading={<Avatar name={displayName} userId={id} photoId={photoId} size={52} />}
+          title={displayName}
+          subtitle={t('profile.summary')}
+        />
       </RowGroup>
       <RegionSettings />
       <PreferenceSettings />

@@ -26,7 +26,7 @@ export function ProfileCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
-  const { id, displayName, areaName, countryName, pointsEarnedTotal } = useProfile();
+  const { id, displayName, photoId, areaName, countryName, pointsEarnedTotal } = useProfile();
   const pointsBalance = usePointsBalance();
   const isCompactWidth = useIsCompactWidth();
 
@@ -40,6 +40,7 @@ export function ProfileCard() {
           <Avatar
             name={displayName}
             userId={id}
+            photoId={photoId}
             size={isCompactWidth ? COMPACT_AVATAR_SIZE : AVATAR_SIZE}
           />
           <Column gap="none" isFlexible>
