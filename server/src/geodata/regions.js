@@ -1,14 +1,9 @@
-import { getCountries, getStatesOfCountry } from '@countrystatecity/countries';
+import { getStatesOfCountry } from '@countrystatecity/countries';
 import { deburr, memoize, uniqBy } from 'es-toolkit';
+import { COUNTRY_CENTERS, readCenter } from '../domain/countries.js';
 import { PREFECTURES } from './prefectures.js';
 
-const countriesByCode = new Map((await getCountries()).map(country => [country.iso2, country]));
-
 const getRegionNames = memoize(language => new Intl.DisplayNames(language, { type: 'region' }));
-
-function readCenter({ latitude, longitude }) {
-  return { lat: Number(latitude), lon: Number(longitude) };
-}
 
 function normalizeAreaName(name) {
   return deburr(name.normalize('NFKC')).toLowerCase();
@@ -27,7 +22,7 @@ const loadAreas = memoize(async countryCode => {
 });
 
 export function isCountryCode(countryCode) {
-  return countriesByCode.has(countryCode);
+  return Object.hasOwn(COUNTRY_CENTERS, countryCode);
 }
 
 export function getCountryName(countryCode, language) {
@@ -37,13 +32,13 @@ export function getCountryName(countryCode, language) {
 /** Returns the position of the rider's home town, or else of their area or country. */
 export function getHomeCenter(user) {
   if (user.homeLat === null) {
-    return readCenter(countriesByCode.get(user.countryCode));
+    return COUNTRY_CENTERS[user.countryCode];
   }
   return { lat: user.homeLat, lon: user.homeLon };
 }
 
 export const listCountries = memoize(language =>
-  [...countriesByCode.keys()]
+  Object.keys(COUNTRY_CENTERS)
     .map(countryCode => ({ countryCode, name: getCountryName(countryCode, language) }))
     .sort((first, second) => first.name.localeCompare(second.name, language)),
 );

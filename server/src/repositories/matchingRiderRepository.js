@@ -1,8 +1,10 @@
+import { mapValues } from 'es-toolkit';
 import sql, { empty } from 'sql-template-tag';
 import { computeClimbingSlowdown } from '../domain/climbingConversion.js';
+import { COUNTRY_CENTERS } from '../domain/countries.js';
 import { computeRiderRanges } from '../domain/fitBounds.js';
 import { hasKnownClimbing } from '../domain/paceForecast.js';
-import { listGridCells } from '../domain/searchArea.js';
+import { computeDistanceToRideKm, listGridCells } from '../domain/searchArea.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { buildRideViewerPredicate } from './rideVisibility.js';
@@ -28,16 +30,26 @@ export function listTravelCells({ meetLat: lat, meetLon: lon }) {
   return [...cells, ANY_DISTANCE_CELL];
 }
 
-/** True for a row of `profiles` whose rider would travel from `homePosition` to the ride. */
+/** The distance to the ride from the centre of the country in a row of `profiles`. */
+function buildCountryDistanceKm(ride) {
+  const distancesKm = mapValues(COUNTRY_CENTERS, center => computeDistanceToRideKm(center, ride));
+  return sql`(${JSON.stringify(distancesKm)}::jsonb -> profiles.country_code)::double precision`;
+}
+
+/**
+ * True for a row of `profiles` whose rider would travel to the ride from `homePosition` or, where
+ * that is null, from the centre of their country.
+ */
 export function buildTravellingRiderPredicate(ride, homePosition) {
   return sql`
     profiles.id <> ${ride.organiserId}
     AND ${buildReachableProfilePredicate(ride.organiserId)}
     AND (
-      profiles.home_lat IS NULL
-      OR profiles.travel_radius_km IS NULL
-      OR compute_distance_km(${homePosition}, ${ride.meetLat}, ${ride.meetLon})
-        <= profiles.travel_radius_km
+      profiles.travel_radius_km IS NULL
+      OR profiles.travel_radius_km >= CASE
+        WHEN profiles.home_lat IS NULL THEN ${buildCountryDistanceKm(ride)}
+        ELSE compute_distance_km(${homePosition}, ${ride.meetLat}, ${ride.meetLon})
+      END
     )
   `;
 }
