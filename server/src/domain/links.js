@@ -15,3 +15,10 @@ export function buildRideUrl(publicUrl, rideId) {
 export function buildAppUrl(linkPath, id) {
   return `ashinami:/${linkPath}/${encodeURIComponent(id)}`;
 }
+
+export const UNSUBSCRIBE_PATH = '/unsubscribe';
+
+/** The token is in the query, which is never logged. */
+export function buildUnsubscribeUrl(publicUrl, { token, language }) {
+  return `${publicUrl}${UNSUBSCRIBE_PATH}?${new URLSearchParams({ token, lang: language })}`;
+}

@@ -20,12 +20,13 @@ export function createMailer({ smtpUrl, mailFrom }) {
   });
 
   /** Sends plain text only, so that user input is never interpreted as markup. */
-  async function sendMail({ to, subject, text }) {
+  async function sendMail({ to, subject, text, headers }) {
     await transport.sendMail({
       from: mailFrom,
       to: { name: '', address: to },
       subject: encodeSubject(subject),
       text,
+      headers,
     });
   }
 

@@ -1,6 +1,6 @@
 import { getRideStatus } from '../domain/rideStatus.js';
 import { translateText } from '../i18n/translate.js';
-import { createPageFormatters } from './createPageFormatters.js';
+import { createFormatters } from '../i18n/createFormatters.js';
 
 const CHIP_ICON_NAMES = {
   no_drop: 'ShieldCheck',
@@ -79,7 +79,7 @@ function listTimelineEntries({ timeline, ...ride }, { t, units, formatTime, form
 /** All the text of a ride's public page. It names no rider but the organiser. */
 export function presentSharedRide(ride, { language, now }) {
   const t = (key, values) => translateText(language, `pages.ride.${key}`, values);
-  const formatters = createPageFormatters({
+  const formatters = createFormatters({
     language,
     timeZone: ride.timeZone,
     unitSystem: ride.organiserUnits,

@@ -132,15 +132,15 @@ const listingShape = {
   checkedAt: checkedAtSchema,
 };
 
-export const curatedRoutePageSchema = createPageSchema(
-  routeSummarySchema
-    .extend({
-      ...listingShape,
-      expectedPace: expectedPaceSchema.nullable(),
-      distanceFromRiderKm: z.number().nullable().describe('To the start, when sorted by nearest'),
-    })
-    .meta({ id: 'CuratedRouteSummary' }),
-)
+export const curatedRouteSummarySchema = routeSummarySchema
+  .extend({
+    ...listingShape,
+    expectedPace: expectedPaceSchema.nullable(),
+    distanceFromRiderKm: z.number().nullable().describe('To the start, when sorted by nearest'),
+  })
+  .meta({ id: 'CuratedRouteSummary' });
+
+export const curatedRoutePageSchema = createPageSchema(curatedRouteSummarySchema)
   .extend({
     areas: z
       .array(z.object({ area: areaSchema, name: z.string() }))

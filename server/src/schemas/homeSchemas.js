@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { exclusionReasonSchema } from './activitySchemas.js';
 import { battlePageSchema } from './battleSchemas.js';
 import { challengeListSchema } from './challengeSchemas.js';
+import { curatedRouteSummarySchema } from './curatedRouteSchemas.js';
 import { similarRiderListSchema } from './riderSchemas.js';
 import { attendanceSchema } from './rideResultSchemas.js';
 import { rideDetailSchema, ridePageSchema, rideSummarySchema } from './rideSchemas.js';
@@ -22,5 +24,15 @@ export const homeSchema = z
     pendingBattles: battlePageSchema,
     challenges: challengeListSchema,
     similarRiders: similarRiderListSchema,
+    nearbyRoutes: z
+      .array(curatedRouteSummarySchema)
+      .describe('The nearest curated routes; empty with a recommended hero, and outside JP'),
+    rideMatchMail: z
+      .boolean()
+      .nullable()
+      .describe(
+        'As in NotificationSettings; null with a recommended hero, or without an email address',
+      ),
+    exclusionReasons: z.array(exclusionReasonSchema).describe('As in FitnessProfile'),
   })
   .meta({ id: 'Home' });

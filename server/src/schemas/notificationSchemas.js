@@ -54,9 +54,14 @@ export const unreadCountsSchema = z
   .meta({ id: 'UnreadCounts' });
 
 export const notificationSettingsSchema = z
-  .strictObject(
-    Object.fromEntries(CONFIGURABLE_CATEGORIES.map(category => [category, z.boolean()])),
-  )
+  .strictObject({
+    ...Object.fromEntries(CONFIGURABLE_CATEGORIES.map(category => [category, z.boolean()])),
+    rideMatchMail: z
+      .boolean()
+      .describe(
+        'Also mails rideMatches. Setting it sets rideMatches; clearing rideMatches clears it',
+      ),
+  })
   .meta({ id: 'NotificationSettings' });
 
 export const notificationSettingsChangesSchema = notificationSettingsSchema

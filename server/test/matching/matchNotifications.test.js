@@ -70,7 +70,10 @@ describe('publishing a ride', () => {
     ['lives 260 km away and travels 300', { settings: { area: 'Aichi' } }],
     ['lives nearby and travels 50 km', { settings: { area: 'Tokyo', travelRadiusKm: 50 } }],
     ['lives 400 km away and travels 500', { settings: { area: 'Osaka', travelRadiusKm: 500 } }],
-    ['has only a country, whose centre is 164 km away, and travels 200', { settings: { area: null, travelRadiusKm: 200 } }],
+    [
+      'has only a country, whose centre is 164 km away, and travels 200',
+      { settings: { area: null, travelRadiusKm: 200 } },
+    ],
   ])('notifies a rider who %s', async (_description, riderOptions) => {
     const rider = await createActiveRider(riderOptions);
 
@@ -83,8 +86,14 @@ describe('publishing a ride', () => {
     ['is much slower, although they score 78', { speedKmh: 16 }],
     ['is just under the band', { speedKmh: 22.5 }],
     ['lives 400 km away and travels 300', { settings: { area: 'Osaka' } }],
-    ['has only a country, whose centre is 164 km away, and travels 100', { settings: { area: null, travelRadiusKm: 100 } }],
-    ['has only a distant country, and travels 1,000', { settings: { countryCode: 'FR', travelRadiusKm: 1000 } }],
+    [
+      'has only a country, whose centre is 164 km away, and travels 100',
+      { settings: { area: null, travelRadiusKm: 100 } },
+    ],
+    [
+      'has only a distant country, and travels 1,000',
+      { settings: { countryCode: 'FR', travelRadiusKm: 1000 } },
+    ],
   ])('does not notify a rider who %s', async (_description, riderOptions) => {
     const rider = await createActiveRider(riderOptions);
 

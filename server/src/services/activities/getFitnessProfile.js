@@ -42,7 +42,7 @@ function presentProfile({ isClimbingKnown, ...profile }) {
   return { ...profile, typicalElevationM: isClimbingKnown ? profile.typicalElevationM : null };
 }
 
-async function listExclusionReasons(database, userId) {
+export async function listExclusionReasons(database, userId) {
   const activities = await listActivityRows(database, { userId, rowCount: EXCLUSION_SAMPLE_COUNT });
   return uniq(activities.map(getExclusionReason).filter(Boolean));
 }

@@ -6,6 +6,7 @@ import { findRecentFinishedRide } from '../rideResults/finishedRides.js';
 import { listMyRides } from '../rides/listMyRides.js';
 import { loadViewer } from '../rides/loadViewer.js';
 import { findRideDay } from './findRideDay.js';
+import { loadEmptyHomeFields } from './loadEmptyHomeFields.js';
 
 const PAGE_SIZE = 20;
 const OWN_RIDE_COUNT = 50;
@@ -39,5 +40,6 @@ export async function getHome(database, { user, language, publicUrl, now }) {
     pendingBattles,
     challenges,
     similarRiders,
+    ...(await loadEmptyHomeFields(database, { recommendations, user, language, now })),
   };
 }

@@ -13,6 +13,7 @@ import { findRide, lockRide, updateNotifiedCount } from '../../repositories/ride
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
 import { estimateAudience } from './estimateAudience.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
+import { scheduleMatchMail } from './mailRideMatches.js';
 
 const MAX_NOTIFIED_RIDER_COUNT = 200;
 const MAX_DAILY_NOTIFICATION_COUNT = 3;
@@ -48,6 +49,7 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   // Another ride's job may have notified some of them during the search.
   const userIds = await lockRidersUnderQuota(transaction, candidateIds, buildQuota(now));
   await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
+  await scheduleMatchMail(transaction, { userIds, runAt: now });
   // The number sent depends on exact homes and forecasts, so the organiser must not see it.
   await updateNotifiedCount(transaction, { rideId, notifiedCount: matchCount ?? 0 });
 }

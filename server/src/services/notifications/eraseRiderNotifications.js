@@ -1,4 +1,5 @@
 import { CONFIGURABLE_CATEGORIES } from '../../domain/notificationKinds.js';
+import { deleteSubscription } from '../../repositories/matchMailRepository.js';
 import { deleteNotificationsOfRider } from '../../repositories/notificationRepository.js';
 import { deleteDisabledCategories } from '../../repositories/notificationSettingsRepository.js';
 
@@ -6,4 +7,5 @@ import { deleteDisabledCategories } from '../../repositories/notificationSetting
 export async function eraseRiderNotifications(transaction, userId) {
   await deleteNotificationsOfRider(transaction, userId);
   await deleteDisabledCategories(transaction, { userId, categories: CONFIGURABLE_CATEGORIES });
+  await deleteSubscription(transaction, userId);
 }

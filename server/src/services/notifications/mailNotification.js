@@ -4,6 +4,7 @@ import { translateText } from '../../i18n/translate.js';
 import { findNotification } from '../../repositories/notificationRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
 import { presentNotification } from './presentNotification.js';
+import { sendQueuedMail } from './sendQueuedMail.js';
 
 const RIDE_SUBJECT_TYPES = ['ride', 'chat'];
 
@@ -29,8 +30,5 @@ export async function mailNotification({ configuration, database, mailer, payloa
   }
 
   const mail = buildMail(row, { language: recipient.language, publicUrl: configuration.publicUrl });
-  await mailer.sendMail({ to: recipient.email, ...mail }).catch(error => {
-    // The job's error is logged and stored, and an SMTP error's message may quote the recipient.
-    throw new Error(`Mail failed with code ${error.code}, responseCode ${error.responseCode}`);
-  });
+  await sendQueuedMail(mailer, { to: recipient.email, ...mail });
 }

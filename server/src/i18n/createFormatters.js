@@ -17,7 +17,7 @@ const UNITS_BY_SYSTEM = {
 };
 
 /** The measurement formatters take metric values, and return a number without its unit. */
-export function createPageFormatters({ language, timeZone, unitSystem }) {
+export function createFormatters({ language, timeZone, unitSystem }) {
   const locale = LOCALES[language];
   const units = UNITS_BY_SYSTEM[unitSystem];
   const createDateFormat = options => new Intl.DateTimeFormat(locale, { ...options, timeZone });

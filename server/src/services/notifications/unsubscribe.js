@@ -1,0 +1,21 @@
+import { HttpError } from '../../HttpError.js';
+import {
+  deactivateSubscription,
+  findSubscriptionByToken,
+} from '../../repositories/matchMailRepository.js';
+import { idSchema } from '../../schemas/commonSchemas.js';
+
+/** `token` is the unvalidated query parameter of an unsubscribe link. */
+export async function getSubscriptionByToken(database, token) {
+  const subscription =
+    idSchema.safeParse(token).success && (await findSubscriptionByToken(database, token));
+  if (!subscription) {
+    throw new HttpError(404, 'UNSUBSCRIBE_LINK_INVALID');
+  }
+  return subscription;
+}
+
+export async function unsubscribeByToken(database, token) {
+  const { userId } = await getSubscriptionByToken(database, token);
+  await deactivateSubscription(database, userId);
+}
