@@ -20,6 +20,14 @@ export const JOINED_RIDE_FIELDS = {
   canChat: true,
 };
 
+export const ORGANISED_RIDE_FIELDS = {
+  ...JOINED_RIDE_FIELDS,
+  isOrganiser: true,
+  canLeave: false,
+  canManage: true,
+  notifiedCount: 0,
+};
+
 export const UNSCORED_RIDE_FIELDS = {
   fitScore: null,
   fit: null,
@@ -50,6 +58,7 @@ export function buildRide(fields) {
     paceMaxKmh: 26,
     capacity: 8,
     joinedCount: 4,
+    cancellationRecipientCounts: fields?.canManage ? { ride: 3, series: 3 } : null,
     canJoin: true,
     fitScore: 94,
     fit: {

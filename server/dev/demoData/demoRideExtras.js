@@ -11,9 +11,11 @@ const MIURA_EXTRAS = {
   ],
 };
 
-/** The `stops`, `tags` and `bring` of the rides in demoRides.csv that have any. */
+/** The `stops`, `tags`, `bring` and `isWeekly` of the rides in demoRides.csv that have any. */
 export const EXTRAS_BY_RIDE_TITLE = {
-  'Miura coast loop': MIURA_EXTRAS,
+  'Miura coast loop': { ...MIURA_EXTRAS, isWeekly: true },
+  'Okutama early start': { isWeekly: true },
+  '荒川 朝のテンポ走': { isWeekly: true },
   'Miura tuna run': MIURA_EXTRAS,
   "Friends' Miura lunch ride": MIURA_EXTRAS,
   'Yamanote at dawn': { bring: ['lights'] },

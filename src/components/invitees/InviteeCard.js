@@ -46,7 +46,14 @@ export function InviteeCard({ candidate, isSelected, onPress }) {
               />
             )}
           </Row>
-          <FactLine variant="secondary" facts={[pace, !isCompact && areaName]} />
+          <FactLine
+            variant="secondary"
+            facts={[
+              candidate.hasDeclined && t('rides:participants.declined'),
+              pace,
+              !isCompact && areaName,
+            ]}
+          />
         </Column>
         <SelectionMark isSelected={isSelected} />
       </Row>

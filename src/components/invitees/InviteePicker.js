@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { usePagedQuery } from '../../data/usePagedQuery';
 import { useSearchText } from '../../data/useSearchText';
 import { useToast } from '../../data/useToast';
 import { sizes, spacing } from '../../theme/dimensions';
+import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { SearchField } from '../form/SearchField';
@@ -18,6 +20,11 @@ import { PagedList } from '../states/PagedList';
 import { RowSkeleton } from '../states/RowSkeleton';
 import { Text } from '../Text';
 import { InviteeCard } from './InviteeCard';
+
+/** A rider who declined already counts toward the ride's limit. */
+function countNewInvitees(invitees) {
+  return invitees.filter(invitee => !invitee.hasDeclined).length;
+}
 
 function NoCandidates({ query, isWaiting }) {
   const { t } = useTranslation('wizard');
@@ -75,36 +82,58 @@ function SelectedInvitees({ invitees, onRemove }) {
 }
 
 /**
- * Chooses riders to invite: friends, then suggestions, or by name. It fills a screen that does not
- * scroll.
+ * Chooses riders to invite: those of `previousRideId`, then friends, then suggestions, or by name.
+ * It fills a screen that does not scroll.
  *
  * @param {object} props
  * @param {object} props.ride A published ride, or the fields of a planned one.
  * @param {{userId: string, displayName: string}[]} props.invitees
  */
-export function InviteePicker({ ride, header, invitees, error, onChange }) {
+export function InviteePicker({ ride, previousRideId, header, invitees, error, onChange }) {
   const { t } = useTranslation('wizard');
   const { showInfoToast } = useToast();
   const { searchText, setSearchText, query } = useSearchText();
   const candidates = usePagedQuery(
     api.endpoints.listInviteeCandidates,
-    { ...pickRidePlan(ride), rideId: ride.id, query: query || undefined },
+    { ...pickRidePlan(ride), rideId: ride.id, previousRideId, query: query || undefined },
     { skip: !ride.routeId },
   );
 
   const maxCount = FIELD_LIMITS.createRide.inviteeIds.maxItems;
   const limit = candidates.firstPage?.remainingInvitationCount ?? maxCount;
-  const nonFriendsTitle = t(query ? 'invitees.others' : 'invitees.suggested');
+  const previousRiders = candidates.items.filter(candidate => candidate.isPreviousRider);
   const isSelected = ({ userId }) => invitees.some(invitee => invitee.userId === userId);
 
-  function toggleInvitee({ userId, displayName }) {
-    if (isSelected({ userId })) {
-      onChange(invitees.filter(invitee => invitee.userId !== userId));
-    } else if (invitees.length < limit) {
-      onChange([...invitees, { userId, displayName }]);
-    } else {
+  function addInvitees(riders) {
+    const nextInvitees = [
+      ...invitees,
+      ...riders
+        .filter(rider => !isSelected(rider))
+        .map(({ userId, displayName, hasDeclined }) => ({ userId, displayName, hasDeclined })),
+    ];
+    const excessCount = Math.max(0, countNewInvitees(nextInvitees) - limit);
+    if (excessCount > 0) {
       showInfoToast(t('invitees.limitReached', { limit: maxCount }));
     }
+    onChange(nextInvitees.slice(0, nextInvitees.length - excessCount));
+  }
+
+  function toggleInvitee(rider) {
+    if (isSelected(rider)) {
+      onChange(invitees.filter(invitee => invitee.userId !== rider.userId));
+    } else {
+      addInvitees([rider]);
+    }
+  }
+
+  function getSectionTitle({ isPreviousRider, isFriend }) {
+    if (isPreviousRider) {
+      return t('invitees.previous');
+    }
+    if (isFriend) {
+      return t('invitees.friends');
+    }
+    return t(query ? 'invitees.others' : 'invitees.suggested');
   }
 
   const listHeader = (
@@ -114,11 +143,21 @@ export function InviteePicker({ ride, header, invitees, error, onChange }) {
       <SearchField
         value={searchText}
         placeholder={t('invitees.search')}
-        hint={t('invitees.selected', { selectedCount: invitees.length, limit })}
+        hint={t('invitees.selected', { selectedCount: countNewInvitees(invitees), limit })}
         maxLength={FIELD_LIMITS.listInviteeCandidates.query.maxLength}
         onChangeText={setSearchText}
       />
       <SelectedInvitees invitees={invitees} onRemove={toggleInvitee} />
+      {previousRiders.length > 0 && !query && (
+        <Button
+          label={t('invitees.addPrevious')}
+          icon={Users}
+          variant="secondary"
+          size="small"
+          isDisabled={previousRiders.every(isSelected)}
+          onPress={() => addInvitees(previousRiders)}
+        />
+      )}
     </>
   );
   return (
@@ -128,7 +167,7 @@ export function InviteePicker({ ride, header, invitees, error, onChange }) {
       skeleton={<RowSkeleton />}
       empty={<NoCandidates query={query} isWaiting={!ride.routeId} />}
       keyExtractor={candidate => candidate.userId}
-      getSectionTitle={candidate => (candidate.isFriend ? t('invitees.friends') : nonFriendsTitle)}
+      getSectionTitle={getSectionTitle}
       renderItem={({ item }) => (
         <InviteeCard
           candidate={item}

@@ -1,4 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bike from 'lucide-react-native/icons/bike';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
@@ -15,6 +16,7 @@ export const CATEGORY_ICONS = {
   rideUpdates: CalendarClock,
   rideParticipants: Users,
   rideReminders: AlarmClock,
+  seatAlerts: BellRing,
   chat: MessageCircle,
   friends: UserPlus,
   challenges: Trophy,

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { PillRow } from '../PillRow';
 import { TAG_ICONS } from './tagIcons';
@@ -9,6 +10,7 @@ export function RideTags({ ride }) {
 
   const pills = [
     ...ride.tags.map(tag => ({ label: t(`tags.${tag}`), icon: TAG_ICONS[tag], tone: 'accent' })),
+    ride.isWeekly && { label: t('weekly:chip'), icon: Repeat },
     ride.visibility === 'friends' && { label: t('rides:visibility.friends.title'), icon: Lock },
   ];
 

@@ -23,9 +23,12 @@ const formValuesSchema = z.looseObject({
   isPaceChosen: z.boolean().catch(false),
   capacity: z.int().catch(DEFAULT_CAPACITY),
   visibility: z.string().catch('public'),
+  isWeekly: z.boolean().catch(false),
   tags: z.array(z.string()).catch([]),
   bring: z.array(z.string()).catch([]),
   weatherCallLeadMinutes: z.int().nullable().catch(null),
+  // The ride that is ridden again, whose riders are offered as invitees.
+  previousRideId: z.string().optional().catch(undefined),
   invitees: z.array(z.looseObject({ userId: z.string() })).catch([]),
 });
 

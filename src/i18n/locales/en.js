@@ -17,6 +17,7 @@ import rides from './en/rides.json';
 import routeEditor from './en/routeEditor.json';
 import routes from './en/routes.json';
 import sharing from './en/sharing.json';
+import weekly from './en/weekly.json';
 import wizard from './en/wizard.json';
 
 export const en = {
@@ -39,5 +40,6 @@ export const en = {
   routeEditor,
   routes,
   sharing,
+  weekly,
   wizard,
 };

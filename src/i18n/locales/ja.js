@@ -17,6 +17,7 @@ import rides from './ja/rides.json';
 import routeEditor from './ja/routeEditor.json';
 import routes from './ja/routes.json';
 import sharing from './ja/sharing.json';
+import weekly from './ja/weekly.json';
 import wizard from './ja/wizard.json';
 
 export const ja = {
@@ -39,5 +40,6 @@ export const ja = {
   routeEditor,
   routes,
   sharing,
+  weekly,
   wizard,
 };

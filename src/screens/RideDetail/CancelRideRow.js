@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { Field } from '../../components/form/Field';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
 import { ListRow } from '../../components/ListRow';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
@@ -14,6 +16,7 @@ import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
 
+const SCOPES = ['ride', 'series'];
 const REASON_LIMITS = FIELD_LIMITS.cancelRide.reason;
 const resolver = zodResolver(z.object({ reason: createTextSchema(REASON_LIMITS) }));
 
@@ -36,13 +39,16 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
   const offlineReason = useOfflineReason();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason } });
   const [isConfirming, setIsConfirming] = useState(false);
+  const [scope, setScope] = useState('ride');
+  const audience = getAudience(ride.cancellationRecipientCounts[scope]);
   const [cancelRide, { isLoading, error, reset }] = useRideWrite(api.endpoints.cancelRide, {
     showsErrorToast: false,
-    onSuccess: cancelledRide => showToast(t('cancel.done', getAudience(cancelledRide))),
+    onSuccess: () => showToast(t('cancel.done', audience)),
   });
 
   function openSheet() {
     reset();
+    setScope('ride');
     setIsConfirming(true);
   }
 
@@ -52,16 +58,25 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('cancel.title')}
-        message={t('cancel.message', getAudience(ride))}
+        message={t('cancel.message', audience)}
         confirmLabel={t('cancel.confirm')}
         cancelLabel={t('cancel.keep')}
         isDestructive
         isBusy={isLoading}
         disabledReason={offlineReason}
         error={error}
-        onConfirm={handleSubmit(body => cancelRide({ id: ride.id, body }))}
+        onConfirm={handleSubmit(fields => cancelRide({ id: ride.id, body: { ...fields, scope } }))}
         onClose={() => setIsConfirming(false)}
       >
+        {ride.isWeekly && (
+          <Field hint={t(`weekly:cancel.${scope}`)}>
+            <SegmentedControl
+              options={SCOPES.map(value => ({ value, label: t(`weekly:scope.${value}`) }))}
+              value={scope}
+              onChange={setScope}
+            />
+          </Field>
+        )}
         <FormTextField
           control={control}
           name="reason"
@@ -75,7 +90,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
   );
 }
 
-/** The translation options for a text about the riders other than the organiser. */
-function getAudience({ joinedCount }) {
-  return joinedCount > 1 ? { count: joinedCount - 1 } : { context: 'alone' };
+/** The translation options for a text about the riders who are notified. */
+function getAudience(recipientCount) {
+  return recipientCount > 0 ? { count: recipientCount } : { context: 'alone' };
 }

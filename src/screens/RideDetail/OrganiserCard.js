@@ -45,7 +45,9 @@ export function OrganiserCard({ ride }) {
         <Column gap="none" isFlexible>
           <Text variant="cardTitle">{t('organiser.title')}</Text>
           <Text variant="secondary">
-            {t(getNotifiedTextKey(ride), { count: ride.notifiedCount })}
+            {ride.waitingCount > 0
+              ? t('seatAlert.waitingCount', { count: ride.waitingCount })
+              : t(getNotifiedTextKey(ride), { count: ride.notifiedCount })}
           </Text>
         </Column>
       </Row>

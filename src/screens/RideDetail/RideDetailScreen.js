@@ -13,11 +13,13 @@ import { useRideDetail } from '../../data/rides/useRideDetail';
 import { useRidePolling } from '../../data/rides/useRidePolling';
 import { AnnounceButton } from './AnnounceButton';
 import { MissingDetail } from './MissingDetail';
+import { NextRideNotice } from './NextRideNotice';
 import { OrganiserCard } from './OrganiserCard';
 import { RideResult } from './result/RideResult';
 import { RideActionMenu } from './RideActionMenu';
 import { RideFooter } from './RideFooter';
 import { RideStateNotice } from './RideStateNotice';
+import { SeatAlertCard } from './SeatAlertCard';
 import { ShareRideButton } from './ShareRideButton';
 import { WeatherCallButtons } from './WeatherCallButtons';
 
@@ -57,6 +59,8 @@ function LoadedRide({ ride, query }) {
         onOpenRoute={() => navigation.navigate('RouteDetail', { routeId: ride.routeId })}
       >
         {ride.isSummary && <MissingDetail query={query} />}
+        <NextRideNotice ride={ride} />
+        {ride.joinRefusalCode === 'RIDE_FULL' && !ride.isSummary && <SeatAlertCard ride={ride} />}
         {ride.canManage && <OrganiserCard ride={ride} />}
         {ride.canAnnounce && !ride.canManage && <AnnounceButton rideId={ride.id} />}
       </RideOverview>

@@ -1,30 +1,15 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { buildRide, JOINED_RIDE_FIELDS, UNSCORED_RIDE_FIELDS } from '../../../test/factories/rides';
+import {
+  buildRide,
+  JOINED_RIDE_FIELDS,
+  ORGANISED_RIDE_FIELDS,
+  UNSCORED_RIDE_FIELDS,
+} from '../../../test/factories/rides';
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
+import { renderRide, respondWithChangedRide } from '../../../test/rideDetail';
 import { RideDetailScreen } from './RideDetailScreen';
-
-const ORGANISED_RIDE_FIELDS = {
-  ...JOINED_RIDE_FIELDS,
-  isOrganiser: true,
-  canLeave: false,
-  canManage: true,
-  notifiedCount: 0,
-};
-
-async function renderRide(fields) {
-  const ride = buildRide(fields);
-  apiServer.respond('getRide', ride);
-  const result = await renderScreen(RideDetailScreen, { params: { rideId: ride.id } });
-  await screen.findByText(ride.title);
-  return { ...result, ride };
-}
-
-function respondWithChangedRide(operationId, ride) {
-  apiServer.respond(operationId, ride);
-  apiServer.respond('getRide', ride);
-}
 
 it('loads the ride on Retry after a failure', async () => {
   const ride = buildRide();
@@ -215,6 +200,9 @@ describe('the organiser', () => {
     await pressButton('Yes, cancel it');
 
     expect(await screen.findByText('This ride was cancelled')).toBeOnTheScreen();
-    expect(apiServer.listRequests('cancelRide')[0].body).toEqual({ reason: 'Ice on the pass' });
+    expect(apiServer.listRequests('cancelRide')[0].body).toEqual({
+      reason: 'Ice on the pass',
+      scope: 'ride',
+    });
   });
 });

@@ -8,8 +8,9 @@ import { StatusPill } from '../../components/StatusPill';
 import { useProfile } from '../../data/useSession';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
+import { InviteAgainButton } from './InviteAgainButton';
 
-export function ParticipantRow({ participant, onRemove }) {
+export function ParticipantRow({ rideId, participant, onRemove }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const profile = useProfile();
@@ -31,13 +32,16 @@ export function ParticipantRow({ participant, onRemove }) {
       onPress={() => onRemove(participant)}
     />
   );
+  const inviteButton = participant.canInviteAgain && (
+    <InviteAgainButton rideId={rideId} participant={participant} />
+  );
   return (
     <ListRow
       leading={<Avatar name={displayName} userId={userId} />}
       title={isViewer ? t('you') : displayName}
       facts={[isCompactWidth && roleLabel, pace, areaName]}
       badge={isOrganiser && !isCompactWidth && <StatusPill label={roleLabel} tone="accent" />}
-      trailing={removeButton}
+      trailing={removeButton || inviteButton}
       onPress={isViewer ? undefined : () => navigation.navigate('Rider', { userId })}
     />
   );

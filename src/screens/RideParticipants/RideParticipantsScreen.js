@@ -13,7 +13,9 @@ import { joinFacts } from '../../i18n/joinFacts';
 import { ParticipantRow } from './ParticipantRow';
 import { RemoveParticipantSheet } from './RemoveParticipantSheet';
 
-function ParticipantGroup({ state, rideStatus, participants, onRemove }) {
+const PARTICIPANT_STATES = ['joined', 'invited', 'declined'];
+
+function ParticipantGroup({ state, rideId, rideStatus, participants, onRemove }) {
   const { t } = useTranslation('rides');
   const members = participants.filter(participant => participant.state === state);
 
@@ -23,9 +25,15 @@ function ParticipantGroup({ state, rideStatus, participants, onRemove }) {
   return (
     <RowGroup
       title={joinFacts([t(`participants.${state}`, { context: rideStatus }), members.length])}
+      footnote={members.some(member => member.canInviteAgain) && t('participants.declinedHint')}
     >
       {members.map(member => (
-        <ParticipantRow key={member.userId} participant={member} onRemove={onRemove} />
+        <ParticipantRow
+          key={member.userId}
+          rideId={rideId}
+          participant={member}
+          onRemove={onRemove}
+        />
       ))}
     </RowGroup>
   );
@@ -56,17 +64,16 @@ export function RideParticipantsScreen({ navigation, route: { params } }) {
       <QueryContent query={query} skeleton={<RowSkeleton />}>
         {({ items }) => (
           <>
-            <ParticipantGroup
-              state="joined"
-              rideStatus={ride?.status}
-              participants={items}
-              onRemove={setParticipantToRemove}
-            />
-            <ParticipantGroup
-              state="invited"
-              participants={items}
-              onRemove={setParticipantToRemove}
-            />
+            {PARTICIPANT_STATES.map(state => (
+              <ParticipantGroup
+                key={state}
+                state={state}
+                rideId={params.rideId}
+                rideStatus={ride?.status}
+                participants={items}
+                onRemove={setParticipantToRemove}
+              />
+            ))}
             <Text variant="secondary">{t('participants.paceNote')}</Text>
           </>
         )}

@@ -48,3 +48,19 @@ it('removes a rider after a confirmation', async () => {
   expect(await screen.findByText('Mika was removed')).toBeOnTheScreen();
   expect(apiServer.listRequests('removeRideParticipant')[0].params).toEqual({ id: rideId, userId });
 });
+
+it('lists an invitee who declined', async () => {
+  await renderParticipant({ state: 'declined' });
+
+  expect(screen.getByRole('heading', { name: /^Declined/ })).toBeOnTheScreen();
+});
+
+it('invites again a rider who declined', async () => {
+  apiServer.respond('inviteRiders', buildRide({ id: rideId }));
+  await renderParticipant({ state: 'declined', canInviteAgain: true });
+
+  await pressButton('Invite Mika again');
+
+  expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
+  expect(apiServer.listRequests('inviteRiders')[0].body).toEqual({ inviteeIds: [userId] });
+});

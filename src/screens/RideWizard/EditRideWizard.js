@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { api } from '../../data/api';
 import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
+import { EditScopeSheet } from './EditScopeSheet';
 import { createEditDraft } from './form/rideDraft';
 import { useWizard } from './form/useWizard';
 import { useWizardExit } from './useWizardExit';
@@ -23,6 +24,7 @@ export function EditRideWizard({ ride }) {
   // Comparing with a refetched ride would send back fields that another phone has changed.
   const [originalRide] = useState(ride);
   const [saveError, setSaveError] = useState(null);
+  const [isChoosingScope, setIsChoosingScope] = useState(false);
   const wizard = useWizard(createEditDraft(originalRide), ride);
   const [updateRide, write] = useRideWrite(api.endpoints.updateRide, {
     showsErrorToast: false,
@@ -35,10 +37,11 @@ export function EditRideWizard({ ride }) {
   });
   const hasChanges = Object.keys(changes).length > 0;
   const exit = useWizardExit(wizard, hasChanges);
+  const needsScope = ride.isWeekly && wizard.values.isWeekly;
 
-  async function saveChanges() {
+  async function saveChanges(scope) {
     setSaveError(null);
-    const { error } = await updateRide({ id: ride.id, body: changes });
+    const { error } = await updateRide({ id: ride.id, body: { ...changes, scope } });
     if (error && !wizard.showRefusal(error)) {
       setSaveError(error);
     }
@@ -54,7 +57,7 @@ export function EditRideWizard({ ride }) {
     isBusy: write.isLoading,
     error: saveError,
     disabledReason: hasChanges ? undefined : t('edit.noChanges'),
-    onSubmit: saveChanges,
+    onSubmit: () => (needsScope ? setIsChoosingScope(true) : saveChanges()),
   };
   return (
     <Wizard
@@ -63,6 +66,11 @@ export function EditRideWizard({ ride }) {
       submission={submission}
       onClose={exit.requestClose}
     >
+      <EditScopeSheet
+        isVisible={isChoosingScope}
+        onSelect={saveChanges}
+        onClose={() => setIsChoosingScope(false)}
+      />
       <ConfirmSheet
         isVisible={exit.isConfirming}
         title={t('common:discard.title')}

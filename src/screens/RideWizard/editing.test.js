@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRide } from '../../../test/factories/rides';
 import { pressButton } from '../../../test/pressButton';
-import { publishDraft, renderWizard, restartWizard, WIZARD_ROUTE } from '../../../test/rideWizard';
+import {
+  advanceThrough,
+  publishDraft,
+  renderWizard,
+  restartWizard,
+  WIZARD_ROUTE,
+} from '../../../test/rideWizard';
 
 function seedRide(fields) {
   const ride = buildRide({ routeId: WIZARD_ROUTE.id, route: WIZARD_ROUTE, ...fields });
@@ -97,7 +103,63 @@ describe('editing a ride', () => {
   });
 });
 
+describe('a weekly ride', () => {
+  it('is made with Repeat weekly', async () => {
+    await renderWizard({ params: { editRideId: seedRide().id } });
+    await pressButton(/^Extras/);
+
+    fireEvent(screen.getByRole('switch', { name: 'Repeat weekly' }), 'valueChange', true);
+    await pressButton('Done');
+    await pressButton('Save changes');
+
+    await screen.findByText('Ride updated');
+    expect(apiServer.listRequests('updateRide')[0].body).toEqual({ isWeekly: true });
+  });
+
+  it.each([
+    [/^This ride only/, 'ride'],
+    [/^This and later rides/, 'series'],
+  ])('is saved by %s with the scope %s', async (optionName, scope) => {
+    await renderWizard({ params: { editRideId: seedRide({ isWeekly: true }).id } });
+    await typeTitle('Miura in the sun');
+    await pressButton('Done');
+
+    await pressButton('Save changes');
+    await pressButton(optionName);
+
+    await screen.findByText('Ride updated');
+    expect(apiServer.listRequests('updateRide')[0].body).toEqual({
+      title: 'Miura in the sun',
+      scope,
+    });
+  });
+});
+
 describe('riding again', () => {
+  it("offers last time's riders as invitees", async () => {
+    const ride = seedRide();
+    const previousRiders = [1, 2].map(() => ({
+      userId: crypto.randomUUID(),
+      isPreviousRider: true,
+    }));
+    apiServer.respond('listInviteeCandidates', ({ query }) => ({
+      items: query.previousRideId === ride.id ? [...previousRiders, { isFriend: true }] : [],
+      remainingInvitationCount: 20,
+    }));
+    await renderWizard({ params: { repeatRideId: ride.id } });
+    await advanceThrough('Next: invite riders');
+
+    await pressButton("Add last time's riders");
+
+    expect((await publishDraft()).inviteeIds).toEqual(previousRiders.map(rider => rider.userId));
+  });
+
+  it('does not start a second series from a weekly ride', async () => {
+    await renderWizard({ params: { repeatRideId: seedRide({ isWeekly: true }).id } });
+
+    expect((await publishDraft()).isWeekly).toBe(false);
+  });
+
   it('publishes the details of the past ride with a future start', async () => {
     const ride = seedRide({
       startAt: '2025-01-17T22:30:00.000Z',

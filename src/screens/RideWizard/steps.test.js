@@ -109,7 +109,7 @@ describe('the meeting point', () => {
     // 0.1 degrees of latitude south of the start is 11.1 km.
     fireEvent(screen.getByTestId('map'), 'press', { lat: 35.5, lon: 139.7 });
 
-    expect(await screen.findByText('You meet 11 km from the route.')).toBeOnTheScreen();
+    expect(await screen.findByText("You meet 11 km from the route's start.")).toBeOnTheScreen();
   });
 
   it('keeps a typed label when its pin moves', async () => {

@@ -22,7 +22,7 @@ export function usePublishRide(
   const isLocked = useRef(false);
 
   async function applyChanges(id, { inviteeIds, ...fields }) {
-    let { error } = await updateRide({ id, body: fields });
+    let { error } = await updateRide({ id, body: { ...fields, scope: 'series' } });
     if (!error && inviteeIds.length > 0) {
       ({ error } = await inviteRiders({ id, body: { inviteeIds } }));
     }

@@ -48,12 +48,13 @@ export function createEditDraft(ride) {
       hasRoute: true,
       stops: ride.timeline.stops,
       stopsRouteId: ride.routeId,
-      meetingPoint: { lat: ride.meetLat, lon: ride.meetLon, label: meetLabel, isLookedUp: true },
+      meetingPoint: { lat: ride.meetLat, lon: ride.meetLon, isLookedUp: true },
       meetLabel,
       paceBand: { minKmh: ride.paceMinKmh, maxKmh: ride.paceMaxKmh },
       isPaceChosen: true,
       capacity,
       visibility,
+      isWeekly: ride.isWeekly,
       tags: ride.tags,
       bring: ride.bring,
       weatherCallLeadMinutes: ride.weatherCallLeadMinutes,
@@ -64,5 +65,7 @@ export function createEditDraft(ride) {
 
 export function createRepeatDraft(ride, now) {
   const draft = createEditDraft({ ...ride, startAt: computeRepeatStart(ride, now) });
-  return rideDraftSchema.parse({ ...draft, stepName: 'title' });
+  // A ride that is still weekly publishes its own next ride.
+  const values = { ...draft.values, isWeekly: false, previousRideId: ride.id };
+  return rideDraftSchema.parse({ ...draft, values, stepName: 'title' });
 }

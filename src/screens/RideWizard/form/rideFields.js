@@ -18,6 +18,7 @@ export function buildRideFields(values, routeId) {
     paceMaxKmh: values.paceBand.maxKmh,
     capacity: values.capacity,
     visibility: values.visibility,
+    isWeekly: values.isWeekly,
     tags: values.tags,
     bring: values.bring,
     weatherCallLeadMinutes: values.weatherCallLeadMinutes,

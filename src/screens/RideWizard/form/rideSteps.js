@@ -61,6 +61,7 @@ export const RIDE_STEPS = [
     number: 5,
     isOptional: true,
     shape: {
+      isWeekly: z.boolean(),
       tags: z.array(z.string()),
       bring: z.array(z.string()),
       weatherCallLeadMinutes: z.int().nullable(),

@@ -11,7 +11,7 @@ const UNPROCESSABLE_STATUS = 422;
 /**
  * The route step's state: the editor, and for each mode the id of a stored route. A source becomes
  * a draft route on the server once `isConfirmed`, or to plan its stops. A file or an activity does
- * so at once: a file is too large to keep in the ride's draft, and only a stored track can be reversed.
+ * so at once, because only a stored track can be reversed.
  */
 export function useRouteChoice(initialChoice, { defaultName, isConfirmed }) {
   const editor = useRouteEditor({

@@ -64,7 +64,7 @@ export function useWizard(initialDraft, editedRide) {
     }
   }, [form, route.hasRoute]);
 
-  // A route chosen offline can be refused later, and a file read offline is lost in a restart.
+  // A route chosen offline can be refused later, and the system can delete a draft's file.
   if (!route.hasRoute && isPastStep('route')) {
     setStepName('route');
   }

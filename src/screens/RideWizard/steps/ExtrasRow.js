@@ -7,6 +7,7 @@ export function ExtrasRow({ wizard: { values, openStep } }) {
   const { t } = useTranslation('wizard');
 
   const facts = [
+    values.isWeekly && t('weekly:chip'),
     ...values.tags.map(tag => t(`ridePlan:tags.${tag}`)),
     values.bring.length > 0 && t('extras.bringCount', { count: values.bring.length }),
     values.weatherCallLeadMinutes && t('rideDay:weather.title'),

@@ -5,6 +5,7 @@ import { TagChips } from '../../../components/rides/TagChips';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ToggleChips } from '../../../components/ToggleChips';
 import { RIDE_LIMITS } from '../form/rideSteps';
+import { RepeatWeeklyField } from './RepeatWeeklyField';
 import { WeatherCallField } from './WeatherCallField';
 
 /** The optional fields that most rides leave unset. */
@@ -16,6 +17,7 @@ export function ExtrasStep({ wizard, heading }) {
   return (
     <ScreenScrollView>
       {heading}
+      <RepeatWeeklyField wizard={wizard} />
       <Field label={t('extras.tags')} hint={t('extras.tagsHint')}>
         <ChipRow isWrapping>
           <TagChips tags={values.tags} onChange={tags => form.setValue('tags', tags)} />

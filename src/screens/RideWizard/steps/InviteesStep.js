@@ -4,6 +4,7 @@ export function InviteesStep({ wizard: { form, values, errors, fields }, heading
   return (
     <InviteePicker
       ride={fields}
+      previousRideId={values.previousRideId}
       header={heading}
       invitees={values.invitees}
       error={errors.invitees?.message}

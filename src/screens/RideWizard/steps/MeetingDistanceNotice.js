@@ -1,33 +1,21 @@
-import CheapRuler from 'cheap-ruler';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { convertToPosition } from '../../../components/map/mapGeometry';
+import { computeDistanceM } from '../../../components/map/mapGeometry';
 import { Notice } from '../../../components/Notice';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { moveMeetingPin } from '../form/useMeetingPoint';
 
 const FAR_DISTANCE_KM = 2;
+const METRES_PER_KM = 1000;
 
-function computeDistanceToLineKm(point, coordinates) {
-  const ruler = new CheapRuler(point.lat, 'kilometers');
-  const position = convertToPosition(point);
-  const nearest = ruler.pointOnLine(coordinates.map(convertToPosition), position);
-  return ruler.distance(position, nearest.point);
-}
-
-/** Renders nothing while the meeting point is near the route. */
+/** Renders nothing while the meeting point is near the route's start. */
 export function MeetingDistanceNotice({ wizard: { form, values, route } }) {
   const { t } = useTranslation('wizard');
   const { formatDistance } = useFormatters();
-  const { coordinates } = route;
-  const { lat, lon } = values.meetingPoint ?? {};
-  const distanceKm = useMemo(
-    () =>
-      lat !== undefined && coordinates.length > 1
-        ? computeDistanceToLineKm({ lat, lon }, coordinates)
-        : 0,
-    [lat, lon, coordinates],
-  );
+
+  const { meetingPoint } = values;
+  const [routeStart] = route.coordinates;
+  const distanceKm =
+    meetingPoint && routeStart ? computeDistanceM(meetingPoint, routeStart) / METRES_PER_KM : 0;
 
   if (distanceKm < FAR_DISTANCE_KM) {
     return null;
@@ -38,7 +26,7 @@ export function MeetingDistanceNotice({ wizard: { form, values, route } }) {
       message={t('meeting.far', { distance: formatDistance(distanceKm, 0) })}
       action={{
         label: t('meeting.useRouteStart'),
-        onPress: () => moveMeetingPin(form, coordinates[0], { isRouteStart: true }),
+        onPress: () => moveMeetingPin(form, routeStart, { isRouteStart: true }),
       }}
     />
   );

@@ -8,10 +8,15 @@ import { LocationSearchSheet } from '../../../components/locations/LocationSearc
 import { EditableMap } from '../../../components/map/EditableMap';
 import { MapPanel } from '../../../components/map/MapPanel';
 import { useRouteLines } from '../../../components/map/useRouteLines';
+import { TextAction } from '../../../components/TextAction';
 import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 import { useProfile } from '../../../data/useSession';
 import { RIDE_LIMITS } from '../form/rideSteps';
-import { moveMeetingPin, selectMeetingLocation } from '../form/useMeetingPoint';
+import {
+  moveMeetingPin,
+  restoreMeetingLabel,
+  selectMeetingLocation,
+} from '../form/useMeetingPoint';
 import { MeetingDistanceNotice } from './MeetingDistanceNotice';
 import { StepHeader } from './StepHeader';
 import { TimeZoneNotice } from './TimeZoneNotice';
@@ -80,6 +85,9 @@ export function MeetingStep({ wizard, heading }) {
           maxCharacters={RIDE_LIMITS.meetLabel.maxLength}
           returnKeyType="done"
         />
+        {Boolean(meetingPoint?.replacedLabel) && (
+          <TextAction label={t('meeting.restoreLabel')} onPress={() => restoreMeetingLabel(form)} />
+        )}
         <MeetingDistanceNotice wizard={wizard} />
         <TimeZoneNotice startAt={values.startAt} timeZone={values.timeZone} />
       </MapPanel>

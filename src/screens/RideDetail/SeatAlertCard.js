@@ -1,0 +1,51 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { HexagonBadge } from '../../components/HexagonBadge';
+import { Row } from '../../components/Row';
+import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { Text } from '../../components/Text';
+import { api } from '../../data/api';
+import { useNotificationPermission } from '../../data/notifications/useNotificationPermission';
+import { useRideWrite } from '../../data/rides/useRideWrite';
+
+/** Requests or withdraws the rider's seat alert on a full ride. */
+export function SeatAlertCard({ ride: { id, hasSeatAlert } }) {
+  const { t } = useTranslation('rides');
+  const offlineReason = useOfflineReason();
+  const { requestPermissionOnce } = useNotificationPermission();
+  const [requestAlert, request] = useRideWrite(api.endpoints.requestSeatAlert, {
+    onSuccess: () => requestPermissionOnce(),
+  });
+  const [withdrawAlert, withdrawal] = useRideWrite(api.endpoints.withdrawSeatAlert);
+
+  const context = hasSeatAlert ? 'waiting' : undefined;
+  const toggleAlert = hasSeatAlert ? withdrawAlert : requestAlert;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <HexagonBadge
+          icon={hasSeatAlert ? BellRing : Bell}
+          tone={hasSeatAlert ? 'success' : 'accent'}
+          size={44}
+        />
+        <Column gap="none" isFlexible aria-live="polite">
+          <Text variant="cardTitle">{t('seatAlert.title', { context })}</Text>
+          <Text variant="secondary">{t('seatAlert.message', { context })}</Text>
+        </Column>
+      </Row>
+      <Button
+        label={t('seatAlert.action', { context })}
+        variant={hasSeatAlert ? 'secondary' : 'primary'}
+        size="small"
+        isBusy={request.isLoading || withdrawal.isLoading}
+        disabledReason={offlineReason}
+        onPress={() => toggleAlert({ id })}
+      />
+    </Card>
+  );
+}
