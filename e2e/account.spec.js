@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { chooseFiles, createRideFile } from './support/activityControls';
-import { getButton, openScreen } from './support/appControls';
+import { getButton, openScreen, setOffline } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
 
@@ -128,14 +128,17 @@ test("a 401 returns to Sign-in with the server's message", async ({
   await expect(getButton(page, 'Send me a code')).toBeVisible();
 });
 
-test('signing out revokes the token', async ({ createRider, openApp }) => {
+test('signing out offline revokes the token once the phone is online', async ({ createRider, openApp }) => {
   const rider = await createRider();
   const page = await openApp(rider, { screen: 'Settings' });
 
+  await setOffline(page, true);
   await getButton(page, 'Sign out').click();
-
   await expect(getButton(page, 'Send me a code')).toBeVisible();
-  await expect(rider.get('/v1/me')).rejects.toThrow('401');
+
+  await setOffline(page, false);
+
+  await expect(() => expect(rider.get('/v1/me')).rejects.toThrow('401')).toPass();
 });
 
 test('an export of several parts is shared as one JSON file', async ({ createRider, openApp }) => {

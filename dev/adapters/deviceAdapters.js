@@ -1,6 +1,7 @@
 import { gzipSync, strToU8 } from 'fflate';
 
 export const TOKEN_KEY = 'ashinami.sessionToken';
+const SIGNED_OUT_TOKENS_KEY = 'ashinami.signedOutTokens';
 const POSITION_TIMEOUT_MS = 10_000;
 
 export const storage = {
@@ -13,6 +14,8 @@ export const secureStorage = {
   getToken: () => storage.getItem(TOKEN_KEY),
   setToken: token => storage.setItem(TOKEN_KEY, token),
   removeToken: () => storage.removeItem(TOKEN_KEY),
+  getSignedOutTokens: async () => JSON.parse(await storage.getItem(SIGNED_OUT_TOKENS_KEY)) ?? [],
+  setSignedOutTokens: tokens => storage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
 };
 
 export const networkStatus = {

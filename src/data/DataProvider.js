@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 import { ConnectivityMonitor } from './ConnectivityMonitor';
 import { createStore } from './createStore';
 import { usePlatformAdapters } from './PlatformAdaptersContext';
+import { TokenRevoker } from './TokenRevoker';
 
 /** Renders nothing until the stored session is restored, so Sign-in never flashes at launch. */
 export function DataProvider({ children }) {
@@ -19,6 +20,7 @@ export function DataProvider({ children }) {
   return (
     <Provider store={store}>
       <ConnectivityMonitor />
+      <TokenRevoker />
       {children}
     </Provider>
   );

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { accountDataErased } from './accountDataSlice';
-import { api } from './api';
+import { usePlatformAdapters } from './PlatformAdaptersContext';
 import { endSession, selectProfile, sessionSlice, startSession } from './sessionSlice';
 
 /** The signed-in rider's profile. It is null only on the signed-out screens. */
@@ -10,6 +10,7 @@ export function useProfile() {
 
 export function useSession() {
   const dispatch = useDispatch();
+  const { secureStorage } = usePlatformAdapters();
   const { token, profile, signOutMessage } = useSelector(sessionSlice.selectSlice);
 
   /** Removes the account from this phone without calling the server. */
@@ -18,9 +19,9 @@ export function useSession() {
     dispatch(accountDataErased(profile.id));
   }
 
-  /** Signs out on this phone even when the server cannot be reached to revoke the token. */
+  /** Signs out at once. TokenRevoker ends the session on the server when it can be reached. */
   async function signOut() {
-    await dispatch(api.endpoints.deleteSession.initiate());
+    await secureStorage.setSignedOutTokens([...(await secureStorage.getSignedOutTokens()), token]);
     await eraseLocalAccount();
   }
 

@@ -32,3 +32,11 @@ it('restricts the token to this device', async () => {
 
   expect(setGenericPassword.mock.lastCall[2].accessible).toMatch(/ThisDeviceOnly$/);
 });
+
+it('keeps the signed-out tokens when the token is removed', async () => {
+  await secureStorage.setSignedOutTokens(['token-1', 'token-2']);
+
+  await secureStorage.removeToken();
+
+  expect(await secureStorage.getSignedOutTokens()).toEqual(['token-1', 'token-2']);
+});

@@ -30,6 +30,8 @@ function createFakeSecureStorage() {
     getToken: jest.fn(() => storage.getItem('token')),
     setToken: jest.fn(token => storage.setItem('token', token)),
     removeToken: jest.fn(() => storage.removeItem('token')),
+    getSignedOutTokens: jest.fn(async () => (await storage.getItem('signedOutTokens')) ?? []),
+    setSignedOutTokens: jest.fn(tokens => storage.setItem('signedOutTokens', tokens)),
   };
 }
 
