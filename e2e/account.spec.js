@@ -128,7 +128,10 @@ test("a 401 returns to Sign-in with the server's message", async ({
   await expect(getButton(page, 'Send me a code')).toBeVisible();
 });
 
-test('signing out offline revokes the token once the phone is online', async ({ createRider, openApp }) => {
+test('signing out offline revokes the token once the phone is online', async ({
+  createRider,
+  openApp,
+}) => {
   const rider = await createRider();
   const page = await openApp(rider, { screen: 'Settings' });
 

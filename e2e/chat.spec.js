@@ -1,11 +1,12 @@
-import { openScreen, setOffline } from './support/appControls';
-import { createJoinedRide } from './support/chats';
+import {
+  getButton,
+  openScreen,
+  restartApp,
+  setOffline,
+  waitUntilStored,
+} from './support/appControls';
+import { createJoinedRide, receiveWhileScrolledUp, sendMessage } from './support/chats';
 import { expect, test } from './support/fixtures';
-
-async function sendMessage(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
 
 /** Kenji is on the ride's chat. Mika has joined the ride, and is on Home. */
 async function openTwoPhones({ createRider, openApp }) {
@@ -72,4 +73,63 @@ test('a message badges the bell, and its inbox item opens the chat and is read',
 
   await expect(mikaPage.getByText('Meet at 7', { exact: true })).toBeVisible();
   await expect.poll(async () => (await mika.get('/v1/notifications/unread-counts')).total).toBe(0);
+});
+
+test('a chat that was never opened is readable after a restart offline', async ({
+  createRider,
+  openApp,
+}) => {
+  const { kenjiPage, mikaPage, rideId } = await openTwoPhones({ createRider, openApp });
+  await waitUntilStored(mikaPage, 'getChat');
+  await sendMessage(kenjiPage, 'Meet at 7');
+  await waitUntilStored(mikaPage, 'Meet at 7');
+  await setOffline(mikaPage, true);
+  await restartApp(mikaPage);
+
+  await openScreen(mikaPage, 'RideChat', { rideId });
+
+  await expect(mikaPage.getByText('Meet at 7')).toBeVisible();
+});
+
+test('the banner of a moved ride shows the new meeting point offline', async ({
+  createRider,
+  openApp,
+}) => {
+  const { kenji, mikaPage, rideId, openMikasChat } = await openTwoPhones({ createRider, openApp });
+  await openMikasChat();
+  await getButton(mikaPage, 'Back').click();
+  await kenji.patch(`/v1/rides/${rideId}`, { meetLabel: 'Hayama Marina', description: 'Moved' });
+  await waitUntilStored(mikaPage, 'Moved');
+  await setOffline(mikaPage, true);
+
+  await openMikasChat();
+
+  await expect(mikaPage.getByTestId('meeting-banner')).toContainText('Hayama Marina');
+});
+
+test("an open chat's rider count follows a rider who leaves", async ({ createRider, openApp }) => {
+  const { mika, kenjiPage, rideId } = await openTwoPhones({ createRider, openApp });
+  await expect(kenjiPage.getByText('2 riders', { exact: true })).toBeVisible();
+
+  await mika.post(`/v1/rides/${rideId}/leave`);
+
+  await expect(kenjiPage.getByText('1 rider', { exact: true })).toBeVisible();
+});
+
+test('messages that arrive while scrolled up stay unread until their button is pressed', async ({
+  backend,
+  createRider,
+  openApp,
+}) => {
+  const [sender, reader] = [await createRider(), await createRider()];
+  const { rideId } = await createJoinedRide(sender, [reader]);
+  const getUnreadCount = async () => (await reader.get(`/v1/rides/${rideId}/chat`)).unreadCount;
+  const page = await openApp(reader);
+  await receiveWhileScrolledUp(backend, { page, sender, rideId, texts: ['One', 'Two'] });
+  await expect(getButton(page, '2 new messages')).toBeVisible();
+  await expect.poll(getUnreadCount).toBe(2);
+
+  await getButton(page, '2 new messages').click();
+
+  await expect.poll(getUnreadCount).toBe(0);
 });

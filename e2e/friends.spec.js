@@ -20,6 +20,17 @@ test('a friend request is sent, notified and accepted', async ({ createRider, op
   await expect(requesterPage.getByText('1 friend', { exact: true })).toBeVisible();
 });
 
+test('a cancelled friend request leaves the open list', async ({ createRider, openApp }) => {
+  const [requester, addressee] = [await createRider(), await createRider()];
+  const { id } = await requester.post('/v1/friendships', { addresseeId: addressee.id });
+  const page = await openApp(addressee, { screen: 'Friends' });
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
+
+  await requester.post(`/v1/friendships/${id}/cancel`);
+
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeHidden();
+});
+
 test("a block hides the blocker's ride until it is lifted", async ({ createRider, openApp }) => {
   const organiser = await createRider();
   const participant = await createRider({ displayName: 'Boris' });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { openScreen } from '../support/appControls';
-import { createJoinedRide } from '../support/chats';
+import { openScreen, restartApp, setOffline } from '../support/appControls';
+import { createJoinedRide, receiveWhileScrolledUp } from '../support/chats';
 import { LONGEST_NAME, LONGEST_TITLE } from '../support/longestTexts';
 
 function findRideParams(title, section = 'upcoming') {
@@ -54,11 +54,26 @@ export const scenarios = [
     steps: ({ page }) => page.getByText('Is there a coffee stop?').click({ delay: 900 }),
   },
   {
-    ...CHAT,
-    name: 'discard',
-    async steps({ page, t }) {
-      await page.getByRole('textbox').fill('On my way');
-      await page.getByRole('button', { name: t('actions.back'), exact: true }).click();
+    name: 'new-messages',
+    login: ({ createRider }) => createRider(),
+    async steps({ backend, page, t, rider, createRider }) {
+      const sender = await createRider({ displayName: 'Kenji Mori' });
+      const { rideId } = await createJoinedRide(sender, [rider]);
+      await receiveWhileScrolledUp(backend, { page, sender, rideId, texts: ['One', 'Two'] });
+      await page.getByText(t('chat:newMessageCount', { count: 2 })).waitFor();
+    },
+  },
+  {
+    name: 'unsent',
+    async steps(context) {
+      const { page } = context;
+      // The socket opens, and never answers.
+      await page.routeWebSocket(/chat$/, () => {});
+      await restartApp(page);
+      await openScreen(page, CHAT.screen, await CHAT.params(context));
+      await sendText(context, 'Ten minutes late, sorry');
+      await page.getByRole('textbox').fill('Start without me');
+      await setOffline(page, true);
     },
   },
 ];

@@ -11,7 +11,7 @@ export function MeetingBanner({ ride }) {
   const styles = useStyles();
 
   return (
-    <Row style={styles.banner}>
+    <Row testID="meeting-banner" style={styles.banner}>
       <HeroScope>
         <Icon icon={MapPin} size={16} color="accent" />
         <Text variant="label" style={styles.startTime}>
