@@ -1,4 +1,3 @@
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { joinFacts } from '../../i18n/joinFacts';
@@ -8,16 +7,16 @@ import { MAX_FONT_SCALE } from '../../theme/typography';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { FactLine } from '../FactLine';
-import { IconButton } from '../IconButton';
 import { RoundIcon } from '../RoundIcon';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { TextAction } from '../TextAction';
 import { useDirections } from '../useDirections';
 import { useTimelineEntries } from './useTimelineEntries';
 
 const TIME_COLUMN_WIDTH = 42;
 
-function TimelineRow({ entry, timeZone, isLast, trailing }) {
+function TimelineRow({ entry, timeZone, isLast }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { formatTimeWithoutZone } = useFormatters();
@@ -25,21 +24,18 @@ function TimelineRow({ entry, timeZone, isLast, trailing }) {
   const minWidth = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <Row align="flex-start">
-      <Row accessible gap="md" align="stretch" style={styles.entry}>
-        <Text variant="label" weight="bold" align="right" style={[styles.time, { minWidth }]}>
-          {formatTimeWithoutZone(entry.at, timeZone)}
-        </Text>
-        <Column gap="none" align="center">
-          <RoundIcon icon={entry.icon} tone={entry.tone} />
-          {!isLast && <View style={styles.connector} />}
-        </Column>
-        <Column gap="none" isFlexible style={[styles.texts, !isLast && styles.spacedTexts]}>
-          <Text weight="semiBold">{entry.title}</Text>
-          <FactLine variant="secondary" facts={entry.facts} />
-        </Column>
-      </Row>
-      {trailing}
+    <Row accessible gap="md" align="stretch">
+      <Text variant="label" weight="bold" align="right" style={[styles.time, { minWidth }]}>
+        {formatTimeWithoutZone(entry.at, timeZone)}
+      </Text>
+      <Column gap="none" align="center">
+        <RoundIcon icon={entry.icon} tone={entry.tone} />
+        {!isLast && <View style={styles.connector} />}
+      </Column>
+      <Column gap="none" isFlexible style={[styles.texts, !isLast && styles.spacedTexts]}>
+        <Text weight="semiBold">{entry.title}</Text>
+        <FactLine variant="secondary" facts={entry.facts} />
+      </Column>
     </Row>
   );
 }
@@ -51,19 +47,19 @@ export function RideTimeline({ ride }) {
   const entries = useTimelineEntries(ride);
   const openDirections = useDirections();
 
-  const directionsButton = (
-    <IconButton
-      icon={Navigation}
-      variant="control"
-      label={t('rides:meeting.openInMaps')}
-      onPress={() => openDirections({ lat: ride.meetLat, lon: ride.meetLon })}
-    />
-  );
   return (
     <Card>
-      <Text variant="overline" role="heading">
-        {joinFacts([t('timeline.title'), formatDate(ride.startAt, ride.timeZone)])}
-      </Text>
+      <Row justify="space-between">
+        <Column isFlexible>
+          <Text variant="overline" role="heading">
+            {joinFacts([t('timeline.title'), formatDate(ride.startAt, ride.timeZone)])}
+          </Text>
+        </Column>
+        <TextAction
+          label={t('rideDay:day.directions')}
+          onPress={() => openDirections({ lat: ride.meetLat, lon: ride.meetLon })}
+        />
+      </Row>
       <View>
         {entries.map((entry, index) => (
           <TimelineRow
@@ -71,7 +67,6 @@ export function RideTimeline({ ride }) {
             entry={entry}
             timeZone={ride.timeZone}
             isLast={index === entries.length - 1}
-            trailing={index === 0 && directionsButton}
           />
         ))}
       </View>
@@ -80,7 +75,6 @@ export function RideTimeline({ ride }) {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  entry: { flex: 1 },
   time: { paddingTop: 6, fontVariant: ['tabular-nums'] },
   connector: { flex: 1, width: 2, backgroundColor: colors.gradientGentle },
   texts: { paddingTop: spacing.xs },

@@ -17,10 +17,30 @@ export function RideFilterBar({ search, onChangeRadius }) {
   const { formatTravelRadius } = useRideFormatters();
 
   const { filters, sort, changeFilters, changeSort } = search;
+  const isForBeginners = sort === 'beginners';
 
-  // The key scrolls the row back to its first chip when that becomes the map area.
+  // The filters that "Find a first ride" sets.
+  const firstRideChips = (
+    <>
+      <RangeChip
+        quantity="distance"
+        label={t('common:statistics.distance')}
+        anyLabel={t('discover.anyDistance')}
+        value={filters.distanceIndex}
+        onChange={distanceIndex => changeFilters({ distanceIndex })}
+      />
+      <RangeChip
+        quantity="speed"
+        label={t('common:statistics.pace')}
+        anyLabel={t('discover.anyPace')}
+        value={filters.paceIndex}
+        onChange={paceIndex => changeFilters({ paceIndex })}
+      />
+    </>
+  );
+  // The key scrolls the row back to its first chip when that changes.
   return (
-    <ChipRow key={Boolean(filters.bounds)}>
+    <ChipRow key={`${Boolean(filters.bounds)} ${isForBeginners}`}>
       {filters.bounds && (
         <Chip
           label={t('discover.mapArea')}
@@ -29,6 +49,7 @@ export function RideFilterBar({ search, onChangeRadius }) {
           onPress={() => changeFilters({ bounds: null })}
         />
       )}
+      {isForBeginners && firstRideChips}
       <Chip
         label={t('discover.nearMe')}
         icon={Navigation}
@@ -47,20 +68,7 @@ export function RideFilterBar({ search, onChangeRadius }) {
         isSelected={filters.isOnMyPace}
         onPress={() => changeFilters({ isOnMyPace: !filters.isOnMyPace })}
       />
-      <RangeChip
-        quantity="distance"
-        label={t('common:statistics.distance')}
-        anyLabel={t('discover.anyDistance')}
-        value={filters.distanceIndex}
-        onChange={distanceIndex => changeFilters({ distanceIndex })}
-      />
-      <RangeChip
-        quantity="speed"
-        label={t('common:statistics.pace')}
-        anyLabel={t('discover.anyPace')}
-        value={filters.paceIndex}
-        onChange={paceIndex => changeFilters({ paceIndex })}
-      />
+      {!isForBeginners && firstRideChips}
       <RangeChip
         quantity="elevation"
         label={t('discover.climbing')}

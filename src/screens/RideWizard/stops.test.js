@@ -73,6 +73,18 @@ describe('adding a stop', () => {
     expect(await screen.findByText(/ 70 km/)).toBeOnTheScreen();
   });
 
+  it('keeps a typed name while the sheet is closed', async () => {
+    await openRouteStep();
+    await pressButton('Add a stop');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Bakery');
+    fireEvent(screen.getByText('Save stop'), 'requestClose');
+    await waitFor(() => expect(screen.queryByText('Save stop')).toBeNull());
+
+    await pressButton('Add a stop');
+
+    expect(screen.getByDisplayValue('Bakery')).toBeOnTheScreen();
+  });
+
   it('asks for the finish with the stop and the suggested band', async () => {
     await openRouteStep();
 

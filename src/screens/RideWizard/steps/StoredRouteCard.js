@@ -48,8 +48,8 @@ export function StoredRouteCard({ route, wizard }) {
       straightRanges={route.straightRanges}
       distanceKm={route.distanceKm}
       stops={wizard.areStopsOutdated ? undefined : wizard.values.stops}
-      padding={spacing.xxl}
-      style={{ height: isCompact ? sizes.compactHeroMap : sizes.heroMap }}
+      padding={spacing.xl}
+      style={{ height: sizes.compactHeroMap }}
     />
   );
   return (

@@ -40,8 +40,11 @@ function createStopSchema(route, formatters) {
   });
 }
 
-/** Edits `stop`, which is new when there is no `onRemove`. A blank name becomes that of its kind. */
-export function StopSheet({ route, stop, otherStops, onSave, onRemove, onClose }) {
+/**
+ * Edits `stop`, which is new when there is no `onRemove`. A blank name becomes that of its kind.
+ * The form state persists while the sheet is closed.
+ */
+export function StopSheet({ isVisible, route, stop, otherStops, onSave, onRemove, onClose }) {
   const { t } = useTranslation('ridePlan');
   const formatters = useFormatters();
   const schema = createStopSchema(route, formatters);
@@ -87,7 +90,7 @@ export function StopSheet({ route, stop, otherStops, onSave, onRemove, onClose }
   );
   return (
     <Sheet
-      isVisible
+      isVisible={isVisible}
       title={t(onRemove ? 'stops.editTitle' : 'stops.addTitle')}
       footer={footer}
       onClose={onClose}

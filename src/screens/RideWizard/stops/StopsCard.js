@@ -3,14 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Column';
+import { FactLine } from '../../../components/FactLine';
 import { Field } from '../../../components/form/Field';
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { useRouteCursor } from '../../../components/map/RouteCursor';
 import { STOP_ICONS } from '../../../components/map/stopIcons';
 import { useRideFormatters } from '../../../components/rides/useRideFormatters';
 import { RoundIcon } from '../../../components/RoundIcon';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme/dimensions';
 import { RIDE_LIMITS } from '../form/rideSteps';
 import { AddStopChips } from './AddStopChips';
@@ -19,12 +21,28 @@ import { StopSheet } from './StopSheet';
 
 const MAX_STOP_COUNT = RIDE_LIMITS.stops.maxItems;
 
-export function StopsCard({ route, wizard: { values, errors, setStops } }) {
+function StopRow({ stop, onPress }) {
   const { t } = useTranslation('ridePlan');
   const { listStopFacts } = useRideFormatters();
+
+  return (
+    <Touchable accessibilityHint={t('stops.editTitle')} onPress={onPress} style={styles.row}>
+      <RoundIcon icon={STOP_ICONS[stop.kind]} />
+      <Column gap="none" isFlexible>
+        <Text weight="semiBold">{stop.name}</Text>
+        <FactLine variant="secondary" facts={listStopFacts(stop)} />
+      </Column>
+      <Icon icon={Pencil} size={17} />
+    </Touchable>
+  );
+}
+
+export function StopsCard({ route, wizard: { values, errors, setStops } }) {
+  const { t } = useTranslation('ridePlan');
   const [cursorKm] = useRouteCursor();
   // The index after the last stop stands for a new one.
   const [editedIndex, setEditedIndex] = useState(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const { stops } = values;
   const otherStops = stops.filter((_stop, index) => index !== editedIndex);
@@ -35,13 +53,13 @@ export function StopsCard({ route, wizard: { values, errors, setStops } }) {
     durationMinutes: DEFAULT_MINUTES_BY_KIND.regroup,
   };
 
-  function saveStop(stop) {
-    setStops([...otherStops, locateStop(stop, route)]);
-    setEditedIndex(null);
+  function openSheet(index) {
+    setEditedIndex(index);
+    setIsSheetVisible(true);
   }
 
-  function removeStop() {
-    setStops(otherStops);
+  function saveStops(nextStops) {
+    setStops(nextStops);
     setEditedIndex(null);
   }
 
@@ -53,16 +71,7 @@ export function StopsCard({ route, wizard: { values, errors, setStops } }) {
       <Field error={errors.stops?.message}>
         <View>
           {stops.map((stop, index) => (
-            <ListRow
-              key={index}
-              leading={<RoundIcon icon={STOP_ICONS[stop.kind]} />}
-              title={stop.name}
-              facts={listStopFacts(stop)}
-              badge={<Icon icon={Pencil} size={17} />}
-              accessibilityHint={t('stops.editTitle')}
-              onPress={() => setEditedIndex(index)}
-              style={styles.row}
-            />
+            <StopRow key={index} stop={stop} onPress={() => openSheet(index)} />
           ))}
         </View>
       </Field>
@@ -70,20 +79,22 @@ export function StopsCard({ route, wizard: { values, errors, setStops } }) {
         <AddStopChips
           routeId={route.id}
           stops={stops}
-          onAdd={saveStop}
-          onCreate={() => setEditedIndex(stops.length)}
+          onAdd={stop => saveStops([...stops, locateStop(stop, route)])}
+          onCreate={() => openSheet(stops.length)}
         />
       ) : (
         <Text variant="secondary">{t('stops.limit', { count: MAX_STOP_COUNT })}</Text>
       )}
       {editedIndex !== null && (
         <StopSheet
+          key={editedIndex}
+          isVisible={isSheetVisible}
           route={route}
           stop={stops[editedIndex] ?? newStop}
           otherStops={otherStops}
-          onSave={saveStop}
-          onRemove={editedIndex < stops.length ? removeStop : undefined}
-          onClose={() => setEditedIndex(null)}
+          onSave={stop => saveStops([...otherStops, locateStop(stop, route)])}
+          onRemove={editedIndex < stops.length ? () => saveStops(otherStops) : undefined}
+          onClose={() => setIsSheetVisible(false)}
         />
       )}
     </Card>
@@ -92,5 +103,5 @@ export function StopsCard({ route, wizard: { values, errors, setStops } }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.sm },
-  row: { paddingHorizontal: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
 });
