@@ -47,6 +47,8 @@ function createSessionMiddleware(fileSystem) {
     matcher: isAnyOf(
       api.endpoints.getProfile.matchFulfilled,
       api.endpoints.updateProfile.matchFulfilled,
+      api.endpoints.updatePhoto.matchFulfilled,
+      api.endpoints.deletePhoto.matchFulfilled,
     ),
     effect: ({ payload: profile }, { dispatch }) => dispatch(profileReceived(profile)),
   });

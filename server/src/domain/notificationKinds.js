@@ -25,6 +25,9 @@ export const CONFIGURABLE_CATEGORIES = [
   'rideReminders',
 ];
 
+/** These are delivered across a block, without their actor, because an active battle outlasts it. */
+export const BLOCK_EXEMPT_KINDS = ['battle_ending', 'battle_won', 'battle_lost', 'battle_tied'];
+
 /** What `subjectId` identifies. The id of a `chat` is its ride's. */
 export const SUBJECT_TYPES = ['ride', 'chat', 'friendship', 'rider', 'challenge', 'battle'];
 

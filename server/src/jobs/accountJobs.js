@@ -1,5 +1,6 @@
 import { deleteExpiredEmailCodes } from '../repositories/emailCodeRepository.js';
 import { deleteExpiredSessions } from '../repositories/sessionRepository.js';
+import { anonymizeRides } from '../services/account/anonymizeRides.js';
 import { eraseAccountData } from '../services/account/deleteAccount.js';
 import { revokeAppleGrant } from '../services/auth/appleGrants.js';
 import { deleteExpiredIdempotencyKeys } from '../services/idempotency.js';
@@ -18,4 +19,10 @@ export const accountJobs = [
       database.runTransaction(transaction => eraseAccountData(transaction, payload.userId)),
   },
   { name: 'revokeAppleGrant', isExternal: true, run: revokeAppleGrant },
+  {
+    // Queued by a migration, for the accounts that were deleted before it.
+    name: 'anonymizeRides',
+    run: ({ database, payload, now }) =>
+      database.runTransaction(transaction => anonymizeRides(transaction, { ...payload, now })),
+  },
 ];

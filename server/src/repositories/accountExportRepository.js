@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildVisibleNameExpression } from './relationshipPredicates.js';
 
 /** Joins a row of `friendships` to the profile of the rider who is not `userId`. */
 function buildOtherRiderJoin(userId) {
@@ -137,7 +138,7 @@ export const EXPORT_SECTIONS = [
     name: 'blockedRiders',
     pageSize: 1000,
     selectRows: userId => sql`
-      SELECT profiles.id, blocks.created_at AS at, display_name
+      SELECT profiles.id, blocks.created_at AS at, ${buildVisibleNameExpression(userId)} AS display_name
       FROM blocks
       JOIN profiles ON profiles.id = blocked_id
       WHERE blocker_id = ${userId}

@@ -29,13 +29,14 @@ export function deleteUnsharedRides(transaction, { organiserId, now }) {
 }
 
 /**
- * The ride rows remain, with their titles and lines, because other participants' history lists
- * them.
+ * The ride rows remain, because other participants' history lists them. A deleted organiser has no
+ * friends, so visibility 'friends' restricts a ride to its participants.
  */
 export async function anonymizeOrganisedRides(transaction, userId) {
   await transaction.executeStatement(sql`
     UPDATE rides
-    SET description = '', cancellation_reason = NULL, share_token = NULL, stops = '[]'
+    SET description = '', cancellation_reason = NULL, share_token = NULL, stops = '[]',
+        visibility = 'friends'
     WHERE organiser_id = ${userId}
   `);
   await transaction.executeStatement(sql`
@@ -49,6 +50,38 @@ export async function anonymizeOrganisedRides(transaction, userId) {
     SET text_values = text_values || '{"reason": ""}'
     FROM rides
     WHERE rides.id = subject_id AND kind = 'ride_cancelled' AND rides.organiser_id = ${userId}
+  `);
+}
+
+/** Keeps the joined riders of the organiser's rides, and the open invitations to future ones. */
+export function deleteInactiveParticipants(transaction, { organiserId, now }) {
+  return transaction.executeStatement(sql`
+    DELETE FROM ride_participants
+    USING rides
+    WHERE rides.id = ride_id
+      AND organiser_id = ${organiserId}
+      AND (state = 'left' OR (state = 'invited' AND start_at <= ${now}))
+  `);
+}
+
+export function listUncuratedRides(database, organiserId) {
+  return database.queryRows(sql`
+    SELECT route_id, meet_lat, meet_lon
+    FROM rides
+    JOIN routes ON routes.id = route_id
+    LEFT JOIN routes AS sources ON sources.id = routes.source_route_id
+    WHERE organiser_id = ${organiserId} AND sources.curated IS NOT TRUE
+  `);
+}
+
+/** Replaces the line by `polyline`, and clears what was derived from it, except the totals. */
+export function eraseRouteLine(transaction, { routeId, polyline }) {
+  return transaction.executeStatement(sql`
+    UPDATE routes
+    SET is_line_erased = true, polyline = ${polyline}, thumbnail_polyline = ${polyline},
+        elevations_m = DEFAULT, elevation_profile = NULL, straight_ranges = DEFAULT,
+        waypoints = DEFAULT, has_osm_data = false, cell_ids = '{}'
+    WHERE id = ${routeId}
   `);
 }
 

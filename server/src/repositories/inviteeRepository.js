@@ -16,7 +16,7 @@ const PUBLIC_RANGE_HALF_WIDTH_KMH = 1.5;
 
 // As a subquery, the pace range is read only for the rows that remain after a limit.
 const CANDIDATE_COLUMNS = sql`
-  profiles.id AS user_id, profiles.display_name, profiles.country_code, profiles.area,
+  profiles.id AS user_id, profiles.display_name, profiles.photo_id, profiles.country_code, profiles.area,
   (SELECT ${PUBLIC_PACE_RANGE} FROM fitness_profiles WHERE owner_id = profiles.id) AS pace_range
 `;
 
@@ -64,7 +64,7 @@ export function listNamedCandidates(database, search) {
   return database.queryRows(sql`
     SELECT ${CANDIDATE_COLUMNS}
     FROM (
-      SELECT id, display_name, country_code, area
+      SELECT id, display_name, photo_id, country_code, area
       FROM profiles
       WHERE ${buildInvitablePredicate(search)}
         AND ${buildDiscoverableNonFriendPredicate(search.ride.organiserId)}
@@ -87,7 +87,7 @@ export function listSuggestedCandidates(database, { ride, excludedIds, rowCount 
     SELECT ${CANDIDATE_COLUMNS}
     FROM unnest(${listTravelCells(ride)}::integer[]) AS cell
     CROSS JOIN LATERAL (
-      SELECT id, display_name, country_code, area
+      SELECT id, display_name, photo_id, country_code, area
       FROM fitness_profiles
       JOIN profiles ON profiles.id = owner_id
       WHERE fitness_profiles.travel_grid_cell = cell

@@ -1,5 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { prepareQuery } from '../database/createDatabase.js';
+import { BLOCK_EXEMPT_KINDS } from '../domain/notificationKinds.js';
 import { buildJoinedPredicate } from './chatRepository.js';
 import { buildCategoryEnabledPredicate } from './notificationSettingsRepository.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
@@ -15,7 +16,10 @@ const SELECT_NOTIFICATIONS = sql`
          rides.time_zone AS ride_time_zone,
          COALESCE(chat_messages.text, ride_announcements.text) AS message_text
   FROM notifications
-  LEFT JOIN profiles AS actors ON actors.id = notifications.actor_id AND actors.deleted_at IS NULL
+  LEFT JOIN profiles AS actors
+    ON actors.id = notifications.actor_id
+    AND actors.deleted_at IS NULL
+    AND ${buildNotBlockedPredicate(sql`notifications.user_id`, sql`actors.id`)}
   LEFT JOIN rides
     ON rides.id = notifications.subject_id
     AND ${buildRideVisiblePredicate(sql`notifications.user_id`)}
@@ -34,6 +38,7 @@ function buildInboxPredicate(userId) {
     notifications.user_id = ${userId}
     AND (
       notifications.actor_id IS NULL
+      OR notifications.kind = ANY(${BLOCK_EXEMPT_KINDS})
       OR ${buildNotBlockedPredicate(userId, sql`notifications.actor_id`)}
     )
     AND (
@@ -65,7 +70,10 @@ export function insertNotifications(
       AND profiles.deleted_at IS NULL
       AND profiles.suspended_at IS NULL
       AND ${buildCategoryEnabledPredicate(sql`profiles.id`, kind.category)}
-      AND ${buildNotBlockedPredicate(actorId, sql`profiles.id`)}
+      AND (
+        ${BLOCK_EXEMPT_KINDS.includes(kind.name)}
+        OR ${buildNotBlockedPredicate(actorId, sql`profiles.id`)}
+      )
     RETURNING id, user_id
   `);
 }

@@ -18,8 +18,8 @@ export function findPublishedTotals(database, { organiserId, now }) {
   return database.queryRow(prepareQuery(query));
 }
 
-/** The `id` of the organiser's upcoming rides that `userId` may see, soonest first. */
-export function listNextOrganisedRides(database, { organiserId, userId, rowCount, now }) {
+/** The `id` of the organiser's upcoming rides that `userId` may see: those of `seriesId`, then the soonest. */
+export function listNextOrganisedRides(database, { organiserId, seriesId, userId, rowCount, now }) {
   return database.queryRows(sql`
     SELECT id
     FROM rides
@@ -27,7 +27,7 @@ export function listNextOrganisedRides(database, { organiserId, userId, rowCount
       AND start_at > ${now}
       AND cancelled_at IS NULL
       AND ${buildRideVisiblePredicate(userId)}
-    ORDER BY start_at, id
+    ORDER BY series_id = ${seriesId} IS TRUE DESC, start_at, id
     LIMIT ${rowCount}
   `);
 }

@@ -27,9 +27,10 @@ function selectFit(userId) {
 
 function selectJoinedRiders({ userId, participantCount }) {
   return sql`
-    SELECT json_build_object(
-      'userId', user_id,
-      'displayName', (SELECT ${ACTIVE_DISPLAY_NAME} FROM profiles WHERE id = user_id)
+    SELECT (
+      SELECT json_build_object('userId', id, 'displayName', ${ACTIVE_DISPLAY_NAME}, 'photoId', photo_id)
+      FROM profiles
+      WHERE id = user_id
     )
     FROM ride_participants
     WHERE ride_id = rides.id

@@ -21,8 +21,8 @@ export function listParticipantProfiles(database, { ride, userId }) {
   return database.queryRows(sql`
     SELECT ride_participants.user_id, ride_participants.state, ride_participants.joined_at,
            invited_at, removed_at, is_reinvited,
-           ${ACTIVE_DISPLAY_NAME} AS display_name, profiles.country_code, profiles.area,
-           ${PUBLIC_PACE_RANGE} AS pace_range
+           ${ACTIVE_DISPLAY_NAME} AS display_name, profiles.photo_id, profiles.country_code,
+           profiles.area, ${PUBLIC_PACE_RANGE} AS pace_range
     FROM ride_participants
     JOIN profiles ON profiles.id = ride_participants.user_id
     LEFT JOIN fitness_profiles ON fitness_profiles.owner_id = profiles.id
@@ -32,6 +32,18 @@ export function listParticipantProfiles(database, { ride, userId }) {
     ORDER BY profiles.id <> ${ride.organiserId}, ride_participants.joined_at,
              profiles.display_name, profiles.id
   `);
+}
+
+/** The joined riders who are in a block with `userId`. */
+export async function countHiddenParticipants(database, { rideId, userId }) {
+  const { count } = await database.queryRow(sql`
+    SELECT count(*)
+    FROM ride_participants
+    WHERE ride_id = ${rideId}
+      AND state = 'joined'
+      AND NOT ${buildNotBlockedPredicate(userId, sql`user_id`)}
+  `);
+  return count;
 }
 
 export async function markParticipantJoined(transaction, { rideId, userId, now }) {

@@ -3,7 +3,7 @@ import { prepareQuery } from '../database/createDatabase.js';
 import { getExpectedEndAt } from '../domain/rideSchedule.js';
 import { buildReachableProfilePredicate } from './relationshipPredicates.js';
 import { selectRiderSummaries } from './riderRepository.js';
-import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
+import { buildParticipationPredicate } from './rideVisibility.js';
 
 /**
  * For each of the joined `rides`, latest first: the rider's answers, and the outdoor `activity`
@@ -83,19 +83,5 @@ export function listCompanionRows(database, { ride, userId }) {
   return database.queryRows(sql`
     ${selectRiderSummaries(userId, companions)}
     ORDER BY user_id <> ${ride.organiserId}, profiles.display_name, user_id
-  `);
-}
-
-/** The `id` of the organiser's soonest upcoming ride that `userId` may see. One in `seriesId` is preferred. */
-export function findNextOrganisedRide(database, { organiserId, seriesId, userId, now }) {
-  return database.queryRow(sql`
-    SELECT id
-    FROM rides
-    WHERE organiser_id = ${organiserId}
-      AND start_at > ${now}
-      AND cancelled_at IS NULL
-      AND ${buildRideVisiblePredicate(userId)}
-    ORDER BY series_id = ${seriesId} IS TRUE DESC, start_at, id
-    LIMIT 1
   `);
 }

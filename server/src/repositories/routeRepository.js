@@ -13,7 +13,7 @@ export const ROUTE_SUMMARY_COLUMNS = sql`
 export const ROUTE_DETAIL_COLUMNS = sql`
   ${ROUTE_SUMMARY_COLUMNS}, routes.owner_id, routes.source_route_id, routes.region_country,
   routes.notes, routes.polyline, routes.elevation_profile, routes.straight_ranges, routes.waypoints,
-  routes.has_osm_data, routes.has_one_way_roads,
+  routes.has_osm_data, routes.has_one_way_roads, routes.is_line_erased,
   routes.has_reversed_parts AND routes.has_one_way_roads IS NOT FALSE AS may_oppose_one_way_roads
 `;
 
@@ -96,6 +96,7 @@ export function findRiderRoute(database, { routeId, userId }) {
     SELECT ${ROUTE_DETAIL_COLUMNS}, variant, ${buildSavedPredicate(userId)} IS TRUE AS can_edit
     FROM routes
     WHERE routes.id = ${routeId}
+      AND NOT is_line_erased
       AND (
         ${buildSavedPredicate(userId)}
         OR EXISTS (

@@ -9,6 +9,7 @@ import {
   longitudeSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
 import { paceSchema } from './rideSchemas.js';
 import { newStopsSchema } from './rideTimelineSchemas.js';
 
@@ -63,6 +64,7 @@ export const inviteeCandidatePageSchema = createPageSchema(
     .object({
       userId: idSchema,
       displayName: z.string(),
+      photoId: photoIdSchema,
       areaName: z.string().nullable(),
       paceRange: paceRangeSchema.nullable(),
       paceStatus: paceStatusSchema.nullable().describe('From paceRange, not from a forecast'),

@@ -22,6 +22,7 @@ import {
   timestampSchema,
 } from './commonSchemas.js';
 import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { photoIdSchema } from './photoSchemas.js';
 import { rideDayShape, weatherCallLeadSchema } from './rideDaySchemas.js';
 import { newStopsSchema, rideStopSchema, rideTimelineSchema } from './rideTimelineSchemas.js';
 import { describedRouteSchema, routeCoverSchema } from './routeSchemas.js';
@@ -170,7 +171,7 @@ const rideSummaryShape = {
   capacity: z.int(),
   joinedCount: z.int(),
   participants: z
-    .array(z.object({ userId: idSchema, displayName: z.string() }))
+    .array(z.object({ userId: idSchema, displayName: z.string(), photoId: photoIdSchema }))
     .describe('Joined riders, the organiser first. A summary has the first four'),
   visibility: visibilitySchema,
   tags: z.array(rideTagSchema),
@@ -250,6 +251,7 @@ export const rideParticipantPageSchema = createPageSchema(
     .object({
       userId: idSchema,
       displayName: z.string(),
+      photoId: photoIdSchema,
       areaName: z.string().nullable(),
       paceRange: paceRangeSchema.nullable(),
       state: z.enum([...ACTIVE_PARTICIPANT_STATES, 'declined']),
@@ -259,4 +261,4 @@ export const rideParticipantPageSchema = createPageSchema(
       canInviteAgain: z.boolean(),
     })
     .meta({ id: 'RideParticipant' }),
-).meta({ id: 'RideParticipantPage' });
+).extend({ hiddenCount: z.int().describe('The joined riders whom a block omits from items') }).meta({ id: 'RideParticipantPage' });

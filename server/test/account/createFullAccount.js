@@ -3,6 +3,7 @@ import { buildRecordingBody } from '../factories/activities.js';
 import { awardPoints, buildBattleBody, createRiderWithPoints } from '../factories/battles.js';
 import { createChallenge } from '../factories/challenges.js';
 import { createMessage } from '../factories/chats.js';
+import { createPhoto } from '../factories/photos.js';
 import { createRider } from '../factories/riders.js';
 import { buildRideBody, createRide } from '../factories/rides.js';
 import { createCuratedRoute } from '../factories/routes.js';
@@ -67,6 +68,8 @@ async function addOrganisedRide(rider, friend, startAt) {
 async function addReportsAndBlock(rider, friend, message) {
   const reports = [
     [friend, { subjectType: 'rider', subjectId: rider.id }],
+    [friend, { subjectType: 'photo', subjectId: rider.id }],
+    [friend, { subjectType: 'introduction', subjectId: rider.id }],
     [friend, { subjectType: 'message', subjectId: message.id }],
     [rider, { subjectType: 'rider', subjectId: friend.id, comment: 'From Zephyrine' }],
   ];
@@ -84,8 +87,10 @@ export async function createFullAccount() {
   const rider = await createRider({
     displayName: 'Zephyrine',
     homeTown: { name: 'Kunitachi', lat: 35.683891, lon: 139.441391 },
+    introduction: 'Two spare tubes',
     pushToken: 'push-token-1',
   });
+  await createPhoto(rider);
   await awardPoints(rider, 50);
   const friend = await createRiderWithPoints('Mika', 50);
   await postSuccessfully(anonymousClient, '/v1/auth/email-codes', { email: rider.email });

@@ -9,6 +9,8 @@ import { openChatSocket } from '../support/sockets.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 import { createFullAccount } from './createFullAccount.js';
 
+const JPEG_BYTEA_PREFIX = '\\xffd8ff';
+
 setUpTestServer();
 
 async function createDeletedAccount() {
@@ -22,6 +24,9 @@ describe('the deleted rider', () => {
   it.each([
     ['email', ({ rider }) => rider.email],
     ['name', () => 'Zephyrine'],
+    ['introduction', () => 'Two spare tubes'],
+    ['photo', () => JPEG_BYTEA_PREFIX],
+    ["shared ride's line", ({ pastRide }) => pastRide.route.polyline],
     ['home town', () => 'Kunitachi'],
     ['home position', () => '139.441391'],
     ['push token', () => 'push-token-1'],
@@ -170,7 +175,7 @@ describe('another rider', () => {
 
     expect(response.body).toMatchObject({
       organiserName: 'Former rider',
-      route: { polyline: pastRide.route.polyline },
+      route: { isLineErased: true },
     });
   });
 

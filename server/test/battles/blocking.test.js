@@ -66,3 +66,15 @@ it('pays both stakes to the winner despite a block', async () => {
 
   expect(await getBalances(battle)).toEqual([80, 20]);
 });
+
+it.each([
+  ['creator', 'You won your battle'],
+  ['opponent', 'You lost your battle'],
+])('tells the %s the result despite a block', async (role, expectedTitle) => {
+  const battle = await createBlockedBattle();
+
+  await settleBattles();
+
+  const { body } = await battle[role].get('/v1/notifications');
+  expect(body.items).toMatchObject([{ title: expectedTitle, actor: null }]);
+});

@@ -129,6 +129,16 @@ describe.each(['blocker', 'blocked rider'])('for the %s', role => {
     expect(body.items).toMatchObject([{ text: 'From the organiser' }]);
   });
 
+  it("counts the other rider as hidden on a third rider's ride", async () => {
+    const { rider, other, applyBlock } = await createPair();
+    const ride = await createRide({ participants: [rider, other] });
+
+    await applyBlock();
+
+    const { body } = await rider.get(`/v1/rides/${ride.id}/participants`);
+    expect(body).toMatchObject({ items: { length: 2 }, hiddenCount: 1 });
+  });
+
   it('releases the stake of a pending battle', async () => {
     const { rider, other, applyBlock } = await createFriendPair();
     await createPendingBattle({ rivals: { creator: rider, opponent: other } });

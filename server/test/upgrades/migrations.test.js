@@ -3,6 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { expect, inject, it, onTestFinished } from 'vitest';
 import { createLocalDatabase, dropLocalDatabase, withDatabase } from '../../dev/localDatabases.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
+import { accountJobs } from '../../src/jobs/accountJobs.js';
 import { rideJobs } from '../../src/jobs/rideJobs.js';
 import { copyPreviousMonth } from '../../src/services/challenges/challengeCopies.js';
 
@@ -115,5 +116,26 @@ it.each([
       sql`SELECT id FROM challenges WHERE month = '2027-02' AND kind = 'rally'`,
     );
     expect(rallies).toEqual([{ id }]);
+  });
+});
+
+it('a queued job restricts the rides of each organiser whom 1.1.0 deleted', async () => {
+  await withReleaseDatabase(RELEASES[1], async database => {
+    await database.executeStatement(sql`UPDATE profiles SET deleted_at = now()`);
+    await migrateDatabase(database);
+    const job = accountJobs.find(({ name }) => name === 'anonymizeRides');
+    const queuedJobs = await database.queryRows(sql`
+      SELECT payload
+      FROM graphile_worker._private_jobs
+      JOIN graphile_worker.jobs USING (id)
+      WHERE task_identifier = ${job.name}
+    `);
+
+    for (const { payload } of queuedJobs) {
+      await job.run({ database, payload, now: new Date() });
+    }
+
+    const visibilities = await database.queryRows(sql`SELECT DISTINCT visibility FROM rides`);
+    expect(visibilities).toEqual([{ visibility: 'friends' }]);
   });
 });

@@ -27,7 +27,7 @@ export function DetailMap({ routeId, line, meetingPoint, stops, isCard = false }
   const isOffline = useIsOffline();
   const savedRoute = useSavedResponse(api.endpoints.getRoute, { id: routeId });
 
-  const canOpen = !isOffline || Boolean(savedRoute);
+  const canOpen = !line.isLineErased && (!isOffline || Boolean(savedRoute));
   const coveredHeight = isCard ? 0 : radii.sheet;
 
   return (
@@ -40,7 +40,7 @@ export function DetailMap({ routeId, line, meetingPoint, stops, isCard = false }
       <RouteMap
         polyline={line.polyline}
         straightRanges={line.straightRanges}
-        distanceKm={line.distanceKm}
+        distanceKm={line.isLineErased ? 0 : line.distanceKm}
         meetingPoint={meetingPoint}
         stops={stops}
         padding={isCard ? spacing.xxl : { ...HEADER_PADDING, top: insets.top + spacing.lg }}

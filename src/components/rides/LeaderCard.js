@@ -13,11 +13,12 @@ export function LeaderCard({ ride, onPress }) {
   const facts = useOrganiserFacts(ride.organiserRecord);
 
   const { organiserId, organiserName, description } = ride;
+  const [organiser] = ride.participants;
 
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Avatar name={organiserName} userId={organiserId} size={sizes.touchTarget} />}
+        leading={<Avatar name={organiserName} userId={organiserId} photoId={organiser?.photoId} size={sizes.touchTarget} />}
         title={t('ledBy', { name: organiserName })}
         facts={facts}
         onPress={onPress}

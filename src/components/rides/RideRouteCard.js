@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RouteCover } from '../covers/RouteCover';
 import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
 import { buildAdviceRows } from '../routes/buildAdviceRows';
 import { RouteLineNotice } from '../routes/RouteLineNotice';
 import { RowGroup } from '../RowGroup';
@@ -10,6 +11,9 @@ import { RowGroup } from '../RowGroup';
 export function RideRouteCard({ route, onPress }) {
   const { t } = useTranslation('routes');
 
+  if (route.isLineErased) {
+    return <Notice tone="neutral" message={t('line.erased')} />;
+  }
   return (
     <>
       <RowGroup title={t('detail.title')}>

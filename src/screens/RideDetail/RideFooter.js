@@ -44,6 +44,7 @@ export function RideFooter({ ride }) {
         {hasJoined && <ChatButton rideId={ride.id} variant="secondary" />}
         <Button
           label={t('detail.rideAgain', { context: ride.status })}
+          isDisabled={ride.route.isLineErased}
           onPress={() => navigation.navigate('RideWizard', { repeatRideId: ride.id })}
           style={styles.button}
         />

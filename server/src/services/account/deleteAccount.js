@@ -2,7 +2,6 @@ import moment from 'moment-timezone';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { translateText } from '../../i18n/translate.js';
 import {
-  anonymizeOrganisedRides,
   anonymizeProfile,
   deleteUnsharedRides,
 } from '../../repositories/accountRepository.js';
@@ -24,6 +23,7 @@ import { eraseRiderResponses } from '../idempotency.js';
 import { eraseRiderNotifications } from '../notifications/eraseRiderNotifications.js';
 import { eraseRideAnswers } from '../rideResults/rideAnswers.js';
 import { withdrawFromFutureRides } from '../rides/withdrawFromFutureRides.js';
+import { anonymizeRides } from './anonymizeRides.js';
 
 const REPEAT_ERASURE_DELAY_MINUTES = 1;
 
@@ -36,7 +36,7 @@ export async function deleteAccount(transaction, { user, now }) {
   await withdrawFromBattles(transaction, { userId, now });
   await withdrawFromFutureRides(transaction, { userId, now });
   await deleteUnsharedRides(transaction, { organiserId: userId, now });
-  await anonymizeOrganisedRides(transaction, userId);
+  await anonymizeRides(transaction, { organiserId: userId, now });
   const displayName = translateText(user.language, 'deletedDisplayName');
   await anonymizeProfile(transaction, { userId, displayName, now });
 

@@ -7,7 +7,7 @@ import {
 
 /**
  * Notifies riders, in the transaction of the cause. Skips the actor, closed accounts, riders in a
- * block with the actor, and riders who switched the category off.
+ * block with the actor (see BLOCK_EXEMPT_KINDS), and riders who switched the category off.
  *
  * @param {object} transaction
  * @param {object} notification

@@ -32,6 +32,14 @@ function formatRideTime(row, language) {
   return rideStartAt && getRideTimeFormat({ language, timeZone }).format(new Date(rideStartAt));
 }
 
+/** The suffix of a text's variant. A text without that variant has its default form. */
+function selectTextContext({ subjectType, actorId }, rideTime) {
+  if (subjectType === 'battle' && !actorId) {
+    return 'unnamed';
+  }
+  return rideTime ? undefined : 'undated';
+}
+
 function buildTextValues(row, language) {
   const rideTime = formatRideTime(row, language);
   return {
@@ -39,7 +47,7 @@ function buildTextValues(row, language) {
     actorName: presentDisplayName(row.actorName, language),
     rideTitle: row.rideTitle ?? translateText(language, 'notifications.hiddenRide'),
     rideTime,
-    context: rideTime ? undefined : 'undated',
+    context: selectTextContext(row, rideTime),
     messageText: row.messageText ?? translateText(language, 'notifications.removedMessage'),
   };
 }

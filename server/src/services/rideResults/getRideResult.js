@@ -7,23 +7,22 @@ import { findRouteCellIds } from '../../repositories/cellIdRepository.js';
 import { listForecastActivitiesAt } from '../../repositories/forecastInputRepository.js';
 import { findPaceRatingTotals } from '../../repositories/organiserRepository.js';
 import {
-  findNextOrganisedRide,
   listCompanionRows,
   listRideAnswers,
 } from '../../repositories/rideResultRepository.js';
 import { presentRider } from '../friends/presentRider.js';
-import { loadViewer } from '../rides/loadViewer.js';
-import { presentRides } from '../rides/presentRide.js';
+import { listNextRides } from '../rides/listNextRides.js';
 import { loadFinishedRide } from './finishedRides.js';
 
 export async function getRideResult(database, { rideId, user, language, now }) {
   const userId = user.id;
   const ride = await loadFinishedRide(database, { rideId, userId, now });
-  const [[answers], expectedPace, companions, nextRide, ownTotals] = await Promise.all([
+  const { organiserId, seriesId } = ride;
+  const [[answers], expectedPace, companions, [nextRide = null], ownTotals] = await Promise.all([
     listRideAnswers(database, { userId, rides: [ride] }),
     estimatePaceAtStart(database, { ride, userId }),
     listCompanions(database, { ride, userId, language, now }),
-    findNextRide(database, { ride, user, now }),
+    listNextRides(database, { organiserId, seriesId, user, rowCount: 1, now }),
     isOrganiser(ride, userId) ? findPaceRatingTotals(database, userId) : null,
   ]);
   const { activity, hasRatedPace } = answers;
@@ -55,19 +54,4 @@ async function listCompanions(database, { ride, userId, language, now }) {
     isOrganiser: isOrganiser(ride, row.userId),
     commonRideCount: row.commonRideCount,
   }));
-}
-
-async function findNextRide(database, { ride: { organiserId, seriesId }, user, now }) {
-  const nextRide = await findNextOrganisedRide(database, {
-    organiserId,
-    seriesId,
-    userId: user.id,
-    now,
-  });
-  if (!nextRide) {
-    return null;
-  }
-  const viewer = await loadViewer(database, { user, now });
-  const [summary] = await presentRides(database, [nextRide], viewer);
-  return summary;
 }

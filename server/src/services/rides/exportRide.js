@@ -1,6 +1,7 @@
 import createCalendar, { ICalEventStatus } from 'ical-generator';
 import { buildFileName } from '../../domain/fileName.js';
 import { getExpectedEndAt } from '../../domain/rideSchedule.js';
+import { HttpError } from '../../HttpError.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { createGpxFile } from '../routes/exportRouteGpx.js';
 import { loadVisibleRide } from './rideAccess.js';
@@ -8,6 +9,9 @@ import { loadVisibleRide } from './rideAccess.js';
 export async function exportRideGpx(database, { rideId, userId }) {
   const ride = await loadVisibleRide(database, { rideId, userId });
   const route = await findRouteDetail(database, ride.routeId);
+  if (route.isLineErased) {
+    throw new HttpError(404, 'ROUTE_NOT_FOUND');
+  }
   return createGpxFile(database, { ...route, name: ride.title }, ride.stops);
 }
 

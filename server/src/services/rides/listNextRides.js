@@ -2,10 +2,9 @@ import { listNextOrganisedRides } from '../../repositories/organiserRepository.j
 import { loadViewer } from './loadViewer.js';
 import { presentRides } from './presentRide.js';
 
-/** The summaries of the organiser's next `rowCount` rides that `user` may see. */
-export async function listNextRides(database, { organiserId, user, rowCount, now }) {
-  const userId = user.id;
-  const rides = await listNextOrganisedRides(database, { organiserId, userId, rowCount, now });
+/** The summaries of `listNextOrganisedRides`, as `user` is shown them. */
+export async function listNextRides(database, { user, now, ...query }) {
+  const rides = await listNextOrganisedRides(database, { ...query, userId: user.id, now });
   if (rides.length === 0) {
     return [];
   }

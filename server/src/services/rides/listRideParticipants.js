@@ -1,6 +1,6 @@
 import { hasDeclined, isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
-import { listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
+import { countHiddenParticipants, listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
 import { presentPublicProfile } from '../publicProfile.js';
 import { isInvitable } from './inviteRiders.js';
 import { loadVisibleRide } from './rideAccess.js';
@@ -21,5 +21,6 @@ export async function listRideParticipants(database, { rideId, userId, language,
       canRemove: canManage && participant.userId !== userId && !hasDeclined(participant),
       canInviteAgain: canManage && isInvitable(participant),
     }));
-  return { items, nextCursor: null };
+  const hiddenCount = await countHiddenParticipants(database, { rideId, userId });
+  return { items, nextCursor: null, hiddenCount };
 }

@@ -78,8 +78,9 @@ export async function presentRidePage(database, { items, nextCursor }, viewer) {
 function presentRiderNames({ organiserName, participants }, language) {
   return {
     organiserName: presentDisplayName(organiserName, language),
-    participants: participants.map(({ userId, displayName }) => ({
+    participants: participants.map(({ userId, displayName, photoId }) => ({
       userId,
+      photoId,
       displayName: presentDisplayName(displayName, language),
     })),
   };

@@ -84,7 +84,7 @@ export async function previewRide(database, { user, body, now }) {
     cellIds: listCellIds([route.polyline]),
     fit: await computeUnpublishedFit(database, { ride, userId: user.id }),
     joinedCount: 1,
-    participants: [{ userId: user.id, displayName: user.displayName }],
+    participants: [{ userId: user.id, displayName: user.displayName, photoId: user.photoId }],
     viewerState: 'joined',
     cancellationReason: null,
     notifiedCount: null,
