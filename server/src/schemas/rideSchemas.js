@@ -33,12 +33,10 @@ const inviteeIdsSchema = z.array(idSchema).max(MAX_INVITATION_COUNT);
 const rideTagSchema = z.enum(RIDE_TAGS).meta({ id: 'RideTag' });
 export const rideTagsSchema = createSetSchema(rideTagSchema, RIDE_TAGS.length);
 const bringItemSchema = z.enum(BRING_ITEMS).meta({ id: 'BringItem' });
-const scopeSchema = z
-  .enum(['ride', 'series'])
-  .meta({
-    id: 'RideScope',
-    description: 'For a weekly ride: it alone, which is the default, or it and those after',
-  });
+const scopeSchema = z.enum(['ride', 'series']).meta({
+  id: 'RideScope',
+  description: 'For a weekly ride: it alone, which is the default, or it and those after',
+});
 
 const rideFieldsSchema = z.object({
   title: createTextSchema({ minLength: 3, maxLength: 60 }),
@@ -261,4 +259,6 @@ export const rideParticipantPageSchema = createPageSchema(
       canInviteAgain: z.boolean(),
     })
     .meta({ id: 'RideParticipant' }),
-).extend({ hiddenCount: z.int().describe('The joined riders whom a block omits from items') }).meta({ id: 'RideParticipantPage' });
+)
+  .extend({ hiddenCount: z.int().describe('The joined riders whom a block omits from items') })
+  .meta({ id: 'RideParticipantPage' });

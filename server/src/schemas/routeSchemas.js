@@ -148,7 +148,11 @@ export const routeDetailSchema = routeFactsSchema
     regionCountry: z.string(),
     notes: z.string().describe('The safety notes of a curated route'),
     ...lineShape,
-    isLineErased: z.boolean().describe("The ride's organiser has deleted their account, and the line is only its meeting point"),
+    isLineErased: z
+      .boolean()
+      .describe(
+        "The ride's organiser has deleted their account, and the line is only its meeting point",
+      ),
     mayOpposeOneWayRoads: z
       .boolean()
       .describe('Follows its source backward, on roads that may be one-way'),

@@ -21,7 +21,12 @@ it("holds the rider's data from every feature", async () => {
   const { rider, activity, friendRide } = await createFullAccount();
 
   expect(await downloadDocument(rider)).toMatchObject({
-    profile: { email: rider.email, displayName: 'Zephyrine', introduction: 'Two spare tubes', homeTown: { name: 'Kunitachi' } },
+    profile: {
+      email: rider.email,
+      displayName: 'Zephyrine',
+      introduction: 'Two spare tubes',
+      homeTown: { name: 'Kunitachi' },
+    },
     photo: { dataUri: expect.stringContaining('data:image/jpeg;base64,/9j/') },
     fitnessProfile: { ridesLast28d: 1 },
     organiserTotals: { ledRideCount: 1, paceRatingCounts: null },

@@ -14,7 +14,12 @@ export function InvitationPrompt({ ride, ...joinHandlers }) {
     <>
       <Divider />
       <Row>
-        <Avatar name={ride.organiserName} userId={ride.organiserId} photoId={ride.participants[0]?.photoId} size={26} />
+        <Avatar
+          name={ride.organiserName}
+          userId={ride.organiserId}
+          photoId={ride.participants[0]?.photoId}
+          size={26}
+        />
         <Column isFlexible>
           <Text variant="label">{t('invitation.title', { name: ride.organiserName })}</Text>
         </Column>

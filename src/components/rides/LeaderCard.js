@@ -18,7 +18,14 @@ export function LeaderCard({ ride, onPress }) {
   return (
     <Card style={styles.card}>
       <ListRow
-        leading={<Avatar name={organiserName} userId={organiserId} photoId={organiser?.photoId} size={sizes.touchTarget} />}
+        leading={
+          <Avatar
+            name={organiserName}
+            userId={organiserId}
+            photoId={organiser?.photoId}
+            size={sizes.touchTarget}
+          />
+        }
         title={t('ledBy', { name: organiserName })}
         facts={facts}
         onPress={onPress}

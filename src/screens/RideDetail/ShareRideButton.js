@@ -45,13 +45,15 @@ export function ShareRideButton({ ride }) {
             subtitle={t(isPageLink ? 'ride.pageHint' : 'ride.appLinkHint')}
             onPress={() => runAfterClosing(closeSheet, shareLink)}
           />
-          {!ride.route.isLineErased && <ListRow
-            icon={Download}
-            title={t('ride.gpx')}
-            subtitle={offlineReason ?? gpxHint}
-            disabled={Boolean(offlineReason)}
-            onPress={() => runAfterClosing(closeSheet, () => exportFile({ id: ride.id }))}
-          />}
+          {!ride.route.isLineErased && (
+            <ListRow
+              icon={Download}
+              title={t('ride.gpx')}
+              subtitle={offlineReason ?? gpxHint}
+              disabled={Boolean(offlineReason)}
+              onPress={() => runAfterClosing(closeSheet, () => exportFile({ id: ride.id }))}
+            />
+          )}
           {ACTIVE_STATUSES.includes(ride.status) && (
             <ListRow
               icon={CalendarPlus}

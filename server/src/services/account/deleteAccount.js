@@ -1,10 +1,7 @@
 import moment from 'moment-timezone';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { translateText } from '../../i18n/translate.js';
-import {
-  anonymizeProfile,
-  deleteUnsharedRides,
-} from '../../repositories/accountRepository.js';
+import { anonymizeProfile, deleteUnsharedRides } from '../../repositories/accountRepository.js';
 import { deleteActivitiesOfRider } from '../../repositories/activityRepository.js';
 import { deleteAnnouncementsOfOrganiser } from '../../repositories/announcementRepository.js';
 import { eraseRiderChallengeProgress } from '../../repositories/challengeProgressRepository.js';

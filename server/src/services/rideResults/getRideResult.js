@@ -6,10 +6,7 @@ import { isOrganiser } from '../../domain/rideRoles.js';
 import { findRouteCellIds } from '../../repositories/cellIdRepository.js';
 import { listForecastActivitiesAt } from '../../repositories/forecastInputRepository.js';
 import { findPaceRatingTotals } from '../../repositories/organiserRepository.js';
-import {
-  listCompanionRows,
-  listRideAnswers,
-} from '../../repositories/rideResultRepository.js';
+import { listCompanionRows, listRideAnswers } from '../../repositories/rideResultRepository.js';
 import { presentRider } from '../friends/presentRider.js';
 import { listNextRides } from '../rides/listNextRides.js';
 import { loadFinishedRide } from './finishedRides.js';

@@ -1,6 +1,9 @@
 import { hasDeclined, isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
-import { countHiddenParticipants, listParticipantProfiles } from '../../repositories/rideParticipantRepository.js';
+import {
+  countHiddenParticipants,
+  listParticipantProfiles,
+} from '../../repositories/rideParticipantRepository.js';
 import { presentPublicProfile } from '../publicProfile.js';
 import { isInvitable } from './inviteRiders.js';
 import { loadVisibleRide } from './rideAccess.js';

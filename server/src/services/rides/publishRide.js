@@ -81,6 +81,7 @@ export async function previewRide(database, { user, body, now }) {
     organiserName: user.displayName,
     thumbnailPolyline: route.thumbnailPolyline,
     cover: route.cover,
+    chatRevision: 0,
     cellIds: listCellIds([route.polyline]),
     fit: await computeUnpublishedFit(database, { ride, userId: user.id }),
     joinedCount: 1,
