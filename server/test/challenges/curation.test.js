@@ -95,6 +95,15 @@ describe('editing a challenge', () => {
     const { id, routeId } = await createRouteChallenge();
     await curator.patch(`/v1/admin/curated-routes/${routeId}`, { isPublished: false });
 
+    const { body } = await curator.patch(`${PATH}/${id}`, { title: 'Lake day' });
+
+    expect(body).toMatchObject({ title: 'Lake day', routeId });
+  });
+
+  it('accepts the unchanged routeId of an unpublished route', async () => {
+    const { id, routeId } = await createRouteChallenge();
+    await curator.patch(`/v1/admin/curated-routes/${routeId}`, { isPublished: false });
+
     const { body } = await curator.patch(`${PATH}/${id}`, { title: 'Lake day', routeId });
 
     expect(body).toMatchObject({ title: 'Lake day', routeId });

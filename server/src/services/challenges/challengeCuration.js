@@ -17,7 +17,7 @@ import { deleteRoute } from '../../repositories/routeRepository.js';
 import { addChallenge } from './addChallenge.js';
 import { enqueueChallengeBackfill } from './challengeBackfill.js';
 import { repeatChallenges } from './challengeCopies.js';
-import { resolveChallengeTerms } from './challengeTerms.js';
+import { findChallengeRoute, resolveChallengeTerms } from './challengeTerms.js';
 import { presentAdminChallenge } from './presentChallenge.js';
 
 const ROUTE_DERIVED_FIELDS = ['metric', 'target', 'difficulty'];
@@ -84,14 +84,22 @@ async function replaceTerms(transaction, { challenge, changes, now }) {
     await assertMonthBelowLimit(transaction, input.month);
     await assertNoCopyInMonth(transaction, input);
   }
-  if (input.kind === 'route' && input.routeId && input.routeId === challenge.routeId) {
-    // The route copy remains, whatever has happened to the curated route since.
+  if (await shouldKeepRouteCopy(transaction, { challenge, changes })) {
     await updateChallengeRow(transaction, { ...challenge, ...omit(changes, derivedFields) });
     return;
   }
   const terms = await resolveChallengeTerms(transaction, { input, now });
   await updateChallengeRow(transaction, { ...input, ...terms });
   await deleteRoute(transaction, challenge.routeCopyId);
+}
+
+/** Sending the unchanged `routeId` renews the copy, unless that route cannot carry a challenge. */
+async function shouldKeepRouteCopy(transaction, { challenge, changes }) {
+  const { kind, routeId } = { ...challenge, ...changes };
+  if (challenge.kind !== 'route' || kind !== 'route' || routeId !== challenge.routeId) {
+    return false;
+  }
+  return !changes.routeId || !(await findChallengeRoute(transaction, routeId));
 }
 
 function assertTermsUnchanged(challenge, changes) {
