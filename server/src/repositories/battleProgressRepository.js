@@ -5,6 +5,7 @@ export function listBattleActivities(database, { userId, since }) {
     SELECT source, started_at, created_at, distance_km, moving_time_s, elevation_gain_m
     FROM activities
     WHERE owner_id = ${userId} AND started_at >= ${since}
+    ORDER BY started_at, id
   `);
 }
 

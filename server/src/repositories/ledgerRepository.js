@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildOwnBattlePredicate } from './battleRepository.js';
 
 /** Appends an entry and applies it to the profile. Resolves to false when it already exists. */
 export async function insertLedgerEntry(
@@ -19,4 +20,18 @@ export async function insertLedgerEntry(
     WHERE profiles.id = entry.user_id
   `);
   return rowCount === 1;
+}
+
+/** The ids of the battles against `rivalId` that earned `userId` leaderboard points in `month`. */
+export async function listRankedWinIds(database, { userId, rivalId, month }) {
+  const rows = await database.queryRows(sql`
+    SELECT battles.id
+    FROM points_ledger
+    JOIN battles ON battles.id = ref_id
+    WHERE user_id = ${userId}
+      AND reason = 'battle_win'
+      AND earned_month = ${month}
+      AND ${buildOwnBattlePredicate(rivalId)}
+  `);
+  return rows.map(row => row.id);
 }

@@ -1,6 +1,8 @@
 import {
   battleDetailSchema,
   battlePageSchema,
+  battlePreviewQuerySchema,
+  battlePreviewSchema,
   battleQuerySchema,
   newBattleSchema,
 } from '../schemas/battleSchemas.js';
@@ -8,6 +10,7 @@ import { idParamsSchema } from '../schemas/commonSchemas.js';
 import { acceptBattle, cancelBattle, declineBattle } from '../services/battles/answerBattle.js';
 import { createBattle } from '../services/battles/createBattle.js';
 import { getBattle, listBattles, loadBattleDetail } from '../services/battles/readBattles.js';
+import { previewBattle } from '../services/battles/winRanking.js';
 import { defineOperation } from './defineOperation.js';
 
 /** A write to a pending battle, which responds with the updated battle. */
@@ -37,6 +40,16 @@ export const battleOperations = [
     query: battleQuerySchema,
     response: battlePageSchema,
     handle: ({ database, user, query, now }) => listBattles(database, { user, query, now }),
+  }),
+  defineOperation({
+    operationId: 'previewBattle',
+    method: 'get',
+    path: '/v1/battle-preview',
+    tag: 'Battles',
+    summary: 'Read whether winning a planned battle would count for the leaderboard',
+    query: battlePreviewQuerySchema,
+    response: battlePreviewSchema,
+    handle: ({ database, user, query }) => previewBattle(database, { user, query }),
   }),
   defineOperation({
     operationId: 'createBattle',

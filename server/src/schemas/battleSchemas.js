@@ -30,6 +30,17 @@ export const newBattleSchema = z
   })
   .meta({ id: 'NewBattle' });
 
+export const battlePreviewQuerySchema = z.object({ opponentId: idSchema, endAt: dateTimeSchema });
+
+const winRankingSchema = z
+  .enum(['ranked', 'uncertain', 'unranked'])
+  .describe('Whether a win earns leaderboard points. "uncertain" depends on other open battles');
+const maxRankedWinCountSchema = z.int().describe('For one rival in one month');
+
+export const battlePreviewSchema = z
+  .object({ winRanking: winRankingSchema, maxRankedWinCount: maxRankedWinCountSchema })
+  .meta({ id: 'BattlePreview' });
+
 export const battleQuerySchema = createPageQuerySchema(
   z.object({ sortAt: dateTimeSchema, id: idSchema }),
 ).extend({
@@ -81,6 +92,8 @@ export const battleDetailSchema = battleSchema
     rivalManualValue: concealedValueSchema,
     rivalDailyTotals: dailyTotalsSchema,
     shortfall: z.int().describe('The points that the invitee lacks to accept'),
+    winRanking: winRankingSchema.nullable().describe('Null once closed, unless the caller won'),
+    maxRankedWinCount: maxRankedWinCountSchema,
     canAccept: z.boolean(),
     canRematch: z.boolean(),
   })

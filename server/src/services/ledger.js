@@ -1,4 +1,4 @@
-import { getPrize } from '../domain/battleRules.js';
+import { getBattleMonth, getPrize } from '../domain/battleRules.js';
 import { HttpError } from '../HttpError.js';
 import { refreshLeaderboardTotals } from '../repositories/leaderboardTotalsRepository.js';
 import { insertLedgerEntry } from '../repositories/ledgerRepository.js';
@@ -50,15 +50,14 @@ export async function releaseStake(transaction, { userId, battle, now }) {
   });
 }
 
-/** Pays both stakes to the winner. Only the loser's counts as earned, in `month`. */
-export async function payBattleWin(transaction, { userId, battle, month, now }) {
+/** Pays both stakes to the winner. The loser's counts as earned when the win `isRanked`. */
+export async function payBattleWin(transaction, { userId, battle, isRanked, now }) {
   await creditPoints(transaction, {
     userId,
     delta: getPrize(battle),
     reason: 'battle_win',
     refId: battle.id,
-    earnedPoints: battle.stake,
-    earnedMonth: month,
+    ...(isRanked && { earnedPoints: battle.stake, earnedMonth: getBattleMonth(battle) }),
     now,
   });
 }

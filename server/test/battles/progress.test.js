@@ -35,6 +35,26 @@ describe('battle progress', () => {
     expect((await creator.get(path)).body.creatorValue).toBe(expectedValue);
   });
 
+  it.each([
+    { startTime: '23:58', expectedTimeS: 3 * 3600 + 60 },
+    { startTime: '00:00', expectedTimeS: 24 * 3600 - 60 },
+  ])('counts 3 hours and a 24-hour ride from $startTime as $expectedTimeS s', async entry => {
+    const { creator, path } = await createActiveBattle({
+      metric: 'time',
+      startAt: '2027-01-14T00:00:00+09:00',
+      endAt: '2027-01-14T23:59:00+09:00',
+    });
+    await createActivity(creator, { startedAt: '2027-01-14T07:00:00+09:00', movingTimeS: 10_800 });
+    setTime('2027-01-14T23:58:00+09:00');
+
+    await createActivity(creator, {
+      startedAt: `2027-01-14T${entry.startTime}:00+09:00`,
+      movingTimeS: 86_400,
+    });
+
+    expect((await creator.get(path)).body.ownValue).toBe(entry.expectedTimeS);
+  });
+
   it('ignores an activity that starts before the period', async () => {
     const { creator, path } = await createActiveBattle();
     await createActivity(creator, { startedAt: getTimeFromNow({ seconds: -1 }) });

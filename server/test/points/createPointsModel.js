@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import moment from 'moment-timezone';
 
 const ANSWER_TIMEOUT_MS = 72 * 3600 * 1000;
 
@@ -45,13 +46,25 @@ export function createPointsModel({ initialPoints, sprints }) {
     return stake * Math.sign(sumDistanceKm(battle, rider) - sumDistanceKm(battle, rival));
   }
 
+  /** The first three of `wins` for each rival and month. */
+  function selectRankedWins(wins, rider) {
+    const sortedWins = sortBy(wins, [win => +win.endAt, win => -win.stake]);
+    const groups = groupBy(sortedWins, ({ creator, opponent, endAt }) => {
+      const rival = rider === creator ? opponent : creator;
+      return `${rival.id} ${moment.tz(endAt - 1, 'Asia/Tokyo').month()}`;
+    });
+    return Object.values(groups).flatMap(group => group.slice(0, 3));
+  }
+
   function computeExpectedPoints(rider) {
-    const netPoints = battles
-      .filter(({ creator, opponent }) => rider === creator || rider === opponent)
-      .map(battle => computeNetPoints(battle, rider));
+    const ownBattles = battles.filter(({ creator, opponent }) =>
+      [creator, opponent].includes(rider),
+    );
+    const wins = ownBattles.filter(battle => computeNetPoints(battle, rider) > 0);
     return {
-      pointsBalance: sumAwards(rider) + sumBy(netPoints, points => points),
-      pointsEarnedTotal: sumAwards(rider) + sumBy(netPoints, points => Math.max(0, points)),
+      pointsBalance:
+        sumAwards(rider) + sumBy(ownBattles, battle => computeNetPoints(battle, rider)),
+      pointsEarnedTotal: sumAwards(rider) + sumBy(selectRankedWins(wins, rider), win => win.stake),
     };
   }
 

@@ -1,6 +1,6 @@
+import { orderBy } from 'es-toolkit';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { getDeadline, getRivalId, isBattleDue, listRiderIds } from '../../domain/battleRules.js';
-import { getMonthKey } from '../../domain/monthKey.js';
 import { listOpenBattles, updateBattleStatus } from '../../repositories/battleRepository.js';
 import { findBattleView } from '../../repositories/battleViewRepository.js';
 import { deleteNotifications } from '../../repositories/notificationRepository.js';
@@ -8,6 +8,7 @@ import { findProfile } from '../../repositories/profileRepository.js';
 import { payBattleWin, releaseStake } from '../ledger.js';
 import { lockBattle } from './battleLocks.js';
 import { getNotificationKind, notifyBattleRider } from './battleNotifications.js';
+import { getWinRanking } from './winRanking.js';
 
 export function scheduleClosing(transaction, battle) {
   return enqueueJob(transaction, {
@@ -17,10 +18,15 @@ export function scheduleClosing(transaction, battle) {
   });
 }
 
-/** Expires or settles a battle. Of concurrent calls, only the first changes it. */
+/**
+ * Expires or settles every due battle between the riders of `battleId`, so that the order of jobs
+ * does not decide which wins are ranked. Of concurrent calls, only the first changes a battle.
+ */
 export async function closeBattleIfDue(transaction, { battleId, now }) {
-  const battle = await lockBattle(transaction, battleId);
-  if (isBattleDue(battle, now)) {
+  const [userId, rivalId] = listRiderIds(await lockBattle(transaction, battleId));
+  const openBattles = await listOpenBattles(transaction, { userId, rivalId });
+  const dueBattles = openBattles.filter(battle => isBattleDue(battle, now));
+  for (const battle of orderBy(dueBattles, ['endAt', 'stake'], ['asc', 'desc'])) {
     const closeBattle = battle.status === 'pending' ? expireBattle : settleBattle;
     await closeBattle(transaction, { battle, now });
   }
@@ -100,10 +106,10 @@ async function findWinnerId(transaction, { id: battleId, creatorId, opponentId }
 }
 
 async function payWinner(transaction, { battle, winnerId, now }) {
-  // endAt is exclusive: a battle that ends at midnight on the 1st belongs to the month before.
-  const month = getMonthKey(battle.endAt - 1, battle.timeZone);
   const loserId = getRivalId(battle, winnerId);
-  await payBattleWin(transaction, { userId: winnerId, battle, month, now });
+  const ranking = await getWinRanking(transaction, { battle, userId: winnerId, rivalId: loserId });
+  const isRanked = ranking !== 'unranked';
+  await payBattleWin(transaction, { userId: winnerId, battle, isRanked, now });
   await notifyBattleRider(transaction, { battle, userId: winnerId, event: 'won', now });
   await notifyBattleRider(transaction, { battle, userId: loserId, event: 'lost', now });
 }

@@ -4,6 +4,7 @@ import {
   getDayIndex,
   getPrize,
   getRivalId,
+  MAX_RANKED_WIN_COUNT,
   PRIZE_MULTIPLIER,
 } from '../../domain/battleRules.js';
 import { buildPage } from '../../domain/page.js';
@@ -11,6 +12,7 @@ import { HttpError } from '../../HttpError.js';
 import { isEligibleRival } from '../../repositories/battleRepository.js';
 import { findBattleView, listBattleViews } from '../../repositories/battleViewRepository.js';
 import { closeDueBattles } from './closeBattle.js';
+import { getWinRanking } from './winRanking.js';
 
 const SUMMARY_FIELDS = [
   'id',
@@ -71,12 +73,16 @@ export async function loadBattleDetail(database, { battleId, user, now }) {
     throw new HttpError(404, 'NOT_FOUND');
   }
   const battle = presentBattle(view, user.id);
-  const isEligible = await isEligibleRival(database, { userId: user.id, rivalId: battle.rivalId });
+  const riderIds = { userId: user.id, rivalId: battle.rivalId };
+  const isEligible = await isEligibleRival(database, riderIds);
+  const isOpenOrWon = battle.outcome === null || battle.outcome === 'won';
   const shortfall = battle.canDecline ? Math.max(0, battle.stake - user.pointsBalance) : 0;
   return {
     ...battle,
     ...presentBreakdown(view, now),
     shortfall,
+    winRanking: isOpenOrWon ? await getWinRanking(database, { battle, ...riderIds }) : null,
+    maxRankedWinCount: MAX_RANKED_WIN_COUNT,
     canAccept: battle.canDecline && isEligible && shortfall === 0,
     canRematch: battle.outcome !== null && isEligible,
   };
