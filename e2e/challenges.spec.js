@@ -10,8 +10,9 @@ import { logDistance } from './support/battles';
 import { createChallenge } from './support/challenges';
 import { expect, test } from './support/fixtures';
 
+/** The current month's card, which precedes any of the previous month. */
 function getChallengeCard(page, title) {
-  return page.getByTestId('challenge-list').getByRole('button', { name: title });
+  return page.getByTestId('challenge-list').getByRole('button', { name: title }).first();
 }
 
 async function listAwardedPoints(rider, challenge) {

@@ -1,6 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { dropFirstResponse } from '../support/appControls';
-import { createBattle, createRivals, endBattle, logDistance } from '../support/battles';
+import { enterRide } from '../support/activityControls';
+import {
+  dropFirstResponse,
+  interceptOperation,
+  openScreen,
+  setOffline,
+} from '../support/appControls';
+import {
+  createBattle,
+  createRivals,
+  endBattle,
+  logDistance,
+  startBattle,
+} from '../support/battles';
 import { LONGEST_NAME } from '../support/longestTexts';
 import { MS_PER_DAY } from '../support/rides';
 
@@ -63,6 +75,40 @@ async function signInWithoutPoints(fixtures) {
   return rivals.creator;
 }
 
+/** The creator has won three battles against the opponent this month, and has a fourth pending. */
+async function signInAfterThreeWins(fixtures) {
+  const rivals = await createRivals(fixtures);
+  await logDistance(rivals.creator, 40);
+  for (const stake of [5, 6, 7]) {
+    await endBattle(fixtures.backend, await startBattle(rivals, { stake }));
+  }
+  await createBattle(rivals, { stake: 10 });
+  return rivals.creator;
+}
+
+async function signInWithActiveBattle(fixtures) {
+  const rivals = await createRivals(fixtures);
+  await startBattle(rivals);
+  return rivals.creator;
+}
+
+async function openEntryFormOffline({ page }) {
+  await page.waitForLoadState('networkidle');
+  await setOffline(page, true);
+  await openScreen(page, 'ManualActivity');
+}
+
+/** Every other rider gets the widest name that has no break opportunity. */
+async function openLeaderboardWithLongNames({ page }) {
+  await interceptOperation(page, 'getLeaderboard', async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const items = json.items.map(row => ({ ...row, displayName: 'W'.repeat(LONGEST_NAME.length) }));
+    await route.fulfill({ response, json: { ...json, items } });
+  });
+  await openScreen(page, LEADERBOARD.screen, LEADERBOARD.params);
+}
+
 export const scenarios = [
   { name: 'list-pending', ...BATTLES },
   { name: 'list-active', ...BATTLES, steps: pressControl('tab', 'lists.active.tab') },
@@ -87,6 +133,18 @@ export const scenarios = [
   { name: 'detail-upcoming', ...openBattle('active'), login: signInWithUpcomingBattle },
   { name: 'detail-hidden-rival', ...openBattle('active'), login: signInWithBlockedRival },
   { name: 'detail-finished', ...openBattle('finished', battle => battle.status === 'finished') },
+  { name: 'detail-unranked', ...openBattle('pending'), login: signInAfterThreeWins },
+  { name: 'new-unranked', screen: 'NewBattle', login: signInAfterThreeWins },
+  { name: 'entry-offline', ...BATTLES, login: signInWithActiveBattle, steps: openEntryFormOffline },
+  {
+    name: 'detail-unsynced',
+    ...openBattle('active'),
+    login: signInWithActiveBattle,
+    async steps({ page, t }) {
+      await openEntryFormOffline({ page });
+      await enterRide(page, { distance: '40', hours: '2' }, t);
+    },
+  },
   { name: 'detail-won', ...openEndedBattle([80, 60]) },
   { name: 'detail-lost', ...openEndedBattle([42, 60]) },
   { name: 'detail-tied', ...openEndedBattle([60, 60]) },
@@ -130,7 +188,7 @@ export const scenarios = [
       await pressControl('radio', 'leaderboard.periods.all')(context);
     },
   },
-  { name: 'leaderboard-long-name', ...LEADERBOARD, login: signInWithUpcomingBattle },
+  { name: 'leaderboard-long-name', steps: openLeaderboardWithLongNames },
   { name: 'leaderboard-offline', ...LEADERBOARD, isOffline: true },
   { name: 'leaderboard-empty', ...LEADERBOARD, login: 'new' },
   { name: 'leaderboard-loading', ...LEADERBOARD, loading: ['getLeaderboard'] },

@@ -33,12 +33,16 @@ function buildDetailScenario(name, title) {
 }
 
 /** For states that depend on the date, or on a month without the demo challenges. */
+function overrideFields(page, operationId, fields) {
+  return interceptOperation(page, operationId, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
+
 function openListWithFields(fields) {
   return async ({ page }) => {
-    await interceptOperation(page, 'listChallenges', async route => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-    });
+    await overrideFields(page, 'listChallenges', fields);
     await page.waitForLoadState('networkidle');
     await openScreen(page, 'Compete');
   };
@@ -50,6 +54,13 @@ function buildLateEntry() {
     month: monthStart.clone().subtract(1, 'month').format('YYYY-MM'),
     closesAt: monthStart.clone().add(7, 'days').toISOString(),
   };
+}
+
+async function openLateRally({ page, rider }) {
+  const { items } = await rider.get('/v1/challenges', { period: 'previous' });
+  const { id } = items.find(({ kind, progress }) => kind === 'rally' && !progress.completedAt);
+  await overrideFields(page, 'getChallenge', { daysLeft: null, lateEntry: buildLateEntry() });
+  await openScreen(page, 'ChallengeDetail', { challengeId: id });
 }
 
 /** Alone in a month that no other scenario shows, and earned by 500 new riders. */
@@ -81,11 +92,17 @@ export const scenarios = [
   { ...LIST, name: 'list-imperial', login: 'us' },
   { ...LIST, name: 'list-outside-japan', login: 'us', steps: pressText('kinds.route.tab') },
   { name: 'list-empty', steps: openListWithFields({ items: [], lateEntry: null }) },
-  { name: 'list-late-entry', steps: openListWithFields({ lateEntry: buildLateEntry() }) },
+  {
+    name: 'list-late-entry',
+    steps: openListWithFields({ lateEntry: buildLateEntry() }),
+    isFullHeight: true,
+  },
   { ...LIST, name: 'list-loading', loading: ['listChallenges'] },
   { ...LIST, name: 'list-error', failing: ['listChallenges'] },
   { ...LIST, name: 'list-offline', isOffline: true },
   buildDetailScenario('detail-rally', 'Climb Fuji'),
+  buildDetailScenario('detail-time', 'Twenty hours'),
+  { name: 'detail-late', steps: openLateRally },
   buildDetailScenario('detail-sprint', 'Metric century'),
   buildDetailScenario('detail-completed', 'First spin'),
   buildDetailScenario('detail-route', 'Minoh Hills'),
@@ -102,10 +119,11 @@ export const scenarios = [
       await page.getByText(t('challenges:advanced')).waitFor();
     },
   },
-  { name: 'badges', screen: 'Badges' },
-  { name: 'badges-empty', login: ({ createRider }) => createRider(), screen: 'Badges' },
+  { name: 'badges', screen: 'Badges', isFullHeight: true },
+  { name: 'badges-imperial', login: 'us', screen: 'Badges' },
+  { name: 'badges-unearned', login: ({ createRider }) => createRider(), screen: 'Badges' },
   { name: 'badges-loading', screen: 'Badges', loading: ['listBadges'] },
-  { ...ADMIN_LIST, name: 'admin' },
+  { ...ADMIN_LIST, name: 'admin', isFullHeight: true },
   { ...ADMIN_LIST, name: 'admin-popular', params: createPopularChallenge },
   { ...ADMIN_LIST, name: 'admin-empty', params: { month: '2030-04' } },
   {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { moment } from '../../src/i18n/moment';
 import { importDatabaseTools } from './databases';
 import { addMatchingActivity, MS_PER_DAY } from './rides';
 
@@ -40,6 +41,14 @@ export async function createBattle({ creator, opponent }, terms) {
     ...terms,
   });
   return battle.id;
+}
+
+/** An accepted battle whose period began at midnight in Tokyo. */
+export async function startBattle(rivals, terms) {
+  const startAt = moment.tz('Asia/Tokyo').startOf('day').toISOString();
+  const battleId = await createBattle(rivals, { startAt, ...terms });
+  await rivals.opponent.post(`/v1/battles/${battleId}/accept`);
+  return battleId;
 }
 
 export function logDistance(rider, distanceKm) {

@@ -6,7 +6,7 @@ export function buildChallenge({ value = 0, completedAt = null, ...fields } = {}
 }
 
 export function buildAdminChallenge(fields) {
-  return buildChallengeSummary({ basePoints: 50, difficulty: 1, ...fields });
+  return buildChallengeSummary({ basePoints: 50, ...fields });
 }
 
 export function buildRouteChallenge(fields) {
@@ -29,6 +29,7 @@ function buildChallengeSummary(fields) {
     metric: 'distance',
     target: 200,
     points: 50,
+    difficulty: 1,
     ...fields,
   };
 }

@@ -3,7 +3,8 @@ import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
 import { isBattleUpcoming, isBattleVoid } from './battleStatus';
 
-const TIME_LEFT_UNITS = ['days', 'hours', 'minutes'];
+// A shorter time is displayed in hours or minutes, rounded down.
+const MIN_DISPLAYED_DAY_COUNT = 2;
 
 function getStandingKey(battle) {
   const { status, canDecline, ownValue, rivalValue, outcome } = battle;
@@ -44,9 +45,12 @@ export function useBattleFormatters() {
   }
 
   function formatTimeLeft(deadline) {
-    const countUnits = unit => moment(deadline).diff(Date.now(), unit);
-    const unit = TIME_LEFT_UNITS.find(name => countUnits(name) >= 1) ?? 'minutes';
-    return t(`timeLeft.${unit}`, { count: Math.max(1, countUnits(unit)) });
+    const timeLeft = moment.duration(moment(deadline).diff(Date.now()));
+    if (timeLeft.asDays() >= MIN_DISPLAYED_DAY_COUNT) {
+      return t('timeLeft.days', { count: Math.round(timeLeft.asDays()) });
+    }
+    const unit = timeLeft.asHours() >= 1 ? 'hours' : 'minutes';
+    return t(`timeLeft.${unit}`, { count: Math.max(1, Math.floor(timeLeft.as(unit))) });
   }
 
   /** The creator's whole days begin and end at other hours in another time zone. */
@@ -65,10 +69,10 @@ export function useBattleFormatters() {
       return t('timing.pending', { timeLeft: formatTimeLeft(battle.expiresAt) });
     }
     if (battle.status !== 'active') {
-      return formatShortDate(battle.closedAt, battle.timeZone);
+      return formatShortDate(battle.closedAt);
     }
     return isBattleUpcoming(battle)
-      ? t('timing.upcoming', { date: formatDate(battle.startAt, battle.timeZone) })
+      ? t('timing.upcoming', { date: formatDate(battle.startAt) })
       : t('timing.active', { timeLeft: formatTimeLeft(battle.endAt) });
   }
 

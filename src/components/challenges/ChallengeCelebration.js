@@ -3,15 +3,17 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { Column } from '../Column';
 import { HeroCard } from '../HeroCard';
 import { Text } from '../Text';
-import { BadgeBurst } from './BadgeBurst';
 import { ChallengeHeading } from './ChallengeHeading';
+import { MedalBurst } from './medal/MedalBurst';
 
 /** `changes` are the `progress.challenges` of saved activities. */
 export function ChallengeCelebration({ changes }) {
   const { t } = useTranslation('challenges');
   const { formatPoints } = useFormatters();
 
-  const challenges = changes.filter(change => change.isNewlyCompleted);
+  const challenges = changes
+    .filter(change => change.isNewlyCompleted)
+    .sort((first, second) => second.points - first.points);
   const isSingle = challenges.length === 1;
   const points = challenges.reduce((total, challenge) => total + challenge.points, 0);
 
@@ -21,7 +23,7 @@ export function ChallengeCelebration({ changes }) {
   return (
     <HeroCard>
       <Column gap="xs" accessible role="alert">
-        <BadgeBurst challenge={challenges[0]} />
+        <MedalBurst challenge={challenges[0]} />
         <Text variant="cardTitle" color={isSingle ? 'textSecondary' : 'text'} align="center">
           {t(isSingle ? 'celebration.single' : 'celebration.several', {
             challengeCount: challenges.length,

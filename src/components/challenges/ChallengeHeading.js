@@ -6,7 +6,7 @@ import { Column } from '../Column';
 import { Row } from '../Row';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
-import { ChallengeBadge } from './ChallengeBadge';
+import { Medal } from './medal/Medal';
 import { useChallengeFormatters } from './useChallengeFormatters';
 
 /** `challenge` is a Challenge, or an AdminChallenge, which has no progress. */
@@ -26,7 +26,7 @@ export function ChallengeHeading({ challenge }) {
 
   return (
     <Row gap={isCompactWidth ? 'sm' : 'md'}>
-      <ChallengeBadge challenge={challenge} size={isCompactWidth ? 40 : 50} />
+      <Medal challenge={challenge} size={isCompactWidth ? 48 : 58} />
       <Column gap="none" isFlexible>
         <Row>
           <Text variant="cardTitle" style={styles.title}>

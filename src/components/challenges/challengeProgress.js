@@ -1,5 +1,5 @@
 export function getProgressFraction({ progress, target }) {
-  return progress.completedAt ? 1 : progress.value / target;
+  return Math.min(1, progress.value / target);
 }
 
 /** The `count` unfinished challenges that are closest to their targets. */

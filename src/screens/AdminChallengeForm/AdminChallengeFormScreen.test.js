@@ -118,3 +118,9 @@ it('shows the route of a challenge after that route is unpublished', async () =>
 
   expect(await screen.findByText('Minoh')).toBeOnTheScreen();
 });
+
+it('shows a target of 4,500 s as 1.25 hours', async () => {
+  await renderSavedChallenge({ metric: 'time', target: 4500 });
+
+  expect(screen.getByLabelText('Target')).toHaveDisplayValue('1.25');
+});

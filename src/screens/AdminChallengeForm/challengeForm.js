@@ -21,9 +21,15 @@ export const NEW_CHALLENGE = {
   repeatsMonthly: false,
 };
 
-export function buildFormValues(challenge, { formatFieldText }) {
-  const { title, titleJa, kind, month, metric, target, routeId, basePoints, difficulty } =
-    challenge;
+/** Hours keep two decimals, which a quarter of an hour needs. */
+function formatTargetText({ metric, target }, { convertToDisplay, formatFieldText }) {
+  return metric === 'time'
+    ? String(Number(convertToDisplay(metric, target).toFixed(2)))
+    : formatFieldText(metric, target);
+}
+
+export function buildFormValues(challenge, formatters) {
+  const { title, titleJa, kind, month, metric, routeId, basePoints, difficulty } = challenge;
   return {
     title,
     titleJa: titleJa ?? '',
@@ -34,7 +40,7 @@ export function buildFormValues(challenge, { formatFieldText }) {
     repeatsMonthly: challenge.repeatsMonthly,
     basePoints: String(basePoints),
     // A route challenge's target and difficulty come from its route, and no other kind inherits them.
-    target: kind === 'route' ? '' : formatFieldText(metric, target),
+    target: kind === 'route' ? '' : formatTargetText(challenge, formatters),
     difficulty: kind === 'route' ? NEW_CHALLENGE.difficulty : difficulty,
   };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
 import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
 import { Column } from '../../components/Column';
 import { HeroCard } from '../../components/HeroCard';
@@ -9,59 +10,47 @@ import { PagedList } from '../../components/states/PagedList';
 import { Skeleton } from '../../components/states/Skeleton';
 import { SkeletonGroup } from '../../components/states/SkeletonGroup';
 import { StatisticRow } from '../../components/StatisticRow';
-import { api } from '../../data/api';
-import { usePagedQuery } from '../../data/usePagedQuery';
+import { useCurrentMonth } from '../../data/useChallenges';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme/dimensions';
-import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
-import { BadgeRow } from './BadgeRow';
+import { MedalGrid } from './MedalGrid';
+import { useMedalMonths } from './useMedalMonths';
 
-/** Rows of at most `columnCount` badges. Each month starts a new row. */
-function groupIntoRows(challenges, columnCount) {
-  const rows = [];
-  for (const challenge of challenges) {
-    const row = rows.at(-1);
-    if (row?.month === challenge.month && row.challenges.length < columnCount) {
-      row.challenges.push(challenge);
-    } else {
-      rows.push({ id: challenge.id, month: challenge.month, challenges: [challenge] });
-    }
-  }
-  return rows;
-}
-
-function BadgeTotals({ totals: { badgeCount, pointsTotal } }) {
+function BadgeTotals({ totals: { badgeCount, pointsTotal }, badges }) {
   const { t } = useTranslation('challenges');
   const { formatNumber } = useFormatters();
+  const currentMonth = useCurrentMonth();
 
+  const monthCount = badges.filter(badge => badge.month === currentMonth).length;
   const statistics = [
     { label: t('badges.count'), value: formatNumber(badgeCount) },
-    {
-      label: t('badges.points'),
-      value: formatNumber(pointsTotal),
-      color: 'points',
-      align: 'right',
-    },
+    { label: t('badges.thisMonth'), value: formatNumber(monthCount) },
+    { label: t('badges.points'), value: formatNumber(pointsTotal), color: 'points' },
   ];
 
   return (
     <HeroCard>
-      <StatisticRow statistics={statistics} size="large" />
+      <StatisticRow statistics={statistics} />
     </HeroCard>
   );
 }
 
-function BadgesSkeleton({ columnCount }) {
+function BadgesSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton height={100} radius={radii.hero} />
-      <Row gap="md">
-        {Array.from({ length: columnCount }, (_, index) => (
-          <Column key={index} isFlexible>
-            <Skeleton height={150} radius={radii.card} />
-          </Column>
-        ))}
-      </Row>
+      <Skeleton height={90} radius={radii.hero} />
+      <Skeleton width={72} height={12} />
+      <Card>
+        <Row justify="space-around">
+          {[0, 1, 2].map(index => (
+            <Column key={index} gap="sm" align="center">
+              <Skeleton width={78} height={78} radius={radii.pill} />
+              <Skeleton width={70} height={12} />
+              <Skeleton width={36} height={12} />
+            </Column>
+          ))}
+        </Row>
+      </Card>
     </SkeletonGroup>
   );
 }
@@ -69,20 +58,20 @@ function BadgesSkeleton({ columnCount }) {
 export function BadgesScreen() {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
-  const columnCount = useIsCompactWidth() ? 2 : 3;
-  const query = usePagedQuery(api.endpoints.listBadges);
+  const query = useMedalMonths();
   const openChallengesAction = useOpenChallengesAction();
 
   return (
     <StackScreen title={t('badges.title')} isScrollable={false}>
       <PagedList
-        query={{ ...query, items: groupIntoRows(query.items, columnCount) }}
-        header={query.items.length > 0 && <BadgeTotals totals={query.firstPage} />}
-        getSectionTitle={row => formatMonth(row.month)}
-        renderItem={({ item }) => (
-          <BadgeRow challenges={item.challenges} columnCount={columnCount} />
-        )}
-        skeleton={<BadgesSkeleton columnCount={columnCount} />}
+        query={query}
+        keyExtractor={item => item.month}
+        header={
+          query.items.length > 0 && <BadgeTotals totals={query.firstPage} badges={query.badges} />
+        }
+        getSectionTitle={item => formatMonth(item.month)}
+        renderItem={({ item }) => <MedalGrid challenges={item.challenges} />}
+        skeleton={<BadgesSkeleton />}
         empty={
           <EmptyState
             illustration="trophy"

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
-import { buildChallenge } from '../../../test/factories/challenges';
+import { buildChallenge, buildRouteChallenge } from '../../../test/factories/challenges';
 import { renderScreen } from '../../../test/renderScreen';
 import { BadgesScreen } from './BadgesScreen';
 
@@ -12,6 +12,30 @@ it('shows one heading for each month, however many rows it fills', async () => {
   const headings = await screen.findAllByText(/2025/);
 
   expect(headings.map(text => text.props.children)).toEqual(['February 2025', 'January 2025']);
+});
+
+it.each([
+  ['44%', buildChallenge({ value: 89.9 })],
+  ['Not ridden', buildRouteChallenge()],
+  ['62% covered', buildRouteChallenge({ value: 62 })],
+])('captions an unearned medal of this month with "%s"', async (expectedCaption, challenge) => {
+  apiServer.respond('listChallenges', { items: [challenge] });
+
+  await renderScreen(BadgesScreen);
+
+  expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
+});
+
+it('shows a badge once, although an older challenge list has it as unearned', async () => {
+  const badge = buildChallenge({ completedAt: '2025-01-11T03:00:00Z' });
+  const unearnedChallenges = [buildChallenge({ id: badge.id }), buildRouteChallenge()];
+  apiServer.respond('listBadges', { items: [badge] });
+  apiServer.respond('listChallenges', { items: unearnedChallenges });
+  await renderScreen(BadgesScreen);
+
+  await screen.findByText('Not ridden');
+
+  expect(screen.getAllByText('New Year 200')).toHaveLength(1);
 });
 
 it('opens the challenge of a badge', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isBattleUpcoming } from '../../components/battles/battleStatus';
+import { WinRankingNotice } from '../../components/battles/WinRankingNotice';
 import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
 import { Notice } from '../../components/Notice';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
@@ -10,6 +11,7 @@ import { BattleHero } from './BattleHero';
 import { BattleSkeleton } from './BattleSkeleton';
 import { BattleTerms } from './BattleTerms';
 import { DayByDayCard } from './DayByDayCard';
+import { UnsyncedRidesNotice } from './UnsyncedRidesNotice';
 import { useBattleDetail } from './useBattleDetail';
 
 export function BattleDetailScreen({ route: { params } }) {
@@ -38,6 +40,8 @@ export function BattleDetailScreen({ route: { params } }) {
       {battle.shortfall > 0 && (
         <Notice tone="warning" message={t('accept.howToEarn')} action={openChallengesAction} />
       )}
+      <UnsyncedRidesNotice battle={battle} />
+      <WinRankingNotice battle={battle} />
       {hasChart && <DayByDayCard battle={battle} />}
       <BattleTerms battle={battle} />
     </HeroDetailScreen>

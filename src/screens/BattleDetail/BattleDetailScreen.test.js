@@ -66,10 +66,30 @@ describe('BattleDetailScreen', () => {
     expect(await screen.findByText(/^Wed 8 Jan.*17:00 to Thu 9 Jan.*16:59$/)).toBeOnTheScreen();
   });
 
-  it('rounds the time left down', async () => {
-    await renderBattle({ endAt: moment().add(47, 'hours').toISOString() });
+  it("gives the start of a battle from another time zone as the reader's day", async () => {
+    await renderBattle({ timeZone: 'America/Los_Angeles', startAt: '2090-01-06T16:00:00-08:00' });
 
-    expect(await screen.findByText(/1 day left/)).toBeOnTheScreen();
+    expect(await screen.findByText('Starts Sat 7 Jan 2090')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [71.99, 'Expires in 3 days'],
+    [50, 'Expires in 2 days'],
+    [47.5, 'Expires in 47 hours'],
+  ])('describes %d hours to answer as "%s"', async (hours, expectedText) => {
+    const expiresAt = moment().add(hours, 'hours').toISOString();
+    await renderBattle({ ...INVITATION_FIELDS, expiresAt });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['unranked', "A win won't count toward your rank"],
+    ['uncertain', 'A win may not count toward your rank'],
+  ])('says before Accept that a win is %s', async (winRanking, expectedText) => {
+    await renderBattle({ ...INVITATION_FIELDS, winRanking });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('does not offer to add a ride before the period begins', async () => {

@@ -10,14 +10,16 @@ const DAYS_PER_WEEK = 7;
 const DATE_LABEL_COUNT = 4;
 
 /** Weekdays for a battle of up to a week; otherwise a few evenly spaced dates. */
-function listDayLabels({ startAt, timeZone, dayCount }, { formatDayAndMonth, formatShortWeekday }) {
+function listDayLabels({ startAt, timeZone, dayCount }, formatters) {
+  const { formatDayAndMonth, formatShortWeekday, getDateKey } = formatters;
   const labelInterval = Math.ceil(dayCount / DATE_LABEL_COUNT);
   return Array.from({ length: dayCount }, (_, dayIndex) => {
-    const day = moment.tz(startAt, timeZone).add(dayIndex, 'days');
+    // A day in the creator's zone takes the name of the reader's day that contains its noon.
+    const noon = moment.tz(startAt, timeZone).add(dayIndex, 'days').hour(12).valueOf();
     if (dayCount <= DAYS_PER_WEEK) {
-      return formatShortWeekday(day.day());
+      return formatShortWeekday(moment(getDateKey(noon)).day());
     }
-    return dayIndex % labelInterval === 0 ? formatDayAndMonth(day.valueOf(), timeZone) : '';
+    return dayIndex % labelInterval === 0 ? formatDayAndMonth(noon) : '';
   });
 }
 

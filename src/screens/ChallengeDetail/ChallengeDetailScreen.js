@@ -39,8 +39,8 @@ export function ChallengeDetailScreen({ route: { params } }) {
       </StackScreen>
     );
   }
-  const { kind, activities, daysLeft, progress } = challenge;
-  const isOpen = daysLeft !== null && !progress.completedAt;
+  const { kind, activities, daysLeft, lateEntry, progress } = challenge;
+  const isOpen = (daysLeft !== null || Boolean(lateEntry)) && !progress.completedAt;
   return (
     <HeroDetailScreen
       title={t(`kinds.${kind}.name`)}

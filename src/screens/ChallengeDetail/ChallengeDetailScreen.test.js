@@ -91,3 +91,14 @@ it('does not offer to add a ride after the month has ended', async () => {
   expect(await screen.findByText('This challenge has ended')).toBeOnTheScreen();
   expect(screen.queryByText('Add a ride')).toBeNull();
 });
+
+describe("last month's rally, while late rides count", () => {
+  it.each(['80 km to go', 'Add rides by 7 Jan 2025', 'Add a ride'])('shows "%s"', async text => {
+    const lateEntry = { month: '2024-12', closesAt: '2025-01-07T15:00:00Z' };
+    await renderChallenge(
+      buildChallenge({ month: '2024-12', value: 120, daysLeft: null, lateEntry }),
+    );
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+});

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BadgeBurst } from '../../components/challenges/BadgeBurst';
-import { ChallengeBadge } from '../../components/challenges/ChallengeBadge';
 import { ChallengeProgressBar } from '../../components/challenges/ChallengeProgressBar';
+import { Medal } from '../../components/challenges/medal/Medal';
+import { MedalBurst } from '../../components/challenges/medal/MedalBurst';
 import { useChallengeFormatters } from '../../components/challenges/useChallengeFormatters';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
@@ -12,22 +12,34 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 import { spacing } from '../../theme/dimensions';
 
+function Deadline({ challenge: { daysLeft, lateEntry } }) {
+  const { t } = useTranslation('challenges');
+  const { formatDaysLeft, formatLastEntryDate } = useChallengeFormatters();
+
+  return (
+    <Text variant="secondary">
+      {lateEntry
+        ? t('addRidesBy', { lastDate: formatLastEntryDate(lateEntry) })
+        : formatDaysLeft(daysLeft)}
+    </Text>
+  );
+}
+
 export function ChallengeHero({ challenge }) {
   const { t } = useTranslation('challenges');
   const { formatPoints } = useFormatters();
-  const { formatCurrentValue, formatDaysLeft, formatGoal, formatStatus, formatTarget } =
-    useChallengeFormatters();
+  const { formatCurrentValue, formatGoal, formatStatus, formatTarget } = useChallengeFormatters();
 
   const isCompleted = Boolean(challenge.progress.completedAt);
-  const hasEnded = challenge.daysLeft === null;
+  const hasEnded = challenge.daysLeft === null && !challenge.lateEntry;
 
   return (
     <>
       <Column gap="xs" align="center">
         {isCompleted ? (
-          <BadgeBurst challenge={challenge} />
+          <MedalBurst challenge={challenge} />
         ) : (
-          <ChallengeBadge challenge={challenge} size={72} />
+          <Medal challenge={challenge} size={96} />
         )}
         <Text variant="heading" role="heading" align="center">
           {challenge.title}
@@ -57,9 +69,7 @@ export function ChallengeHero({ challenge }) {
             {hasEnded && !isCompleted ? t('detail.ended') : formatStatus(challenge)}
           </Text>
         </Row>
-        {!hasEnded && !isCompleted && (
-          <Text variant="secondary">{formatDaysLeft(challenge.daysLeft)}</Text>
-        )}
+        {!hasEnded && !isCompleted && <Deadline challenge={challenge} />}
       </Row>
     </>
   );

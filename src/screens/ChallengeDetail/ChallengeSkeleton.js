@@ -9,7 +9,7 @@ export function ChallengeSkeleton({ title }) {
   const hero = (
     <>
       <Column align="center">
-        <Skeleton width={68} height={68} radius={radii.pill} />
+        <Skeleton width={92} height={92} radius={radii.pill} />
         <Skeleton width={150} height={24} />
         <Skeleton width={200} height={14} />
       </Column>

@@ -8,7 +8,9 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { api } from '../../data/api';
 import { CHALLENGE_KINDS, useChallenges } from '../../data/useChallenges';
+import { usePagedQuery } from '../../data/usePagedQuery';
 import { useProfile } from '../../data/useSession';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -21,17 +23,28 @@ function selectDefaultKind(challenges) {
   return kinds.length === 0 || kinds.includes('rally') ? 'rally' : kinds[0];
 }
 
-function LateEntryNotice({ lateEntry: { month, closesAt } }) {
-  const { t } = useTranslation('challenges');
-  const { timeZone } = useProfile();
-  const { formatMonth, formatShortDate } = useFormatters();
+/** The previous month's started and unfinished challenges, while `lateEntry` is set. */
+function useLateChallenges(lateEntry) {
+  const { items } = usePagedQuery(
+    api.endpoints.listChallenges,
+    { period: 'previous' },
+    { skip: !lateEntry },
+  );
+  return items.filter(
+    ({ month, progress }) =>
+      month === lateEntry?.month && progress.value > 0 && !progress.completedAt,
+  );
+}
 
-  const lastDate = formatShortDate(Date.parse(closesAt) - 1, timeZone);
+function LateEntryNotice({ lateEntry }) {
+  const { t } = useTranslation('challenges');
+  const { formatMonth } = useFormatters();
+  const lastDate = useChallengeFormatters().formatLastEntryDate(lateEntry);
 
   return (
     <Notice
       icon={CalendarClock}
-      message={t('lateEntry', { month: formatMonth(month), lastDate })}
+      message={t('lateEntry', { month: formatMonth(lateEntry.month), lastDate })}
     />
   );
 }
@@ -73,10 +86,18 @@ export function ChallengesSection() {
   const { formatDaysLeft } = useChallengeFormatters();
   const [chosenKind, setChosenKind] = useState(null);
   const query = useChallenges();
+  const { month, daysLeft, lateEntry } = query.firstPage ?? {};
+  const lateChallenges = useLateChallenges(lateEntry);
 
   const kind = chosenKind ?? selectDefaultKind(query.items);
-  const { month, daysLeft, lateEntry } = query.firstPage ?? {};
+  const items = [...query.items, ...lateChallenges].filter(challenge => challenge.kind === kind);
   const options = CHALLENGE_KINDS.map(value => ({ value, label: t(`kinds.${value}.tab`) }));
+
+  const getSectionTitle = challenge =>
+    joinFacts([
+      formatMonth(challenge.month),
+      challenge.month === month ? formatDaysLeft(daysLeft) : t('stillOpen'),
+    ]);
 
   return (
     <>
@@ -86,9 +107,9 @@ export function ChallengesSection() {
       <PagedList
         key={kind}
         testID="challenge-list"
-        query={{ ...query, items: query.items.filter(challenge => challenge.kind === kind) }}
+        query={{ ...query, items }}
         header={lateEntry && <LateEntryNotice lateEntry={lateEntry} />}
-        getSectionTitle={() => joinFacts([formatMonth(month), formatDaysLeft(daysLeft)])}
+        getSectionTitle={getSectionTitle}
         renderItem={({ item }) => <ChallengeCard challenge={item} />}
         skeleton={<ProgressCardSkeleton />}
         empty={<NoChallenges kind={kind} />}

@@ -43,6 +43,38 @@ it('does not show a completed challenge as short of its target in miles', async 
   expect(screen.getByText('Completed 11 Jan 2025')).toBeOnTheScreen();
 });
 
+it('shows the remaining 80 km of a completed rally whose other ride was deleted', async () => {
+  await renderChallenges([buildChallenge({ value: 80, completedAt: '2025-01-11T03:00:00Z' })]);
+
+  expect(await screen.findByText('80 of 200 km')).toBeOnTheScreen();
+  expect(screen.getByText('Completed 11 Jan 2025')).toBeOnTheScreen();
+});
+
+it('shows 4,499 s of 1.25 hours in hours and minutes, as unfinished', async () => {
+  await renderChallenges([buildChallenge({ metric: 'time', target: 4500, value: 4499 })]);
+
+  expect(await screen.findByText('1 h 14 min of 1 h 15 min')).toBeOnTheScreen();
+  expect(screen.getByText('1 min to go')).toBeOnTheScreen();
+});
+
+it("lists last month's unfinished challenges while late rides count", async () => {
+  const lateEntry = { month: '2024-12', closesAt: '2025-01-07T15:00:00Z' };
+  const previousChallenges = [
+    { title: 'Rally unfinished', value: 120 },
+    { title: 'Rally untouched', value: 0 },
+    { title: 'Rally earned', value: 200, completedAt: '2024-12-20T03:00:00Z' },
+  ].map(fields => buildChallenge({ month: '2024-12', ...fields }));
+  apiServer.respond('listChallenges', ({ query }) => ({
+    items: query.period === 'previous' ? previousChallenges : [],
+    month: '2025-01',
+    lateEntry,
+  }));
+
+  await renderScreen(CompeteScreen);
+
+  expect(await screen.findByText(/^Rally /)).toHaveTextContent('Rally unfinished');
+});
+
 it('rounds route coverage down', async () => {
   await renderChallenges([buildRouteChallenge({ value: 89.9 })]);
 

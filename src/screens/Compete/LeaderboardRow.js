@@ -4,12 +4,12 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useRankedRider } from './useRankedRider';
 
-export function LeaderboardRow({ row, isPinned = false }) {
+export function LeaderboardRow({ row }) {
   const styles = useStyles();
   const { isOwn, texts, buttonProps } = useRankedRider(row);
 
   return (
-    <Card style={[styles.row, isPinned && styles.pinnedRow]} {...buttonProps}>
+    <Card style={[styles.row, isOwn && styles.ownRow]} {...buttonProps}>
       <Text
         weight="extraBold"
         color={isOwn ? 'accent' : 'textSecondary'}
@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
   },
-  pinnedRow: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
+  ownRow: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
   rank: { minWidth: 24 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

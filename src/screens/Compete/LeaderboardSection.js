@@ -12,6 +12,7 @@ import { LeaderboardFilters } from './LeaderboardFilters';
 import { LeaderboardRow } from './LeaderboardRow';
 import { Podium, PODIUM_SIZE, PodiumSkeleton } from './Podium';
 import { SectionToolbar } from './SectionToolbar';
+import { useVisibleRiderIds } from './useVisibleRiderIds';
 
 const PAGE_SIZE = 30;
 
@@ -37,10 +38,9 @@ function NoRanking({ hasNoFriends }) {
   );
 }
 
-export function LeaderboardSection() {
+function Ranking({ filters }) {
   const styles = useStyles();
   const bottomClearance = useBottomClearance();
-  const [filters, setFilters] = useState({ scope: 'friends', period: 'month' });
   const query = usePagedQuery(api.endpoints.getLeaderboard, { ...filters, limit: PAGE_SIZE });
 
   const hasNoFriends = filters.scope === 'friends' && query.items.length === 1;
@@ -48,15 +48,13 @@ export function LeaderboardSection() {
   const rows = hasRanking ? query.items : [];
   const podiumRows = rows.slice(0, PODIUM_SIZE).filter(row => row.points > 0);
   const ownRow = query.firstPage?.ownRow;
-  const showsOwnRow = hasRanking || ownRow?.points > 0;
+  const { visibleRiderIds, listProps } = useVisibleRiderIds(podiumRows);
+  const isPinned = (hasRanking || ownRow?.points > 0) && !visibleRiderIds.includes(ownRow.userId);
 
   return (
     <>
-      <SectionToolbar>
-        <LeaderboardFilters filters={filters} onChange={setFilters} />
-      </SectionToolbar>
       <PagedList
-        key={`${filters.scope} ${filters.period}`}
+        {...listProps}
         testID="leaderboard-list"
         query={{ ...query, items: rows.slice(podiumRows.length) }}
         keyExtractor={row => row.userId}
@@ -64,9 +62,9 @@ export function LeaderboardSection() {
         renderItem={({ item }) => <LeaderboardRow row={item} />}
         skeleton={<PodiumSkeleton />}
         empty={!hasRanking && <NoRanking hasNoFriends={hasNoFriends} />}
-        contentContainerStyle={showsOwnRow && styles.list}
+        contentContainerStyle={[styles.list, isPinned && styles.listAbovePinned]}
       />
-      {showsOwnRow && (
+      {isPinned && (
         <View testID="own-rank" style={[styles.pinned, { paddingBottom: bottomClearance }]}>
           <LeaderboardRow row={ownRow} isPinned />
         </View>
@@ -75,8 +73,22 @@ export function LeaderboardSection() {
   );
 }
 
+export function LeaderboardSection() {
+  const [filters, setFilters] = useState({ scope: 'friends', period: 'month' });
+
+  return (
+    <>
+      <SectionToolbar>
+        <LeaderboardFilters filters={filters} onChange={setFilters} />
+      </SectionToolbar>
+      <Ranking key={`${filters.scope} ${filters.period}`} filters={filters} />
+    </>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  list: { gap: spacing.sm, paddingBottom: spacing.md },
+  list: { gap: spacing.sm },
+  listAbovePinned: { paddingBottom: spacing.md },
   pinned: {
     marginBottom: -spacing.sm,
     paddingTop: spacing.sm,

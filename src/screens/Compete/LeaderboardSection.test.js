@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { MIKA_ID } from '../../../test/factories/battles';
 import { renderScreen } from '../../../test/renderScreen';
@@ -29,6 +29,41 @@ describe('the Leaderboard section', () => {
     await renderLeaderboard();
 
     expect(within(await screen.findByTestId('own-rank')).getByText('1,234')).toBeOnTheScreen();
+  });
+
+  async function renderWithOwnRowAt(index) {
+    const ownRow = { ...ROWS[index], userId: crypto.randomUUID() };
+    apiServer.respond('getLeaderboard', { items: ROWS.with(index, ownRow), ownRow });
+    await renderScreen(CompeteScreen, {
+      params: { section: 'leaderboard' },
+      profile: { id: ownRow.userId },
+    });
+    await screen.findByText('Sora');
+    return ownRow;
+  }
+
+  it('does not pin the own row while the podium shows it', async () => {
+    await renderWithOwnRowAt(0);
+
+    expect(screen.queryByTestId('own-rank')).toBeNull();
+  });
+
+  it('pins the own row once the podium has scrolled away', async () => {
+    await renderWithOwnRowAt(0);
+
+    await userEvent.scrollTo(screen.getByTestId('leaderboard-list'), { y: 300 });
+
+    expect(screen.getByTestId('own-rank')).toBeOnTheScreen();
+  });
+
+  it('does not pin the own row while the list shows it', async () => {
+    const item = await renderWithOwnRowAt(3);
+
+    fireEvent(screen.getByTestId('leaderboard-list'), 'viewableItemsChanged', {
+      viewableItems: [{ item }],
+    });
+
+    expect(screen.queryByTestId('own-rank')).toBeNull();
   });
 
   it('opens a rider from their row', async () => {

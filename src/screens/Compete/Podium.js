@@ -18,6 +18,7 @@ const STEP_HEIGHTS = { 1: 52, 2: 40, 3: 30 };
 /** Indexes into `rows`, from left to right. */
 const DISPLAY_ORDER = [1, 0, 2];
 export const PODIUM_SIZE = DISPLAY_ORDER.length;
+export const PODIUM_HEIGHT = 184;
 
 function PodiumStep({ row }) {
   const styles = useStyles();
@@ -75,7 +76,7 @@ export function Podium({ rows }) {
 export function PodiumSkeleton() {
   return (
     <Column>
-      <Skeleton height={184} radius={radii.hero} />
+      <Skeleton height={PODIUM_HEIGHT} radius={radii.hero} />
       <RowSkeleton isSeparated />
     </Column>
   );

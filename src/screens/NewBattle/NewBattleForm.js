@@ -21,6 +21,7 @@ import { createBattleSchema, createDefaultValues } from './battleForm';
 import { OpponentField } from './OpponentField';
 import { PeriodFields } from './PeriodFields';
 import { StakeFields } from './StakeFields';
+import { WinRankingPreview } from './WinRankingPreview';
 
 /** Ignores refetched balances once the battle is sent, because they may already exclude its stake. */
 function useBalanceBeforeStake(write) {
@@ -86,6 +87,7 @@ export function NewBattleForm({ friends, opponentId, previousBattle }) {
       onSubmit={form.handleSubmit(body => createBattle({ body }))}
     >
       <OpponentField control={control} friends={friends} />
+      <WinRankingPreview control={control} timeZone={timeZone} />
       <Field label={t('new.metric')}>
         <SegmentedControl
           options={metricOptions}

@@ -41,6 +41,17 @@ describe('NewBattleScreen', () => {
     expect(await screen.findByText('105 pts')).toBeOnTheScreen();
   });
 
+  it('says that a win over the chosen friend would be unranked', async () => {
+    apiServer.respond('previewBattle', ({ query }) => ({
+      winRanking: query.opponentId === MIKA_ID ? 'unranked' : 'ranked',
+    }));
+    await renderNewBattle();
+
+    await userEvent.press(await screen.findByRole('radio', { name: /Mika/ }));
+
+    expect(await screen.findByText("A win won't count toward your rank")).toBeOnTheScreen();
+  });
+
   it('sends the chosen friend and metric', async () => {
     await renderNewBattle();
 

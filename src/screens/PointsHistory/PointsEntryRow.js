@@ -28,9 +28,10 @@ function useEntryDescription({ reason, battle, challengeTitle, earnedPoints }) {
   if (!battle) {
     return { title: challengeTitle, explanation: t('explanation') };
   }
+  const isUnrankedWin = reason === 'battle_win' && earnedPoints === 0;
   return {
     title: t('title', { name: formatRivalName(battle) }),
-    explanation: t('explanation', {
+    explanation: t(isUnrankedWin ? 'unranked' : 'explanation', {
       context: battle.outcome ?? 'open',
       earned: formatPoints(earnedPoints),
     }),

@@ -22,6 +22,12 @@ describe('PointsHistoryScreen', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('explains a win that earned no leaderboard points', async () => {
+    await renderEntry({ reason: 'battle_win', earnedPoints: 0, battle: { outcome: 'won' } });
+
+    expect(await screen.findByText('Both stakes, not counted for rank')).toBeOnTheScreen();
+  });
+
   it('names the challenge behind an award', async () => {
     await renderEntry({ reason: 'challenge', delta: 50, challengeTitle: 'Climb Fuji' });
 

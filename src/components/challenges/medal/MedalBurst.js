@@ -1,15 +1,15 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useTheme } from '../../theme/useTheme';
-import { useBurstStyles } from '../useAnimation';
-import { ChallengeBadge } from './ChallengeBadge';
+import { useTheme } from '../../../theme/useTheme';
+import { useBurstStyles } from '../../useAnimation';
+import { Medal } from './Medal';
 
-const BURST_SIZE = 148;
-const BADGE_SIZE = 92;
+const BURST_SIZE = 172;
+const MEDAL_SIZE = 112;
 const RAY_ANGLES_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
 
-/** A completed challenge's badge, which scales up inside a ring of rays. */
-export function BadgeBurst({ challenge }) {
+/** A completed challenge's medal, which scales up inside a ring of rays. */
+export function MedalBurst({ challenge }) {
   const { colors } = useTheme();
   const { centerStyle, ringStyle } = useBurstStyles();
 
@@ -31,7 +31,7 @@ export function BadgeBurst({ challenge }) {
         </Svg>
       </Animated.View>
       <Animated.View style={centerStyle}>
-        <ChallengeBadge challenge={challenge} size={BADGE_SIZE} />
+        <Medal challenge={challenge} size={MEDAL_SIZE} />
       </Animated.View>
     </View>
   );
