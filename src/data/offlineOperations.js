@@ -22,7 +22,7 @@ export const OFFLINE_RESPONSE_LIMITS = {
   listCuratedRoutes: 6,
   listRoutes: 1,
 
-  listChallenges: 1,
+  listChallenges: 2,
   getChallenge: 15,
   listBadges: 1,
 

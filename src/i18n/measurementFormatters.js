@@ -96,7 +96,6 @@ export function createMeasurementFormatters({ units, t }) {
     formatSpeed: (speedKmh, digits) => formatMeasurement('speed', speedKmh, digits),
     formatElevation: elevationM => formatMeasurement('elevation', elevationM),
     formatPaceBand: (minKmh, maxKmh) => appendUnit('speed', formatPaceBandValue(minKmh, maxKmh)),
-    formatTarget: (quantity, value) => appendUnit(quantity, formatTargetValue(quantity, value)),
     formatPoints: points => t('points', { count: Math.abs(points), value: formatNumber(points) }),
     formatLabel: (label, quantity) => t('labelWithUnit', { label, unit: getUnitLabel(quantity) }),
   };

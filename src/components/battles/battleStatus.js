@@ -9,7 +9,7 @@ export function isBattleVoid({ status }) {
 }
 
 /** Whether a manual entry that starts at `startedAt` would count, if it were saved now. */
-export function acceptsManualEntry({ startAt, endAt, outcome, isRecordedOnly }, { startedAt }) {
+export function acceptsManualEntry({ startAt, endAt, outcome, isRecordedOnly }, startedAt) {
   const isOpen = !outcome && Date.now() < Date.parse(endAt);
   return isOpen && !isRecordedOnly && Date.parse(startAt) <= Date.parse(startedAt);
 }

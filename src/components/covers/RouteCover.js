@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { COVER_SCENES } from './coverScenes';
+import { CoverScene } from './CoverScene';
 
 /** Fills the box that `style` defines with a centered crop of the illustration `cover`. */
 export function RouteCover({ cover, style }) {
-  // A newer server can name a cover that this release lacks.
-  const Scene = COVER_SCENES[cover] ?? COVER_SCENES.coast;
   return (
     <View testID={`cover-${cover}`} style={[styles.frame, style]}>
       <Svg
@@ -15,7 +13,7 @@ export function RouteCover({ cover, style }) {
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
-        <Scene />
+        <CoverScene cover={cover} />
       </Svg>
     </View>
   );

@@ -10,7 +10,7 @@ export function UnsyncedRidesNotice({ battle }) {
   const { formatDateTime } = useFormatters();
   const { entries } = useActivityQueue();
 
-  const count = entries.filter(entry => acceptsManualEntry(battle, entry.body)).length;
+  const count = entries.filter(entry => acceptsManualEntry(battle, entry.body.startedAt)).length;
 
   if (count === 0) {
     return null;

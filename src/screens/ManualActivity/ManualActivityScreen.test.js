@@ -5,8 +5,10 @@ import {
   buildActivity,
   REFUSED_QUEUE_ENTRY,
 } from '../../../test/factories/activities';
+import { buildBattleSummary } from '../../../test/factories/battles';
 import { buildChallenge } from '../../../test/factories/challenges';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
+import { waitUntilStored } from '../../../test/preparePhone';
 import { renderScreen } from '../../../test/renderScreen';
 import { moment } from '../../i18n/moment';
 import { ManualActivityScreen } from './ManualActivityScreen';
@@ -204,6 +206,37 @@ describe('an unusual entry', () => {
     fireEvent.press(await screen.findByText("Yes, it's right"));
 
     expect(await screen.findByText(/^Saved on this phone/)).toBeOnTheScreen();
+  });
+});
+
+describe('an entry made offline', () => {
+  async function fillFormOffline(battleFields) {
+    const battle = buildBattleSummary({ endAt: '2090-01-07T23:59:00+09:00', ...battleFields });
+    apiServer.respond('listBattles', { items: [battle] });
+    const adapters = createFakeAdapters();
+    await fillForm(VALID_TEXTS, { adapters });
+    await waitUntilStored(adapters, 'offlineCache', battle.id);
+    act(() => adapters.networkStatus.emit(false));
+  }
+
+  it("names a battle's end as the time to sync by", async () => {
+    await fillFormOffline();
+
+    expect(screen.getByText(/must sync by Sat 7 Jan 2090, 23:59/)).toBeOnTheScreen();
+  });
+
+  it('repeats that time once it is queued', async () => {
+    await fillFormOffline();
+
+    fireEvent.press(screen.getByText('Save ride'));
+
+    expect(await screen.findByText(/^Saved on this phone. Sync by Sat 7 Jan/)).toBeOnTheScreen();
+  });
+
+  it('states only the rule when no known battle accepts it', async () => {
+    await fillFormOffline({ isRecordedOnly: true });
+
+    expect(screen.getByText(/must sync before the battle ends/)).toBeOnTheScreen();
   });
 });
 

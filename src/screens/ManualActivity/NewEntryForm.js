@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SyncDeadlineNotice } from '../../components/battles/SyncDeadlineNotice';
+import { useSyncDeadline } from '../../components/battles/useSyncDeadline';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
@@ -39,13 +41,16 @@ export function NewEntryForm({ queuedActivityId, rideValues }) {
     timeZone,
     isChosen: Boolean(refusedEntry ?? rideValues),
   });
+  const syncDeadline = useSyncDeadline(useWatch({ control: form.control, name: 'startedAt' }));
   const error = useErrorUntilEdit(form, refusal ?? refusedEntry?.refusal);
   const { completeEntry, savedProgress, discardSheet } = useEntryCompletion(form);
   const { requestSave, confirmationSheet } = useEntryConfirmation(handleSave);
 
   async function handleSave(body) {
     const { outcome, progress } = await saveActivity(body);
-    if (outcome !== 'refused') {
+    if (outcome === 'queued' && syncDeadline) {
+      completeEntry({ message: t('battles:sync.queued', { time: syncDeadline }) });
+    } else if (outcome !== 'refused') {
       const hasNews = progress?.challenges.length > 0 || progress?.battles.length > 0;
       completeEntry({ message: t(`manual.${outcome}`), progress: hasNews ? progress : null });
     }
@@ -64,6 +69,7 @@ export function NewEntryForm({ queuedActivityId, rideValues }) {
 
   return (
     <StackScreen title={t('manual.title')} footer={footer}>
+      <SyncDeadlineNotice deadline={syncDeadline} />
       <ManualActivityFields form={form} timeZone={timeZone} onStartTimeChange={markStartChosen} />
       <AveragePacePreview control={form.control} schema={schema} />
       {discardSheet}
