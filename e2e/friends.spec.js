@@ -1,4 +1,4 @@
-import { openScreen } from './support/appControls';
+import { getButton, openScreen } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { publishRide } from './support/rides';
 
@@ -51,4 +51,27 @@ test("a block hides the blocker's ride until it is lifted", async ({ createRider
 
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
   expect(await participant.get(`/v1/rides/${ride.id}`)).toMatchObject({ joinedCount: 1 });
+});
+
+test("a picked photo and an introduction appear on the rider's page", async ({
+  createRider,
+  openApp,
+}) => {
+  const [rider, viewer] = [await createRider(), await createRider()];
+  const page = await openApp(rider, { screen: 'EditProfile' });
+  await page.getByLabel('Introduction (optional)').fill('Two spare tubes');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a photo').click();
+  await (await fileChooser).setFiles('docs/screens.png');
+  await expect(page.getByText('Photo saved')).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Profile saved')).toBeVisible();
+
+  const viewerPage = await openApp(viewer, { screen: 'Rider', params: { userId: rider.id } });
+  await expect(viewerPage.getByText('Two spare tubes')).toBeVisible();
+  await expect(viewerPage.locator('img[src^="data:image/jpeg"]').last()).toHaveJSProperty(
+    'naturalWidth',
+    256,
+  );
 });

@@ -1,3 +1,5 @@
+import { getButton } from './support/appControls';
+import { createClosedChat } from './support/blocks';
 import { expect, test } from './support/fixtures';
 import { publishRide } from './support/rides';
 
@@ -57,4 +59,25 @@ test('a curator removes a reported ride', async ({ createRider, signInDemoRider,
     title: 'Removed ride',
     status: 'cancelled',
   });
+});
+
+test('a blocked rider reports an earlier message, and blocks in return', async ({
+  backend,
+  createRider,
+  openApp,
+}) => {
+  const [organiser, rider] = [await createRider({ displayName: 'Boris' }), await createRider()];
+  await createClosedChat(backend, { organiser, rider, text: 'You will regret it' });
+  const page = await openApp(rider, { screen: 'MyRides', params: { section: 'past' } });
+
+  await page.getByText('Earlier messages').click();
+  await page.getByText('You will regret it').click();
+  for (const name of ['Block rider', 'Block and report', 'Harassment', 'Send and block']) {
+    await getButton(page, name).click();
+  }
+
+  await expect(page.getByText('Boris is blocked')).toBeVisible();
+  expect(
+    await backend.queryRows('SELECT content FROM reports WHERE reporter_id = $1', [rider.id]),
+  ).toEqual([{ content: 'You will regret it' }]);
 });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getButton } from '../support/appControls';
+import { createClosedChat } from '../support/blocks';
+import { createJoinedRide } from '../support/chats';
 import { LONGEST_NAME } from '../support/longestTexts';
 
 function findRiderParams(displayName) {
@@ -24,6 +26,15 @@ function pressMenuButtons(...textKeys) {
       await getButton(page, t(textKey)).click();
     }
   };
+}
+
+async function createClosedChatParams({ backend, rider, createRider }) {
+  const organiser = await createRider({ displayName: 'Boris' });
+  return createClosedChat(backend, {
+    organiser,
+    rider,
+    text: "Turn up on Saturday and you'll regret it.",
+  });
 }
 
 const FRIENDS = { screen: 'Friends' };
@@ -115,6 +126,43 @@ export const scenarios = [
       }
       return rider;
     },
+  },
+  {
+    name: 'closed-chat',
+    screen: 'RideChat',
+    login: createNewRider,
+    params: createClosedChatParams,
+  },
+  {
+    name: 'closed-chat-entry',
+    screen: 'MyRides',
+    login: createNewRider,
+    async params(fixtures) {
+      await createClosedChatParams(fixtures);
+      return { section: 'past' };
+    },
+  },
+  {
+    name: 'hidden-participant',
+    screen: 'RideParticipants',
+    login: createNewRider,
+    async params({ rider, createRider }) {
+      const [organiser, blockedRider] = [await createRider(), await createRider()];
+      await rider.put(`/v1/blocked-riders/${blockedRider.id}`);
+      return createJoinedRide(organiser, [rider, blockedRider]);
+    },
+  },
+  {
+    name: 'deleted-organiser',
+    screen: 'RideDetail',
+    login: createNewRider,
+    async params({ rider, createRider }) {
+      const organiser = await createRider();
+      const params = await createJoinedRide(organiser, [rider]);
+      await organiser.delete('/v1/me');
+      return params;
+    },
+    isFullHeight: true,
   },
   { name: 'blocked-empty', screen: 'BlockedRiders', login: createNewRider },
 ];

@@ -6,6 +6,7 @@ import { seedChallenges } from './challenges.js';
 import { seedChats } from './chats.js';
 import { seedFriendships } from './friendships.js';
 import { seedLocations } from './locations.js';
+import { seedProfiles } from './profiles.js';
 import { seedReports } from './reports.js';
 import { seedRideDays } from './rideDays.js';
 import { seedRideResults } from './rideResults.js';
@@ -28,6 +29,7 @@ const STEPS = [
   seedChallenges,
   seedBattles,
   seedReports,
+  seedProfiles,
 ];
 
 /** The demo invitations queue mail, which would fill the terminal on the first start. */

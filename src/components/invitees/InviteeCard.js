@@ -33,7 +33,7 @@ export function InviteeCard({ candidate, isSelected, onPress }) {
   return (
     <Card role="checkbox" aria-checked={isSelected} onPress={onPress} style={styles.card}>
       <Row gap="md">
-        <Avatar name={displayName} userId={userId} />
+        <Avatar name={displayName} userId={userId} photoId={candidate.photoId} />
         <Column gap="xs" isFlexible>
           <Row style={styles.nameRow}>
             <Text weight="semiBold" style={styles.name}>

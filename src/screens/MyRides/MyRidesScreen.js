@@ -7,7 +7,9 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useListClosedChatsQuery } from '../../data/api';
 import { useMyRides } from '../../data/rides/useMyRides';
+import { ClosedChats } from './ClosedChats';
 
 const SECTIONS = {
   upcoming: { ListItem: RideCard, illustration: 'calendar' },
@@ -20,6 +22,7 @@ export function MyRidesScreen({ navigation, route: { params } }) {
   const [section, setSection] = useState(params?.section ?? 'upcoming');
   const query = useMyRides(section);
   const { items: invitations } = useMyRides('invited');
+  const { currentData: closedChats } = useListClosedChatsQuery({}, { skip: section !== 'past' });
 
   const { ListItem, illustration } = SECTIONS[section];
   const tabs = Object.keys(SECTIONS).map(value => ({
@@ -49,6 +52,7 @@ export function MyRidesScreen({ navigation, route: { params } }) {
       <PagedList
         key={section}
         query={query}
+        header={closedChats?.items.length > 0 && <ClosedChats chats={closedChats.items} />}
         renderItem={({ item }) => <ListItem ride={item} />}
         empty={empty}
       />

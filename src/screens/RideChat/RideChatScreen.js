@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { isUnavailable } from '../../components/states/isUnavailable';
 import { useGetChatQuery } from '../../data/api';
@@ -8,8 +7,9 @@ import { useChatHistory } from '../../data/chat/useChatHistory';
 import { useRideDetail } from '../../data/rides/useRideDetail';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Conversation } from './Conversation';
+import { UnavailableChat } from './UnavailableChat';
 
-export function RideChatScreen({ navigation, route }) {
+export function RideChatScreen({ route }) {
   const { rideId } = route.params;
   const { t } = useTranslation('chat');
   const chatQuery = useGetChatQuery({ id: rideId });
@@ -26,21 +26,7 @@ export function RideChatScreen({ navigation, route }) {
   }
 
   if (isUnavailable(chatQuery.error)) {
-    return (
-      <StackScreen title={t('title')}>
-        <EmptyState
-          illustration="chat"
-          title={t('unavailable.title')}
-          message={
-            chatQuery.error.status === 403 ? chatQuery.error.message : t('unavailable.message')
-          }
-          action={{
-            label: t('notifications:inbox.empty.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-          }}
-        />
-      </StackScreen>
-    );
+    return <UnavailableChat rideId={rideId} error={chatQuery.error} />;
   }
   if (chat && historyQuery.items) {
     return (

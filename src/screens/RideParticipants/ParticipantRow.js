@@ -37,7 +37,7 @@ export function ParticipantRow({ rideId, participant, onRemove }) {
   );
   return (
     <ListRow
-      leading={<Avatar name={displayName} userId={userId} />}
+      leading={<Avatar name={displayName} userId={userId} photoId={participant.photoId} />}
       title={isViewer ? t('you') : displayName}
       facts={[isCompactWidth && roleLabel, pace, areaName]}
       badge={isOrganiser && !isCompactWidth && <StatusPill label={roleLabel} tone="accent" />}

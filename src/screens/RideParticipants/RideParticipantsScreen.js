@@ -1,7 +1,9 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
@@ -15,7 +17,7 @@ import { RemoveParticipantSheet } from './RemoveParticipantSheet';
 
 const PARTICIPANT_STATES = ['joined', 'invited', 'declined'];
 
-function ParticipantGroup({ state, rideId, rideStatus, participants, onRemove }) {
+function ParticipantGroup({ state, rideId, rideStatus, participants, hiddenCount, onRemove }) {
   const { t } = useTranslation('rides');
   const members = participants.filter(participant => participant.state === state);
 
@@ -24,7 +26,10 @@ function ParticipantGroup({ state, rideId, rideStatus, participants, onRemove })
   }
   return (
     <RowGroup
-      title={joinFacts([t(`participants.${state}`, { context: rideStatus }), members.length])}
+      title={joinFacts([
+        t(`participants.${state}`, { context: rideStatus }),
+        members.length + hiddenCount,
+      ])}
       footnote={members.some(member => member.canInviteAgain) && t('participants.declinedHint')}
     >
       {members.map(member => (
@@ -35,6 +40,9 @@ function ParticipantGroup({ state, rideId, rideStatus, participants, onRemove })
           onRemove={onRemove}
         />
       ))}
+      {hiddenCount > 0 && (
+        <ListRow icon={EyeOff} title={t('friends:hiddenRiders', { count: hiddenCount })} />
+      )}
     </RowGroup>
   );
 }
@@ -62,7 +70,7 @@ export function RideParticipantsScreen({ navigation, route: { params } }) {
       onRefresh={query.refetch}
     >
       <QueryContent query={query} skeleton={<RowSkeleton />}>
-        {({ items }) => (
+        {({ items, hiddenCount }) => (
           <>
             {PARTICIPANT_STATES.map(state => (
               <ParticipantGroup
@@ -71,6 +79,7 @@ export function RideParticipantsScreen({ navigation, route: { params } }) {
                 rideId={params.rideId}
                 rideStatus={ride?.status}
                 participants={items}
+                hiddenCount={state === 'joined' ? hiddenCount : 0}
                 onRemove={setParticipantToRemove}
               />
             ))}

@@ -64,3 +64,14 @@ it('invites again a rider who declined', async () => {
   expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
   expect(apiServer.listRequests('inviteRiders')[0].body).toEqual({ inviteeIds: [userId] });
 });
+
+it('includes the riders whom a block hides in its count', async () => {
+  apiServer.respond('listRideParticipants', {
+    items: [{ displayName: 'Mika', state: 'joined' }],
+    hiddenCount: 2,
+  });
+
+  await renderScreen(RideParticipantsScreen, { params: { rideId } });
+
+  expect(await screen.findByRole('heading', { name: / · 3$/ })).toBeOnTheScreen();
+});

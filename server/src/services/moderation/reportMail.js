@@ -3,7 +3,7 @@ import { translateText } from '../../i18n/translate.js';
 import { listCuratorIds } from '../../repositories/moderationRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
 import { markReportsMailed } from '../../repositories/reportRepository.js';
-import { sendQueuedMail } from '../sendQueuedMail.js';
+import { sendQueuedMail } from '../notifications/sendQueuedMail.js';
 
 /** Queues one mail for each curator, counting the new open reports that are not about that curator. */
 export function enqueueReportMails({ database, now }) {

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '../../components/screen/StackScreen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { useListClosedChatsQuery } from '../../data/api';
+import { ChatSkeleton } from './ChatSkeleton';
+import { ClosedChat } from './ClosedChat';
+
+/** `error` is the refusal of getChat. */
+export function UnavailableChat({ rideId, error }) {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { currentData: closedChats, isLoading } = useListClosedChatsQuery();
+
+  if (closedChats?.items.some(chat => chat.rideId === rideId)) {
+    return <ClosedChat rideId={rideId} />;
+  }
+  return (
+    <StackScreen title={t('title')}>
+      {isLoading ? (
+        <ChatSkeleton />
+      ) : (
+        <EmptyState
+          illustration="chat"
+          title={t('unavailable.title')}
+          message={error.status === 403 ? error.message : t('unavailable.message')}
+          action={{
+            label: t('notifications:inbox.empty.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}
