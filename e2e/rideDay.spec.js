@@ -61,11 +61,12 @@ test('a rider enters the time of a finished ride, and sees it beside the forecas
   openApp,
 }) => {
   const page = await openApp((await createFinishedRide({ backend, createRider })).rider);
+  // A summary follows the entry only when it counts for a challenge, which depends on the date.
+  await page.addLocatorHandler(getButton(page, 'Done'), button => button.click());
 
   await getButton(page, 'Enter it').click();
   await page.getByLabel('Minutes').fill('100');
   await page.getByRole('button', { name: 'Save' }).click();
-  await getButton(page, 'Done').click();
 
   // The ride is 50 km long, and the rider's only earlier activity was flat, at 25 km/h.
   await expect(page.getByRole('button', { name: 'We expected' })).toContainText(
