@@ -30,11 +30,12 @@ export function createApiClient(apiUrl, token) {
 }
 
 /** Signs in as the demo rider `loginKey`, or as a new account for any other key. */
-export async function signInRider(apiUrl, loginKey, profileChanges) {
-  const session = await createApiClient(apiUrl).post('/v1/auth/sessions', {
-    provider: 'google',
-    idToken: loginKey,
-  });
+export function signInRider(apiUrl, loginKey, profileChanges) {
+  return signInWithCredentials(apiUrl, { provider: 'google', idToken: loginKey }, profileChanges);
+}
+
+export async function signInWithCredentials(apiUrl, credentials, profileChanges) {
+  const session = await createApiClient(apiUrl).post('/v1/auth/sessions', credentials);
   const client = createApiClient(apiUrl, session.token);
   const profile = profileChanges ? await client.patch('/v1/me', profileChanges) : session.profile;
   return { ...client, id: profile.id, profile, token: session.token };

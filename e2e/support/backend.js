@@ -1,5 +1,4 @@
 import { startPreviewServer } from '../../dev/previewServer';
-import { startApiProcess } from './apiProcess';
 import { generateDatabaseName, importDatabaseTools } from './databases';
 
 function serveBuiltBundle(request, response, next) {
@@ -10,8 +9,13 @@ function serveBuiltBundle(request, response, next) {
   }
 }
 
-/** Calls `callback` while the API and the preview run on a new copy of the demo database. */
-export async function withBackend(callback) {
+/**
+ * Calls `callback` while the API and the preview run on a new database.
+ * @param {object} options
+ * @param {string} [options.templateName] The database to copy. Without it, the new one is empty.
+ * @param {Function} options.startApi Takes the database's URL, and resolves to `{url, stop}`.
+ */
+export async function withBackend({ templateName, startApi }, callback) {
   const { buildDatabaseUrl, createLocalDatabase, dropLocalDatabase, withDatabase } =
     await importDatabaseTools();
   const databaseName = generateDatabaseName();
@@ -19,17 +23,23 @@ export async function withBackend(callback) {
   const queryRows = (text, values) =>
     withDatabase(databaseName, database => database.queryRows({ text, values }));
 
-  await createLocalDatabase(databaseName, process.env.TEMPLATE_DATABASE_NAME);
+  await createLocalDatabase(databaseName, templateName);
   let apiProcess;
   let preview;
   try {
-    apiProcess = await startApiProcess(databaseUrl);
+    apiProcess = await startApi(databaseUrl);
     preview = await startPreviewServer({
       port: 0,
       apiUrl: apiProcess.url,
       serveBundle: serveBuiltBundle,
     });
-    await callback({ apiUrl: apiProcess.url, previewUrl: preview.url, databaseUrl, queryRows });
+    await callback({
+      apiProcess,
+      apiUrl: apiProcess.url,
+      previewUrl: preview.url,
+      databaseUrl,
+      queryRows,
+    });
   } finally {
     preview?.stop();
     await apiProcess?.stop();

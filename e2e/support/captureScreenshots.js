@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { captureScenario, listVariants } from './captureScenario';
-import { test } from './fixtures';
+import { test as demoTest } from './fixtures';
 
 const filters = JSON.parse(process.env.SCREENSHOT_FILTERS);
 const allFeatures = readdirSync('e2e/screenshots').map(fileName => path.basename(fileName, '.js'));
@@ -10,7 +10,7 @@ function filterByName(items, pattern = '') {
   return items.filter(({ name }) => new RegExp(pattern).test(name));
 }
 
-function registerScenario({ feature, scenario, language }) {
+function registerScenario({ test, feature, scenario, language }) {
   const variants = filterByName(listVariants(language), filters.variant);
   if (variants.length === 0) {
     return;
@@ -32,9 +32,10 @@ function registerScenario({ feature, scenario, language }) {
 }
 
 for (const feature of filters.features.length > 0 ? filters.features : allFeatures) {
-  const { scenarios } = require(`../screenshots/${feature}`);
+  // A feature's module may export its own `test`, to run on another backend.
+  const { scenarios, test = demoTest } = require(`../screenshots/${feature}`);
   for (const scenario of filterByName(scenarios, filters.scenario)) {
-    registerScenario({ feature, scenario, language: 'en' });
-    registerScenario({ feature, scenario, language: 'ja' });
+    registerScenario({ test, feature, scenario, language: 'en' });
+    registerScenario({ test, feature, scenario, language: 'ja' });
   }
 }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { TOKEN_KEY } from '../../dev/adapters/deviceAdapters';
 import { createApiClient, signInRider } from './apiClient';
+import { startApiProcess } from './apiProcess';
 import { openScreen, waitForApp } from './appControls';
 import { withBackend } from './backend';
 
-const DEFAULT_PROFILE = {
+export const DEFAULT_PROFILE = {
   displayName: 'Test Rider',
   countryCode: 'JP',
   area: 'Tokyo',
@@ -15,12 +16,17 @@ const DEFAULT_PROFILE = {
   isOnboarded: true,
 };
 
+function withDemoBackend(callback) {
+  const templateName = process.env.TEMPLATE_DATABASE_NAME;
+  return withBackend({ templateName, startApi: startApiProcess }, callback);
+}
+
 export { expect };
 
 export const test = baseTest.extend({
   // Playwright reads a fixture's dependencies from the pattern, so it cannot be omitted.
   // eslint-disable-next-line no-empty-pattern
-  backend: [({}, use) => withBackend(use), { scope: 'worker', timeout: 120_000 }],
+  backend: [({}, use) => withDemoBackend(use), { scope: 'worker', timeout: 120_000 }],
 
   anonymousClient: ({ backend }, use) => use(createApiClient(backend.apiUrl)),
 

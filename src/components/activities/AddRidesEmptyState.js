@@ -10,6 +10,7 @@ export function AddRidesEmptyState(emptyStateProps) {
 
   return (
     <EmptyState
+      illustration="activities"
       action={{
         label: t('actions.import'),
         icon: Upload,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { HeroCard } from '../HeroCard';
+import { Illustration } from '../states/Illustration';
 import { Text } from '../Text';
 
 /** Stands in for the fitness profile of a rider whose activities are all left out, for `reasons`. */
@@ -12,7 +13,7 @@ export function AllLeftOutState({ reasons }) {
   const navigation = useNavigation();
 
   return (
-    <HeroCard>
+    <HeroCard media={<Illustration name="activities" size="banner" />}>
       <Column gap="sm">
         <Text variant="subheading" role="heading">
           {t('leftOut.allTitle')}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { useGetFitnessProfileQuery } from '../../data/api';
-import { Button } from '../Button';
 import { BarChart } from '../charts/BarChart';
 import { Column } from '../Column';
 import { HeroCard } from '../HeroCard';
+import { EmptyState } from '../states/EmptyState';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { QueryContent } from '../states/QueryContent';
 import { Text } from '../Text';
@@ -18,15 +18,13 @@ function EmptySummary({ onImport }) {
   const { t } = useTranslation('activities');
 
   return (
-    <HeroCard>
-      <Column gap="sm">
-        <Text variant="subheading" role="heading">
-          {t('fitness.emptyTitle')}
-        </Text>
-        <Text color="textSecondary">{t('fitness.emptyMessage')}</Text>
-      </Column>
-      <Button label={t('actions.import')} icon={Upload} onPress={onImport} />
-    </HeroCard>
+    <EmptyState
+      variant="hero"
+      illustration="activities"
+      title={t('fitness.emptyTitle')}
+      message={t('fitness.emptyMessage')}
+      action={{ label: t('actions.import'), icon: Upload, onPress: onImport }}
+    />
   );
 }
 

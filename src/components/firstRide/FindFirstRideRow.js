@@ -2,7 +2,6 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { HexagonBadge } from '../HexagonBadge';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../sheets/Sheet';
 import { useOfflineReason } from '../states/useOfflineReason';
@@ -24,7 +23,7 @@ export function FindFirstRideRow({ onSubmit }) {
   return (
     <>
       <ListRow
-        leading={<HexagonBadge icon={Sprout} />}
+        icon={Sprout}
         title={t('title')}
         subtitle={t('hint')}
         onPress={() => setIsSheetVisible(true)}

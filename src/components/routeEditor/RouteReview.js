@@ -35,7 +35,7 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
         />
       ) : (
         <View style={styles.placeholder}>
-          <Illustration name={query.error ? 'error' : 'map'} maxWidth={230} />
+          <Illustration name={query.error ? 'error' : 'map'} size="small" />
         </View>
       )}
       <MapPanel>

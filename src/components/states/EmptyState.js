@@ -7,23 +7,28 @@ import { HeroCard } from '../HeroCard';
 import { Text } from '../Text';
 import { Illustration } from './Illustration';
 
-function CenteredColumn({ children }) {
+function CenteredColumn({ media, children }) {
   return (
     <Column gap="xl" style={styles.centered}>
+      {media}
       {children}
     </Column>
   );
 }
 
+function MediaCard({ media, children }) {
+  return (
+    <Card>
+      {media}
+      {children}
+    </Card>
+  );
+}
+
 const LAYOUTS = {
-  plain: {
-    Container: CenteredColumn,
-    titleVariant: 'subheading',
-    align: 'center',
-    drawingWidth: 270,
-  },
-  card: { Container: Card, titleVariant: 'cardTitle', align: 'center', drawingWidth: 230 },
-  hero: { Container: HeroCard, titleVariant: 'heading', align: 'left' },
+  plain: { Container: CenteredColumn, titleVariant: 'subheading', align: 'center', size: 'large' },
+  card: { Container: MediaCard, titleVariant: 'cardTitle', align: 'center', size: 'small' },
+  hero: { Container: HeroCard, titleVariant: 'heading', align: 'left', size: 'banner' },
 };
 
 /** `action` and `secondaryAction` are Button props. */
@@ -35,11 +40,10 @@ export function EmptyState({
   secondaryAction,
   variant = 'plain',
 }) {
-  const { Container, titleVariant, align, drawingWidth } = LAYOUTS[variant];
+  const { Container, titleVariant, align, size } = LAYOUTS[variant];
 
   return (
-    <Container>
-      <Illustration name={illustration} maxWidth={drawingWidth} />
+    <Container media={<Illustration name={illustration} size={size} />}>
       <Column gap="sm">
         <Text variant={titleVariant} role="heading" align={align}>
           {title}

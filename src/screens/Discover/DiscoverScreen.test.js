@@ -31,7 +31,15 @@ describe('list', () => {
     expect(screen.getAllByRole('heading', { name: /^Sunday 20 January/ })).toHaveLength(1);
   });
 
+  it('offers no wider travel radius when there is no ride anywhere', async () => {
+    await renderScreen(DiscoverScreen, { profile: { travelRadiusKm: 25 } });
+
+    expect(await screen.findByText('No rides planned yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Widen travel radius' })).toBeNull();
+  });
+
   it('offers a wider travel radius when no ride is within it', async () => {
+    apiServer.respond('listRides', { nearestRideDistanceKm: 60 });
     await renderScreen(DiscoverScreen, { profile: { travelRadiusKm: 25 } });
 
     expect(await screen.findByText('No rides within 25 km')).toBeOnTheScreen();

@@ -24,15 +24,15 @@ function NoRides({ search, page, onChangeRadius }) {
     onPress: () => navigation.navigate('Import'),
   };
 
-  if (radiusKm && (nearestRideText || !search.hasFilters)) {
+  if (radiusKm && nearestRideText) {
     return (
       <EmptyState
-        illustration="map"
+        illustration="discover"
         title={t('discover.noneNearby.title', {
           context: search.hasFilters ? 'filtered' : undefined,
           distance: formatDistance(radiusKm, 0),
         })}
-        message={nearestRideText ?? t('discover.noneNearby.message')}
+        message={nearestRideText}
         action={widenRadius}
         secondaryAction={search.hasFilters ? clearFilters : createRide}
       />
@@ -58,6 +58,7 @@ function NoRides({ search, page, onChangeRadius }) {
   }
   return (
     <EmptyState
+      illustration="discover"
       title={t('discover.none.title')}
       message={t('discover.none.message')}
       action={createRide}

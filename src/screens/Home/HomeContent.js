@@ -8,6 +8,7 @@ import { ActiveChallengesSection } from './ActiveChallengesSection';
 import { BattleInvitationsSection } from './BattleInvitationsSection';
 import { FinishedRideSection } from './FinishedRideSection';
 import { JoinedRideSheet } from './JoinedRideSheet';
+import { NearbyRoutesSection } from './NearbyRoutesSection';
 import { NextRideSection } from './NextRideSection';
 import { NoRecommendations } from './NoRecommendations';
 import { RecommendationList } from './RecommendationList';
@@ -52,12 +53,15 @@ export function HomeContent({ home, nextRide, rideDay }) {
       {showsEasedPace && <Notice icon={Sprout} message={t('easedPace')} />}
       {hero && <RideHero key={hero.id} ride={hero} onJoinStart={pinHero} onJoined={handleJoined} />}
       <RideInvitationsSection rides={invitations} onJoined={handleJoined} />
-      {!hero && !recommendations.hero && <NoRecommendations recommendations={recommendations} />}
+      {!hero && !recommendations.hero && (
+        <NoRecommendations home={home} variant={rideDay ? 'card' : 'hero'} />
+      )}
       <BattleInvitationsSection battles={home.pendingBattles.items} />
     </>
   );
   const footer = (
     <>
+      <NearbyRoutesSection routes={home.nearbyRoutes} />
       <ActiveChallengesSection challenges={home.challenges.items} />
       <SimilarRidersSection riders={home.similarRiders.items} />
     </>

@@ -173,23 +173,39 @@ describe('the hero', () => {
 
 describe('without a hero', () => {
   it.each([
-    ['no_activities', 'Import rides', 'Import'],
-    ['no_matches', 'Browse all rides', 'Discover'],
-  ])('%s offers "%s"', async (emptyReason, buttonName, screenName) => {
-    apiServer.respond('getHome', { recommendations: { emptyReason } });
+    [{ emptyReason: 'no_activities' }, 'Import rides', 'Import'],
+    [{ emptyReason: 'no_matches', nearestRideDistanceKm: 12 }, 'Browse all rides', 'Discover'],
+    [{ emptyReason: 'no_matches', nearestRideDistanceKm: null }, 'Create ride', 'RideWizard'],
+  ])('%j offers "%s"', async (recommendations, buttonLabel, screenName) => {
+    apiServer.respond('getHome', { recommendations });
     const { onNavigate } = await renderScreen(HomeScreen);
 
-    await pressButton(buttonName);
+    await userEvent.press(await screen.findByText(buttonLabel));
 
     expect(onNavigate).toHaveBeenCalledWith(screenName, undefined);
   });
 
   it('says so when every activity is left out of matching', async () => {
-    apiServer.respond('getHome', { recommendations: { emptyReason: 'no_activities' } });
-    apiServer.respond('getFitnessProfile', { exclusionReasons: ['virtual'] });
+    apiServer.respond('getHome', {
+      recommendations: { emptyReason: 'no_activities' },
+      exclusionReasons: ['virtual'],
+    });
     await renderScreen(HomeScreen);
 
     expect(await screen.findByText('Your rides are all left out of matching')).toBeOnTheScreen();
+  });
+
+  it('keeps the match mail switch on while Home is refetched', async () => {
+    apiServer.respond('getHome', { rideMatchMail: false });
+    apiServer.respond('updateNotificationSettings', { rideMatchMail: true });
+    await renderScreen(HomeScreen);
+    const title = await screen.findByText('Email me when a ride fits');
+    apiServer.stall('getHome');
+
+    await userEvent.press(title);
+
+    await waitFor(() => expect(apiServer.listRequests('getHome')).toHaveLength(2));
+    expect(screen.getByLabelText('Email me when a ride fits')).toBeChecked();
   });
 
   it('says that none fits above rides that are all too hard', async () => {

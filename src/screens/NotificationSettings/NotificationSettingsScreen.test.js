@@ -38,3 +38,13 @@ it("offers the phone's settings after permission is refused", async () => {
 
   expect(adapters.notifications.openSettings).toHaveBeenCalled();
 });
+
+it.each([
+  ['rider@example.com', 1],
+  [null, 0],
+])('for the email address %s, shows %i match mail switch', async (email, expectedCount) => {
+  await renderScreen(NotificationSettingsScreen, { profile: { email } });
+  await screen.findByLabelText('Ride chat');
+
+  expect(screen.queryAllByLabelText('Email me when a ride fits')).toHaveLength(expectedCount);
+});

@@ -49,8 +49,7 @@ export function OnboardingRidesScreen({ navigation }) {
       onBack={() => navigation.goBack()}
     >
       {hasRides && (
-        <HeroCard>
-          <Illustration name="route" />
+        <HeroCard media={<Illustration name="home" size="banner" />}>
           <FitnessHeadline profile={fitnessProfile} />
           <Button
             variant="secondary"

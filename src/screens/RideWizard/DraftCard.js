@@ -24,17 +24,18 @@ export function DraftCard({ draft, onPress }) {
   const title = draft.values.title.trim() || t('draft.untitled');
   const { number } = RIDE_STEPS.find(step => step.name === draft.stepName);
 
-  const map = route && (
+  const media = route ? (
     <RouteMap
       polyline={route.polyline}
       straightRanges={route.straightRanges}
       padding={spacing.xl}
       style={styles.map}
     />
+  ) : (
+    <Illustration name="route" size="banner" />
   );
   return (
-    <HeroCard media={map} aria-label={title} onPress={onPress}>
-      {!route && <Illustration name="route" />}
+    <HeroCard media={media} aria-label={title} onPress={onPress}>
       <Column gap="sm">
         <StatusPill
           icon={FilePen}

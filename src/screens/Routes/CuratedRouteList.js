@@ -1,12 +1,12 @@
 import { Column } from '../../components/Column';
-import { Row } from '../../components/Row';
+import { RouteTile } from '../../components/routes/RouteTile';
+import { TileRow } from '../../components/routes/TileRow';
 import { PagedList } from '../../components/states/PagedList';
 import { Skeleton } from '../../components/states/Skeleton';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { radii } from '../../theme/dimensions';
 import { RouteHero, RouteHeroSkeleton } from './RouteHero';
-import { RouteTile } from './RouteTile';
 
 /** The first route alone, and the others in pairs. */
 function groupIntoRows(routes) {
@@ -15,15 +15,6 @@ function groupIntoRows(routes) {
     rows.push(routes.slice(index, index + 2));
   }
   return rows;
-}
-
-function TileRow({ tiles: [leftTile, rightTile] }) {
-  return (
-    <Row gap="md" align="stretch">
-      <Column isFlexible>{leftTile}</Column>
-      <Column isFlexible>{rightTile}</Column>
-    </Row>
-  );
 }
 
 export function CuratedRouteList({ queryArgs, empty, onOpenRoute }) {

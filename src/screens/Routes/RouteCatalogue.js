@@ -40,6 +40,7 @@ export function RouteCatalogue({ onOpenMyRoutes }) {
       />
     ) : (
       <EmptyState
+        illustration="map"
         title={t('empty.title')}
         message={t('empty.message')}
         action={{ label: t('myRoutes'), onPress: onOpenMyRoutes }}

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { CATEGORY_ICONS } from '../../components/notifications/categoryIcons';
-import { SwitchRow } from '../../components/SwitchRow';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useWrite } from '../../data/useWrite';
+import { SwitchRow } from '../SwitchRow';
+import { CATEGORY_ICONS } from './categoryIcons';
 
-/** Shows the new position while it is being saved, and returns to `isEnabled` if that fails. */
-export function CategorySwitch({ category, isEnabled }) {
+/**
+ * Shows the new position while it is being saved, and returns to `isEnabled` if that fails.
+ * `queryName` is the read whose response holds `isEnabled`, in its field `category`.
+ */
+export function NotificationSwitch({ queryName, category, isEnabled, subtitle }) {
   const { t } = useTranslation('notifications');
   const dispatch = useDispatch();
   const isOffline = useIsOffline();
@@ -17,10 +20,7 @@ export function CategorySwitch({ category, isEnabled }) {
       record: { [category]: isEnabled },
       onSuccess: (_settings, { body }) =>
         dispatch(
-          api.util.updateQueryData('getNotificationSettings', undefined, settings => ({
-            ...settings,
-            ...body,
-          })),
+          api.util.updateQueryData(queryName, undefined, response => ({ ...response, ...body })),
         ),
     },
   );
@@ -29,7 +29,7 @@ export function CategorySwitch({ category, isEnabled }) {
     <SwitchRow
       icon={CATEGORY_ICONS[category]}
       title={t(`categories.${category}.title`)}
-      subtitle={t(`categories.${category}.description`)}
+      subtitle={subtitle ?? t(`categories.${category}.description`)}
       value={isLoading ? originalArgs.body[category] : isEnabled}
       isDisabled={isOffline}
       onChange={value => updateSettings({ body: { [category]: value } })}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Column } from '../../components/Column';
-import { RouteCover } from '../../components/covers/RouteCover';
-import { FactLine } from '../../components/FactLine';
-import { RouteName } from '../../components/routes/RouteName';
-import { useRouteFacts } from '../../components/routes/useRouteFacts';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { RouteCover } from '../covers/RouteCover';
+import { FactLine } from '../FactLine';
+import { RouteName } from './RouteName';
+import { useRouteFacts } from './useRouteFacts';
 import { spacing } from '../../theme/dimensions';
 
 export function RouteTile({ route, onPress }) {
