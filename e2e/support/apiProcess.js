@@ -20,10 +20,16 @@ function waitForUrl(serverProcess) {
 }
 
 /** Starts the development server on a free port. It creates and seeds a missing database. */
-export async function startApiProcess(databaseUrl) {
+export async function startApiProcess(databaseUrl, environment) {
   const serverProcess = spawn(process.execPath, ['dev/main.js'], {
     cwd: 'server',
-    env: { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0' },
+    env: {
+      ...process.env,
+      ...environment,
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(serverProcess, 'exit');

@@ -20,3 +20,15 @@ it('drops the least recently updated chat over 1 MB', () => {
 
   expect(Object.keys(savedChats)).toEqual(['latest', 'middle']);
 });
+
+it("drops a past ride's chat 7 days after its last update", () => {
+  const getTimeDaysAgo = dayCount => Date.now() - dayCount * 86_400_000;
+
+  const savedChats = limitSavedChats({
+    recent: { messages: [], revision: null, updatedAt: getTimeDaysAgo(6) },
+    expired: { messages: [], revision: null, updatedAt: getTimeDaysAgo(8) },
+    upcoming: { messages: [], revision: 3, updatedAt: getTimeDaysAgo(8) },
+  });
+
+  expect(Object.keys(savedChats)).toEqual(['recent', 'upcoming']);
+});
