@@ -96,7 +96,7 @@ export function ChallengesSection() {
   const getSectionTitle = challenge =>
     joinFacts([
       formatMonth(challenge.month),
-      challenge.month === month ? formatDaysLeft(daysLeft) : t('stillOpen'),
+      challenge.month === lateEntry?.month ? t('stillOpen') : formatDaysLeft(daysLeft),
     ]);
 
   return (
