@@ -86,7 +86,7 @@ export function ChallengesSection() {
   const { formatDaysLeft } = useChallengeFormatters();
   const [chosenKind, setChosenKind] = useState(null);
   const query = useChallenges();
-  const { month, daysLeft, lateEntry } = query.firstPage ?? {};
+  const { daysLeft, lateEntry } = query.firstPage ?? {};
   const lateChallenges = useLateChallenges(lateEntry);
 
   const kind = chosenKind ?? selectDefaultKind(query.items);
