@@ -85,7 +85,7 @@ export const scenarios = [
     ...openPreparedRide(null, { elevationGainM: 2000, paceMinKmh: 12, paceMaxKmh: 16 }),
     steps: openScoreSheet,
   },
-  { name: 'share', ...openRide('Miura coast loop'), steps: pressButton('rides:share.title') },
+  { name: 'share', ...openRide('Miura coast loop'), steps: pressButton('sharing:ride.title') },
   { name: 'joined', ...openRide('Tama River to Hamura') },
   { name: 'leave', ...openRide('Tama River to Hamura'), steps: pressButton('rides:leave.action') },
   { name: 'invited', ...openRide('Kazahari Pass day out') },
