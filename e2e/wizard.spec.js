@@ -8,15 +8,9 @@ import {
 } from './support/appControls';
 import { expect, test } from './support/fixtures';
 import { addMatchingActivity, publishRide } from './support/rides';
-import { chooseLoopFile, tapMap } from './support/wizard';
+import { chooseLoopFile, planRide, pressButtons, publishPlan, tapMap } from './support/wizard';
 
 const TOKYO = { lat: 35.6, lon: 139.65 };
-
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
 
 async function dragRight(page, locator) {
   await locator.hover();
@@ -44,27 +38,6 @@ async function uploadRoute(page) {
 async function pickCuratedRoute(page) {
   await page.getByRole('tab', { name: 'Curated' }).click();
   await page.getByRole('radio', { name: /Tamagawa/ }).click();
-}
-
-/** Goes from Home to the wizard's preview, and resolves to the previewed ride. */
-async function planRide(page, chooseRoute) {
-  await getButton(page, 'Create ride').first().click();
-  await page.getByLabel('Title').fill(`Ride ${randomUUID().slice(0, 8)}`);
-  await pressButtons(page, 'Next: date and time');
-  await page.getByRole('radio').last().click();
-  await pressButtons(page, '8:00', 'Next: route');
-  await chooseRoute(page);
-  await pressButtons(page, 'Next: meeting point', 'Next: pace and group', 'Next: invite riders');
-  const [response] = await Promise.all([
-    page.waitForResponse('**/v1/ride-plans/preview'),
-    pressButtons(page, 'Next: preview'),
-  ]);
-  return response.json();
-}
-
-async function publishPlan(page) {
-  await pressButtons(page, 'Publish');
-  await expect(page.getByText("You're leading this ride")).toBeVisible();
 }
 
 /** The server publishes the ride, but the app is killed before the response reaches it. */

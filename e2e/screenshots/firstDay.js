@@ -1,15 +1,10 @@
+import { SMALL_TOWN } from '../support/productionFixtures';
 import { addMatchingActivity } from '../support/rides';
 
 export { test } from '../support/productionFixtures';
 
-const SETTINGS = {
-  displayName: 'Noa',
-  area: 'Ehime',
-  homeTown: { name: 'Uchiko', lat: 33.55, lon: 132.65 },
-};
-
 function createNewRider({ createRider }) {
-  return createRider(SETTINGS);
+  return createRider({ displayName: 'Noa', area: 'Ehime', homeTown: SMALL_TOWN });
 }
 
 async function createActiveRider(fixtures) {
@@ -29,11 +24,35 @@ function createForeignRider({ createRider }) {
   return createRider({ countryCode: 'US', area: 'Vermont', units: 'imperial' });
 }
 
+async function openUnsubscribePage({ page, rider, backend }) {
+  await rider.patch('/v1/me/notification-settings', { rideMatchMail: true });
+  const [{ token }] = await backend.queryRows(
+    'SELECT unsubscribe_token AS token FROM match_mail_subscriptions WHERE user_id = $1',
+    [rider.id],
+  );
+  await page.goto(`${backend.apiUrl}/unsubscribe?token=${token}`);
+}
+
+async function findFirstRide({ page, t }) {
+  await page.getByRole('button', { name: t('firstRide:title') }).click();
+  await page.getByRole('button', { name: t('firstRide:submit') }).click();
+}
+
+function openTab(textKey) {
+  return ({ page, t }) =>
+    page
+      .getByRole('tab', { name: t(textKey) })
+      .first()
+      .click();
+}
+
 const NEW_RIDER_SCENARIOS = [
   { name: 'home', isFullHeight: true },
   { name: 'discover', screen: 'Discover' },
+  { name: 'first-ride', steps: findFirstRide },
   { name: 'routes', screen: 'Routes' },
   { name: 'challenges', screen: 'Compete' },
+  { name: 'route-challenges', screen: 'Compete', steps: openTab('challenges:kinds.route.tab') },
   { name: 'battles', screen: 'Compete', params: { section: 'battles' } },
   { name: 'leaderboard', screen: 'Compete', params: { section: 'leaderboard' } },
   { name: 'points', screen: 'PointsHistory' },
@@ -47,6 +66,7 @@ const NEW_RIDER_SCENARIOS = [
   { name: 'badges', screen: 'Badges' },
   { name: 'inbox', screen: 'Inbox' },
   { name: 'notification-settings', screen: 'NotificationSettings' },
+  { name: 'unsubscribe', steps: openUnsubscribePage },
 ];
 
 export const scenarios = [

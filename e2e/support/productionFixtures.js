@@ -7,6 +7,8 @@ import { DEFAULT_PROFILE, test as demoTest } from './fixtures';
 
 const DEPLOYMENT_SCRIPTS = ['migrate', 'import:locations', 'import:routes', 'import:challenges'];
 
+export const SMALL_TOWN = { name: 'Uchiko', lat: 33.55, lon: 132.65 };
+
 /** Follows docs/operations.md, without the road import. */
 async function deployServer(databaseUrl) {
   const options = { cwd: 'server', env: { ...process.env, DATABASE_URL: databaseUrl } };

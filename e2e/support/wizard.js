@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { formatGpxRide } from '../../test/factories/activityFiles';
+import { getButton } from './appControls';
+import { expect } from './fixtures';
 
 const RECORDING_START_MS = Date.UTC(2026, 4, 2, 22);
 const POINT_COUNT = 200;
@@ -29,4 +32,31 @@ export async function chooseLoopFile(page, { button, start }) {
     mimeType: 'application/gpx+xml',
     buffer: Buffer.from(formatGpxRide(points)),
   });
+}
+
+export async function pressButtons(page, ...names) {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
+}
+
+/** Goes from Home to the wizard's preview, and resolves to the previewed ride. */
+export async function planRide(page, chooseRoute) {
+  await getButton(page, 'Create ride').first().click();
+  await page.getByLabel('Title').fill(`Ride ${randomUUID().slice(0, 8)}`);
+  await pressButtons(page, 'Next: date and time');
+  await page.getByRole('radio').last().click();
+  await pressButtons(page, '8:00', 'Next: route');
+  await chooseRoute(page);
+  await pressButtons(page, 'Next: meeting point', 'Next: pace and group', 'Next: invite riders');
+  const [response] = await Promise.all([
+    page.waitForResponse('**/v1/ride-plans/preview'),
+    pressButtons(page, 'Next: preview'),
+  ]);
+  return response.json();
+}
+
+export async function publishPlan(page) {
+  await pressButtons(page, 'Publish');
+  await expect(page.getByText("You're leading this ride")).toBeVisible();
 }

@@ -69,7 +69,7 @@ function NoChallenges({ kind }) {
   }
   return (
     <EmptyState
-      illustration="trophy"
+      illustration="challenge"
       title={t(`kinds.${kind}.empty`)}
       message={t('empty.message')}
       action={{

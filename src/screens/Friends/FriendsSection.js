@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { InviteFriendRow } from '../../components/riders/InviteFriendRow';
 import { RiderCard } from '../../components/riders/RiderCard';
+import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { api } from '../../data/api';
 import { useFriendRequests } from '../../data/friends/useFriendRequests';
 import { usePagedQuery } from '../../data/usePagedQuery';
-import { InviteFriendRow } from './InviteFriendRow';
 import { RiderList } from './RiderList';
 
 const MAX_LEADING_REQUEST_COUNT = 2;
@@ -44,7 +45,9 @@ export function FriendsSection({ onSelectSection }) {
       query={friends}
       header={
         <>
-          <InviteFriendRow />
+          <RowGroup>
+            <InviteFriendRow />
+          </RowGroup>
           {latestRequests}
         </>
       }

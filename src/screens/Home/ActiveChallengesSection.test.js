@@ -16,3 +16,14 @@ it('shows the two unfinished challenges that are closest to their targets', asyn
 
   expect(titles.map(title => title.props.children)).toEqual(['At 90%', 'At 50%']);
 });
+
+it('shows a rider without progress the two challenges with the lowest rewards', async () => {
+  const challenges = [50, 120, 20].map(points =>
+    buildChallenge({ title: `For ${points}`, value: 0, points }),
+  );
+  await renderScreen(() => <ActiveChallengesSection challenges={challenges} />);
+
+  const titles = await screen.findAllByText(/^For /);
+
+  expect(titles.map(title => title.props.children)).toEqual(['For 20', 'For 50']);
+});

@@ -33,7 +33,7 @@ export function SignpostScene() {
         ]}
         color="#24492F"
       />
-      <Cyclist x={190} y={212} scale={1.05} color="#3B2A2E" />
+      <Cyclist x={170} y={190} scale={1} color="#3B2A2E" />
     </>
   );
 }
