@@ -219,6 +219,7 @@ export const scenarios = [
   },
   {
     name: '5-extras',
+    isFullHeight: true,
     ...repeatRide('pace', ({ page, t }) =>
       page.getByRole('button', { name: t('wizard:extras.label') }).click(),
     ),

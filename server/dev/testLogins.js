@@ -4,7 +4,7 @@ export const TEST_LOGINS = [
   { key: 'returning', description: 'Back from a five-month break' },
   { key: 'new', description: 'Has no activities yet' },
   { key: 'us', description: 'In California, in miles' },
-  { key: 'curator', description: 'Can open Admin' },
+  { key: 'curator', description: 'Can open Admin, and rides soon' },
 ];
 
 export function getTestLoginEmail(key) {

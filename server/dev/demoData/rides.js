@@ -29,12 +29,12 @@ function getStartAt({ week, start, organiserKey, joinedKey }, { region }, now) {
   const today = moment.tz(now, region === 'california' ? 'America/Los_Angeles' : 'Asia/Tokyo');
   const [weekday, hour, minute] = start.split(/[ :]/);
   const dayCount = (today.clone().day(weekday).day() - today.day() + 7) % 7;
-  // From this evening, a joined ride tomorrow would replace the recommendation on a login's Home.
+  const dayOffset = dayCount + 7 * (dayCount === 0 && week >= 0 ? week + 1 : week);
   const hasTestLogin = TEST_LOGINS.some(({ key }) => key === organiserKey || key === joinedKey);
-  const minDayCount = hasTestLogin ? 2 : 1;
-  const weekCount = dayCount < minDayCount && week >= 0 ? week + 1 : week;
+  // A joined ride of yesterday or tomorrow would lead a test login's Home, so it moves a week away.
+  const weekShift = hasTestLogin && Math.abs(dayOffset) === 1 ? dayOffset : 0;
   return today
-    .add({ days: dayCount, weeks: weekCount })
+    .add({ days: dayOffset, weeks: weekShift })
     .startOf('day')
     .set({ hour, minute })
     .toDate();

@@ -9,7 +9,6 @@ import {
   timestampSchema,
 } from './commonSchemas.js';
 import { photoIdSchema } from './photoSchemas.js';
-import { announcementSchema } from './rideDaySchemas.js';
 
 export const messageTextSchema = createTextSchema({
   minLength: 1,
@@ -52,8 +51,6 @@ export const chatSchema = z
     startAt: timestampSchema,
     timeZone: z.string(),
     meetLabel: z.string(),
-    isOrganiser: z.boolean(),
-    announcement: announcementSchema.nullable(),
     joinedCount: z.int(),
     maxMessageLength: z.int(),
     readOnlyCode: z.enum(READ_ONLY_CODES).nullable(),

@@ -11,7 +11,7 @@ export const newAnnouncementSchema = z
   .object({ text: createTextSchema({ minLength: 1, maxLength: 500, isMultiline: true }) })
   .meta({ id: 'NewAnnouncement' });
 
-export const announcementSchema = z
+const announcementSchema = z
   .object({ id: idSchema, text: z.string(), postedAt: timestampSchema })
   .meta({ id: 'Announcement' });
 

@@ -1,6 +1,5 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -10,14 +9,13 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { AnnouncementSheet } from './AnnouncementSheet';
 
-/** The pinned announcement of `ride`, which may also be a ride's chat. Pressing it shows all of it. */
+/** The pinned announcement of a RideDetail. Pressing it shows all of it. */
 export function AnnouncementCard({ ride, numberOfLines }) {
-  const { t } = useTranslation('rideDay');
   const styles = useStyles();
   const { formatRelativeTime } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
-  const { announcement, organiserName = t('announcement.title') } = ride;
+  const { announcement, organiserName } = ride;
 
   if (!announcement) {
     return null;

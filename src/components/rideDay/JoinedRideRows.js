@@ -49,7 +49,6 @@ export function JoinedRideRows({ ride, onClose }) {
       <ListRow
         icon={House}
         title={t('plan.send')}
-        subtitle={t('plan.hint')}
         onPress={() => runAfterClosing(onClose, sendPlan)}
       />
     </RowGroup>

@@ -1,6 +1,5 @@
 import { getReadOnlyCode, MAX_MESSAGE_LENGTH } from '../../domain/chatStatus.js';
 import { buildPage } from '../../domain/page.js';
-import { isOrganiser } from '../../domain/rideRoles.js';
 import {
   countUnreadMessages,
   listMessagesAfter,
@@ -9,7 +8,6 @@ import {
 import { upsertReadMarker } from '../../repositories/chatRepository.js';
 import { findClosedChat, listClosedChatRows } from '../../repositories/closedChatRepository.js';
 import { updateNotificationsRead } from '../../repositories/notificationRepository.js';
-import { findPinnedAnnouncement } from '../rides/announcements.js';
 import { loadJoinedRide } from './chatAccess.js';
 
 const MAX_CLOSED_CHAT_COUNT = 10;
@@ -22,8 +20,6 @@ export async function getChat(database, { rideId, userId, now }) {
     startAt: ride.startAt,
     timeZone: ride.timeZone,
     meetLabel: ride.meetLabel,
-    isOrganiser: isOrganiser(ride, userId),
-    announcement: await findPinnedAnnouncement(database, ride),
     joinedCount: ride.joinedCount,
     maxMessageLength: MAX_MESSAGE_LENGTH,
     readOnlyCode: getReadOnlyCode(ride, now),
