@@ -1,7 +1,7 @@
 /** The ends of each rim's gradient. */
 export const medalMetals = {
   bronze: { highlight: '#F3C29C', shade: '#A0562B' },
-  silver: { highlight: '#F4F6FA', shade: '#8C97AB' },
+  silver: { highlight: '#E9EDF4', shade: '#8C97AB' },
   gold: { highlight: '#FFE79E', shade: '#C98506' },
 };
 

@@ -16,6 +16,6 @@ export const CHALLENGE_ROUTES = [
     difficulty: 4,
     tags: ['climb'],
     en: { name: 'Minoh Hills', regionLabel: 'Osaka', tagline: 'Forest climbs above the city.' },
-    ja: { name: '箕面ヒルクライム', regionLabel: '大阪', tagline: '街のすぐ上、森の中の上り。' },
+    ja: { name: '箕面の峠道', regionLabel: '大阪', tagline: '街のすぐ上、森の中の上り。' },
   },
 ];

@@ -40,7 +40,7 @@ function MedalTile({ challenge }) {
     >
       <Medal challenge={challenge} size={isCompactWidth ? 78 : 94} />
       <Text
-        variant="caption"
+        variant={isCompactWidth ? 'tiny' : 'caption'}
         weight="bold"
         color="text"
         align="center"

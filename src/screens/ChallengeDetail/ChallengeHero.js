@@ -50,7 +50,9 @@ export function ChallengeHero({ challenge }) {
       </Column>
       <Row gap="none" align="baseline" justify="space-between" style={styles.wrappingRow}>
         <Row align="baseline" accessible>
-          <Text variant="statisticLarge">{formatCurrentValue(challenge)}</Text>
+          <Text variant={challenge.metric === 'time' ? 'statisticSmall' : 'statisticLarge'}>
+            {formatCurrentValue(challenge)}
+          </Text>
           <Text variant="label" color="textSecondary">
             {challenge.kind === 'route'
               ? t('detail.covered')
