@@ -13,6 +13,7 @@ import { seedRideResults } from './rideResults.js';
 import { loadDemoRiders, seedRiders } from './riders.js';
 import { seedRides } from './rides.js';
 import { seedRoutes } from './routes.js';
+import { seedFullWeeklyRide } from './weeklyRides.js';
 
 /** Each step is called as `step(transaction, {riders, now})`; see `loadDemoRiders`. */
 const STEPS = [
@@ -26,6 +27,7 @@ const STEPS = [
   seedChats,
   seedRideDays,
   seedRideResults,
+  seedFullWeeklyRide,
   seedChallenges,
   seedBattles,
   seedReports,
