@@ -71,7 +71,7 @@ export const scenarios = [
     ...OWN_RIDE_EDIT,
     steps: async context => {
       await pressButtons('wizard:meeting.label')(context);
-      await tapMap(context.page, [[0.05, 0.05]]);
+      await tapMap(context.page, [[0.25, 0.3]]);
     },
   },
   {

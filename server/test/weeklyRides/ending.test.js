@@ -33,6 +33,12 @@ describe('a series that nobody else joins', () => {
     expect(await advanceToNextRide(thirdRide)).toBeNull();
   });
 
+  it('has no nextStartAt on its third ride', async () => {
+    const thirdRide = await advanceToNextRide(await advanceToNextRide(await createWeeklyRide()));
+
+    expect(thirdRide.nextStartAt).toBeNull();
+  });
+
   it('mails its organiser when it ends', async () => {
     const thirdRide = await advanceToNextRide(await advanceToNextRide(await createWeeklyRide()));
 

@@ -69,7 +69,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
         onClose={() => setIsConfirming(false)}
       >
         {ride.isWeekly && (
-          <Field hint={t(`weekly:cancel.${scope}`)}>
+          <Field hint={t(`weekly:cancel.${ride.nextStartAt ? scope : 'series'}`)}>
             <SegmentedControl
               options={SCOPES.map(value => ({ value, label: t(`weekly:scope.${value}`) }))}
               value={scope}

@@ -1,4 +1,4 @@
-import { computeNextStart, MAX_UNJOINED_RIDE_COUNT } from '../../domain/rideSeries.js';
+import { computeNextStart } from '../../domain/rideSeries.js';
 import { MAX_INVITATION_COUNT } from '../../domain/rideStatus.js';
 import { lockAccount } from '../../repositories/accountRepository.js';
 import { insertInvitations } from '../../repositories/rideParticipantRepository.js';
@@ -13,7 +13,7 @@ import { findRouteDetail, insertRouteCopy } from '../../repositories/routeReposi
 import { createNotification } from '../notifications/createNotification.js';
 import { storeRide } from './publishRide.js';
 import { notifyRiders, SERIES_NEXT_RIDE, SERIES_UNJOINED } from './rideNotifications.js';
-import { addRideToSeries, endSeries } from './rideSeries.js';
+import { addRideToSeries, endSeries, isSeriesUnjoined } from './rideSeries.js';
 
 /**
  * Once the latest ride of a series, `rideId`, has reached its start, publishes the next ride or ends
@@ -26,16 +26,12 @@ export async function continueSeries(transaction, { rideId, now }) {
   }
   const { seriesId, organiserId } = ride;
   const series = await lockSeries(transaction, seriesId);
-  const latestRides = await listLatestRides(transaction, {
-    seriesId,
-    rowCount: MAX_UNJOINED_RIDE_COUNT,
-  });
-  if (latestRides[0].id !== rideId) {
+  const [latestRide] = await listLatestRides(transaction, { seriesId, rowCount: 1 });
+  if (latestRide.id !== rideId) {
     return;
   }
 
-  const unjoinedRides = latestRides.filter(({ joinedCount }) => joinedCount === 1);
-  if (unjoinedRides.length < MAX_UNJOINED_RIDE_COUNT) {
+  if (!(await isSeriesUnjoined(transaction, seriesId))) {
     await publishNextRide(transaction, { series, now });
     return;
   }

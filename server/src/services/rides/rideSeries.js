@@ -1,10 +1,16 @@
 import { groupBy, pick } from 'es-toolkit';
 import { enqueueJob } from '../../database/jobQueue.js';
-import { addLinkedFields, buildSeriesPlan, computeNextStart } from '../../domain/rideSeries.js';
+import {
+  addLinkedFields,
+  buildSeriesPlan,
+  computeNextStart,
+  MAX_UNJOINED_RIDE_COUNT,
+} from '../../domain/rideSeries.js';
 import {
   deleteSeries,
   findSeries,
   insertSeries,
+  listLatestRides,
   listOrganisedSeries,
   listRegulars,
   lockSeries,
@@ -78,10 +84,18 @@ export async function endOrganisedSeries(transaction, { organiserId, now }) {
   }
 }
 
-/** The start of the ride that is published when `ride` starts, or null. */
+export async function isSeriesUnjoined(database, seriesId) {
+  const rides = await listLatestRides(database, { seriesId, rowCount: MAX_UNJOINED_RIDE_COUNT });
+  return rides.filter(ride => ride.joinedCount === 1).length === MAX_UNJOINED_RIDE_COUNT;
+}
+
+/** The start of the ride that is due to be published when `ride` starts, or null. */
 export async function findNextStartAt(database, { ride, now }) {
   const series = ride.seriesId && ride.startAt > now && (await findSeries(database, ride.seriesId));
-  return series ? computeNextStart(series.plan, ride.startAt).startAt : null;
+  if (!series || (await isSeriesUnjoined(database, series.id))) {
+    return null;
+  }
+  return computeNextStart(series.plan, ride.startAt).startAt;
 }
 
 /** Copies only the fields in `changes`, so that an earlier edit of this ride alone does not repeat. */
