@@ -87,12 +87,13 @@ export function findNotification(database, notificationId) {
 
 export function listInboxNotifications(database, { userId, cursor, rowCount }) {
   const cursorCondition = cursor
-    ? sql`AND (notifications.created_at, sequence_number) < (${cursor.createdAt}, ${cursor.sequenceNumber})`
+    ? sql`AND (notifications.created_at, notifications.sequence_number)
+              < (${cursor.createdAt}, ${cursor.sequenceNumber})`
     : empty;
   return database.queryRows(sql`
     ${SELECT_NOTIFICATIONS}
     WHERE ${buildInboxPredicate(userId)} ${cursorCondition}
-    ORDER BY notifications.created_at DESC, sequence_number DESC
+    ORDER BY notifications.created_at DESC, notifications.sequence_number DESC
     LIMIT ${rowCount}
   `);
 }
