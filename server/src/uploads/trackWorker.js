@@ -1,4 +1,5 @@
 // Each export is a task of the pool in createTrackPool.js.
+import assert from 'node:assert';
 import { brotliDecompressSync, gunzipSync, inflateSync } from 'node:zlib';
 import { identity } from 'es-toolkit';
 import { HttpError } from '../HttpError.js';
@@ -13,7 +14,9 @@ function decodeJson(bytes, encoding) {
   try {
     const jsonBytes = DECODERS[encoding](bytes, { maxOutputLength: MAX_UPLOAD_BYTES });
     assertBodyComplexity(jsonBytes);
-    return JSON.parse(new TextDecoder().decode(jsonBytes));
+    const json = JSON.parse(new TextDecoder().decode(jsonBytes));
+    assert(json instanceof Object, 'As with express.json, a body must be an object or an array');
+    return json;
   } catch (error) {
     throw ['ERR_BUFFER_TOO_LARGE', 'BODY_TOO_LARGE'].includes(error.code)
       ? new HttpError(413, 'BODY_TOO_LARGE')

@@ -109,14 +109,19 @@ describe('an upload is refused, and the earlier photo kept, for', () => {
     ['a file of over 7 MiB', 'PHOTO_TOO_LARGE', () => Buffer.alloc(7 * 1024 * 1024 + 1)],
     ['2,500 megapixels', 'PHOTO_TOO_MANY_PIXELS', createHugePng],
     [
-      'a side of 6,001 pixels',
+      'a JPEG side of 6,001 pixels',
       'PHOTO_TOO_MANY_PIXELS',
       () => createImage({ width: 6001 }).jpeg().toBuffer(),
     ],
     [
-      'a progressive side of 2,049 pixels',
+      'a PNG side of 3,001 pixels',
       'PHOTO_TOO_MANY_PIXELS',
-      () => createImage({ width: 2049 }).jpeg({ progressive: true }).toBuffer(),
+      () => createImage({ width: 3001 }).png().toBuffer(),
+    ],
+    [
+      'a progressive side of 1,025 pixels',
+      'PHOTO_TOO_MANY_PIXELS',
+      () => createImage({ width: 1025 }).jpeg({ progressive: true }).toBuffer(),
     ],
   ])('%s', async (_title, expectedCode, createBytes) => {
     const rider = await createRider();

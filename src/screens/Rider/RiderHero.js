@@ -51,7 +51,12 @@ export function RiderHero({ rider }) {
   return (
     <>
       <Row gap="lg">
-        <Avatar name={displayName} userId={userId} photoId={photoId} size={84} />
+        <Avatar
+          name={displayName}
+          userId={userId}
+          photoId={photoId}
+          size={isCompactWidth ? 68 : 84}
+        />
         <Column gap="xs" isFlexible>
           <Text variant={isCompactWidth ? 'subheading' : 'heading'} role="heading">
             {displayName}
