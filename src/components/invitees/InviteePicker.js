@@ -55,13 +55,13 @@ function NoCandidates({ query, isWaiting }) {
 }
 
 /** Has the same height when empty, so that the first choice does not shift the list. */
-function SelectedInvitees({ invitees, onRemove }) {
+function SelectedInvitees({ invitees, hasCandidates, onRemove }) {
   const { t } = useTranslation('wizard');
 
   if (invitees.length === 0) {
     return (
       <View style={styles.prompt}>
-        <Text variant="secondary">{t('invitees.prompt')}</Text>
+        {hasCandidates && <Text variant="secondary">{t('invitees.prompt')}</Text>}
       </View>
     );
   }
@@ -147,7 +147,11 @@ export function InviteePicker({ ride, previousRideId, header, invitees, error, o
         maxLength={FIELD_LIMITS.listInviteeCandidates.query.maxLength}
         onChangeText={setSearchText}
       />
-      <SelectedInvitees invitees={invitees} onRemove={toggleInvitee} />
+      <SelectedInvitees
+        invitees={invitees}
+        hasCandidates={candidates.items.length > 0}
+        onRemove={toggleInvitee}
+      />
       {previousRiders.length > 0 && !query && (
         <Button
           label={t('invitees.addPrevious')}
