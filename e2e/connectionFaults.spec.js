@@ -25,7 +25,7 @@ const test = baseTest.extend({
       port: databaseUrl.port || DEFAULT_POSTGRES_PORT,
     });
     databaseUrl.host = proxy.host;
-    const apiProcess = await startApiProcess(databaseUrl.href, { LOG_LEVEL: 'fatal' });
+    const apiProcess = await startApiProcess(databaseUrl.href, { LOG_LEVEL: 'silent' });
     await use({ ...proxy, apiUrl: apiProcess.url });
     await apiProcess.stop();
     proxy.stop();
