@@ -142,13 +142,19 @@ describe('POST /v1/ride-plans/preview', () => {
     return { body, preview: (await organiser.post('/v1/ride-plans/preview', body)).body };
   }
 
-  it('equals the published ride but for its ids', async () => {
+  it('equals the published ride but for its ids and its link', async () => {
     const organiser = await createActiveRider();
     const { body, preview } = await previewRide(organiser);
 
     const ride = (await organiser.post('/v1/rides', body)).body;
 
-    expect({ ...preview, id: ride.id, routeId: ride.routeId, route: ride.route }).toEqual(ride);
+    expect({
+      ...preview,
+      id: ride.id,
+      shareUrl: ride.shareUrl,
+      routeId: ride.routeId,
+      route: ride.route,
+    }).toEqual(ride);
   });
 
   it('stores nothing', async () => {
