@@ -55,7 +55,9 @@ const environmentSchema = databaseEnvironmentSchema.extend({
 });
 
 const appleKeyEnvironmentSchema = z.object({
-  APPLE_TEAM_ID: z.string('the 10-character id of the Apple developer team').length(10),
+  APPLE_TEAM_ID: z
+    .string('the 10-character id of the team that owns the Sign in with Apple key')
+    .length(10),
   APPLE_KEY_ID: z.string('the 10-character id of the Sign in with Apple key').length(10),
   APPLE_PRIVATE_KEY: z.preprocess(
     parsePrivateKey,
@@ -90,9 +92,12 @@ function parseEnvironment(schema, environment) {
   return result.data;
 }
 
-/** The key is optional, but one of its variables requires the others. */
-function parseAppleKey(environment) {
-  if (!Object.keys(appleKeyEnvironmentSchema.shape).some(name => environment[name])) {
+/** Apple sign-in requires the key, with which account deletion revokes the rider's grant. */
+function parseAppleKey(environment, appleClientIds) {
+  const hasKeyVariable = Object.keys(appleKeyEnvironmentSchema.shape).some(
+    name => environment[name],
+  );
+  if (appleClientIds.length === 0 && !hasKeyVariable) {
     return null;
   }
   const variables = parseEnvironment(appleKeyEnvironmentSchema, environment);
@@ -130,7 +135,7 @@ export function parseConfiguration(environment) {
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     logLevel: variables.LOG_LEVEL,
     appleClientIds: variables.APPLE_CLIENT_IDS,
-    appleKey: parseAppleKey(environment),
+    appleKey: parseAppleKey(environment, variables.APPLE_CLIENT_IDS),
     googleClientIds: variables.GOOGLE_CLIENT_IDS,
     appleAppIds: variables.APPLE_APP_IDS,
     androidCertFingerprints: variables.ANDROID_CERT_FINGERPRINTS,

@@ -108,6 +108,12 @@ describe('configuration', () => {
     expect(token).toBe('refresh-token');
   });
 
+  it('refuses Apple sign-in without a revocation key', () => {
+    expect(() => createLocalConfiguration({ APPLE_CLIENT_IDS: CLIENT_ID })).toThrow(
+      'Set APPLE_TEAM_ID',
+    );
+  });
+
   it.each([
     ['APPLE_KEY_ID', undefined],
     ['APPLE_PRIVATE_KEY', 'AuthKey.p8'],
