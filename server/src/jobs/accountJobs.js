@@ -1,3 +1,4 @@
+import { deleteExpiredConfirmedDeletions } from '../repositories/confirmedDeletionRepository.js';
 import { deleteExpiredEmailCodes } from '../repositories/emailCodeRepository.js';
 import { deleteExpiredSessions } from '../repositories/sessionRepository.js';
 import { anonymizeRides } from '../services/account/anonymizeRides.js';
@@ -7,6 +8,7 @@ import { deleteExpiredIdempotencyKeys } from '../services/idempotency.js';
 
 async function deleteExpiredRecords({ database, now }) {
   await deleteExpiredEmailCodes(database, now);
+  await deleteExpiredConfirmedDeletions(database, now);
   await deleteExpiredSessions(database, now);
   await deleteExpiredIdempotencyKeys(database, now);
 }

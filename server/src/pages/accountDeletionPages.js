@@ -58,8 +58,8 @@ export const accountDeletionPages = [
     path: '/delete-account/confirmation',
     templateName: 'deletionConfirmation',
     async submit({ response, database, now }, { email, code }) {
-      const accountCount = await deleteAccountsOfAddress(database, { email, code, now });
-      const textKey = accountCount > 0 ? 'pages.deletion.done' : 'pages.deletion.noAccount';
+      const hadAccount = await deleteAccountsOfAddress(database, { email, code, now });
+      const textKey = hadAccount ? 'pages.deletion.done' : 'pages.deletion.noAccount';
       sendPage(response, 'message', { textKey, textValues: { email }, iconName: 'UserX' });
     },
   }),

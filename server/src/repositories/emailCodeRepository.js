@@ -21,7 +21,7 @@ export function recordEmailCodeAttempt(database, { email, maxAttemptCount, now }
     WHERE email = ${email}
       AND expires_at > ${now}
       AND attempt_count < ${maxAttemptCount}
-    RETURNING salt
+    RETURNING salt, code_hash
   `);
 }
 

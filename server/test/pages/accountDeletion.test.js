@@ -4,9 +4,10 @@ import { createProfileIfMissing } from '../../src/services/profile/createProfile
 import { resolveNewReport } from '../factories/reports.js';
 import { createRider } from '../factories/riders.js';
 import { anonymousClient } from '../support/apiClient.js';
+import { advanceTime } from '../support/clock.js';
 import { listTablesContaining } from '../support/listTablesContaining.js';
 import { repeatSequentially } from '../support/repeatSequentially.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
+import { runScheduledJob, setUpTestServer, testServer } from '../support/testServer.js';
 import { postForm } from '../support/webPages.js';
 
 const EMAIL = 'kenji@example.com';
@@ -98,6 +99,46 @@ describe('the mailed code', () => {
     const response = await anonymousClient.post('/v1/auth/sessions', credentials);
 
     expect(response.body.code).toBe('INVALID_CODE');
+  });
+});
+
+describe('a repeated confirmation', () => {
+  async function deleteNewAccount() {
+    await createAccount('email');
+    await deleteByAddress(EMAIL);
+    return readMailedCode();
+  }
+
+  it('reports the deletion again', async () => {
+    const code = await deleteNewAccount();
+
+    expect((await confirmDeletion(EMAIL, code)).text).toContain('Your account is deleted');
+  });
+
+  it('reports the deletion when it is concurrent with the first', async () => {
+    await createAccount('email');
+    const code = await requestCode(EMAIL);
+
+    const pages = await Promise.all([confirmDeletion(EMAIL, code), confirmDeletion(EMAIL, code)]);
+
+    expect(pages.map(page => page.text.includes('Your account is deleted'))).toEqual([true, true]);
+  });
+
+  it('keeps an account that was created since', async () => {
+    const code = await deleteNewAccount();
+    const newAccount = await createAccount('email');
+
+    await confirmDeletion(EMAIL, code);
+
+    expect(await isDeleted(newAccount)).toBe(false);
+  });
+
+  it('is refused once its record has expired', async () => {
+    const code = await deleteNewAccount();
+    advanceTime({ minutes: 10 });
+    await runScheduledJob('deleteExpiredRecords');
+
+    expect((await confirmDeletion(EMAIL, code)).status).toBe(401);
   });
 });
 

@@ -1,4 +1,4 @@
-import { randomBytes, randomInt, scrypt } from 'node:crypto';
+import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import moment from 'moment-timezone';
 import { HttpError } from '../../HttpError.js';
@@ -57,20 +57,26 @@ export async function sendEmailCode(
 }
 
 /**
- * Consumes the code. Call it outside any transaction, so that a failed attempt is not rolled back.
+ * Resolves to the hash of a valid code, or to null. Call it outside any transaction, so that a
+ * failed attempt is not rolled back.
  */
-export async function consumeEmailCode(database, { email, purpose, code, now }) {
+export async function verifyEmailCode(database, { email, purpose, code, now }) {
   const attempt = await recordEmailCodeAttempt(database, {
     email,
     maxAttemptCount: MAX_ATTEMPT_COUNT,
     now,
   });
   if (!attempt) {
-    throw new HttpError(401, 'INVALID_CODE', { field: 'code' });
+    return null;
   }
   const codeHash = await hashCode({ purpose, code }, attempt.salt);
-  const deletedCount = await deleteEmailCode(database, { email, codeHash });
-  if (deletedCount === 0) {
+  return timingSafeEqual(codeHash, attempt.codeHash) ? codeHash : null;
+}
+
+/** Of concurrent calls with one code, only the one that deletes it succeeds. */
+export async function consumeEmailCode(database, { email, purpose, code, now }) {
+  const codeHash = await verifyEmailCode(database, { email, purpose, code, now });
+  if (!codeHash || (await deleteEmailCode(database, { email, codeHash })) === 0) {
     throw new HttpError(401, 'INVALID_CODE', { field: 'code' });
   }
 }
