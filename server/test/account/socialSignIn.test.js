@@ -69,6 +69,12 @@ describe.each(['apple', 'google'])('sign-in with %s', provider => {
     expect(response.body.profile.id).not.toBe(rider.id);
   });
 
+  it("ignores the token's name, which the word filter has not checked", async () => {
+    const response = await signIn(provider, { name: 'Shit Head' });
+
+    expect(response.body.profile.displayName).toMatch(/^Rider \d{4}$/);
+  });
+
   it('does not store an unverified email', async () => {
     const response = await signIn(provider, { email: 'aki@example.com', email_verified: false });
 

@@ -26,6 +26,7 @@ describe('delivery', () => {
       rideId: ride.id,
       senderId: organiser.id,
       senderName: 'Kenji',
+      senderPhotoId: null,
       text: 'Meet at 7',
       sentAt: '2027-01-14T03:00:00.000Z',
     });
@@ -132,6 +133,15 @@ describe('limits', () => {
     const { sendText } = await openParticipantSocket();
 
     expect(await sendText(text)).toMatchObject({ type: 'error', code: 'INVALID_MESSAGE_TEXT' });
+  });
+
+  it('refuses an objectionable word, and names it', async () => {
+    const { sendText } = await openParticipantSocket();
+
+    expect(await sendText('Move, Wanker!')).toMatchObject({
+      code: 'OBJECTIONABLE_TEXT',
+      message: '“wanker” could offend other riders. Please reword this.',
+    });
   });
 
   it.each(['{', 'null', '{"type":"typing"}'])('refuses the frame %s', async data => {

@@ -34,6 +34,7 @@ function RetryFooter({ write }) {
  */
 export function FormScreen({
   write,
+  error = write.error,
   submitLabel,
   disabledReason,
   onSubmit,
@@ -50,7 +51,7 @@ export function FormScreen({
 
   const submitFooter = (
     <>
-      <ErrorNotice error={write.error} />
+      <ErrorNotice error={error} />
       <Button
         label={submitLabel}
         isBusy={write.isLoading}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '../../components/DeleteRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditForm } from '../../components/form/useEditForm';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { RowGroup } from '../../components/RowGroup';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -52,6 +53,8 @@ export function CuratedRouteForm({ route, newLine }) {
     write,
   });
   const { control, handleSubmit, setValue, formState } = form;
+  // The footer shows the refusal too, because its field can be in the other language's tab.
+  useTextRefusal(form.setError, write.error);
   const { discardSheet, allowLeaving } = useDiscardConfirmation(
     formState.isDirty || Boolean(newLine),
   );

@@ -5,6 +5,7 @@ import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useEditForm } from '../../components/form/useEditForm';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
@@ -32,6 +33,7 @@ export function EditProfileScreen({ navigation }) {
     resolver,
     write,
   });
+  const otherError = useTextRefusal(form.setError, write.error);
   const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
 
   function handleSaved() {
@@ -44,6 +46,7 @@ export function EditProfileScreen({ navigation }) {
     <FormScreen
       title={t('profile.title')}
       write={write}
+      error={otherError}
       submitLabel={t('common:actions.save')}
       onSubmit={form.handleSubmit(body => updateProfile({ body: pickChanges(body) }))}
       overlay={discardSheet}

@@ -3,7 +3,9 @@ import { DisplayNameField, useDisplayNameForm } from '../../components/account/D
 import { RegionSettings } from '../../components/account/RegionSettings';
 import { UnitsRow } from '../../components/account/UnitsRow';
 import { Button } from '../../components/Button';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { RowGroup } from '../../components/RowGroup';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useAccountValue } from '../../data/useAccountValue';
@@ -21,10 +23,14 @@ export function OnboardingScreen({ navigation }) {
   const { displayName } = useProfile();
   // Persisted, because the OS may kill the app in the background during the next step.
   const [hasChosenName, setHasChosenName] = useAccountValue('hasChosenName');
-  const { control, formState, handleSubmit } = useDisplayNameForm(hasChosenName ? displayName : '');
-  const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile, {
+  const { control, formState, handleSubmit, setError } = useDisplayNameForm(
+    hasChosenName ? displayName : '',
+  );
+  const [updateProfile, { isLoading, error }] = useWrite(api.endpoints.updateProfile, {
+    showsErrorToast: false,
     onSuccess: handleNameSaved,
   });
+  const otherError = useTextRefusal(setError, error);
 
   function handleNameSaved() {
     setHasChosenName(true);
@@ -32,12 +38,15 @@ export function OnboardingScreen({ navigation }) {
   }
 
   const footer = (
-    <Button
-      label={t('onboarding.continue')}
-      isBusy={isLoading}
-      disabledReason={offlineReason}
-      onPress={handleSubmit(body => updateProfile({ body }))}
-    />
+    <>
+      <ErrorNotice error={otherError} />
+      <Button
+        label={t('onboarding.continue')}
+        isBusy={isLoading}
+        disabledReason={offlineReason}
+        onPress={handleSubmit(body => updateProfile({ body }))}
+      />
+    </>
   );
   return (
     <OnboardingStep

@@ -34,6 +34,22 @@ it('shows the saved name after a restart', async () => {
   expect(await screen.findByDisplayValue('Aiko')).toBeOnTheScreen();
 });
 
+it('keeps an objectionable name, and shows the refusal in place of its hint', async () => {
+  const details = [{ path: 'displayName', message: 'Please reword this.' }];
+  apiServer.refuse('updateProfile', {
+    status: 422,
+    code: 'OBJECTIONABLE_TEXT',
+    message: 'Refused.',
+    details,
+  });
+
+  await submitName('Wanker', 'Continue');
+
+  expect(await screen.findByText('Please reword this.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Wanker')).toBeOnTheScreen();
+  expect(screen.queryByText('Refused.')).toBeNull();
+});
+
 it('refuses a one-character name', async () => {
   await submitName('A', 'Continue');
 

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
@@ -24,12 +25,16 @@ export function AnnounceButton({ rideId }) {
   const { t } = useTranslation('rideDay');
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
-  const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { text: '' } });
+  const { control, handleSubmit, reset, setError } = useForm({
+    resolver,
+    defaultValues: { text: '' },
+  });
   const [isOpen, setIsOpen] = useState(false);
   const [postAnnouncement, write] = useRideWrite(api.endpoints.postRideAnnouncement, {
     showsErrorToast: false,
     onSuccess: handlePosted,
   });
+  const otherError = useTextRefusal(setError, write.error);
 
   const submitForm = handleSubmit(body => postAnnouncement({ id: rideId, body }));
 
@@ -41,7 +46,7 @@ export function AnnounceButton({ rideId }) {
 
   const footer = (
     <>
-      <ErrorNotice error={write.error} />
+      <ErrorNotice error={otherError} />
       <Button
         label={t(write.needsRetry ? 'common:actions.retry' : 'announcement.send')}
         isBusy={write.isLoading}

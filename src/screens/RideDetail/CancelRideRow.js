@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Field } from '../../components/form/Field';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -37,7 +38,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
   const { t } = useTranslation('rides');
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { reason } });
+  const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { reason } });
   const [isConfirming, setIsConfirming] = useState(false);
   const [scope, setScope] = useState('ride');
   const audience = getAudience(ride.cancellationRecipientCounts[scope]);
@@ -45,6 +46,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
     showsErrorToast: false,
     onSuccess: () => showToast(t('cancel.done', audience)),
   });
+  const otherError = useTextRefusal(setError, error);
 
   function openSheet() {
     reset();
@@ -64,7 +66,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
         isDestructive
         isBusy={isLoading}
         disabledReason={offlineReason}
-        error={error}
+        error={otherError}
         onConfirm={handleSubmit(fields => cancelRide({ id: ride.id, body: { ...fields, scope } }))}
         onClose={() => setIsConfirming(false)}
       >

@@ -6,6 +6,7 @@ import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useEditForm } from '../../components/form/useEditForm';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { createClimbSchema } from '../../components/routes/createClimbSchema';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
@@ -43,6 +44,7 @@ export function EditRouteSheet({ route, title, isVisible, onClose }) {
     resolver: zodResolver(createFormSchema(route, formatters)),
     write,
   });
+  const otherError = useTextRefusal(form.setError, write.error);
 
   const submitForm = form.handleSubmit(body =>
     updateRoute({ id: route.id, body: pickChanges(body) }),
@@ -80,7 +82,7 @@ export function EditRouteSheet({ route, title, isVisible, onClose }) {
           quantity="elevation"
         />
       )}
-      <ErrorNotice error={write.error} onRetry={submitForm} />
+      <ErrorNotice error={otherError} onRetry={submitForm} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
+import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
@@ -17,7 +18,7 @@ const formSchema = z.object({ name: createTextSchema(NAME_LIMITS) });
 export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
   const { t } = useTranslation('routeEditor');
   const offlineReason = useOfflineReason();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     values: { name: source?.name ?? '' },
   });
@@ -25,6 +26,7 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
     showsErrorToast: false,
     onSuccess: onSaved,
   });
+  const otherError = useTextRefusal(setError, error);
 
   const submitForm = handleSubmit(({ name }) => createRoute({ body: { ...source, name } }));
 
@@ -34,7 +36,7 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
       confirmLabel={t('common:actions.save')}
       isBusy={isLoading}
       disabledReason={offlineReason}
-      error={error}
+      error={otherError}
       onConfirm={submitForm}
       {...sheetProps}
     >

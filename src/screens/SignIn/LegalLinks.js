@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { TextAction } from '../../components/TextAction';
 import { useOpenUrl } from '../../components/useOpenUrl';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
@@ -11,18 +13,23 @@ export function LegalLinks() {
   const openUrl = useOpenUrl();
 
   return (
-    <Row justify="center" gap="xxl" style={styles.row}>
-      <TextAction
-        label={t('links.terms')}
-        color="textSecondary"
-        onPress={() => openUrl(termsUrl)}
-      />
-      <TextAction
-        label={t('links.privacy')}
-        color="textSecondary"
-        onPress={() => openUrl(privacyUrl)}
-      />
-    </Row>
+    <Column gap="none">
+      <Text variant="caption" align="center">
+        {t('signIn.consent')}
+      </Text>
+      <Row justify="center" gap="xxl" style={styles.row}>
+        <TextAction
+          label={t('links.terms')}
+          color="textSecondary"
+          onPress={() => openUrl(termsUrl)}
+        />
+        <TextAction
+          label={t('links.privacy')}
+          color="textSecondary"
+          onPress={() => openUrl(privacyUrl)}
+        />
+      </Row>
+    </Column>
   );
 }
 

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { MAX_CHALLENGES_PER_MONTH } from '../../domain/challengeRules.js';
 import { HttpError } from '../../HttpError.js';
 import {
@@ -14,12 +14,14 @@ import {
   updateChallengeRow,
 } from '../../repositories/challengeRepository.js';
 import { deleteRoute } from '../../repositories/routeRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { addChallenge } from './addChallenge.js';
 import { enqueueChallengeBackfill } from './challengeBackfill.js';
 import { repeatChallenges } from './challengeCopies.js';
 import { findChallengeRoute, resolveChallengeTerms } from './challengeTerms.js';
 import { presentAdminChallenge } from './presentChallenge.js';
 
+const TITLE_FIELDS = ['title', 'titleJa'];
 const ROUTE_DERIVED_FIELDS = ['metric', 'target', 'difficulty'];
 const FROZEN_FIELDS = ['kind', 'month', 'metric', 'target', 'routeId', 'basePoints', 'difficulty'];
 
@@ -33,6 +35,7 @@ export async function getAdminChallenge(database, challengeId) {
 }
 
 export async function createChallenge(transaction, { input, now }) {
+  assertAcceptableText(pick(input, TITLE_FIELDS));
   await lockChallengePlanning(transaction);
   await assertMonthBelowLimit(transaction, input.month);
   const challengeId = await addChallenge(transaction, { input, now });
@@ -42,6 +45,7 @@ export async function createChallenge(transaction, { input, now }) {
 
 export async function editChallenge(transaction, { challengeId, changes, now }) {
   const challenge = await loadLockedChallenge(transaction, challengeId);
+  assertAcceptableText(pick(changes, TITLE_FIELDS), pick(challenge, TITLE_FIELDS));
   if (challenge.awardCount > 0) {
     assertTermsUnchanged(challenge, changes);
     await updateChallengeRow(transaction, { ...challenge, ...changes });

@@ -7,6 +7,7 @@ import { HttpError } from '../../HttpError.js';
 import { findMessage, insertMessage } from '../../repositories/chatMessageRepository.js';
 import { listChatMemberIds } from '../../repositories/chatRepository.js';
 import { lockRide } from '../../repositories/rideRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { lockOpenAccount } from '../lockOpenAccount.js';
 import { createNotifications } from '../notifications/createNotification.js';
 import { broadcastChange } from '../socketEvents.js';
@@ -67,6 +68,8 @@ export async function sendMessage(transaction, { id = randomUUID(), rideId, send
   if (!isNewId) {
     return { original: await loadOriginalMessage(transaction, message) };
   }
+  // Checked after the insert, which a refusal rolls back, so that a resent message is never refused.
+  assertAcceptableText({ text });
 
   await publishEvents(transaction, [{ type: 'messageCreated', rideId, messageId: id }]);
   await notifyMembers(transaction, { ...message, now });

@@ -1,12 +1,15 @@
+import { pick } from 'es-toolkit';
 import { findArea } from '../../geodata/regions.js';
 import { HttpError } from '../../HttpError.js';
 import { refreshTravelGridCell } from '../../repositories/fitnessProfileRepository.js';
 import { lockProfile, updateProfileSettings } from '../../repositories/profileRepository.js';
 import { refreshSuggestibleRiders } from '../../repositories/similarRiderRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { presentProfile } from './presentProfile.js';
 
 const HOME_TOWN_RADIUS_KM = 100;
 const AREA_RADIUS_KM = 300;
+const PUBLIC_TEXT_FIELDS = ['displayName', 'introduction'];
 
 /** A new country discards the area, unless `changes` names one. */
 async function resolveArea(profile, changes) {
@@ -42,6 +45,7 @@ function getDefaultTravelRadiusKm({ homeTown, area }) {
 /** Resolves to the updated profile row. */
 export async function updateProfile(transaction, { userId, changes }) {
   const user = await lockProfile(transaction, userId);
+  assertAcceptableText(pick(changes, PUBLIC_TEXT_FIELDS), pick(user, PUBLIC_TEXT_FIELDS));
   const profile = presentProfile(user);
   const area = await resolveArea(profile, changes);
   const homeTown = resolveHomeTown(profile, changes, area);

@@ -8,6 +8,7 @@ import {
   insertAnnouncement,
 } from '../../repositories/announcementRepository.js';
 import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { broadcastRideChanged } from '../socketEvents.js';
 import { assertOrganiser, lockVisibleRide } from './rideAccess.js';
 import { notifyRiders, RIDE_ANNOUNCEMENT } from './rideNotifications.js';
@@ -21,6 +22,7 @@ export async function postAnnouncement(transaction, { rideId, userId, text, now 
   if (refusalCode) {
     throw new HttpError(409, refusalCode);
   }
+  assertAcceptableText({ text });
   const since = subtractDays(now, 1);
   if ((await countAnnouncementsSince(transaction, { rideId, since })) >= MAX_DAILY_COUNT) {
     throw new HttpError(409, 'TOO_MANY_ANNOUNCEMENTS', { values: { maxCount: MAX_DAILY_COUNT } });

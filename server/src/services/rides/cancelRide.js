@@ -2,6 +2,7 @@ import { getChangeRefusalCode } from '../../domain/rideStatus.js';
 import { lockFutureRides, lockRide, markRideCancelled } from '../../repositories/rideRepository.js';
 import { deleteNotifications } from '../../repositories/notificationRepository.js';
 import { deleteSeatAlertsOfRide } from '../../repositories/seatAlertRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { broadcastRideCancelled, broadcastRideChanged } from '../socketEvents.js';
 import { listCancellationRecipientIds } from './cancellationRecipients.js';
 import { lockManagedRide } from './rideAccess.js';
@@ -20,6 +21,7 @@ const JOIN_PROMPT_KINDS = [RIDE_INVITATION, SERIES_NEXT_RIDE, SEAT_OPENED];
 
 export async function cancelRide(transaction, { rideId, userId, reason, scope, now }) {
   const ride = await lockManagedRide(transaction, { rideId, userId, now });
+  assertAcceptableText({ reason });
   await cancelLockedRide(transaction, { ride, reason, now });
   if (scope === 'series') {
     await endSeries(transaction, { seriesId: ride.seriesId, now });

@@ -2,10 +2,11 @@ import { isEqual } from 'es-toolkit';
 import { HttpError } from '../../HttpError.js';
 import { updateRideDetails } from '../../repositories/rideRepository.js';
 import { deleteRoute, findRouteDetail } from '../../repositories/routeRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { copyRouteForRide } from '../routes/routeAccess.js';
 import { broadcastRideChanged } from '../socketEvents.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
-import { scheduleMatching } from './publishRide.js';
+import { pickRideTexts, scheduleMatching } from './publishRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
 import { applyEditToSeries } from './rideSeries.js';
@@ -25,6 +26,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   const ride = await lockManagedRide(transaction, { rideId, userId: user.id, now });
   const fields = { ...ride, ...changes };
   assertValidRide(fields, now);
+  assertAcceptableText(pickRideTexts(changes), pickRideTexts(ride));
   if (fields.capacity < ride.joinedCount) {
     throw new HttpError(422, 'CAPACITY_UNDER_JOINED_COUNT', {
       field: 'capacity',
@@ -35,7 +37,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   const previousRoute = await findRouteDetail(transaction, ride.routeId);
   const isRouteReplaced = fields.routeId !== ride.routeId;
   const route = isRouteReplaced
-    ? await copyRouteForRide(transaction, { routeId: fields.routeId, user, now })
+    ? await copyRouteForRide(transaction, { ride: fields, user, now })
     : previousRoute;
   if (route.polyline !== previousRoute.polyline && ride.stops.length > 0 && !changes.stops) {
     throw new HttpError(422, 'STOPS_NOT_PLACED', { field: 'stops' });

@@ -7,6 +7,7 @@ import { lockProfile } from '../../repositories/profileRepository.js';
 import { computeUnpublishedFit } from '../../repositories/rideCardRepository.js';
 import { markParticipantJoined } from '../../repositories/rideParticipantRepository.js';
 import { findRide, insertRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
@@ -25,8 +26,9 @@ export async function publishRide(
     await assertNotPublished(transaction, { rideId: fields.id, userId: user.id });
   }
   assertValidRide(fields, now);
+  assertAcceptableText(pickRideTexts(fields));
   await assertWithinQuota(transaction, QUOTAS.rides, { userId: user.id, now });
-  const route = await copyRouteForRide(transaction, { routeId: fields.routeId, user, now });
+  const route = await copyRouteForRide(transaction, { ride: fields, user, now });
   const ride = await storeRide(transaction, { fields, route, organiserId: user.id, now });
   if (inviteeIds.length > 0) {
     await inviteRiders(transaction, { rideId: ride.id, userId: user.id, inviteeIds, now });
@@ -35,6 +37,10 @@ export async function publishRide(
     await startSeries(transaction, { ride, route, now });
   }
   return ride.id;
+}
+
+export function pickRideTexts({ title, description, meetLabel, stops }) {
+  return { title, description, meetLabel, stops };
 }
 
 /** Stores a ride on `route`, its own copy, and queues its jobs. Resolves to the ride. */

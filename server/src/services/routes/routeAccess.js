@@ -1,3 +1,4 @@
+import { findObjectionableWord } from '../../domain/objectionableWords.js';
 import { computeMaxGainM, isClimbingFromRoads } from '../../domain/routeClimbing.js';
 import { forecastClimbs } from '../../domain/routeClimbs.js';
 import { buildTerrain } from '../../domain/routeTerrain.js';
@@ -52,8 +53,10 @@ export async function loadTerrain(database, route) {
   return buildTerrain(route, await findRouteElevations(database, route.id));
 }
 
-export async function copyRouteForRide(transaction, { routeId, user, now }) {
+/** A draft's name is unchecked and cannot be edited, so `title` replaces an objectionable name. */
+export async function copyRouteForRide(transaction, { ride: { routeId, title }, user, now }) {
   const route = await loadVisibleRoute(transaction, { routeId, user });
   await clearRouteDraftFlag(transaction, route.sourceRouteId ?? routeId);
-  return insertRouteCopy(transaction, { route, ownerId: user.id, now });
+  const name = findObjectionableWord(route.name) ? title : route.name;
+  return insertRouteCopy(transaction, { route: { ...route, name }, ownerId: user.id, now });
 }

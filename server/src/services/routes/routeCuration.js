@@ -1,4 +1,4 @@
-import { toMerged } from 'es-toolkit';
+import { pick, toMerged } from 'es-toolkit';
 import { computeDistanceM, decodePolyline } from '../../domain/geometry.js';
 import { selectCover } from '../../domain/routeCovers.js';
 import { mergeHighlights } from '../../domain/routeHighlights.js';
@@ -15,12 +15,14 @@ import {
   updateRouteFacts,
   updateRouteLine,
 } from '../../repositories/routeRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { CURATED_COUNTRY_CODE } from '../curatedRegion.js';
 import { assertPossibleClimbing } from './assertPossibleClimbing.js';
 import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
 import { traceCuratedRoute } from './traceCuratedRoute.js';
 
 const SAME_WAYPOINT_RADIUS_M = 1;
+const TEXT_FIELDS = ['texts', 'highlights'];
 const EMPTY_CONTENT = { isPublished: false, highlights: [], areas: [], tags: [], bestMonths: [] };
 
 export async function getAdminRoute(database, routeId) {
@@ -36,6 +38,7 @@ export async function createCuratedRoute(
   { transaction, roadRouter, trackPool },
   { user, body, track, now },
 ) {
+  assertAcceptableText(pick(body, TEXT_FIELDS));
   const line = await resolveCuratedLine(
     { database: transaction, roadRouter, trackPool },
     { userId: user.id, source: body.line, track, previousWaypoints: [] },
@@ -50,6 +53,7 @@ export async function editCuratedRoute(
   { routeId, user, changes, track, now },
 ) {
   const route = requireRoute(await lockCuratedRoute(transaction, routeId));
+  assertAcceptableText(pick(changes, TEXT_FIELDS), pick(route, TEXT_FIELDS));
   const line = await resolveChangedLine(
     { database: transaction, roadRouter, trackPool },
     { userId: user.id, route, changes, track },

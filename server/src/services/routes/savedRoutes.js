@@ -13,6 +13,7 @@ import {
   lockSavedRoute,
   updateRouteFacts,
 } from '../../repositories/routeRepository.js';
+import { assertAcceptableText } from '../assertAcceptableText.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { assertPossibleClimbing } from './assertPossibleClimbing.js';
 import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
@@ -29,6 +30,9 @@ export async function saveRoute(
   { transaction, roadRouter, trackPool },
   { user, body, track, now },
 ) {
+  if (!body.isDraft) {
+    assertAcceptableText({ name: body.name });
+  }
   await assertWithinQuota(transaction, QUOTAS.routes, { userId: user.id });
   const line = await resolveRouteSource(
     { database: transaction, roadRouter, trackPool },
@@ -63,6 +67,7 @@ export async function listSavedRoutes(database, { userId, cursor, limit }) {
 
 export async function updateSavedRoute(transaction, { routeId, userId, changes }) {
   const route = await lockOwnRoute(transaction, { routeId, userId });
+  assertAcceptableText({ name: changes.name }, { name: route.name });
   const changedRoute = { ...route, ...changes };
   if (changes.elevationGainM !== undefined) {
     if (isClimbingFromRoads(route)) {

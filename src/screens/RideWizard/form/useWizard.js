@@ -121,6 +121,9 @@ export function useWizard(initialDraft, editedRide) {
     if (fieldName === 'hasRoute') {
       route.setRouteId(undefined);
     }
+    if (fieldName === 'stops') {
+      route.setIsPlanningStops(true);
+    }
     form.setError(fieldName, { message: error.details?.[0]?.message ?? error.message });
     openStep(step.name);
     return true;
