@@ -5,9 +5,9 @@ import { HttpError } from '../HttpError.js';
 const PHOTO_SIDE_PX = 256;
 const MAX_FILE_MB = 7;
 const BYTES_PER_MB = 1024 * 1024;
-// These bound the decoder's memory. It holds a progressive or interlaced image whole, streams the
-// rows of any other, and scales a JPEG down while reading it.
-const MAX_SIDE_PX_BY_ENCODING = { progressive: 1024, png: 3000, webp: 3000, jpeg: 6000 };
+// These bound the decoder's memory. Only a baseline JPEG is scaled down while it is read.
+const MAX_BASELINE_JPEG_SIDE_PX = 6000;
+const MAX_OTHER_SIDE_PX = 1024;
 // JPEG, PNG and WebP. sharp also reads formats, such as SVG, whose cost no pixel limit bounds.
 const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const SIGNATURE_LENGTH = 12;
@@ -32,7 +32,8 @@ export async function encodePhoto(bytes) {
   const { format, width, height, isProgressive } = await image
     .metadata()
     .catch(refuseUnreadablePhoto);
-  const maxSidePx = MAX_SIDE_PX_BY_ENCODING[isProgressive ? 'progressive' : format];
+  const isBaselineJpeg = format === 'jpeg' && !isProgressive;
+  const maxSidePx = isBaselineJpeg ? MAX_BASELINE_JPEG_SIDE_PX : MAX_OTHER_SIDE_PX;
   if (Math.max(width, height) > maxSidePx) {
     throw new HttpError(422, 'PHOTO_TOO_MANY_PIXELS', { values: { maxSidePx } });
   }

@@ -114,9 +114,9 @@ describe('an upload is refused, and the earlier photo kept, for', () => {
       () => createImage({ width: 6001 }).jpeg().toBuffer(),
     ],
     [
-      'a PNG side of 3,001 pixels',
+      'a PNG side of 1,025 pixels',
       'PHOTO_TOO_MANY_PIXELS',
-      () => createImage({ width: 3001 }).png().toBuffer(),
+      () => createImage({ width: 1025 }).png().toBuffer(),
     ],
     [
       'a progressive side of 1,025 pixels',
