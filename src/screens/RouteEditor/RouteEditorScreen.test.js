@@ -14,6 +14,7 @@ function renderEditor({ line, ...options } = {}) {
   apiServer.respondByDefault('previewRouteSource', {
     polyline: buildRouteDetail().polyline,
     distanceKm: 20.1,
+    maxElevationGainM: 3010,
     ...line,
   });
   return renderScreen(RouteEditorScreen, options);
