@@ -11,7 +11,7 @@ const MIN_EXTRA_CLIMBING_M = 200;
  * The distance and climbing that rides are compared with: the maximum of the 90 days that end at
  * the latest of `activities` or, after a break, their median. `activities` must not be empty.
  */
-export function summariseRecentRides({ activities, now }) {
+export function summarizeRecentRides({ activities, now }) {
   const latestStartedAt = max(activities, activity => activity.startedAt);
   const recentActivities = activities.filter(
     ({ startedAt }) => computeAgeDays(startedAt, latestStartedAt) <= FITNESS_WINDOW_DAYS,
@@ -27,7 +27,7 @@ export function summariseRecentRides({ activities, now }) {
   };
 }
 
-/** `recent` is a result of `summariseRecentRides`. */
+/** `recent` is a result of `summarizeRecentRides`. */
 export function compareWithRecentRides(ride, recent) {
   return {
     maxDistanceKm: recent.distanceKm,

@@ -12,7 +12,7 @@ const COUNT_SIGNIFICANT_DIGITS = 2;
  * @param {{paceRanges: {minKmh: number, maxKmh: number}[], weight: number}} sample
  * @param {object} ride A result of `coarsenRide`.
  */
-export function summariseAudience(sample, ride) {
+export function summarizeAudience(sample, ride) {
   const groups = groupByPaceRange(sample, ride);
   if (sample.paceRanges.length < COUNT_STEP || groups.length === 0) {
     return { bins: [], matchCount: null };

@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 import { createPaceEstimator, getPaceStatus } from './expectedPace.js';
-import { compareWithRecentRides, summariseRecentRides } from './recentRides.js';
+import { compareWithRecentRides, summarizeRecentRides } from './recentRides.js';
 
 export const VERDICTS = ['good_match', 'easy', 'stretch', 'too_hard'];
 export const VERDICT_REASON_KINDS = [
@@ -28,7 +28,7 @@ export function createRideAssessor({ activities, now }) {
     return () => null;
   }
   const estimatePace = createPaceEstimator({ activities, now });
-  const recent = summariseRecentRides({ activities, now });
+  const recent = summarizeRecentRides({ activities, now });
 
   return function assessRide(ride) {
     const expectedPace = estimatePace(ride);

@@ -3,6 +3,7 @@ import { deleteSeatAlertsOfStartedRides } from '../repositories/seatAlertReposit
 import { fillActivityCellIds, fillRouteCellIds } from '../services/matching/fillCellIds.js';
 import { notifyMatchingRiders } from '../services/matching/notifyMatchingRiders.js';
 import { continueSeries } from '../services/rides/continueSeries.js';
+import { refreshNotifiedCount } from '../services/rides/estimateAudience.js';
 import { remindOfWeatherCall } from '../services/rides/weatherCalls.js';
 
 export const rideJobs = [
@@ -10,6 +11,11 @@ export const rideJobs = [
     name: 'notifyMatchingRiders',
     run: ({ database, payload: { rideId }, now }) =>
       database.runTransaction(transaction => notifyMatchingRiders(transaction, { rideId, now })),
+  },
+  {
+    name: 'refreshNotifiedCount',
+    run: ({ database, payload: { rideId } }) =>
+      database.runTransaction(transaction => refreshNotifiedCount(transaction, rideId)),
   },
   {
     name: 'continueSeries',

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { summariseAudience } from '../../src/domain/rideAudience.js';
+import { summarizeAudience } from '../../src/domain/rideAudience.js';
 import { createActivity } from '../factories/activities.js';
 import { createBlock } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
@@ -85,7 +85,7 @@ describe('GET /v1/ride-plans/audience', () => {
   it('scales a sample by its weight, to two significant digits', () => {
     const sample = { paceRanges: Array(7).fill({ minKmh: 24, maxKmh: 27 }), weight: 64 };
 
-    expect(summariseAudience(sample, { ...HILLY_ROUTE, ...BAND }).matchCount).toBe(450);
+    expect(summarizeAudience(sample, { ...HILLY_ROUTE, ...BAND }).matchCount).toBe(450);
   });
 });
 
@@ -97,6 +97,18 @@ describe('notifiedCount', () => {
     const [estimate] = await readEstimates(organiser, [{}]);
 
     expect(estimate).toMatchObject({ matchCount: 10, notifiedCount: 10 });
+  });
+
+  it('follows an edit of the band', async () => {
+    const organiser = await createRider();
+    await createRidersAt(8, 25);
+    const plan = await buildPlan(organiser, { paceMinKmh: 30, paceMaxKmh: 33 });
+    const { id } = (await organiser.post('/v1/rides', plan)).body;
+    await runDueJobs();
+
+    const { body } = await organiser.patch(`/v1/rides/${id}`, BAND);
+
+    expect(body.notifiedCount).toBe(10);
   });
 });
 

@@ -41,6 +41,19 @@ async function withReleaseDatabase(release, callback) {
   });
 }
 
+async function runQueuedJobs(database, jobName) {
+  const job = [...accountJobs, ...rideJobs].find(({ name }) => name === jobName);
+  const queuedJobs = await database.queryRows(sql`
+    SELECT payload
+    FROM graphile_worker._private_jobs
+    JOIN graphile_worker.jobs USING (id)
+    WHERE task_identifier = ${jobName}
+  `);
+  for (const { payload } of queuedJobs) {
+    await job.run({ database, payload, now: new Date() });
+  }
+}
+
 it.each(RELEASES)('migrating keeps every value that $version stored', async release => {
   await withReleaseDatabase(release, async database => {
     const storedRows = await readRowsByTable(database);
@@ -56,15 +69,9 @@ it.each(RELEASES)(
   async release => {
     await withReleaseDatabase(release, async database => {
       await migrateDatabase(database);
-      const { names } = await database.queryRow(sql`
-      SELECT array_agg(task_identifier) AS names
-      FROM graphile_worker.jobs
-      WHERE task_identifier LIKE '%CellIds'
-    `);
 
-      for (const job of rideJobs.filter(({ name }) => names.includes(name))) {
-        await job.run({ database, payload: {}, now: new Date() });
-      }
+      await runQueuedJobs(database, 'fillRouteCellIds');
+      await runQueuedJobs(database, 'fillActivityCellIds');
 
       const state = await database.queryRow(sql`
       SELECT
@@ -123,19 +130,24 @@ it('a queued job restricts the rides of each organiser whom 1.1.0 deleted', asyn
   await withReleaseDatabase(RELEASES[1], async database => {
     await database.executeStatement(sql`UPDATE profiles SET deleted_at = now()`);
     await migrateDatabase(database);
-    const job = accountJobs.find(({ name }) => name === 'anonymizeRides');
-    const queuedJobs = await database.queryRows(sql`
-      SELECT payload
-      FROM graphile_worker._private_jobs
-      JOIN graphile_worker.jobs USING (id)
-      WHERE task_identifier = ${job.name}
-    `);
 
-    for (const { payload } of queuedJobs) {
-      await job.run({ database, payload, now: new Date() });
-    }
+    await runQueuedJobs(database, 'anonymizeRides');
 
     const visibilities = await database.queryRows(sql`SELECT DISTINCT visibility FROM rides`);
     expect(visibilities).toEqual([{ visibility: 'friends' }]);
+  });
+});
+
+it('a queued job replaces the exact notifiedCount of 1.1.0 with the estimate', async () => {
+  await withReleaseDatabase(RELEASES[1], async database => {
+    await database.executeStatement(sql`UPDATE rides SET notified_count = 2`);
+    await migrateDatabase(database);
+
+    await runQueuedJobs(database, 'refreshNotifiedCount');
+
+    const counts = await database.queryRows(
+      sql`SELECT DISTINCT notified_count FROM rides WHERE visibility = 'public'`,
+    );
+    expect(counts).toEqual([{ notifiedCount: 0 }]);
   });
 });

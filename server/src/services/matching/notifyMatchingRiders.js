@@ -9,9 +9,9 @@ import {
   lockRidersUnderQuota,
 } from '../../repositories/matchingRiderRepository.js';
 import { countNotifications } from '../../repositories/notificationRepository.js';
-import { findRide, lockRide, updateNotifiedCount } from '../../repositories/rideRepository.js';
+import { findRide, lockRide } from '../../repositories/rideRepository.js';
+import { storeNotifiedCount } from '../rides/estimateAudience.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
-import { estimateAudience } from './estimateAudience.js';
 import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 import { scheduleMatchMail } from './mailRideMatches.js';
 
@@ -38,7 +38,6 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   }
   const isJoinable = getJoinRefusalCode(ride, now) === null;
   const matchingIds = isJoinable ? await findRidersToNotify(transaction, { ride, now }) : [];
-  const { matchCount } = await estimateAudience(transaction, ride);
   // During the search, the ride may have been deleted, or been given another visibility and job.
   const lockedRide = await lockRide(transaction, rideId);
   if (lockedRide?.visibility !== ride.visibility || lockedRide.notifiedCount !== null) {
@@ -50,8 +49,7 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   const userIds = await lockRidersUnderQuota(transaction, candidateIds, buildQuota(now));
   await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
   await scheduleMatchMail(transaction, { userIds, runAt: now });
-  // The number sent depends on exact homes and forecasts, so the organiser must not see it.
-  await updateNotifiedCount(transaction, { rideId, notifiedCount: matchCount ?? 0 });
+  await storeNotifiedCount(transaction, lockedRide);
 }
 
 /** Resolves to the ids of the best-scoring riders for whom the ride is a `good_match`. */

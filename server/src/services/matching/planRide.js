@@ -10,6 +10,7 @@ import { listParticipantStates } from '../../repositories/rideParticipantReposit
 import { estimateRoutePaces } from '../activities/paceEstimators.js';
 import { presentPublicProfile } from '../publicProfile.js';
 import { buildRide } from '../rides/buildRide.js';
+import { estimateAudience } from '../rides/estimateAudience.js';
 import {
   countRemainingInvitations,
   listDeclinedIds,
@@ -17,7 +18,6 @@ import {
 } from '../rides/inviteRiders.js';
 import { assertOrganiser, loadVisibleRide } from '../rides/rideAccess.js';
 import { loadVisibleRoute } from '../routes/routeAccess.js';
-import { estimateAudience } from './estimateAudience.js';
 
 const MAX_LISTED_FRIEND_COUNT = 100;
 const MAX_LISTED_NON_FRIEND_COUNT = 20;
