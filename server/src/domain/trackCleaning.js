@@ -36,7 +36,7 @@ export function isMovingStep({ speedKmh }) {
 /** Keeps the points that have valid coordinates and a time, and do not repeat an earlier point. */
 export function selectTimedPoints(segments) {
   const timedSegments = segments.map(points => points.filter(isTimedPoint));
-  const repeats = findRepeats(timedSegments.flat());
+  const repeats = findRepeats(concatArrays(timedSegments));
   return timedSegments
     .map(points => removeRepeats(points, repeats))
     .filter(points => points.length > 0);
@@ -44,9 +44,8 @@ export function selectTimedPoints(segments) {
 
 /** Splits segments of timed points at every gap and jump, giving the lines that were ridden. */
 export function splitAtDiscontinuities(segments) {
-  const medianIntervalS = median(
-    segments.flatMap(points => pairs(points, computeIntervalS)).filter(intervalS => intervalS > 0),
-  );
+  const intervalsS = concatArrays(segments.map(points => pairs(points, computeIntervalS)));
+  const medianIntervalS = median(intervalsS.filter(intervalS => intervalS > 0));
   const gapDurationS = Math.max(
     GAP_MIN_DURATION_S,
     GAP_MIN_MEDIAN_MULTIPLE * (medianIntervalS ?? 0),
@@ -64,6 +63,11 @@ export function splitAtDiscontinuities(segments) {
     });
   }
   return lines;
+}
+
+/** `flat()` copies element by element, and is many times slower on long arrays. */
+function concatArrays(arrays) {
+  return [].concat(...arrays);
 }
 
 function isTimedPoint(point) {

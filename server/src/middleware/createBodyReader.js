@@ -1,17 +1,14 @@
 import { promisify } from 'node:util';
-import { Semaphore } from 'async-mutex';
 import express from 'express';
 import { HttpError } from '../HttpError.js';
 import { parseInput } from '../schemas/parseInput.js';
+import { runWithBodyFile } from '../uploads/runWithBodyFile.js';
 import { parseUploadBody, UPLOAD_BODIES } from '../uploads/uploadBodies.js';
 
 // A manual entry or a drawn route is smaller, and so never queues behind long tracks.
 const MAX_INLINE_UPLOAD_BYTES = 32 * 1024;
-// Bounds the memory of buffered bodies. Further large uploads wait unread; smaller ones never wait.
-const LARGE_UPLOAD_BYTES = 1024 * 1024;
-const MAX_LARGE_UPLOAD_COUNT = 4;
-
-const largeUploadSemaphore = new Semaphore(MAX_LARGE_UPLOAD_COUNT);
+// A larger body is received into a file, so that any number can arrive at once in bounded memory.
+const MAX_BUFFERED_UPLOAD_BYTES = 1024 * 1024;
 
 /** Resolves to the body that Express's `parser` middleware reads. */
 async function runParser(parser, request) {
@@ -37,13 +34,13 @@ export function createBodyReader({ operationId, body: schema, maxBodyBytes }, { 
     if (!isCompressed && byteCount <= MAX_INLINE_UPLOAD_BYTES) {
       return parseUploadBody(operationId, await runParser(jsonParser, request));
     }
+    const parseInPool = source => trackPool.parseUpload({ operationId, encoding, ...source });
+    if (byteCount > MAX_BUFFERED_UPLOAD_BYTES) {
+      return runWithBodyFile(request, maxBodyBytes, filePath => parseInPool({ filePath }));
+    }
     // Keeps Express from decompressing: a queued body could expand a thousandfold.
     delete request.headers['content-encoding'];
-    const parseInPool = async () =>
-      trackPool.parseUpload({ operationId, encoding, bytes: await runParser(rawParser, request) });
-    return byteCount > LARGE_UPLOAD_BYTES
-      ? largeUploadSemaphore.runExclusive(parseInPool)
-      : parseInPool();
+    return parseInPool({ bytes: await runParser(rawParser, request) });
   }
 
   return async function readBody(request) {

@@ -28,9 +28,9 @@ export function createTrackPool() {
     return workers.run(input, { name });
   }
 
-  /** As `parseUploadBody`, for JSON `bytes` in the HTTP content coding `encoding`. */
-  async function parseUpload({ operationId, bytes, encoding }) {
-    const { upload, refusal } = await runTask('parseUpload', { operationId, bytes, encoding });
+  /** As `parseUploadBody`, for the JSON in `task.bytes` or `task.filePath`, coded by `task.encoding`. */
+  async function parseUpload(task) {
+    const { upload, refusal } = await runTask('parseUpload', task);
     if (refusal) {
       throw new HttpError(refusal.status, refusal.code, refusal);
     }

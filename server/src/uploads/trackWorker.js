@@ -1,5 +1,6 @@
 // Each export is a task of the pool in createTrackPool.js.
 import assert from 'node:assert';
+import { readFileSync } from 'node:fs';
 import { brotliDecompressSync, gunzipSync, inflateSync } from 'node:zlib';
 import { identity } from 'es-toolkit';
 import { HttpError } from '../HttpError.js';
@@ -25,9 +26,10 @@ function decodeJson(bytes, encoding) {
 }
 
 /** Resolves to `{upload}` or `{refusal}`: a thrown HttpError would lose its fields between threads. */
-export async function parseUpload({ operationId, bytes, encoding }) {
+export async function parseUpload({ operationId, bytes, filePath, encoding }) {
   try {
-    return { upload: await parseUploadBody(operationId, decodeJson(bytes, encoding)) };
+    const json = decodeJson(bytes ?? readFileSync(filePath), encoding);
+    return { upload: await parseUploadBody(operationId, json) };
   } catch (error) {
     if (error instanceof HttpError) {
       return { refusal: { ...error } };

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -8,6 +9,8 @@ import { startRawRequest } from '../support/startRawRequest.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
+
+const LARGE_BODY_BYTES = 9 * 1024 * 1024;
 
 async function startUpload(headers) {
   const rider = await createRider();
@@ -23,6 +26,13 @@ async function uploadCompressedRecording() {
   });
 }
 
+async function uploadLargeRecording() {
+  const request = await startUpload({ 'Content-Length': LARGE_BODY_BYTES });
+  request.end(JSON.stringify(buildRecordingBody()).padEnd(LARGE_BODY_BYTES));
+  const [response] = await once(request, 'response');
+  return response;
+}
+
 it('answers a declared 11 MiB body with 413 before any of it is sent', async () => {
   const request = await startUpload({ 'Content-Length': 11 * 1024 * 1024 });
 
@@ -32,11 +42,46 @@ it('answers a declared 11 MiB body with 413 before any of it is sent', async () 
   expect(response.statusCode).toBe(413);
 });
 
+it('answers 11 MiB of undeclared length with 413', async () => {
+  const request = await startUpload({ 'Transfer-Encoding': 'chunked' });
+
+  const [response] = await once(request.end(' '.repeat(11 * 1024 * 1024)), 'response');
+
+  expect(response.statusCode).toBe(413);
+});
+
+it('deletes the temporary file of a large body', async () => {
+  const parseUpload = vi.spyOn(testServer.dependencies.trackPool, 'parseUpload');
+
+  await uploadLargeRecording();
+
+  const [{ filePath }] = parseUpload.mock.lastCall;
+  expect(filePath).toContain('ashinami-upload-');
+  expect(existsSync(filePath)).toBe(false);
+});
+
+it('saves an upload after the track worker has crashed', async () => {
+  const activity = { riddenPolylines: Array(10_000).fill('??'.repeat(1000)) };
+  await expect(
+    testServer.dependencies.trackPool.buildRouteFromActivity({ activity }),
+  ).rejects.toMatchObject({ code: 'ERR_WORKER_OUT_OF_MEMORY' });
+
+  expect((await uploadCompressedRecording()).status).toBe(201);
+});
+
 describe('an upload that stalls', () => {
   it("does not block another rider's upload", async () => {
     (await startUpload()).write('{"source":');
 
     expect((await uploadCompressedRecording()).status).toBe(201);
+  });
+
+  it('does not block a large upload, even with ten other large ones stalled', async () => {
+    const headers = { 'Content-Length': LARGE_BODY_BYTES };
+    const requests = await Promise.all(range(10).map(() => startUpload(headers)));
+    requests.forEach(request => request.write('{"source":'));
+
+    expect((await uploadLargeRecording()).statusCode).toBe(201);
   });
 
   it('is saved when the rest arrives', async () => {
