@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRide, buildRideSummary, JOINED_RIDE_FIELDS } from '../../../test/factories/rides';
@@ -73,12 +73,12 @@ describe('recommendations', () => {
     expect(apiServer.listRequests('listRecommendations')[0].query).toEqual({ sort: 'score' });
   });
 
-  it('continue after the first page on request', async () => {
+  it('continue after the first page as the rider scrolls', async () => {
     recommendRides(rides.slice(0, 2), { recommendations: { nextCursor: 'second-page' } });
     apiServer.respond('listRecommendations', { items: [rides[2]] });
     await renderScreen(HomeScreen);
 
-    await pressButton('Show more rides');
+    fireEvent(await screen.findByTestId('home-list'), 'endReached');
 
     await waitFor(() => expect(listTexts(/^Loop/)).toEqual(['Loop A', 'Loop B', 'Loop C']));
     expect(apiServer.listRequests('listRecommendations')[0].query).toEqual({

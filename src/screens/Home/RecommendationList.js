@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { CompactRideCard } from '../../components/rides/CompactRideCard';
 import { RideCard } from '../../components/rides/RideCard';
 import { useScrollViewProps } from '../../components/screen/useScrollViewProps';
 import { SectionHeader } from '../../components/SectionHeader';
 import { CardSkeleton } from '../../components/states/CardSkeleton';
-import { ErrorNotice } from '../../components/states/ErrorNotice';
+import { ListFooter } from '../../components/states/PagedList';
 import { useRecommendationPages } from './useRecommendationPages';
+
+// The footer takes about one screen, and the next page must load before the last card shows.
+const NEXT_PAGE_DISTANCE_SCREENS = 2;
 
 const GROUPS_BY_VERDICT = {
   good_match: 'onPace',
@@ -17,30 +19,6 @@ const GROUPS_BY_VERDICT = {
   stretch: 'easyOrStretch',
   too_hard: 'tooHard',
 };
-
-/** Pages load on request, because endless scrolling would keep the footer out of reach. */
-function ListEnd({ query }) {
-  const { t } = useTranslation('home');
-
-  if (query.isLoading) {
-    return <CardSkeleton />;
-  }
-  if (query.error) {
-    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
-  }
-  if (!query.hasNextPage && !query.isFetchingNextPage) {
-    return null;
-  }
-  return (
-    <Button
-      label={t('showMore')}
-      variant="secondary"
-      size="small"
-      isBusy={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  );
-}
 
 /** Home's scrolling list: the recommendations under their headings, between `header` and `footer`. */
 export function RecommendationList({ firstPage, excludedRideIds, header, footer, onRefresh }) {
@@ -78,6 +56,8 @@ export function RecommendationList({ firstPage, excludedRideIds, header, footer,
       testID="home-list"
       data={rides}
       renderItem={renderRide}
+      onEndReached={() => query.fetchNextPage()}
+      onEndReachedThreshold={NEXT_PAGE_DISTANCE_SCREENS}
       ListHeaderComponent={
         <Column>
           {header}
@@ -86,7 +66,7 @@ export function RecommendationList({ firstPage, excludedRideIds, header, footer,
       }
       ListFooterComponent={
         <Column>
-          <ListEnd query={query} />
+          {query.isLoading ? <CardSkeleton /> : <ListFooter query={query} />}
           {footer}
         </Column>
       }

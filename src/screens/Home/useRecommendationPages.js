@@ -27,7 +27,6 @@ export function useRecommendationPages(firstPage, sort) {
     items: [...firstPage.items, ...query.items],
     isLoading: false,
     isFetchingNextPage: query.isLoading || query.isFetchingNextPage,
-    hasNextPage: hasLaterPages ? query.hasNextPage : cursor !== null,
     fetchNextPage: hasLaterPages ? query.fetchNextPage : () => setIsNextPageRequested(true),
   };
 }
