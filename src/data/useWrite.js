@@ -29,16 +29,18 @@ function containsFields(record, fields = {}) {
  * @param {(data, args) => void} [options.onSuccess] Also called after a successful Retry.
  * @param {object} [options.record] The fetched record that the write changes. Retry is withdrawn
  *   once it contains the fields of the write's body.
+ * @param {boolean} [options.isApplied] Withdraws Retry, for a write whose body no record contains.
  * @param {boolean} [options.showsErrorToast] false where the screen shows `error` itself.
  * @returns {[Function, WriteState]}
  */
-export function useWrite(endpoint, { onSuccess, record, showsErrorToast = true } = {}) {
+export function useWrite(endpoint, { onSuccess, record, isApplied, showsErrorToast = true } = {}) {
   const [triggerMutation, mutationState] = endpoint.useMutation();
   const { error, originalArgs } = mutationState;
   const { showErrorToast } = useToast();
   const showRetryToast = useRetryToast({
     operationId: endpoint.name,
-    isApplied: Boolean(record && originalArgs) && containsFields(record, originalArgs.body),
+    isApplied:
+      isApplied ?? (Boolean(record && originalArgs) && containsFields(record, originalArgs.body)),
   });
   const [isRetrying, setIsRetrying] = useState(false);
   const pendingWrites = useRef(new Map()).current;

@@ -17,13 +17,12 @@ export function SeatAlertCard({ ride: { id, hasSeatAlert } }) {
   const { t } = useTranslation('rides');
   const offlineReason = useOfflineReason();
   const { requestPermissionOnce } = useNotificationPermission();
-  const [requestAlert, request] = useRideWrite(api.endpoints.requestSeatAlert, {
-    onSuccess: () => requestPermissionOnce(),
-  });
-  const [withdrawAlert, withdrawal] = useRideWrite(api.endpoints.withdrawSeatAlert);
+  const [toggleAlert, { isLoading }] = useRideWrite(
+    hasSeatAlert ? api.endpoints.withdrawSeatAlert : api.endpoints.requestSeatAlert,
+    { onSuccess: () => !hasSeatAlert && requestPermissionOnce() },
+  );
 
   const context = hasSeatAlert ? 'waiting' : undefined;
-  const toggleAlert = hasSeatAlert ? withdrawAlert : requestAlert;
 
   return (
     <Card>
@@ -42,7 +41,7 @@ export function SeatAlertCard({ ride: { id, hasSeatAlert } }) {
         label={t('seatAlert.action', { context })}
         variant={hasSeatAlert ? 'secondary' : 'primary'}
         size="small"
-        isBusy={request.isLoading || withdrawal.isLoading}
+        isBusy={isLoading}
         disabledReason={offlineReason}
         onPress={() => toggleAlert({ id })}
       />

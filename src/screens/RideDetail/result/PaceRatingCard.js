@@ -14,7 +14,9 @@ const RATINGS = FIELD_LIMITS.rateRidePace.rating.enum;
 export function PaceRatingCard({ ride, result: { canRatePace, hasRatedPace } }) {
   const { t } = useTranslation('rideDay');
   const offlineReason = useOfflineReason();
-  const [ratePace, { originalArgs, isLoading, isSuccess }] = useWrite(api.endpoints.rateRidePace);
+  const [ratePace, { originalArgs, isLoading, isSuccess }] = useWrite(api.endpoints.rateRidePace, {
+    isApplied: hasRatedPace,
+  });
 
   const sentRating = isLoading || isSuccess ? originalArgs.body.rating : null;
   const isRated = isSuccess || hasRatedPace;
