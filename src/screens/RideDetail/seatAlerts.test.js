@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { apiServer } from '../../../test/apiServer';
 import { ORGANISED_RIDE_FIELDS } from '../../../test/factories/rides';
 import { pressButton } from '../../../test/pressButton';
 import { renderRide, respondWithChangedRide } from '../../../test/rideDetail';
@@ -12,6 +13,17 @@ it('requests an alert on a full ride', async () => {
   await pressButton('Tell me when a seat opens');
 
   expect(await screen.findByText("We'll tell you when a seat opens")).toBeOnTheScreen();
+});
+
+it('offers no Retry once the ride shows a lost request as applied', async () => {
+  const { ride } = await renderRide(FULL_RIDE_FIELDS);
+  apiServer.disconnect('requestSeatAlert');
+  apiServer.respond('getRide', { ...ride, hasSeatAlert: true });
+
+  await pressButton('Tell me when a seat opens');
+
+  await screen.findByText("We'll tell you when a seat opens");
+  expect(screen.queryByText('Retry')).toBeNull();
 });
 
 it('withdraws an alert', async () => {

@@ -41,6 +41,18 @@ it('sends only the first rating of the pace', async () => {
   await waitForRequests('rateRidePace', [{ body: { rating: 'faster' } }]);
 });
 
+it('offers no Retry once the result shows a lost rating as applied', async () => {
+  await renderResult({ canRatePace: true });
+  const tab = await screen.findByRole('tab', { name: 'Faster' });
+  apiServer.disconnect('rateRidePace');
+  apiServer.respond('getRideResult', { hasRatedPace: true });
+
+  await userEvent.press(tab);
+
+  await screen.findByText(/Thanks for rating/);
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
 it('lets an absent rider change the answer', async () => {
   await renderResult({ attendance: 'absent' });
 
