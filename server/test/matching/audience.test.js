@@ -98,6 +98,18 @@ describe('notifiedCount', () => {
 
     expect(estimate).toMatchObject({ matchCount: 10, notifiedCount: 10 });
   });
+
+  it('follows an edit of the band', async () => {
+    const organiser = await createRider();
+    await createRidersAt(8, 25);
+    const plan = await buildPlan(organiser, { paceMinKmh: 30, paceMaxKmh: 33 });
+    const { id } = (await organiser.post('/v1/rides', plan)).body;
+    await runDueJobs();
+
+    const { body } = await organiser.patch(`/v1/rides/${id}`, BAND);
+
+    expect(body.notifiedCount).toBe(10);
+  });
 });
 
 // With seven other matching riders, an eighth changes every count from 5 to 10.

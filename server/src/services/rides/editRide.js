@@ -6,6 +6,7 @@ import { assertAcceptableText } from '../assertAcceptableText.js';
 import { copyRouteForRide } from '../routes/routeAccess.js';
 import { broadcastRideChanged } from '../socketEvents.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
+import { refreshNotifiedCount } from './estimateAudience.js';
 import { pickRideTexts, scheduleMatching } from './publishRide.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, RIDE_CHANGED } from './rideNotifications.js';
@@ -64,6 +65,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   if (editedRide.visibility !== ride.visibility) {
     await scheduleMatching(transaction, { rideId, now });
   }
+  await refreshNotifiedCount(transaction, rideId);
   await sendSeatAlerts(transaction, { rideId, now });
   await broadcastRideChanged(transaction, ride.id);
 }
