@@ -3,9 +3,9 @@ import { listReports, postReport, resolveNewReport } from '../factories/reports.
 import { createRider } from '../factories/riders.js';
 import { createRide } from '../factories/rides.js';
 import { advanceTime, setTime } from '../support/clock.js';
+import { listNotifications } from '../support/listNotifications.js';
 import { repeatSequentially } from '../support/repeatSequentially.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
-import { listInboxItems } from './listInboxItems.js';
 
 const TEXT = 'Meet at the east exit.';
 
@@ -48,7 +48,7 @@ describe('an announcement', () => {
   it("goes to a joined rider's inbox", async () => {
     const { rider } = await createAnnouncedRide();
 
-    expect(await listInboxItems(rider, 'ride_announcement')).toMatchObject([{ body: TEXT }]);
+    expect(await listNotifications(rider, 'ride_announcement')).toMatchObject([{ body: TEXT }]);
   });
 
   it('is mailed to the joined riders other than the organiser', async () => {
@@ -65,7 +65,7 @@ describe('an announcement', () => {
     const invitee = await createRider();
     await createAnnouncedRide({ inviteeIds: [invitee.id] });
 
-    expect(await listInboxItems(invitee, 'ride_announcement')).toEqual([]);
+    expect(await listNotifications(invitee, 'ride_announcement')).toEqual([]);
   });
 
   it('is unpinned by a cancellation', async () => {
@@ -142,7 +142,7 @@ describe('moderation', () => {
 
     await resolveNewReport(rider, subjectType, subjects[subjectType], 'content_removed');
 
-    expect(await listInboxItems(rider, 'ride_announcement')).toMatchObject([
+    expect(await listNotifications(rider, 'ride_announcement')).toMatchObject([
       { body: '(message removed)' },
     ]);
   });

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { createRider } from '../factories/riders.js';
 import { createRide } from '../factories/rides.js';
 import { setTime } from '../support/clock.js';
+import { listNotifications } from '../support/listNotifications.js';
 import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
-import { listInboxItems } from './listInboxItems.js';
 
 // 11 hours before the default ride, which starts on Saturday at 07:00 in Tokyo.
 const DUE_AT = new Date('2027-01-15T20:00+09:00');
@@ -21,7 +21,7 @@ async function createRideWithCall() {
 async function countRemindersAt(organiser, instant) {
   setTime(instant);
   await runDueJobs();
-  return (await listInboxItems(organiser, 'weather_call_due')).length;
+  return (await listNotifications(organiser, 'weather_call_due')).length;
 }
 
 it('shows riders that the decision is pending, with its time', async () => {
@@ -121,6 +121,6 @@ describe('"We ride"', () => {
 
     await organiser.post(`${path}/cancel`, {});
 
-    expect(await listInboxItems(rider, 'weather_confirmed')).toEqual([]);
+    expect(await listNotifications(rider, 'weather_confirmed')).toEqual([]);
   });
 });
