@@ -78,10 +78,11 @@ export function insertNotifications(
   `);
 }
 
+/** Resolves to null for a notification that is deleted, or hidden from its rider's inbox. */
 export function findNotification(database, notificationId) {
   return database.queryRow(sql`
     ${SELECT_NOTIFICATIONS}
-    WHERE notifications.id = ${notificationId}
+    WHERE notifications.id = ${notificationId} AND ${buildInboxPredicate(sql`notifications.user_id`)}
   `);
 }
 

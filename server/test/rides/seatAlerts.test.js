@@ -197,3 +197,12 @@ it('counts as many cancellation recipients as are mailed: joined, invited and wa
   expect(ride.cancellationRecipientCounts.ride).toBe(3);
   expect(testServer.sentMail).toHaveLength(3);
 });
+
+it("mails a waiting rider nothing about a deleted organiser's ride, which they cannot see", async () => {
+  const { organiser, participant } = await createFullRide();
+
+  await organiser.delete('/v1/me');
+  await runDueJobs();
+
+  expect(testServer.sentMail).toMatchObject([{ to: participant.email }]);
+});
