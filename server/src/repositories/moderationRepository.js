@@ -45,6 +45,17 @@ export function listSuspendedProfiles(database, { cursor, rowCount }) {
   `);
 }
 
+/** The ids of the later rides in the series of `rideId` that have the same text. */
+export async function listRepeatedRideIds(database, rideId) {
+  const rows = await database.queryRows(sql`
+    SELECT later_rides.id
+    FROM rides
+    JOIN rides AS later_rides USING (series_id, title, description, meet_label, stops)
+    WHERE rides.id = ${rideId} AND later_rides.start_at > rides.start_at
+  `);
+  return rows.map(row => row.id);
+}
+
 /** Replaces the organiser's text in the ride, its route and its cancellation notifications. */
 export function replaceRideText(transaction, { rideId, title, meetLabel }) {
   return transaction.executeStatement(sql`

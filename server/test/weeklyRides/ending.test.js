@@ -94,6 +94,30 @@ describe.each(
   });
 });
 
+describe("a curator's removal of last week's ride", () => {
+  async function removeAfterStart(ride) {
+    const nextRide = await advanceToNextRide(ride);
+    await resolveNewReport(await createRider(), 'ride', ride, 'content_removed');
+    return (await ride.organiser.get(`/v1/rides/${nextRide.id}`)).body;
+  }
+
+  it('also removes the next ride, which repeats its text', async () => {
+    const ride = await createWeeklyRide({ description: 'Buy my pills' });
+
+    expect(await removeAfterStart(ride)).toMatchObject({ status: 'cancelled', description: '' });
+  });
+
+  it('keeps a next ride with another text', async () => {
+    const ride = await createWeeklyRide({ description: 'Steady pace' });
+    await ride.organiser.patch(`/v1/rides/${ride.id}`, { description: 'Buy my pills' });
+
+    expect(await removeAfterStart(ride)).toMatchObject({
+      status: 'open',
+      description: 'Steady pace',
+    });
+  });
+});
+
 describe('DELETE /v1/rides/{id}/series', () => {
   it('keeps the published ride open', async () => {
     const ride = await createWeeklyRide();

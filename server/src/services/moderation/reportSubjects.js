@@ -5,7 +5,11 @@ import {
   findReportableAnnouncement,
 } from '../../repositories/announcementRepository.js';
 import { findReportableMessage } from '../../repositories/chatMessageRepository.js';
-import { findReportableRide, replaceRideText } from '../../repositories/moderationRepository.js';
+import {
+  findReportableRide,
+  listRepeatedRideIds,
+  replaceRideText,
+} from '../../repositories/moderationRepository.js';
 import { findPhotoOfRider, updateProfilePhoto } from '../../repositories/photoRepository.js';
 import { findProfile } from '../../repositories/profileRepository.js';
 import { removeMessage } from '../chat/removeMessages.js';
@@ -67,7 +71,14 @@ function removeIntroductionContent(transaction, { author }) {
   return updateProfile(transaction, { userId: author.id, changes: { introduction: '' } });
 }
 
-async function removeRideContent(transaction, { subjectId: rideId, author, now }) {
+/** A weekly ride may have been published again since it was reported. */
+async function removeRideContent(transaction, { subjectId, author, now }) {
+  for (const rideId of [subjectId, ...(await listRepeatedRideIds(transaction, subjectId))]) {
+    await removeRide(transaction, { rideId, author, now });
+  }
+}
+
+async function removeRide(transaction, { rideId, author, now }) {
   await replaceRideText(transaction, {
     rideId,
     title: translateText(author.language, 'removedRide.title'),
