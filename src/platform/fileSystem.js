@@ -21,6 +21,8 @@ const IMPORT_DIRECTORY = `${CachesDirectoryPath}/imports`;
 const DRAFT_DIRECTORY = `${CachesDirectoryPath}/drafts`;
 // A multiple of 4, so that each slice is valid base64.
 const BASE64_SLICE_LENGTH = 256 * 1024;
+// Above a mail attachment's size. A larger archive is a stored file, which is seekable.
+const MAX_COPIED_ARCHIVE_BYTES = 100 * 1024 ** 2;
 // react-native-fs parses a path as a URI on Android, so # and % are unsafe too.
 const UNSAFE_FILE_NAME_PATTERN = /[/\\:*?"<>|#%]/g;
 
@@ -63,17 +65,24 @@ export async function describeFile(uri) {
 }
 
 /**
+ * A ZIP is read in ranges, which need its size. Android's providers can also serve a pipe, where
+ * `readFileChunk` pads a short read with zeros.
+ */
+function isReadableInPlace({ name, sizeBytes }) {
+  return sizeBytes > (/\.zip$/i.test(name) ? MAX_COPIED_ARCHIVE_BYTES : 0);
+}
+
+/**
  * Makes a picked or opened file readable for the length of an import, and gives it with its new
  * `uri`. On a failure it gives `file` unchanged, so that the file fails alone when it is read.
  */
 export async function prepareImportFile(file) {
-  if (Platform.OS === 'android' && file.sizeBytes > 0) {
+  if (Platform.OS === 'android' && isReadableInPlace(file)) {
     return file;
   }
   try {
     const path = await createImportPath();
-    // iOS deletes its copy of a picked file after about a minute. On Android, copying gives the
-    // size, without which the end of a ZIP cannot be read.
+    // iOS deletes its copy of a picked file after about a minute.
     const transferFile = Platform.OS === 'ios' ? moveFile : FileAccess.cp;
     await transferFile(convertToPath(file.uri), path);
     return { ...(await describeFile(convertToUri(path))), name: file.name };

@@ -144,16 +144,22 @@ describe('prepareImportFile', () => {
     expect(await prepareImportFile(IOS_FILE)).toEqual(IOS_FILE);
   });
 
-  it("keeps the provider's URI on Android", async () => {
+  it.each([ANDROID_FILE, { ...ANDROID_FILE, name: 'large.zip', sizeBytes: 1e9 }])(
+    "keeps the provider's URI of $name on Android",
+    async file => {
+      jest.replaceProperty(Platform, 'OS', 'android');
+
+      expect(await prepareImportFile(file)).toEqual(file);
+    },
+  );
+
+  it.each([
+    ['a file of unknown size', { sizeBytes: 0 }],
+    ['a small archive', { name: 'rides.ZIP' }],
+  ])('copies %s on Android', async (_description, fields) => {
     jest.replaceProperty(Platform, 'OS', 'android');
 
-    expect(await prepareImportFile(ANDROID_FILE)).toEqual(ANDROID_FILE);
-  });
-
-  it('copies a file of unknown size on Android', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-
-    const { uri, sizeBytes } = await prepareImportFile({ ...ANDROID_FILE, sizeBytes: 0 });
+    const { uri, sizeBytes } = await prepareImportFile({ ...ANDROID_FILE, ...fields });
 
     expect(FileAccess.cp).toHaveBeenCalledWith(ANDROID_FILE.uri, uri.replace('file://', ''));
     expect(sizeBytes).toBe(7);
