@@ -58,6 +58,7 @@ describe('Publish', () => {
     ['startAt', 'When do you set off?'],
     ['meetLabel', 'Where do you meet?'],
     ['paceMaxKmh', 'Who is it for?'],
+    ['stops.0.name', 'Where to?'],
     ['inviteeIds', 'Anyone to invite?'],
   ])('shows a refusal of %s on the step "%s"', async (path, heading) => {
     apiServer.refuse('createRide', { status: 422, details: [{ path, message: 'Not accepted.' }] });
