@@ -17,6 +17,7 @@ const FIGURE_FIELDS = [
   'distanceKm',
   'movingTimeS',
   'elevationGainM',
+  'isClimbingKnown',
 ];
 
 /** Whether `stored` was read from the file of `recording`, by these rules or an earlier release's. */

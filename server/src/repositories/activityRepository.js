@@ -11,7 +11,7 @@ const SUMMARY_COLUMNS = sql`
   is_excluded_from_matching, ${IS_CLIMBING_KNOWN} AS is_climbing_known
 `;
 const DETAIL_COLUMNS = sql`${SUMMARY_COLUMNS}, track_polyline, elevation_profile`;
-const REPLACEMENT_COLUMNS = sql`${SUMMARY_COLUMNS}, ended_at, created_at`;
+const REPLACEMENT_COLUMNS = sql`${SUMMARY_COLUMNS}, ended_at, month, created_at`;
 
 const WRITTEN_COLUMNS = sql`
   source, ride_type, started_at, ended_at, time_zone, day_of_week, start_hour, month, distance_km,
@@ -53,6 +53,14 @@ export function findActivity(database, { activityId, userId }) {
     SELECT ${DETAIL_COLUMNS}, ridden_polylines
     FROM activities
     WHERE id = ${activityId} AND owner_id = ${userId}
+  `);
+}
+
+export function findManualEntry(database, { activityId, userId }) {
+  return database.queryRow(sql`
+    SELECT ${REPLACEMENT_COLUMNS}
+    FROM activities
+    WHERE id = ${activityId} AND owner_id = ${userId} AND source = 'manual'
   `);
 }
 

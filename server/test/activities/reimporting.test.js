@@ -70,6 +70,17 @@ describe('the same file', () => {
     expect(body).toMatchObject({ outcome: 'refreshed', id, movingTimeS: 2000 });
   });
 
+  it('refreshes a ride whose missing elevations were stored as zeros', async () => {
+    const { rider, id } = await createRiderWithRecording();
+    await testServer.database.executeStatement(
+      sql`UPDATE activities SET elevation_profile = ${[0, 0]} WHERE id = ${id}`,
+    );
+
+    const body = await importRecording(rider, WHOLE_RIDE);
+
+    expect(body).toMatchObject({ outcome: 'refreshed', isClimbingKnown: false });
+  });
+
   it('refreshes a ride that was stored with the train home', async () => {
     const trainPoints = range(21).map(index => ({ lat: 35.78 + index / 200, lon: 139.77 }));
     const options = { ...WHOLE_RIDE, points: [...WHOLE_RIDE.points, ...trainPoints] };

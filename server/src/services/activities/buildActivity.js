@@ -59,6 +59,7 @@ function readRecording(input, { errorCode, startPoint, ...track }, user) {
     ...track,
     source,
     rideType,
+    isClimbingKnown: track.elevationProfile !== null,
     boundaryTimesMs: [...track.boundaryTimesMs, ...omittedTimesMs],
     // A virtual ride's coordinates are unrelated to the rider's time zone.
     timeZone:

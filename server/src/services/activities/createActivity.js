@@ -1,17 +1,12 @@
-import { isExclusionOverridden } from '../../domain/activityExclusion.js';
 import { HttpError } from '../../HttpError.js';
-import {
-  deleteActivityRow,
-  insertActivity,
-  overwriteActivity,
-} from '../../repositories/activityRepository.js';
-import { deleteRouteCoverages } from '../../repositories/challengeProgressRepository.js';
+import { insertActivity } from '../../repositories/activityRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { buildActivity } from './buildActivity.js';
 import { presentActivity } from './presentActivity.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 import { listRecordingsOfRide, reconcileRecording } from './reconcileRecording.js';
+import { replaceActivities } from './replaceActivities.js';
 
 export async function createActivity(transaction, request) {
   const { user, input, now } = request;
@@ -52,21 +47,4 @@ function hasSpecialRideType({ rideType }) {
 async function addActivity(transaction, newActivity) {
   await assertWithinQuota(transaction, QUOTAS.activities, { userId: newActivity.ownerId });
   return insertActivity(transaction, newActivity);
-}
-
-/** The first of `replacedActivities` passes on its id, its time of saving and the rider's choice. */
-async function replaceActivities(transaction, { newActivity, replacedActivities }) {
-  const userId = newActivity.ownerId;
-  const [stored, ...otherActivities] = replacedActivities;
-  for (const { id } of otherActivities) {
-    await deleteActivityRow(transaction, { activityId: id, userId });
-  }
-  await deleteRouteCoverages(transaction, { activityId: stored.id, userId });
-  const { isExcludedFromMatching } = isExclusionOverridden(stored) ? stored : newActivity;
-  return overwriteActivity(transaction, {
-    ...newActivity,
-    id: stored.id,
-    createdAt: stored.createdAt,
-    isExcludedFromMatching,
-  });
 }

@@ -4,8 +4,8 @@ import { HttpError } from '../../HttpError.js';
 import {
   deleteActivityRow,
   findActivity,
+  findManualEntry,
   listActivityRows,
-  overwriteActivity,
   updateActivityExclusion,
 } from '../../repositories/activityRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
@@ -13,6 +13,7 @@ import { buildActivity } from './buildActivity.js';
 import { presentActivity } from './presentActivity.js';
 import { recomputeRiderProgress } from './recomputeRiderProgress.js';
 import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
+import { replaceActivities } from './replaceActivities.js';
 
 export async function listActivities(database, { userId, kind, cursor, limit }) {
   const rows = await listActivityRows(database, { userId, kind, cursor, rowCount: limit + 1 });
@@ -40,29 +41,27 @@ export async function updateActivity(transaction, { activityId, userId, changes,
     await refreshFitnessProfiles(transaction, { userIds: [userId], now });
   }
   const activity = await getActivity(transaction, { activityId, userId });
-  return Object.keys(entryChanges).length > 0
-    ? editManualEntry(transaction, { entry: activity, changes: entryChanges, now })
-    : activity;
+  if (Object.keys(entryChanges).length === 0) {
+    return activity;
+  }
+  const edit = { activityId, userId, changes: entryChanges, now };
+  return { ...activity, ...(await editManualEntry(transaction, edit)) };
 }
 
-async function editManualEntry(transaction, { entry, changes, now }) {
-  if (entry.source !== 'manual') {
+async function editManualEntry(transaction, { activityId, userId, changes, now }) {
+  const entry = await findManualEntry(transaction, { activityId, userId });
+  if (!entry) {
     throw new HttpError(409, 'RECORDING_NOT_EDITABLE');
   }
-  const { id, ownerId: userId, timeZone, isExcludedFromMatching } = entry;
-  // The entry counts as saved `now`, so an edit earns nothing in a month that has closed.
-  const newEntry = buildActivity({
-    user: { id: userId, timeZone },
+  const newActivity = buildActivity({
+    user: { id: userId, timeZone: entry.timeZone },
     input: { ...entry, ...changes },
     now,
   });
-  const activity = await overwriteActivity(transaction, {
-    ...newEntry,
-    id,
-    isExcludedFromMatching,
-  });
-  const change = { userId, activity, replacedActivities: [entry], now };
-  return { ...entry, ...activity, progress: await recomputeRiderProgress(transaction, change) };
+  const replacedActivities = [entry];
+  const activity = await replaceActivities(transaction, { newActivity, replacedActivities });
+  const change = { userId, activity, replacedActivities, now };
+  return { ...activity, progress: await recomputeRiderProgress(transaction, change) };
 }
 
 export async function deleteActivity(transaction, { activityId, userId, now }) {

@@ -38,8 +38,11 @@ export async function listEligibleActivities(database, { userId, month }) {
 
 /** Resolves to the challenges that `activity` advanced or completed. */
 export async function recomputeChallenges(transaction, { user, activity, now }) {
-  const month = getMonthKey(activity.startedAt, activity.timeZone);
-  const challenges = await evaluateChallenges(transaction, { user, month, now });
+  const { startedAt, timeZone } = activity;
+  const month = getMonthKey(startedAt, timeZone);
+  // An activity that was saved in time can still be edited or replaced after the deadline.
+  const isLate = now >= getSubmissionDeadline({ month, timeZone });
+  const challenges = await evaluateChallenges(transaction, { user, month, isLate, now });
   return challenges.flatMap(challenge => {
     const { contributions, value, completedAt, isNewlyCompleted } = challenge;
     const otherContributions = contributions.filter(({ id }) => id !== activity.id);
@@ -63,7 +66,7 @@ export function refreshRiderChallenges(database, { userId, month, now }) {
  * Recomputes the rider's progress in the challenges of `month`, awards the completed ones, and
  * resolves to those available to the rider. The caller holds the lock on the rider's profile.
  */
-async function evaluateChallenges(transaction, { user, month, now }) {
+async function evaluateChallenges(transaction, { user, month, isLate, now }) {
   const userId = user.id;
   const challenges = await lockAvailableChallenges(transaction, { user, month });
   if (challenges.length === 0) {
@@ -74,7 +77,7 @@ async function evaluateChallenges(transaction, { user, month, now }) {
   for (const challenge of challenges) {
     measuredChallenges.push(await measureProgress(transaction, { userId, challenge, activities }));
   }
-  return saveProgress(transaction, { userId, challenges: measuredChallenges, now });
+  return saveProgress(transaction, { userId, challenges: measuredChallenges, isLate, now });
 }
 
 async function lockAvailableChallenges(transaction, { user, month }) {
@@ -103,10 +106,10 @@ export async function measureProgress(database, { userId, challenge, activities 
   return { ...challenge, contributions, value, routeCoverages };
 }
 
-/** Stores the results of `measureProgress`, and awards each challenge that reached its target. */
-export async function saveProgress(transaction, { userId, challenges, now }) {
+/** Stores the results of `measureProgress` and, unless `isLate`, awards each reached target. */
+export async function saveProgress(transaction, { userId, challenges, isLate = false, now }) {
   const results = challenges.map(challenge => {
-    const isNewlyCompleted = !challenge.completedAt && challenge.value >= challenge.target;
+    const isNewlyCompleted = !isLate && !challenge.completedAt && challenge.value >= challenge.target;
     const completedAt = isNewlyCompleted ? now : challenge.completedAt;
     return { ...challenge, completedAt, isNewlyCompleted };
   });
