@@ -23,6 +23,14 @@ export function lockCuratedRoute(transaction, routeId) {
   return transaction.queryRow(sql`${selectCuratedRoute(routeId)} FOR NO KEY UPDATE`);
 }
 
+/** Also finds an unpublished or deleted route. Resolves to undefined for a rider's route. */
+export async function findCuratedTexts(database, routeId) {
+  const row = await database.queryRow(
+    sql`SELECT texts FROM curated_routes WHERE route_id = ${routeId}`,
+  );
+  return row?.texts;
+}
+
 /** Also finds a deleted route. */
 export function lockCatalogueEntry(transaction, slug) {
   return transaction.queryRow(sql`

@@ -108,14 +108,6 @@ export function findRiderRoute(database, { routeId, userId }) {
   `);
 }
 
-/** The `texts` of a published curated route. Undefined for any other `routeId`. */
-export async function findPublishedTexts(database, routeId) {
-  const row = await database.queryRow(sql`
-    SELECT texts FROM curated_routes WHERE route_id = ${routeId} AND is_published
-  `);
-  return row?.texts;
-}
-
 export async function findRouteElevations(database, routeId) {
   const row = await database.queryRow(
     sql`SELECT elevations_m::real[] FROM routes WHERE id = ${routeId}`,

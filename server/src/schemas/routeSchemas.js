@@ -171,7 +171,7 @@ export const describedRouteSchema = routeDetailSchema
     advice: z
       .object({ safetyNotes: z.string(), trainAccess: z.string() })
       .nullable()
-      .describe('Of the published curated route that this route is, or was copied from'),
+      .describe('Of the curated route that this route is, or was copied from'),
   })
   .meta({ id: 'DescribedRoute' });
 

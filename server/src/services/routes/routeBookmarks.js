@@ -1,17 +1,18 @@
 import { HttpError } from '../../HttpError.js';
+import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
 import {
   deleteBookmark,
   insertBookmark,
   listBookmarkedRouteRows,
 } from '../../repositories/routeBookmarkRepository.js';
-import { findPublishedTexts } from '../../repositories/routeRepository.js';
 import { assertCuratedRegion } from '../curatedRegion.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { presentListedRoute } from './presentCuratedRoute.js';
 
 export async function bookmarkRoute(transaction, { routeId, user, now }) {
   assertCuratedRegion(user);
-  if (!(await findPublishedTexts(transaction, routeId))) {
+  const route = await findCuratedRoute(transaction, routeId);
+  if (!route?.isPublished) {
     throw new HttpError(404, 'ROUTE_NOT_FOUND');
   }
   await insertBookmark(transaction, { routeId, userId: user.id, now });
