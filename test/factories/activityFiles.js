@@ -43,17 +43,20 @@ export function formatGpxRide(points = buildTrackpoints(3)) {
   return formatGpx(`<trk>${formatGpxSegment(points)}</trk>`);
 }
 
-export function formatTcxTrack(points) {
-  const elements = points.map(
-    ({ lat, lon, elevationM, timeMs }) => `<Trackpoint>
-      <Time>${new Date(timeMs).toISOString()}</Time>
-      <Position>
+function formatTcxPoint({ lat, lon, elevationM, timeMs, odometerM }) {
+  const position = `<Position>
         <LatitudeDegrees>${lat}</LatitudeDegrees><LongitudeDegrees>${lon}</LongitudeDegrees>
-      </Position>
+      </Position>`;
+  return `<Trackpoint>
+      <Time>${new Date(timeMs).toISOString()}</Time>
+      ${lat === null ? '' : position}
       <AltitudeMeters>${elevationM}</AltitudeMeters>
-    </Trackpoint>`,
-  );
-  return `<Track>${elements.join('')}</Track>`;
+      ${odometerM === undefined ? '' : `<DistanceMeters>${odometerM}</DistanceMeters>`}
+    </Trackpoint>`;
+}
+
+export function formatTcxTrack(points) {
+  return `<Track>${points.map(formatTcxPoint).join('')}</Track>`;
 }
 
 /** @param {string[]} laps The content of each lap. */
