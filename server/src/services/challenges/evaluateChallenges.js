@@ -109,7 +109,8 @@ export async function measureProgress(database, { userId, challenge, activities 
 /** Stores the results of `measureProgress` and, unless `isLate`, awards each reached target. */
 export async function saveProgress(transaction, { userId, challenges, isLate = false, now }) {
   const results = challenges.map(challenge => {
-    const isNewlyCompleted = !isLate && !challenge.completedAt && challenge.value >= challenge.target;
+    const isNewlyCompleted =
+      !isLate && !challenge.completedAt && challenge.value >= challenge.target;
     const completedAt = isNewlyCompleted ? now : challenge.completedAt;
     return { ...challenge, completedAt, isNewlyCompleted };
   });
