@@ -4,6 +4,7 @@ import { fillActivityCellIds, fillRouteCellIds } from '../services/matching/fill
 import { notifyMatchingRiders } from '../services/matching/notifyMatchingRiders.js';
 import { continueSeries } from '../services/rides/continueSeries.js';
 import { refreshNotifiedCount } from '../services/rides/estimateAudience.js';
+import { storeExpectedPaces } from '../services/rides/expectedPaces.js';
 import { remindOfWeatherCall } from '../services/rides/weatherCalls.js';
 
 export const rideJobs = [
@@ -21,6 +22,11 @@ export const rideJobs = [
     name: 'continueSeries',
     run: ({ database, payload: { rideId }, now }) =>
       database.runTransaction(transaction => continueSeries(transaction, { rideId, now })),
+  },
+  {
+    name: 'storeExpectedPaces',
+    run: ({ database, payload: { rideId } }) =>
+      database.runTransaction(transaction => storeExpectedPaces(transaction, rideId)),
   },
   {
     name: 'remindOfWeatherCall',

@@ -89,9 +89,9 @@ export const EXPORT_SECTIONS = [
     name: 'rideAnswers',
     pageSize: 1000,
     selectRows: userId => sql`
-      SELECT ride_id AS id, joined_at AS at, is_absent, has_rated_pace
+      SELECT ride_id AS id, joined_at AS at, is_absent, has_rated_pace, expected_pace
       FROM ride_participants
-      WHERE user_id = ${userId} AND (is_absent OR has_rated_pace)
+      WHERE user_id = ${userId} AND (is_absent OR has_rated_pace OR expected_pace IS NOT NULL)
     `,
   },
   {

@@ -11,7 +11,7 @@ import { buildParticipationPredicate } from './rideVisibility.js';
  */
 export function listRideAnswers(database, { userId, rides }) {
   const query = sql`
-    SELECT rides.id, rides.end_at, is_absent, has_rated_pace,
+    SELECT rides.id, rides.end_at, is_absent, has_rated_pace, expected_pace,
            (
              SELECT json_build_object(
                'id', activities.id, 'distanceKm', distance_km, 'avgSpeedKmh', avg_speed_kmh
@@ -44,6 +44,14 @@ export async function updateAbsence(transaction, { rideId, userId, isAbsent }) {
   `);
 }
 
+export async function updateExpectedPace(transaction, { rideId, userId, expectedPace }) {
+  await transaction.executeStatement(sql`
+    UPDATE ride_participants
+    SET expected_pace = ${expectedPace}
+    WHERE ride_id = ${rideId} AND user_id = ${userId}
+  `);
+}
+
 export async function markPaceRated(transaction, { rideId, userId }) {
   await transaction.executeStatement(sql`
     UPDATE ride_participants
@@ -55,8 +63,8 @@ export async function markPaceRated(transaction, { rideId, userId }) {
 export async function clearRideAnswers(transaction, userId) {
   await transaction.executeStatement(sql`
     UPDATE ride_participants
-    SET is_absent = false, has_rated_pace = false
-    WHERE user_id = ${userId} AND (is_absent OR has_rated_pace)
+    SET is_absent = false, has_rated_pace = false, expected_pace = NULL
+    WHERE user_id = ${userId} AND (is_absent OR has_rated_pace OR expected_pace IS NOT NULL)
   `);
 }
 

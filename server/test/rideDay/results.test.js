@@ -6,7 +6,7 @@ import { createBlock, createFriendship } from '../factories/relationships.js';
 import { createRider } from '../factories/riders.js';
 import { createActiveRider, createRide } from '../factories/rides.js';
 import { getTimeFromNow, setTime } from '../support/clock.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
+import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 // The default ride starts on this day at 07:00, and takes under three hours.
 const SATURDAY_EVENING = '2027-01-16T18:00+09:00';
@@ -157,6 +157,56 @@ describe('the expected pace', () => {
     const expectedPace = { speedKmh: 20, lowerSpeedKmh: 18, upperSpeedKmh: 22 };
 
     expect(compareWithForecast(speedKmh, expectedPace)).toBe(expectedComparison);
+  });
+});
+
+describe('the expected pace stored at the start', () => {
+  it.each([
+    ['edited', (rider, path) => rider.patch(path, { movingTimeS: 9000 })],
+    ['deleted', (rider, path) => rider.delete(path)],
+  ])('is unchanged after an earlier activity is %s', async (_label, changeActivity) => {
+    const { rider, ride } = await createFinishedRide();
+    await runDueJobs();
+    const [activity] = (await rider.get('/v1/activities')).body.items;
+
+    const response = await changeActivity(rider, `/v1/activities/${activity.id}`);
+
+    expect(response.status).toBeLessThan(300);
+    expect((await getResult(rider, ride)).expectedPace.speedKmh).toBe(24.9);
+  });
+
+  it('is that of the new start after the ride is postponed', async () => {
+    const rider = await createActiveRider();
+    const ride = await createRide({ participants: [rider], startAt: getTimeFromNow({ days: 1 }) });
+    const path = `/v1/rides/${ride.id}`;
+    await ride.organiser.patch(path, { startAt: '2027-01-16T07:00:00+09:00' });
+    setTime(ride.startAt);
+    await runDueJobs();
+    await createActivity(rider, { startedAt: getTimeFromNow({ days: -1 }), speedKmh: 32 });
+    setTime(SATURDAY_EVENING);
+
+    await runDueJobs();
+
+    expect((await getResult(rider, ride)).expectedPace.speedKmh).toBeGreaterThan(27);
+  });
+
+  it('is part of the data export', async () => {
+    const { rider } = await createFinishedRide();
+    await runDueJobs();
+
+    const { content } = (await rider.get('/v1/me/export')).body;
+
+    expect(JSON.parse(content).rideAnswers).toMatchObject([{ expectedPace: { speedKmh: 24.9 } }]);
+  });
+
+  it('is erased with the account', async () => {
+    const { rider } = await createFinishedRide();
+    await runDueJobs();
+
+    await rider.delete('/v1/me');
+
+    const query = sql`SELECT user_id FROM ride_participants WHERE expected_pace IS NOT NULL`;
+    expect(await testServer.database.queryRows(query)).toEqual([]);
   });
 });
 

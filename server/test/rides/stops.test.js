@@ -4,6 +4,7 @@ import { createCurator, createRider } from '../factories/riders.js';
 import { buildStop, createRide } from '../factories/rides.js';
 import { createCuratedRoute, createRoute } from '../factories/routes.js';
 import { buildSlopedCoordinates } from '../factories/slopes.js';
+import { listNotifications } from '../support/listNotifications.js';
 import { listTablesContaining } from '../support/listTablesContaining.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -37,6 +38,26 @@ describe('editing a ride', () => {
     const response = await editRide(await createRide(plan), { title: 'Renamed' });
 
     expect(response.body).toMatchObject(plan);
+  });
+
+  it('notifies a joined rider of a longer stop', async () => {
+    const rider = await createRider();
+    const ride = await createRide({ stops: [buildStop()], participants: [rider] });
+
+    await editRide(ride, { stops: [buildStop({ durationMinutes: 90 })] });
+
+    expect(await listNotifications(rider, 'ride_changed')).toMatchObject([
+      { body: expect.stringContaining('changed the stops.') },
+    ]);
+  });
+
+  it('notifies nobody when the same stops are sent again', async () => {
+    const rider = await createRider();
+    const ride = await createRide({ stops: [buildStop()], participants: [rider] });
+
+    await editRide(ride, { routeId: ride.route.sourceRouteId, stops: ride.stops });
+
+    expect(await listNotifications(rider, 'ride_changed')).toEqual([]);
   });
 
   it('refuses another route when the request leaves out the stops', async () => {

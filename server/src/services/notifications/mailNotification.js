@@ -21,7 +21,7 @@ function buildMail(row, { language, publicUrl }) {
   return { subject: title, text: paragraphs.join('\n\n') };
 }
 
-/** Mails nothing when the notification has been deleted, or the rider has no address. */
+/** Mails nothing when the notification is deleted or hidden, or the rider has no address. */
 export async function mailNotification({ configuration, database, mailer, payload }) {
   const row = await findNotification(database, payload.notificationId);
   const recipient = row && (await findProfile(database, row.userId));

@@ -1,13 +1,11 @@
-import { createPaceEstimator } from '../../domain/expectedPace.js';
 import { compareWithForecast } from '../../domain/forecastComparison.js';
 import { getPaceRatingRefusalCode } from '../../domain/paceRatings.js';
 import { getAttendance } from '../../domain/rideDay.js';
 import { isOrganiser } from '../../domain/rideRoles.js';
-import { findRouteCellIds } from '../../repositories/cellIdRepository.js';
-import { listForecastActivitiesAt } from '../../repositories/forecastInputRepository.js';
 import { findPaceRatingTotals } from '../../repositories/organiserRepository.js';
 import { listCompanionRows, listRideAnswers } from '../../repositories/rideResultRepository.js';
 import { presentRider } from '../friends/presentRider.js';
+import { estimatePaceAtStart } from '../rides/expectedPaces.js';
 import { listNextRides } from '../rides/listNextRides.js';
 import { loadFinishedRide } from './finishedRides.js';
 
@@ -15,14 +13,16 @@ export async function getRideResult(database, { rideId, user, language, now }) {
   const userId = user.id;
   const ride = await loadFinishedRide(database, { rideId, userId, now });
   const { organiserId, seriesId } = ride;
-  const [[answers], expectedPace, companions, [nextRide = null], ownTotals] = await Promise.all([
+  const [[answers], companions, [nextRide = null], ownTotals] = await Promise.all([
     listRideAnswers(database, { userId, rides: [ride] }),
-    estimatePaceAtStart(database, { ride, userId }),
     listCompanions(database, { ride, userId, language, now }),
     listNextRides(database, { organiserId, seriesId, user, rowCount: 1, now }),
     isOrganiser(ride, userId) ? findPaceRatingTotals(database, userId) : null,
   ]);
   const { activity, hasRatedPace } = answers;
+  // None is stored for a ride published by 1.1.0, or until `storeExpectedPaces` has run.
+  const expectedPace =
+    answers.expectedPace ?? (await estimatePaceAtStart(database, { ride, userId }));
   return {
     attendance: getAttendance(answers),
     activity,
@@ -34,14 +34,6 @@ export async function getRideResult(database, { rideId, user, language, now }) {
     companions,
     nextRide,
   };
-}
-
-/** The forecast as of the ride's start, so that the ride's own activity has no part in it. */
-async function estimatePaceAtStart(database, { ride, userId }) {
-  const activities = await listForecastActivitiesAt(database, { userId, instant: ride.startAt });
-  const cellIdsByRouteId = await findRouteCellIds(database, [ride.routeId]);
-  const estimatePace = createPaceEstimator({ activities, now: ride.startAt });
-  return estimatePace({ ...ride, cellIds: cellIdsByRouteId.get(ride.routeId) });
 }
 
 async function listCompanions(database, { ride, userId, language, now }) {

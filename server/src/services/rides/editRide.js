@@ -6,6 +6,7 @@ import { assertAcceptableText } from '../assertAcceptableText.js';
 import { copyRouteForRide } from '../routes/routeAccess.js';
 import { broadcastRideChanged } from '../socketEvents.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
+import { scheduleExpectedPaces } from './expectedPaces.js';
 import { refreshNotifiedCount } from './estimateAudience.js';
 import { pickRideTexts, scheduleMatching } from './publishRide.js';
 import { lockManagedRide } from './rideAccess.js';
@@ -20,6 +21,7 @@ const NOTIFIED_CHANGES = {
   time: ['startAt'],
   meetingPoint: ['meetLat', 'meetLon', 'meetLabel'],
   route: ['polyline', 'distanceKm', 'elevationGainM'],
+  stops: ['stops'],
   pace: ['paceMinKmh', 'paceMaxKmh'],
 };
 
@@ -49,6 +51,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
     fields.visibility === ride.visibility ? ride.shareToken : createShareToken(fields);
   await updateRideDetails(transaction, { ...editedRide, shareToken });
   await rescheduleWeatherCall(transaction, { previousRide: ride, editedRide, now });
+  await scheduleExpectedPaces(transaction, editedRide);
   if (isRouteReplaced) {
     await deleteRoute(transaction, previousRoute.id);
   }

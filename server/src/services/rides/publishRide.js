@@ -11,6 +11,7 @@ import { assertAcceptableText } from '../assertAcceptableText.js';
 import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { copyRouteForRide, loadVisibleRoute } from '../routes/routeAccess.js';
 import { assertValidRide, resolveRide } from './buildRide.js';
+import { scheduleExpectedPaces } from './expectedPaces.js';
 import { inviteRiders } from './inviteRiders.js';
 import { presentRideDetail } from './rideDetail.js';
 import { startSeries } from './rideSeries.js';
@@ -54,6 +55,7 @@ export async function storeRide(transaction, { fields, route, organiserId, now }
   const ride = { ...newRide, id: await insertRide(transaction, newRide) };
   await markParticipantJoined(transaction, { rideId: ride.id, userId: organiserId, now });
   await scheduleWeatherCall(transaction, ride);
+  await scheduleExpectedPaces(transaction, ride);
   await scheduleMatching(transaction, { rideId: ride.id, now });
   return ride;
 }
