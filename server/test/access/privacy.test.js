@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createPhoto } from '../factories/photos.js';
 import { createPrivateResources } from '../factories/privateResources.js';
 import { createFriendship } from '../factories/relationships.js';
 import { postReport } from '../factories/reports.js';
@@ -49,8 +50,17 @@ it("no read shows a rider's email, home town, track or fitness figure, even to a
     fitness.typicalDistanceKm,
   ].map(value => JSON.stringify(value));
   const request = {
-    idsByCollection: { ...idsByCollection, '/v1/riders': [owner.id] },
-    query: { ...buildRideBody({ routeId: ride.routeId }), query: 'Zephyrine' },
+    idsByCollection: {
+      ...idsByCollection,
+      '/v1/photos': [await createPhoto(owner)],
+      '/v1/riders': [owner.id],
+    },
+    query: {
+      ...buildRideBody({ routeId: ride.routeId }),
+      query: 'Zephyrine',
+      opponentId: owner.id,
+      endAt: getTimeFromNow({ days: 7 }).toISOString(),
+    },
   };
 
   const ownerView = await readEveryOperation(owner, request);

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createPrivateResources } from '../factories/privateResources.js';
+import { createBlock } from '../factories/relationships.js';
 import { postReport } from '../factories/reports.js';
 import { createCurator, createRider } from '../factories/riders.js';
-import { buildRideBody } from '../factories/rides.js';
+import { buildRideBody, createRide } from '../factories/rides.js';
 import { buildCuratedTexts, createRoute } from '../factories/routes.js';
 import {
   documentedOperations,
@@ -52,7 +53,37 @@ describe('a stranger, even a curator, gets a 404 and changes nothing', () => {
   });
 });
 
-describe('a stranger gets a 404 for a private id in a body or a query', () => {
+describe("a rider whom a public ride's organiser has blocked gets a 404", () => {
+  async function createBlockedRider() {
+    const [ride, rider] = [await createRide(), await createRider()];
+    await createBlock(ride.organiser, rider);
+    return { ride, rider };
+  }
+
+  it.each(privateOperations.filter(({ path }) => getCollectionPath(path) === '/v1/rides'))(
+    'with $operationId',
+    async ({ operationId, method, path }) => {
+      const { ride, rider } = await createBlockedRider();
+      const url = fillPath(path, name => (name === 'userId' ? ride.organiser.id : ride.id));
+
+      const response = await rider.sendRequest(method, url, {
+        body: buildValidBody(operationId, rider),
+      });
+
+      expect(response.status).toBe(404);
+    },
+  );
+
+  it('with getSharedRide', async () => {
+    const { ride, rider } = await createBlockedRider();
+
+    const response = await rider.get('/v1/shared-ride', { token: ride.shareUrl.split('/').at(-1) });
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('a stranger gets a 404 for a private id given to another collection', () => {
   it.each(
     Object.entries({
       'previewing an activity as a route': (stranger, { activity }) =>
@@ -76,6 +107,8 @@ describe('a stranger gets a 404 for a private id in a body or a query', () => {
           ...buildRideBody({ routeId: (await createRoute(stranger)).id }),
           rideId: ride.id,
         }),
+      'bookmarking a route': (stranger, { route }) =>
+        stranger.put(`/v1/curated-routes/${route.id}/bookmark`),
       'reporting a ride': (stranger, { ride }) => postReport(stranger, 'ride', ride),
       'reporting a message': (stranger, { message }) => postReport(stranger, 'message', message),
     }),

@@ -48,7 +48,7 @@ async function addActivities(rider, friend) {
   return (await rider.get(`/v1/activities/${id}`)).body;
 }
 
-async function addOrganisedRide(rider, friend, startAt) {
+async function addOrganisedRide(rider, friend, fields) {
   const route = await postSuccessfully(rider, '/v1/routes', {
     name: "Zephyrine's loop",
     coordinates: [
@@ -59,10 +59,19 @@ async function addOrganisedRide(rider, friend, startAt) {
   const ride = await postSuccessfully(
     rider,
     '/v1/rides',
-    buildRideBody({ routeId: route.id, startAt, description: 'Ask for Zephyrine' }),
+    buildRideBody({ routeId: route.id, description: 'Ask for Zephyrine', ...fields }),
   );
   await postSuccessfully(friend, `/v1/rides/${ride.id}/join`);
   return ride;
+}
+
+async function addInvitationAndSeatAlert(rider) {
+  const fullRide = await createRide({
+    participants: [await createRider()],
+    capacity: 2,
+    inviteeIds: [rider.id],
+  });
+  await rider.put(`/v1/rides/${fullRide.id}/seat-alert`);
 }
 
 async function addReportsAndBlock(rider, friend, message) {
@@ -94,21 +103,30 @@ export async function createFullAccount() {
   await awardPoints(rider, 50);
   const friend = await createRiderWithPoints('Mika', 50);
   await postSuccessfully(anonymousClient, '/v1/auth/email-codes', { email: rider.email });
-  await rider.patch('/v1/me/notification-settings', { rideMatches: false });
+  await rider.patch('/v1/me/notification-settings', { challenges: false, rideMatchMail: true });
   await rider.put(`/v1/curated-routes/${(await createCuratedRoute()).id}/bookmark`);
 
   const activeBattle = await addBattles(rider, friend);
-  const pastRide = await addOrganisedRide(rider, friend, getTimeFromNow({ hours: 1 }));
+  const pastRide = await addOrganisedRide(rider, friend, { startAt: getTimeFromNow({ hours: 1 }) });
   const activity = await addActivities(rider, friend);
   const recordedRoute = await postSuccessfully(rider, '/v1/routes', {
     name: 'Commute',
     activityId: activity.id,
   });
-  const futureRide = await addOrganisedRide(rider, friend, getTimeFromNow({ days: 3 }));
+  await postSuccessfully(rider, `/v1/routes/${recordedRoute.id}/variants`, {
+    isReversed: true,
+    isOutAndBack: false,
+  });
+  const futureRide = await addOrganisedRide(rider, friend, {
+    startAt: getTimeFromNow({ days: 3 }),
+    isWeekly: true,
+  });
   await postSuccessfully(rider, `/v1/rides/${futureRide.id}/announcements`, {
     text: 'Zephyrine brings a pump',
   });
-  const cancelledRide = await addOrganisedRide(rider, friend, getTimeFromNow({ days: 4 }));
+  const cancelledRide = await addOrganisedRide(rider, friend, {
+    startAt: getTimeFromNow({ days: 4 }),
+  });
   await postSuccessfully(rider, `/v1/rides/${cancelledRide.id}/cancel`, {
     reason: 'Zephyrine is ill',
   });
@@ -116,6 +134,7 @@ export async function createFullAccount() {
   await createMessage(friend, friendRide, 'See you there');
   const message = await createMessage(rider, friendRide, 'My gate code is tangerine');
   await addReportsAndBlock(rider, friend, message);
+  await addInvitationAndSeatAlert(rider);
 
   return { rider, friend, activeBattle, activity, recordedRoute, pastRide, futureRide, friendRide };
 }
