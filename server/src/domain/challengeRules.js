@@ -24,7 +24,7 @@ export function listLiveMonths(now) {
   return uniq(LIVE_OFFSETS_HOURS.map(hours => getMonthKey(moment.utc(now).add({ hours }), 'UTC')));
 }
 
-function hasSameGoal(first, second) {
+export function hasSameGoal(first, second) {
   const fields = first.kind === 'route' ? ['routeId'] : ['kind', 'metric', 'target'];
   return fields.every(field => first[field] === second[field]);
 }

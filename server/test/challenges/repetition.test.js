@@ -57,6 +57,15 @@ describe('a challenge that repeats monthly', () => {
     expect(await listMonth('2027-02')).toHaveLength(1);
   });
 
+  it('is added once when another origin repeats the same goal', async () => {
+    await createChallenge({ title: 'Winter 200', repeatsMonthly: true });
+    await createChallenge({ month: '2026-12', repeatsMonthly: true });
+
+    await runRepetitionAt(LAST_DAY_OF_JANUARY);
+
+    expect(await listMonth('2027-02')).toHaveLength(1);
+  });
+
   it('reaches the current month as soon as an old one is marked', async () => {
     const { id } = await createChallenge({ month: '2026-10' });
 

@@ -1,5 +1,7 @@
+import { uniqWith } from 'es-toolkit';
 import {
   getPreviousMonth,
+  hasSameGoal,
   isDuplicateChallenge,
   listLiveMonths,
   MAX_CHALLENGES_PER_MONTH,
@@ -35,7 +37,8 @@ export async function repeatChallenges(transaction, now) {
  */
 export async function copyChallenges(transaction, { sources, month, now }) {
   const storedChallenges = await listMonthChallenges(transaction, month);
-  const newSources = sources.filter(
+  // Two sources can share a goal: a copy that was renamed in 1.1.0 has an origin of its own.
+  const newSources = uniqWith(sources, hasSameGoal).filter(
     source => !storedChallenges.some(stored => isDuplicateChallenge(source, stored)),
   );
   const listedCount = storedChallenges.filter(({ archivedAt }) => !archivedAt).length;
