@@ -22,7 +22,11 @@ export function CoverFace({ cover, tintColor }) {
           <FeColorMatrix type="saturate" values="0" />
         </Filter>
       </Defs>
-      <G filter={`url(#${filterId})`}>{scene}</G>
+      <G filter={`url(#${filterId})`}>
+        {/* Extends the filter region to the face. Android miscalculates a transformed child's bounds. */}
+        <Circle r={40} fill={tintColor} />
+        {scene}
+      </G>
       <Circle r={40} fill={tintColor} opacity={0.5} />
     </>
   );

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Stop, Text } from 'react-native-svg';
+import { Circle, G, Stop, Text } from 'react-native-svg';
 import { buildChallenge, buildRouteChallenge } from '../../../../test/factories/challenges';
 import { renderScreen } from '../../../../test/renderScreen';
 import { medalMetals, unearnedMedalColors } from '../../../theme/medalColors';
@@ -36,6 +36,14 @@ it("draws a route challenge with its route's cover", async () => {
   await renderMedal(buildRouteChallenge({ cover: 'biwaichi' }));
 
   expect(screen.UNSAFE_queryAllByType(BiwaichiScene)).toHaveLength(1);
+});
+
+it("includes the untransformed face in the region of an unearned cover's filter", async () => {
+  await renderMedal(buildRouteChallenge({ cover: 'biwaichi' }));
+
+  const filteredGroup = screen.UNSAFE_getAllByType(G).find(group => group.props.filter);
+
+  expect(filteredGroup.props.children[0]).toMatchObject({ type: Circle, props: { r: 40 } });
 });
 
 it.each([
