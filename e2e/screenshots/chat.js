@@ -17,6 +17,21 @@ async function sendText({ page, t }, text) {
   await page.getByRole('button', { name: t('chat:composer.send'), exact: true }).click();
 }
 
+/** Types in a new ride's chat, then calls `changeRide`. Resolves to the parameters of RideChat. */
+async function typeBeforeChange({ page, t, rider, createRider }, changeRide) {
+  const organiser = await createRider({ displayName: 'Kenji Mori' });
+  const params = await createJoinedRide(organiser, [rider]);
+  await openScreen(page, 'RideChat', params);
+  await page.getByRole('textbox').fill('Could we start at the east exit instead?');
+  await changeRide(organiser, `/v1/rides/${params.rideId}`);
+  await page.getByText(t('chat:unsentTitle')).waitFor();
+  return params;
+}
+
+function typeAndLeave(context) {
+  return typeBeforeChange(context, (_organiser, path) => context.rider.post(`${path}/leave`));
+}
+
 export const scenarios = [
   { ...CHAT, name: 'conversation' },
   {
@@ -62,6 +77,22 @@ export const scenarios = [
       await receiveWhileScrolledUp(backend, { page, sender, rideId, texts: ['One', 'Two'] });
       await page.getByText(t('chat:newMessageCount', { count: 2 })).waitFor();
     },
+  },
+  {
+    name: 'draft-after-cancellation',
+    login: ({ createRider }) => createRider(),
+    steps: context =>
+      typeBeforeChange(context, (organiser, path) => organiser.post(`${path}/cancel`, {})),
+  },
+  {
+    name: 'draft-after-leaving',
+    login: ({ createRider }) => createRider(),
+    steps: typeAndLeave,
+  },
+  {
+    name: 'draft-on-ride-detail',
+    login: ({ createRider }) => createRider(),
+    steps: async context => openScreen(context.page, 'RideDetail', await typeAndLeave(context)),
   },
   {
     name: 'unsent',

@@ -17,6 +17,7 @@ import { fetchOlderPage, refreshMessages } from './fetchMessages';
 
 const MESSAGE = buildChatMessage({ text: 'Received' });
 const ALL_TEXTS = ['Received', 'Queued', 'Typed'];
+const MERGED_DRAFT = 'Typed\nQueued';
 
 async function createPhoneWithChat(messages = [MESSAGE]) {
   const phone = await createTestStore();
@@ -71,17 +72,17 @@ describe('a refresh', () => {
 });
 
 describe('a stored chat', () => {
-  it('is erased by leaving the ride', async () => {
+  it('keeps only the unsent text, as one draft, after leaving the ride', async () => {
     const { store, callApi } = await createPhoneWithChat();
 
     await callApi('leaveRide', { id: rideId });
 
-    expect(listTexts(store)).toEqual([]);
+    expect(listTexts(store)).toEqual([MERGED_DRAFT]);
   });
 
   it.each([
-    [403, 'CHAT_PARTICIPANTS_ONLY', []],
-    [404, 'NOT_FOUND', []],
+    [403, 'CHAT_PARTICIPANTS_ONLY', [MERGED_DRAFT]],
+    [404, 'NOT_FOUND', [MERGED_DRAFT]],
     [403, 'BLOCKED_BY_PROXY', ALL_TEXTS],
   ])('after a %i %s holds %j', async (status, code, expected) => {
     const { store, callApi } = await createPhoneWithChat();

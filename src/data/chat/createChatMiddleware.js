@@ -1,16 +1,20 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../api';
-import { saveDraft } from './chatDrafts';
+import { appendToDraft } from './chatDrafts';
 import { messagesErased, messagesReceived, messagesRefreshed } from './chatMessagesSlice';
-import { removeEntries } from './chatOutbox';
+import { removeEntries, selectOutbox } from './chatOutbox';
 
-// A status is not enough to erase unsent text: a proxy can also answer 403 or 404.
+// A status is not enough to erase a chat: a proxy can also answer 403 or 404.
 const NO_ACCESS_CODES = ['CHAT_PARTICIPANTS_ONLY', 'NOT_FOUND'];
 
-function eraseChat(rideId, dispatch) {
+/** Moves the chat's outbox entries to its draft, which `UnsentTextCard` shows until it is deleted. */
+function eraseChat(rideId, { dispatch, getState }) {
+  const isInChat = entry => entry.rideId === rideId;
+  for (const entry of selectOutbox(getState()).filter(isInChat)) {
+    dispatch(appendToDraft(entry));
+  }
+  dispatch(removeEntries(isInChat));
   dispatch(messagesErased(rideId));
-  dispatch(removeEntries(entry => entry.rideId === rideId));
-  dispatch(saveDraft({ rideId, text: '' }));
 }
 
 /** Removes confirmed messages from the outbox, and erases the chat of a ride that the rider left. */
@@ -23,13 +27,13 @@ export function createChatMiddleware() {
   });
   startListening({
     matcher: api.endpoints.leaveRide.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => eraseChat(meta.arg.originalArgs.id, dispatch),
+    effect: ({ meta }, store) => eraseChat(meta.arg.originalArgs.id, store),
   });
   startListening({
     matcher: api.endpoints.getChat.matchRejected,
-    effect: ({ payload: error, meta }, { dispatch }) => {
+    effect: ({ payload: error, meta }, store) => {
       if (NO_ACCESS_CODES.includes(error?.code)) {
-        eraseChat(meta.arg.originalArgs.id, dispatch);
+        eraseChat(meta.arg.originalArgs.id, store);
       }
     },
   });

@@ -6,8 +6,11 @@ import { useIsAppActive } from '../useIsAppActive';
 import { useIsOffline } from '../useIsOffline';
 import { selectIsInterrupted } from './chatConnectionsSlice';
 
-/** Moves the rider's read marker to `sentAt` whenever the chat is on screen and connected. */
-export function useMarkChatRead(rideId, sentAt) {
+/**
+ * Moves the rider's read marker to `sentAt` whenever the chat is on screen and connected. A change
+ * of `unseenCount` repeats the request, which updates the unread badges.
+ */
+export function useMarkChatRead(rideId, { sentAt, unseenCount }) {
   const dispatch = useDispatch();
   const [markChatRead] = useMarkChatReadMutation();
   const isFocused = useIsFocused();
@@ -23,5 +26,5 @@ export function useMarkChatRead(rideId, sentAt) {
     markChatRead({ id: rideId, body: { sentAt } }).then(({ data }) =>
       dispatch(api.util.updateQueryData('getChat', { id: rideId }, chat => ({ ...chat, ...data }))),
     );
-  }, [canMarkRead, dispatch, markChatRead, rideId, sentAt]);
+  }, [canMarkRead, dispatch, markChatRead, rideId, sentAt, unseenCount]);
 }

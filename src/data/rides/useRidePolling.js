@@ -3,12 +3,12 @@ import { useIsOffline } from '../useIsOffline';
 
 const POLLING_INTERVAL_MS = 10_000;
 
-/** Refetches a read of an upcoming `ride` on screen, unless the rider has joined and gets pushes. */
+/** Refetches a read of an upcoming `ride` on screen, for a rider who gets no `changed` frames of it. */
 export function useRidePolling(endpoint, ride) {
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
 
-  const hasJoined = ride?.participantState === 'joined';
+  const getsFrames = ['joined', 'invited'].includes(ride?.participantState);
   const isUpcoming = ride?.status !== 'cancelled' && Date.parse(ride?.startAt) > Date.now();
 
   endpoint.useQuerySubscription(
@@ -17,7 +17,7 @@ export function useRidePolling(endpoint, ride) {
       pollingInterval: POLLING_INTERVAL_MS,
       skipPollingIfUnfocused: true,
       refetchOnMountOrArgChange: false,
-      skip: hasJoined || !isUpcoming || !isFocused || isOffline,
+      skip: getsFrames || !isUpcoming || !isFocused || isOffline,
     },
   );
 }

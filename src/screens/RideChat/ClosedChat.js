@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { FactLine } from '../../components/FactLine';
 import { Notice } from '../../components/Notice';
+import { UnsentTextCard } from '../../components/rides/UnsentTextCard';
 import { Row } from '../../components/Row';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { PagedList } from '../../components/states/PagedList';
@@ -45,7 +46,12 @@ export function ClosedChat({ rideId }) {
     <StackScreen title={t('title')} isScrollable={false}>
       <PagedList
         query={query}
-        header={<Notice tone="neutral" message={t('explanation')} />}
+        header={
+          <>
+            <Notice tone="neutral" message={t('explanation')} />
+            <UnsentTextCard rideId={rideId} />
+          </>
+        }
         renderItem={({ item }) => <MessageCard message={item} onSelect={setSelectedMessage} />}
         skeleton={<RowSkeleton isSeparated />}
       />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { AnnouncementCard } from '../../components/rideDay/AnnouncementCard';
+import { UnsentTextCard } from '../../components/rides/UnsentTextCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
@@ -58,12 +59,15 @@ export function Conversation({ chat, ride, historyQuery }) {
       isScrollable={messages.length === 0}
       footer={
         readOnlyCode ? (
-          <Notice
-            tone="neutral"
-            icon={Lock}
-            title={t('readOnly.title')}
-            message={t(`readOnly.${readOnlyCode}`)}
-          />
+          <>
+            <UnsentTextCard rideId={rideId} numberOfLines={3} />
+            <Notice
+              tone="neutral"
+              icon={Lock}
+              title={t('readOnly.title')}
+              message={t(`readOnly.${readOnlyCode}`)}
+            />
+          </>
         ) : (
           <Composer
             ref={inputRef}

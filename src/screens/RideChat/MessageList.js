@@ -25,7 +25,7 @@ export function MessageList({ ref, rideId, messages, historyQuery, onSelect, onE
   const { getDateKey } = useFormatters();
   const formatDayHeading = useFormatDayHeading();
   const { seenSentAt, unseenCount, handleScroll } = useUnseenMessages(messages);
-  useMarkChatRead(rideId, seenSentAt);
+  useMarkChatRead(rideId, { sentAt: seenSentAt, unseenCount });
 
   const rows = useMemo(() => buildMessageRows(messages, getDateKey), [messages, getDateKey]);
 

@@ -276,15 +276,16 @@ describe('a message that arrives while the list is scrolled up', () => {
 
   async function receiveUnseenMessage() {
     await openChat({ history: [SEEN_MESSAGE] });
+    await expectReadMarkers(SEEN_MESSAGE);
     scrollList(400);
     socketServer.broadcastFrame({ type: 'message', ...NEW_MESSAGE });
     await screen.findByRole('button', { name: '1 new message' });
   }
 
-  it('stays unread, behind a button', async () => {
+  it('stays unread, and resends the earlier marker to get the unread count', async () => {
     await receiveUnseenMessage();
 
-    await expectReadMarkers(SEEN_MESSAGE);
+    await expectReadMarkers(SEEN_MESSAGE, SEEN_MESSAGE);
   });
 
   it('is read once the list is back at the latest message', async () => {
@@ -292,7 +293,7 @@ describe('a message that arrives while the list is scrolled up', () => {
 
     scrollList(0);
 
-    await expectReadMarkers(SEEN_MESSAGE, NEW_MESSAGE);
+    await expectReadMarkers(SEEN_MESSAGE, SEEN_MESSAGE, NEW_MESSAGE);
     expect(screen.queryByText('1 new message')).toBeNull();
   });
 });
@@ -349,6 +350,37 @@ describe('losing access', () => {
     await openChat({ chat: { readOnlyCode: 'CHAT_EXPIRED' } });
 
     expect(screen.getByText('The ride ended more than 7 days ago.')).toBeOnTheScreen();
+  });
+
+  async function loseAccessWhileSending(text) {
+    await openChat();
+    socketServer.setEchoing(false);
+    sendText(text);
+    apiServer.refuse('getChat', { status: 403, code: 'CHAT_PARTICIPANTS_ONLY' });
+    socketServer.disconnectClients(4403);
+    await screen.findByText('Not sent to the chat');
+  }
+
+  it('shows a removed rider their unsent message', async () => {
+    await loseAccessWhileSending('On my way');
+
+    expect(screen.getByText('On my way')).toBeOnTheScreen();
+  });
+
+  it('lets a removed rider delete their unsent message', async () => {
+    await loseAccessWhileSending('On my way');
+
+    fireEvent.press(screen.getByText('Delete'));
+
+    expect(screen.queryByText('On my way')).toBeNull();
+  });
+
+  it('shows the draft of a read-only chat', async () => {
+    const chatDrafts = [{ rideId: CHAT_RIDE_ID, text: 'On my way' }];
+
+    await openChat({ chat: { readOnlyCode: 'CHAT_CANCELLED' }, accountValues: { chatDrafts } });
+
+    expect(screen.getByText('On my way')).toBeOnTheScreen();
   });
 
   it('hides the messages from a rider who was removed from the ride', async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { UnsentTextCard } from '../../components/rides/UnsentTextCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useListClosedChatsQuery } from '../../data/api';
@@ -17,6 +18,7 @@ export function UnavailableChat({ rideId, error }) {
   }
   return (
     <StackScreen title={t('title')}>
+      <UnsentTextCard rideId={rideId} />
       {isLoading ? (
         <ChatSkeleton />
       ) : (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DetailMap } from '../../components/map/DetailMap';
 import { RideOverview } from '../../components/rides/RideOverview';
+import { UnsentTextCard } from '../../components/rides/UnsentTextCard';
 import { MapDetailScreen } from '../../components/screen/MapDetailScreen';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -51,7 +52,12 @@ function LoadedRide({ ride, query }) {
     >
       <RideOverview
         ride={ride}
-        notice={<RideStateNotice ride={ride} />}
+        notice={
+          <>
+            <RideStateNotice ride={ride} />
+            {ride.participantState !== 'joined' && <UnsentTextCard rideId={ride.id} />}
+          </>
+        }
         weatherCallActions={canCallWeather && <WeatherCallButtons ride={ride} />}
         onImport={() => navigation.navigate('Import')}
         onOpenOrganiser={() => navigation.navigate('Rider', { userId: ride.organiserId })}
@@ -88,6 +94,7 @@ export function RideDetailScreen({ navigation, route: { params } }) {
   }
   return (
     <StackScreen title={t('title')}>
+      {isMissing && <UnsentTextCard rideId={params.rideId} />}
       {isMissing ? (
         <EmptyState
           illustration="search"
