@@ -53,7 +53,8 @@ describe('a rider can store', () => {
   });
 
   it('500 upcoming rides', async () => {
-    const { organiser, routeId } = await createRide();
+    // A public ride could not be copied, because its share token is unique.
+    const { organiser, routeId } = await createRide({ visibility: 'friends' });
     await fillTable('rides', 499);
     const body = buildRideBody({ routeId });
 
