@@ -8,7 +8,8 @@ const LISTING_COLUMNS = sql`
 
 function selectCuratedRoute(routeId) {
   return sql`
-    SELECT ${ROUTE_DETAIL_COLUMNS}, ${LISTING_COLUMNS}, highlights, areas, tags, best_months
+    SELECT ${ROUTE_DETAIL_COLUMNS}, ${LISTING_COLUMNS}, highlights, areas, tags, best_months,
+           md5(polyline || distance_km) AS line_hash
     FROM ${CURATED_TABLES}
     WHERE route_id = ${routeId} AND deleted_at IS NULL
   `;

@@ -80,6 +80,7 @@ export const curatedRouteChangesSchema = z
       .describe('An omitted text keeps its value'),
     line: routeSourceSchema,
     shouldTrace: z.boolean().describe('Without line: replaces an overview by its trace on roads'),
+    expectedLineHash: z.string().max(32).describe('Answers 409 unless it is the current lineHash'),
     isChecked: z.boolean().describe('true sets checkedAt to now. Without it, a new line clears it'),
     distanceKm: z
       .number()
@@ -94,7 +95,7 @@ export const curatedRouteChangesSchema = z
   .meta({ id: 'CuratedRouteChanges' });
 
 export const newCuratedRouteSchema = curatedRouteChangesSchema
-  .omit({ shouldTrace: true })
+  .omit({ shouldTrace: true, expectedLineHash: true })
   .extend({ texts: contentShape.texts })
   .required({ difficulty: true, line: true })
   .meta({ id: 'NewCuratedRoute' });
@@ -164,5 +165,6 @@ export const adminRouteSchema = routeDetailSchema
     ),
     start: positionSchema,
     checkedAt: checkedAtSchema,
+    lineHash: z.string().describe('Changes with the line and with distanceKm'),
   })
   .meta({ id: 'AdminRoute' });

@@ -163,6 +163,27 @@ describe('the checked mark', () => {
   });
 });
 
+describe('an edit with expectedLineHash', () => {
+  const coordinates = buildNorthboundCoordinates({ distanceKm: 43 });
+
+  async function checkRouteAfter(otherChanges) {
+    const route = await createCuratedRoute({ isOverview: true });
+    await patchRoute(route, otherChanges);
+    return patchRoute(route, { isChecked: true, expectedLineHash: route.lineHash });
+  }
+
+  it.each([
+    ['line', { line: { coordinates } }],
+    ['published distance', { distanceKm: 80 }],
+  ])('is refused after another curator changed the %s', async (_name, otherChanges) => {
+    expect((await checkRouteAfter(otherChanges)).code).toBe('ROUTE_LINE_CHANGED');
+  });
+
+  it('is saved after another curator changed the difficulty', async () => {
+    expect((await checkRouteAfter({ difficulty: 5 })).checkedAt).toBe(new Date().toISOString());
+  });
+});
+
 describe('a highlight 10 km north of 35.68°', () => {
   const texts = { name: 'Bakery', description: '' };
   const buildHighlights = distanceKm => [{ distanceKm, en: texts, ja: texts }];

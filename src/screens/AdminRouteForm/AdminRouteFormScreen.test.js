@@ -195,12 +195,39 @@ it('asks for the trace of an overview with the published distance as typed', asy
   expect(onNavigate.mock.lastCall[1].trace).toEqual({ routeId: route.id, distanceKm: 75 });
 });
 
-it('sends the checked mark', async () => {
-  await renderForm({ checkedAt: null });
+describe('the checked mark', () => {
+  const [LINE_HASH, NEW_LINE_HASH] = ['a', 'b'].map(digit => digit.repeat(32));
 
-  await userEvent.press(screen.getByText('Checked'));
+  /** Sets the mark in the form, and then replaces the line on the server. */
+  async function markReplacedLine() {
+    const { route, adapters } = await renderForm({ checkedAt: null, lineHash: LINE_HASH });
+    await userEvent.press(screen.getByText('Checked'));
+    apiServer.respond('getAdminRoute', { ...route, isOverview: false, lineHash: NEW_LINE_HASH });
+    return adapters;
+  }
 
-  expect(await saveForm()).toEqual({ isChecked: true });
+  it('is sent for the line that the form opened with, also after a refetch', async () => {
+    const { networkStatus } = await markReplacedLine();
+
+    act(() => networkStatus.emit(false));
+    act(() => networkStatus.emit(true));
+    await screen.findByText('Exact track');
+
+    expect(await saveForm()).toEqual({ isChecked: true, expectedLineHash: LINE_HASH });
+  });
+
+  it('is sent for the new line once the curator has been told of it', async () => {
+    await markReplacedLine();
+    apiServer.refuse('updateCuratedRoute', { status: 409, code: 'ROUTE_LINE_CHANGED' });
+    await pressButton('Save');
+    await screen.findByText('Exact track');
+    apiServer.respond('updateCuratedRoute', {});
+
+    await saveForm();
+
+    const [, { body }] = apiServer.listRequests('updateCuratedRoute');
+    expect(body.expectedLineHash).toBe(NEW_LINE_HASH);
+  });
 });
 
 describe('a checked route with a new trace of 10 km', () => {

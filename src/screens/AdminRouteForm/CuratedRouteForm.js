@@ -40,6 +40,7 @@ export function CuratedRouteForm({ route, newLine }) {
   const formatters = useFormatters();
   const { showInfoToast, showToast } = useToast();
   const [language, setLanguage] = useState(i18n.language);
+  const [initialLineHash] = useState(route.lineHash);
   const isNewRoute = !route.id;
   const line = newLine?.preview ?? route;
   const [saveRoute, write] = useWrite(
@@ -108,7 +109,12 @@ export function CuratedRouteForm({ route, newLine }) {
   function handleValid(values) {
     const fields = isNewRoute ? values : pickChanges(values);
     const lineFields = newLine && buildLineFields(newLine, values);
-    saveRoute({ id: route.id, body: { ...lineFields, ...fields } });
+    const body = { ...lineFields, ...fields };
+    if ('isChecked' in body || 'highlights' in body) {
+      // A failed save refetches the route, so the curator has then seen its current line.
+      body.expectedLineHash = write.error ? route.lineHash : initialLineHash;
+    }
+    saveRoute({ id: route.id, body });
   }
 
   return (

@@ -5,6 +5,7 @@ import { classifyShape } from '../../domain/routeShape.js';
 const CURATED_FIELDS = [
   'isPublished',
   'checkedAt',
+  'lineHash',
   'texts',
   'start',
   'highlights',

@@ -53,6 +53,9 @@ export async function editCuratedRoute(
   { routeId, user, changes, track, now },
 ) {
   const route = requireRoute(await lockCuratedRoute(transaction, routeId));
+  if (changes.expectedLineHash && changes.expectedLineHash !== route.lineHash) {
+    throw new HttpError(409, 'ROUTE_LINE_CHANGED');
+  }
   assertAcceptableText(pick(changes, TEXT_FIELDS), pick(route, TEXT_FIELDS));
   const line = await resolveChangedLine(
     { database: transaction, roadRouter, trackPool },
