@@ -30,7 +30,7 @@ export const EXPORT_SECTIONS = [
     pageSize: 20,
     selectRows: userId => sql`
       SELECT id, created_at AS at, name, distance_km, elevation_gain_m, polyline, elevations_m,
-             is_copy AS is_ride_copy
+             is_copy AND variant IS NULL AS is_ride_copy, variant
       FROM routes
       WHERE owner_id = ${userId}
     `,
@@ -52,7 +52,7 @@ export const EXPORT_SECTIONS = [
       SELECT id, created_at AS at, title, description, start_at, time_zone, meet_label, meet_lat,
              meet_lon, route_id, pace_min_kmh, pace_max_kmh, capacity, visibility, cancelled_at,
              cancellation_reason, stops, tags, bring, weather_call_lead_minutes, weather_confirmed_at,
-             share_token
+             share_token, series_id
       FROM rides
       WHERE organiser_id = ${userId}
     `,
@@ -73,6 +73,15 @@ export const EXPORT_SECTIONS = [
       SELECT ride_id AS id, created_at AS at
       FROM seat_alerts
       WHERE user_id = ${userId}
+    `,
+  },
+  {
+    name: 'rideInvitations',
+    pageSize: 1000,
+    selectRows: userId => sql`
+      SELECT ride_id AS id, invited_at AS at, state, is_reinvited
+      FROM ride_participants
+      WHERE user_id = ${userId} AND invited_at IS NOT NULL
     `,
   },
   {
@@ -138,7 +147,8 @@ export const EXPORT_SECTIONS = [
     name: 'blockedRiders',
     pageSize: 1000,
     selectRows: userId => sql`
-      SELECT profiles.id, blocks.created_at AS at, ${buildVisibleNameExpression(userId)} AS display_name
+      SELECT profiles.id, blocks.created_at AS at, ${buildVisibleNameExpression(userId)} AS display_name,
+             blocker_name AS own_name_when_blocking
       FROM blocks
       JOIN profiles ON profiles.id = blocked_id
       WHERE blocker_id = ${userId}
@@ -177,7 +187,7 @@ export const EXPORT_SECTIONS = [
     name: 'points',
     pageSize: 1000,
     selectRows: userId => sql`
-      SELECT id, at, delta, reason, ref_id
+      SELECT id, at, delta, earned_points, reason, ref_id
       FROM points_ledger
       WHERE user_id = ${userId}
     `,

@@ -37,15 +37,16 @@ it("holds the rider's data from every feature", async () => {
     organisedRides: { length: 3 },
     weeklyRides: [{ plan: { description: 'Ask for Zephyrine' } }],
     seatAlerts: { length: 1 },
+    rideInvitations: [{ state: 'invited', isReinvited: false }],
     joinedRides: [{ id: friendRide.id }],
     announcements: [{ text: 'Zephyrine brings a pump' }],
     chatMessages: [{ text: 'My gate code is tangerine' }],
     friends: [{ displayName: 'Mika' }],
-    blockedRiders: { length: 1 },
+    blockedRiders: [{ ownNameWhenBlocking: 'Zephyrine' }],
     reports: [{ comment: 'From Zephyrine' }],
     battles: { length: 2 },
     badges: [{ points: 50 }],
-    points: expect.arrayContaining([expect.objectContaining({ delta: -10 })]),
+    points: expect.arrayContaining([expect.objectContaining({ delta: -10, earnedPoints: 0 })]),
   });
 });
 
