@@ -1,4 +1,5 @@
 import sql, { join } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 
 /** `{minKmh, maxKmh}` of a joined `fitness_profiles` row; null when a LEFT JOIN found none. */
 export const PUBLIC_PACE_RANGE = sql`
@@ -11,13 +12,14 @@ export const PUBLIC_PACE_RANGE = sql`
 `;
 
 export function findFitnessProfile(database, userId) {
-  return database.queryRow(sql`
+  const query = sql`
     SELECT owner_id, ftp_proxy_speed_kmh, typical_distance_km, typical_elevation_m, preferred_days,
            preferred_start_hour, rides_last_28d, flat_speed_kmh, is_climbing_known, updated_at,
            ${PUBLIC_PACE_RANGE} AS pace_range
     FROM fitness_profiles
     WHERE owner_id = ${userId}
-  `);
+  `;
+  return database.queryRow(prepareQuery(query));
 }
 
 export async function upsertFitnessProfiles(transaction, profiles) {

@@ -6,20 +6,16 @@ import { subtractDays } from '../domain/units.js';
 import { buildNotBlockedPredicate } from './relationshipPredicates.js';
 import { buildParticipationPredicate, buildRideVisiblePredicate } from './rideVisibility.js';
 
-function buildCancelledOrDonePredicate(now) {
-  return sql`(
-    rides.cancelled_at IS NOT NULL OR rides.start_at <= ${new Date(now - RIDE_DURATION_MS)}
-  )`;
-}
-
 /** The upcoming and recent rides, not cancelled, in which the rider has any `viewerState`, by start. */
 export function listOwnRides(database, { userId, now }) {
+  // A join makes PostgreSQL scan every ride for a rider who has a few hundred.
   const query = sql`
     SELECT rides.id, rides.title, rides.start_at, rides.distance_km, rides.pace_min_kmh,
-           rides.stops, rides.time_zone, ride_participants.state AS viewer_state
-    FROM ride_participants
-    JOIN rides ON rides.id = ride_participants.ride_id
-    WHERE ride_participants.user_id = ${userId}
+           rides.stops, rides.time_zone,
+           (SELECT state FROM ride_participants WHERE ride_id = rides.id AND user_id = ${userId})
+             AS viewer_state
+    FROM rides
+    WHERE rides.id = ANY(ARRAY(SELECT ride_id FROM ride_participants WHERE user_id = ${userId}))
       AND rides.cancelled_at IS NULL
       AND rides.start_at > ${subtractDays(now, ATTENDANCE_QUESTION_DAYS)}
       AND ${buildNotBlockedPredicate(userId, sql`rides.organiser_id`)}
@@ -28,29 +24,20 @@ export function listOwnRides(database, { userId, now }) {
   return database.queryRows(prepareQuery(query));
 }
 
-function buildSectionPredicate({ section, endedRideIds, now }) {
-  const isOver = sql`(${buildCancelledOrDonePredicate(now)} OR rides.id = ANY(${endedRideIds}))`;
-  return {
-    upcoming: sql`NOT ${isOver}`,
-    invited: sql`NOT ${isOver} AND rides.start_at > ${now}`,
-    past: isOver,
-  }[section];
-}
-
-/** The `id` and `startAt` of the rider's own rides: past ones latest first, others soonest first. */
-export function listMyRideKeys(database, { userId, section, endedRideIds, cursor, rowCount, now }) {
-  const [direction, comparison] = section === 'past' ? [sql`DESC`, sql`<`] : [sql`ASC`, sql`>`];
-  const cursorPredicate = cursor
-    ? sql`AND (rides.start_at, rides.id) ${comparison} (${cursor.startAt}, ${cursor.id})`
-    : empty;
+/** The `id` and `startAt` of the rider's joined rides that are over or cancelled, latest first. */
+export function listPastRideKeys(database, { userId, finishedRideIds, cursor, rowCount, now }) {
   const query = sql`
     SELECT rides.id, rides.start_at
     FROM rides
-    WHERE ${buildParticipationPredicate(userId, section === 'invited' ? 'invited' : 'joined')}
-      AND ${buildSectionPredicate({ section, endedRideIds, now })}
+    WHERE ${buildParticipationPredicate(userId, 'joined')}
+      AND (
+        rides.cancelled_at IS NOT NULL
+        OR rides.start_at <= ${new Date(now - RIDE_DURATION_MS)}
+        OR rides.id = ANY(${finishedRideIds})
+      )
       AND ${buildRideVisiblePredicate(userId)}
-      ${cursorPredicate}
-    ORDER BY rides.start_at ${direction}, rides.id ${direction}
+      ${cursor ? sql`AND (rides.start_at, rides.id) < (${cursor.startAt}, ${cursor.id})` : empty}
+    ORDER BY rides.start_at DESC, rides.id DESC
     LIMIT ${rowCount}
   `;
   return database.queryRows(prepareQuery(query));

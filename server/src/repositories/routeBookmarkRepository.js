@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { ROUTE_SUMMARY_COLUMNS } from './routeRepository.js';
 
 export function insertBookmark(transaction, { routeId, userId, now }) {
@@ -11,14 +12,15 @@ export function insertBookmark(transaction, { routeId, userId, now }) {
 
 /** The published routes among the rider's bookmarks, newest bookmark first. */
 export function listBookmarkedRouteRows(database, userId) {
-  return database.queryRows(sql`
+  const query = sql`
     SELECT ${ROUTE_SUMMARY_COLUMNS}, texts
     FROM route_bookmarks
     JOIN curated_routes USING (route_id)
     JOIN routes ON routes.id = route_id
     WHERE user_id = ${userId} AND is_published
     ORDER BY route_bookmarks.created_at DESC, route_id
-  `);
+  `;
+  return database.queryRows(prepareQuery(query));
 }
 
 export function deleteBookmark(transaction, { routeId, userId }) {

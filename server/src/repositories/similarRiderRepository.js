@@ -25,11 +25,12 @@ export async function refreshSuggestibleRiders(transaction, userIds) {
 
 /** Resolves to null for a rider without a fitness profile. */
 export async function findTraitClasses(database, userId) {
-  const row = await database.queryRow(sql`
+  const query = sql`
     SELECT trait_classes
     FROM rider_traits
     WHERE user_id = ${userId}
-  `);
+  `;
+  const row = await database.queryRow(prepareQuery(query));
   return row?.traitClasses ?? null;
 }
 
