@@ -7,6 +7,7 @@ import { RideCard } from '../../components/rides/RideCard';
 import { useScrollViewProps } from '../../components/screen/useScrollViewProps';
 import { SectionHeader } from '../../components/SectionHeader';
 import { CardSkeleton } from '../../components/states/CardSkeleton';
+import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { ListFooter } from '../../components/states/PagedList';
 import { useRecommendationPages } from './useRecommendationPages';
 
@@ -19,6 +20,13 @@ const GROUPS_BY_VERDICT = {
   stretch: 'easyOrStretch',
   too_hard: 'tooHard',
 };
+
+function ListEnd({ query }) {
+  if (query.items.length > 0) {
+    return <ListFooter query={query} />;
+  }
+  return query.isLoading ? <CardSkeleton /> : <ErrorNotice error={query.error} onRetry={query.refetch} />;
+}
 
 /** Home's scrolling list: the recommendations under their headings, between `header` and `footer`. */
 export function RecommendationList({ firstPage, excludedRideIds, header, footer, onRefresh }) {
@@ -66,7 +74,7 @@ export function RecommendationList({ firstPage, excludedRideIds, header, footer,
       }
       ListFooterComponent={
         <Column>
-          {query.isLoading ? <CardSkeleton /> : <ListFooter query={query} />}
+          <ListEnd query={query} />
           {footer}
         </Column>
       }
