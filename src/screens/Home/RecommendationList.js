@@ -25,7 +25,11 @@ function ListEnd({ query }) {
   if (query.items.length > 0) {
     return <ListFooter query={query} />;
   }
-  return query.isLoading ? <CardSkeleton /> : <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  return query.isLoading ? (
+    <CardSkeleton />
+  ) : (
+    <ErrorNotice error={query.error} onRetry={query.refetch} />
+  );
 }
 
 /** Home's scrolling list: the recommendations under their headings, between `header` and `footer`. */
