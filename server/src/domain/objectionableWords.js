@@ -28,7 +28,7 @@ const KATAKANA_WORDS = new Set([
 /** Kanji and hiragana have no word boundaries, so lookarounds exclude the ordinary words. */
 const JAPANESE_PATTERNS = [
   /死ね(?![ずそたてなばまるん])/,
-  /ぶ[っち]殺|殺すぞ|殺してやる/,
+  /ぶ[っち]殺[さしすせそ]?|殺すぞ|殺してやる/,
   /強姦|援助交際|肉便器|支那人|穢多/,
   /(?<![いきは行聞履書])きちがい/,
   /(?<![かがぱ])ちん[こぽ](?![うん])/,

@@ -24,7 +24,7 @@ it.each([
   ['お前死ねよ', '死ね'],
   ['このｷﾁｶﾞｲが', 'キチガイ'],
   ['きちがいだ', 'きちがい'],
-  ['ぶっ殺すぞ', 'ぶっ殺'],
+  ['ぶっ殺すぞ', 'ぶっ殺す'],
   ['ちんこ', 'ちんこ'],
 ])('finds in "%s" the word %s', (text, expectedWord) => {
   expect(findObjectionableWord(text)).toBe(expectedWord);

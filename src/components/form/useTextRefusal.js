@@ -9,7 +9,7 @@ export function useTextRefusal(setError, error) {
 
   useEffect(() => {
     if (refusal) {
-      setError(refusal.path, { message: refusal.message }, { shouldFocus: true });
+      setError(refusal.path, { message: refusal.message });
     }
   }, [refusal, setError]);
 
