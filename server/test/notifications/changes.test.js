@@ -3,7 +3,7 @@ import { removeMessage } from '../../src/services/chat/removeMessages.js';
 import { createChat, createMessage } from '../factories/chats.js';
 import { createRider } from '../factories/riders.js';
 import { openPushSocket } from '../support/sockets.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
+import { runDueJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -50,6 +50,15 @@ describe('the push socket receives a `changed` frame', () => {
     await changeRide({ ...chat, path: `/v1/rides/${chat.ride.id}` });
 
     expect(await phone.readFrame()).toEqual(buildFrame('ride', chat.ride.id));
+  });
+
+  it("when the matching job has set an organiser's notifiedCount", async () => {
+    const { ride, organiser } = await createChat();
+    const phone = await connectWithoutNotifications(organiser);
+
+    await runDueJobs();
+
+    expect(await phone.readFrame()).toEqual(buildFrame('ride', ride.id));
   });
 
   it('for a cancelled friend request', async () => {

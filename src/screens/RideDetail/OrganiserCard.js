@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -10,10 +10,7 @@ import { Column } from '../../components/Column';
 import { HexagonBadge } from '../../components/HexagonBadge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { api } from '../../data/api';
 import { AnnounceButton } from './AnnounceButton';
-
-const POLLING_INTERVAL_MS = 2000;
 
 function getNotifiedTextKey({ visibility, notifiedCount }) {
   if (visibility === 'friends') {
@@ -28,13 +25,6 @@ function getNotifiedTextKey({ visibility, notifiedCount }) {
 export function OrganiserCard({ ride }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  // A job sets a public ride's `notifiedCount` shortly after publishing.
-  const isAwaitingCount = ride.visibility === 'public' && ride.notifiedCount === null;
-  api.endpoints.getRide.useQuerySubscription(
-    { id: ride.id },
-    { pollingInterval: POLLING_INTERVAL_MS, skip: !isAwaitingCount || !isFocused },
-  );
 
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button };
 

@@ -9,6 +9,7 @@ import {
 import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/renderScreen';
 import { renderRide, respondWithChangedRide } from '../../../test/rideDetail';
+import { usePushMessages } from '../../data/notifications/usePushMessages';
 import { RideDetailScreen } from './RideDetailScreen';
 
 it('loads the ride on Retry after a failure', async () => {
@@ -183,10 +184,25 @@ describe('the organiser', () => {
     expect(screen.getByText('We tell any friends this ride suits.')).toBeOnTheScreen();
   });
 
-  it('sees the notified count once the job has set it', async () => {
-    const { ride } = await renderRide({ ...ORGANISED_RIDE_FIELDS, notifiedCount: null });
+  function RideDetailWithPush(props) {
+    usePushMessages(null);
+    return <RideDetailScreen {...props} />;
+  }
 
+  it('sees the notified count once the job has set it', async () => {
+    const ride = buildRide({ ...ORGANISED_RIDE_FIELDS, notifiedCount: null });
+    apiServer.respond('getRide', ride);
+    const { adapters } = await renderScreen(RideDetailWithPush, { params: { rideId: ride.id } });
+    await screen.findByText('Finding riders who match…');
     apiServer.respond('getRide', { ...ride, notifiedCount: 12 });
+
+    act(() =>
+      adapters.pushGateway.emitMessage({
+        type: 'changed',
+        subjectType: 'ride',
+        subjectId: ride.id,
+      }),
+    );
 
     expect(await screen.findByText(/About 12 riders nearby match/)).toBeOnTheScreen();
   });

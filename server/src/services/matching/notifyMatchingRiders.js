@@ -12,6 +12,7 @@ import { countNotifications } from '../../repositories/notificationRepository.js
 import { findRide, lockRide } from '../../repositories/rideRepository.js';
 import { storeNotifiedCount } from '../rides/estimateAudience.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
+import { broadcastChange } from '../socketEvents.js';
 import { lowerScoreUntilFull, RIDER_SCORE_STEPS } from './lowerScoreUntilFull.js';
 import { scheduleMatchMail } from './mailRideMatches.js';
 
@@ -50,6 +51,11 @@ export async function notifyMatchingRiders(transaction, { rideId, now }) {
   await notifyRiders(transaction, { ride, userIds, kind: RIDE_MATCH, now });
   await scheduleMatchMail(transaction, { userIds, runAt: now });
   await storeNotifiedCount(transaction, lockedRide);
+  await broadcastChange(transaction, {
+    userIds: [ride.organiserId],
+    subjectType: 'ride',
+    subjectId: rideId,
+  });
 }
 
 /** Resolves to the ids of the best-scoring riders for whom the ride is a `good_match`. */
