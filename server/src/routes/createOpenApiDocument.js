@@ -50,7 +50,7 @@ export function createOpenApiDocument(operations) {
   return createDocument(
     {
       openapi: '3.1.0',
-      info: { title: 'Ashinami API', version: '1.1.0' },
+      info: { title: 'Ashinami API', version: '1.2.0' },
       components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
       paths,
     },
