@@ -59,7 +59,7 @@ export function HomeContent({ home, nextRide, rideDay }) {
       <BattleInvitationsSection battles={home.pendingBattles.items} />
     </>
   );
-  const footer = (
+  const otherSections = (
     <>
       <NearbyRoutesSection routes={home.nearbyRoutes} />
       <ActiveChallengesSection challenges={home.challenges.items} />
@@ -72,7 +72,7 @@ export function HomeContent({ home, nextRide, rideDay }) {
         firstPage={recommendations}
         excludedRideIds={[hero?.id, ...invitations.map(ride => ride.id)]}
         header={header}
-        footer={footer}
+        otherSections={otherSections}
         onRefresh={handleRefresh}
       />
       {joinedRide && <JoinedRideSheet ride={joinedRide} onClose={() => setJoinedRide(null)} />}

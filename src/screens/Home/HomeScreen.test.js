@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { apiServer } from '../../../test/apiServer';
+import { buildChallenge } from '../../../test/factories/challenges';
 import { buildRide, buildRideSummary, JOINED_RIDE_FIELDS } from '../../../test/factories/rides';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
@@ -85,6 +86,19 @@ describe('recommendations', () => {
       sort: 'verdict',
       cursor: 'second-page',
     });
+  });
+
+  it('of several pages leave the challenges after the hero and eight rides', async () => {
+    const items = Array.from({ length: 10 }, () => buildRideSummary({ title: 'Loop' }));
+    recommendRides(items, {
+      recommendations: { nextCursor: 'second-page' },
+      challenges: { items: [buildChallenge({ title: 'Rally', value: 50 })] },
+    });
+    await renderScreen(HomeScreen);
+
+    await screen.findByText('Rally');
+
+    expect(listTexts(/^(Loop|Rally)$/).indexOf('Rally')).toBe(9);
   });
 
   it.each([

@@ -11,8 +11,7 @@ import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { ListFooter } from '../../components/states/PagedList';
 import { useRecommendationPages } from './useRecommendationPages';
 
-// The footer takes about one screen, and the next page must load before the last card shows.
-const NEXT_PAGE_DISTANCE_SCREENS = 2;
+const LEADING_RIDE_COUNT = 8;
 
 const GROUPS_BY_VERDICT = {
   good_match: 'onPace',
@@ -32,14 +31,24 @@ function ListEnd({ query }) {
   );
 }
 
-/** Home's scrolling list: the recommendations under their headings, between `header` and `footer`. */
-export function RecommendationList({ firstPage, excludedRideIds, header, footer, onRefresh }) {
+/**
+ * Home's scrolling list: `header`, then the recommendations under their headings. `otherSections`
+ * follow a list of one page, and the first `LEADING_RIDE_COUNT` rides of a longer one.
+ */
+export function RecommendationList({
+  firstPage,
+  excludedRideIds,
+  header,
+  otherSections,
+  onRefresh,
+}) {
   const { t } = useTranslation('home');
   const scrollViewProps = useScrollViewProps({ onRefresh });
   const [sort, setSort] = useState('verdict');
   const query = useRecommendationPages(firstPage, sort);
 
   const rides = query.items.filter(ride => !excludedRideIds.includes(ride.id));
+  const isLongList = Boolean(firstPage.nextCursor);
   const isByScore = sort === 'score';
   const otherSort = isByScore ? 'verdict' : 'score';
   const getGroup = ride => (isByScore ? 'byScore' : GROUPS_BY_VERDICT[ride.verdict]);
@@ -47,9 +56,11 @@ export function RecommendationList({ firstPage, excludedRideIds, header, footer,
   function renderRide({ item: ride, index }) {
     const group = getGroup(ride);
     const startsGroup = index > 0 && group !== getGroup(rides[index - 1]);
+    const followsOtherSections = isLongList && index === LEADING_RIDE_COUNT;
     return (
       <Column>
-        {startsGroup && <SectionHeader title={t(`groups.${group}`)} />}
+        {followsOtherSections && otherSections}
+        {(startsGroup || followsOtherSections) && <SectionHeader title={t(`groups.${group}`)} />}
         {group === 'tooHard' ? <CompactRideCard ride={ride} /> : <RideCard ride={ride} />}
       </Column>
     );
@@ -69,7 +80,7 @@ export function RecommendationList({ firstPage, excludedRideIds, header, footer,
       data={rides}
       renderItem={renderRide}
       onEndReached={() => query.fetchNextPage()}
-      onEndReachedThreshold={NEXT_PAGE_DISTANCE_SCREENS}
+      onEndReachedThreshold={1}
       ListHeaderComponent={
         <Column>
           {header}
@@ -79,7 +90,7 @@ export function RecommendationList({ firstPage, excludedRideIds, header, footer,
       ListFooterComponent={
         <Column>
           <ListEnd query={query} />
-          {footer}
+          {!isLongList && otherSections}
         </Column>
       }
     />
