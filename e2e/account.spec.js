@@ -42,10 +42,12 @@ test('a new account signs in, onboards, imports a ride and joins its best match'
   await getButton(page, 'Done').click();
 
   await getButton(page, 'See rides for you').click();
+  await getButton(page, 'Sort by score').click();
 
   const scoreRings = page.getByRole('img', { name: /^Fit score/ });
   await expect(scoreRings.nth(2)).toBeAttached();
-  const scores = (await scoreRings.allTextContents()).map(Number);
+  // The first ring is the hero's, which the verdict selects.
+  const scores = (await scoreRings.allTextContents()).slice(1).map(Number);
   expect(scores).toEqual(scores.toSorted((first, second) => second - first));
   expect(scores.at(-1)).toBeGreaterThanOrEqual(60);
   await expect(page.getByText(/Pace within \d+%/).first()).toBeVisible();
