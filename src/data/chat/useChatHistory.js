@@ -31,7 +31,7 @@ export function useChatHistory(rideId) {
     }
   }
 
-  async function refetch() {
+  async function refetchHistory() {
     await refetchQuery();
     if (pageRequest.error) {
       await fetchNextPage();
@@ -44,6 +44,6 @@ export function useChatHistory(rideId) {
     error: query.isFetching ? undefined : (query.error ?? pageRequest.error),
     isFetchingNextPage: pageRequest.isPending,
     fetchNextPage,
-    refetch,
+    refetch: refetchHistory,
   };
 }
