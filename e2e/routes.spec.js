@@ -115,12 +115,12 @@ test('a saved route opens offline after a restart', async ({ createRider, openAp
 
 test('the wizard doubles a one-way route with Out and back', async ({ createRider, openApp }) => {
   const rider = await createRider();
-  const route = await findCuratedRoute(rider, 'Yabitsu Pass');
+  const route = await findCuratedRoute(rider, 'Norikura Echo Line');
   const page = await openApp(rider, { screen: 'RideWizard', params: { routeId: route.id } });
   await getButton(page, 'Next: date and time').click();
   await getButton(page, 'Next: route').click();
 
   await getButton(page, 'Out and back').click();
 
-  await expect(page.getByText('23.6', { exact: true })).toBeVisible();
+  await expect(page.getByText('41.0', { exact: true })).toBeVisible();
 });

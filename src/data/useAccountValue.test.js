@@ -7,7 +7,7 @@ import { useJoinRideMutation } from './api';
 import { useAccountValue } from './useAccountValue';
 import { useSession } from './useSession';
 
-const DRAFT = { title: 'Sunday hills' };
+const DRAFT = { values: { title: 'Sunday hills' }, route: { sources: {} } };
 
 function useDraftAndSession() {
   const [draft, setDraft] = useAccountValue('rideDraft');
@@ -33,7 +33,7 @@ function signIn(result, profile) {
 
 it('survives a restart', async () => {
   const { adapters, profile, unmount } = await renderWithDraft();
-  await waitUntilStored(adapters, 'accountData', DRAFT.title);
+  await waitUntilStored(adapters, 'accountData', DRAFT.values.title);
   unmount();
 
   const { result } = await renderAppHook(useDraftAndSession, { adapters, profile });

@@ -13,6 +13,7 @@ function respondWithPages(pages) {
     return {
       items: pages[index].map(title => buildRideSummary({ title })),
       nextCursor: index + 1 < pages.length ? String(index + 1) : null,
+      nearestRideDistanceKm: 80,
     };
   });
 }
