@@ -5,7 +5,7 @@ import { HttpError } from '../HttpError.js';
 const WORKER_COUNT = 1;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
 // A task that exceeds these fails, and the pool replaces its worker.
-const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 48 };
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 12 };
 const MAX_QUEUED_TASK_COUNT = 100;
 
 /**

@@ -8,7 +8,7 @@ import { getRoadDataVersion } from '../../repositories/roadRepository.js';
 // Routing scales with the number of server processes.
 const WORKER_COUNT = 1;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
-const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 };
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 12 };
 const MAX_QUEUED_LEG_COUNT = 50;
 const ROUTE_TIMEOUT_MS = 10_000;
 const CACHED_POINT_COUNT = 30_000;
