@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/renderScreen';
 import { RouteName } from './RouteName';
 
-beforeEach(() => renderScreen(() => <RouteName name="湾岸ロード" />));
+beforeEach(() => renderScreen(() => <RouteName name="湾岸サンロード" />));
 
 it('joins the characters of a katakana word only', () => {
-  expect(screen.getByText('湾岸ロ\u2060ー\u2060ド')).toBeOnTheScreen();
+  expect(screen.getByText('湾岸サ\u2060ンロ\u2060ー\u2060ド')).toBeOnTheScreen();
 });
 
 it('gives screen readers the unchanged name', () => {
-  expect(screen.getByLabelText('湾岸ロード')).toBeOnTheScreen();
+  expect(screen.getByLabelText('湾岸サンロード')).toBeOnTheScreen();
 });
