@@ -123,7 +123,9 @@ function computeWeights(
 function applyOverlaps(weights, overlaps) {
   const raisedWeights = weights.slice();
   for (let index = 0; index < weights.length; index += 1) {
-    raisedWeights[index] *= Math.exp(OVERLAP_WEIGHT_GROWTH * overlaps[index]);
+    if (overlaps[index] > 0) {
+      raisedWeights[index] *= Math.exp(OVERLAP_WEIGHT_GROWTH * overlaps[index]);
+    }
   }
   return raisedWeights;
 }

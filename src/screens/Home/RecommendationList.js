@@ -11,7 +11,9 @@ import { ErrorNotice } from '../../components/states/ErrorNotice';
 import { ListFooter } from '../../components/states/PagedList';
 import { useRecommendationPages } from './useRecommendationPages';
 
-const LEADING_RIDE_COUNT = 8;
+const LEADING_RIDE_COUNT = 20;
+// The other sections take about one screen, and the next page must load before the last card shows.
+const NEXT_PAGE_DISTANCE_SCREENS = 2;
 
 const GROUPS_BY_VERDICT = {
   good_match: 'onPace',
@@ -33,7 +35,7 @@ function ListEnd({ query }) {
 
 /**
  * Home's scrolling list: `header`, then the recommendations under their headings. `otherSections`
- * follow a list of one page, and the first `LEADING_RIDE_COUNT` rides of a longer one.
+ * follow the first `LEADING_RIDE_COUNT` rides.
  */
 export function RecommendationList({
   firstPage,
@@ -48,7 +50,6 @@ export function RecommendationList({
   const query = useRecommendationPages(firstPage, sort);
 
   const rides = query.items.filter(ride => !excludedRideIds.includes(ride.id));
-  const isLongList = Boolean(firstPage.nextCursor);
   const isByScore = sort === 'score';
   const otherSort = isByScore ? 'verdict' : 'score';
   const getGroup = ride => (isByScore ? 'byScore' : GROUPS_BY_VERDICT[ride.verdict]);
@@ -56,7 +57,7 @@ export function RecommendationList({
   function renderRide({ item: ride, index }) {
     const group = getGroup(ride);
     const startsGroup = index > 0 && group !== getGroup(rides[index - 1]);
-    const followsOtherSections = isLongList && index === LEADING_RIDE_COUNT;
+    const followsOtherSections = index === LEADING_RIDE_COUNT;
     return (
       <Column>
         {followsOtherSections && otherSections}
@@ -80,7 +81,7 @@ export function RecommendationList({
       data={rides}
       renderItem={renderRide}
       onEndReached={() => query.fetchNextPage()}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={NEXT_PAGE_DISTANCE_SCREENS}
       ListHeaderComponent={
         <Column>
           {header}
@@ -90,7 +91,7 @@ export function RecommendationList({
       ListFooterComponent={
         <Column>
           <ListEnd query={query} />
-          {!isLongList && otherSections}
+          {rides.length <= LEADING_RIDE_COUNT && otherSections}
         </Column>
       }
     />

@@ -8,7 +8,8 @@ import { loadViewer } from '../rides/loadViewer.js';
 import { findRideDay } from './findRideDay.js';
 import { loadEmptyHomeFields } from './loadEmptyHomeFields.js';
 
-const PAGE_SIZE = 20;
+const RECOMMENDATION_COUNT = 10;
+const BATTLE_COUNT = 20;
 const OWN_RIDE_COUNT = 50;
 const SIMILAR_RIDER_COUNT = 2;
 
@@ -19,11 +20,11 @@ export async function getHome(database, { user, language, publicUrl, now }) {
     await Promise.all([
       listRecommendations(database, {
         viewer,
-        query: { sort: 'verdict', limit: PAGE_SIZE },
+        query: { sort: 'verdict', limit: RECOMMENDATION_COUNT },
       }),
       listMyRides(database, { viewer, query: { section: 'upcoming', limit: OWN_RIDE_COUNT } }),
       listMyRides(database, { viewer, query: { section: 'invited', limit: OWN_RIDE_COUNT } }),
-      listBattles(database, { user, query: { section: 'pending', limit: PAGE_SIZE }, now }),
+      listBattles(database, { user, query: { section: 'pending', limit: BATTLE_COUNT }, now }),
       listChallenges(database, { user, language, now }),
       listSimilarRiders(
         database,

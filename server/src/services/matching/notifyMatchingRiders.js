@@ -13,7 +13,7 @@ import { findRide, lockRide } from '../../repositories/rideRepository.js';
 import { storeNotifiedCount } from '../rides/estimateAudience.js';
 import { notifyRiders, RIDE_MATCH } from '../rides/rideNotifications.js';
 import { broadcastChange } from '../socketEvents.js';
-import { lowerScoreUntilFull, RIDER_SCORE_STEPS } from './lowerScoreUntilFull.js';
+import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 import { scheduleMatchMail } from './mailRideMatches.js';
 
 const MAX_NOTIFIED_RIDER_COUNT = 200;
@@ -81,7 +81,6 @@ async function* generateCandidateBatches(database, { ride, now }) {
   for (const pass of SEARCH_PASSES) {
     const search = { ...pass, ride, cursor, quota: buildQuota(now) };
     const riders = await lowerScoreUntilFull({
-      scoreSteps: RIDER_SCORE_STEPS,
       maxScore: cursor?.fitScore,
       rowCount: pass.rowCount,
       listRows: scoreRange => listNotifiableRiders(database, { ...search, ...scoreRange }),

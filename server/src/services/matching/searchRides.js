@@ -3,7 +3,7 @@ import { buildPage } from '../../domain/page.js';
 import { listUpcomingRides } from '../../repositories/rideSearchRepository.js';
 import { listBeginnerRidesFirst } from './listBeginnerRidesFirst.js';
 import { listNearestRides } from './listNearestRides.js';
-import { lowerScoreUntilFull, RIDE_SCORE_STEPS } from './lowerScoreUntilFull.js';
+import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
 
 /** Completes `fields` to a `RideSearch` with the values of a `Viewer`. */
 export function buildSearch({ user, origin, now }, fields) {
@@ -40,7 +40,6 @@ export function searchRides(database, search) {
 export function listBestRides(database, search, isSufficient) {
   const { filters, cursor } = search;
   return lowerScoreUntilFull({
-    scoreSteps: RIDE_SCORE_STEPS,
     minScore: filters.scoreRange?.minScore,
     maxScore: cursor && Math.round(-cursor.sortValue),
     rowCount: search.rowCount,
