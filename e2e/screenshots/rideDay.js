@@ -26,9 +26,14 @@ async function createRiderBeforeMeeting({ createRider }) {
 
 const RIDE_OF_THE_DAY = openRide('Round Miura with the club', { login: 'curator' });
 const DUE_WEATHER_CALL = openRide('Enoshima, weather permitting', { login: 'curator' });
-const OWN_FINISHED_RIDE = openRide('North and back', {
+const OWN_FINISHED_RIDE = {
+  screen: 'RideDetail',
   login: async fixtures => (await createFinishedRide(fixtures)).rider,
-});
+  params: async ({ rider }) => {
+    const { items } = await rider.get('/v1/me/rides', { section: 'past' });
+    return { rideId: items[0].id };
+  },
+};
 
 export const scenarios = [
   { name: 'home', login: 'curator' },
