@@ -3,8 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { expect, inject, it, onTestFinished } from 'vitest';
 import { createLocalDatabase, dropLocalDatabase, withDatabase } from '../../dev/localDatabases.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
-import { accountJobs } from '../../src/jobs/accountJobs.js';
-import { rideJobs } from '../../src/jobs/rideJobs.js';
+import { jobs } from '../../src/jobs/jobs.js';
 import { copyPreviousMonth } from '../../src/services/challenges/challengeCopies.js';
 
 const RELEASES = [
@@ -42,7 +41,7 @@ async function withReleaseDatabase(release, callback) {
 }
 
 async function runQueuedJobs(database, jobName) {
-  const job = [...accountJobs, ...rideJobs].find(({ name }) => name === jobName);
+  const job = jobs.find(({ name }) => name === jobName);
   const queuedJobs = await database.queryRows(sql`
     SELECT payload
     FROM graphile_worker._private_jobs

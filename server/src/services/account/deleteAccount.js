@@ -38,7 +38,7 @@ export async function deleteAccount(transaction, { user, now }) {
   await anonymizeProfile(transaction, { userId, displayName, now });
 
   await deleteEmailCodeOfAddress(transaction, user.email);
-  await eraseAccountData(transaction, userId);
+  await eraseAccountData(transaction, { userId });
   await enqueueAppleGrantRevocation(transaction, { userId, now });
   // Another rider's request may have read this profile already, and store its name after the commit.
   await enqueueJob(transaction, {
@@ -49,7 +49,7 @@ export async function deleteAccount(transaction, { user, now }) {
 }
 
 /** Deletes the rows of an anonymised profile. Idempotent. */
-export async function eraseAccountData(transaction, userId) {
+export async function eraseAccountData(transaction, { userId }) {
   await lockProfile(transaction, userId);
   await revokeRiderSessions(transaction, userId);
   await refreshLeaderboardTotals(transaction, { userId });

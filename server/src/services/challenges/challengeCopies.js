@@ -23,7 +23,7 @@ export async function copyPreviousMonth(transaction, { month, now }) {
 }
 
 /** Copies each challenge that repeats monthly into the live months that lack it. */
-export async function repeatChallenges(transaction, now) {
+export async function repeatChallenges(transaction, { now }) {
   await lockChallengePlanning(transaction);
   for (const month of listLiveMonths(now)) {
     const sources = await listRepeatingChallenges(transaction, { beforeMonth: month });

@@ -39,7 +39,7 @@ export async function createChallenge(transaction, { input, now }) {
   await lockChallengePlanning(transaction);
   await assertMonthBelowLimit(transaction, input.month);
   const challengeId = await addChallenge(transaction, { input, now });
-  await repeatChallenges(transaction, now);
+  await repeatChallenges(transaction, { now });
   return getAdminChallenge(transaction, challengeId);
 }
 
@@ -53,7 +53,7 @@ export async function editChallenge(transaction, { challengeId, changes, now }) 
     await replaceTerms(transaction, { challenge, changes, now });
   }
   await updateRepetition(transaction, { ...challenge, ...changes });
-  await repeatChallenges(transaction, now);
+  await repeatChallenges(transaction, { now });
   const editedChallenge = await loadChallenge(transaction, challengeId);
   await enqueueChallengeBackfill(transaction, { challenge: editedChallenge, now });
   return presentAdminChallenge(editedChallenge);

@@ -22,6 +22,6 @@ export async function importStarterChallenges(transaction, now) {
   const sources = starters.filter(({ originId }) => !storedOriginIds.includes(originId));
   const [month] = listLiveMonths(now);
   const addedCount = await copyChallenges(transaction, { sources, month, now });
-  await repeatChallenges(transaction, now);
+  await repeatChallenges(transaction, { now });
   return { addedCount, skippedCount: starters.length - addedCount };
 }

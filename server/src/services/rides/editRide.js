@@ -68,7 +68,7 @@ export async function editRide(transaction, { rideId, user, changes, now }) {
   if (editedRide.visibility !== ride.visibility) {
     await scheduleMatching(transaction, { rideId, now });
   }
-  await refreshNotifiedCount(transaction, rideId);
+  await refreshNotifiedCount(transaction, { rideId });
   await sendSeatAlerts(transaction, { rideId, now });
   await broadcastRideChanged(transaction, ride.id);
 }

@@ -24,7 +24,7 @@ export async function storeNotifiedCount(transaction, ride) {
 }
 
 /** Estimates again, unless a null `notifiedCount` shows that the matching job is still to run. */
-export async function refreshNotifiedCount(transaction, rideId) {
+export async function refreshNotifiedCount(transaction, { rideId }) {
   const ride = await lockRide(transaction, rideId);
   if (ride && ride.notifiedCount !== null) {
     await storeNotifiedCount(transaction, ride);

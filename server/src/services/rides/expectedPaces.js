@@ -18,7 +18,7 @@ export function scheduleExpectedPaces(transaction, ride) {
 }
 
 /** Stores each joined rider's forecast, so that editing or deleting an activity cannot change it. */
-export async function storeExpectedPaces(transaction, rideId) {
+export async function storeExpectedPaces(transaction, { rideId }) {
   const ride = await lockRide(transaction, rideId);
   if (!ride || ride.cancelledAt) {
     return;
