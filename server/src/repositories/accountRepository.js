@@ -109,6 +109,24 @@ export function anonymizeProfile(transaction, { userId, displayName, now }) {
   `);
 }
 
+/** Deletes the rider's rows whose deletion needs no event or other update. */
+export async function deletePrivateRows(transaction, userId) {
+  const statements = [
+    sql`DELETE FROM fitness_profiles WHERE owner_id = ${userId}`,
+    sql`DELETE FROM activities WHERE owner_id = ${userId}`,
+    sql`DELETE FROM routes WHERE owner_id = ${userId}`,
+    sql`DELETE FROM route_bookmarks WHERE user_id = ${userId}`,
+    sql`DELETE FROM challenge_progress WHERE user_id = ${userId}`,
+    sql`DELETE FROM chat_read_markers WHERE user_id = ${userId}`,
+    sql`DELETE FROM notifications WHERE user_id = ${userId}`,
+    sql`DELETE FROM disabled_notification_categories WHERE user_id = ${userId}`,
+    sql`DELETE FROM match_mail_subscriptions WHERE user_id = ${userId}`,
+  ];
+  for (const statement of statements) {
+    await transaction.executeStatement(statement);
+  }
+}
+
 export async function listProfileIdsOfAddress(database, email) {
   const rows = await database.queryRows(sql`SELECT id FROM profiles WHERE email = ${email}`);
   return rows.map(row => row.id);

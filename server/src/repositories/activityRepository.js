@@ -162,7 +162,3 @@ export function findActivityTrack(database, { activityId, userId }) {
     WHERE id = ${activityId} AND owner_id = ${userId}
   `);
 }
-
-export function deleteActivitiesOfRider(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM activities WHERE owner_id = ${userId}`);
-}

@@ -88,9 +88,3 @@ export function deleteRouteCoverages(transaction, { userId, activityId }) {
     WHERE user_id = ${userId} AND route_coverages ? ${activityId}::text
   `);
 }
-
-export function eraseRiderChallengeProgress(transaction, userId) {
-  return transaction.executeStatement(
-    sql`DELETE FROM challenge_progress WHERE user_id = ${userId}`,
-  );
-}

@@ -31,10 +31,6 @@ export function upsertReadMarker(transaction, { rideId, userId, sentAt }) {
   `);
 }
 
-export function deleteReadMarkers(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM chat_read_markers WHERE user_id = ${userId}`);
-}
-
 export async function listChatMemberIds(database, rideId) {
   const rows = await database.queryRows(sql`
     SELECT members.user_id

@@ -16,12 +16,6 @@ export function deactivateSubscription(database, userId) {
   `);
 }
 
-export function deleteSubscription(transaction, userId) {
-  return transaction.executeStatement(sql`
-    DELETE FROM match_mail_subscriptions WHERE user_id = ${userId}
-  `);
-}
-
 /** Resolves to those of `userIds` whose subscription is active. */
 export async function filterSubscriberIds(database, userIds) {
   const rows = await database.queryRows(sql`

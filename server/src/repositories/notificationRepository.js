@@ -138,10 +138,6 @@ export function deleteNotifications(transaction, { subjectId, kind }) {
   `);
 }
 
-export function deleteNotificationsOfRider(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM notifications WHERE user_id = ${userId}`);
-}
-
 export function deleteNotificationsBefore(database, cutoff) {
   return database.executeStatement(sql`DELETE FROM notifications WHERE created_at < ${cutoff}`);
 }

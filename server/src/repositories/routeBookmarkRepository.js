@@ -28,7 +28,3 @@ export function deleteBookmark(transaction, { routeId, userId }) {
     DELETE FROM route_bookmarks WHERE user_id = ${userId} AND route_id = ${routeId}
   `);
 }
-
-export function deleteBookmarksOfRider(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM route_bookmarks WHERE user_id = ${userId}`);
-}

@@ -172,7 +172,3 @@ export function deleteDraftRoutesBefore(database, cutoff) {
 export function deleteRoute(transaction, routeId) {
   return transaction.executeStatement(sql`DELETE FROM routes WHERE id = ${routeId}`);
 }
-
-export function deleteRoutesOfRider(transaction, userId) {
-  return transaction.executeStatement(sql`DELETE FROM routes WHERE owner_id = ${userId}`);
-}

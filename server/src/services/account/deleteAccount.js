@@ -1,23 +1,21 @@
 import moment from 'moment-timezone';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { translateText } from '../../i18n/translate.js';
-import { anonymizeProfile, deleteUnsharedRides } from '../../repositories/accountRepository.js';
-import { deleteActivitiesOfRider } from '../../repositories/activityRepository.js';
+import {
+  anonymizeProfile,
+  deletePrivateRows,
+  deleteUnsharedRides,
+} from '../../repositories/accountRepository.js';
 import { deleteAnnouncementsOfOrganiser } from '../../repositories/announcementRepository.js';
-import { eraseRiderChallengeProgress } from '../../repositories/challengeProgressRepository.js';
 import { deleteEmailCodeOfAddress } from '../../repositories/emailCodeRepository.js';
-import { deleteFitnessProfiles } from '../../repositories/fitnessProfileRepository.js';
 import { refreshLeaderboardTotals } from '../../repositories/leaderboardTotalsRepository.js';
 import { lockProfile } from '../../repositories/profileRepository.js';
-import { deleteBookmarksOfRider } from '../../repositories/routeBookmarkRepository.js';
-import { deleteRoutesOfRider } from '../../repositories/routeRepository.js';
 import { enqueueAppleGrantRevocation } from '../auth/appleGrants.js';
 import { revokeRiderSessions } from '../auth/sessions.js';
 import { withdrawFromBattles } from '../battles/withdrawFromBattles.js';
 import { eraseRiderMessages } from '../chat/removeMessages.js';
 import { eraseRiderRelationships } from '../friends/eraseRiderRelationships.js';
 import { eraseRiderResponses } from '../idempotency.js';
-import { eraseRiderNotifications } from '../notifications/eraseRiderNotifications.js';
 import { eraseRideAnswers } from '../rideResults/rideAnswers.js';
 import { withdrawFromFutureRides } from '../rides/withdrawFromFutureRides.js';
 import { anonymizeRides } from './anonymizeRides.js';
@@ -53,15 +51,10 @@ export async function eraseAccountData(transaction, { userId }) {
   await lockProfile(transaction, userId);
   await revokeRiderSessions(transaction, userId);
   await refreshLeaderboardTotals(transaction, { userId });
-  await deleteFitnessProfiles(transaction, [userId]);
-  await deleteActivitiesOfRider(transaction, userId);
-  await deleteRoutesOfRider(transaction, userId);
-  await deleteBookmarksOfRider(transaction, userId);
-  await eraseRiderChallengeProgress(transaction, userId);
+  await deletePrivateRows(transaction, userId);
   await eraseRiderRelationships(transaction, userId);
   await eraseRiderMessages(transaction, userId);
   await deleteAnnouncementsOfOrganiser(transaction, userId);
   await eraseRideAnswers(transaction, userId);
-  await eraseRiderNotifications(transaction, userId);
   await eraseRiderResponses(transaction, userId);
 }

@@ -6,11 +6,7 @@ import {
   insertRemovedMessageId,
 } from '../../repositories/chatMessageRepository.js';
 import { replaceQuotedMessages } from '../../repositories/chatNotificationRepository.js';
-import {
-  deleteReadMarkers,
-  incrementChatRevisions,
-  listChatMemberIds,
-} from '../../repositories/chatRepository.js';
+import { incrementChatRevisions, listChatMemberIds } from '../../repositories/chatRepository.js';
 import { broadcastChange } from '../socketEvents.js';
 
 /** Updates the inboxes, the open chats and the phones' saved chats that hold `messages`. */
@@ -33,8 +29,6 @@ export async function removeMessage(transaction, messageId) {
   await propagateDeletions(transaction, await deleteMessage(transaction, messageId));
 }
 
-/** Deletes a closing account's messages and read markers. */
 export async function eraseRiderMessages(transaction, userId) {
-  await deleteReadMarkers(transaction, userId);
   await propagateDeletions(transaction, await deleteMessagesOfSender(transaction, userId));
 }
