@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { isActiveState, isJoinedState } from '../domain/rideRoles.js';
 import { PUBLIC_PACE_RANGE } from './fitnessProfileRepository.js';
 import { ACTIVE_DISPLAY_NAME } from './profileRepository.js';
 import {
@@ -14,6 +15,16 @@ export function listParticipantStates(database, rideId) {
     FROM ride_participants
     WHERE ride_id = ${rideId}
   `);
+}
+
+export async function listJoinedParticipantIds(database, rideId) {
+  const participants = await listParticipantStates(database, rideId);
+  return participants.filter(row => isJoinedState(row.state)).map(row => row.userId);
+}
+
+export async function listActiveParticipantIds(database, rideId) {
+  const participants = await listParticipantStates(database, rideId);
+  return participants.filter(row => isActiveState(row.state)).map(row => row.userId);
 }
 
 /** The joined riders, then the invitees, whom `userId` may see. The organiser is first. */

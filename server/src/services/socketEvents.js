@@ -1,6 +1,5 @@
 import { publishEvents } from '../database/eventChannel.js';
-import { isActiveState } from '../domain/rideRoles.js';
-import { listParticipantStates } from '../repositories/rideParticipantRepository.js';
+import { listActiveParticipantIds } from '../repositories/rideParticipantRepository.js';
 
 // Each function reaches the sockets of every server process, once `transaction` commits.
 
@@ -36,7 +35,6 @@ export function broadcastChange(transaction, { userIds, subjectType, subjectId }
 
 /** `broadcastChange` to the ride's joined and invited riders. */
 export async function broadcastRideChanged(transaction, rideId) {
-  const participants = await listParticipantStates(transaction, rideId);
-  const userIds = participants.filter(row => isActiveState(row.state)).map(row => row.userId);
+  const userIds = await listActiveParticipantIds(transaction, rideId);
   await broadcastChange(transaction, { userIds, subjectType: 'ride', subjectId: rideId });
 }

@@ -1,5 +1,4 @@
 import { getAnnouncementRefusalCode } from '../../domain/rideDay.js';
-import { isJoinedState } from '../../domain/rideRoles.js';
 import { subtractDays } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
 import {
@@ -7,7 +6,7 @@ import {
   findLatestAnnouncement,
   insertAnnouncement,
 } from '../../repositories/announcementRepository.js';
-import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { listJoinedParticipantIds } from '../../repositories/rideParticipantRepository.js';
 import { assertAcceptableText } from '../assertAcceptableText.js';
 import { broadcastRideChanged } from '../socketEvents.js';
 import { assertOrganiser, lockVisibleRide } from './rideAccess.js';
@@ -29,9 +28,8 @@ export async function postAnnouncement(transaction, { rideId, userId, text, now 
   }
 
   const announcementId = await insertAnnouncement(transaction, { rideId, text, now });
-  // An invitee may be a stranger, who has not agreed to receive the organiser's text by mail.
-  const participants = await listParticipantStates(transaction, rideId);
-  const userIds = participants.filter(row => isJoinedState(row.state)).map(row => row.userId);
+  // Excludes invitees, who have not agreed to receive the organiser's text by mail.
+  const userIds = await listJoinedParticipantIds(transaction, rideId);
   const values = { announcementId };
   await notifyRiders(transaction, { ride, userIds, kind: RIDE_ANNOUNCEMENT, values, now });
   await broadcastRideChanged(transaction, rideId);

@@ -1,7 +1,7 @@
 import { union, without } from 'es-toolkit';
+import { listActiveParticipantIds } from '../../repositories/rideParticipantRepository.js';
 import { listRegulars } from '../../repositories/rideSeriesRepository.js';
 import { listWaitingRiderIds } from '../../repositories/seatAlertRepository.js';
-import { listActiveParticipantIds } from './rideNotifications.js';
 
 /** The joined, invited and waiting riders, other than the organiser. */
 export async function listCancellationRecipientIds(database, ride) {

@@ -1,9 +1,8 @@
 import { enqueueJob } from '../../database/jobQueue.js';
 import { createPaceEstimator } from '../../domain/expectedPace.js';
-import { isJoinedState } from '../../domain/rideRoles.js';
 import { findRouteCellIds } from '../../repositories/cellIdRepository.js';
 import { listForecastActivitiesAt } from '../../repositories/forecastInputRepository.js';
-import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { listJoinedParticipantIds } from '../../repositories/rideParticipantRepository.js';
 import { lockRide } from '../../repositories/rideRepository.js';
 import { updateExpectedPace } from '../../repositories/rideResultRepository.js';
 
@@ -23,8 +22,7 @@ export async function storeExpectedPaces(transaction, { rideId }) {
   if (!ride || ride.cancelledAt) {
     return;
   }
-  const participants = await listParticipantStates(transaction, rideId);
-  for (const { userId } of participants.filter(row => isJoinedState(row.state))) {
+  for (const userId of await listJoinedParticipantIds(transaction, rideId)) {
     const expectedPace = await estimatePaceAtStart(transaction, { ride, userId });
     await updateExpectedPace(transaction, { rideId, userId, expectedPace });
   }

@@ -1,8 +1,8 @@
-import { isActiveState, isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
+import { isJoinedState, isOrganiser } from '../../domain/rideRoles.js';
 import { getJoinRefusalCode } from '../../domain/rideStatus.js';
 import { HttpError } from '../../HttpError.js';
 import {
-  listParticipantStates,
+  listActiveParticipantIds,
   markParticipantJoined,
   markParticipantLeft,
 } from '../../repositories/rideParticipantRepository.js';
@@ -54,8 +54,8 @@ export async function declineInvitation(transaction, { rideId, userId, now }) {
 export async function removeParticipant(transaction, { rideId, userId, participantId, now }) {
   const ride = await lockManagedRide(transaction, { rideId, userId, now });
   assertNotOrganiser(ride, participantId);
-  const participants = await listParticipantStates(transaction, rideId);
-  if (!participants.some(row => row.userId === participantId && isActiveState(row.state))) {
+  const participantIds = await listActiveParticipantIds(transaction, rideId);
+  if (!participantIds.includes(participantId)) {
     throw new HttpError(404, 'NOT_FOUND');
   }
   await releaseParticipant(transaction, { rideId, userId: participantId, removedAt: now, now });

@@ -1,6 +1,5 @@
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
-import { isActiveState } from '../../domain/rideRoles.js';
-import { listParticipantStates } from '../../repositories/rideParticipantRepository.js';
+import { listActiveParticipantIds } from '../../repositories/rideParticipantRepository.js';
 import { createNotifications } from '../notifications/createNotification.js';
 
 function defineRideKind(name, options) {
@@ -29,11 +28,6 @@ export const RIDE_JOINED = defineRideKind('ride_joined', {
   category: 'rideParticipants',
   isCollapsible: true,
 });
-
-export async function listActiveParticipantIds(database, rideId) {
-  const participants = await listParticipantStates(database, rideId);
-  return participants.filter(({ state }) => isActiveState(state)).map(({ userId }) => userId);
-}
 
 /** Notifies the ride's joined and invited riders on behalf of its organiser. */
 export async function notifyParticipants(transaction, { ride, kind, values, now }) {
