@@ -1,5 +1,4 @@
 import sql from 'sql-template-tag';
-import { buildReachableProfilePredicate, selectFriendIds } from './relationshipPredicates.js';
 
 // A write for two riders needs the locks of both profiles.
 
@@ -57,22 +56,4 @@ export function deleteFriendshipsOfRider(transaction, userId) {
     WHERE requester_id = ${userId} OR addressee_id = ${userId}
     RETURNING id
   `);
-}
-
-export async function countFriends(database, userId) {
-  const { count } = await database.queryRow(sql`
-    SELECT count(*)
-    FROM (${selectFriendIds(userId)}) AS friends
-  `);
-  return count;
-}
-
-export async function countSentRequests(database, userId) {
-  const { count } = await database.queryRow(sql`
-    SELECT count(*)
-    FROM friendships
-    JOIN profiles ON profiles.id = addressee_id AND ${buildReachableProfilePredicate(userId)}
-    WHERE requester_id = ${userId} AND status = 'pending'
-  `);
-  return count;
 }

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildReachableProfilePredicate, selectFriendIds } from './relationshipPredicates.js';
 import { buildSavedPredicate } from './routeRepository.js';
 
 async function countRows(database, source) {
@@ -41,4 +42,23 @@ export function countInvitationsInLastDay(database, { userId, now }) {
       WHERE organiser_id = ${userId} AND invited_at > ${now}::timestamptz - interval '24 hours'
     `,
   );
+}
+
+export function countFriends(database, { userId }) {
+  return countRows(database, sql`(${selectFriendIds(userId)}) AS friends`);
+}
+
+export function countSentRequests(database, { userId }) {
+  return countRows(
+    database,
+    sql`
+      friendships
+      JOIN profiles ON profiles.id = addressee_id AND ${buildReachableProfilePredicate(userId)}
+      WHERE requester_id = ${userId} AND status = 'pending'
+    `,
+  );
+}
+
+export function countCreatedOpenBattles(database, { userId }) {
+  return countRows(database, sql`battles WHERE creator_id = ${userId} AND closed_at IS NULL`);
 }

@@ -2,8 +2,11 @@ import { HttpError } from '../HttpError.js';
 import {
   countActivities,
   countBookmarks,
+  countCreatedOpenBattles,
+  countFriends,
   countInvitationsInLastDay,
   countSavedRoutes,
+  countSentRequests,
   countUpcomingRides,
 } from '../repositories/quotaRepository.js';
 
@@ -20,6 +23,9 @@ export const QUOTAS = {
     code: 'TOO_MANY_DAILY_INVITATIONS',
     countUses: countInvitationsInLastDay,
   },
+  friends: { maxCount: 1000, code: 'TOO_MANY_FRIENDS', countUses: countFriends },
+  friendRequests: { maxCount: 100, code: 'TOO_MANY_FRIEND_REQUESTS', countUses: countSentRequests },
+  battles: { maxCount: 100, code: 'TOO_MANY_BATTLES', countUses: countCreatedOpenBattles },
 };
 
 /** It takes no lock, so a rider's concurrent writes can exceed `quota` slightly. */

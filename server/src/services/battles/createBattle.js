@@ -2,20 +2,16 @@ import moment from 'moment-timezone';
 import { listRiderIds } from '../../domain/battleRules.js';
 import { MS_PER_DAY } from '../../domain/units.js';
 import { HttpError } from '../../HttpError.js';
-import {
-  insertBattle,
-  isEligibleRival,
-  listOpenBattles,
-} from '../../repositories/battleRepository.js';
+import { insertBattle, isEligibleRival } from '../../repositories/battleRepository.js';
 import { lockProfiles } from '../../repositories/profileRepository.js';
 import { holdStake } from '../ledger.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { notifyBattleRider } from './battleNotifications.js';
 import { refreshBattleProgress } from './battleProgress.js';
 import { scheduleClosing } from './closeBattle.js';
 
 const ANSWER_TIMEOUT_HOURS = 72;
 const MAX_DAYS_UNTIL_END = 366;
-const MAX_OPEN_BATTLE_COUNT = 100;
 
 /** Holds the creator's stake and invites the opponent. Resolves to the battle's id. */
 export async function createBattle(transaction, { user, terms, now }) {
@@ -24,7 +20,7 @@ export async function createBattle(transaction, { user, terms, now }) {
   if (!(await isEligibleRival(transaction, { userId: user.id, rivalId: terms.opponentId }))) {
     throw new HttpError(403, 'OPPONENT_NOT_FRIEND', { field: 'opponentId' });
   }
-  await assertUnderOpenLimit(transaction, user.id);
+  await assertWithinQuota(transaction, QUOTAS.battles, { userId: user.id });
 
   const answerDeadline = moment.utc(now).add(ANSWER_TIMEOUT_HOURS, 'hours');
   const battle = await insertBattle(transaction, {
@@ -60,12 +56,5 @@ function assertValidPeriod({ startAt, endAt, timeZone, now }) {
       values: { maxDays: MAX_DAYS_UNTIL_END },
       field: 'endAt',
     });
-  }
-}
-
-async function assertUnderOpenLimit(transaction, userId) {
-  const openBattles = await listOpenBattles(transaction, { userId });
-  if (openBattles.filter(battle => battle.creatorId === userId).length >= MAX_OPEN_BATTLE_COUNT) {
-    throw new HttpError(409, 'TOO_MANY_BATTLES', { values: { maxCount: MAX_OPEN_BATTLE_COUNT } });
   }
 }

@@ -2,8 +2,6 @@ import { defineNotificationKind } from '../../domain/notificationKinds.js';
 import { DECLINE_COOLDOWN_DAYS, getRelationship } from '../../domain/relationship.js';
 import { HttpError } from '../../HttpError.js';
 import {
-  countFriends,
-  countSentRequests,
   deleteFriendship,
   findFriendship,
   findFriendshipBetween,
@@ -15,10 +13,9 @@ import { lockProfiles } from '../../repositories/profileRepository.js';
 import { findReachableRider } from '../../repositories/riderRepository.js';
 import { withdrawFromPendingBattles } from '../battles/withdrawFromBattles.js';
 import { createNotification } from '../notifications/createNotification.js';
+import { assertWithinQuota, QUOTAS } from '../quotas.js';
 import { broadcastChange } from '../socketEvents.js';
 
-const MAX_FRIEND_COUNT = 1000;
-const MAX_SENT_REQUEST_COUNT = 100;
 const REQUEST_REFUSAL_CODES = {
   friends: 'ALREADY_FRIENDS',
   request_sent: 'FRIEND_REQUEST_PENDING',
@@ -44,10 +41,7 @@ export async function requestFriendship(transaction, { userId, addresseeId, now 
   if (relationship === 'request_received') {
     return acceptFriendRequest(transaction, { friendshipId: existing.id, userId, now });
   }
-  if ((await countSentRequests(transaction, userId)) >= MAX_SENT_REQUEST_COUNT) {
-    const values = { maxCount: MAX_SENT_REQUEST_COUNT };
-    throw new HttpError(409, 'TOO_MANY_FRIEND_REQUESTS', { values });
-  }
+  await assertWithinQuota(transaction, QUOTAS.friendRequests, { userId });
 
   if (existing) {
     await deleteFriendship(transaction, existing.id);
@@ -60,9 +54,7 @@ export async function requestFriendship(transaction, { userId, addresseeId, now 
 export async function acceptFriendRequest(transaction, { friendshipId, userId, now }) {
   const friendship = await lockReceivedRequest(transaction, { friendshipId, userId });
   for (const riderId of [friendship.requesterId, friendship.addresseeId]) {
-    if ((await countFriends(transaction, riderId)) >= MAX_FRIEND_COUNT) {
-      throw new HttpError(409, 'TOO_MANY_FRIENDS', { values: { maxCount: MAX_FRIEND_COUNT } });
-    }
+    await assertWithinQuota(transaction, QUOTAS.friends, { userId: riderId });
   }
   await deleteNotifications(transaction, { subjectId: friendshipId });
   await notifyOtherRider(transaction, { friendship, kind: FRIEND_ACCEPTED, userId, now });
