@@ -14,3 +14,11 @@ export class HttpError extends Error {
     Object.assign(this, { status, code, values, field, details, conflictingId });
   }
 }
+
+/** Returns `record`, or throws a 404 with `code` when there is none. */
+export function requireRecord(record, code = 'NOT_FOUND') {
+  if (!record) {
+    throw new HttpError(404, code);
+  }
+  return record;
+}

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { buildAppUrl, buildShareUrl, LINK_PATHS } from '../domain/links.js';
-import { HttpError } from '../HttpError.js';
+import { requireRecord } from '../HttpError.js';
 import { loadSharedRide } from '../services/rides/loadSharedRide.js';
 import { loadTimeline } from '../services/rides/rideTimeline.js';
 import { definePage } from './definePage.js';
@@ -41,10 +41,7 @@ async function sendRidePage({ request, response, database, configuration, now })
 
 /** The image has no text, so it needs no installed font. */
 async function sendRideImage({ request, response, database }) {
-  const ride = await loadSharedRide(database, request.params.token);
-  if (!ride) {
-    throw new HttpError(404, 'NOT_FOUND');
-  }
+  const ride = requireRecord(await loadSharedRide(database, request.params.token));
   const svg = renderTemplate('rideImage', { line: projectRoute(ride.route, IMAGE_BOX) });
   const png = await sharp(Buffer.from(svg)).png().toBuffer();
   response.set('Cross-Origin-Resource-Policy', 'cross-origin').type('png').send(png);

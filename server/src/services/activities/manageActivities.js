@@ -1,6 +1,6 @@
 import { buildPage } from '../../domain/page.js';
 import { findTrackGaps } from '../../domain/routeGaps.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import {
   deleteActivityRow,
   findActivity,
@@ -25,9 +25,8 @@ export async function listActivities(database, { userId, kind, cursor, limit }) 
 
 /** Throws 404 unless the rider owns the activity. */
 export async function getActivity(database, { activityId, userId }) {
-  const { riddenPolylines, ...activity } = requireActivity(
-    await findActivity(database, { activityId, userId }),
-  );
+  const row = await findActivity(database, { activityId, userId });
+  const { riddenPolylines, ...activity } = requireRecord(row, 'ACTIVITY_NOT_FOUND');
   const straightRanges = riddenPolylines ? findTrackGaps({ ...activity, riddenPolylines }) : [];
   return { ...presentActivity(activity), straightRanges };
 }
@@ -65,13 +64,7 @@ async function editManualEntry(transaction, { activityId, userId, changes, now }
 }
 
 export async function deleteActivity(transaction, { activityId, userId, now }) {
-  const activity = requireActivity(await deleteActivityRow(transaction, { activityId, userId }));
+  const activity = await deleteActivityRow(transaction, { activityId, userId });
+  requireRecord(activity, 'ACTIVITY_NOT_FOUND');
   await recomputeRiderProgress(transaction, { userId, activity, now });
-}
-
-function requireActivity(activity) {
-  if (!activity) {
-    throw new HttpError(404, 'ACTIVITY_NOT_FOUND');
-  }
-  return activity;
 }

@@ -1,6 +1,6 @@
 import { omit, pick } from 'es-toolkit';
 import { MAX_CHALLENGES_PER_MONTH } from '../../domain/challengeRules.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import {
   listMonthChallenges,
   lockChallengePlanning,
@@ -67,11 +67,7 @@ export async function deleteChallenge(transaction, { challengeId, now }) {
 }
 
 async function loadChallenge(database, challengeId) {
-  const challenge = await findAdminChallenge(database, challengeId);
-  if (!challenge) {
-    throw new HttpError(404, 'CHALLENGE_NOT_FOUND');
-  }
-  return challenge;
+  return requireRecord(await findAdminChallenge(database, challengeId), 'CHALLENGE_NOT_FOUND');
 }
 
 async function loadLockedChallenge(transaction, challengeId) {

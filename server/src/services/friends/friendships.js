@@ -1,6 +1,6 @@
 import { defineNotificationKind } from '../../domain/notificationKinds.js';
 import { DECLINE_COOLDOWN_DAYS, getRelationship } from '../../domain/relationship.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import {
   deleteFriendship,
   findFriendship,
@@ -114,9 +114,7 @@ function notifyOtherRider(transaction, { friendship, kind, userId, now }) {
 
 async function lockReachablePair(transaction, { userId, riderId }) {
   await lockProfiles(transaction, [userId, riderId]);
-  if (!(await findReachableRider(transaction, { userId, riderId }))) {
-    throw new HttpError(404, 'RIDER_NOT_FOUND');
-  }
+  requireRecord(await findReachableRider(transaction, { userId, riderId }), 'RIDER_NOT_FOUND');
 }
 
 async function loadOwnFriendship(transaction, { friendshipId, userId }) {

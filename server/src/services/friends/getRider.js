@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 import { getMonthKey } from '../../domain/monthKey.js';
-import { HttpError } from '../../HttpError.js';
+import { requireRecord } from '../../HttpError.js';
 import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { findReachableRider, listCommonRides } from '../../repositories/riderRepository.js';
 import { listNextRides } from '../rides/listNextRides.js';
@@ -19,9 +19,7 @@ export async function getRider(database, { riderId, user, language, now }) {
     getOrganiserRecord(database, { organiserId: riderId, now }),
     listNextRides(database, { organiserId: riderId, user, rowCount: MAX_NEXT_RIDE_COUNT, now }),
   ]);
-  if (!row) {
-    throw new HttpError(404, 'RIDER_NOT_FOUND');
-  }
+  requireRecord(row, 'RIDER_NOT_FOUND');
   return {
     ...presentRider(row, { userId, language, now }),
     introduction: row.introduction,

@@ -1,4 +1,4 @@
-import { HttpError } from '../../HttpError.js';
+import { requireRecord } from '../../HttpError.js';
 import {
   deactivateSubscription,
   findSubscriptionByToken,
@@ -9,10 +9,7 @@ import { idSchema } from '../../schemas/commonSchemas.js';
 export async function getSubscriptionByToken(database, token) {
   const subscription =
     idSchema.safeParse(token).success && (await findSubscriptionByToken(database, token));
-  if (!subscription) {
-    throw new HttpError(404, 'UNSUBSCRIBE_LINK_INVALID');
-  }
-  return subscription;
+  return requireRecord(subscription, 'UNSUBSCRIBE_LINK_INVALID');
 }
 
 export async function unsubscribeByToken(database, token) {

@@ -1,4 +1,4 @@
-import { HttpError } from '../../HttpError.js';
+import { requireRecord } from '../../HttpError.js';
 import { findVisiblePhoto, updateProfilePhoto } from '../../repositories/photoRepository.js';
 import { presentProfile } from './presentProfile.js';
 
@@ -10,11 +10,7 @@ export function presentPhoto(row) {
 }
 
 export async function getPhoto(database, { photoId, userId }) {
-  const row = await findVisiblePhoto(database, { photoId, userId });
-  if (!row) {
-    throw new HttpError(404, 'NOT_FOUND');
-  }
-  return presentPhoto(row);
+  return presentPhoto(requireRecord(await findVisiblePhoto(database, { photoId, userId })));
 }
 
 /** `photoJpeg` is a result of `encodePhoto`, or null to remove the photo. */

@@ -1,15 +1,11 @@
 import { isOrganiser } from '../../domain/rideRoles.js';
 import { getChangeRefusalCode } from '../../domain/rideStatus.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import { findVisibleRide, lockRide } from '../../repositories/rideRepository.js';
 
 /** Resolves to the ride with the rider's `viewerState`, or throws 404 when they may not see it. */
 export async function loadVisibleRide(database, { rideId, userId }) {
-  const ride = await findVisibleRide(database, { rideId, userId });
-  if (!ride) {
-    throw new HttpError(404, 'NOT_FOUND');
-  }
-  return ride;
+  return requireRecord(await findVisibleRide(database, { rideId, userId }));
 }
 
 export async function lockVisibleRide(transaction, { rideId, userId }) {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import { findSharedRide, updateShareToken } from '../../repositories/sharedRideRepository.js';
 import { assertOrganiser, loadVisibleRide, lockVisibleRide } from './rideAccess.js';
 
@@ -23,10 +23,7 @@ export async function shareRide(transaction, { rideId, userId }) {
 
 /** The token does not override the ride's visibility: a blocked rider gets a 404. */
 export async function resolveShareToken(database, { shareToken, userId }) {
-  const ride = await findSharedRide(database, shareToken);
-  if (!ride) {
-    throw new HttpError(404, 'NOT_FOUND');
-  }
+  const ride = requireRecord(await findSharedRide(database, shareToken));
   await loadVisibleRide(database, { rideId: ride.id, userId });
   return { rideId: ride.id };
 }

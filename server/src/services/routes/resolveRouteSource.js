@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import { computeMaxGainM } from '../../domain/routeClimbing.js';
 import { buildRouteLine, getDistanceErrorCode } from '../../domain/routeLine.js';
 import { buildRouteFromActivity } from '../../domain/trackRoute.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import { findActivityTrack } from '../../repositories/activityRepository.js';
 import { traceWaypoints } from '../routing/traceWaypoints.js';
 
@@ -62,9 +62,7 @@ async function buildDrawnLine(roadRouter, waypoints) {
 
 async function buildActivityLine({ database, trackPool }, { activityId, userId, trimEnds }) {
   const activity = await findActivityTrack(database, { activityId, userId });
-  if (!activity) {
-    throw new HttpError(404, 'ACTIVITY_NOT_FOUND');
-  }
+  requireRecord(activity, 'ACTIVITY_NOT_FOUND');
   if (!activity.riddenPolylines) {
     throw new HttpError(422, 'ACTIVITY_HAS_NO_TRACK');
   }

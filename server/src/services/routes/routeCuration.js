@@ -3,7 +3,7 @@ import { computeDistanceM, decodePolyline } from '../../domain/geometry.js';
 import { selectCover } from '../../domain/routeCovers.js';
 import { mergeHighlights } from '../../domain/routeHighlights.js';
 import { buildOverviewLine } from '../../domain/routeLine.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import {
   findCuratedRoute,
   lockCuratedRoute,
@@ -26,7 +26,7 @@ const TEXT_FIELDS = ['texts', 'highlights'];
 const EMPTY_CONTENT = { isPublished: false, highlights: [], areas: [], tags: [], bestMonths: [] };
 
 export async function getAdminRoute(database, routeId) {
-  return requireRoute(await findCuratedRoute(database, routeId));
+  return requireRecord(await findCuratedRoute(database, routeId), 'ROUTE_NOT_FOUND');
 }
 
 export async function previewCuratedRouteTrace({ database, roadRouter }, { routeId, distanceKm }) {
@@ -52,7 +52,7 @@ export async function editCuratedRoute(
   { transaction, roadRouter, trackPool },
   { routeId, user, changes, track, now },
 ) {
-  const route = requireRoute(await lockCuratedRoute(transaction, routeId));
+  const route = requireRecord(await lockCuratedRoute(transaction, routeId), 'ROUTE_NOT_FOUND');
   if (changes.expectedLineHash && changes.expectedLineHash !== route.lineHash) {
     throw new HttpError(409, 'ROUTE_LINE_CHANGED');
   }
@@ -77,7 +77,7 @@ export async function editCuratedRoute(
 }
 
 export async function deleteCuratedRoute(transaction, { routeId, now }) {
-  requireRoute(await lockCuratedRoute(transaction, routeId));
+  requireRecord(await lockCuratedRoute(transaction, routeId), 'ROUTE_NOT_FOUND');
   await markCuratedRouteDeleted(transaction, { routeId, now });
 }
 
@@ -156,11 +156,4 @@ async function resolveCuratedLine(dependencies, { userId, source, track, previou
   return buildOverviewLine(
     source.waypoints.map(waypoint => findPreviousWaypoint(waypoint) ?? waypoint),
   );
-}
-
-function requireRoute(route) {
-  if (!route) {
-    throw new HttpError(404, 'ROUTE_NOT_FOUND');
-  }
-  return route;
 }

@@ -4,7 +4,7 @@ import { isClimbingFromRoads } from '../../domain/routeClimbing.js';
 import { estimateDifficulty } from '../../domain/routeLine.js';
 import { classifyShape } from '../../domain/routeShape.js';
 import { subtractDays } from '../../domain/units.js';
-import { HttpError } from '../../HttpError.js';
+import { HttpError, requireRecord } from '../../HttpError.js';
 import {
   deleteDraftRoutesBefore,
   deleteRoute,
@@ -91,9 +91,5 @@ export function deleteExpiredDraftRoutes({ database, now }) {
 }
 
 async function lockOwnRoute(transaction, { routeId, userId }) {
-  const route = await lockSavedRoute(transaction, { routeId, userId });
-  if (!route) {
-    throw new HttpError(404, 'ROUTE_NOT_FOUND');
-  }
-  return route;
+  return requireRecord(await lockSavedRoute(transaction, { routeId, userId }), 'ROUTE_NOT_FOUND');
 }
