@@ -154,11 +154,3 @@ export function listFitnessActivities(database, userIds) {
     WHERE NOT activities.is_excluded_from_matching
   `);
 }
-
-export function findActivityTrack(database, { activityId, userId }) {
-  return database.queryRow(sql`
-    SELECT ridden_polylines, elevation_profile, elevation_gain_m
-    FROM activities
-    WHERE id = ${activityId} AND owner_id = ${userId}
-  `);
-}

@@ -63,14 +63,6 @@ export async function shareLockChallenges(transaction, month) {
   return rows.map(row => row.id);
 }
 
-export function findChallenge(database, challengeId) {
-  return database.queryRow(sql`
-    SELECT ${CHALLENGE_COLUMNS}
-    FROM ${CHALLENGE_TABLES}
-    WHERE challenges.id = ${challengeId} AND challenges.archived_at IS NULL
-  `);
-}
-
 export function findAdminChallenge(database, challengeId) {
   return database.queryRow(sql`${SELECT_ADMIN_CHALLENGES} AND challenges.id = ${challengeId}`);
 }

@@ -20,6 +20,10 @@ export function findCuratedRoute(database, routeId) {
   return database.queryRow(selectCuratedRoute(routeId));
 }
 
+export function findPublishedRoute(database, routeId) {
+  return database.queryRow(sql`${selectCuratedRoute(routeId)} AND is_published`);
+}
+
 export function lockCuratedRoute(transaction, routeId) {
   return transaction.queryRow(sql`${selectCuratedRoute(routeId)} FOR NO KEY UPDATE`);
 }

@@ -15,6 +15,22 @@ export const RIDE_COLUMNS = sql`
 
 export const VIEWER_COLUMNS = sql`viewer.state AS viewer_state, viewer.removed_at AS viewer_removed_at`;
 
+const EDITABLE_COLUMNS = sql`
+  title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon, meet_label, route_id,
+  distance_km, elevation_gain_m, pace_min_kmh, pace_max_kmh, capacity, visibility, stops, tags,
+  bring, weather_call_lead_minutes, share_token
+`;
+
+function buildEditableValues(ride) {
+  return sql`
+    ${ride.title}, ${ride.description}, ${ride.startAt}, ${ride.timeZone}, ${ride.dayOfWeek},
+    ${ride.meetLat}, ${ride.meetLon}, ${ride.meetLabel}, ${ride.routeId}, ${ride.distanceKm},
+    ${ride.elevationGainM}, ${ride.paceMinKmh}, ${ride.paceMaxKmh}, ${ride.capacity},
+    ${ride.visibility}, ${JSON.stringify(ride.stops)}, ${ride.tags}, ${ride.bring},
+    ${ride.weatherCallLeadMinutes}, ${ride.shareToken}
+  `;
+}
+
 /** Supplies VIEWER_COLUMNS. */
 export function buildViewerJoin(userId) {
   return sql`
@@ -81,18 +97,10 @@ export function lockFutureRides(transaction, { userId, organiserId = null, now }
 /** Resolves to the new ride's id. */
 export async function insertRide(transaction, ride) {
   const { id } = await transaction.queryRow(sql`
-    INSERT INTO rides (
-      id, organiser_id, title, description, start_at, time_zone, day_of_week, meet_lat, meet_lon,
-      meet_label, route_id, distance_km, elevation_gain_m, pace_min_kmh, pace_max_kmh, capacity,
-      visibility, stops, tags, bring, weather_call_lead_minutes, share_token, created_at
-    )
+    INSERT INTO rides (id, organiser_id, created_at, ${EDITABLE_COLUMNS})
     VALUES (
-      COALESCE(${ride.id}, gen_random_uuid()),
-      ${ride.organiserId}, ${ride.title}, ${ride.description}, ${ride.startAt}, ${ride.timeZone},
-      ${ride.dayOfWeek}, ${ride.meetLat}, ${ride.meetLon}, ${ride.meetLabel}, ${ride.routeId},
-      ${ride.distanceKm}, ${ride.elevationGainM}, ${ride.paceMinKmh}, ${ride.paceMaxKmh},
-      ${ride.capacity}, ${ride.visibility}, ${JSON.stringify(ride.stops)}, ${ride.tags},
-      ${ride.bring}, ${ride.weatherCallLeadMinutes}, ${ride.shareToken}, ${ride.createdAt}
+      COALESCE(${ride.id}, gen_random_uuid()), ${ride.organiserId}, ${ride.createdAt},
+      ${buildEditableValues(ride)}
     )
     RETURNING id
   `);
@@ -102,26 +110,7 @@ export async function insertRide(transaction, ride) {
 export async function updateRideDetails(transaction, ride) {
   await transaction.executeStatement(sql`
     UPDATE rides
-    SET title = ${ride.title},
-        description = ${ride.description},
-        start_at = ${ride.startAt},
-        time_zone = ${ride.timeZone},
-        day_of_week = ${ride.dayOfWeek},
-        meet_lat = ${ride.meetLat},
-        meet_lon = ${ride.meetLon},
-        meet_label = ${ride.meetLabel},
-        route_id = ${ride.routeId},
-        distance_km = ${ride.distanceKm},
-        elevation_gain_m = ${ride.elevationGainM},
-        pace_min_kmh = ${ride.paceMinKmh},
-        pace_max_kmh = ${ride.paceMaxKmh},
-        capacity = ${ride.capacity},
-        visibility = ${ride.visibility},
-        stops = ${JSON.stringify(ride.stops)},
-        tags = ${ride.tags},
-        bring = ${ride.bring},
-        weather_call_lead_minutes = ${ride.weatherCallLeadMinutes},
-        share_token = ${ride.shareToken},
+    SET (${EDITABLE_COLUMNS}) = (${buildEditableValues(ride)}),
         is_listed = true,
         revision = revision + 1
     WHERE id = ${ride.id}

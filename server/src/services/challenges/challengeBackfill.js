@@ -1,6 +1,6 @@
 import { enqueueJob } from '../../database/jobQueue.js';
 import { listCandidateRiderIds } from '../../repositories/challengeActivityRepository.js';
-import { findChallenge } from '../../repositories/challengeRepository.js';
+import { findAdminChallenge } from '../../repositories/challengeRepository.js';
 import { refreshRiderChallenges } from './evaluateChallenges.js';
 
 export const BACKFILL_BATCH_SIZE = 100;
@@ -18,7 +18,7 @@ export function enqueueChallengeBackfill(database, { challenge, afterUserId = nu
 
 /** Evaluates one batch of riders and queues the next, so that other jobs run in between. */
 export async function backfillChallenge(database, { challengeId, revision, afterUserId, now }) {
-  const challenge = await findChallenge(database, challengeId);
+  const challenge = await findAdminChallenge(database, challengeId);
   // A later revision has its own backfill job.
   if (challenge?.revision !== revision) {
     return;

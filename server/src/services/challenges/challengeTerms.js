@@ -1,13 +1,13 @@
 import { round } from 'es-toolkit';
 import { REQUIRED_COVERAGE_PERCENT, VALUE_DECIMAL_COUNT } from '../../domain/challengeRules.js';
 import { HttpError } from '../../HttpError.js';
-import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
+import { findPublishedRoute } from '../../repositories/curatedRouteRepository.js';
 import { insertRouteCopy } from '../../repositories/routeRepository.js';
 
 /** Resolves to null unless the curated route is published and is an exact track. */
 export async function findChallengeRoute(database, routeId) {
-  const route = await findCuratedRoute(database, routeId);
-  return route?.isPublished && !route.isOverview ? route : null;
+  const route = await findPublishedRoute(database, routeId);
+  return route?.isOverview ? null : route;
 }
 
 /** Validates `input`, and resolves to its `metric`, `target`, `difficulty` and `routeCopyId`. */

@@ -2,13 +2,13 @@ import { pick } from 'es-toolkit';
 import { decodePolyline } from '../../domain/geometry.js';
 import { buildCoverageLine, computeRouteCoverage, indexRoute } from '../../domain/routeCoverage.js';
 import { decodeRiddenLines } from '../../domain/routeLine.js';
-import { findActivityTrack } from '../../repositories/activityRepository.js';
-import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
+import { findActivity } from '../../repositories/activityRepository.js';
+import { findPublishedRoute } from '../../repositories/curatedRouteRepository.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
 import { isCuratedRegion } from '../curatedRegion.js';
 
 async function loadTrackLines(database, { userId, activityId }) {
-  const track = await findActivityTrack(database, { userId, activityId });
+  const track = await findActivity(database, { userId, activityId });
   return track ? track.riddenPolylines.map(decodePolyline) : [];
 }
 
@@ -32,14 +32,14 @@ export async function measureRouteCoverages(database, { userId, challenge, activ
 
 /** The challenge's route, with the parts that `activityId` missed: all of it when that is null. */
 export async function describeRouteAttempt(database, { user, challenge, activityId }) {
-  const [route, curatedRoute, trackLines] = await Promise.all([
+  const [route, publishedRoute, trackLines] = await Promise.all([
     findRouteDetail(database, challenge.routeCopyId),
-    findCuratedRoute(database, challenge.routeId),
+    findPublishedRoute(database, challenge.routeId),
     loadTrackLines(database, { userId: user.id, activityId }),
   ]);
   return {
     ...pick(route, ['distanceKm', 'elevationGainM']),
     ...buildCoverageLine(indexRoute(decodeRiddenLines(route)), trackLines),
-    isPublished: isCuratedRegion(user) && Boolean(curatedRoute?.isPublished),
+    isPublished: isCuratedRegion(user) && publishedRoute !== null,
   };
 }

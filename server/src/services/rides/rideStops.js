@@ -1,7 +1,7 @@
 import { locateStops, suggestStops } from '../../domain/rideStops.js';
 import { measureHighlights } from '../../domain/routeHighlights.js';
 import { HttpError } from '../../HttpError.js';
-import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
+import { findPublishedRoute } from '../../repositories/curatedRouteRepository.js';
 import { isCuratedRegion } from '../curatedRegion.js';
 import { presentCuratedRoute } from '../routes/presentCuratedRoute.js';
 import { loadTerrain, loadVisibleRoute } from '../routes/routeAccess.js';
@@ -27,8 +27,8 @@ export async function listStopSuggestions(database, { routeId, user, language })
 
 /** The highlights of the curated route that `route` is a copy or a variant of, measured along it. */
 async function listSourceHighlights(database, { route, user, language }) {
-  const source = route.sourceRouteId && (await findCuratedRoute(database, route.sourceRouteId));
-  if (!source?.isPublished || !isCuratedRegion(user)) {
+  const source = route.sourceRouteId && (await findPublishedRoute(database, route.sourceRouteId));
+  if (!source || !isCuratedRegion(user)) {
     return [];
   }
   // A distance along the source says nothing about a reversed route, so neither end is preferred.

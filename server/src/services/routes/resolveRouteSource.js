@@ -3,7 +3,7 @@ import { computeMaxGainM } from '../../domain/routeClimbing.js';
 import { buildRouteLine, getDistanceErrorCode } from '../../domain/routeLine.js';
 import { buildRouteFromActivity } from '../../domain/trackRoute.js';
 import { HttpError, requireRecord } from '../../HttpError.js';
-import { findActivityTrack } from '../../repositories/activityRepository.js';
+import { findActivity } from '../../repositories/activityRepository.js';
 import { traceWaypoints } from '../routing/traceWaypoints.js';
 
 // About 10,000 points. A longer line would delay other requests.
@@ -61,7 +61,7 @@ async function buildDrawnLine(roadRouter, waypoints) {
 }
 
 async function buildActivityLine({ database, trackPool }, { activityId, userId, trimEnds }) {
-  const activity = await findActivityTrack(database, { activityId, userId });
+  const activity = await findActivity(database, { activityId, userId });
   requireRecord(activity, 'ACTIVITY_NOT_FOUND');
   if (!activity.riddenPolylines) {
     throw new HttpError(422, 'ACTIVITY_HAS_NO_TRACK');

@@ -2,8 +2,8 @@ import { findObjectionableWord } from '../../domain/objectionableWords.js';
 import { computeMaxGainM, isClimbingFromRoads } from '../../domain/routeClimbing.js';
 import { forecastClimbs } from '../../domain/routeClimbs.js';
 import { buildTerrain } from '../../domain/routeTerrain.js';
-import { HttpError } from '../../HttpError.js';
-import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
+import { requireRecord } from '../../HttpError.js';
+import { findPublishedRoute } from '../../repositories/curatedRouteRepository.js';
 import {
   clearRouteDraftFlag,
   findRiderRoute,
@@ -25,10 +25,8 @@ export async function loadVisibleRoute(database, { routeId, user, language = use
   if (riderRoute) {
     return { ...riderRoute, guide: null };
   }
-  const curatedRoute = await findCuratedRoute(database, routeId);
-  if (!curatedRoute?.isPublished) {
-    throw new HttpError(404, 'ROUTE_NOT_FOUND');
-  }
+  const curatedRoute = await findPublishedRoute(database, routeId);
+  requireRecord(curatedRoute, 'ROUTE_NOT_FOUND');
   assertCuratedRegion(user);
   return { ...presentCuratedRoute(curatedRoute, language), canEdit: false, variant: null };
 }

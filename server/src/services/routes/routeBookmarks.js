@@ -1,5 +1,5 @@
-import { HttpError } from '../../HttpError.js';
-import { findCuratedRoute } from '../../repositories/curatedRouteRepository.js';
+import { requireRecord } from '../../HttpError.js';
+import { findPublishedRoute } from '../../repositories/curatedRouteRepository.js';
 import {
   deleteBookmark,
   insertBookmark,
@@ -11,10 +11,7 @@ import { presentListedRoute } from './presentCuratedRoute.js';
 
 export async function bookmarkRoute(transaction, { routeId, user, now }) {
   assertCuratedRegion(user);
-  const route = await findCuratedRoute(transaction, routeId);
-  if (!route?.isPublished) {
-    throw new HttpError(404, 'ROUTE_NOT_FOUND');
-  }
+  requireRecord(await findPublishedRoute(transaction, routeId), 'ROUTE_NOT_FOUND');
   await insertBookmark(transaction, { routeId, userId: user.id, now });
   // After the insert, so that repeating a bookmark at the limit succeeds.
   await assertWithinQuota(transaction, QUOTAS.bookmarks, { userId: user.id, addedCount: 0 });
