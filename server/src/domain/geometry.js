@@ -33,6 +33,18 @@ export function computeLineLengthM(points) {
   return sumSteps(points, computeDistanceM);
 }
 
+/** Splits `points` between each pair of neighbours for which `isBreak(from, to)` is true. */
+export function splitLine(points, isBreak) {
+  const lines = [];
+  points.forEach((point, index) => {
+    if (index === 0 || isBreak(points[index - 1], point)) {
+      lines.push([]);
+    }
+    lines.at(-1).push(point);
+  });
+  return lines;
+}
+
 /** A box, in degrees, around the circle of `radiusM`. It does not wrap at the antimeridian. */
 export function computeBoundingBox({ lat, lon }, radiusM) {
   const latRadius = radiusM / METRES_PER_DEGREE;

@@ -1,5 +1,5 @@
 import { median, pairs } from 'd3-array';
-import { computeDistanceM, decodePolyline } from './geometry.js';
+import { computeDistanceM, decodePolyline, splitLine } from './geometry.js';
 import {
   hasValidCoordinates,
   measureStep,
@@ -67,13 +67,7 @@ export function findTrackGaps({ trackPolyline, riddenPolylines }) {
 }
 
 function splitIntoSegments(coordinates) {
-  const segments = [[]];
-  for (const point of coordinates) {
-    if (point.isSegmentStart) {
-      segments.push([]);
-    }
-    segments.at(-1).push(point);
-  }
+  const segments = splitLine(coordinates, (_from, to) => to.isSegmentStart);
   return segments.map(points => points.filter(hasValidCoordinates));
 }
 

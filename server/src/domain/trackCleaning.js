@@ -1,5 +1,5 @@
 import { median, pairs } from 'd3-array';
-import { computeDistanceM } from './geometry.js';
+import { computeDistanceM, splitLine } from './geometry.js';
 import { computeSpeedKmh, METRES_PER_KM, MS_PER_SECOND } from './units.js';
 
 // A device without a clock fix counts from 1970 or from the FIT epoch, 1989-12-31.
@@ -50,19 +50,12 @@ export function splitAtDiscontinuities(segments) {
     GAP_MIN_DURATION_S,
     GAP_MIN_MEDIAN_MULTIPLE * (medianIntervalS ?? 0),
   );
-  const isDiscontinuity = ({ distanceM, durationS, speedKmh }) =>
-    durationS > gapDurationS || (distanceM > JUMP_MIN_DISTANCE_M && speedKmh > JUMP_MIN_SPEED_KMH);
-
-  const lines = [];
-  for (const points of segments) {
-    points.forEach((point, index) => {
-      if (index === 0 || isDiscontinuity(measureStep(points[index - 1], point))) {
-        lines.push([]);
-      }
-      lines.at(-1).push(point);
-    });
+  function isDiscontinuity(from, to) {
+    const { distanceM, durationS, speedKmh } = measureStep(from, to);
+    const isJump = distanceM > JUMP_MIN_DISTANCE_M && speedKmh > JUMP_MIN_SPEED_KMH;
+    return durationS > gapDurationS || isJump;
   }
-  return lines;
+  return segments.flatMap(points => splitLine(points, isDiscontinuity));
 }
 
 /** `flat()` copies element by element, and is many times slower on long arrays. */

@@ -30,25 +30,34 @@ export function computeElevationGainM(points) {
 }
 
 /**
- * Elevations in whole metres at evenly spaced distances from the start of `lines` to their end.
- * @returns {number[] | null} null when fewer than two points have an elevation.
+ * Columns for the points of `lines` that have an elevation: the index in its line, the distance
+ * from the start and the elevation. Like `lengthM`, a distance counts nothing between two lines.
  */
-export function computeElevationProfile(lines) {
-  const samples = { distancesM: [], elevationsM: [] };
-  let distanceM = 0;
+export function listElevationSamples(lines) {
+  const samples = { pointIndexes: [], distancesM: [], elevationsM: [], lengthM: 0 };
   for (const points of lines) {
     points.forEach((point, index) => {
-      distanceM += index === 0 ? 0 : computeDistanceM(points[index - 1], point);
+      samples.lengthM += index === 0 ? 0 : computeDistanceM(points[index - 1], point);
       if (hasElevation(point)) {
-        samples.distancesM.push(distanceM);
+        samples.pointIndexes.push(index);
+        samples.distancesM.push(samples.lengthM);
         samples.elevationsM.push(point.elevationM);
       }
     });
   }
+  return samples;
+}
+
+/**
+ * Elevations in whole metres at evenly spaced distances from the start of `lines` to their end.
+ * @returns {number[] | null} null when fewer than two points have an elevation.
+ */
+export function computeElevationProfile(lines) {
+  const samples = listElevationSamples(lines);
   if (samples.distancesM.length < 2) {
     return null;
   }
-  const spacingM = distanceM / (PROFILE_SAMPLE_COUNT - 1);
+  const spacingM = samples.lengthM / (PROFILE_SAMPLE_COUNT - 1);
   return range(PROFILE_SAMPLE_COUNT).map(index =>
     Math.round(interpolateElevationM(samples, index * spacingM)),
   );

@@ -1,6 +1,6 @@
 import { median, sum } from 'd3-array';
 import { clamp, round } from 'es-toolkit';
-import { computeDistanceM } from './geometry.js';
+import { listElevationSamples } from './trackElevation.js';
 
 export const MAX_ABSOLUTE_ELEVATION_M = 9000;
 
@@ -16,7 +16,7 @@ const SMOOTHING_RADIUS_M = 400;
  * @param {import('./trackTotals.js').Trackpoint[][]} lines
  */
 export function cleanElevations(lines) {
-  const lineSamples = lines.map(points => cancelSpikes(listSamples(points)));
+  const lineSamples = lines.map(points => cancelSpikes(listElevationSamples([points])));
   const sampleCount = sum(lineSamples, samples => samples.elevationsM.length);
   const isNoisy = sum(lineSamples, sumNoiseM) / sampleCount > MAX_MEAN_NOISE_M;
   return lineSamples.map((samples, lineIndex) => {
@@ -25,21 +25,6 @@ export function cleanElevations(lines) {
       : samples.elevationsM;
     return replaceElevations(lines[lineIndex], { ...samples, elevationsM });
   });
-}
-
-/** Columns for those of `points` that have an elevation. */
-function listSamples(points) {
-  const samples = { pointIndexes: [], distancesM: [], elevationsM: [] };
-  let distanceM = 0;
-  points.forEach((point, index) => {
-    distanceM += index === 0 ? 0 : computeDistanceM(points[index - 1], point);
-    if (Number.isFinite(point.elevationM)) {
-      samples.pointIndexes.push(index);
-      samples.distancesM.push(distanceM);
-      samples.elevationsM.push(point.elevationM);
-    }
-  });
-  return samples;
 }
 
 function cancelSpikes(samples) {

@@ -1,3 +1,4 @@
+import { splitLine } from './geometry.js';
 import { isMovingStep, measureStep } from './trackCleaning.js';
 import { MS_PER_SECOND } from './units.js';
 
@@ -20,7 +21,7 @@ export function separateVehicleTrips(lines) {
   const vehicleLines = [];
   for (const points of lines) {
     riddenLines.push([]);
-    for (const leg of splitAtStandstills(points)) {
+    for (const leg of splitLine(points, isStandstill)) {
       if (hasVehicleWindow(leg, SHORT_WINDOW_DURATION_MS)) {
         vehicleLines.push(leg);
         riddenLines.push([]);
@@ -32,15 +33,8 @@ export function separateVehicleTrips(lines) {
   return { riddenLines: riddenLines.filter(points => points.length >= 2), vehicleLines };
 }
 
-function splitAtStandstills(points) {
-  const legs = [];
-  points.forEach((point, index) => {
-    if (index === 0 || !isMovingStep(measureStep(points[index - 1], point))) {
-      legs.push([]);
-    }
-    legs.at(-1).push(point);
-  });
-  return legs;
+function isStandstill(from, to) {
+  return !isMovingStep(measureStep(from, to));
 }
 
 function hasVehicleWindow(points, durationMs) {

@@ -1,7 +1,7 @@
-import { cumsum, mean, pairs, range } from 'd3-array';
+import { cumsum, mean, pairs } from 'd3-array';
 import { round } from 'es-toolkit';
 import { computeDistanceM } from '../../domain/geometry.js';
-import { interpolateElevationM } from '../../domain/trackElevation.js';
+import { interpolateElevationM, listElevationSamples } from '../../domain/trackElevation.js';
 
 // Longer than the bridges and tunnels that bicycles may use. A longer gap is missing data.
 const MAX_GAP_M = 7000;
@@ -12,7 +12,7 @@ const MAX_END_GAP_M = 2000;
 const WINDOW_RADIUS_M = 100;
 const WINDOW_OFFSETS = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75, 1];
 
-function isLineCovered({ distancesM }, lengthM) {
+function isLineCovered({ distancesM, lengthM }) {
   return (
     distancesM.length > 0 &&
     distancesM[0] <= MAX_END_GAP_M &&
@@ -27,20 +27,15 @@ function isLineCovered({ distancesM }, lengthM) {
  * @returns {?number[]} An elevation for each point, or null if part of the line has no data.
  */
 export function smoothElevations(points) {
-  const distancesM = [0, ...cumsum(pairs(points, computeDistanceM))];
-  const lengthM = distancesM.at(-1);
-  const indexes = range(points.length).filter(index => points[index].elevationM !== null);
-  const samples = {
-    distancesM: indexes.map(index => distancesM[index]),
-    elevationsM: indexes.map(index => points[index].elevationM),
-  };
-  if (!isLineCovered(samples, lengthM)) {
+  const samples = listElevationSamples([points]);
+  if (!isLineCovered(samples)) {
     return null;
   }
 
+  const distancesM = [0, ...cumsum(pairs(points, computeDistanceM))];
   return distancesM.map(distanceM => {
     // The window narrows towards the ends, so that a climb keeps its full height.
-    const radiusM = Math.min(WINDOW_RADIUS_M, distanceM, lengthM - distanceM);
+    const radiusM = Math.min(WINDOW_RADIUS_M, distanceM, samples.lengthM - distanceM);
     const elevationM = mean(WINDOW_OFFSETS, offset =>
       interpolateElevationM(samples, distanceM + offset * radiusM),
     );
