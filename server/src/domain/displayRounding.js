@@ -1,5 +1,4 @@
-const KM_PER_MILE = 1.609344;
-const METRES_PER_FOOT = 0.3048;
+import { KM_PER_MILE, METRES_PER_FOOT } from './units.js';
 
 /**
  * By a profile's `units`: the most that a value differs from the whole number on a ride card,

@@ -1,7 +1,5 @@
-import { LOCALES } from '../i18n/translate.js';
-
-const MILES_PER_KM = 1 / 1.609344;
-const FEET_PER_METRE = 1 / 0.3048;
+import { KM_PER_MILE, METRES_PER_FOOT } from '../domain/units.js';
+import { LOCALES } from './translate.js';
 
 const UNITS_BY_SYSTEM = {
   metric: {
@@ -10,9 +8,9 @@ const UNITS_BY_SYSTEM = {
     elevation: { symbol: 'm', factor: 1 },
   },
   imperial: {
-    distance: { symbol: 'mi', factor: MILES_PER_KM },
-    speed: { symbol: 'mph', factor: MILES_PER_KM },
-    elevation: { symbol: 'ft', factor: FEET_PER_METRE },
+    distance: { symbol: 'mi', factor: 1 / KM_PER_MILE },
+    speed: { symbol: 'mph', factor: 1 / KM_PER_MILE },
+    elevation: { symbol: 'ft', factor: 1 / METRES_PER_FOOT },
   },
 };
 

@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { z } from 'zod';
 import { LANGUAGES } from '../i18n/translate.js';
 import { createTextSchema, idSchema, positionSchema, timestampSchema } from './commonSchemas.js';
+import { paceRangeSchema } from './fitnessSchemas.js';
 import { photoIdSchema } from './photoSchemas.js';
 import { countryCodeSchema } from './regionSchemas.js';
 
@@ -45,6 +46,15 @@ export const profileChangesSchema = z
   })
   .partial()
   .meta({ id: 'ProfileChanges' });
+
+/** The fields of `presentPublicProfile`. */
+export const publicProfileShape = {
+  userId: idSchema,
+  displayName: z.string(),
+  photoId: photoIdSchema,
+  areaName: z.string().nullable(),
+  paceRange: paceRangeSchema.nullable(),
+};
 
 export const profileSchema = z
   .object({

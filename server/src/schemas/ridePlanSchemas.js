@@ -8,8 +8,8 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from './commonSchemas.js';
-import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
-import { photoIdSchema } from './photoSchemas.js';
+import { expectedPaceSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { publicProfileShape } from './profileSchemas.js';
 import { paceSchema } from './rideSchemas.js';
 import { newStopsSchema } from './rideTimelineSchemas.js';
 
@@ -62,11 +62,7 @@ export const rideAudienceSchema = z
 export const inviteeCandidatePageSchema = createPageSchema(
   z
     .object({
-      userId: idSchema,
-      displayName: z.string(),
-      photoId: photoIdSchema,
-      areaName: z.string().nullable(),
-      paceRange: paceRangeSchema.nullable(),
+      ...publicProfileShape,
       paceStatus: paceStatusSchema.nullable().describe('From paceRange, not from a forecast'),
       isFriend: z.boolean(),
       isPreviousRider: z.boolean().describe('Joined previousRideId'),

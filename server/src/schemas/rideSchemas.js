@@ -21,8 +21,9 @@ import {
   longitudeSchema,
   timestampSchema,
 } from './commonSchemas.js';
-import { expectedPaceSchema, paceRangeSchema, paceStatusSchema } from './fitnessSchemas.js';
+import { expectedPaceSchema, paceStatusSchema } from './fitnessSchemas.js';
 import { photoIdSchema } from './photoSchemas.js';
+import { publicProfileShape } from './profileSchemas.js';
 import { rideDayShape, weatherCallLeadSchema } from './rideDaySchemas.js';
 import { newStopsSchema, rideStopSchema, rideTimelineSchema } from './rideTimelineSchemas.js';
 import { describedRouteSchema, routeCoverSchema } from './routeSchemas.js';
@@ -247,11 +248,7 @@ export const ridePageSchema = createPageSchema(rideSummarySchema).meta({ id: 'Ri
 export const rideParticipantPageSchema = createPageSchema(
   z
     .object({
-      userId: idSchema,
-      displayName: z.string(),
-      photoId: photoIdSchema,
-      areaName: z.string().nullable(),
-      paceRange: paceRangeSchema.nullable(),
+      ...publicProfileShape,
       state: z.enum([...ACTIVE_PARTICIPANT_STATES, 'declined']),
       joinedAt: timestampSchema.nullable(),
       isOrganiser: z.boolean(),

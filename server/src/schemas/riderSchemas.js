@@ -4,7 +4,7 @@ import { SIMILARITY_REASONS } from '../domain/riderSimilarity.js';
 import { createPageSchema, createTextSchema, idSchema, timestampSchema } from './commonSchemas.js';
 import { paceRangeSchema } from './fitnessSchemas.js';
 import { organiserRecordSchema } from './organiserSchemas.js';
-import { photoIdSchema } from './photoSchemas.js';
+import { publicProfileShape } from './profileSchemas.js';
 import { rideSummarySchema } from './rideSchemas.js';
 import { routeCoverSchema } from './routeSchemas.js';
 
@@ -12,11 +12,7 @@ export const nameQuerySchema = createTextSchema({ maxLength: 100 });
 
 export const riderSummarySchema = z
   .object({
-    userId: idSchema,
-    displayName: z.string(),
-    photoId: photoIdSchema,
-    areaName: z.string().nullable(),
-    paceRange: paceRangeSchema.nullable(),
+    ...publicProfileShape,
     relationship: z.enum(RELATIONSHIPS),
     friendshipId: idSchema.nullable(),
   })

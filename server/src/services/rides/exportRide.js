@@ -1,5 +1,6 @@
 import createCalendar, { ICalEventStatus } from 'ical-generator';
 import { buildFileName } from '../../domain/fileName.js';
+import { buildAppUrl, LINK_PATHS } from '../../domain/links.js';
 import { getExpectedEndAt } from '../../domain/rideSchedule.js';
 import { HttpError } from '../../HttpError.js';
 import { findRouteDetail } from '../../repositories/routeRepository.js';
@@ -27,7 +28,7 @@ export async function exportRideCalendar(database, { rideId, userId, now }) {
     summary: ride.title,
     description: ride.description || null,
     location: { title: ride.meetLabel, geo: { lat: ride.meetLat, lon: ride.meetLon } },
-    url: `ashinami://rides/${ride.id}`,
+    url: buildAppUrl(LINK_PATHS.ride, ride.id),
     status: ride.cancelledAt ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
   return {
