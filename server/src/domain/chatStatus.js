@@ -2,8 +2,6 @@ import { getRideEndAt } from './rideStatus.js';
 import { MS_PER_DAY } from './units.js';
 
 const OPEN_AFTER_END_MS = 7 * MS_PER_DAY;
-// U+2800 is the blank braille pattern. The app's composer has the same expression.
-const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** In Unicode code points, after trimming. */
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -15,8 +13,4 @@ export function getReadOnlyCode(ride, now) {
     return 'CHAT_CANCELLED';
   }
   return now - getRideEndAt(ride) >= OPEN_AFTER_END_MS ? 'CHAT_EXPIRED' : null;
-}
-
-export function hasVisibleCharacter(text) {
-  return VISIBLE_CHARACTER_PATTERN.test(text);
 }

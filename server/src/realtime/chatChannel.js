@@ -1,9 +1,9 @@
 import { on } from 'node:events';
 import { attempt } from 'es-toolkit';
-import { hasVisibleCharacter } from '../domain/chatStatus.js';
 import { HttpError } from '../HttpError.js';
 import { filterReaderSessionIds, findMessage } from '../repositories/chatMessageRepository.js';
 import { messageTextSchema, sendFrameSchema } from '../schemas/chatSchemas.js';
+import { hasVisibleCharacter } from '../schemas/commonSchemas.js';
 import { sendMessage } from '../services/chat/sendMessage.js';
 import { broadcastFrame, sendFrame } from './connections.js';
 import { describeRefusal } from './describeRefusal.js';

@@ -4,6 +4,8 @@ import { decodeCursor } from '../domain/page.js';
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
 const MIN_MAGNITUDE = 1e-9;
+// U+2800 is the blank braille pattern. The app's composer has the same expression.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -64,6 +66,10 @@ export function createTextSchema({ minLength = 0, maxLength, isMultiline = false
     .refine(text => [...text].length >= minLength, `Must have at least ${minLength} characters`)
     .refine(text => [...text].length <= maxLength, `Must have at most ${maxLength} characters`)
     .meta({ minLength, maxLength });
+}
+
+export function hasVisibleCharacter(text) {
+  return VISIBLE_CHARACTER_PATTERN.test(text);
 }
 
 export function createSetSchema(itemSchema, maxItemCount) {

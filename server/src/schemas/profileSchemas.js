@@ -1,7 +1,13 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
 import { LANGUAGES } from '../i18n/translate.js';
-import { createTextSchema, idSchema, positionSchema, timestampSchema } from './commonSchemas.js';
+import {
+  createTextSchema,
+  hasVisibleCharacter,
+  idSchema,
+  positionSchema,
+  timestampSchema,
+} from './commonSchemas.js';
 import { paceRangeSchema } from './fitnessSchemas.js';
 import { photoIdSchema } from './photoSchemas.js';
 import { countryCodeSchema } from './regionSchemas.js';
@@ -12,9 +18,9 @@ const timeZoneNames = new Set(moment.tz.names());
 const timeZoneSchema = z
   .string()
   .refine(name => timeZoneNames.has(name), 'Must be an IANA time zone');
-const VISIBLE_CHARACTER_PATTERN = /[^\s\p{M}\p{Default_Ignorable_Code_Point}]/u;
+// Combining marks alone are not a name.
 const displayNameSchema = createTextSchema({ minLength: 2, maxLength: 30 }).refine(
-  name => name === '' || VISIBLE_CHARACTER_PATTERN.test(name),
+  name => name === '' || hasVisibleCharacter(name.replace(/\p{M}/gu, '')),
   'Must hold a visible character',
 );
 const homeTownSchema = positionSchema.extend({

@@ -20,14 +20,20 @@ describe('PATCH /v1/me', () => {
     expect((await patchProfile({}, { displayName: '🚲'.repeat(30) })).status).toBe(200);
   });
 
-  it.each(['A', 'A'.repeat(31), 'Aki\u0000', 'Aki\nTanaka', '   ', '\u200b\u3164'])(
-    'refuses the display name %j',
-    async displayName => {
-      const response = await patchProfile({}, { displayName });
+  it.each([
+    'A',
+    'A'.repeat(31),
+    'Aki\u0000',
+    'Aki\nTanaka',
+    '   ',
+    '\u200b\u3164',
+    '\u2800\u2800',
+    '\u0301\u0301',
+  ])('refuses the display name %j', async displayName => {
+    const response = await patchProfile({}, { displayName });
 
-      expect(response.body.details).toMatchObject([{ path: 'displayName' }]);
-    },
-  );
+    expect(response.body.details).toMatchObject([{ path: 'displayName' }]);
+  });
 
   it.each([{ role: 'curator' }, { pointsBalance: 100 }, { pointsEarnedTotal: 100 }])(
     'refuses to write %j',
