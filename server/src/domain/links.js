@@ -11,7 +11,7 @@ export function buildRideUrl(publicUrl, rideId) {
   return `${publicUrl}${LINK_PATHS.ride}/${rideId}`;
 }
 
-/** A browser does not hand a link within one site to the app, so pages use the custom scheme. */
+/** A browser does not open a same-origin link in the app, so pages use the custom scheme. */
 export function buildAppUrl(linkPath, id) {
   return `ashinami:/${linkPath}/${encodeURIComponent(id)}`;
 }

@@ -25,7 +25,7 @@ export const CONFIGURABLE_CATEGORIES = [
   'rideReminders',
 ];
 
-/** These are delivered across a block, without their actor, because an active battle outlasts it. */
+/** These are delivered across a block, without their actor, because an active battle continues. */
 export const BLOCK_EXEMPT_KINDS = ['battle_ending', 'battle_won', 'battle_lost', 'battle_tied'];
 
 /** What `subjectId` identifies. The id of a `chat` is its ride's. */

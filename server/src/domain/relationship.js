@@ -10,7 +10,7 @@ export const RELATIONSHIPS = [
 ];
 
 /**
- * Returns the relationship as `userId` sees it. A decline binds only the rider who asked.
+ * Returns the relationship for `userId`. A decline's cooldown applies only to the requester.
  * @param {{status: ?string, requesterId: string, answeredAt: ?Date} | null} friendship
  */
 export function getRelationship(friendship, { userId, now }) {

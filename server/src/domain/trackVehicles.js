@@ -3,7 +3,7 @@ import { isMovingStep, measureStep } from './trackCleaning.js';
 import { MS_PER_SECOND } from './units.js';
 
 const WINDOW_DURATION_MS = 180 * MS_PER_SECOND;
-// In a recording that has a vehicle, this also finds the hops between close stations.
+// In a recording that has a vehicle, this also detects trips between close stations.
 const SHORT_WINDOW_DURATION_MS = 60 * MS_PER_SECOND;
 const MIN_VEHICLE_SPEED_KMH = 65;
 const MAX_DESCENT_RATIO = 0.01;

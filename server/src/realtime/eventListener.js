@@ -9,7 +9,7 @@ const LISTENER_APPLICATION_NAME = 'ashinami-event-listener';
 
 /**
  * Holds one connection that receives what `publishEvents` sends, and replaces it when it is lost.
- * Events published in between never arrive, so `onInterruption` must make clients catch up.
+ * Events published in between never arrive, so `onInterruption` must make clients refetch.
  */
 export async function startEventListener({ databaseUrl, logger, onEvent, onInterruption }) {
   let currentClient = null;

@@ -35,7 +35,7 @@ export async function refreshLeaderboardTotals(transaction, { userId, month }) {
 }
 
 export async function mergeLeaderboardCounts(transaction) {
-  // Admits one merge at a time. Reads go on, and awards never write to this table.
+  // Serialises merges. It blocks no read, and awards never write to this table.
   await transaction.executeStatement(sql`LOCK leaderboard_counts IN SHARE UPDATE EXCLUSIVE MODE`);
   await transaction.executeStatement(sql`
     WITH changes AS (

@@ -19,7 +19,7 @@ export function findSeries(database, seriesId) {
   return database.queryRow(sql`${SELECT_SERIES} WHERE id = ${seriesId}`);
 }
 
-/** Follows the locks of rides. Resolves to null once the series has ended. */
+/** Take any ride locks first. Resolves to null once the series has ended. */
 export function lockSeries(transaction, seriesId) {
   return transaction.queryRow(sql`${SELECT_SERIES} WHERE id = ${seriesId} FOR NO KEY UPDATE`);
 }

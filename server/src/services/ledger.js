@@ -9,7 +9,7 @@ import { lockProfile } from '../repositories/profileRepository.js';
 
 /**
  * Pays a challenge's `points`, which count for the leaderboard of `month` ("YYYY-MM").
- * Resolves to false, and changes nothing, when the rider has already been paid for it.
+ * Changes nothing when the rider has already been paid for it.
  */
 export function awardChallengePoints(transaction, { userId, challengeId, points, month, now }) {
   return creditPoints(transaction, {
@@ -69,5 +69,4 @@ async function creditPoints(transaction, entry) {
   if (isNewEntry && earnedMonth) {
     await refreshLeaderboardTotals(transaction, { userId, month: earnedMonth });
   }
-  return isNewEntry;
 }

@@ -58,7 +58,7 @@ function mergeEntries(entries) {
 /**
  * Japan Post's list of municipalities has no positions, and no one gazetteer covers it.
  * Returns `takePosition(prefectureName, townName)`, which looks romanised names up in three. It
- * gives each `{lat, lon, population}` out once, so that 利島村 does not get the position of 豊島区.
+ * returns each `{lat, lon, population}` once, so that 利島村 does not get the position of 豊島区.
  */
 export async function loadJapaneseTownPositions() {
   const positionsByKey = rollup(

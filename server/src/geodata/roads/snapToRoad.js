@@ -122,7 +122,7 @@ async function loadNearbyTiles(graph, waypoint) {
 }
 
 /**
- * Finds the nearest position on a road, passing over fragments while a connected road is in range.
+ * Finds the nearest position on a road, skipping fragments while a connected road is in range.
  * The result depends on `waypoint` alone, so consecutive legs meet.
  * @returns {Promise<?RoadPosition>}
  */

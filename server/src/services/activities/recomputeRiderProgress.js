@@ -8,13 +8,13 @@ import { recomputeChallenges } from '../challenges/evaluateChallenges.js';
 import { refreshFitnessProfiles } from './refreshFitnessProfiles.js';
 
 /**
- * Brings everything that is derived from a rider's activities up to date, and resolves to what
- * changed. Every addition, change and deletion of an activity ends here.
+ * Recomputes everything that is derived from a rider's activities, and resolves to the changes.
+ * Call it after every insertion, update and deletion of an activity.
  * @param {object} transaction
  * @param {object} change
  * @param {string} change.userId
  * @param {object} change.activity The activity that was added, changed or deleted.
- * @param {object[]} [change.replacedActivities] What was stored in its place before.
+ * @param {object[]} [change.replacedActivities] The stored rows that `activity` replaced.
  * @param {Date} change.now
  */
 export async function recomputeRiderProgress(transaction, change) {

@@ -40,7 +40,7 @@ export async function refreshFitnessProfiles(transaction, { userIds, now }) {
   await refreshSuggestibleRiders(transaction, userIds);
 }
 
-/** Refreshes only the profiles that have changed, so its cost follows rides and not accounts. */
+/** Refreshes only the profiles whose `refreshAt` has passed. */
 export async function refreshDueFitnessProfiles({ database, now }) {
   let refreshedCount;
   do {

@@ -14,7 +14,7 @@ export async function readStarterChallenges() {
   return challenges.map(challenge => ({ ...challenge, repeatsMonthly: true }));
 }
 
-/** Adds each starter challenge once, so that a curator's edits and deletions outlast a rerun. */
+/** Adds each starter challenge once, so that a rerun preserves a curator's edits and deletions. */
 export async function importStarterChallenges(transaction, now) {
   await lockChallengePlanning(transaction);
   const starters = await readStarterChallenges();

@@ -6,7 +6,7 @@ import { listJoinedParticipantIds } from '../../repositories/rideParticipantRepo
 import { lockRide } from '../../repositories/rideRepository.js';
 import { updateExpectedPace } from '../../repositories/rideResultRepository.js';
 
-/** Queues `storeExpectedPaces` for the ride's start, in place of an earlier job. */
+/** Queues `storeExpectedPaces` for the ride's start, replacing a queued job. */
 export function scheduleExpectedPaces(transaction, ride) {
   return enqueueJob(transaction, {
     name: 'storeExpectedPaces',

@@ -31,7 +31,7 @@ async function listSourceHighlights(database, { route, user, language }) {
   if (!source || !isCuratedRegion(user)) {
     return [];
   }
-  // A distance along the source says nothing about a reversed route, so neither end is preferred.
+  // `route` may be reversed, so its midpoint replaces the distances along the source.
   const distanceKm = route.distanceKm / 2;
   const { highlights } = presentCuratedRoute(source, language).guide;
   return measureHighlights(

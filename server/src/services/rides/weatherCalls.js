@@ -10,7 +10,7 @@ import { broadcastRideChanged } from '../socketEvents.js';
 import { lockManagedRide } from './rideAccess.js';
 import { notifyParticipants, WEATHER_CALL_DUE, WEATHER_CONFIRMED } from './rideNotifications.js';
 
-/** Queues the organiser's reminder, in place of an earlier one. */
+/** Queues the organiser's reminder, replacing a queued one. */
 export async function scheduleWeatherCall(transaction, ride) {
   const dueAt = getWeatherCallDueAt(ride);
   if (dueAt) {
