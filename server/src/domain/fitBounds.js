@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { pairs, range } from 'd3-array';
 
 // The fit score is the SQL function compute_fit. These functions give the ranges of pace and
 // distance outside which it cannot reach a minimum, so that a search reads only an index range.
@@ -14,6 +14,16 @@ export const MAX_DAY_PENALTY = 15;
 const ROUNDING_ALLOWANCE = 0.501;
 const DISTANCE_PENALTY_STEP = 9;
 const ALL_DAYS = range(7);
+// 86 is the lowest score that needs a preferred day, which narrows the index range.
+const SCORE_STEPS = [99, 97, 93, 86, 75, 60, 0];
+
+/** Divides `minScore` to `maxScore` at `SCORE_STEPS`, into inclusive ranges, highest first. */
+export function listScoreRanges({ minScore = 0, maxScore = MAX_SCORE }) {
+  return pairs([Infinity, ...SCORE_STEPS], (upperStep, lowerStep) => ({
+    minScore: Math.max(minScore, lowerStep),
+    maxScore: Math.min(maxScore, upperStep - 1),
+  })).filter(scoreRange => scoreRange.minScore <= scoreRange.maxScore);
+}
 
 /**
  * Ranges of a ride's mid pace and distance, one of which holds every ride on which this rider can

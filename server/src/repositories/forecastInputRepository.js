@@ -1,4 +1,6 @@
+import { omit } from 'es-toolkit';
 import sql from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { FORECAST_ACTIVITY_COUNT } from '../domain/paceForecast.js';
 import { KNOWN_ELEVATION_GAIN_M } from './activityRepository.js';
 
@@ -74,6 +76,22 @@ export async function findForecastActivities(database, userIds) {
     WHERE owner_id = ANY(${userIds})
   `);
   return new Map(rows.map(row => [row.ownerId, unpackActivities(row)]));
+}
+
+/** The rider's `PastActivity` list, and as `fitness` the inputs of their score, or null. */
+export async function findMatchingInputs(database, userId) {
+  const query = sql`
+    SELECT ftp_proxy_speed_kmh, typical_distance_km, preferred_days, rides_last_28d,
+           packed_activities, activity_cell_ids
+    FROM fitness_profiles
+    LEFT JOIN forecast_inputs USING (owner_id)
+    WHERE owner_id = ${userId}
+  `;
+  const row = await database.queryRow(prepareQuery(query));
+  return {
+    fitness: row && omit(row, ['packedActivities', 'activityCellIds']),
+    activities: row?.packedActivities ? unpackActivities(row) : [],
+  };
 }
 
 /** The rider's `PastActivity` list, from the activities that had ended and were saved by `instant`. */

@@ -12,7 +12,7 @@ import { buildRideVisiblePredicate } from './rideVisibility.js';
  * @property {?object} fitness The rider's fitness profile. Sorting by fit needs one.
  * @property {{lat: number, lon: number}} origin Where distances are measured from.
  * @property {object} filters Values for keys of FILTERS. A null or missing one is not applied.
- * @property {'date'|'fit'|'nearest'} sort
+ * @property {'date'|'beginners'|'fit'|'nearest'} sort `beginners` needs `welcomesBeginners`.
  * @property {{sortValue: number, startAt: Date, id: string}} [cursor] The row to continue after.
  * @property {number} rowCount
  * @property {Date} now
@@ -51,7 +51,8 @@ const FILTERS = {
           ${buildCellPredicate(listGridCells(search.origin, radiusKm))}
           AND ${buildDistanceKm(search.origin)} <= ${radiusKm}
         `,
-  nearRadiusKm: buildCirclePredicate,
+  outerRadiusKm: buildCirclePredicate,
+  innerRadiusKm: (radiusKm, { origin }) => sql`${buildDistanceKm(origin)} > ${radiusKm}`,
 };
 
 /** The band reaches `speedKmh`, and does not merely end at it. */
@@ -132,13 +133,18 @@ function buildFitSource(fitness) {
 }
 
 /** The first part of the sort key. Every order ascends, so a score is negated. */
-function buildSortValue({ sort, origin }) {
-  return { date: sql`0`, fit: sql`-fit.fit_score`, nearest: buildDistanceKm(origin) }[sort];
+function buildSortValue({ sort, filters, origin }) {
+  return {
+    date: sql`0`,
+    beginners: filters.welcomesBeginners ? sql`0` : sql`1`,
+    fit: sql`-fit.fit_score`,
+    nearest: buildDistanceKm(origin),
+  }[sort];
 }
 
 function buildCursorPredicate(search) {
   const { sortValue, startAt, id } = search.cursor;
-  if (search.sort === 'date') {
+  if (search.sort === 'date' || search.sort === 'beginners') {
     return sql`(rides.start_at, rides.id) > (${startAt}, ${id})`;
   }
   return sql`

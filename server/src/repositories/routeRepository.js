@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { prepareQuery } from '../database/createDatabase.js';
 import { listCellIds } from '../domain/lineCells.js';
 import { buildRideVisiblePredicate } from './rideVisibility.js';
 
@@ -82,11 +83,12 @@ export function findRouteDetail(database, routeId) {
 
 /** Resolves to a Map from each of `routeIds` to its encoded line. */
 export async function findRoutePolylines(database, routeIds) {
-  const rows = await database.queryRows(sql`
+  const query = sql`
     SELECT id, polyline
     FROM routes
     WHERE id = ANY(${routeIds})
-  `);
+  `;
+  const rows = await database.queryRows(prepareQuery(query));
   return new Map(rows.map(row => [row.id, row.polyline]));
 }
 

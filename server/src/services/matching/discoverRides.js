@@ -1,6 +1,5 @@
 import { pick } from 'es-toolkit';
 import { encodeCursor } from '../../domain/page.js';
-import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { presentRidePage } from '../rides/presentRide.js';
 import {
   buildNearestRideSearch,
@@ -42,12 +41,10 @@ export async function listRidePins(database, { viewer, query }) {
 
 async function runQuery(database, { viewer, criteria, rowCount }) {
   const { sort, cursor, paceStatus, south, west, north, east, ...filters } = criteria;
-  const fitness = await findFitnessProfile(database, viewer.user.id);
   const search = buildSearch(viewer, {
-    fitness,
     filters: { ...filters, bounds: south === undefined ? null : { south, west, north, east } },
     // Without a score every ride ties, and ties go to the earlier start.
-    sort: sort === 'fit' && !fitness ? 'date' : sort,
+    sort: sort === 'fit' && !viewer.fitness ? 'date' : sort,
     cursor,
     rowCount,
   });

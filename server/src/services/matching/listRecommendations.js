@@ -1,24 +1,24 @@
-import { compact, memoize, uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { MAX_SCORE, MIN_MATCH_SCORE } from '../../domain/fitBounds.js';
 import {
+  compareByVerdict,
   containsFinalHero,
   HERO_RING_KM,
   selectHeroRide,
-  sortByVerdict,
 } from '../../domain/rideRanking.js';
-import { findFitnessProfile } from '../../repositories/fitnessProfileRepository.js';
 import { findRoutePolylines } from '../../repositories/routeRepository.js';
 import { presentRides } from '../rides/presentRide.js';
 import {
   buildNearestRideSearch,
   buildSearch,
   buildSearchPage,
+  generateRides,
   getNearestDistanceKm,
-  listBestRides,
   searchRides,
 } from './searchRides.js';
 
-const CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 200;
+const CANDIDATE_BATCH_SIZE = 50;
 
 const NO_RECOMMENDATIONS = {
   items: [],
@@ -31,14 +31,13 @@ const NO_RECOMMENDATIONS = {
 };
 
 /** The rides within the travel radius that the rider can join and that score 60. */
-export async function listRecommendations(database, { viewer, query: { sort, cursor, limit } }) {
-  const { user } = viewer;
-  const fitness = await findFitnessProfile(database, user.id);
+export async function listRecommendations(database, { viewer, query }) {
+  const { sort, cursor, limit } = query;
+  const { user, fitness } = viewer;
   if (!fitness || viewer.activities.length === 0) {
     return { ...NO_RECOMMENDATIONS, emptyReason: 'no_activities' };
   }
   const search = buildSearch(viewer, {
-    fitness,
     filters: {
       scoreRange: { minScore: MIN_MATCH_SCORE, maxScore: MAX_SCORE },
       joinableByUserId: user.id,
@@ -47,11 +46,12 @@ export async function listRecommendations(database, { viewer, query: { sort, cur
     sort: 'fit',
     // By verdict, every page is a part of the same highest scores.
     cursor: sort === 'verdict' ? undefined : cursor,
-    rowCount: CANDIDATE_COUNT,
+    rowCount: CANDIDATE_BATCH_SIZE,
   });
   const candidates = await searchCandidates(database, search, {
     viewer,
-    isSufficient: rides => !cursor && containsFirstPage(rides, { limit, viewer }),
+    isSufficient: rides =>
+      containsPage(rides, query) && (cursor || containsFinalHero(rides, viewer)),
   });
   const emptyPage = { ...NO_RECOMMENDATIONS, isPaceEased: fitness.ridesLast28d === 0 };
   if (candidates.length === 0 && !cursor) {
@@ -64,26 +64,29 @@ export async function listRecommendations(database, { viewer, query: { sort, cur
   return { ...emptyPage, ...(await presentPage(database, { page, hero, cursor, viewer })) };
 }
 
-/** The rows of `search`, each with its verdict. */
+/** The rows of `search`, each with its verdict, until `isSufficient(rides)`. */
 async function searchCandidates(database, search, { viewer, isSufficient }) {
-  const addVerdict = memoize(ride => ({ verdict: viewer.assessRide(ride).verdict, ...ride }));
-  const rides = await listBestRides(database, search, rows => isSufficient(rows.map(addVerdict)));
-  return rides.map(addVerdict);
+  const rides = [];
+  for await (const ride of generateRides(database, search)) {
+    rides.push({ verdict: viewer.assessRide(ride).verdict, ...ride });
+    if (rides.length === MAX_CANDIDATE_COUNT || isSufficient(rides)) {
+      break;
+    }
+  }
+  return rides;
 }
 
-/** Good matches sort first, so no lower score can enter a first page that they already fill. */
-function containsFirstPage(rides, { limit, viewer }) {
+/** Whether no lower score could enter the page, or the row after it. Good matches sort first. */
+function containsPage(rides, { sort, cursor, limit }) {
+  if (sort === 'score') {
+    return rides.length > limit;
+  }
   const goodMatches = rides.filter(ride => ride.verdict === 'good_match');
-  return goodMatches.length > limit && containsFinalHero(goodMatches, viewer);
+  return listByVerdictAfter(goodMatches, cursor).length > limit;
 }
 
 function listByVerdictAfter(rides, cursor) {
-  if (!cursor) {
-    return sortByVerdict(rides);
-  }
-  // The sort is stable, so the cursor follows the ride that it was made from.
-  const sortedRows = sortByVerdict([...rides, cursor]);
-  return sortedRows.slice(sortedRows.indexOf(cursor) + 1);
+  return rides.filter(ride => !cursor || compareByVerdict(ride, cursor) > 0).sort(compareByVerdict);
 }
 
 async function findHeroRide(database, { candidates, search, viewer }) {
@@ -91,7 +94,7 @@ async function findHeroRide(database, { candidates, search, viewer }) {
   const isRadiusWide = (search.filters.radiusKm ?? Infinity) > HERO_RING_KM;
   if (
     !isRadiusWide ||
-    candidates.length < CANDIDATE_COUNT ||
+    candidates.length < MAX_CANDIDATE_COUNT ||
     containsFinalHero(candidates, viewer)
   ) {
     return selectHeroRide(candidates, viewer);

@@ -1,13 +1,15 @@
 import { pick, round } from 'es-toolkit';
+import { listScoreRanges } from '../../domain/fitBounds.js';
 import { buildPage } from '../../domain/page.js';
 import { listUpcomingRides } from '../../repositories/rideSearchRepository.js';
-import { listBeginnerRidesFirst } from './listBeginnerRidesFirst.js';
-import { listNearestRides } from './listNearestRides.js';
-import { lowerScoreUntilFull } from './lowerScoreUntilFull.js';
+import { generateRings } from './generateRings.js';
+
+// A row's `sortValue` is the index of its partition.
+const BEGINNER_PARTITIONS = [{ welcomesBeginners: true }, { welcomesBeginners: false }];
 
 /** Completes `fields` to a `RideSearch` with the values of a `Viewer`. */
-export function buildSearch({ user, origin, now }, fields) {
-  return { userId: user.id, units: user.units, origin, now, ...fields };
+export function buildSearch({ user, fitness, origin, now }, fields) {
+  return { userId: user.id, units: user.units, fitness, origin, now, ...fields };
 }
 
 /** The search for the nearest ride that `search` would find without its radius and bounds. */
@@ -21,32 +23,52 @@ export function getNearestDistanceKm([nearestRide]) {
   return nearestRide ? round(nearestRide.sortValue, 1) : null;
 }
 
+/** Resolves to the first `search.rowCount` rows of `generateRides`. */
+export async function searchRides(database, search) {
+  const rides = [];
+  for await (const ride of generateRides(database, search)) {
+    rides.push(ride);
+    if (rides.length === search.rowCount) {
+      break;
+    }
+  }
+  return rides;
+}
+
 /**
- * Gives the rows of `listUpcomingRides` without sorting every ride.
+ * Yields every ride of `search` in order. So that PostgreSQL never sorts them all, it reads one
+ * partition at a time, in batches of `search.rowCount`, until the caller stops.
  * @param {object} database
  * @param {import('../../repositories/rideSearchRepository.js').RideSearch} search
  */
-export function searchRides(database, search) {
-  const listRides = {
-    date: listUpcomingRides,
-    fit: listBestRides,
-    nearest: listNearestRides,
-    beginners: listBeginnerRidesFirst,
-  };
-  return listRides[search.sort](database, search);
+export async function* generateRides(database, search) {
+  let { cursor } = search;
+  for await (const partition of listPartitions(database, search)) {
+    const filters = { ...search.filters, ...partition };
+    do {
+      const rides = await listUpcomingRides(database, { ...search, filters, cursor });
+      yield* rides;
+      cursor = rides.length === search.rowCount ? rides.at(-1) : undefined;
+    } while (cursor);
+  }
 }
 
-/** `searchRides` by fit. It reads no lower scores once `isSufficient(rides)`. */
-export function listBestRides(database, search, isSufficient) {
-  const { filters, cursor } = search;
-  return lowerScoreUntilFull({
-    minScore: filters.scoreRange?.minScore,
-    maxScore: cursor && Math.round(-cursor.sortValue),
-    rowCount: search.rowCount,
-    isSufficient,
-    listRows: ({ rowCount, ...scoreRange }) =>
-      listUpcomingRides(database, { ...search, filters: { ...filters, scoreRange }, rowCount }),
-  });
+/** Filters that divide the sort order into consecutive parts, from the one that holds the cursor. */
+function listPartitions(database, search) {
+  const { sort, filters, cursor } = search;
+  switch (sort) {
+    case 'fit':
+      return listScoreRanges({
+        minScore: filters.scoreRange?.minScore,
+        maxScore: cursor && Math.round(-cursor.sortValue),
+      }).map(scoreRange => ({ scoreRange }));
+    case 'nearest':
+      return generateRings(database, search);
+    case 'beginners':
+      return BEGINNER_PARTITIONS.slice(cursor?.sortValue ?? 0);
+    default:
+      return [{}];
+  }
 }
 
 export function getSearchCursor(ride) {

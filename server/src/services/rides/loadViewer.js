@@ -1,12 +1,13 @@
 import { createRideAssessor } from '../../domain/rideVerdict.js';
 import { getHomeCenter } from '../../geodata/regions.js';
-import { findForecastActivities } from '../../repositories/forecastInputRepository.js';
+import { findMatchingInputs } from '../../repositories/forecastInputRepository.js';
 import { listOwnRides } from '../../repositories/myRideRepository.js';
 
 /**
  * @typedef {object} Viewer The rider to whom rides are shown.
  * @property {object} user
  * @property {{lat: number, lon: number, kind: string}} origin Where distances are measured from.
+ * @property {?object} fitness The inputs of the score.
  * @property {object[]} activities The inputs of the forecast.
  * @property {Function} assessRide See `createRideAssessor`.
  * @property {object[]} ownRides The rows of `listOwnRides`.
@@ -18,11 +19,11 @@ import { listOwnRides } from '../../repositories/myRideRepository.js';
  * @returns {Promise<Viewer>}
  */
 export async function loadViewer(database, { user, position = {}, now }) {
-  const activitiesByUserId = await findForecastActivities(database, [user.id]);
-  const activities = activitiesByUserId.get(user.id) ?? [];
+  const { fitness, activities } = await findMatchingInputs(database, user.id);
   return {
     user,
     origin: getOrigin(user, position),
+    fitness,
     activities,
     assessRide: createRideAssessor({ activities, now }),
     ownRides: await listOwnRides(database, { userId: user.id, now }),
