@@ -15,7 +15,7 @@ const ROUNDING_ALLOWANCE = 0.501;
 const DISTANCE_PENALTY_STEP = 9;
 const ALL_DAYS = range(7);
 // 86 is the lowest score that needs a preferred day, which narrows the index range.
-const SCORE_STEPS = [99, 97, 93, 86, 75, 60, 0];
+const SCORE_STEPS = [98, 93, 86, 75, 60, 0];
 
 /** Divides `minScore` to `maxScore` at `SCORE_STEPS`, into inclusive ranges, highest first. */
 export function listScoreRanges({ minScore = 0, maxScore = MAX_SCORE }) {
