@@ -60,7 +60,7 @@ export const accountDeletionPages = [
     async submit({ response, database, now }, { email, code }) {
       const hadAccount = await deleteAccountsOfAddress(database, { email, code, now });
       const textKey = hadAccount ? 'pages.deletion.done' : 'pages.deletion.noAccount';
-      sendPage(response, 'message', { textKey, textValues: { email }, iconName: 'UserX' });
+      sendPage(response, 'message', { textKey, textValues: { email }, iconName: 'user-x' });
     },
   }),
 ];

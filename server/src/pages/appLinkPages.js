@@ -14,6 +14,6 @@ function defineAppLinkPage({ linkPath, textKey, iconName }) {
 }
 
 export const appLinkPages = [
-  defineAppLinkPage({ linkPath: LINK_PATHS.ride, textKey: 'pages.rideLink', iconName: 'Bike' }),
-  defineAppLinkPage({ linkPath: LINK_PATHS.rider, textKey: 'pages.riderLink', iconName: 'Users' }),
+  defineAppLinkPage({ linkPath: LINK_PATHS.ride, textKey: 'pages.rideLink', iconName: 'bike' }),
+  defineAppLinkPage({ linkPath: LINK_PATHS.rider, textKey: 'pages.riderLink', iconName: 'users' }),
 ];

@@ -3,13 +3,13 @@ import { translateText } from '../i18n/translate.js';
 import { createFormatters } from '../i18n/createFormatters.js';
 
 const CHIP_ICON_NAMES = {
-  no_drop: 'ShieldCheck',
-  beginners: 'Sprout',
-  women: 'Venus',
-  weekly: 'Repeat',
+  no_drop: 'shield-check',
+  beginners: 'sprout',
+  women: 'venus',
+  weekly: 'repeat',
 };
-const STOP_ICON_NAMES = { regroup: 'Users', food: 'Coffee', sight: 'Camera' };
-const NOTICE_ICON_NAMES = { cancelled: 'CalendarX', finished: 'Flag' };
+const STOP_ICON_NAMES = { regroup: 'users', food: 'coffee', sight: 'camera' };
+const NOTICE_ICON_NAMES = { cancelled: 'calendar-x', finished: 'flag' };
 
 function listChips({ tags, isWeekly }, t) {
   return (isWeekly ? [...tags, 'weekly'] : tags).map(name => ({
@@ -50,7 +50,7 @@ function formatLocation(label, t) {
 
 function listTimelineEntries({ timeline, ...ride }, { t, units, formatTime, formatDistance }) {
   const meeting = {
-    iconName: 'MapPin',
+    iconName: 'map-pin',
     time: formatTime(timeline.meetAt),
     title: t('timeline.meet', { location: formatLocation(ride.meetLabel, t) }),
     detail: t('timeline.rollOut', { time: formatTime(ride.startAt) }),
@@ -66,7 +66,7 @@ function listTimelineEntries({ timeline, ...ride }, { t, units, formatTime, form
   }));
   const [earliest, latest] = [timeline.earliestFinishAt, timeline.latestFinishAt].map(formatTime);
   const finish = {
-    iconName: 'Flag',
+    iconName: 'flag',
     time: formatTime(timeline.finishAt),
     title: t(timeline.finishLabel ? 'timeline.finish' : 'timeline.back', {
       location: formatLocation(timeline.finishLabel ?? ride.meetLabel, t),

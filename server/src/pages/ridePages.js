@@ -16,7 +16,7 @@ const IMAGE_RATE_LIMIT = { name: 'rideImage', maxCount: 60, windowS: 60, isPerPr
 async function sendRidePage({ request, response, database, configuration, now }) {
   const ride = await loadSharedRide(database, request.params.token);
   if (!ride) {
-    sendPage(response.status(404), 'message', { textKey: 'pages.revokedLink', iconName: 'Unlink' });
+    sendPage(response.status(404), 'message', { textKey: 'pages.revokedLink', iconName: 'unlink' });
     return;
   }
   // A chat app's crawler may send no Accept-Language.

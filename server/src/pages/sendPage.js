@@ -1,14 +1,21 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { memoize } from 'es-toolkit';
 import { Eta } from 'eta';
-import * as icons from 'lucide-static';
 import { LANGUAGES, translateText } from '../i18n/translate.js';
 import { getRequestLanguage } from '../middleware/getRequestLanguage.js';
+
+const require = createRequire(import.meta.url);
+const readIcon = memoize(name =>
+  readFileSync(require.resolve(`lucide-static/icons/${name}.svg`), 'utf8'),
+);
 
 const eta = new Eta({ views: fileURLToPath(new URL('./templates', import.meta.url)), cache: true });
 
 /** In a template, `<%= %>` escapes its value. `<%~ %>` does not, and is for icons and partials. */
 export function renderTemplate(templateName, values) {
-  return eta.render(templateName, { icons, ...values });
+  return eta.render(templateName, { readIcon, ...values });
 }
 
 /** The `lang` query parameter takes precedence over Accept-Language. */
@@ -27,7 +34,7 @@ function listLanguageLinks({ method, query }, language) {
   }));
 }
 
-/** Renders templates/`templateName`.eta, which reads `values`, `t` and `icons` from `it`. */
+/** Renders templates/`templateName`.eta, which reads `values`, `t` and `readIcon` from `it`. */
 export function sendPage(response, templateName, values = {}) {
   const { language = getPageLanguage(response.req) } = values;
   const html = renderTemplate(templateName, {

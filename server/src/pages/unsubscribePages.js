@@ -7,7 +7,7 @@ import { definePage } from './definePage.js';
 import { sendPage } from './sendPage.js';
 
 function sendUnsubscribedPage(response) {
-  sendPage(response, 'message', { textKey: 'pages.unsubscribed', iconName: 'MailCheck' });
+  sendPage(response, 'message', { textKey: 'pages.unsubscribed', iconName: 'mail-check' });
 }
 
 export const unsubscribePages = [
