@@ -1,9 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { isRefusal } from '../data/apiErrors';
 import { ToastContext } from '../data/useToast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
-import { isRefusal } from '../data/sendRequest';
 import { Toast } from './Toast';
 
 const TOAST_DURATION_MS = 3500;

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { api } from './api';
+import { isUnanswered } from './apiErrors';
 import {
   healthCheckUnanswered,
   networkChanged,
@@ -9,7 +10,7 @@ import {
   serverResponded,
 } from './connectivitySlice';
 import { usePlatformAdapters } from './PlatformAdaptersContext';
-import { isUnanswered, sendRequest } from './sendRequest';
+import { sendRequest } from './sendRequest';
 import { useIsOffline } from './useIsOffline';
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;

@@ -1,5 +1,5 @@
 import { api, useGetActivityQuery } from './api';
-import { isUnanswered } from './sendRequest';
+import { isUnanswered } from './apiErrors';
 import { useIsOffline } from './useIsOffline';
 import { removePagedItem, usePagedQuery } from './usePagedQuery';
 import { useSavedResponse } from './useSavedResponse';

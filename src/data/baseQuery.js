@@ -1,3 +1,4 @@
+import { isRefusal, isUnanswered, isUnavailable } from './apiErrors';
 import { computeCacheKey } from './computeCacheKey';
 import { requestUnanswered, selectIsOffline, serverResponded } from './connectivitySlice';
 import { HOME_READS } from './homeReads';
@@ -7,7 +8,7 @@ import {
   responseSaved,
   selectSavedResponse,
 } from './offlineCacheSlice';
-import { isRefusal, isUnanswered, sendRequest } from './sendRequest';
+import { sendRequest } from './sendRequest';
 import { endSession, selectLocale, selectToken } from './sessionSlice';
 
 const SESSION_CHANGED_ERROR = { status: 401, code: 'SESSION_CHANGED', message: null };
@@ -71,7 +72,7 @@ async function readThroughOfflineCache(request, context) {
   }
   if (!result.error) {
     saveResponse({ endpointName, args: request.args, data: result.data }, dispatch);
-  } else if ([403, 404].includes(result.error.status)) {
+  } else if (isUnavailable(result.error)) {
     dispatch(responseDiscarded(cacheKey));
   }
   return result;

@@ -75,12 +75,3 @@ export async function sendRequest(httpClient, { timeout = REQUEST_TIMEOUT_MS, ..
     clearTimeout(timeoutId);
   }
 }
-
-export function isUnanswered(error) {
-  return error?.status === null;
-}
-
-/** A refused request changed nothing, and sending it again would give the same answer. */
-export function isRefusal(error) {
-  return error.status >= 400 && error.status < 500;
-}

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { isRetryable, useActivityQueue } from './activityQueue';
+import { useActivityQueue } from './activityQueue';
 import { api } from './api';
+import { isRetryable } from './apiErrors';
 import { useIsOffline } from './useIsOffline';
 import { useToast } from './useToast';
 

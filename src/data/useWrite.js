@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { useRef, useState } from 'react';
+import { isRefusal, isUnanswered } from './apiErrors';
 import { OPERATIONS } from './generated/operations';
-import { isRefusal, isUnanswered } from './sendRequest';
 import { useRetryToast } from './useRetryToast';
 import { useToast } from './useToast';
 

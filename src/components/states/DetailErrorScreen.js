@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isUnavailable } from '../../data/apiErrors';
 import { StackScreen } from '../screen/StackScreen';
 import { ErrorState } from './ErrorState';
-import { isUnavailable } from './isUnavailable';
 
 /** Replaces a detail screen whose `query` failed. Retry cannot load unavailable content. */
 export function DetailErrorScreen({ title, query }) {

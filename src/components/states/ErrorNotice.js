@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../data/apiErrors';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { Notice } from '../Notice';
 import { useErrorAnnouncement } from '../useErrorAnnouncement';
-import { isRefusal } from '../../data/sendRequest';
 
 /** Shows a failed request beside content that stays on screen. Renders nothing without `error`. */
 export function ErrorNotice({ error, title, onRetry }) {

@@ -1,8 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
+import { isUnavailable } from '../../data/apiErrors';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
-import { isUnavailable } from './isUnavailable';
 
 /** Replaces content that failed to load. Pass either `onRetry` or another `action`. */
 export function ErrorState({ error, onRetry, action, variant }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
+import { isUnavailable } from '../../data/apiErrors';
 import { useTheme } from '../../theme/useTheme';
 import { Column } from '../Column';
 import { useReportUpdatedAt } from '../screen/ContentAgeProvider';
@@ -8,7 +9,6 @@ import { SectionHeader } from '../SectionHeader';
 import { CardSkeleton } from './CardSkeleton';
 import { ErrorNotice } from './ErrorNotice';
 import { ErrorState } from './ErrorState';
-import { isUnavailable } from './isUnavailable';
 
 function ListPlaceholder({ query, skeleton, empty }) {
   if (query.isLoading) {

@@ -1,7 +1,7 @@
+import { isUnavailable } from '../../data/apiErrors';
 import { useReportUpdatedAt } from '../screen/ContentAgeProvider';
 import { CardSkeleton } from './CardSkeleton';
 import { ErrorState } from './ErrorState';
-import { isUnavailable } from './isUnavailable';
 
 /**
  * Chooses between the loading, error, empty and loaded states of an RTK Query result.

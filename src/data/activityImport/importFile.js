@@ -2,7 +2,7 @@ import { getFileErrorCode } from '../../activityFiles/ActivityFileError';
 import { isArchive, readFileBytes } from '../../activityFiles/archives/importableFiles';
 import { listArchiveFiles } from '../../activityFiles/archives/listArchiveFiles';
 import { decodeActivityFile } from '../../activityFiles/decodeActivityFile';
-import { isRetryable } from '../activityQueue';
+import { isRetryable } from '../apiErrors';
 
 /**
  * @typedef {object} ImportResult

@@ -5,7 +5,7 @@ import { useOpenChallengesAction } from '../../components/challenges/useOpenChal
 import { Notice } from '../../components/Notice';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
-import { isUnavailable } from '../../components/states/isUnavailable';
+import { isUnavailable } from '../../data/apiErrors';
 import { BattleFooter } from './BattleFooter';
 import { BattleHero } from './BattleHero';
 import { BattleSkeleton } from './BattleSkeleton';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
-import { isRetryable, useActivityQueue } from '../../data/activityQueue';
+import { useActivityQueue } from '../../data/activityQueue';
 import { useCreateActivityMutation } from '../../data/api';
+import { isRetryable } from '../../data/apiErrors';
 import { useIsOffline } from '../../data/useIsOffline';
 
 /**

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ErrorState } from '../../components/states/ErrorState';
-import { isUnavailable } from '../../components/states/isUnavailable';
 import { useGetChatQuery } from '../../data/api';
+import { isUnavailable } from '../../data/apiErrors';
 import { useChatHistory } from '../../data/chat/useChatHistory';
 import { useRideDetail } from '../../data/rides/useRideDetail';
 import { ChatSkeleton } from './ChatSkeleton';

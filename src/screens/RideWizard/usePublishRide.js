@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { api } from '../../data/api';
-import { isRefusal } from '../../data/sendRequest';
+import { isRefusal } from '../../data/apiErrors';
 import { useToast } from '../../data/useToast';
 
 /**

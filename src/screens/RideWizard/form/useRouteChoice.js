@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { decodeCoordinates } from '../../../components/map/mapGeometry';
 import { useRouteEditor } from '../../../components/routeEditor/useRouteEditor';
 import { isSourceComplete } from '../../../components/routeEditor/useRoutePreview';
-import { isUnavailable } from '../../../components/states/isUnavailable';
 import { api, useGetRouteQuery } from '../../../data/api';
+import { isUnavailable } from '../../../data/apiErrors';
 import { usePostResult } from '../../../data/usePostResult';
 
 const UNPROCESSABLE_STATUS = 422;

@@ -8,7 +8,7 @@ import { Row } from '../../../components/Row';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { ErrorNotice } from '../../../components/states/ErrorNotice';
 import { HeroSkeleton } from '../../../components/states/HeroSkeleton';
-import { isUnavailable } from '../../../components/states/isUnavailable';
+import { isUnavailable } from '../../../data/apiErrors';
 import { StopsCard } from '../stops/StopsCard';
 import { RouteVariantChips } from './RouteVariantChips';
 import { StoredRouteCard } from './StoredRouteCard';
