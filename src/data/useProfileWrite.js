@@ -1,8 +1,8 @@
 import { api } from './api';
 import { useProfile } from './useSession';
-import { useWrite } from './useWrite';
+import { useWriteWithToast } from './useWriteWithToast';
 
-/** `useWrite` for a setting that is saved as soon as it is chosen. */
+/** `useWriteWithToast` for a setting that is saved as soon as it is chosen. */
 export function useProfileWrite() {
-  return useWrite(api.endpoints.updateProfile, { record: useProfile() });
+  return useWriteWithToast(api.endpoints.updateProfile, { record: useProfile() });
 }

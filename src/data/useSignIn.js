@@ -7,13 +7,10 @@ import { useWrite } from './useWrite';
  * As `useWrite`, for exchanging credentials for a session. A new profile takes its country, units
  * and time zone from the phone.
  */
-export function useSignIn({ showsErrorToast } = {}) {
+export function useSignIn() {
   const { locale } = usePlatformAdapters();
   const { signIn } = useSession();
-  const [createSession, writeState] = useWrite(api.endpoints.createSession, {
-    onSuccess: signIn,
-    showsErrorToast,
-  });
+  const [createSession, writeState] = useWrite(api.endpoints.createSession, { onSuccess: signIn });
 
   function submitCredentials(credentials) {
     const { countryCode, usesMetricSystem, timeZone } = locale.getDeviceLocale();

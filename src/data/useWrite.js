@@ -1,9 +1,8 @@
-import isEqual from 'fast-deep-equal';
 import { useRef, useState } from 'react';
-import { isRefusal, isUnanswered } from './apiErrors';
+import { useDispatch } from 'react-redux';
+import { api } from './api';
+import { isUnconfirmed } from './apiErrors';
 import { OPERATIONS } from './generated/operations';
-import { useRetryToast } from './useRetryToast';
-import { useToast } from './useToast';
 
 /**
  * @typedef {object} WriteState RTK Query's mutation state (`isLoading`, `error`, `reset`...), and:
@@ -12,54 +11,40 @@ import { useToast } from './useToast';
  * @property {() => Promise} retryWrite Sends the latest arguments again.
  */
 
-function isUnconfirmed(error) {
-  return isUnanswered(error) || (error?.code === 'UNEXPECTED_RESPONSE' && !isRefusal(error));
-}
-
-function containsFields(record, fields = {}) {
-  return Object.entries(fields).every(([name, value]) => isEqual(record[name], value));
-}
+/** A write with one of these tags responds with the changed record, if it responds with a body. */
+const DETAIL_READS_BY_TAG = { Activities: 'getActivity', Battles: 'getBattle', Rides: 'getRide' };
 
 /**
- * Runs a write, and shows its failure as a toast: the server's message for a refusal, otherwise
- * Retry. `runWrite(args)` never rejects; it resolves to `{data}` or `{error}`.
+ * Runs a write whose caller shows its `error`. `runWrite(args)` never rejects; it resolves to
+ * `{data}` or `{error}`. A changed activity, battle or ride is shown before its refetch arrives.
  *
  * @param {object} endpoint A mutation of `api.endpoints`.
  * @param {object} [options]
- * @param {(data, args) => void} [options.onSuccess] Also called after a successful Retry.
- * @param {object} [options.record] The fetched record that the write changes. Retry is withdrawn
- *   once it contains the fields of the write's body.
- * @param {boolean} [options.isApplied] Withdraws Retry, for a write whose body no record contains.
- * @param {boolean} [options.showsErrorToast] false where the screen shows `error` itself.
+ * @param {(data, args) => void} [options.onSuccess]
+ * @param {(error, args) => void} [options.onError]
  * @returns {[Function, WriteState]}
  */
-export function useWrite(endpoint, { onSuccess, record, isApplied, showsErrorToast = true } = {}) {
+export function useWrite(endpoint, { onSuccess, onError } = {}) {
+  const dispatch = useDispatch();
   const [triggerMutation, mutationState] = endpoint.useMutation();
-  const { error, originalArgs } = mutationState;
-  const { showErrorToast } = useToast();
-  const showRetryToast = useRetryToast({
-    operationId: endpoint.name,
-    isApplied:
-      isApplied ?? (Boolean(record && originalArgs) && containsFields(record, originalArgs.body)),
-  });
   const [isRetrying, setIsRetrying] = useState(false);
   const pendingWrites = useRef(new Map()).current;
+  const { error, originalArgs } = mutationState;
+  const { method, tag } = OPERATIONS[endpoint.name];
 
-  function showFailure(failure, args) {
-    if (isRefusal(failure)) {
-      showErrorToast(failure);
-    } else if (failure.name !== 'AbortError') {
-      // A write is aborted only by the end of the session, which Sign-in explains.
-      showRetryToast(failure, () => runWrite(args));
+  function updateCachedDetail(record) {
+    if (record && tag in DETAIL_READS_BY_TAG) {
+      dispatch(api.util.updateQueryData(DETAIL_READS_BY_TAG[tag], { id: record.id }, () => record));
     }
   }
 
   async function executeWrite(args) {
     const result = await triggerMutation(args);
-    if (!result.error) {
+    if (result.error) {
+      onError?.(result.error, args);
+    } else {
+      updateCachedDetail(result.data);
       await onSuccess?.(result.data, args);
-    } else if (showsErrorToast) {
-      showFailure(result.error, args);
     }
     return result;
   }
@@ -82,7 +67,6 @@ export function useWrite(endpoint, { onSuccess, record, isApplied, showsErrorToa
     setIsRetrying(false);
   }
 
-  const isPost = OPERATIONS[endpoint.name].method === 'post';
-  const needsRetry = isRetrying || (isPost && isUnconfirmed(error));
+  const needsRetry = isRetrying || (method === 'post' && isUnconfirmed(error));
   return [runWrite, { ...mutationState, needsRetry, retryWrite }];
 }

@@ -19,7 +19,6 @@ export function useBlockSheetProps({ rider, subject, onBlocked, onClose }) {
   const offlineReason = useOfflineReason();
   const [isReporting, setIsReporting] = useState(false);
   const [runWrite, { isLoading, error }] = useWrite(api.endpoints.blockRider, {
-    showsErrorToast: false,
     onSuccess: handleBlocked,
   });
   const reportSheetProps = useReportSheetProps({

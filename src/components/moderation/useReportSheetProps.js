@@ -65,7 +65,6 @@ export function useReportSheetProps({
     defaultValues: { subjectType, reason: '', comment: '' },
   });
   const [createReport, { isLoading, error }] = useWrite(api.endpoints.createReport, {
-    showsErrorToast: false,
     onSuccess: handleSent,
   });
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { SwitchRow } from '../SwitchRow';
 import { CATEGORY_ICONS } from './categoryIcons';
 
@@ -14,7 +14,7 @@ export function NotificationSwitch({ queryName, category, isEnabled, subtitle })
   const { t } = useTranslation('notifications');
   const dispatch = useDispatch();
   const isOffline = useIsOffline();
-  const [updateSettings, { isLoading, originalArgs }] = useWrite(
+  const [updateSettings, { isLoading, originalArgs }] = useWriteWithToast(
     api.endpoints.updateNotificationSettings,
     {
       record: { [category]: isEnabled },

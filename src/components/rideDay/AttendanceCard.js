@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useActivityQueue } from '../../data/activityQueue';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { moment } from '../../i18n/moment';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Button } from '../Button';
@@ -30,7 +30,7 @@ export function AttendanceCard({ ride, onBeforeOpen }) {
   const { formatDate } = useFormatters();
   const isOffline = useIsOffline();
   const { entries } = useActivityQueue();
-  const [updateAttendance, { isLoading }] = useWrite(api.endpoints.updateRideAttendance);
+  const [updateAttendance, { isLoading }] = useWriteWithToast(api.endpoints.updateRideAttendance);
 
   const { startAt: startedAt, distanceKm, elevationGainM } = ride;
   const rideValues = { startedAt, distanceKm, elevationGainM };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useToast } from '../../data/useToast';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 /**
  * Returns the props of a button that sends, answers or cancels a friend request with `rider`.
@@ -12,7 +12,7 @@ export function useFriendshipWrite(operationId, { userId, friendshipId, displayN
   const { t } = useTranslation('friends');
   const { showToast } = useToast();
   const isOffline = useIsOffline();
-  const [runWrite, { isLoading }] = useWrite(api.endpoints[operationId], {
+  const [runWrite, { isLoading }] = useWriteWithToast(api.endpoints[operationId], {
     onSuccess: friendship =>
       showToast(t(`outcomes.${friendship?.status ?? 'cancelled'}`, { name })),
   });

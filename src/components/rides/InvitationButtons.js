@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { api } from '../../data/api';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useToast } from '../../data/useToast';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { Button } from '../Button';
 import { Row } from '../Row';
 import { JoinButton } from './JoinButton';
@@ -12,9 +12,12 @@ export function InvitationButtons({ ride, size, ...joinHandlers }) {
   const { t } = useTranslation('rides');
   const { showToast } = useToast();
   const isOffline = useIsOffline();
-  const [declineInvitation, { isLoading }] = useRideWrite(api.endpoints.declineRideInvitation, {
-    onSuccess: () => showToast(t('invitation.declined')),
-  });
+  const [declineInvitation, { isLoading }] = useWriteWithToast(
+    api.endpoints.declineRideInvitation,
+    {
+      onSuccess: () => showToast(t('invitation.declined')),
+    },
+  );
 
   return (
     <Row align="flex-start">

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
 import { useNotificationPermission } from '../../data/notifications/useNotificationPermission';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { Button } from '../Button';
 import { useOfflineReason } from '../states/useOfflineReason';
 
@@ -14,7 +14,7 @@ export function JoinButton({ ride, onJoinStart, onJoined, ...buttonProps }) {
   const { showToast } = useToast();
   const { requestPermissionOnce } = useNotificationPermission();
   const offlineReason = useOfflineReason();
-  const [joinRide, { isLoading }] = useRideWrite(api.endpoints.joinRide, {
+  const [joinRide, { isLoading }] = useWriteWithToast(api.endpoints.joinRide, {
     onSuccess: handleJoined,
   });
 

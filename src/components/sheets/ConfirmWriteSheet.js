@@ -14,10 +14,7 @@ export function ConfirmWriteSheet({
 }) {
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
-  const [runWrite, { isLoading, error }] = useWrite(endpoint, {
-    showsErrorToast: false,
-    onSuccess: handleSuccess,
-  });
+  const [runWrite, { isLoading, error }] = useWrite(endpoint, { onSuccess: handleSuccess });
 
   function handleSuccess() {
     onClose();

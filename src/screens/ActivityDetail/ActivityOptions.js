@@ -4,26 +4,21 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { DeleteActivitySheet } from '../../components/activities/DeleteActivitySheet';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { SwitchRow } from '../../components/SwitchRow';
 import { api } from '../../data/api';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 export function ActivityOptions({ activity }) {
   const { t } = useTranslation('activities');
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const [updateActivity, update] = useWrite(api.endpoints.updateActivity, {
+  const [updateActivity, update] = useWriteWithToast(api.endpoints.updateActivity, {
     record: activity,
-    // The switch would otherwise show the previous value until the refetch arrives.
-    onSuccess: saved =>
-      dispatch(api.util.updateQueryData('getActivity', { id: saved.id }, () => saved)),
   });
 
   const { isExcludedFromMatching } = update.isLoading ? update.originalArgs.body : activity;

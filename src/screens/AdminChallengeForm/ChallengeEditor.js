@@ -58,7 +58,7 @@ export function ChallengeEditor({ challenge }) {
   const { showToast } = useToast();
   const [saveChallenge, write] = useWrite(
     challenge.id ? api.endpoints.updateChallenge : api.endpoints.createChallenge,
-    { showsErrorToast: false, onSuccess: handleSaved },
+    { onSuccess: handleSaved },
   );
   const { form, pickChanges } = useEditForm({
     savedValues: buildFormValues(challenge, formatters),

@@ -13,7 +13,6 @@ export function CopyMonthSheet({ title, month, onClose }) {
   const { showInfoToast } = useToast();
   const offlineReason = useOfflineReason();
   const [copyChallenges, { isLoading, error }] = useWrite(api.endpoints.copyChallenges, {
-    showsErrorToast: false,
     onSuccess: handleCopied,
   });
 

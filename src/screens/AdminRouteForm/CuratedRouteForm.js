@@ -45,7 +45,7 @@ export function CuratedRouteForm({ route, newLine }) {
   const line = newLine?.preview ?? route;
   const [saveRoute, write] = useWrite(
     isNewRoute ? api.endpoints.createCuratedRoute : api.endpoints.updateCuratedRoute,
-    { showsErrorToast: false, onSuccess: handleSaved },
+    { onSuccess: handleSaved },
   );
   const schema = createFormSchema({ route, line, formatters, t });
   const { form, pickChanges } = useEditForm({

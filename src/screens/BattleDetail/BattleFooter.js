@@ -7,42 +7,52 @@ import { AddRideButton } from '../../components/activities/AddRideButton';
 import { isBattleVoid } from '../../components/battles/battleStatus';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmWriteSheet } from '../../components/sheets/ConfirmWriteSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
+import { api } from '../../data/api';
+import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
+import { useIsOffline } from '../../data/useIsOffline';
 import { usePointsBalance } from '../../data/usePointsBalance';
+import { useToast } from '../../data/useToast';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useBattleAnswer } from './useBattleAnswer';
+
+const WITHDRAWAL_ENDPOINTS = {
+  decline: api.endpoints.declineBattle,
+  cancel: api.endpoints.cancelBattle,
+};
 
 /** @param {{action: 'decline'|'cancel'}} props */
 function WithdrawButton({ battle, action, style }) {
   const { t } = useTranslation('battles');
-  const offlineReason = useOfflineReason();
+  const { haptics } = usePlatformAdapters();
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [sendAnswer, { isLoading, error }] = useBattleAnswer(action, { showsErrorToast: false });
 
   return (
     <>
       <Button
         label={t(`${action}.action`)}
         variant="secondary"
-        isDisabled={Boolean(offlineReason)}
+        isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
         style={style}
       />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={t(`${action}.title`)}
-        message={t(`${action}.message`)}
-        confirmLabel={t(`${action}.confirm`)}
-        cancelLabel={t('keepInvitation')}
-        isDestructive
-        isBusy={isLoading}
-        disabledReason={offlineReason}
-        error={error}
-        onConfirm={() => sendAnswer({ id: battle.id })}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmWriteSheet
+          endpoint={WITHDRAWAL_ENDPOINTS[action]}
+          args={{ id: battle.id }}
+          title={t(`${action}.title`)}
+          message={t(`${action}.message`)}
+          confirmLabel={t(`${action}.confirm`)}
+          cancelLabel={t('keepInvitation')}
+          successMessage={t(`${action}.done`)}
+          isDestructive
+          onSuccess={haptics.triggerSuccess}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }
@@ -62,7 +72,14 @@ function PendingActions({ battle }) {
   const { formatPoints } = useFormatters();
   const balance = usePointsBalance();
   const offlineReason = useOfflineReason();
-  const [acceptBattle, { isLoading }] = useBattleAnswer('accept');
+  const { haptics } = usePlatformAdapters();
+  const { showToast } = useToast();
+  const [acceptBattle, { isLoading }] = useWriteWithToast(api.endpoints.acceptBattle, {
+    onSuccess: () => {
+      haptics.triggerSuccess();
+      showToast(t('accept.done'));
+    },
+  });
 
   const hint = t(getPendingHintKey(battle), {
     stake: formatPoints(battle.stake),

@@ -37,7 +37,6 @@ export function DeleteAccountScreen() {
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteAccount, { isLoading, error }] = useWrite(api.endpoints.deleteAccount, {
-    showsErrorToast: false,
     onSuccess: handleDeleted,
   });
 

@@ -24,10 +24,7 @@ export function EditProfileScreen({ navigation }) {
   const { showToast } = useToast();
   // A profile stored by an earlier release has no introduction until it is refetched.
   const { displayName, introduction = '' } = useProfile();
-  const [updateProfile, write] = useWrite(api.endpoints.updateProfile, {
-    showsErrorToast: false,
-    onSuccess: handleSaved,
-  });
+  const [updateProfile, write] = useWrite(api.endpoints.updateProfile, { onSuccess: handleSaved });
   const { form, pickChanges } = useEditForm({
     savedValues: { displayName, introduction },
     resolver,

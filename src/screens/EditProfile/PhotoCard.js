@@ -14,7 +14,7 @@ import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useProfile } from '../../data/useSession';
 import { useToast } from '../../data/useToast';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 /** Saves a change at once, independently of the form around it. */
 export function PhotoCard() {
@@ -24,10 +24,10 @@ export function PhotoCard() {
   const isOffline = useIsOffline();
   const { id, displayName, photoId } = useProfile();
   const [pickerStatus, setPickerStatus] = useState('closed');
-  const [updatePhoto, { isLoading: isUploading }] = useWrite(api.endpoints.updatePhoto, {
+  const [updatePhoto, { isLoading: isUploading }] = useWriteWithToast(api.endpoints.updatePhoto, {
     onSuccess: () => showToast(t('saved')),
   });
-  const [deletePhoto, { isLoading: isDeleting }] = useWrite(api.endpoints.deletePhoto, {
+  const [deletePhoto, { isLoading: isDeleting }] = useWriteWithToast(api.endpoints.deletePhoto, {
     onSuccess: () => showToast(t('removed')),
   });
 

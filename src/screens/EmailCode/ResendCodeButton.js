@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_S = 30;
@@ -13,7 +13,7 @@ export function ResendCodeButton({ email, onSent }) {
   const offlineReason = useOfflineReason();
   const { showToast } = useToast();
   const { remainingS, restartCountdown } = useCountdown(RESEND_DELAY_S);
-  const [createEmailCode, { isLoading }] = useWrite(api.endpoints.createEmailCode, {
+  const [createEmailCode, { isLoading }] = useWriteWithToast(api.endpoints.createEmailCode, {
     onSuccess: handleSent,
   });
 

@@ -8,7 +8,7 @@ import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useImportActions } from '../../data/activityImport/useActivityImport';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 export function SaveAsRouteButton({ entry }) {
   const { t } = useTranslation('fileImport');
@@ -17,7 +17,7 @@ export function SaveAsRouteButton({ entry }) {
   const { markSavedAsRoute } = useImportActions();
   const [isReading, setIsReading] = useState(false);
   const [fileErrorCode, setFileErrorCode] = useState(null);
-  const [createRoute, { isLoading }] = useWrite(api.endpoints.createRoute, {
+  const [createRoute, { isLoading }] = useWriteWithToast(api.endpoints.createRoute, {
     onSuccess: route => markSavedAsRoute(entry, route.id),
   });
 

@@ -13,14 +13,14 @@ import { getSubjectRoute } from '../../data/notifications/notificationSubjects';
 import { useUnreadCounts } from '../../data/notifications/useUnreadCounts';
 import { useIsOffline } from '../../data/useIsOffline';
 import { usePagedQuery } from '../../data/usePagedQuery';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { useFormatDayHeading } from '../../i18n/useFormatDayHeading';
 import { NotificationCard } from './NotificationCard';
 
 function UnreadSummary({ unreadCount }) {
   const { t } = useTranslation('notifications');
   const isOffline = useIsOffline();
-  const [markAllRead, { isLoading }] = useWrite(api.endpoints.markNotificationsRead);
+  const [markAllRead, { isLoading }] = useWriteWithToast(api.endpoints.markNotificationsRead);
 
   return (
     <Row justify="space-between">

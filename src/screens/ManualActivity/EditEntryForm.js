@@ -18,7 +18,6 @@ export function EditEntryForm({ activity }) {
   const { t } = useTranslation('activities');
   const formatters = useFormatters();
   const [updateActivity, write] = useWrite(api.endpoints.updateActivity, {
-    showsErrorToast: false,
     onSuccess: handleSuccess,
   });
   const schema = useMemo(() => createManualActivitySchema(formatters), [formatters]);

@@ -40,10 +40,7 @@ export function NewBattleForm({ friends, opponentId, previousBattle }) {
   const navigation = useNavigation();
   const { timeZone } = useProfile();
   const { haptics } = usePlatformAdapters();
-  const [createBattle, write] = useWrite(api.endpoints.createBattle, {
-    showsErrorToast: false,
-    onSuccess: handleCreated,
-  });
+  const [createBattle, write] = useWrite(api.endpoints.createBattle, { onSuccess: handleCreated });
   const balance = useBalanceBeforeStake(write);
   const form = useForm({
     resolver: zodResolver(createBattleSchema({ balance, timeZone })),

@@ -27,7 +27,6 @@ export function OnboardingScreen({ navigation }) {
     hasChosenName ? displayName : '',
   );
   const [updateProfile, { isLoading, error }] = useWrite(api.endpoints.updateProfile, {
-    showsErrorToast: false,
     onSuccess: handleNameSaved,
   });
   const otherError = useTextRefusal(setError, error);

@@ -1,9 +1,9 @@
 import { api } from '../../data/api';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 /** The navigator opens Home by itself once the profile is onboarded. */
 export function useFinishOnboarding() {
-  const [updateProfile, { isLoading }] = useWrite(api.endpoints.updateProfile);
+  const [updateProfile, { isLoading }] = useWriteWithToast(api.endpoints.updateProfile);
 
   return {
     finishOnboarding: () => updateProfile({ body: { isOnboarded: true } }),

@@ -14,8 +14,8 @@ import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
+import { useWrite } from '../../data/useWrite';
 
 const TEXT_LIMITS = FIELD_LIMITS.postRideAnnouncement.text;
 const resolver = zodResolver(z.object({ text: createTextSchema(TEXT_LIMITS) }));
@@ -30,8 +30,7 @@ export function AnnounceButton({ rideId }) {
     defaultValues: { text: '' },
   });
   const [isOpen, setIsOpen] = useState(false);
-  const [postAnnouncement, write] = useRideWrite(api.endpoints.postRideAnnouncement, {
-    showsErrorToast: false,
+  const [postAnnouncement, write] = useWrite(api.endpoints.postRideAnnouncement, {
     onSuccess: handlePosted,
   });
   const otherError = useTextRefusal(setError, write.error);

@@ -14,8 +14,8 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
+import { useWrite } from '../../data/useWrite';
 
 const SCOPES = ['ride', 'series'];
 const REASON_LIMITS = FIELD_LIMITS.cancelRide.reason;
@@ -42,8 +42,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
   const [isConfirming, setIsConfirming] = useState(false);
   const [scope, setScope] = useState('ride');
   const audience = getAudience(ride.cancellationRecipientCounts[scope]);
-  const [cancelRide, { isLoading, error, reset }] = useRideWrite(api.endpoints.cancelRide, {
-    showsErrorToast: false,
+  const [cancelRide, { isLoading, error, reset }] = useWrite(api.endpoints.cancelRide, {
     onSuccess: () => showToast(t('cancel.done', audience)),
   });
   const otherError = useTextRefusal(setError, error);

@@ -10,14 +10,14 @@ import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
 import { useNotificationPermission } from '../../data/notifications/useNotificationPermission';
-import { useRideWrite } from '../../data/rides/useRideWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 /** Requests or withdraws the rider's seat alert on a full ride. */
 export function SeatAlertCard({ ride: { id, hasSeatAlert } }) {
   const { t } = useTranslation('rides');
   const offlineReason = useOfflineReason();
   const { requestPermissionOnce } = useNotificationPermission();
-  const [toggleAlert, { isLoading }] = useRideWrite(
+  const [toggleAlert, { isLoading }] = useWriteWithToast(
     hasSeatAlert ? api.endpoints.withdrawSeatAlert : api.endpoints.requestSeatAlert,
     { onSuccess: () => !hasSeatAlert && requestPermissionOnce() },
   );

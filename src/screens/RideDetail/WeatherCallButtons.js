@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { api } from '../../data/api';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useToast } from '../../data/useToast';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { RideCancellation } from './CancelRideRow';
 
 /** The organiser's two answers to a pending weather call. */
@@ -13,7 +13,7 @@ export function WeatherCallButtons({ ride }) {
   const { t } = useTranslation('rideDay');
   const { showToast } = useToast();
   const isOffline = useIsOffline();
-  const [confirmWeather, { isLoading }] = useRideWrite(api.endpoints.confirmRideWeather, {
+  const [confirmWeather, { isLoading }] = useWriteWithToast(api.endpoints.confirmRideWeather, {
     onSuccess: () => showToast(t('weather.sent')),
   });
 

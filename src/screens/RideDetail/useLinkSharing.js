@@ -2,7 +2,7 @@ import { useRideUrl } from '../../components/rides/useRideUrl';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useToast } from '../../data/useToast';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useFormatters } from '../../i18n/useFormatters';
 
@@ -12,7 +12,7 @@ export function useLinkSharing(ride) {
   const { formatDateTime } = useFormatters();
   const { showErrorToast } = useToast();
   const rideUrl = useRideUrl(ride);
-  const [createPage, { isLoading }] = useWrite(api.endpoints.shareRide, {
+  const [createPage, { isLoading }] = useWriteWithToast(api.endpoints.shareRide, {
     onSuccess: ({ shareUrl }) => openShareSheet(shareUrl),
   });
 

@@ -8,8 +8,8 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api, useGetRideQuery } from '../../data/api';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 export function RideInviteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('wizard');
@@ -21,7 +21,7 @@ export function RideInviteScreen({ navigation, route: { params } }) {
     invitees.length > 0,
     'wizard:invite.discard',
   );
-  const [inviteRiders, { isLoading }] = useRideWrite(api.endpoints.inviteRiders, {
+  const [inviteRiders, { isLoading }] = useWriteWithToast(api.endpoints.inviteRiders, {
     onSuccess: handleInvited,
   });
 

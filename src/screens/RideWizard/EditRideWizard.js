@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { pickChangedFields } from '../../components/form/pickChangedFields';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { api } from '../../data/api';
-import { useRideWrite } from '../../data/rides/useRideWrite';
 import { useToast } from '../../data/useToast';
+import { useWrite } from '../../data/useWrite';
 import { EditScopeSheet } from './EditScopeSheet';
 import { createEditDraft } from './form/rideDraft';
 import { useWizard } from './form/useWizard';
@@ -26,9 +26,9 @@ export function EditRideWizard({ ride }) {
   const [saveError, setSaveError] = useState(null);
   const [isChoosingScope, setIsChoosingScope] = useState(false);
   const wizard = useWizard(createEditDraft(originalRide), ride);
-  const [updateRide, write] = useRideWrite(api.endpoints.updateRide, {
-    showsErrorToast: false,
+  const [updateRide, write] = useWrite(api.endpoints.updateRide, {
     onSuccess: handleSaved,
+    onError: error => setSaveError(wizard.showRefusal(error) ? null : error),
   });
   const changes = pickChangedFields(wizard.fields, {
     savedValues: originalRide,
@@ -39,12 +39,9 @@ export function EditRideWizard({ ride }) {
   const exit = useWizardExit(wizard, hasChanges);
   const needsScope = ride.isWeekly && wizard.values.isWeekly;
 
-  async function saveChanges(scope) {
+  function saveChanges(scope) {
     setSaveError(null);
-    const { error } = await updateRide({ id: ride.id, body: { ...changes, scope } });
-    if (error && !wizard.showRefusal(error)) {
-      setSaveError(error);
-    }
+    updateRide({ id: ride.id, body: { ...changes, scope } });
   }
 
   function handleSaved() {

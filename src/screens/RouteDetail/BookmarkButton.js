@@ -6,14 +6,14 @@ import { api } from '../../data/api';
 import { useBookmarkedRoutes } from '../../data/routes/useBookmarkedRoutes';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useToast } from '../../data/useToast';
-import { useWrite } from '../../data/useWrite';
+import { useWriteWithToast } from '../../data/useWriteWithToast';
 
 export function BookmarkButton({ routeId }) {
   const { t } = useTranslation('routes');
   const { showToast } = useToast();
   const isOffline = useIsOffline();
   const isBookmarked = useBookmarkedRoutes().some(route => route.id === routeId);
-  const [toggleBookmark, { isLoading }] = useWrite(
+  const [toggleBookmark, { isLoading }] = useWriteWithToast(
     isBookmarked ? api.endpoints.unbookmarkRoute : api.endpoints.bookmarkRoute,
     { onSuccess: () => showToast(t(isBookmarked ? 'bookmark.removed' : 'bookmark.added')) },
   );

@@ -32,10 +32,7 @@ export function EditRouteSheet({ route, title, isVisible, onClose }) {
   const formatters = useFormatters();
   const { showToast } = useToast();
   const offlineReason = useOfflineReason();
-  const [updateRoute, write] = useWrite(api.endpoints.updateRoute, {
-    showsErrorToast: false,
-    onSuccess: handleSaved,
-  });
+  const [updateRoute, write] = useWrite(api.endpoints.updateRoute, { onSuccess: handleSaved });
   const { form, pickChanges } = useEditForm({
     savedValues: {
       name: route.name,

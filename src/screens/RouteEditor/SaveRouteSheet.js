@@ -23,7 +23,6 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
     values: { name: source?.name ?? '' },
   });
   const [createRoute, { isLoading, error, needsRetry }] = useWrite(api.endpoints.createRoute, {
-    showsErrorToast: false,
     onSuccess: onSaved,
   });
   const otherError = useTextRefusal(setError, error);

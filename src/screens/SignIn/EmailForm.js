@@ -32,7 +32,6 @@ export function EmailForm() {
     defaultValues: { email: '' },
   });
   const [createEmailCode, { isLoading, error }] = useWrite(api.endpoints.createEmailCode, {
-    showsErrorToast: false,
     onSuccess: (_data, { body }) => navigation.navigate('EmailCode', body),
   });
 

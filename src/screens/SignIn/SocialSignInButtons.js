@@ -21,6 +21,13 @@ export function SocialSignInButtons() {
   const [submitCredentials] = useSignIn();
   const [busyProvider, setBusyProvider] = useState(null);
 
+  async function createSession(credentials) {
+    const { error } = await submitCredentials(credentials);
+    if (error) {
+      showErrorToast(error, () => createSession(credentials));
+    }
+  }
+
   async function signInWithProvider(provider) {
     if (busyProvider) {
       return;
@@ -29,7 +36,7 @@ export function SocialSignInButtons() {
     try {
       const credentials = await socialSignIn.signIn(provider);
       if (credentials) {
-        await submitCredentials(credentials);
+        await createSession(credentials);
       }
     } catch (error) {
       showErrorToast(error);

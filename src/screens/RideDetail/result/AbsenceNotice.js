@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { api } from '../../../data/api';
-import { useWrite } from '../../../data/useWrite';
+import { useWriteWithToast } from '../../../data/useWriteWithToast';
 
 export function AbsenceNotice({ rideId }) {
   const { t } = useTranslation('rideDay');
-  const [updateAttendance] = useWrite(api.endpoints.updateRideAttendance);
+  const [updateAttendance] = useWriteWithToast(api.endpoints.updateRideAttendance);
 
   const action = {
     label: t('attendance.change'),

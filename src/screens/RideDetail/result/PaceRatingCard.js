@@ -6,7 +6,7 @@ import { useOfflineReason } from '../../../components/states/useOfflineReason';
 import { Text } from '../../../components/Text';
 import { api } from '../../../data/api';
 import { FIELD_LIMITS } from '../../../data/generated/fieldLimits';
-import { useWrite } from '../../../data/useWrite';
+import { useWriteWithToast } from '../../../data/useWriteWithToast';
 
 const RATINGS = FIELD_LIMITS.rateRidePace.rating.enum;
 
@@ -14,9 +14,12 @@ const RATINGS = FIELD_LIMITS.rateRidePace.rating.enum;
 export function PaceRatingCard({ ride, result: { canRatePace, hasRatedPace } }) {
   const { t } = useTranslation('rideDay');
   const offlineReason = useOfflineReason();
-  const [ratePace, { originalArgs, isLoading, isSuccess }] = useWrite(api.endpoints.rateRidePace, {
-    isApplied: hasRatedPace,
-  });
+  const [ratePace, { originalArgs, isLoading, isSuccess }] = useWriteWithToast(
+    api.endpoints.rateRidePace,
+    {
+      isApplied: hasRatedPace,
+    },
+  );
 
   const sentRating = isLoading || isSuccess ? originalArgs.body.rating : null;
   const isRated = isSuccess || hasRatedPace;

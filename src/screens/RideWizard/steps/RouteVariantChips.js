@@ -3,14 +3,14 @@ import { ActivityIndicator } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { api } from '../../../data/api';
-import { useWrite } from '../../../data/useWrite';
+import { useWriteWithToast } from '../../../data/useWriteWithToast';
 import { useTheme } from '../../../theme/useTheme';
 
 /** Reverses a stored route, or makes it out and back, and undoes either. `children` come first. */
 export function RouteVariantChips({ route, onChange, children }) {
   const { t } = useTranslation('routes');
   const { colors } = useTheme();
-  const [createVariant, { isLoading }] = useWrite(api.endpoints.createRouteVariant, {
+  const [createVariant, { isLoading }] = useWriteWithToast(api.endpoints.createRouteVariant, {
     onSuccess: variant => onChange(variant.id),
   });
 

@@ -9,14 +9,14 @@ import { Row } from '../../../components/Row';
 import { Statistic } from '../../../components/Statistic';
 import { Text } from '../../../components/Text';
 import { api } from '../../../data/api';
-import { useWrite } from '../../../data/useWrite';
+import { useWriteWithToast } from '../../../data/useWriteWithToast';
 import { sizes, spacing } from '../../../theme/dimensions';
 import { useIsCompactWidth } from '../../../theme/useIsCompactWidth';
 import { FinishStatistic } from '../stops/FinishStatistic';
 
 function ClimbStatistic({ route, size }) {
   const { t } = useTranslation();
-  const [updateRoute] = useWrite(api.endpoints.updateRoute, { record: route });
+  const [updateRoute] = useWriteWithToast(api.endpoints.updateRoute, { record: route });
 
   const climbM = route.elevationGainM;
   const statistic = (
