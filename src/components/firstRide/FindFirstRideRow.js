@@ -1,16 +1,14 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
 import { ListRow } from '../ListRow';
+import { OnlineButton } from '../OnlineButton';
 import { Sheet } from '../sheets/Sheet';
-import { useOfflineReason } from '../states/useOfflineReason';
 import { RangeQuestion } from './RangeQuestion';
 
 /** `onSubmit` receives the `firstRideAnswers` parameter of Discover. */
 export function FindFirstRideRow({ onSubmit }) {
   const { t } = useTranslation('firstRide');
-  const offlineReason = useOfflineReason();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [distanceIndex, setDistanceIndex] = useState(0);
   const [paceIndex, setPaceIndex] = useState(0);
@@ -31,9 +29,7 @@ export function FindFirstRideRow({ onSubmit }) {
       <Sheet
         isVisible={isSheetVisible}
         title={t('title')}
-        footer={
-          <Button label={t('submit')} disabledReason={offlineReason} onPress={submitAnswers} />
-        }
+        footer={<OnlineButton label={t('submit')} onPress={submitAnswers} />}
         onClose={() => setIsSheetVisible(false)}
       >
         <RangeQuestion quantity="distance" value={distanceIndex} onChange={setDistanceIndex} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button } from '../Button';
 import { Column } from '../Column';
 import { Notice } from '../Notice';
+import { OnlineButton } from '../OnlineButton';
 import { StackScreen } from '../screen/StackScreen';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { useOfflineReason } from '../states/useOfflineReason';
@@ -16,10 +16,9 @@ function RetryFooter({ write }) {
   return (
     <>
       <Notice tone="warning" message={t('errors.unconfirmed')} />
-      <Button
+      <OnlineButton
         label={t('actions.retry')}
         isBusy={write.isLoading}
-        disabledReason={offlineReason}
         onPress={write.retryWrite}
       />
     </>
@@ -52,10 +51,10 @@ export function FormScreen({
   const submitFooter = (
     <>
       <ErrorNotice error={error} />
-      <Button
+      <OnlineButton
         label={submitLabel}
         isBusy={write.isLoading}
-        disabledReason={disabledReason ?? offlineReason}
+        disabledReason={disabledReason}
         onPress={handlePress}
       />
     </>

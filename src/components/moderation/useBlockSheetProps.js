@@ -4,6 +4,7 @@ import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { Button } from '../Button';
+import { OnlineButton } from '../OnlineButton';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { useOfflineReason } from '../states/useOfflineReason';
 import { Text } from '../Text';
@@ -57,11 +58,10 @@ export function useBlockSheetProps({ rider, subject, onBlocked, onClose }) {
         isDisabled={Boolean(offlineReason)}
         onPress={blockRider}
       />
-      <Button
+      <OnlineButton
         label={t('alsoReport')}
         variant="dangerSubtle"
         isDisabled={isLoading}
-        disabledReason={offlineReason}
         onPress={() => setIsReporting(true)}
       />
     </>

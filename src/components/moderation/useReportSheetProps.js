@@ -6,14 +6,13 @@ import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
-import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { Field } from '../form/Field';
 import { createTextSchema } from '../form/fieldSchemas';
 import { FormTextField } from '../form/FormTextField';
+import { OnlineButton } from '../OnlineButton';
 import { ErrorNotice } from '../states/ErrorNotice';
-import { useOfflineReason } from '../states/useOfflineReason';
 import { Text } from '../Text';
 
 const LIMITS = FIELD_LIMITS.createReport;
@@ -59,7 +58,6 @@ export function useReportSheetProps({
 }) {
   const { t } = useTranslation('moderation');
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const { control, handleSubmit, reset } = useForm({
     resolver,
     defaultValues: { subjectType, reason: '', comment: '' },
@@ -77,10 +75,9 @@ export function useReportSheetProps({
   const footer = (
     <>
       <ErrorNotice error={error} />
-      <Button
+      <OnlineButton
         label={submitLabel ?? t('report.send')}
         isBusy={isLoading}
-        disabledReason={offlineReason}
         onPress={handleSubmit(values => createReport({ body: { ...values, subjectId } }))}
       />
     </>

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
-import { useOfflineReason } from '../states/useOfflineReason';
+import { OnlineButton } from '../OnlineButton';
 import { isSourceComplete } from './useRoutePreview';
 
 /** Shows the disabled reason as its label, because a second line would resize the map. */
 export function RouteSubmitButton({ editor: { mode, source }, label, ...buttonProps }) {
   const { t } = useTranslation('routeEditor');
-  const offlineReason = useOfflineReason();
 
   return (
-    <Button
+    <OnlineButton
       label={isSourceComplete(source) ? label : t(`incomplete.${mode}`)}
-      disabledReason={offlineReason}
       {...buttonProps}
     />
   );

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
+import { OnlineButton } from '../OnlineButton';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
-/** Stays open after `onConfirm`, so that it can show `isBusy` and then any `error`. */
+/** Stays open after `onConfirm`, so that it can show the progress and the `error` of a `write`. */
 export function ConfirmSheet({
   isVisible,
   title,
@@ -12,22 +13,21 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
-  isBusy = false,
-  disabledReason,
-  error,
+  write,
+  error = write?.error,
   onConfirm,
   onClose,
   children,
 }) {
   const { t } = useTranslation();
+  const ConfirmButton = write ? OnlineButton : Button;
 
   const footer = (
     <>
-      <Button
+      <ConfirmButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        isBusy={isBusy}
-        disabledReason={disabledReason}
+        isBusy={write?.isLoading}
         onPress={() => onConfirm()}
       />
       <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={onClose} />

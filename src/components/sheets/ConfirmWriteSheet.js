@@ -1,6 +1,5 @@
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
-import { useOfflineReason } from '../states/useOfflineReason';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Sends `args` to `endpoint` once confirmed. It is visible whenever it is mounted. */
@@ -13,8 +12,7 @@ export function ConfirmWriteSheet({
   ...sheetProps
 }) {
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
-  const [runWrite, { isLoading, error }] = useWrite(endpoint, { onSuccess: handleSuccess });
+  const [runWrite, write] = useWrite(endpoint, { onSuccess: handleSuccess });
 
   function handleSuccess() {
     onClose();
@@ -26,9 +24,7 @@ export function ConfirmWriteSheet({
     <ConfirmSheet
       {...sheetProps}
       isVisible
-      isBusy={isLoading}
-      disabledReason={offlineReason}
-      error={error}
+      write={write}
       onConfirm={() => runWrite(args)}
       onClose={onClose}
     />

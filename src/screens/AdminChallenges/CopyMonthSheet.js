@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
@@ -11,8 +10,7 @@ export function CopyMonthSheet({ title, month, onClose }) {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
   const { showInfoToast } = useToast();
-  const offlineReason = useOfflineReason();
-  const [copyChallenges, { isLoading, error }] = useWrite(api.endpoints.copyChallenges, {
+  const [copyChallenges, write] = useWrite(api.endpoints.copyChallenges, {
     onSuccess: handleCopied,
   });
 
@@ -28,9 +26,7 @@ export function CopyMonthSheet({ title, month, onClose }) {
       title={title}
       message={t('copy.message', { month: formatMonth(month) })}
       confirmLabel={t('copy.confirm')}
-      isBusy={isLoading}
-      disabledReason={offlineReason}
-      error={error}
+      write={write}
       onConfirm={() => copyChallenges({ body: { month } })}
       onClose={onClose}
     />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AddRideButton } from '../../components/activities/AddRideButton';
 import { isBattleVoid } from '../../components/battles/battleStatus';
 import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Row } from '../../components/Row';
 import { ConfirmWriteSheet } from '../../components/sheets/ConfirmWriteSheet';
 import { useOfflineReason } from '../../components/states/useOfflineReason';
@@ -128,10 +129,9 @@ export function BattleFooter({ battle }) {
     return <AddRideButton isRecordedOnly={battle.isRecordedOnly} />;
   }
   return (
-    <Button
+    <OnlineButton
       label={t(isBattleVoid(battle) ? 'detail.inviteAgain' : 'detail.rematch')}
       icon={Swords}
-      disabledReason={offlineReason}
       onPress={() => navigation.navigate('NewBattle', { rematchBattleId: battle.id })}
     />
   );

@@ -6,14 +6,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ExportDataRow } from '../../components/account/ExportDataRow';
-import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { HexagonBadge } from '../../components/HexagonBadge';
 import { ListRow } from '../../components/ListRow';
+import { OnlineButton } from '../../components/OnlineButton';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { accountDataErased } from '../../data/accountDataSlice';
 import { api } from '../../data/api';
@@ -32,11 +31,10 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
   const profile = useProfile();
-  const offlineReason = useOfflineReason();
   const { eraseLocalAccount } = useSession();
   const { showToast } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteAccount, { isLoading, error }] = useWrite(api.endpoints.deleteAccount, {
+  const [deleteAccount, write] = useWrite(api.endpoints.deleteAccount, {
     onSuccess: handleDeleted,
   });
 
@@ -55,10 +53,9 @@ export function DeleteAccountScreen() {
   }
 
   const footer = (
-    <Button
+    <OnlineButton
       variant="danger"
       label={t('deletion.action')}
-      disabledReason={offlineReason}
       onPress={() => setIsConfirming(true)}
     />
   );
@@ -90,9 +87,7 @@ export function DeleteAccountScreen() {
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.cancel')}
         isDestructive
-        isBusy={isLoading}
-        disabledReason={offlineReason}
-        error={error}
+        write={write}
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useImportActions, useImportSummary } from '../../data/activityImport/useActivityImport';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useToast } from '../../data/useToast';
@@ -13,7 +13,6 @@ export function ImportScreen({ navigation }) {
   const { t } = useTranslation('fileImport');
   const { documentPicker } = usePlatformAdapters();
   const { showErrorToast } = useToast();
-  const offlineReason = useOfflineReason();
   const summary = useImportSummary();
   const { importFiles, resumeImport, dismissImport } = useImportActions();
 
@@ -41,11 +40,7 @@ export function ImportScreen({ navigation }) {
       return <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />;
     }
     return (
-      <Button
-        label={t('resume', { count: summary.remainingCount })}
-        disabledReason={offlineReason}
-        onPress={resumeImport}
-      />
+      <OnlineButton label={t('resume', { count: summary.remainingCount })} onPress={resumeImport} />
     );
   }
 

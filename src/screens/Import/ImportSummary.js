@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/charts/ProgressBar';
 import { HeroCard } from '../../components/HeroCard';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
+import { OnlineButton } from '../../components/OnlineButton';
 import { StatisticRow } from '../../components/StatisticRow';
 import { Text } from '../../components/Text';
 import { useImportActions } from '../../data/activityImport/useActivityImport';
@@ -13,7 +13,6 @@ import { useFormatters } from '../../i18n/useFormatters';
 export function ImportSummary({ summary, onChooseFiles }) {
   const { t } = useTranslation('fileImport');
   const { formatNumber } = useFormatters();
-  const offlineReason = useOfflineReason();
   const { cancelImport } = useImportActions();
   const heading = useImportHeading(summary);
 
@@ -45,11 +44,10 @@ export function ImportSummary({ summary, onChooseFiles }) {
       {hasEnded && !summary.isComplete && <Text variant="secondary">{t('unfinished')}</Text>}
       <StatisticRow statistics={statistics} />
       {hasEnded ? (
-        <Button
+        <OnlineButton
           variant="secondary"
           size="small"
           label={t('chooseMore')}
-          disabledReason={offlineReason}
           onPress={onChooseFiles}
         />
       ) : (

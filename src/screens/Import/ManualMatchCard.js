@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Row } from '../../components/Row';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useImportActions } from '../../data/activityImport/useActivityImport';
 import { useGetActivityQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -13,7 +12,6 @@ const VARIANTS_BY_CHOICE = { keep: 'secondary', replace: 'primary' };
 export function ManualMatchCard({ entry }) {
   const { t } = useTranslation('fileImport');
   const { formatDate, formatDistance } = useFormatters();
-  const offlineReason = useOfflineReason();
   const { resolveManualMatch } = useImportActions();
   const { data: manualActivity } = useGetActivityQuery({ id: entry.conflictingId });
 
@@ -28,14 +26,13 @@ export function ManualMatchCard({ entry }) {
     <FileStatusCard file={entry.file} status="manualMatch" message={message}>
       <Row align="flex-start">
         {Object.entries(VARIANTS_BY_CHOICE).map(([choice, variant]) => (
-          <Button
+          <OnlineButton
             key={choice}
             variant={variant}
             size="small"
             label={t(`manualMatch.${choice}`)}
             isBusy={entry.onManualMatch === choice}
             isDisabled={Boolean(entry.onManualMatch)}
-            disabledReason={offlineReason}
             style={styles.button}
             onPress={() => resolveManualMatch(entry, choice)}
           />

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFileErrorCode } from '../../activityFiles/ActivityFileError';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { OnlineButton } from '../../components/OnlineButton';
 import { readRouteFile } from '../../components/routeEditor/readRouteFile';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useImportActions } from '../../data/activityImport/useActivityImport';
 import { api } from '../../data/api';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
@@ -13,7 +12,6 @@ import { useWriteWithToast } from '../../data/useWriteWithToast';
 export function SaveAsRouteButton({ entry }) {
   const { t } = useTranslation('fileImport');
   const { fileSystem } = usePlatformAdapters();
-  const offlineReason = useOfflineReason();
   const { markSavedAsRoute } = useImportActions();
   const [isReading, setIsReading] = useState(false);
   const [fileErrorCode, setFileErrorCode] = useState(null);
@@ -36,12 +34,11 @@ export function SaveAsRouteButton({ entry }) {
     return <Notice tone="danger" message={t(`fileErrors.${fileErrorCode}`)} />;
   }
   return (
-    <Button
+    <OnlineButton
       variant="secondary"
       size="small"
       label={t('saveAsRoute')}
       isBusy={isReading || isLoading}
-      disabledReason={offlineReason}
       onPress={saveRoute}
     />
   );

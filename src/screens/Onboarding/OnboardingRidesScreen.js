@@ -9,9 +9,9 @@ import { Button } from '../../components/Button';
 import { FindFirstRideRow } from '../../components/firstRide/FindFirstRideRow';
 import { HeroCard } from '../../components/HeroCard';
 import { Notice } from '../../components/Notice';
+import { OnlineButton } from '../../components/OnlineButton';
 import { RowGroup } from '../../components/RowGroup';
 import { Illustration } from '../../components/states/Illustration';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { useGetFitnessProfileQuery } from '../../data/api';
 import { useAccountValue } from '../../data/useAccountValue';
 import { OnboardingStep } from './OnboardingStep';
@@ -19,7 +19,6 @@ import { useFinishOnboarding } from './useFinishOnboarding';
 
 export function OnboardingRidesScreen({ navigation }) {
   const { t } = useTranslation('account');
-  const offlineReason = useOfflineReason();
   const { data: fitnessProfile } = useGetFitnessProfileQuery();
   const { finishOnboarding, isFinishing } = useFinishOnboarding();
   const [, setFirstRideAnswers] = useAccountValue('firstRideAnswers');
@@ -33,11 +32,10 @@ export function OnboardingRidesScreen({ navigation }) {
   }
 
   const footer = (
-    <Button
+    <OnlineButton
       variant={hasRides ? 'primary' : 'secondary'}
       label={t(hasRides ? 'onboarding.finish' : 'onboarding.later')}
       isBusy={isFinishing}
-      disabledReason={offlineReason}
       onPress={finishOnboarding}
     />
   );

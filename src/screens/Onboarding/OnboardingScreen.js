@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField, useDisplayNameForm } from '../../components/account/DisplayNameField';
 import { RegionSettings } from '../../components/account/RegionSettings';
 import { UnitsRow } from '../../components/account/UnitsRow';
-import { Button } from '../../components/Button';
 import { useTextRefusal } from '../../components/form/useTextRefusal';
+import { OnlineButton } from '../../components/OnlineButton';
 import { RowGroup } from '../../components/RowGroup';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useAccountValue } from '../../data/useAccountValue';
 import { useProfile } from '../../data/useSession';
@@ -18,7 +17,6 @@ import { SkipOnboardingButton } from './SkipOnboardingButton';
 
 export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation('account');
-  const offlineReason = useOfflineReason();
   const isCompactWidth = useIsCompactWidth();
   const { displayName } = useProfile();
   // Persisted, because the OS may kill the app in the background during the next step.
@@ -39,10 +37,9 @@ export function OnboardingScreen({ navigation }) {
   const footer = (
     <>
       <ErrorNotice error={otherError} />
-      <Button
+      <OnlineButton
         label={t('onboarding.continue')}
         isBusy={isLoading}
-        disabledReason={offlineReason}
         onPress={handleSubmit(body => updateProfile({ body }))}
       />
     </>

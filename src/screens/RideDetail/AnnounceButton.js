@@ -8,9 +8,9 @@ import { Button } from '../../components/Button';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useTextRefusal } from '../../components/form/useTextRefusal';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
@@ -24,7 +24,6 @@ const resolver = zodResolver(z.object({ text: createTextSchema(TEXT_LIMITS) }));
 export function AnnounceButton({ rideId }) {
   const { t } = useTranslation('rideDay');
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const { control, handleSubmit, reset, setError } = useForm({
     resolver,
     defaultValues: { text: '' },
@@ -46,10 +45,9 @@ export function AnnounceButton({ rideId }) {
   const footer = (
     <>
       <ErrorNotice error={otherError} />
-      <Button
+      <OnlineButton
         label={t(write.needsRetry ? 'common:actions.retry' : 'announcement.send')}
         isBusy={write.isLoading}
-        disabledReason={offlineReason}
         onPress={write.needsRetry ? write.retryWrite : submitForm}
       />
     </>

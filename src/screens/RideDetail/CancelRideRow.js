@@ -11,7 +11,6 @@ import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useToast } from '../../data/useToast';
@@ -37,18 +36,17 @@ export function CancelRideRow({ ride }) {
 export function RideCancellation({ ride, defaultReason: reason = '', children }) {
   const { t } = useTranslation('rides');
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { reason } });
   const [isConfirming, setIsConfirming] = useState(false);
   const [scope, setScope] = useState('ride');
   const audience = getAudience(ride.cancellationRecipientCounts[scope]);
-  const [cancelRide, { isLoading, error, reset }] = useWrite(api.endpoints.cancelRide, {
+  const [cancelRide, write] = useWrite(api.endpoints.cancelRide, {
     onSuccess: () => showToast(t('cancel.done', audience)),
   });
-  const otherError = useTextRefusal(setError, error);
+  const otherError = useTextRefusal(setError, write.error);
 
   function openSheet() {
-    reset();
+    write.reset();
     setScope('ride');
     setIsConfirming(true);
   }
@@ -63,8 +61,7 @@ export function RideCancellation({ ride, defaultReason: reason = '', children })
         confirmLabel={t('cancel.confirm')}
         cancelLabel={t('cancel.keep')}
         isDestructive
-        isBusy={isLoading}
-        disabledReason={offlineReason}
+        write={write}
         error={otherError}
         onConfirm={handleSubmit(fields => cancelRide({ id: ride.id, body: { ...fields, scope } }))}
         onClose={() => setIsConfirming(false)}

@@ -1,12 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { HexagonBadge } from '../../components/HexagonBadge';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Row } from '../../components/Row';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { Text } from '../../components/Text';
 import { api } from '../../data/api';
 import { useNotificationPermission } from '../../data/notifications/useNotificationPermission';
@@ -15,7 +14,6 @@ import { useWriteWithToast } from '../../data/useWriteWithToast';
 /** Requests or withdraws the rider's seat alert on a full ride. */
 export function SeatAlertCard({ ride: { id, hasSeatAlert } }) {
   const { t } = useTranslation('rides');
-  const offlineReason = useOfflineReason();
   const { requestPermissionOnce } = useNotificationPermission();
   const [toggleAlert, { isLoading }] = useWriteWithToast(
     hasSeatAlert ? api.endpoints.withdrawSeatAlert : api.endpoints.requestSeatAlert,
@@ -37,12 +35,11 @@ export function SeatAlertCard({ ride: { id, hasSeatAlert } }) {
           <Text variant="secondary">{t('seatAlert.message', { context })}</Text>
         </Column>
       </Row>
-      <Button
+      <OnlineButton
         label={t('seatAlert.action', { context })}
         variant={hasSeatAlert ? 'secondary' : 'primary'}
         size="small"
         isBusy={isLoading}
-        disabledReason={offlineReason}
         onPress={() => toggleAlert({ id })}
       />
     </Card>

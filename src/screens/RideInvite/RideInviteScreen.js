@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { InviteePicker } from '../../components/invitees/InviteePicker';
+import { OnlineButton } from '../../components/OnlineButton';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { QueryContent } from '../../components/states/QueryContent';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api, useGetRideQuery } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWriteWithToast } from '../../data/useWriteWithToast';
@@ -14,7 +13,6 @@ import { useWriteWithToast } from '../../data/useWriteWithToast';
 export function RideInviteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('wizard');
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const rideQuery = useGetRideQuery({ id: params.rideId });
   const [invitees, setInvitees] = useState([]);
   const { discardSheet, allowLeaving } = useDiscardConfirmation(
@@ -48,11 +46,10 @@ export function RideInviteScreen({ navigation, route: { params } }) {
     );
   }
   const footer = (
-    <Button
+    <OnlineButton
       label={count === 0 ? t('invite.choose') : t('invite.send', { count })}
       isDisabled={count === 0}
       isBusy={isLoading}
-      disabledReason={offlineReason}
       onPress={sendInvitations}
     />
   );

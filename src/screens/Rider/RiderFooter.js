@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Swords from 'lucide-react-native/icons/swords';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { FriendRequestButtons } from '../../components/riders/FriendRequestButtons';
 import { useFriendshipWrite } from '../../components/riders/useFriendshipWrite';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 
 export function RiderFooter({ rider }) {
   const { t } = useTranslation('friends');
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason();
   const requestProps = useFriendshipWrite('requestFriendship', rider);
   const cancelProps = useFriendshipWrite('cancelFriendRequest', rider);
 
@@ -29,7 +27,5 @@ export function RiderFooter({ rider }) {
   if (rider.relationship === 'request_received') {
     return <FriendRequestButtons rider={rider} />;
   }
-  return (
-    <Button disabledReason={offlineReason} {...buttonPropsByRelationship[rider.relationship]} />
-  );
+  return <OnlineButton {...buttonPropsByRelationship[rider.relationship]} />;
 }

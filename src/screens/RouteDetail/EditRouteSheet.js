@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormNumberField } from '../../components/form/FormNumberField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useEditForm } from '../../components/form/useEditForm';
 import { useTextRefusal } from '../../components/form/useTextRefusal';
+import { OnlineButton } from '../../components/OnlineButton';
 import { createClimbSchema } from '../../components/routes/createClimbSchema';
 import { Sheet } from '../../components/sheets/Sheet';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useToast } from '../../data/useToast';
@@ -31,7 +30,6 @@ export function EditRouteSheet({ route, title, isVisible, onClose }) {
   const { t } = useTranslation('routes');
   const formatters = useFormatters();
   const { showToast } = useToast();
-  const offlineReason = useOfflineReason();
   const [updateRoute, write] = useWrite(api.endpoints.updateRoute, { onSuccess: handleSaved });
   const { form, pickChanges } = useEditForm({
     savedValues: {
@@ -53,12 +51,7 @@ export function EditRouteSheet({ route, title, isVisible, onClose }) {
   }
 
   const footer = (
-    <Button
-      label={t('common:actions.save')}
-      isBusy={write.isLoading}
-      disabledReason={offlineReason}
-      onPress={submitForm}
-    />
+    <OnlineButton label={t('common:actions.save')} isBusy={write.isLoading} onPress={submitForm} />
   );
   return (
     <Sheet isVisible={isVisible} title={title} footer={footer} onClose={onClose}>

@@ -6,7 +6,6 @@ import { createTextSchema } from '../../components/form/fieldSchemas';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useTextRefusal } from '../../components/form/useTextRefusal';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { FIELD_LIMITS } from '../../data/generated/fieldLimits';
 import { useWrite } from '../../data/useWrite';
@@ -17,15 +16,14 @@ const formSchema = z.object({ name: createTextSchema(NAME_LIMITS) });
 /** Stays mounted while it is closed, so that dismissing it does not lose the typed name. */
 export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
   const { t } = useTranslation('routeEditor');
-  const offlineReason = useOfflineReason();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     values: { name: source?.name ?? '' },
   });
-  const [createRoute, { isLoading, error, needsRetry }] = useWrite(api.endpoints.createRoute, {
+  const [createRoute, write] = useWrite(api.endpoints.createRoute, {
     onSuccess: onSaved,
   });
-  const otherError = useTextRefusal(setError, error);
+  const otherError = useTextRefusal(setError, write.error);
 
   const submitForm = handleSubmit(({ name }) => createRoute({ body: { ...source, name } }));
 
@@ -33,8 +31,7 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
     <ConfirmSheet
       title={t('save.title')}
       confirmLabel={t('common:actions.save')}
-      isBusy={isLoading}
-      disabledReason={offlineReason}
+      write={write}
       error={otherError}
       onConfirm={submitForm}
       {...sheetProps}
@@ -43,7 +40,7 @@ export function SaveRouteSheet({ source, onSaved, ...sheetProps }) {
         autoFocus
         control={control}
         name="name"
-        readOnly={needsRetry}
+        readOnly={write.needsRetry}
         label={t('routes:edit.name')}
         hint={t('save.hint')}
         maxCharacters={NAME_LIMITS.maxLength}

@@ -4,10 +4,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
+import { OnlineButton } from '../../components/OnlineButton';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
-import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useWrite } from '../../data/useWrite';
 
@@ -26,7 +25,6 @@ const formSchema = z.object({
 export function EmailForm() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
@@ -54,12 +52,7 @@ export function EmailForm() {
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      <Button
-        label={t('signIn.sendCode')}
-        isBusy={isLoading}
-        disabledReason={offlineReason}
-        onPress={submitForm}
-      />
+      <OnlineButton label={t('signIn.sendCode')} isBusy={isLoading} onPress={submitForm} />
     </>
   );
 }
