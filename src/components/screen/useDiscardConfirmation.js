@@ -1,12 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /**
  * Asks before the screen closes while `hasChanges` is true. Render `discardSheet`, and call
- * `allowLeaving` before navigating away after a save. `textKey` is the translation key that holds
- * the sheet's title, message, confirm and cancel texts.
+ * `leaveScreen` after a save. `textKey` is the translation key that holds the sheet's title,
+ * message, confirm and cancel texts.
  */
 export function useDiscardConfirmation(hasChanges, textKey = 'discard') {
   const { t } = useTranslation();
@@ -22,8 +22,12 @@ export function useDiscardConfirmation(hasChanges, textKey = 'discard') {
     }
   });
 
-  function allowLeaving() {
+  function leaveScreen(action = CommonActions.goBack()) {
     isLeavingAllowed.current = true;
+    // A save can finish after the rider has left.
+    if (navigation.isFocused()) {
+      navigation.dispatch(action);
+    }
   }
 
   function handleDiscard() {
@@ -43,5 +47,5 @@ export function useDiscardConfirmation(hasChanges, textKey = 'discard') {
       onClose={() => setBlockedAction(null)}
     />
   );
-  return { discardSheet, allowLeaving };
+  return { discardSheet, leaveScreen };
 }

@@ -4,16 +4,11 @@ import { Button } from '../Button';
 import { StackScreen } from './StackScreen';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
-function EditedFormScreen({ navigation }) {
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(true);
-
-  function handleSave() {
-    allowLeaving();
-    navigation.goBack();
-  }
+function EditedFormScreen() {
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(true);
 
   return (
-    <StackScreen title="Form" footer={<Button label="Save" onPress={handleSave} />}>
+    <StackScreen title="Form" footer={<Button label="Save" onPress={() => leaveScreen()} />}>
       {discardSheet}
     </StackScreen>
   );
@@ -38,7 +33,7 @@ it('leaves the screen after Back and Discard', async () => {
   expect(screen.queryByText('Form')).toBeNull();
 });
 
-it('leaves without asking after allowLeaving', async () => {
+it('leaves without asking on leaveScreen', async () => {
   await pressButtons('Save');
 
   expect(screen.queryByText('Form')).toBeNull();

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,6 @@ function RepetitionSwitch({ control }) {
 
 export function ChallengeEditor({ challenge }) {
   const { t } = useTranslation('challenges');
-  const navigation = useNavigation();
   const formatters = useFormatters();
   const { showToast } = useToast();
   const [saveChallenge, write] = useWrite(
@@ -67,11 +66,10 @@ export function ChallengeEditor({ challenge }) {
     write,
     linkedFields: [['metric', 'target']],
   });
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(form.formState.isDirty);
 
   function returnToMonth(month) {
-    allowLeaving();
-    navigation.popTo('AdminChallenges', { month });
+    leaveScreen(StackActions.popTo('AdminChallenges', { month }));
   }
 
   function handleSaved({ month }) {

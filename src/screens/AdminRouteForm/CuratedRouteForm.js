@@ -56,7 +56,7 @@ export function CuratedRouteForm({ route, newLine }) {
   const { control, handleSubmit, setValue, formState } = form;
   // The footer shows the refusal too, because its field can be in the other language's tab.
   useTextRefusal(form.setError, write.error);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(
     formState.isDirty || Boolean(newLine),
   );
 
@@ -88,17 +88,9 @@ export function CuratedRouteForm({ route, newLine }) {
     navigation.navigate('AdminRouteLine', { waypoints: line.waypoints ?? [], trace });
   }
 
-  function closeForm() {
-    allowLeaving();
-    // A save can finish after the curator has left.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   function handleSaved() {
     showToast(t('edit.saved'));
-    closeForm();
+    leaveScreen();
   }
 
   function handleInvalid(errors) {
@@ -140,7 +132,7 @@ export function CuratedRouteForm({ route, newLine }) {
             endpoint={api.endpoints.deleteCuratedRoute}
             id={route.id}
             textPrefix="routes:delete"
-            onDeleted={closeForm}
+            onDeleted={leaveScreen}
           />
         </RowGroup>
       )}

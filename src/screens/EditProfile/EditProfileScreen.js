@@ -19,7 +19,7 @@ const resolver = zodResolver(
   displayNameFormSchema.extend({ introduction: createTextSchema(INTRODUCTION_LIMITS) }),
 );
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
   const { t } = useTranslation('account');
   const { showToast } = useToast();
   // A profile stored by an earlier release has no introduction until it is refetched.
@@ -31,11 +31,10 @@ export function EditProfileScreen({ navigation }) {
     write,
   });
   const otherError = useTextRefusal(form.setError, write.error);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(form.formState.isDirty);
 
   function handleSaved() {
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
     showToast(t('profile.saved'));
   }
 

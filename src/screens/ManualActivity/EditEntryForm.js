@@ -43,7 +43,8 @@ export function EditEntryForm({ activity }) {
   return (
     <FormScreen
       title={t('manual.editTitle')}
-      write={{ ...write, error }}
+      write={write}
+      error={error}
       submitLabel={t('manual.save')}
       onSubmit={form.handleSubmit(requestSave)}
     >

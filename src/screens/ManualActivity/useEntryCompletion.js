@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
@@ -9,22 +8,19 @@ import { useToast } from '../../data/useToast';
  * `savedProgress` or, without a `progress`, closes the screen with `message`.
  */
 export function useEntryCompletion(form) {
-  const navigation = useNavigation();
   const { haptics } = usePlatformAdapters();
   const { showToast } = useToast();
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
   const [savedProgress, setSavedProgress] = useState(null);
+  const hasChanges = form.formState.isDirty && !savedProgress;
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(hasChanges);
 
   function completeEntry({ message, progress }) {
     haptics.triggerSuccess();
-    allowLeaving();
     if (progress) {
       setSavedProgress(progress);
-      return;
-    }
-    showToast(message);
-    if (navigation.isFocused()) {
-      navigation.goBack();
+    } else {
+      showToast(message);
+      leaveScreen();
     }
   }
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,6 @@ function useBalanceBeforeStake(write) {
 
 export function NewBattleForm({ friends, opponentId, previousBattle }) {
   const { t } = useTranslation('battles');
-  const navigation = useNavigation();
   const { timeZone } = useProfile();
   const { haptics } = usePlatformAdapters();
   const [createBattle, write] = useWrite(api.endpoints.createBattle, { onSuccess: handleCreated });
@@ -50,7 +49,7 @@ export function NewBattleForm({ friends, opponentId, previousBattle }) {
   const { control } = form;
   const { field: metricField } = useController({ control, name: 'metric' });
   const { field: recordedOnlyField } = useController({ control, name: 'isRecordedOnly' });
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(form.formState.isDirty);
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(form.formState.isDirty);
 
   // Repeated in the footer, because the opponent's field may have scrolled out of view.
   const opponentError = form.formState.errors.opponentId?.message;
@@ -61,10 +60,7 @@ export function NewBattleForm({ friends, opponentId, previousBattle }) {
 
   function handleCreated(battle) {
     haptics.triggerSuccess();
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.replace('BattleDetail', { battleId: battle.id });
-    }
+    leaveScreen(StackActions.replace('BattleDetail', { battleId: battle.id }));
   }
 
   if (balance === 0) {

@@ -10,12 +10,12 @@ import { api, useGetRideQuery } from '../../data/api';
 import { useToast } from '../../data/useToast';
 import { useWriteWithToast } from '../../data/useWriteWithToast';
 
-export function RideInviteScreen({ navigation, route: { params } }) {
+export function RideInviteScreen({ route: { params } }) {
   const { t } = useTranslation('wizard');
   const { showToast } = useToast();
   const rideQuery = useGetRideQuery({ id: params.rideId });
   const [invitees, setInvitees] = useState([]);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(
     invitees.length > 0,
     'wizard:invite.discard',
   );
@@ -32,10 +32,7 @@ export function RideInviteScreen({ navigation, route: { params } }) {
 
   function handleInvited() {
     showToast(t('invite.sent', { count }));
-    allowLeaving();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    leaveScreen();
   }
 
   if (!ride) {

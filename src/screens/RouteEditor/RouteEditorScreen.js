@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RouteEditor } from '../../components/routeEditor/RouteEditor';
@@ -10,22 +11,19 @@ import { useDiscardConfirmation } from '../../components/screen/useDiscardConfir
 import { useToast } from '../../data/useToast';
 import { SaveRouteSheet } from './SaveRouteSheet';
 
-export function RouteEditorScreen({ navigation }) {
+export function RouteEditorScreen() {
   const { t } = useTranslation('routeEditor');
   const { showToast } = useToast();
   const editor = useRouteEditor();
   const [isNaming, setIsNaming] = useState(false);
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(
     Object.values(editor.sources).some(isSourceComplete),
   );
 
   function handleSaved(route) {
     setIsNaming(false);
-    allowLeaving();
     showToast(t('routes:edit.saved'));
-    if (navigation.isFocused()) {
-      navigation.replace('RouteDetail', { routeId: route.id });
-    }
+    leaveScreen(StackActions.replace('RouteDetail', { routeId: route.id }));
   }
 
   const footer = (
