@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { useIsOffline } from './useIsOffline';
 
 const OFFLINE_ERROR = { status: null, code: 'NETWORK_UNREACHABLE', message: null };
@@ -14,43 +13,29 @@ const OFFLINE_ERROR = { status: null, code: 'NETWORK_UNREACHABLE', message: null
  * @param {string} [id] The operation's path parameter, which must not change.
  */
 export function usePostResult(endpoint, body, id) {
-  const dispatch = useDispatch();
   const isOffline = useIsOffline();
-  const [response, setResponse] = useState(null);
-  const [failure, setFailure] = useState(null);
-  const [retryCount, setRetryCount] = useState(0);
+  const [sendPost, latestPost] = endpoint.useMutation();
+  const [previousData, setPreviousData] = useState();
 
-  const currentData = body && response?.body === body ? response.data : undefined;
-  const needsResponse = Boolean(body) && !currentData;
+  const currentPost = latestPost.originalArgs?.body === body ? latestPost : {};
+  const needsResponse = Boolean(body) && !currentPost.data;
+  const error = currentPost.error ?? (needsResponse && isOffline ? OFFLINE_ERROR : undefined);
+  const data = body && !error ? (currentPost.data ?? previousData) : undefined;
+  if (data !== previousData) {
+    setPreviousData(data);
+  }
 
   useEffect(() => {
-    if (!body) {
-      setResponse(null);
+    if (needsResponse && !isOffline) {
+      sendPost({ id, body });
     }
-    if (!needsResponse || isOffline) {
-      return undefined;
-    }
-    let isSuperseded = false;
-    setFailure(null);
-    dispatch(endpoint.initiate({ id, body }, { track: false })).then(({ data, error }) => {
-      if (!isSuperseded) {
-        setResponse(error ? null : { body, data });
-        setFailure(error ? { body, error } : null);
-      }
-    });
-    return () => {
-      isSuperseded = true;
-    };
-  }, [dispatch, endpoint, id, body, needsResponse, isOffline, retryCount]);
-
-  const requestError = failure?.body === body ? failure.error : undefined;
-  const error = needsResponse && isOffline ? (requestError ?? OFFLINE_ERROR) : requestError;
+  }, [sendPost, id, body, needsResponse, isOffline]);
 
   return {
-    data: body && !error ? response?.data : undefined,
-    currentData,
+    data,
+    currentData: currentPost.data,
     error,
     isFetching: needsResponse && !error,
-    refetch: () => setRetryCount(count => count + 1),
+    refetch: () => sendPost({ id, body }),
   };
 }
