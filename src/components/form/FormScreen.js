@@ -5,12 +5,10 @@ import { Notice } from '../Notice';
 import { OnlineButton } from '../OnlineButton';
 import { StackScreen } from '../screen/StackScreen';
 import { ErrorNotice } from '../states/ErrorNotice';
-import { useOfflineReason } from '../states/useOfflineReason';
 import { useErrorAnnouncement } from '../useErrorAnnouncement';
 
 function RetryFooter({ write }) {
   const { t } = useTranslation();
-  const offlineReason = useOfflineReason();
   useErrorAnnouncement(t('errors.unconfirmed'));
 
   return (
@@ -40,8 +38,6 @@ export function FormScreen({
   children,
   ...screenProps
 }) {
-  const offlineReason = useOfflineReason();
-
   function handlePress() {
     // A focused input would still take text while the fields are locked.
     Keyboard.dismiss();

@@ -120,7 +120,6 @@ function PendingActions({ battle }) {
 export function BattleFooter({ battle }) {
   const { t } = useTranslation('battles');
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason();
 
   if (battle.status === 'pending') {
     return <PendingActions battle={battle} />;
