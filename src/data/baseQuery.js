@@ -43,9 +43,10 @@ async function sendWrite(request, context) {
   const { idempotencyKeys } = context.extra;
   const idempotencyKey = request.args.idempotencyKey ?? idempotencyKeys.getKey(request);
   const result = await sendWithSession({ ...request, idempotencyKey }, context);
-  if (!result.error || isRefusal(result.error)) {
-    idempotencyKeys.releaseKey(request.tag);
+  if (result.error && !isRefusal(result.error)) {
+    return { error: { ...result.error, idempotencyKey } };
   }
+  idempotencyKeys.releaseKey(request.tag);
   return result;
 }
 

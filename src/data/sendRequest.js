@@ -11,6 +11,7 @@ const TIMEOUT_ERROR = { status: null, code: 'TIMEOUT', message: null };
  * @property {string} code The server's code, TIMEOUT, NETWORK_UNREACHABLE or UNEXPECTED_RESPONSE.
  * @property {string | null} message The server's message in the rider's language, if it sent one.
  * @property {unknown} [details]
+ * @property {string} [idempotencyKey] That of a failed write, unless it was refused.
  */
 
 export function createHttpClient(apiUrl, requestCompression) {

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from './api';
-import { isUnconfirmed } from './apiErrors';
+import { isRetryable, isUnconfirmed } from './apiErrors';
 import { OPERATIONS } from './generated/operations';
 
 /**
  * @typedef {object} WriteState RTK Query's mutation state (`isLoading`, `error`, `reset`...), and:
  * @property {boolean} needsRetry The response to a POST was lost. Until `retryWrite` gets one, a
  *   POST with other arguments could create a second record.
- * @property {() => Promise} retryWrite Sends the latest arguments again.
+ * @property {() => Promise} retryWrite Sends the latest arguments again, with the same key.
  */
 
 /** A write with one of these tags responds with the changed record, if it responds with a body. */
@@ -63,8 +63,9 @@ export function useWrite(endpoint, { onSuccess, onError } = {}) {
 
   async function retryWrite() {
     setIsRetrying(true);
-    await runWrite(originalArgs);
-    setIsRetrying(false);
+    const result = await runWrite({ idempotencyKey: error?.idempotencyKey, ...originalArgs });
+    // A temporary failure does not show whether the first attempt was applied.
+    setIsRetrying(Boolean(result.error) && isRetryable(result.error));
   }
 
   const needsRetry = isRetrying || (method === 'post' && isUnconfirmed(error));

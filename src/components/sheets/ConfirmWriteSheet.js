@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useToast } from '../../data/useToast';
 import { useWrite } from '../../data/useWrite';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -12,6 +13,8 @@ export function ConfirmWriteSheet({
   ...sheetProps
 }) {
   const { showToast } = useToast();
+  // The refetch after a lost response can change `args`, which a retry must repeat.
+  const [initialArgs] = useState(args);
   const [runWrite, write] = useWrite(endpoint, { onSuccess: handleSuccess });
 
   function handleSuccess() {
@@ -25,7 +28,7 @@ export function ConfirmWriteSheet({
       {...sheetProps}
       isVisible
       write={write}
-      onConfirm={() => runWrite(args)}
+      onConfirm={() => runWrite(initialArgs)}
       onClose={onClose}
     />
   );

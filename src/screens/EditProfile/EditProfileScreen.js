@@ -23,7 +23,7 @@ export function EditProfileScreen() {
   const { t } = useTranslation('account');
   const { showToast } = useToast();
   // A profile stored by an earlier release has no introduction until it is refetched.
-  const { displayName, introduction = '' } = useProfile();
+  const { displayName, introduction = '', photoId } = useProfile();
   const [updateProfile, write] = useWrite(api.endpoints.updateProfile, { onSuccess: handleSaved });
   const { form, pickChanges } = useEditForm({
     savedValues: { displayName, introduction },
@@ -47,7 +47,8 @@ export function EditProfileScreen() {
       onSubmit={form.handleSubmit(body => updateProfile({ body: pickChanges(body) }))}
       overlay={discardSheet}
     >
-      <PhotoCard />
+      {/* The key withdraws Retry once a write whose response was lost shows its result. */}
+      <PhotoCard key={photoId} />
       <DisplayNameField control={form.control} />
       <FormTextField
         control={form.control}

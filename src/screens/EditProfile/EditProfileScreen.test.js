@@ -1,7 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { pressButton } from '../../../test/pressButton';
+import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 import { EditProfileScreen } from './EditProfileScreen';
 
 it('sends only the changed field', async () => {
@@ -23,6 +25,21 @@ it('keeps the typed name when saving it fails', async () => {
 
   await screen.findByText('Too many attempts.');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aiko T');
+});
+
+it('closes no other screen when a save finishes after the rider has left', async () => {
+  const { profile } = await renderApp();
+  act(() => navigationRef.navigate('EditProfile'));
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Aiko T');
+  apiServer.respond('updateProfile', () => {
+    act(() => navigationRef.navigate('About'));
+    return profile;
+  });
+
+  await pressButton('Save');
+
+  await screen.findByText('Profile saved');
+  expect(getCurrentRoute().name).toBe('About');
 });
 
 describe('the photo', () => {
@@ -51,6 +68,20 @@ describe('the photo', () => {
     await pressButton('Choose a photo');
 
     expect(await screen.findByText(/couldn't be opened/)).toBeOnTheScreen();
+  });
+
+  it('offers no Retry once the profile shows a lost removal as applied', async () => {
+    const { profile } = await renderApp({ profile: { photoId: crypto.randomUUID() } });
+    act(() => navigationRef.navigate('EditProfile'));
+    apiServer.setHandler('deletePhoto', (_request, response) => {
+      apiServer.respond('getProfile', { ...profile, photoId: null });
+      response.destroy();
+    });
+
+    await pressButton('Remove');
+
+    await screen.findByText('Choose a photo');
+    expect(screen.queryByText('Retry')).toBeNull();
   });
 
   it('can be removed', async () => {

@@ -150,6 +150,19 @@ describe('after a lost response, with 112 points', () => {
     expect(second.headers['idempotency-key']).toBe(first.headers['idempotency-key']);
   });
 
+  it('keeps Retry and its Idempotency-Key after a rate-limited Retry', async () => {
+    await sendWithLostResponse(70);
+    apiServer.refuse('createBattle', { status: 429, message: 'Too many attempts.' });
+    await pressButton('Retry');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled());
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(apiServer.listRequests('createBattle')).toHaveLength(3));
+    const [first, , third] = apiServer.listRequests('createBattle');
+    expect(third.headers['idempotency-key']).toBe(first.headers['idempotency-key']);
+  });
+
   it('locks the fields, so that changed terms cannot make a second battle', async () => {
     await sendWithLostResponse(70);
     await screen.findByRole('button', { name: 'Retry' });

@@ -42,7 +42,7 @@ export function RiderScreen({ navigation, route: { params } }) {
     <HeroDetailScreen
       hero={<RiderHero rider={rider} />}
       actions={!rider.isViewer && <RiderActionMenu rider={rider} />}
-      footer={rider.isViewer ? editButton : <RiderFooter rider={rider} />}
+      footer={rider.isViewer ? editButton : <RiderFooter key={rider.relationship} rider={rider} />}
       updatedAt={query.updatedAt}
       onRefresh={query.refetch}
     >

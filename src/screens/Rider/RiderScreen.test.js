@@ -7,8 +7,12 @@ import { RiderScreen } from './RiderScreen';
 
 const userId = crypto.randomUUID();
 
-async function renderRider(fields) {
+function respondWithRider(fields) {
   apiServer.respond('getRider', buildRider({ userId, memberSince: '2026-12', ...fields }));
+}
+
+async function renderRider(fields) {
+  respondWithRider(fields);
   const rendering = await renderScreen(RiderScreen, { params: { userId } });
   await screen.findByText('Mika');
   return rendering;
@@ -169,5 +173,34 @@ describe('a report', () => {
     await pressButton('Report rider');
 
     expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Rude');
+  });
+});
+
+describe('after a lost response', () => {
+  it('offers no Retry once the page shows the friend request as sent', async () => {
+    await renderRider({ relationship: 'none', friendshipId: null });
+    apiServer.disconnect('requestFriendship');
+    respondWithRider({ relationship: 'request_sent' });
+
+    await pressButton('Add friend');
+
+    await screen.findByText('Cancel request');
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
+  it('can repeat the removal of a friend', async () => {
+    await renderRider({ relationship: 'friends', friendshipId: crypto.randomUUID() });
+    apiServer.disconnect('removeFriend');
+    respondWithRider({ relationship: 'none', friendshipId: null });
+    for (const name of ['More options', 'Remove friend', 'Remove']) {
+      await pressButton(name);
+    }
+    await screen.findByText('Add friend');
+
+    await pressButton('Remove');
+
+    await waitFor(() => expect(apiServer.listRequests('removeFriend')).toHaveLength(2));
+    const [first, second] = apiServer.listRequests('removeFriend');
+    expect(second.params).toEqual(first.params);
   });
 });

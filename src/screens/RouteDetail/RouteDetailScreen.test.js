@@ -207,3 +207,19 @@ describe("the rider's own route", () => {
     expect(apiServer.listRequests('deleteRoute')[0].params).toEqual({ id: route.id });
   });
 });
+
+it("sends only an edited name, so that another phone's climbing remains", async () => {
+  await renderRoute({
+    canEdit: true,
+    canEditClimbing: true,
+    elevationGainM: 120,
+    maxElevationGainM: 3000,
+  });
+  await pressButton(/name and climb/i);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Lake circuit');
+
+  await pressButton('Save');
+
+  await screen.findByText('Route saved');
+  expect(apiServer.listRequests('updateRoute')[0].body).toEqual({ name: 'Lake circuit' });
+});
