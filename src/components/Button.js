@@ -31,6 +31,7 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   disabledReason,
+  isFlexible,
   style,
   ...touchableProps
 }) {
@@ -43,7 +44,7 @@ export function Button({
   const shadow = isLarge && fill === 'accentFill' && shadows.accent;
 
   return (
-    <Column gap="sm" style={style}>
+    <Column gap="sm" isFlexible={isFlexible} style={style}>
       <Touchable
         aria-label={label}
         aria-busy={isBusy}

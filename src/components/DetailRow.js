@@ -8,7 +8,7 @@ export function DetailRow({ label, value }) {
       <Text variant="secondary" style={styles.label}>
         {label}
       </Text>
-      <Text variant="label" weight="bold" align="right" style={styles.value}>
+      <Text variant="label" weight="bold" align="right" isFlexible>
         {value}
       </Text>
     </Row>
@@ -17,5 +17,4 @@ export function DetailRow({ label, value }) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '60%' },
-  value: { flex: 1 },
 });

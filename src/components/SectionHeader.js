@@ -7,7 +7,7 @@ import { TextAction } from './TextAction';
 export function SectionHeader({ title, action }) {
   return (
     <Row style={styles.header}>
-      <Text variant="overline" role="heading" style={styles.title}>
+      <Text variant="overline" role="heading" isFlexible>
         {title}
       </Text>
       {action && <TextAction {...action} />}
@@ -17,5 +17,4 @@ export function SectionHeader({ title, action }) {
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.sm, marginBottom: -spacing.xs },
-  title: { flex: 1 },
 });

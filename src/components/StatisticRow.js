@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useIsCompactWidth } from '../theme/useIsCompactWidth';
 import { Row } from './Row';
 import { Statistic } from './Statistic';
@@ -7,14 +6,10 @@ export function StatisticRow({ statistics, size }) {
   const fittedSize = useIsCompactWidth() ? 'compact' : size;
 
   return (
-    <Row align="flex-end" justify="space-between" style={styles.row}>
+    <Row align="flex-end" justify="space-between" isWrapping>
       {statistics.map(statistic => (
         <Statistic key={statistic.label} size={fittedSize} {...statistic} />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
-});

@@ -5,7 +5,7 @@ import { useTheme } from '../theme/useTheme';
 const SECONDARY_VARIANTS = ['secondary', 'caption', 'overline'];
 
 /** `variant`, `color` and `weight` are keys of the theme's `typography`, `colors` and `fonts`. */
-export function Text({ variant = 'body', color, weight, align, style, ...textProps }) {
+export function Text({ variant = 'body', color, weight, align, isFlexible, style, ...textProps }) {
   const { colors, fonts, typography } = useTheme();
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text';
 
@@ -17,6 +17,7 @@ export function Text({ variant = 'body', color, weight, align, style, ...textPro
         typography[variant],
         fonts[weight],
         { color: colors[color ?? defaultColor], textAlign: align },
+        isFlexible && { flex: 1 },
         style,
       ]}
       {...textProps}

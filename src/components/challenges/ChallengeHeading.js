@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { Column } from '../Column';
@@ -29,7 +28,7 @@ export function ChallengeHeading({ challenge }) {
       <Medal challenge={challenge} size={isCompactWidth ? 48 : 58} />
       <Column gap="none" isFlexible>
         <Row>
-          <Text variant="cardTitle" style={styles.title}>
+          <Text variant="cardTitle" isFlexible>
             {challenge.title}
           </Text>
           {isCompactWidth && pointsPill}
@@ -40,7 +39,3 @@ export function ChallengeHeading({ challenge }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

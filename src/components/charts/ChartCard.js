@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Card } from '../Card';
 import { Row } from '../Row';
@@ -11,7 +10,7 @@ export function ChartCard({ title, quantity, children }) {
   return (
     <Card>
       <Row>
-        <Text variant="overline" role="heading" style={styles.title}>
+        <Text variant="overline" role="heading" isFlexible>
           {title}
         </Text>
         <Text variant="caption">{getUnitLabel(quantity)}</Text>
@@ -20,7 +19,3 @@ export function ChartCard({ title, quantity, children }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

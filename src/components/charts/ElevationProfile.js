@@ -118,9 +118,9 @@ export function ElevationProfile({ line, height = 84 }) {
             {renderPlot}
           </ChartAxes>
           <Row justify="space-between" style={styles.distanceAxis}>
-            <AxisLabel style={styles.endLabel}>0</AxisLabel>
+            <AxisLabel isFlexible>0</AxisLabel>
             <AxisLabel>{formatValue('distance', distanceKm / 2)}</AxisLabel>
-            <AxisLabel align="right" style={styles.endLabel}>
+            <AxisLabel align="right" isFlexible>
               {formatDistance(distanceKm)}
             </AxisLabel>
           </Row>
@@ -134,5 +134,4 @@ export function ElevationProfile({ line, height = 84 }) {
 const styles = StyleSheet.create({
   header: { height: 25 },
   distanceAxis: { marginTop: 4, marginLeft: VALUE_AXIS_WIDTH },
-  endLabel: { flex: 1 },
 });

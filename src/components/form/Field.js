@@ -14,7 +14,7 @@ export function Field({ label, counter, hint, error, style, children }) {
     <View style={[styles.field, style]}>
       {Boolean(label) && (
         <Row style={styles.inset}>
-          <Text variant="label" style={styles.flexible}>
+          <Text variant="label" isFlexible>
             {label}
           </Text>
           {counter}
@@ -24,7 +24,7 @@ export function Field({ label, counter, hint, error, style, children }) {
       {Boolean(error) && (
         <Row role="alert" aria-live="polite" align="flex-start" style={styles.inset}>
           <Icon icon={CircleAlert} size={18} color="danger" />
-          <Text variant="secondary" color="danger" style={styles.flexible}>
+          <Text variant="secondary" color="danger" isFlexible>
             {error}
           </Text>
         </Row>
@@ -41,5 +41,4 @@ export function Field({ label, counter, hint, error, style, children }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   inset: { paddingHorizontal: spacing.xs },
-  flexible: { flex: 1 },
 });

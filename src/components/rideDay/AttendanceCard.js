@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useActivityQueue } from '../../data/activityQueue';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
@@ -34,7 +33,7 @@ export function AttendanceCard({ ride, onBeforeOpen }) {
 
   const { startAt: startedAt, distanceKm, elevationGainM } = ride;
   const rideValues = { startedAt, distanceKm, elevationGainM };
-  const smallButtonProps = { variant: 'secondary', size: 'small', style: styles.button };
+  const smallButtonProps = { variant: 'secondary', size: 'small', isFlexible: true };
 
   function openScreen(name, params) {
     onBeforeOpen?.();
@@ -83,7 +82,3 @@ export function AttendanceCard({ ride, onBeforeOpen }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../Button';
 import { Row } from '../Row';
 import { useFriendshipWrite } from './useFriendshipWrite';
@@ -9,7 +8,7 @@ export function FriendRequestButtons({ rider, size, style }) {
   const declineProps = useFriendshipWrite('declineFriendRequest', rider);
   const acceptProps = useFriendshipWrite('acceptFriendRequest', rider);
 
-  const layoutProps = { size, style: styles.button };
+  const layoutProps = { size, isFlexible: true };
   return (
     <Row style={style}>
       <Button {...declineProps} {...layoutProps} label={t('actions.decline')} variant="secondary" />
@@ -17,7 +16,3 @@ export function FriendRequestButtons({ rider, size, style }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,6 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePlatformAdapters } from '../../data/PlatformAdaptersContext';
 import { useProfile } from '../../data/useSession';
 import { useToast } from '../../data/useToast';
@@ -37,7 +36,7 @@ export function InviteFriendSheet({ isVisible, onClose }) {
   return (
     <Sheet isVisible={isVisible} title={t('invitation.title')} footer={footer} onClose={onClose}>
       <HeroCard>
-        <Column gap="md" style={styles.code}>
+        <Column align="center">
           <QrCode text={url} label={t('invitation.codeLabel')} size={QR_CODE_SIZE} />
           <Text variant="cardTitle" align="center">
             {profile.displayName}
@@ -50,7 +49,3 @@ export function InviteFriendSheet({ isVisible, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { alignItems: 'center' },
-});

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { api } from '../../data/api';
 import { useIsOffline } from '../../data/useIsOffline';
 import { useToast } from '../../data/useToast';
@@ -28,13 +27,9 @@ export function InvitationButtons({ ride, size, ...joinHandlers }) {
         isBusy={isLoading}
         isDisabled={isOffline}
         onPress={() => declineInvitation({ id: ride.id })}
-        style={styles.button}
+        isFlexible
       />
-      <JoinButton ride={ride} size={size} {...joinHandlers} style={styles.button} />
+      <JoinButton ride={ride} size={size} {...joinHandlers} isFlexible />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

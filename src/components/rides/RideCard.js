@@ -44,7 +44,7 @@ function OrganiserRow({ ride }) {
   return (
     <>
       <AvatarStack riders={ride.participants} maxCount={3} size={26} />
-      <Text variant="caption" numberOfLines={2} style={styles.organiser}>
+      <Text variant="caption" numberOfLines={2} isFlexible>
         {t('ledBy', { name: ride.organiserName })}
       </Text>
     </>
@@ -153,6 +153,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { gap: 10, padding: 14 },
   texts: { flex: 1, gap: 2, marginLeft: spacing.xs },
-  organiser: { flex: 1 },
   actions: { gap: spacing.md, padding: 14, paddingTop: 0 },
 });

@@ -40,7 +40,7 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
       )}
       <MapPanel>
         <Row>
-          <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+          <Text variant="cardTitle" numberOfLines={1} isFlexible>
             {title}
           </Text>
           <TextAction label={t('change')} onPress={onReplace} />
@@ -56,6 +56,5 @@ export function RouteReview({ title, line, query, onReplace, children, ...totals
 
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: MIN_MAP_HEIGHT },
-  title: { flex: 1 },
   placeholder: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { spacing } from '../../theme/dimensions';
+import { ActivityIndicator } from 'react-native';
 import { useIsCompactWidth } from '../../theme/useIsCompactWidth';
 import { useTheme } from '../../theme/useTheme';
 import { ChartFrame } from '../charts/ChartFrame';
@@ -68,7 +67,7 @@ export function RouteTotals({
 
   return (
     <>
-      <Row justify="space-between" style={styles.wrappingRow}>
+      <Row gap="xs" justify="space-between" isWrapping>
         <Row gap={isCompact ? 'md' : 'xl'} align="flex-start">
           <Statistic
             label={t('common:statistics.distance')}
@@ -99,7 +98,3 @@ export function RouteTotals({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  wrappingRow: { flexWrap: 'wrap', gap: spacing.xs },
-});

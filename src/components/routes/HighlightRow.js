@@ -20,7 +20,7 @@ export function HighlightRow({ highlight, index }) {
       </View>
       <Column gap="none" isFlexible>
         <Row align="baseline">
-          <Text weight="semiBold" style={styles.name}>
+          <Text weight="semiBold" isFlexible>
             {highlight.name}
           </Text>
           <Text variant="caption">{formatDistance(highlight.distanceKm, 0)}</Text>
@@ -41,5 +41,4 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.points,
   },
-  name: { flex: 1 },
 }));

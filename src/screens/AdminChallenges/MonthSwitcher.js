@@ -23,13 +23,7 @@ export function MonthSwitcher({ month, onChange }) {
           label={t('admin.previousMonth')}
           onPress={() => onChange(addMonths(month, -1))}
         />
-        <Text
-          variant="cardTitle"
-          role="heading"
-          align="center"
-          style={styles.month}
-          aria-live="polite"
-        >
+        <Text variant="cardTitle" role="heading" align="center" isFlexible aria-live="polite">
           {formatMonth(month)}
         </Text>
         <IconButton
@@ -49,5 +43,4 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.heroSurface,
   },
-  month: { flex: 1 },
 }));

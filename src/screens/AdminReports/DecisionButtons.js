@@ -19,7 +19,7 @@ export function DecisionButtons({ report }) {
     t(`decisions.${resolution}.${key}`, { name: report.authorName, context: report.subjectType });
 
   return (
-    <Row style={styles.row}>
+    <Row isWrapping>
       {resolutions.map(resolution => (
         <Button
           key={resolution}
@@ -47,6 +47,5 @@ export function DecisionButtons({ report }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
   button: { flexGrow: 1 },
 });

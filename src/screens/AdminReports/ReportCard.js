@@ -81,7 +81,7 @@ export function ReportCard({ report }) {
         </Column>
       </Row>
       <View style={styles.content}>
-        <Row gap="xs" justify="space-between" style={styles.wrappingRow}>
+        <Row gap="xs" justify="space-between" isWrapping>
           <Text variant="label" style={styles.authorName}>
             {report.authorName}
           </Text>
@@ -98,7 +98,7 @@ export function ReportCard({ report }) {
         {Boolean(report.comment) && <Text>{report.comment}</Text>}
       </Column>
       {resolution ? (
-        <Row style={styles.wrappingRow}>
+        <Row isWrapping>
           <StatusPill
             label={t(`decisions.${resolution}.done`, { context: subjectType })}
             tone={RESOLUTION_TONES[resolution]}
@@ -122,6 +122,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.background,
   },
   photo: { width: 160, height: 160, borderRadius: radii.thumbnail },
-  wrappingRow: { flexWrap: 'wrap' },
   authorName: { flexShrink: 1 },
 }));

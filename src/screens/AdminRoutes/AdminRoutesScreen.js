@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { RouteCard } from '../../components/routes/RouteCard';
 import { Row } from '../../components/Row';
@@ -25,7 +24,7 @@ export function AdminRoutesScreen({ navigation }) {
         route={route}
         onPress={() => navigation.navigate('AdminRouteForm', { routeId: route.id })}
       >
-        <Row gap="xs" style={styles.pills}>
+        <Row gap="xs" isWrapping>
           <StatusPill
             label={t(route.isPublished ? 'admin.published' : 'admin.draft')}
             tone={route.isPublished ? 'success' : 'warning'}
@@ -58,7 +57,3 @@ export function AdminRoutesScreen({ navigation }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { flexWrap: 'wrap' },
-});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AddRideButton } from '../../components/activities/AddRideButton';
 import { isBattleVoid } from '../../components/battles/battleStatus';
 import { Button } from '../../components/Button';
@@ -25,7 +24,7 @@ const WITHDRAWAL_ENDPOINTS = {
 };
 
 /** @param {{action: 'decline'|'cancel'}} props */
-function WithdrawButton({ battle, action, style }) {
+function WithdrawButton({ battle, action }) {
   const { t } = useTranslation('battles');
   const { haptics } = usePlatformAdapters();
   const isOffline = useIsOffline();
@@ -38,7 +37,7 @@ function WithdrawButton({ battle, action, style }) {
         variant="secondary"
         isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
-        style={style}
+        isFlexible
       />
       {isConfirming && (
         <ConfirmWriteSheet
@@ -91,18 +90,14 @@ function PendingActions({ battle }) {
   return (
     <>
       <Row>
-        <WithdrawButton
-          battle={battle}
-          action={battle.canCancel ? 'cancel' : 'decline'}
-          style={styles.button}
-        />
+        <WithdrawButton battle={battle} action={battle.canCancel ? 'cancel' : 'decline'} />
         {battle.canDecline && (
           <Button
             label={t('accept.action')}
             isBusy={isLoading}
             isDisabled={!battle.canAccept || Boolean(offlineReason)}
             onPress={() => acceptBattle({ id: battle.id })}
-            style={styles.button}
+            isFlexible
           />
         )}
       </Row>
@@ -135,7 +130,3 @@ export function BattleFooter({ battle }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -60,7 +60,7 @@ export function PhotoCard() {
         </Column>
       </Row>
       {pickerStatus === 'failed' && <Notice tone="danger" message={t('unreadable')} />}
-      <Row style={styles.buttons}>
+      <Row isWrapping>
         <Button
           {...buttonProps}
           label={t(photoId ? 'change' : 'choose')}
@@ -82,6 +82,5 @@ export function PhotoCard() {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexWrap: 'wrap' },
   button: { flexGrow: 1 },
 });

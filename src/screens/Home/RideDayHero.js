@@ -82,7 +82,7 @@ export function RideDayHero({ ride, unreadMessageCount }) {
       <AnnouncementCard ride={ride} numberOfLines={2} />
       <Row>
         <Icon icon={MapPin} size={16} color="textSecondary" />
-        <Text color="textSecondary" style={styles.flexible}>
+        <Text color="textSecondary" isFlexible>
           {ride.meetLabel}
         </Text>
       </Row>
@@ -107,6 +107,5 @@ export function RideDayHero({ ride, unreadMessageCount }) {
 }
 
 const styles = StyleSheet.create({
-  flexible: { flex: 1 },
   button: { flexGrow: 1, flexShrink: 1 },
 });

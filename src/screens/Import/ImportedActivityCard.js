@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActivityCard } from '../../components/activities/ActivityCard';
 import { Row } from '../../components/Row';
 import { StatusPill } from '../../components/StatusPill';
@@ -19,14 +18,10 @@ export function ImportedActivityCard({ entry: { file, activity } }) {
     <ActivityCard activity={latestActivity}>
       <Row>
         <StatusPill tone="success" icon={Check} label={t(`outcomes.${activity.outcome}`)} />
-        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
+        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" isFlexible>
           {file.name}
         </Text>
       </Row>
     </ActivityCard>
   );
 }
-
-const styles = StyleSheet.create({
-  fileName: { flex: 1 },
-});

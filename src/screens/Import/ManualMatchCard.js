@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { OnlineButton } from '../../components/OnlineButton';
 import { Row } from '../../components/Row';
 import { useImportActions } from '../../data/activityImport/useActivityImport';
@@ -33,7 +32,7 @@ export function ManualMatchCard({ entry }) {
             label={t(`manualMatch.${choice}`)}
             isBusy={entry.onManualMatch === choice}
             isDisabled={Boolean(entry.onManualMatch)}
-            style={styles.button}
+            isFlexible
             onPress={() => resolveManualMatch(entry, choice)}
           />
         ))}
@@ -41,7 +40,3 @@ export function ManualMatchCard({ entry }) {
     </FileStatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -23,7 +23,7 @@ export function ManualActivityFields({ form, timeZone, onStartTimeChange }) {
 
   return (
     <Column gap="lg">
-      <Row gap="md" align="flex-start" style={styles.startFields}>
+      <Row gap="md" align="flex-start" isWrapping>
         <FormDateTimeField
           {...startProps}
           mode="date"
@@ -85,7 +85,6 @@ export function ManualActivityFields({ form, timeZone, onStartTimeChange }) {
 const styles = StyleSheet.create({
   field: { flex: 1 },
   // On a narrow phone, a date with its year needs a row of its own.
-  startFields: { flexWrap: 'wrap' },
   dateField: { flexGrow: 1, flexBasis: 182 },
   timeField: { flexGrow: 1, flexBasis: 132 },
 });

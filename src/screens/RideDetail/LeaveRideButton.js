@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ConfirmWriteSheet } from '../../components/sheets/ConfirmWriteSheet';
 import { api } from '../../data/api';
 
-export function LeaveRideButton({ rideId, style }) {
+export function LeaveRideButton({ rideId }) {
   const { t } = useTranslation('rides');
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -14,7 +14,7 @@ export function LeaveRideButton({ rideId, style }) {
         label={t('leave.action')}
         variant="secondary"
         onPress={() => setIsConfirming(true)}
-        style={style}
+        isFlexible
       />
       {isConfirming && (
         <ConfirmWriteSheet

@@ -3,7 +3,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
@@ -26,7 +25,7 @@ export function OrganiserCard({ ride }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
 
-  const buttonProps = { variant: 'secondary', size: 'small', style: styles.button };
+  const buttonProps = { variant: 'secondary', size: 'small', isFlexible: true };
 
   return (
     <Card>
@@ -59,7 +58,3 @@ export function OrganiserCard({ ride }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -54,7 +54,7 @@ export function RideFooter({ ride }) {
   if (hasJoined) {
     return (
       <Row>
-        {ride.canLeave && <LeaveRideButton rideId={ride.id} style={styles.button} />}
+        {ride.canLeave && <LeaveRideButton rideId={ride.id} />}
         <ChatButton rideId={ride.id} />
       </Row>
     );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { api } from '../../data/api';
@@ -17,7 +16,7 @@ export function WeatherCallButtons({ ride }) {
     onSuccess: () => showToast(t('weather.sent')),
   });
 
-  const buttonProps = { size: 'small', isDisabled: isOffline, style: styles.button };
+  const buttonProps = { size: 'small', isDisabled: isOffline, isFlexible: true };
 
   return (
     <Row>
@@ -40,7 +39,3 @@ export function WeatherCallButtons({ ride }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { ErrorNotice } from '../../components/states/ErrorNotice';
@@ -66,18 +65,9 @@ export function WizardFooter({ wizard, submission }) {
         label={t('next')}
         variant="secondary"
         onPress={() => advanceTo(nextStep.name)}
-        style={styles.button}
+        isFlexible
       />
-      <Button
-        label={t('review')}
-        isBusy={isBusy}
-        onPress={() => advanceTo('preview')}
-        style={styles.button}
-      />
+      <Button label={t('review')} isBusy={isBusy} onPress={() => advanceTo('preview')} isFlexible />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

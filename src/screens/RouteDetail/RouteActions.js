@@ -15,7 +15,7 @@ export function RouteActions({ route }) {
   const { exportFile, isExporting } = useFileExport(api.endpoints.exportRouteGpx);
 
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" isWrapping>
       <Button
         label={t('detail.toStart')}
         icon={Navigation}
@@ -36,6 +36,5 @@ export function RouteActions({ route }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
   button: { flexGrow: 1 },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -17,7 +16,7 @@ export function LegalLinks() {
       <Text variant="caption" align="center">
         {t('signIn.consent')}
       </Text>
-      <Row justify="center" gap="xxl" style={styles.row}>
+      <Row justify="center" gap="xxl" isWrapping>
         <TextAction
           label={t('links.terms')}
           color="textSecondary"
@@ -32,7 +31,3 @@ export function LegalLinks() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
-});

@@ -7,7 +7,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { FitnessSummaryCard } from '../../components/activities/FitnessSummaryCard';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -54,7 +53,7 @@ export function YouScreen({ navigation }) {
           message={t('you.unsynced', { count: unsyncedCount })}
         />
       )}
-      <Row align="stretch" style={styles.tiles}>
+      <Row align="stretch" isWrapping>
         <NavigationTile
           screenName="Activities"
           icon={Activity}
@@ -75,7 +74,3 @@ export function YouScreen({ navigation }) {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexWrap: 'wrap' },
-});

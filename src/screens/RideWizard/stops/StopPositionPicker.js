@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ElevationProfile } from '../../../components/charts/ElevationProfile';
+import { Column } from '../../../components/Column';
 import { findNearestPass } from '../../../components/map/createLineLocator';
 import { RouteCursorContext } from '../../../components/map/RouteCursor';
 import { RouteMap } from '../../../components/map/RouteMap';
@@ -12,7 +13,7 @@ export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) 
   const { t } = useTranslation('ridePlan');
 
   return (
-    <View style={styles.picker}>
+    <Column gap="sm">
       <RouteCursorContext value={[distanceKm, onChange]}>
         <Text variant="secondary">
           {t('stops.hint', { context: route.elevationProfile ? 'profile' : undefined })}
@@ -32,11 +33,10 @@ export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) 
         />
         {route.elevationProfile && <ElevationProfile line={route} height={40} />}
       </RouteCursorContext>
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.sm },
   map: { height: sizes.compactHeroMap, borderRadius: radii.card },
 });

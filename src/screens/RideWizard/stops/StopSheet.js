@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
@@ -78,14 +77,9 @@ export function StopSheet({ isVisible, route, stop, otherStops, onSave, onRemove
   const footer = (
     <Row>
       {onRemove && (
-        <Button
-          label={t('stops.remove')}
-          variant="dangerSubtle"
-          onPress={onRemove}
-          style={styles.button}
-        />
+        <Button label={t('stops.remove')} variant="dangerSubtle" onPress={onRemove} isFlexible />
       )}
-      <Button label={t('stops.save')} onPress={submitStop} style={styles.button} />
+      <Button label={t('stops.save')} onPress={submitStop} isFlexible />
     </Row>
   );
   return (
@@ -139,7 +133,3 @@ export function StopSheet({ isVisible, route, stop, otherStops, onSave, onRemove
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});
