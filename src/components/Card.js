@@ -1,14 +1,22 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Card({ onPress, style, ...containerProps }) {
+export function Card({ title, onPress, style, children, ...containerProps }) {
   const styles = useStyles();
+  const Container = onPress ? Touchable : View;
 
-  if (onPress) {
-    return <Touchable onPress={onPress} style={[styles.card, style]} {...containerProps} />;
-  }
-  return <View style={[styles.card, style]} {...containerProps} />;
+  return (
+    <Container onPress={onPress} style={[styles.card, style]} {...containerProps}>
+      {Boolean(title) && (
+        <Text variant="overline" role="heading">
+          {title}
+        </Text>
+      )}
+      {children}
+    </Container>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({

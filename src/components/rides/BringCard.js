@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../Card';
 import { PillRow } from '../PillRow';
-import { Text } from '../Text';
 
 export function BringCard({ items }) {
   const { t } = useTranslation('ridePlan');
@@ -10,10 +9,7 @@ export function BringCard({ items }) {
     return null;
   }
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {t('bring.title')}
-      </Text>
+    <Card title={t('bring.title')}>
       <PillRow pills={items.map(item => ({ label: t(`bring.items.${item}`) }))} />
     </Card>
   );

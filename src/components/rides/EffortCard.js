@@ -24,10 +24,7 @@ export function EffortCard({ effort, onImport }) {
   ];
 
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {t('effort.title')}
-      </Text>
+    <Card title={t('effort.title')}>
       {rows.filter(Boolean).map(({ icon, textKey }) => (
         <Row key={textKey} accessible gap="md" align="flex-start">
           <RoundIcon icon={icon} />

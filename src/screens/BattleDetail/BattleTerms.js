@@ -3,7 +3,6 @@ import { useBattleFormatters } from '../../components/battles/useBattleFormatter
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/useFormatters';
 
 function ManualShareCard({ battle }) {
@@ -21,10 +20,7 @@ function ManualShareCard({ battle }) {
   }
 
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {t('detail.enteredManually')}
-      </Text>
+    <Card title={t('detail.enteredManually')}>
       <DetailRow label={t('you')} value={formatShare(battle.ownManualValue, battle.ownValue)} />
       <DetailRow
         label={formatRivalName(battle)}

@@ -12,10 +12,7 @@ export function ChallengeRules({ challenge: { kind, basePoints, difficulty, poin
   const { formatRule } = useChallengeFormatters();
 
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {t('detail.rules')}
-      </Text>
+    <Card title={t('detail.rules')}>
       <Text>{formatRule(kind)}</Text>
       <Text variant="secondary">{t('detail.lateRule')}</Text>
       <Divider />

@@ -33,10 +33,7 @@ export function HabitsCard({ preferredDays, preferredStartHour }) {
   }
 
   return (
-    <Card>
-      <Text variant="overline" role="heading">
-        {t('fitness.usualDays')}
-      </Text>
+    <Card title={t('fitness.usualDays')}>
       <Row
         accessible
         role="img"

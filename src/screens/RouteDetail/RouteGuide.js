@@ -37,10 +37,7 @@ export function RouteGuide({ guide, advice }) {
   return (
     <>
       {Boolean(description) && (
-        <Card>
-          <Text variant="overline" role="heading">
-            {t('detail.about')}
-          </Text>
+        <Card title={t('detail.about')}>
           <Text>{description}</Text>
         </Card>
       )}

@@ -64,10 +64,7 @@ export function StopsCard({ route, wizard: { values, errors, setStops } }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <Text variant="overline" role="heading">
-        {t('stops.title')}
-      </Text>
+    <Card title={t('stops.title')} style={styles.card}>
       <Field error={errors.stops?.message}>
         <View>
           {stops.map((stop, index) => (
