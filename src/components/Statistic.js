@@ -11,9 +11,15 @@ const TEXT_VARIANTS = {
   large: 'statisticLarge',
 };
 
+const DEFAULT_LABEL_KEYS = {
+  distance: 'common:statistics.distance',
+  speed: 'common:statistics.pace',
+  elevation: 'common:statistics.climb',
+};
+
 /**
- * With a `quantity`, the label gains its unit, a numeric `value` is converted from API units, and a
- * null `value` is shown as unknown.
+ * With a `quantity`, the label is optional and gains its unit, a numeric `value` is converted from
+ * API units, and a null `value` is shown as unknown.
  */
 export function Statistic({ label, value, quantity, size = 'small', align, color, style }) {
   const { t } = useTranslation('routes');
@@ -22,7 +28,7 @@ export function Statistic({ label, value, quantity, size = 'small', align, color
   return (
     <View accessible style={style}>
       <Text variant="caption" align={align}>
-        {quantity ? formatLabel(label, quantity) : label}
+        {quantity ? formatLabel(label ?? t(DEFAULT_LABEL_KEYS[quantity]), quantity) : label}
       </Text>
       {quantity && value === null ? (
         <Text

@@ -7,8 +7,8 @@ export function StatisticRow({ statistics, size }) {
 
   return (
     <Row align="flex-end" justify="space-between" isWrapping>
-      {statistics.map(statistic => (
-        <Statistic key={statistic.label} size={fittedSize} {...statistic} />
+      {statistics.map((statistic, index) => (
+        <Statistic key={index} size={fittedSize} {...statistic} />
       ))}
     </Row>
   );

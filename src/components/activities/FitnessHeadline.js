@@ -19,11 +19,7 @@ export function FitnessHeadline({ profile, hasChevron = false }) {
       quantity: 'distance',
       value: formatValue('distance', profile.typicalDistanceKm, 0),
     },
-    {
-      label: t('common:statistics.climb'),
-      quantity: 'elevation',
-      value: profile.typicalElevationM,
-    },
+    { quantity: 'elevation', value: profile.typicalElevationM },
     { label: t('fitness.recentRides'), value: formatNumber(profile.ridesLast28d) },
   ];
 

@@ -11,7 +11,7 @@ import { Row } from '../Row';
 import { Skeleton } from '../states/Skeleton';
 import { Statistic } from '../Statistic';
 import { Text } from '../Text';
-import { ClimbEntry } from './ClimbEntry';
+import { ClimbStatistic } from './ClimbStatistic';
 
 const PROFILE_HEIGHT = 30;
 
@@ -58,30 +58,18 @@ export function RouteTotals({
   const size = isCompact ? 'compact' : 'small';
   const isClimbEditable = Boolean(onClimbChange) && (canCorrectClimb || !line.elevationProfile);
   const climbM = isClimbEditable ? (enteredClimbM ?? line.elevationGainM) : line.elevationGainM;
-  const climbProps = {
-    label: t('common:statistics.climb'),
-    quantity: 'elevation',
-    value: climbM,
-    size,
-  };
 
   return (
     <>
       <Row gap="xs" justify="space-between" isWrapping>
         <Row gap={isCompact ? 'md' : 'xl'} align="flex-start">
-          <Statistic
-            label={t('common:statistics.distance')}
-            quantity="distance"
-            value={line.distanceKm}
+          <Statistic quantity="distance" value={line.distanceKm} size={size} />
+          <ClimbStatistic
+            line={line}
+            climbM={climbM}
             size={size}
+            onChange={isClimbEditable ? onClimbChange : undefined}
           />
-          {isClimbEditable ? (
-            <ClimbEntry line={line} climbM={climbM} onChange={onClimbChange}>
-              <Statistic {...climbProps} />
-            </ClimbEntry>
-          ) : (
-            <Statistic {...climbProps} />
-          )}
         </Row>
         <LineStatus line={line} {...statusProps} />
       </Row>

@@ -11,13 +11,9 @@ export function ActivityHeadline({ activity }) {
   const { formatDateTime } = useFormatters();
 
   const statistics = [
-    { label: t('statistics.distance'), quantity: 'distance', value: activity.distanceKm },
-    { label: t('statistics.pace'), quantity: 'speed', value: activity.avgSpeedKmh },
-    {
-      label: t('statistics.climb'),
-      quantity: 'elevation',
-      value: activity.isClimbingKnown ? activity.elevationGainM : null,
-    },
+    { quantity: 'distance', value: activity.distanceKm },
+    { quantity: 'speed', value: activity.avgSpeedKmh },
+    { quantity: 'elevation', value: activity.isClimbingKnown ? activity.elevationGainM : null },
   ];
 
   return (

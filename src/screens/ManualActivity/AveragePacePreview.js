@@ -16,7 +16,6 @@ export function AveragePacePreview({ control, schema }) {
     <HeroCard isCompact>
       <Row gap="xl">
         <Statistic
-          label={t('common:statistics.pace')}
           quantity="speed"
           value={body ? computeAverageSpeedKmh(body) : 0}
           color={body ? 'text' : 'textSecondary'}

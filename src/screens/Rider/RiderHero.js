@@ -26,7 +26,6 @@ function RiderStatistics({ rider: { paceRange, organiserRecord, pointsEarnedTota
   const { ledRideCount, asAdvertisedShare } = organiserRecord;
   const statistics = [
     {
-      label: t('common:statistics.pace'),
       quantity: 'speed',
       value: paceRange ? formatPaceBandValue(paceRange.minKmh, paceRange.maxKmh) : '–',
     },

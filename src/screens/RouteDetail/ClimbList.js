@@ -26,7 +26,7 @@ function ClimbCard({ climb, number }) {
     { label: t('climbs.average'), value: `${formatNumber(climb.gradientPercent, 1)}%` },
     expectedTime
       ? { label: t('climbs.yourMinutes'), value: formatMinuteRange(expectedTime) }
-      : { label: t('common:statistics.climb'), quantity: 'elevation', value: climb.gainM },
+      : { quantity: 'elevation', value: climb.gainM },
   ];
 
   return (

@@ -24,8 +24,8 @@ export function RouteFacts({ route }) {
     t(`shapes.${route.shape}`),
   ];
   const statistics = [
-    { label: t('common:statistics.distance'), quantity: 'distance', value: route.distanceKm },
-    { label: t('common:statistics.climb'), quantity: 'elevation', value: route.elevationGainM },
+    { quantity: 'distance', value: route.distanceKm },
+    { quantity: 'elevation', value: route.elevationGainM },
     { label: t('difficulty'), value: t('difficultyOfFive', { difficulty }) },
   ];
 

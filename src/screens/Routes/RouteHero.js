@@ -39,10 +39,10 @@ export function RouteHero({ route, onPress }) {
 
   const { distanceKm, elevationGainM, expectedPace, difficulty } = route;
   const statistics = [
-    { label: t('common:statistics.distance'), quantity: 'distance', value: distanceKm },
+    { quantity: 'distance', value: distanceKm },
     expectedPace
       ? { label: t('yourTime'), value: formatDurationValue(roundExpectedTimeS(expectedPace)) }
-      : { label: t('common:statistics.climb'), quantity: 'elevation', value: elevationGainM },
+      : { quantity: 'elevation', value: elevationGainM },
     { label: t('difficulty'), value: t('difficultyOfFive', { difficulty }) },
   ].filter(statistic => statistic.value !== null);
 

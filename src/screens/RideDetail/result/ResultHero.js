@@ -13,8 +13,8 @@ export function ResultHero({ ride, result: { activity, expectedPace, comparison 
   const { formatDate, formatValue } = useFormatters();
 
   const statistics = [
-    { label: t('common:statistics.distance'), quantity: 'distance', value: activity.distanceKm },
-    { label: t('common:statistics.pace'), quantity: 'speed', value: activity.avgSpeedKmh },
+    { quantity: 'distance', value: activity.distanceKm },
+    { quantity: 'speed', value: activity.avgSpeedKmh },
     expectedPace && {
       label: t('result.expected'),
       value: formatValue('speed', expectedPace.speedKmh),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/Column';
 import { HeroCard } from '../../../components/HeroCard';
 import { RouteMap } from '../../../components/map/RouteMap';
-import { ClimbEntry } from '../../../components/routeEditor/ClimbEntry';
+import { ClimbStatistic } from '../../../components/routeEditor/ClimbStatistic';
 import { RouteName } from '../../../components/routes/RouteName';
 import { RouteThumbnail } from '../../../components/RouteThumbnail';
 import { Row } from '../../../components/Row';
@@ -14,32 +14,12 @@ import { sizes, spacing } from '../../../theme/dimensions';
 import { useIsCompactWidth } from '../../../theme/useIsCompactWidth';
 import { FinishStatistic } from '../stops/FinishStatistic';
 
-function ClimbStatistic({ route, size }) {
-  const { t } = useTranslation();
-  const [updateRoute] = useWriteWithToast(api.endpoints.updateRoute, { record: route });
-
-  const climbM = route.elevationGainM;
-  const statistic = (
-    <Statistic label={t('statistics.climb')} quantity="elevation" value={climbM} size={size} />
-  );
-  if (!route.canEditClimbing) {
-    return statistic;
-  }
-  return (
-    <ClimbEntry
-      line={route}
-      climbM={climbM}
-      onChange={elevationGainM => updateRoute({ id: route.id, body: { elevationGainM } })}
-    >
-      {statistic}
-    </ClimbEntry>
-  );
-}
-
 export function StoredRouteCard({ route, wizard }) {
   const { t } = useTranslation('routes');
   const isCompact = useIsCompactWidth();
 
+  const [updateRoute] = useWriteWithToast(api.endpoints.updateRoute, { record: route });
+  const saveClimb = elevationGainM => updateRoute({ id: route.id, body: { elevationGainM } });
   const size = isCompact ? 'compact' : 'small';
 
   const map = (
@@ -63,13 +43,13 @@ export function StoredRouteCard({ route, wizard }) {
           </Column>
         </Row>
         <Row align="flex-start" justify="space-between">
-          <Statistic
-            label={t('common:statistics.distance')}
-            quantity="distance"
-            value={route.distanceKm}
+          <Statistic quantity="distance" value={route.distanceKm} size={size} />
+          <ClimbStatistic
+            line={route}
+            climbM={route.elevationGainM}
             size={size}
+            onChange={route.canEditClimbing ? saveClimb : undefined}
           />
-          <ClimbStatistic route={route} size={size} />
           <FinishStatistic route={route} wizard={wizard} size={size} />
         </Row>
       </Column>

@@ -12,11 +12,12 @@ import { FormNumberField } from '../form/FormNumberField';
 import { HexagonBadge } from '../HexagonBadge';
 import { createClimbSchema } from '../routes/createClimbSchema';
 import { Sheet } from '../sheets/Sheet';
+import { Statistic } from '../Statistic';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** Makes `children` a button that asks for the climbing of `line`. `climbM` is null when unknown. */
-export function ClimbEntry({ line, climbM, onChange, children }) {
+/** Makes `children` a button that asks for the climbing of `line`. */
+function ClimbEntry({ line, climbM, onChange, children }) {
   const { t } = useTranslation('routeEditor');
   const formatters = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
@@ -62,6 +63,20 @@ export function ClimbEntry({ line, climbM, onChange, children }) {
         />
       </Sheet>
     </>
+  );
+}
+
+/** The climbing of `line`, which is editable with `onChange`. `climbM` is null when unknown. */
+export function ClimbStatistic({ line, climbM, size, onChange }) {
+  const statistic = <Statistic quantity="elevation" value={climbM} size={size} />;
+
+  if (!onChange) {
+    return statistic;
+  }
+  return (
+    <ClimbEntry line={line} climbM={climbM} onChange={onChange}>
+      {statistic}
+    </ClimbEntry>
   );
 }
 
