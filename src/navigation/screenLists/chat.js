@@ -1,3 +1,0 @@
-import { RideChatScreen } from '../../screens/RideChat/RideChatScreen';
-
-export const chatScreens = [{ name: 'RideChat', component: RideChatScreen }];
