@@ -6,11 +6,13 @@ import { Column } from '../Column';
 import { HeroCard } from '../HeroCard';
 import { Illustration } from '../states/Illustration';
 import { Text } from '../Text';
+import { useNavigationActions } from '../useNavigationActions';
 
 /** Stands in for the fitness profile of a rider whose activities are all left out, for `reasons`. */
 export function AllLeftOutState({ reasons }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();
+  const { importRides } = useNavigationActions();
 
   return (
     <HeroCard media={<Illustration name="activities" size="banner" />}>
@@ -26,11 +28,7 @@ export function AllLeftOutState({ reasons }) {
         <Text color="textSecondary">{t('leftOut.allMessage')}</Text>
       </Column>
       <Column>
-        <Button
-          label={t('actions.import')}
-          icon={Upload}
-          onPress={() => navigation.navigate('Import')}
-        />
+        <Button {...importRides} icon={Upload} />
         <Button
           variant="secondary"
           label={t('fitness.activitiesHint')}

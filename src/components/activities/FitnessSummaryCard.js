@@ -10,12 +10,14 @@ import { ErrorNotice } from '../states/ErrorNotice';
 import { QueryContent } from '../states/QueryContent';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useNavigationActions } from '../useNavigationActions';
 import { AllLeftOutState } from './AllLeftOutState';
 import { FitnessHeadline } from './FitnessHeadline';
 import { FitnessHeroSkeleton } from './FitnessHeroSkeleton';
 
-function EmptySummary({ onImport }) {
+function EmptySummary() {
   const { t } = useTranslation('activities');
+  const { importRides } = useNavigationActions();
 
   return (
     <EmptyState
@@ -23,7 +25,7 @@ function EmptySummary({ onImport }) {
       illustration="activities"
       title={t('fitness.emptyTitle')}
       message={t('fitness.emptyMessage')}
-      action={{ label: t('actions.import'), icon: Upload, onPress: onImport }}
+      action={{ ...importRides, icon: Upload }}
     />
   );
 }
@@ -48,7 +50,7 @@ export function FitnessSummaryCard() {
       query={query}
       skeleton={<FitnessHeroSkeleton />}
       isEmpty={profile => profile.ftpProxySpeedKmh === null}
-      empty={<EmptySummary onImport={() => navigation.navigate('Import')} />}
+      empty={<EmptySummary />}
     >
       {profile => (
         <Touchable

@@ -1,18 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../IconButton';
+import { useNavigationActions } from '../useNavigationActions';
 
 export function CreateRideButton() {
-  const { t } = useTranslation('rides');
-  const navigation = useNavigation();
+  const { createRide } = useNavigationActions();
 
-  return (
-    <IconButton
-      icon={Plus}
-      label={t('createRide')}
-      variant="inverse"
-      onPress={() => navigation.navigate('RideWizard')}
-    />
-  );
+  return <IconButton {...createRide} icon={Plus} variant="inverse" />;
 }

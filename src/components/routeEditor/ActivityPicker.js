@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { ActivityCard } from '../activities/ActivityCard';
 import { EmptyState } from '../states/EmptyState';
 import { PagedList } from '../states/PagedList';
+import { useNavigationActions } from '../useNavigationActions';
 
 export function ActivityPicker({ onPick }) {
   const { t } = useTranslation('routeEditor');
-  const navigation = useNavigation();
+  const { importRides } = useNavigationActions();
   const query = usePagedQuery(api.endpoints.listActivities, { kind: 'recorded' });
 
   const empty = (
@@ -16,11 +16,7 @@ export function ActivityPicker({ onPick }) {
       variant="card"
       title={t('activity.emptyTitle')}
       message={t('activity.emptyMessage')}
-      action={{
-        label: t('activities:actions.import'),
-        variant: 'inverse',
-        onPress: () => navigation.navigate('Import'),
-      }}
+      action={{ ...importRides, variant: 'inverse' }}
     />
   );
   return (

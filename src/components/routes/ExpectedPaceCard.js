@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Column } from '../Column';
+import { useNavigationActions } from '../useNavigationActions';
 import { roundExpectedTimeS } from './roundExpectedTimeS';
 import { Row } from '../Row';
 import { StatusPill } from '../StatusPill';
@@ -32,7 +32,7 @@ function PaceForecast({ expectedPace }) {
 /** `status` stands beside the title. `children` follow the forecast, when there is one. */
 export function ExpectedPaceCard({ expectedPace, status, children }) {
   const { t } = useTranslation('routes');
-  const navigation = useNavigation();
+  const { importRides } = useNavigationActions();
 
   return (
     <Card>
@@ -53,12 +53,7 @@ export function ExpectedPaceCard({ expectedPace, status, children }) {
       ) : (
         <>
           <Text color="textSecondary">{t('pace.noActivities')}</Text>
-          <Button
-            label={t('pace.import')}
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('Import')}
-          />
+          <Button {...importRides} variant="secondary" size="small" />
         </>
       )}
     </Card>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
 import { Column } from '../../components/Column';
 import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/Row';
@@ -10,6 +9,7 @@ import { PagedList } from '../../components/states/PagedList';
 import { Skeleton } from '../../components/states/Skeleton';
 import { SkeletonGroup } from '../../components/states/SkeletonGroup';
 import { StatisticRow } from '../../components/StatisticRow';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useCurrentMonth } from '../../data/useChallenges';
 import { useFormatters } from '../../i18n/useFormatters';
 import { radii } from '../../theme/dimensions';
@@ -59,7 +59,7 @@ export function BadgesScreen() {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
   const query = useMedalMonths();
-  const openChallengesAction = useOpenChallengesAction();
+  const { seeChallenges } = useNavigationActions();
 
   return (
     <StackScreen title={t('badges.title')} isScrollable={false}>
@@ -77,7 +77,7 @@ export function BadgesScreen() {
             illustration="trophy"
             title={t('badges.emptyTitle')}
             message={t('badges.emptyMessage')}
-            action={openChallengesAction}
+            action={seeChallenges}
           />
         }
       />

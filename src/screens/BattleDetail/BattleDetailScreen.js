@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { isBattleUpcoming } from '../../components/battles/battleStatus';
 import { WinRankingNotice } from '../../components/battles/WinRankingNotice';
-import { useOpenChallengesAction } from '../../components/challenges/useOpenChallengesAction';
 import { Notice } from '../../components/Notice';
 import { HeroDetailScreen } from '../../components/screen/HeroDetailScreen';
 import { DetailErrorScreen } from '../../components/states/DetailErrorScreen';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { isUnavailable } from '../../data/apiErrors';
 import { BattleFooter } from './BattleFooter';
 import { BattleHero } from './BattleHero';
@@ -17,7 +17,7 @@ import { useBattleDetail } from './useBattleDetail';
 export function BattleDetailScreen({ route: { params } }) {
   const { t } = useTranslation('battles');
   const query = useBattleDetail(params.battleId);
-  const openChallengesAction = useOpenChallengesAction();
+  const { seeChallenges } = useNavigationActions();
 
   const battle = isUnavailable(query.error) ? undefined : query.currentData;
 
@@ -38,7 +38,7 @@ export function BattleDetailScreen({ route: { params } }) {
       onRefresh={query.refetch}
     >
       {battle.shortfall > 0 && (
-        <Notice tone="warning" message={t('accept.howToEarn')} action={openChallengesAction} />
+        <Notice tone="warning" message={t('accept.howToEarn')} action={seeChallenges} />
       )}
       <UnsyncedRidesNotice battle={battle} />
       <WinRankingNotice battle={battle} />

@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { api } from '../../data/api';
 import { CHALLENGE_KINDS, useChallenges } from '../../data/useChallenges';
 import { usePagedQuery } from '../../data/usePagedQuery';
@@ -52,6 +53,7 @@ function LateEntryNotice({ lateEntry }) {
 function NoChallenges({ kind }) {
   const { t } = useTranslation('challenges');
   const navigation = useNavigation();
+  const { importRides } = useNavigationActions();
   const { hasCuratedRoutes } = useProfile();
 
   if (kind === 'route' && !hasCuratedRoutes) {
@@ -72,10 +74,7 @@ function NoChallenges({ kind }) {
       illustration="challenge"
       title={t(`kinds.${kind}.empty`)}
       message={t('empty.message')}
-      action={{
-        label: t('activities:actions.import'),
-        onPress: () => navigation.navigate('Import'),
-      }}
+      action={importRides}
     />
   );
 }

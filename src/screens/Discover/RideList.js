@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { RideCard } from '../../components/rides/RideCard';
 import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useRidePages } from './useRidePages';
 
 function NoRides({ search, page, onChangeRadius }) {
   const { t } = useTranslation('rides');
-  const navigation = useNavigation();
+  const { createRide, importRides } = useNavigationActions();
   const { formatDistance } = useFormatters();
   const { formatNearestRide } = useRideFormatters();
 
@@ -18,11 +18,6 @@ function NoRides({ search, page, onChangeRadius }) {
   const nearestRideText = formatNearestRide(page);
   const widenRadius = { label: t('travelRadius.widen'), onPress: onChangeRadius };
   const clearFilters = { label: t('discover.noMatches.action'), onPress: search.clearFilters };
-  const createRide = { label: t('createRide'), onPress: () => navigation.navigate('RideWizard') };
-  const importRides = {
-    label: t('activities:actions.import'),
-    onPress: () => navigation.navigate('Import'),
-  };
 
   if (radiusKm && nearestRideText) {
     return (
@@ -66,27 +61,14 @@ function NoRides({ search, page, onChangeRadius }) {
   );
 }
 
-function NoScoresNotice() {
-  const { t } = useTranslation('rides');
-  const navigation = useNavigation();
-
-  return (
-    <Notice
-      message={t('discover.noScores')}
-      action={{
-        label: t('activities:actions.import'),
-        onPress: () => navigation.navigate('Import'),
-      }}
-    />
-  );
-}
-
 export function RideList({ search, onChangeRadius }) {
   const { t } = useTranslation('rides');
   const { formatLongDate } = useFormatters();
+  const { importRides } = useNavigationActions();
   const listArgs = { ...search.queryArgs, sort: search.sort };
   const query = useRidePages(listArgs);
 
+  const showsNoScores = query.items[0]?.fitScore === null && search.sort !== 'beginners';
   const getSectionTitle = {
     date: ride => formatLongDate(ride.startAt, ride.timeZone),
     beginners: ride =>
@@ -98,9 +80,7 @@ export function RideList({ search, onChangeRadius }) {
     <PagedList
       key={JSON.stringify(listArgs)}
       query={query}
-      header={
-        query.items[0]?.fitScore === null && search.sort !== 'beginners' && <NoScoresNotice />
-      }
+      header={showsNoScores && <Notice message={t('discover.noScores')} action={importRides} />}
       getSectionTitle={getSectionTitle}
       renderItem={({ item }) => (
         <RideCard ride={item} showsDate={search.sort !== 'date'} showsTags />

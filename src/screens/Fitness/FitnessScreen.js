@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { Text } from '../../components/Text';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useGetFitnessProfileQuery } from '../../data/api';
 import { useFormatters } from '../../i18n/useFormatters';
 import { FitnessSkeleton } from './FitnessSkeleton';
@@ -22,7 +22,7 @@ import { WeeklyDistanceCard } from './WeeklyDistanceCard';
 
 function FitnessContent({ profile }) {
   const { t } = useTranslation('activities');
-  const navigation = useNavigation();
+  const { importRides } = useNavigationActions();
   const { formatPaceBand } = useFormatters();
 
   const { paceRange, paceTrend } = profile;
@@ -33,10 +33,7 @@ function FitnessContent({ profile }) {
         <FitnessHeadline profile={profile} />
         <Text variant="secondary">{t('fitness.paceExplanation')}</Text>
       </HeroCard>
-      <EasedPaceNotice
-        profile={profile}
-        action={{ label: t('actions.import'), onPress: () => navigation.navigate('Import') }}
-      />
+      <EasedPaceNotice profile={profile} action={importRides} />
       <WeeklyDistanceCard weeklyDistances={profile.weeklyDistances} />
       {paceTrend.length > 0 && <PaceTrendCard paceTrend={paceTrend} />}
       <HabitsCard

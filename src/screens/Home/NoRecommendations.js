@@ -6,6 +6,7 @@ import { AllLeftOutState } from '../../components/activities/AllLeftOutState';
 import { TravelRadiusSheet } from '../../components/rides/TravelRadiusSheet';
 import { useRideFormatters } from '../../components/rides/useRideFormatters';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useProfile } from '../../data/useSession';
 import { NextStepRows } from './NextStepRows';
 
@@ -26,6 +27,7 @@ function NoActivities({ exclusionReasons, ...emptyStateProps }) {
 export function NoRecommendations({ home, variant }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const { createRide } = useNavigationActions();
   const { travelRadiusKm } = useProfile();
   const { formatNearestRide } = useRideFormatters();
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
@@ -37,7 +39,7 @@ export function NoRecommendations({ home, variant }) {
 
   function getAction() {
     if (hasNoRideAnywhere) {
-      return { label: t('rides:createRide'), onPress: () => navigation.navigate('RideWizard') };
+      return createRide;
     }
     return reason !== 'no_matches' && travelRadiusKm !== null
       ? { label: t('rides:travelRadius.widen'), onPress: () => setIsChoosingRadius(true) }

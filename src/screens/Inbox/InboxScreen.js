@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { RowSkeleton } from '../../components/states/RowSkeleton';
 import { Text } from '../../components/Text';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { api, useMarkNotificationsReadMutation } from '../../data/api';
 import { getSubjectRoute } from '../../data/notifications/notificationSubjects';
 import { useUnreadCounts } from '../../data/notifications/useUnreadCounts';
@@ -39,6 +40,7 @@ function UnreadSummary({ unreadCount }) {
 
 export function InboxScreen({ navigation }) {
   const { t } = useTranslation('notifications');
+  const { findRide } = useNavigationActions();
   const formatDayHeading = useFormatDayHeading();
   const query = usePagedQuery(api.endpoints.listNotifications);
   const { total: unreadCount } = useUnreadCounts();
@@ -79,10 +81,7 @@ export function InboxScreen({ navigation }) {
             illustration="inbox"
             title={t('inbox.empty.title')}
             message={t('inbox.empty.message')}
-            action={{
-              label: t('inbox.empty.action'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-            }}
+            action={findRide}
           />
         }
       />

@@ -7,6 +7,7 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PagedList } from '../../components/states/PagedList';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useListClosedChatsQuery } from '../../data/api';
 import { useMyRides } from '../../data/rides/useMyRides';
 import { ClosedChats } from './ClosedChats';
@@ -17,8 +18,9 @@ const SECTIONS = {
   past: { ListItem: RideCard, illustration: 'route' },
 };
 
-export function MyRidesScreen({ navigation, route: { params } }) {
+export function MyRidesScreen({ route: { params } }) {
   const { t } = useTranslation('rides');
+  const { findRide } = useNavigationActions();
   const [section, setSection] = useState(params?.section ?? 'upcoming');
   const query = useMyRides(section);
   const { items: invitations } = useMyRides('invited');
@@ -36,10 +38,7 @@ export function MyRidesScreen({ navigation, route: { params } }) {
       illustration={illustration}
       title={t(`myRides.${section}.emptyTitle`)}
       message={t(`myRides.${section}.emptyMessage`)}
-      action={{
-        label: t('myRides.find'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-      }}
+      action={findRide}
     />
   );
   return (

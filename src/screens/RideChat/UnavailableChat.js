@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { UnsentTextCard } from '../../components/rides/UnsentTextCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useListClosedChatsQuery } from '../../data/api';
 import { ChatSkeleton } from './ChatSkeleton';
 import { ClosedChat } from './ClosedChat';
@@ -10,7 +10,7 @@ import { ClosedChat } from './ClosedChat';
 /** `error` is the refusal of getChat. */
 export function UnavailableChat({ rideId, error }) {
   const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+  const { findRide } = useNavigationActions();
   const { currentData: closedChats, isLoading } = useListClosedChatsQuery();
 
   if (closedChats?.items.some(chat => chat.rideId === rideId)) {
@@ -26,10 +26,7 @@ export function UnavailableChat({ rideId, error }) {
           illustration="chat"
           title={t('unavailable.title')}
           message={error.status === 403 ? error.message : t('unavailable.message')}
-          action={{
-            label: t('notifications:inbox.empty.action'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-          }}
+          action={findRide}
         />
       )}
     </StackScreen>

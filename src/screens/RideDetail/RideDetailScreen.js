@@ -8,6 +8,7 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { api } from '../../data/api';
 import { isUnavailable } from '../../data/apiErrors';
 import { useRideDetail } from '../../data/rides/useRideDetail';
@@ -75,8 +76,9 @@ function LoadedRide({ ride, query }) {
   );
 }
 
-export function RideDetailScreen({ navigation, route: { params } }) {
+export function RideDetailScreen({ route: { params } }) {
   const { t } = useTranslation('rides');
+  const { findRide } = useNavigationActions();
   const query = useRideDetail(params.rideId);
 
   const isMissing = isUnavailable(query.error) || query.error?.status === INVALID_REQUEST_STATUS;
@@ -100,10 +102,7 @@ export function RideDetailScreen({ navigation, route: { params } }) {
           illustration="search"
           title={t('detail.unavailableTitle')}
           message={t('detail.unavailableMessage')}
-          action={{
-            label: t('myRides.find'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-          }}
+          action={findRide}
         />
       ) : (
         <ErrorState error={query.error} onRetry={query.refetch} />

@@ -4,6 +4,7 @@ import { StackScreen } from '../../components/screen/StackScreen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { MapDetailSkeleton } from '../../components/states/MapDetailSkeleton';
+import { useNavigationActions } from '../../components/useNavigationActions';
 import { useGetSharedRideQuery } from '../../data/api';
 
 // For a revoked token, and for a truncated one.
@@ -12,6 +13,7 @@ const INVALID_LINK_CODES = ['NOT_FOUND', 'VALIDATION_FAILED'];
 /** Opened by a ride's `shareUrl`. Replaces itself with that ride. */
 export function SharedRideScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('sharing');
+  const { findRide } = useNavigationActions();
   const query = useGetSharedRideQuery({ token: params.token });
 
   const rideId = query.currentData?.rideId;
@@ -32,10 +34,7 @@ export function SharedRideScreen({ navigation, route: { params } }) {
           illustration="search"
           title={t('revoked.title')}
           message={t('revoked.message')}
-          action={{
-            label: t('rides:myRides.find'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-          }}
+          action={findRide}
         />
       ) : (
         <ErrorState error={query.error} onRetry={query.refetch} />
