@@ -62,7 +62,7 @@ function saveResponse({ endpointName, args, data }, dispatch) {
 
 async function readThroughOfflineCache(request, context) {
   const { dispatch, getState, endpoint: endpointName, queryCacheKey: cacheKey } = context;
-  const savedResponse = selectSavedResponse(getState(), cacheKey);
+  const savedResponse = selectSavedResponse(getState(), endpointName, request.args);
   if (savedResponse && selectIsOffline(getState())) {
     return { data: savedResponse.data };
   }

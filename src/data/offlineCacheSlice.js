@@ -1,4 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { computeCacheKey } from './computeCacheKey';
 import { OFFLINE_RESPONSE_LIMITS } from './offlineOperations';
 import { countStoredBytes } from './persisted/countStoredBytes';
 import { profileReceived, sessionEnded } from './sessionSlice';
@@ -87,6 +88,7 @@ export function isSavedForOffline(operationId, args) {
   return operationId in OFFLINE_RESPONSE_LIMITS && !args.cursor;
 }
 
-export function selectSavedResponse(state, cacheKey) {
+export function selectSavedResponse(state, endpointName, queryArgs) {
+  const cacheKey = computeCacheKey({ endpointName, queryArgs });
   return state.offlineCache.responses.find(response => response.cacheKey === cacheKey);
 }

@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { api, useGetHomeQuery } from '../api';
-import { computeCacheKey } from '../computeCacheKey';
 import { selectSavedResponse } from '../offlineCacheSlice';
 import { useIsOffline } from '../useIsOffline';
 import { revisionSaved, selectStoredChat, selectStoredRideIds } from './chatMessagesSlice';
 import { refreshMessages } from './fetchMessages';
 
 function isChatSaved(state, { rideId, revision }) {
-  const cacheKey = computeCacheKey({ endpointName: 'getChat', queryArgs: { id: rideId } });
-  const hasStatus = Boolean(selectSavedResponse(state, cacheKey));
+  const hasStatus = Boolean(selectSavedResponse(state, 'getChat', { id: rideId }));
   return hasStatus && selectStoredChat(state, rideId)?.revision === revision;
 }
 

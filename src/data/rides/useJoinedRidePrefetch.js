@@ -1,14 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { api, useGetHomeQuery } from '../api';
-import { computeCacheKey } from '../computeCacheKey';
 import { selectSavedResponse } from '../offlineCacheSlice';
 
 const COMPARED_FIELDS = ['revision', 'status', 'joinedCount', 'participantState'];
 
 function isDetailSaved(state, summary) {
-  const cacheKey = computeCacheKey({ endpointName: 'getRide', queryArgs: { id: summary.id } });
-  const savedRide = selectSavedResponse(state, cacheKey)?.data;
+  const savedRide = selectSavedResponse(state, 'getRide', { id: summary.id })?.data;
   return COMPARED_FIELDS.every(field => savedRide?.[field] === summary[field]);
 }
 
@@ -20,12 +18,7 @@ export function useJoinedRidePrefetch() {
   useEffect(() => {
     for (const summary of upcomingRides?.items ?? []) {
       if (!isDetailSaved(store.getState(), summary)) {
-        store.dispatch(
-          api.endpoints.getRide.initiate(
-            { id: summary.id },
-            { subscribe: false, forceRefetch: true },
-          ),
-        );
+        store.dispatch(api.util.prefetch('getRide', { id: summary.id }, { force: true }));
       }
     }
   }, [upcomingRides, store]);

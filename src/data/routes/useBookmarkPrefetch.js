@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { api } from '../api';
-import { computeCacheKey } from '../computeCacheKey';
 import { selectSavedResponse } from '../offlineCacheSlice';
 import { useIsOffline } from '../useIsOffline';
 import { useBookmarkedRoutes } from './useBookmarkedRoutes';
@@ -11,8 +10,7 @@ const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 const COMPARED_FIELDS = ['name', 'thumbnailPolyline'];
 
 function isDetailCurrent(state, summary) {
-  const cacheKey = computeCacheKey({ endpointName: 'getRoute', queryArgs: { id: summary.id } });
-  const response = selectSavedResponse(state, cacheKey);
+  const response = selectSavedResponse(state, 'getRoute', { id: summary.id });
   return (
     COMPARED_FIELDS.every(field => response?.data[field] === summary[field]) &&
     Date.now() - response.updatedAt < MAX_AGE_MS

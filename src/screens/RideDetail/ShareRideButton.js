@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { isRideOver } from '../../components/rides/isRideOver';
 import { useRideCalendar } from '../../components/rides/useRideCalendar';
 import { RowGroup } from '../../components/RowGroup';
 import { runAfterClosing } from '../../components/sheets/runAfterClosing';
@@ -14,8 +15,6 @@ import { useOfflineReason } from '../../components/states/useOfflineReason';
 import { api } from '../../data/api';
 import { useFileExport } from '../../data/useFileExport';
 import { useLinkSharing } from './useLinkSharing';
-
-const ACTIVE_STATUSES = ['open', 'full'];
 
 export function ShareRideButton({ ride }) {
   const { t } = useTranslation('sharing');
@@ -54,7 +53,7 @@ export function ShareRideButton({ ride }) {
               onPress={() => runAfterClosing(closeSheet, () => exportFile({ id: ride.id }))}
             />
           )}
-          {ACTIVE_STATUSES.includes(ride.status) && (
+          {!isRideOver(ride) && (
             <ListRow
               icon={CalendarPlus}
               title={t('calendar.add')}

@@ -6,6 +6,7 @@ import { Row } from '../../../components/Row';
 import { ScreenScrollView } from '../../../components/screen/ScreenScrollView';
 import { Text } from '../../../components/Text';
 import { moment } from '../../../i18n/moment';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { getTimeOfDay, listWeekendStarts, setTimeOfDay } from '../form/startTimes';
 import { DayTile } from './DayTile';
 import { TimeZoneNotice } from './TimeZoneNotice';
@@ -21,6 +22,7 @@ const USUAL_TIMES = [
 export function StartStep({ wizard: { form, values }, heading }) {
   const { t } = useTranslation('wizard');
 
+  const { formatTimeWithoutZone } = useFormatters();
   const { startAt, timeZone } = values;
   const time = getTimeOfDay(startAt, timeZone);
   const weekendStarts = listWeekendStarts({ now: Date.now(), timeZone, time });
@@ -59,7 +61,7 @@ export function StartStep({ wizard: { form, values }, heading }) {
         {usualStarts.map(instant => (
           <Chip
             key={instant}
-            label={moment.tz(instant, timeZone).format(t('common:datePatterns.time'))}
+            label={formatTimeWithoutZone(instant, timeZone)}
             {...getShortcutProps(instant)}
           />
         ))}

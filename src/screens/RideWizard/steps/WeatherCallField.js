@@ -8,6 +8,7 @@ import { useFormatWeekdayTime } from '../../../components/rideDay/useFormatWeekd
 import { usePlatformAdapters } from '../../../data/PlatformAdaptersContext';
 import { moment } from '../../../i18n/moment';
 import { RIDE_LIMITS } from '../form/rideSteps';
+import { getTimeOfDay } from '../form/startTimes';
 
 const EVENING_CALL_HOUR = 20;
 const LATE_CALL_LEAD_MINUTES = 120;
@@ -38,9 +39,8 @@ export function WeatherCallField({ wizard: { form, values } }) {
   const selectLead = leadMinutes => form.setValue('weatherCallLeadMinutes', leadMinutes);
 
   function handlePick(date) {
-    const time = moment.tz(date, timeZone);
     setIsPickerOpen(false);
-    selectLead(computeLeadMinutes(start, { hour: time.hour(), minute: time.minute() }));
+    selectLead(computeLeadMinutes(start, getTimeOfDay(date, timeZone)));
   }
 
   return (
