@@ -6,7 +6,7 @@ import { Row } from './Row';
 
 const OUTLINE_WIDTH = 2;
 
-export function AvatarStack({ riders, maxCount = 4, size = 30 }) {
+export function AvatarStack({ riders, maxCount, size = 30 }) {
   const styles = useStyles();
 
   const visibleRiders = riders.slice(0, maxCount);

@@ -13,7 +13,7 @@ import {
 const GAP_FRACTION = 0.22;
 
 /** @param {{bars: {value: number, label?: string, isMuted?: boolean}[]}} props */
-export function BarChart({ bars, height = 120, hasValueAxis = false, targetValue = 0, label }) {
+export function BarChart({ bars, height, hasValueAxis = false, targetValue = 0, label }) {
   const { colors } = useTheme();
 
   const values = [targetValue, ...bars.map(bar => bar.value)];
@@ -60,7 +60,6 @@ export function BarChart({ bars, height = 120, hasValueAxis = false, targetValue
       labels={bars.map(bar => bar.label)}
       height={height}
       maxValue={maxValue}
-      hasRules={hasValueAxis}
       hasValueAxis={hasValueAxis}
     >
       {renderPlot}

@@ -29,7 +29,6 @@ export function ChartAxes({
   height,
   minValue = 0,
   maxValue,
-  hasRules,
   hasValueAxis,
   children,
 }) {
@@ -40,11 +39,9 @@ export function ChartAxes({
     const top = PLOT_TOP_PADDING + height * (1 - fraction);
     return (
       <Row key={fraction} gap="none" style={[styles.rule, { top }]}>
-        {hasValueAxis && (
-          <AxisLabel style={styles.valueLabel}>
-            {formatTrimmedNumber(minValue + (maxValue - minValue) * fraction)}
-          </AxisLabel>
-        )}
+        <AxisLabel style={styles.valueLabel}>
+          {formatTrimmedNumber(minValue + (maxValue - minValue) * fraction)}
+        </AxisLabel>
         <Divider style={styles.ruleLine} />
       </Row>
     );
@@ -63,7 +60,7 @@ export function ChartAxes({
     <ChartFrame label={label} height={frameHeight}>
       {width => (
         <>
-          {hasRules && RULE_FRACTIONS.map(renderRule)}
+          {hasValueAxis && RULE_FRACTIONS.map(renderRule)}
           <View style={{ marginLeft: plotLeft, height: frameHeight }}>
             {children(width - plotLeft)}
             {labels.map(renderColumnLabel)}

@@ -112,7 +112,6 @@ export function ElevationProfile({ line, height = 84 }) {
             height={height}
             minValue={convertToDisplay('elevation', axis.minM)}
             maxValue={convertToDisplay('elevation', axis.maxM)}
-            hasRules
             hasValueAxis
           >
             {renderPlot}

@@ -9,14 +9,7 @@ import { BARE_PLOT_PROPS, computeAxisMaximum, TARGET_DASH_PATTERN } from './plot
  * @param {object} props
  * @param {{values: number[], color?: string, isDashed?: boolean}[]} props.series
  */
-export function LineChart({
-  series,
-  labels,
-  minValue = 0,
-  height = 140,
-  hasValueAxis = false,
-  label,
-}) {
+export function LineChart({ series, labels, minValue = 0, height, label }) {
   const { colors } = useTheme();
 
   const valueRange = computeAxisMaximum(
@@ -61,8 +54,7 @@ export function LineChart({
       height={height}
       minValue={minValue}
       maxValue={minValue + valueRange}
-      hasRules
-      hasValueAxis={hasValueAxis}
+      hasValueAxis
     >
       {renderPlot}
     </ChartAxes>

@@ -32,7 +32,6 @@ export function TextField({
   suffix,
   trailing,
   multiline = false,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -41,11 +40,6 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -77,7 +71,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, multiline && styles.multilineInput]}
           {...inputProps}

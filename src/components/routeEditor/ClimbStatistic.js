@@ -43,7 +43,7 @@ function ClimbEntry({ line, climbM, onChange, children }) {
         style={styles.button}
       >
         {children}
-        <HexagonBadge icon={Pencil} size={24} tone="accent" />
+        <HexagonBadge icon={Pencil} size={24} />
       </Touchable>
       <Sheet
         isVisible={isOpen}

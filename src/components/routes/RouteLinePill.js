@@ -13,11 +13,11 @@ const PILL_PROPS_BY_KIND = {
 };
 
 /** Says how closely a line follows roads. */
-export function RouteLinePill({ kind, style }) {
+export function RouteLinePill({ kind }) {
   const { t } = useTranslation('routes');
   const isCompact = useIsCompactWidth();
 
   const label = t(`line.${kind}`, { context: isCompact ? 'compact' : undefined });
 
-  return <StatusPill {...PILL_PROPS_BY_KIND[kind]} label={label} style={style} />;
+  return <StatusPill {...PILL_PROPS_BY_KIND[kind]} label={label} />;
 }

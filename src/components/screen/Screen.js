@@ -20,7 +20,6 @@ export function Screen({
   isScrollable = true,
   updatedAt,
   onRefresh,
-  contentStyle,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -32,9 +31,7 @@ export function Screen({
       {hasImportBanner && <ImportBanner showsResult={hasTabBar} style={styles.fixedRow} />}
       {toolbar && <View style={[styles.fixedRow, styles.toolbar]}>{toolbar}</View>}
       {isScrollable ? (
-        <ScreenScrollView onRefresh={onRefresh} contentStyle={contentStyle}>
-          {children}
-        </ScreenScrollView>
+        <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
       ) : (
         <View style={styles.content}>{children}</View>
       )}

@@ -5,14 +5,13 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EmptyState } from './EmptyState';
 
 /** Replaces content that failed to load. Pass either `onRetry` or another `action`. */
-export function ErrorState({ error, onRetry, action, variant }) {
+export function ErrorState({ error, onRetry, action }) {
   const { t } = useTranslation();
 
   const retryAction = { label: t('actions.retry'), icon: RotateCw, onPress: () => onRetry() };
 
   return (
     <EmptyState
-      variant={variant}
       illustration={error.code === 'NETWORK_UNREACHABLE' ? 'offline' : 'error'}
       title={t(isUnavailable(error) ? 'errors.unavailableTitle' : 'errors.title')}
       message={getErrorMessage(error)}

@@ -51,9 +51,7 @@ export function QueuedActivityCard({ entry: { id, body, refusal }, onDiscard }) 
           }}
         />
       ) : (
-        <Row>
-          <StatusPill tone="warning" icon={CloudUpload} label={t('queue.waiting')} />
-        </Row>
+        <StatusPill tone="warning" icon={CloudUpload} label={t('queue.waiting')} />
       )}
       <ConfirmSheet
         isVisible={isConfirming}

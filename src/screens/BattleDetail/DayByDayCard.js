@@ -52,7 +52,6 @@ export function DayByDayCard({ battle }) {
         series={series}
         labels={listDayLabels(battle, formatters)}
         height={112}
-        hasValueAxis
         label={description}
       />
       <ChartLegend entries={sides} />

@@ -64,6 +64,7 @@ function SprintChart({ challenge, ...chartProps }) {
     <>
       <BarChart
         bars={bars}
+        hasValueAxis
         targetValue={convertToDisplay(challenge.metric, challenge.target)}
         {...chartProps}
       />
@@ -82,12 +83,7 @@ export function ChallengeChart({ challenge }) {
 
   return (
     <ChartCard title={title} quantity={challenge.metric}>
-      <Chart
-        challenge={challenge}
-        height={112}
-        hasValueAxis
-        label={`${title}: ${formatProgress(challenge)}`}
-      />
+      <Chart challenge={challenge} height={112} label={`${title}: ${formatProgress(challenge)}`} />
     </ChartCard>
   );
 }

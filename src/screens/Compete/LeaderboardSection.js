@@ -66,7 +66,7 @@ function Ranking({ filters }) {
       />
       {isPinned && (
         <View testID="own-rank" style={[styles.pinned, { paddingBottom: bottomClearance }]}>
-          <LeaderboardRow row={ownRow} isPinned />
+          <LeaderboardRow row={ownRow} />
         </View>
       )}
     </>

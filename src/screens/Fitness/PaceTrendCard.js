@@ -38,7 +38,6 @@ export function PaceTrendCard({ paceTrend }) {
           labels={labels}
           minValue={Math.max(0, Math.floor(Math.min(...values)) - 1)}
           height={104}
-          hasValueAxis
         />
       ) : (
         <Text variant="secondary">{t('fitness.paceTrendPending')}</Text>

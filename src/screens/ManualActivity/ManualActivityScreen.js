@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { CardSkeleton } from '../../components/states/CardSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useActivityDetail } from '../../data/activityQueries';
 import { EditEntryForm } from './EditEntryForm';
@@ -15,7 +14,7 @@ function StoredEntry({ activityId }) {
   }
   return (
     <StackScreen title={t('manual.editTitle')}>
-      <QueryContent query={query} skeleton={<CardSkeleton />} />
+      <QueryContent query={query} />
     </StackScreen>
   );
 }

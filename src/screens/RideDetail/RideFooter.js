@@ -8,7 +8,7 @@ import { InvitationButtons } from '../../components/rides/InvitationButtons';
 import { isRideOver } from '../../components/rides/isRideOver';
 import { JoinButton } from '../../components/rides/JoinButton';
 import { Row } from '../../components/Row';
-import { useChatUnreadCount } from '../../data/chat/useChatUnreadCount';
+import { useGetChatQuery } from '../../data/api';
 import { appendBadgeCount } from '../../i18n/appendBadgeCount';
 import { spacing } from '../../theme/dimensions';
 import { LeaveRideButton } from './LeaveRideButton';
@@ -16,7 +16,7 @@ import { LeaveRideButton } from './LeaveRideButton';
 function ChatButton({ rideId, variant }) {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
-  const unreadCount = useChatUnreadCount(rideId);
+  const unreadCount = useGetChatQuery({ id: rideId }).currentData?.unreadCount;
 
   return (
     <View style={styles.button}>

@@ -61,11 +61,7 @@ export function RiderHero({ rider }) {
             {displayName}
           </Text>
           <FactLine variant="secondary" facts={[areaName, memberSince]} />
-          {pill && (
-            <Row>
-              <StatusPill {...pill} label={t(`relationships.${relationship}`)} />
-            </Row>
-          )}
+          {pill && <StatusPill {...pill} label={t(`relationships.${relationship}`)} />}
         </Column>
       </Row>
       {Boolean(introduction) && <Text selectable>{introduction}</Text>}

@@ -1,6 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
 import { FactLine } from '../../components/FactLine';
 import { hasStraightLegs } from '../../components/routes/RouteLineNotice';
@@ -52,14 +51,9 @@ export function RouteFacts({ route }) {
           icon={BadgeCheck}
           tone="success"
           label={t('detail.checked', { date: formatShortDate(guide.checkedAt) })}
-          style={styles.pill}
         />
       )}
       <StatisticRow statistics={statistics} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  pill: { alignSelf: 'flex-start' },
-});

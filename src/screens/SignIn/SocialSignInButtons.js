@@ -60,7 +60,7 @@ export function SocialSignInButtons() {
   }
 
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row style={styles.row}>
       {socialSignIn.providers.map(provider => (
         <View key={provider} style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>
           {renderButton(provider)}

@@ -63,7 +63,6 @@ export function RideResult({ ride }) {
       footer={
         nextRide?.canJoin ? <JoinNextRideButton ride={nextRide} /> : <RideFooter ride={ride} />
       }
-      updatedAt={query.updatedAt}
       onRefresh={query.refetch}
     >
       <QueryContent query={query} skeleton={<CardSkeleton count={3} />}>
