@@ -7,7 +7,7 @@ function projectIntoSquare(...coordinates) {
   return points.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`);
 }
 
-it('draws a northbound line upwards through the centre', () => {
+it('draws a northbound line upwards through the center', () => {
   expect(projectIntoSquare([35, 139], [36, 139])).toEqual(['60,110', '60,10']);
 });
 
@@ -19,6 +19,6 @@ it('draws an eastbound crossing of the antimeridian from left to right', () => {
   expect(projectIntoSquare([-16, 179.9], [-16, -179.9])).toEqual(['10,60', '110,60']);
 });
 
-it('centres a line without length', () => {
+it('centers a line without length', () => {
   expect(projectIntoSquare([35, 139], [35, 139])).toEqual(['60,60', '60,60']);
 });

@@ -16,7 +16,7 @@ function prepareResponse(response) {
   return { payload: { ...datedResponse, sizeBytes: countStoredBytes(datedResponse) } };
 }
 
-/** The list of bookmarks, and the route of each. They outlast all other responses. */
+/** The list of bookmarks, and the route of each. They are evicted last. */
 function listPinnedResponses(responses) {
   const bookmarks = responses.find(({ endpointName }) => endpointName === 'listBookmarkedRoutes');
   const routeIds = bookmarks?.data.items.map(route => route.id) ?? [];

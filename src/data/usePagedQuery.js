@@ -28,7 +28,7 @@ const { useListPagesInfiniteQuery } = api.injectEndpoints({
   }),
 });
 
-/** An action that drops the item `id` from a list now, since refetching many pages is slow. */
+/** An action that removes the item `id` from a cached list, since refetching many pages is slow. */
 export function removePagedItem(endpoint, args, id) {
   return api.util.updateQueryData(
     'listPages',

@@ -79,7 +79,7 @@ it('does not move when it renders again with an equal camera', () => {
   expect(mockSetCamera).not.toHaveBeenCalled();
 });
 
-it('returns to the same centre when the revision changes', () => {
+it('returns to the same center when the revision changes', () => {
   renderLoadedMap();
 
   screen.rerender(<TestMap camera={{ center: TOKYO, zoom: 10, revision: 1 }} />);

@@ -17,7 +17,7 @@ import { Text } from '../Text';
 
 export const ACTIVITY_THUMBNAIL_SIZE = 64;
 
-/** Opens the activity's detail. `children` stand beneath its figures. */
+/** Opens the activity's detail. `children` follow its statistics. */
 export function ActivityCard({ activity, children, ...cardProps }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import { Illustration } from '../states/Illustration';
 import { Text } from '../Text';
 import { useNavigationActions } from '../useNavigationActions';
 
-/** Stands in for the fitness profile of a rider whose activities are all left out, for `reasons`. */
+/** Replaces the fitness profile of a rider whose activities are all excluded, for `reasons`. */
 export function AllLeftOutState({ reasons }) {
   const { t } = useTranslation('activities');
   const navigation = useNavigation();

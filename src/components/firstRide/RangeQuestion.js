@@ -6,7 +6,7 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** The answer at an index stands for the filter range at that index. */
+/** The answer at an index selects the filter range at that index. */
 const ANSWER_NAMES = {
   distance: ['short', 'medium', 'long'],
   speed: ['relaxed', 'steady', 'brisk'],

@@ -1,6 +1,6 @@
 import { computePaceScale } from './computePaceScale';
 
-it('centres the band when every speed is inside it', () => {
+it('centers the band when every speed is inside it', () => {
   const { getPercent } = computePaceScale([22, 26, 23]);
 
   expect([22, 24, 26].map(getPercent)).toEqual([30, 50, 70]);

@@ -29,7 +29,7 @@ function PaceForecast({ expectedPace }) {
   );
 }
 
-/** `status` stands beside the title. `children` follow the forecast, when there is one. */
+/** `status` is shown beside the title. `children` follow the forecast, when there is one. */
 export function ExpectedPaceCard({ expectedPace, status, children }) {
   const { t } = useTranslation('routes');
   const { importRides } = useNavigationActions();

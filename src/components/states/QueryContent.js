@@ -5,7 +5,7 @@ import { ErrorState } from './ErrorState';
 
 /**
  * Chooses between the loading, error, empty and loaded states of an RTK Query result.
- * Cached data outlasts a failed refetch, unless the server now refuses to serve it.
+ * Cached data is kept after a failed refetch, unless the server now refuses to serve it.
  *
  * @param {object} props
  * @param {(data: any) => boolean} [props.isEmpty]

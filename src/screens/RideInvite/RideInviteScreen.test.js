@@ -10,14 +10,14 @@ const FRIEND = {
   isFriend: true,
   paceStatus: 'below_band',
 };
-const STRANGER = { userId: crypto.randomUUID(), displayName: 'Sora', paceStatus: 'in_band' };
+const NON_FRIEND = { userId: crypto.randomUUID(), displayName: 'Sora', paceStatus: 'in_band' };
 
 function renderInvite(remainingInvitationCount = 20) {
   const ride = buildRide();
   apiServer.respond('getRide', ride);
   apiServer.respond('inviteRiders', ride);
   apiServer.respond('listInviteeCandidates', {
-    items: [FRIEND, STRANGER],
+    items: [FRIEND, NON_FRIEND],
     remainingInvitationCount,
   });
   return renderScreen(RideInviteScreen, { params: { rideId: ride.id } });
@@ -39,7 +39,7 @@ describe('RideInviteScreen', () => {
 
     await screen.findByText('Invitation sent');
     expect(apiServer.listRequests('inviteRiders')[0].body).toEqual({
-      inviteeIds: [STRANGER.userId],
+      inviteeIds: [NON_FRIEND.userId],
     });
   });
 

@@ -19,7 +19,7 @@ import { RIDE_LIMITS } from '../form/rideSteps';
 import { DEFAULT_MINUTES_BY_KIND } from './draftStops';
 import { StopPositionPicker } from './StopPositionPicker';
 
-// The field rounds to 0.1 mi, so the route's own distance can read this much too long.
+// The field rounds to 0.1 mi, so its value can exceed the route's `distanceKm` by this much.
 const ROUNDING_TOLERANCE_KM = 0.081;
 
 function createStopSchema(route, formatters) {

@@ -40,7 +40,7 @@ function StopRow({ stop, onPress }) {
 export function StopsCard({ route, wizard: { values, errors, setStops } }) {
   const { t } = useTranslation('ridePlan');
   const [cursorKm] = useRouteCursor();
-  // The index after the last stop stands for a new one.
+  // An `editedIndex` of `stops.length` adds a stop.
   const [editedIndex, setEditedIndex] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
