@@ -40,7 +40,7 @@ test('taking the last place disables Join for the next rider', async ({ createRi
   await expect(fourthPage.getByText('This ride is full.')).toBeVisible();
 });
 
-test('Discover hides a friends-only ride from a stranger', async ({ createRider, openApp }) => {
+test('Discover hides a friends-only ride from a non-friend', async ({ createRider, openApp }) => {
   const organiser = await createRider();
   const friendsRide = await publishImminentRide(organiser, { visibility: 'friends' });
   const laterPublicRide = await publishImminentRide(organiser);

@@ -90,11 +90,11 @@ export const scenarios = [
   },
   { name: 'rider-request', screen: 'Rider', params: findRiderParams('Lucas Meyer') },
   {
-    name: 'rider-stranger',
+    name: 'rider-non-friend',
     screen: 'Rider',
     async params({ createRider }) {
-      const stranger = await createRider({ displayName: LONGEST_NAME });
-      return { userId: stranger.id };
+      const nonFriend = await createRider({ displayName: LONGEST_NAME });
+      return { userId: nonFriend.id };
     },
   },
   {
