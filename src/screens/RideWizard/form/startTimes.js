@@ -32,11 +32,16 @@ export function listWeekendStarts({ now, timeZone, time = DEFAULT_TIME }) {
     .map(start => start.toISOString());
 }
 
-/** The next start on the same local weekday and time of day as `ride`. */
-export function computeRepeatStart({ startAt, timeZone }, now) {
+/**
+ * The next start on the same local weekday and time of day as a ride. A weekly ride's series has
+ * that start, so it takes the next Saturday or Sunday that is not the series' weekday.
+ */
+export function computeRepeatStart({ startAt, timeZone, isWeekly }, now) {
   const time = getTimeOfDay(startAt, timeZone);
+  const rideWeekday = moment.tz(startAt, timeZone).day();
+  const weekdays = isWeekly ? [SATURDAY, SUNDAY].filter(day => day !== rideWeekday) : [rideWeekday];
   return listComingDays({ now, timeZone, time, dayCount: DAYS_PER_WEEK })
-    .find(start => start.day() === moment.tz(startAt, timeZone).day())
+    .find(start => weekdays.includes(start.day()))
     .toISOString();
 }
 

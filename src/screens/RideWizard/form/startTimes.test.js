@@ -20,4 +20,10 @@ describe('computeRepeatStart', () => {
 
     expect(computeRepeatStart(sundayRide, '2027-03-24T12:00:00Z')).toBe('2027-03-28T08:00:00.000Z');
   });
+
+  it('proposes Sunday for a ride that repeats every Saturday', () => {
+    const ride = { startAt: '2027-01-16T09:00:00Z', timeZone: 'Europe/London', isWeekly: true };
+
+    expect(computeRepeatStart(ride, '2027-01-20T12:00:00Z')).toBe('2027-01-24T09:00:00.000Z');
+  });
 });
