@@ -325,7 +325,7 @@ describe('after a restart offline', () => {
     sendText('On my way');
     await waitUntilStored(adapters, 'accountData', 'On my way');
     await restartOffline(adapters);
-    await screen.findByText("Sends when you're back online");
+    await screen.findByText('Waiting to send');
     socketServer.setEchoing(true);
 
     act(() => adapters.networkStatus.emit(true));
