@@ -100,7 +100,7 @@ describe('Join', () => {
   it.each([
     ['RIDE_FULL', 'This ride is full.'],
     ['RIDE_STARTED', 'This ride has already started.'],
-    ['REMOVED_FROM_RIDE', 'The organiser removed you from this ride.'],
+    ['REMOVED_FROM_RIDE', 'The leader removed you from this ride.'],
   ])('is disabled with the reason for %s', async (joinRefusalCode, reason) => {
     await renderRide({ canJoin: false, joinRefusalCode });
 
