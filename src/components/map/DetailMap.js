@@ -12,8 +12,8 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { RouteMap } from './RouteMap';
 
-// The side padding keeps the route clear of the header's buttons.
-const HEADER_PADDING = { left: 68, right: 68, bottom: radii.sheet + spacing.xl };
+// The side padding keeps the route and its markers clear of the header's buttons.
+const HEADER_PADDING = { left: 80, right: 80, bottom: radii.sheet + spacing.xl };
 
 /**
  * A map that opens the route `routeId` at full size: the `map` of a MapDetailScreen or, with
