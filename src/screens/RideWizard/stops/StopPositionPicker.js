@@ -18,6 +18,7 @@ export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) 
         <Text variant="secondary">
           {t('stops.hint', { context: route.elevationProfile ? 'profile' : undefined })}
         </Text>
+        {route.elevationProfile && <ElevationProfile line={route} height={40} />}
         <RouteMap
           isInteractive
           accessibilityLabel={t('stops.mapLabel')}
@@ -31,7 +32,6 @@ export function StopPositionPicker({ route, otherStops, distanceKm, onChange }) 
           }
           style={styles.map}
         />
-        {route.elevationProfile && <ElevationProfile line={route} height={40} />}
       </RouteCursorContext>
     </Column>
   );
