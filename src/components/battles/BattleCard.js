@@ -33,15 +33,18 @@ export function BattleCard({ battle }) {
   const { formatRivalName, formatStanding, formatTiming } = useBattleFormatters();
   const isCompactWidth = useIsCompactWidth();
 
-  const rivalName = formatRivalName(battle);
-
   return (
     <Card onPress={() => navigation.navigate('BattleDetail', { battleId: battle.id })}>
       <Row gap="md">
-        <Avatar name={rivalName} userId={battle.rivalId} photoId={battle.rivalPhotoId} size={46} />
+        <Avatar
+          name={battle.rivalName}
+          userId={battle.rivalId}
+          photoId={battle.rivalPhotoId}
+          size={46}
+        />
         <Column gap="none" isFlexible>
           <Text variant="cardTitle" numberOfLines={2}>
-            {rivalName}
+            {formatRivalName(battle)}
           </Text>
           <Row gap="xs">
             <Icon icon={METRIC_ICONS[battle.metric]} size={14} color="textSecondary" />

@@ -25,6 +25,13 @@ describe('BattleDetailScreen', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("shows no initial in a hidden rival's avatar", async () => {
+    await renderBattle({ isRivalHidden: true, rivalName: null, rivalValue: null });
+
+    await screen.findByText('Hidden rider');
+    expect(screen.queryByText('H', { includeHiddenElements: true })).toBeNull();
+  });
+
   it("shows the lead in the rider's units", async () => {
     await renderBattle({}, { units: 'imperial' });
 

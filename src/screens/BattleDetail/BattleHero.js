@@ -47,14 +47,14 @@ function Headline({ battle }) {
 
 export function BattleHero({ battle }) {
   const { displayName, photoId } = useProfile();
-  const { formatRivalName, formatStanding } = useBattleFormatters();
+  const { formatStanding } = useBattleFormatters();
 
   return (
     <>
       <Headline battle={battle} />
       <Row gap="lg">
         <BattleSide battle={battle} name={displayName} photoId={photoId} isOwn />
-        <BattleSide battle={battle} name={formatRivalName(battle)} photoId={battle.rivalPhotoId} />
+        <BattleSide battle={battle} name={battle.rivalName} photoId={battle.rivalPhotoId} />
       </Row>
       {battle.rivalValue === null ? <Divider /> : <VersusBar battle={battle} height={12} />}
       <Text variant="label" align="center" aria-live="polite">

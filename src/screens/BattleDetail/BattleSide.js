@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { isBattleVoid } from '../../components/battles/battleStatus';
+import { useBattleFormatters } from '../../components/battles/useBattleFormatters';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
@@ -43,7 +44,8 @@ function SideTotal({ label, metric, value, isOwn }) {
 export function BattleSide({ battle, name, photoId, isOwn = false }) {
   const { t } = useTranslation('battles');
 
-  const label = isOwn ? t('you') : name;
+  const { formatRivalName } = useBattleFormatters();
+  const label = isOwn ? t('you') : formatRivalName(battle);
   const value = isOwn ? battle.ownValue : battle.rivalValue;
   const isWinner = battle.outcome === (isOwn ? 'won' : 'lost');
 
