@@ -16,7 +16,7 @@ const POSSIBLE_RIDE_SPORTS = [
 const PLANNED_FILE_TYPES = ['course', 'segment'];
 const TRACK_FILE_TYPES = ['activity', ...PLANNED_FILE_TYPES];
 
-/** Gives one segment for each session, so that the ride of a triathlon stands apart. */
+/** Gives one segment for each session, which separates a triathlon's ride from its other sports. */
 export async function decodeFit(bytes, options) {
   const passCheckpoint = createCheckpoint(options);
   const files = [];

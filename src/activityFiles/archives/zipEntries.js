@@ -19,7 +19,7 @@ export async function readEntryBytes(entry, options) {
 }
 
 /**
- * A stored ZIP is read where it lies. A compressed one is first extracted to a temporary file.
+ * A stored ZIP is read in place. A compressed one is first extracted to a temporary file.
  * @returns {Promise<import('./zipDirectory.js').ZipLocation>}
  */
 export async function openNestedZip(entry, options) {

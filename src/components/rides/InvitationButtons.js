@@ -13,9 +13,7 @@ export function InvitationButtons({ ride, size, ...joinHandlers }) {
   const isOffline = useIsOffline();
   const [declineInvitation, { isLoading }] = useWriteWithToast(
     api.endpoints.declineRideInvitation,
-    {
-      onSuccess: () => showToast(t('invitation.declined')),
-    },
+    { onSuccess: () => showToast(t('invitation.declined')) },
   );
 
   return (

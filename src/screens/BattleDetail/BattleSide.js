@@ -43,8 +43,8 @@ function SideTotal({ label, metric, value, isOwn }) {
 
 export function BattleSide({ battle, name, photoId, isOwn = false }) {
   const { t } = useTranslation('battles');
-
   const { formatRivalName } = useBattleFormatters();
+
   const label = isOwn ? t('you') : formatRivalName(battle);
   const value = isOwn ? battle.ownValue : battle.rivalValue;
   const isWinner = battle.outcome === (isOwn ? 'won' : 'lost');

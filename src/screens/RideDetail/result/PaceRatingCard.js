@@ -16,9 +16,7 @@ export function PaceRatingCard({ ride, result: { canRatePace, hasRatedPace } }) 
   const offlineReason = useOfflineReason();
   const [ratePace, { originalArgs, isLoading, isSuccess }] = useWriteWithToast(
     api.endpoints.rateRidePace,
-    {
-      isApplied: hasRatedPace,
-    },
+    { isApplied: hasRatedPace },
   );
 
   const sentRating = isLoading || isSuccess ? originalArgs.body.rating : null;
