@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { createReturnAction } from './createReturnAction';
 import { LineEditor } from './LineEditor';
 import { TraceReview } from './TraceReview';
 
@@ -10,11 +11,11 @@ export function AdminRouteLineScreen({ navigation, route: { params } }) {
   const [isEditing, setIsEditing] = useState(!params.trace);
 
   function returnLine(newLine) {
-    navigation.popTo('AdminRouteForm', { newLine }, { merge: true });
+    navigation.dispatch(createReturnAction(newLine));
   }
 
   if (isEditing) {
-    return <LineEditor waypoints={params.waypoints} onAccept={returnLine} />;
+    return <LineEditor waypoints={params.waypoints} />;
   }
   return <TraceReview {...params.trace} onAccept={returnLine} onEdit={() => setIsEditing(true)} />;
 }

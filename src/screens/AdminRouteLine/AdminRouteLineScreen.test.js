@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { apiServer } from '../../../test/apiServer';
 import { buildRouteDetail } from '../../../test/factories/routes';
 import { pressButton } from '../../../test/pressButton';
@@ -42,4 +42,17 @@ it('offers the editor after a refused trace', async () => {
   await pressButton('Draw or upload instead');
 
   expect(screen.getByText('Upload GPX')).toBeOnTheScreen();
+});
+
+it('returns a drawn line to the form without a discard confirmation', async () => {
+  const waypoints = [35.6, 35.7].map(lat => ({ lat, lon: 139.7 }));
+  apiServer.respond('previewRouteSource', { polyline });
+  const { onNavigate } = await renderScreen(AdminRouteLineScreen, { params: { waypoints: [] } });
+  waypoints.forEach(waypoint => fireEvent(screen.getByTestId('map'), 'press', waypoint));
+
+  await pressButton('Use this line');
+
+  expect(onNavigate).toHaveBeenCalledWith('AdminRouteForm', {
+    newLine: expect.objectContaining({ source: { waypoints } }),
+  });
 });

@@ -8,6 +8,7 @@ import { useRouteEditor } from '../../components/routeEditor/useRouteEditor';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { useDiscardConfirmation } from '../../components/screen/useDiscardConfirmation';
 import { Text } from '../../components/Text';
+import { createReturnAction } from './createReturnAction';
 
 /** The line as the server will store it: an overview only joins its waypoints. */
 function buildLinePreview(
@@ -21,22 +22,17 @@ function buildLinePreview(
 }
 
 /** Opens with `waypoints` snapped to roads, for the curator to review or replace. */
-export function LineEditor({ waypoints, onAccept }) {
+export function LineEditor({ waypoints }) {
   const { t } = useTranslation('routes');
   const [initialSources] = useState({ draw: { waypoints } });
   const editor = useRouteEditor({ initialSources });
-  const { discardSheet, allowLeaving } = useDiscardConfirmation(editor.sources !== initialSources);
+  const { discardSheet, leaveScreen } = useDiscardConfirmation(editor.sources !== initialSources);
 
   const {
     source,
     preview: { currentData: routeLine },
   } = editor;
   const preview = routeLine && buildLinePreview(source, routeLine);
-
-  function returnLine() {
-    allowLeaving();
-    onAccept({ source, preview });
-  }
 
   const footer = (
     <>
@@ -49,7 +45,7 @@ export function LineEditor({ waypoints, onAccept }) {
         editor={editor}
         label={t('form.line.use')}
         isDisabled={!preview}
-        onPress={returnLine}
+        onPress={() => leaveScreen(createReturnAction({ source, preview }))}
       />
     </>
   );

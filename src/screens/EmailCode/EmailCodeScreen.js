@@ -17,7 +17,7 @@ export function EmailCodeScreen({ route }) {
   const { t } = useTranslation('account');
   const isCompactWidth = useIsCompactWidth();
   const [code, setCode] = useState('');
-  const [submitCredentials, { isLoading, error, reset }] = useSignIn({ showsErrorToast: false });
+  const [submitCredentials, { isLoading, error, reset }] = useSignIn();
 
   const { email } = route.params;
   const isCodeInvalid = error?.code === 'INVALID_CODE';
