@@ -6,6 +6,8 @@ import { isDatabaseUnavailableError, isDeadlockError } from './databaseErrors.js
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection must authenticate and plan again. Firewalls drop one idle for 4 minutes or more.
+const IDLE_TIMEOUT_MS = 180_000;
 const MAX_DEADLOCK_RETRY_COUNT = 3;
 
 // Counts and sums stay far below 2^53, so they are read as numbers and not as strings.
@@ -70,6 +72,7 @@ export function createDatabase({ databaseUrl, logger, timeoutMs }) {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
     // Compiling a plan, or starting parallel workers, takes longer than a request's query runs.
