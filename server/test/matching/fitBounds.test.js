@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { computeRiderRanges, listRideRanges } from '../../src/domain/fitBounds.js';
+import { computeRiderRanges, listRideRanges, listScoreRanges } from '../../src/domain/fitBounds.js';
 import { computeExpectedScore } from './bruteForce.js';
 
 const drawInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
@@ -54,5 +54,19 @@ describe('the ranges for a minimum score', () => {
       minDistanceKm: expect.closeTo(47),
       maxDistanceKm: expect.closeTo(53),
     });
+  });
+});
+
+describe('listScoreRanges', () => {
+  it('covers each score of the requested range once, from the highest', () => {
+    expect(listScoreRanges({ minScore: 80, maxScore: 95 })).toEqual([
+      { minScore: 93, maxScore: 95 },
+      { minScore: 86, maxScore: 92 },
+      { minScore: 80, maxScore: 85 },
+    ]);
+  });
+
+  it('is empty when maxScore is under minScore', () => {
+    expect(listScoreRanges({ minScore: 60, maxScore: 59 })).toEqual([]);
   });
 });

@@ -155,6 +155,17 @@ describe('GET /v1/recommendations?sort=verdict', () => {
     ]);
   });
 
+  it('lists each of 130 equally good matches once', async () => {
+    await createRide();
+    await insertRideCopies(129);
+    const query = { sort: 'verdict', limit: 25 };
+
+    const rides = await readAllPages(await createActiveRider(), PATH, query);
+
+    expect(rides).toHaveLength(130);
+    expect(new Set(rides.map(ride => ride.id)).size).toBe(130);
+  });
+
   it('regroups only the 200 highest scores', async () => {
     await createRide({ elevationGainM: 625 });
     await insertRideCopies(199);
