@@ -5,9 +5,9 @@ import moment from 'moment-timezone';
 import { computeFlatSpeedKmh } from '../../src/domain/paceForecast.js';
 import { SECONDS_PER_HOUR } from '../../src/domain/units.js';
 import { insertActivity } from '../../src/repositories/activityRepository.js';
+import { newActivitySchema } from '../../src/schemas/activitySchemas.js';
 import { buildActivity } from '../../src/services/activities/buildActivity.js';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
-import { buildRecordingTrack } from '../../src/uploads/uploadBodies.js';
 import { buildDemoRecording } from './demoRecordings.js';
 import { DEMO_ROUTES } from './demoRoutes.js';
 
@@ -59,11 +59,12 @@ function convertToRecording({ rider, entry, random }) {
       Math.abs(route.distanceKm - entry.distanceKm) +
       Math.abs(route.elevationGainM - entry.elevationGainM) / 20,
   );
-  return buildDemoRecording({
+  const recording = buildDemoRecording({
     route: routes[Math.floor(random() * ROUTE_CANDIDATE_COUNT)],
     startedAt: entry.startedAt,
     flatSpeedKmh: computeFlatSpeedKmh(entry),
   });
+  return newActivitySchema.parse(recording);
 }
 
 /** Shows an activity that is left out of matching. */
@@ -77,7 +78,7 @@ function createEbikeRide({ rider, now }) {
       .toDate(),
     flatSpeedKmh: rider.flatSpeedKmh,
   });
-  return { ...recording, rideType: 'ebike' };
+  return newActivitySchema.parse({ ...recording, rideType: 'ebike' });
 }
 
 function createHistory({ rider, riderIndex, now }) {
@@ -99,12 +100,7 @@ export async function seedActivities(transaction, { riders, now }) {
   const activeRiders = riders.filter(rider => rider.flatSpeedKmh !== null);
   for (const [riderIndex, rider] of activeRiders.entries()) {
     for (const input of createHistory({ rider, riderIndex, now })) {
-      const activity = buildActivity({
-        user: rider,
-        input,
-        track: buildRecordingTrack(input),
-        now,
-      });
+      const activity = buildActivity({ user: rider, input, now });
       await insertActivity(transaction, { ...activity, createdAt: activity.endedAt });
     }
   }

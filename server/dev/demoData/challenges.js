@@ -4,6 +4,8 @@ import moment from 'moment-timezone';
 import sql from 'sql-template-tag';
 import { computeChallengeValue } from '../../src/domain/challengeRules.js';
 import { listRiderChallenges } from '../../src/repositories/challengeProgressRepository.js';
+import { newActivitySchema } from '../../src/schemas/activitySchemas.js';
+import { routeSourceSchema } from '../../src/schemas/routeSchemas.js';
 import { createActivity } from '../../src/services/activities/createActivity.js';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
 import { addChallenge } from '../../src/services/challenges/addChallenge.js';
@@ -14,7 +16,6 @@ import {
 } from '../../src/services/challenges/evaluateChallenges.js';
 import { readStarterChallenges } from '../../src/services/challenges/starterChallenges.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
-import { buildRecordingTrack, buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { discardQueuedJobs } from '../discardQueuedJobs.js';
 import { CHALLENGE_ROUTES } from './demoChallenges.js';
 import { buildDemoRecording } from './demoRecordings.js';
@@ -35,10 +36,9 @@ async function createRoutes(transaction, { curator, now }) {
       en: { ...firstRoute.texts.en, ...emptyTexts, ...en },
       ja: { ...firstRoute.texts.ja, ...emptyTexts, ...ja },
     };
-    const line = { coordinates: getDemoRoute(content.slug).coordinates };
+    const line = routeSourceSchema.parse({ coordinates: getDemoRoute(content.slug).coordinates });
     const body = { ...content, texts, line, areas: ['Osaka'], isPublished: true };
-    const track = buildRouteTrack(line);
-    routes.push(await createCuratedRoute({ transaction }, { user: curator, body, track, now }));
+    routes.push(await createCuratedRoute({ transaction }, { user: curator, body, now }));
   }
   return routes;
 }
@@ -57,8 +57,7 @@ async function addRouteAttempt(transaction, { rider, now }) {
   });
   await createActivity(transaction, {
     user: rider,
-    input: upload,
-    track: buildRecordingTrack(upload),
+    input: newActivitySchema.parse(upload),
     now: startedAt,
   });
   // createActivity computed the fitness profile as of `startedAt`.

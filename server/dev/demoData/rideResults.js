@@ -3,10 +3,10 @@ import moment from 'moment-timezone';
 import sql from 'sql-template-tag';
 import { getExpectedEndAt } from '../../src/domain/rideSchedule.js';
 import { insertActivity } from '../../src/repositories/activityRepository.js';
+import { newActivitySchema } from '../../src/schemas/activitySchemas.js';
 import { buildActivity } from '../../src/services/activities/buildActivity.js';
 import { refreshFitnessProfiles } from '../../src/services/activities/refreshFitnessProfiles.js';
 import { ratePace } from '../../src/services/rideResults/rideAnswers.js';
-import { buildRecordingTrack } from '../../src/uploads/uploadBodies.js';
 import { buildDemoRecording } from './demoRecordings.js';
 import { DEMO_ROUTES } from './demoRoutes.js';
 import { findDemoRide, repeatDemoRide } from './repeatDemoRide.js';
@@ -37,7 +37,7 @@ async function seedRecording(transaction, { ride, rider, now }) {
     startedAt: ride.startAt,
     flatSpeedKmh: rider.flatSpeedKmh,
   });
-  const activity = buildActivity({ user: rider, input, track: buildRecordingTrack(input), now });
+  const activity = buildActivity({ user: rider, input: newActivitySchema.parse(input), now });
   await insertActivity(transaction, { ...activity, createdAt: activity.endedAt });
   await refreshFitnessProfiles(transaction, { userIds: [rider.id], now });
 }

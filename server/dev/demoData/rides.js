@@ -6,12 +6,12 @@ import moment from 'moment-timezone';
 import { computeClimbingSlowdown } from '../../src/domain/climbingConversion.js';
 import { suggestPaceBand } from '../../src/domain/ridePlan.js';
 import { deleteRoute } from '../../src/repositories/routeRepository.js';
+import { newRouteSchema } from '../../src/schemas/routeSchemas.js';
 import { notifyMatchingRiders } from '../../src/services/matching/notifyMatchingRiders.js';
 import { cancelRide } from '../../src/services/rides/cancelRide.js';
 import { joinRide } from '../../src/services/rides/participation.js';
 import { publishRide } from '../../src/services/rides/publishRide.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
-import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { EXTRAS_BY_RIDE_TITLE } from './demoRideExtras.js';
 import { getDemoRoute } from './demoRoutes.js';
@@ -62,7 +62,7 @@ async function publishPlan(transaction, { plan, user, inviteeIds, startAt, now }
     curatedRoute ??
     (await saveRoute(
       { transaction },
-      { user, body: { name, coordinates }, track: buildRouteTrack({ coordinates }), now },
+      { user, body: newRouteSchema.parse({ name, coordinates }), now },
     ));
   const body = {
     title: plan.title,

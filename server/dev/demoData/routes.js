@@ -2,11 +2,11 @@ import {
   findCuratedRoute,
   lockCatalogueEntry,
 } from '../../src/repositories/curatedRouteRepository.js';
+import { newRouteSchema, routeSourceSchema } from '../../src/schemas/routeSchemas.js';
 import { importCatalogue } from '../../src/services/routes/importCatalogue.js';
 import { bookmarkRoute } from '../../src/services/routes/routeBookmarks.js';
 import { createCuratedRoute } from '../../src/services/routes/routeCuration.js';
 import { saveRoute } from '../../src/services/routes/savedRoutes.js';
-import { buildRouteTrack } from '../../src/uploads/uploadBodies.js';
 import { DEMO_CURATED_ROUTES } from './demoCuratedRoutes.js';
 import { getDemoRoute } from './demoRoutes.js';
 
@@ -19,10 +19,10 @@ export async function seedRoutes(transaction, { riders, now }) {
   await importCatalogue(transaction, now);
 
   for (const content of DEMO_CURATED_ROUTES) {
-    const line = { coordinates: getDemoRoute(content.slug).coordinates };
+    const line = routeSourceSchema.parse({ coordinates: getDemoRoute(content.slug).coordinates });
     await createCuratedRoute(
       { transaction },
-      { user: findRider('curator'), body: { ...content, line }, track: buildRouteTrack(line), now },
+      { user: findRider('curator'), body: { ...content, line }, now },
     );
   }
 
@@ -30,9 +30,8 @@ export async function seedRoutes(transaction, { riders, now }) {
   await bookmarkRoute(transaction, { routeId, user: findRider('regular'), now });
 
   for (const { name, coordinates } of REGULAR_RIDER_ROUTE_KEYS.map(getDemoRoute)) {
-    const body = { name, coordinates };
-    const track = buildRouteTrack(body);
-    await saveRoute({ transaction }, { user: findRider('regular'), body, track, now });
+    const body = newRouteSchema.parse({ name, coordinates });
+    await saveRoute({ transaction }, { user: findRider('regular'), body, now });
   }
 }
 

@@ -2,8 +2,9 @@ import { promisify } from 'node:util';
 import express from 'express';
 import { HttpError } from '../HttpError.js';
 import { parseInput } from '../schemas/parseInput.js';
+import { photoUploadSchema } from '../schemas/photoSchemas.js';
 import { runWithBodyFile } from '../uploads/runWithBodyFile.js';
-import { parseUploadBody, UPLOAD_BODIES } from '../uploads/uploadBodies.js';
+import { UPLOAD_SCHEMAS } from '../uploads/uploadSchemas.js';
 
 // A manual entry or a drawn route is smaller, and so never queues behind long tracks.
 const MAX_INLINE_UPLOAD_BYTES = 32 * 1024;
@@ -20,37 +21,36 @@ async function runParser(parser, request) {
   return request.body ?? {};
 }
 
-/** Returns a function of the request that resolves to `{body}`, or as `parseUploadBody`. */
-export function createBodyReader({ operationId, body: schema, maxBodyBytes }, { trackPool }) {
+/** Returns a function of the request that resolves to its body, as `schema` parses it. */
+export function createBodyReader({ body: schema, maxBodyBytes }, { trackPool }) {
   // By default, a body of another media type would be ignored and the write applied without it.
   const parserOptions = { limit: maxBodyBytes, type: () => true };
   const jsonParser = express.json(parserOptions);
   const rawParser = express.raw(parserOptions);
 
-  async function readUpload(request, declaredByteCount) {
-    const encoding = request.get('Content-Encoding')?.toLowerCase() ?? 'identity';
-    const byteCount = request.get('Transfer-Encoding') ? maxBodyBytes : declaredByteCount;
-    const isCompressed = encoding !== 'identity' || 'buildPhoto' in UPLOAD_BODIES[operationId];
-    if (!isCompressed && byteCount <= MAX_INLINE_UPLOAD_BYTES) {
-      return parseUploadBody(operationId, await runParser(jsonParser, request));
-    }
-    const parseInPool = source => trackPool.parseUpload({ operationId, encoding, ...source });
+  async function parseInPool(request, { encoding, byteCount }) {
+    const task = { schemaIndex: UPLOAD_SCHEMAS.indexOf(schema), encoding };
     if (byteCount > MAX_BUFFERED_UPLOAD_BYTES) {
-      return runWithBodyFile(request, maxBodyBytes, filePath => parseInPool({ filePath }));
+      const parseFile = filePath => trackPool.parseUpload({ ...task, filePath });
+      return runWithBodyFile(request, maxBodyBytes, parseFile);
     }
     // Keeps Express from decompressing: a queued body could expand a thousandfold.
     delete request.headers['content-encoding'];
-    return parseInPool({ bytes: await runParser(rawParser, request) });
+    return trackPool.parseUpload({ ...task, bytes: await runParser(rawParser, request) });
   }
 
   return async function readBody(request) {
+    const encoding = request.get('Content-Encoding')?.toLowerCase() ?? 'identity';
     const declaredByteCount = Number(request.get('Content-Length') ?? 0);
+    const byteCount = request.get('Transfer-Encoding') ? maxBodyBytes : declaredByteCount;
     // Express would receive the whole body before refusing it.
-    if (declaredByteCount > maxBodyBytes) {
+    if (byteCount > maxBodyBytes) {
       throw new HttpError(413, 'BODY_TOO_LARGE');
     }
-    return operationId in UPLOAD_BODIES
-      ? readUpload(request, declaredByteCount)
-      : { body: parseInput(schema, await runParser(jsonParser, request)) };
+    const isCompressed = encoding !== 'identity' || schema === photoUploadSchema;
+    if (UPLOAD_SCHEMAS.includes(schema) && (isCompressed || byteCount > MAX_INLINE_UPLOAD_BYTES)) {
+      return parseInPool(request, { encoding, byteCount });
+    }
+    return parseInput(schema, await runParser(jsonParser, request));
   };
 }

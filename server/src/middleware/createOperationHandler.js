@@ -28,7 +28,7 @@ export function createOperationHandler(operation, dependencies) {
     const context = {
       params: parseInput(operation.params, request.params),
       query: parseInput(operation.query, request.query),
-      ...(await readBody(request)),
+      body: await readBody(request),
       user: request.user,
       sessionId: request.sessionId,
       language: getRequestLanguage(request),

@@ -4,6 +4,7 @@ import {
   activityPageQuerySchema,
   activityPageSchema,
   createdActivitySchema,
+  newActivitySchema,
   updatedActivitySchema,
 } from '../schemas/activitySchemas.js';
 import { idParamsSchema } from '../schemas/commonSchemas.js';
@@ -16,7 +17,7 @@ import {
   listActivities,
   updateActivity,
 } from '../services/activities/manageActivities.js';
-import { defineOperation, defineUploadOperation } from './defineOperation.js';
+import { defineOperation } from './defineOperation.js';
 
 export const activityOperations = [
   defineOperation({
@@ -29,7 +30,7 @@ export const activityOperations = [
     response: activityPageSchema,
     handle: ({ database, user, query }) => listActivities(database, { userId: user.id, ...query }),
   }),
-  defineUploadOperation({
+  defineOperation({
     operationId: 'createActivity',
     method: 'post',
     path: '/v1/activities',
@@ -37,10 +38,11 @@ export const activityOperations = [
     summary: 'Save a manual entry or the trackpoints of a recording',
     // Allows one import of about ten years of daily activities.
     rateLimit: { name: 'createActivity', maxCount: 4000, windowS: 3600 },
+    body: newActivitySchema,
     status: 201,
     response: createdActivitySchema,
-    handle: ({ transaction, user, body, track, now }) =>
-      createActivity(transaction, { user, input: body, track, now }),
+    handle: ({ transaction, user, body, now }) =>
+      createActivity(transaction, { user, input: body, now }),
   }),
   defineOperation({
     operationId: 'getActivity',

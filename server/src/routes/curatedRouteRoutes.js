@@ -3,8 +3,10 @@ import {
   adminRouteListQuerySchema,
   adminRoutePageSchema,
   adminRouteSchema,
+  curatedRouteChangesSchema,
   curatedRouteListQuerySchema,
   curatedRoutePageSchema,
+  newCuratedRouteSchema,
   traceRequestSchema,
 } from '../schemas/curatedRouteSchemas.js';
 import { routeLineSchema, viewedRouteSchema } from '../schemas/routeSchemas.js';
@@ -20,7 +22,7 @@ import {
   getAdminRoute,
   previewCuratedRouteTrace,
 } from '../services/routes/routeCuration.js';
-import { defineOperation, defineUploadOperation } from './defineOperation.js';
+import { defineOperation } from './defineOperation.js';
 
 export const curatedRouteOperations = [
   defineOperation({
@@ -56,17 +58,18 @@ export const curatedRouteOperations = [
     response: adminRoutePageSchema,
     handle: ({ database, language, query }) => listAdminRoutes(database, { language, query }),
   }),
-  defineUploadOperation({
+  defineOperation({
     operationId: 'createCuratedRoute',
     method: 'post',
     path: '/v1/admin/curated-routes',
     tag: 'CuratedRoutes',
     summary: 'Create a curated route, as a draft unless isPublished is true',
     access: 'curator',
+    body: newCuratedRouteSchema,
     status: 201,
     response: adminRouteSchema,
-    handle: ({ transaction, roadRouter, trackPool, user, body, track, now }) =>
-      createCuratedRoute({ transaction, roadRouter, trackPool }, { user, body, track, now }),
+    handle: ({ transaction, roadRouter, trackPool, user, body, now }) =>
+      createCuratedRoute({ transaction, roadRouter, trackPool }, { user, body, now }),
   }),
   defineOperation({
     operationId: 'getAdminRoute',
@@ -79,7 +82,7 @@ export const curatedRouteOperations = [
     response: adminRouteSchema,
     handle: ({ database, params }) => getAdminRoute(database, params.id),
   }),
-  defineUploadOperation({
+  defineOperation({
     operationId: 'updateCuratedRoute',
     method: 'patch',
     path: '/v1/admin/curated-routes/{id}',
@@ -87,11 +90,12 @@ export const curatedRouteOperations = [
     summary: 'Edit, publish or unpublish a curated route, or replace its line',
     access: 'curator',
     params: idParamsSchema,
+    body: curatedRouteChangesSchema,
     response: adminRouteSchema,
-    handle: ({ transaction, roadRouter, trackPool, user, params, body, track, now }) =>
+    handle: ({ transaction, roadRouter, trackPool, user, params, body, now }) =>
       editCuratedRoute(
         { transaction, roadRouter, trackPool },
-        { routeId: params.id, user, changes: body, track, now },
+        { routeId: params.id, user, changes: body, now },
       ),
   }),
   defineOperation({

@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_BYTES, UPLOAD_BODIES } from '../uploads/uploadBodies.js';
+import { MAX_UPLOAD_BYTES, UPLOAD_SCHEMAS } from '../uploads/uploadSchemas.js';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const READ_RATE_LIMIT = { name: 'read', maxCount: 6000, windowS: 60, isPerProcess: true };
@@ -36,21 +36,9 @@ export function defineOperation(operation) {
   return {
     access,
     status: operation.response ? 200 : 204,
-    maxBodyBytes: MAX_BODY_BYTES,
+    maxBodyBytes: UPLOAD_SCHEMAS.includes(operation.body) ? MAX_UPLOAD_BYTES : MAX_BODY_BYTES,
     rateLimit: isReadOnly ? READ_RATE_LIMIT : WRITE_RATE_LIMIT,
     isIdempotentWrite: !isReadOnly && access !== 'public',
     ...operation,
-  };
-}
-
-/**
- * As `defineOperation`, for an operation whose body is declared in UPLOAD_BODIES. Its context also
- * holds `track` or `photoJpeg`, which is computed from the body before the transaction starts.
- */
-export function defineUploadOperation(operation) {
-  return {
-    ...defineOperation(operation),
-    body: UPLOAD_BODIES[operation.operationId].schema,
-    maxBodyBytes: MAX_UPLOAD_BYTES,
   };
 }

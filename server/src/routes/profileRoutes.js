@@ -1,8 +1,9 @@
+import { photoUploadSchema } from '../schemas/photoSchemas.js';
 import { profileChangesSchema, profileSchema } from '../schemas/profileSchemas.js';
 import { replacePhoto } from '../services/profile/photos.js';
 import { presentProfile } from '../services/profile/presentProfile.js';
 import { updateProfile } from '../services/profile/updateProfile.js';
-import { defineOperation, defineUploadOperation } from './defineOperation.js';
+import { defineOperation } from './defineOperation.js';
 
 export const profileOperations = [
   defineOperation({
@@ -25,16 +26,17 @@ export const profileOperations = [
     handle: async ({ transaction, user, body }) =>
       presentProfile(await updateProfile(transaction, { userId: user.id, changes: body })),
   }),
-  defineUploadOperation({
+  defineOperation({
     operationId: 'updatePhoto',
     method: 'put',
     path: '/v1/me/photo',
     tag: 'Profile',
     summary: "Replace the rider's photo",
+    body: photoUploadSchema,
     response: profileSchema,
     rateLimit: { name: 'updatePhoto', maxCount: 30, windowS: 3600 },
-    handle: ({ transaction, user, photoJpeg }) =>
-      replacePhoto(transaction, { userId: user.id, photoJpeg }),
+    handle: ({ transaction, user, body }) =>
+      replacePhoto(transaction, { userId: user.id, photoJpeg: body.photoJpeg }),
   }),
   defineOperation({
     operationId: 'deletePhoto',

@@ -2,12 +2,14 @@ import { idParamsSchema } from '../schemas/commonSchemas.js';
 import {
   bookmarkedRouteListSchema,
   exportedFileSchema,
+  newRouteSchema,
   newRouteVariantSchema,
   routeChangesSchema,
   routeDetailSchema,
   routeLineSchema,
   routeListQuerySchema,
   routePageSchema,
+  routeSourceSchema,
   viewedRouteSchema,
 } from '../schemas/routeSchemas.js';
 import { createRouteVariant } from '../services/routes/createRouteVariant.js';
@@ -25,12 +27,12 @@ import {
   saveRoute,
   updateSavedRoute,
 } from '../services/routes/savedRoutes.js';
-import { defineOperation, defineUploadOperation } from './defineOperation.js';
+import { defineOperation } from './defineOperation.js';
 
 const CREATION_RATE_LIMIT = { name: 'routeCreation', maxCount: 600, windowS: 3600 };
 
 export const routeOperations = [
-  defineUploadOperation({
+  defineOperation({
     operationId: 'previewRouteSource',
     method: 'post',
     path: '/v1/routes/preview',
@@ -38,24 +40,23 @@ export const routeOperations = [
     summary: 'Compute the line that a file, a drawing or an activity would be saved as',
     isReadOnly: true,
     rateLimit: { name: 'routeSourcePreview', maxCount: 120, windowS: 60 },
+    body: routeSourceSchema,
     response: routeLineSchema,
-    handle: ({ database, roadRouter, trackPool, user, body, track }) =>
-      previewRouteSource(
-        { database, roadRouter, trackPool },
-        { userId: user.id, source: body, track },
-      ),
+    handle: ({ database, roadRouter, trackPool, user, body }) =>
+      previewRouteSource({ database, roadRouter, trackPool }, { userId: user.id, source: body }),
   }),
-  defineUploadOperation({
+  defineOperation({
     operationId: 'createRoute',
     method: 'post',
     path: '/v1/routes',
     tag: 'Routes',
     summary: 'Save a route from coordinates, drawn waypoints or an activity',
+    body: newRouteSchema,
     status: 201,
     rateLimit: CREATION_RATE_LIMIT,
     response: routeDetailSchema,
-    handle: ({ transaction, roadRouter, trackPool, user, body, track, now }) =>
-      saveRoute({ transaction, roadRouter, trackPool }, { user, body, track, now }),
+    handle: ({ transaction, roadRouter, trackPool, user, body, now }) =>
+      saveRoute({ transaction, roadRouter, trackPool }, { user, body, now }),
   }),
   defineOperation({
     operationId: 'listRoutes',

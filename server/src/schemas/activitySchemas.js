@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
 import { EXCLUSION_REASONS } from '../domain/activityExclusion.js';
+import { buildActivityTrack } from '../domain/activityTrack.js';
 import { MAX_ABSOLUTE_ELEVATION_M } from '../domain/trackElevationCleaning.js';
 import { battleChangeSchema } from './battleSchemas.js';
 import { challengeChangeSchema } from './challengeSchemas.js';
@@ -86,7 +87,8 @@ const recordedActivitySchema = z
         'For a manual entry of the same day within 10% in distance: `ask` answers 409 MANUAL_ENTRY_MATCH, and `keep`, the default, stores both',
       ),
   })
-  .meta({ id: 'NewRecordedActivity' });
+  .meta({ id: 'NewRecordedActivity' })
+  .transform(({ segments, ...fields }) => ({ ...fields, track: buildActivityTrack(segments) }));
 
 export const newActivitySchema = z.discriminatedUnion('source', [
   manualActivitySchema,

@@ -4,10 +4,15 @@ export const MAX_DETAIL_COUNT = 20;
 
 /** Returns `input` as `schema` parses it, or throws a 422 that lists the invalid fields. */
 export function parseInput(schema, input) {
-  if (!schema) {
-    return undefined;
-  }
-  const result = schema.safeParse(input);
+  return schema && unwrapResult(schema.safeParse(input));
+}
+
+/** As `parseInput`, for a schema that may have an asynchronous transform. */
+export async function parseInputAsync(schema, input) {
+  return unwrapResult(await schema.safeParseAsync(input));
+}
+
+function unwrapResult(result) {
   if (!result.success) {
     const details = result.error.issues
       .slice(0, MAX_DETAIL_COUNT)

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ROUTE_COVERS, ROUTE_TAGS } from '../domain/routeCovers.js';
 import { ROUTE_SHAPES } from '../domain/routeShape.js';
+import { buildRouteFromFile } from '../domain/trackRoute.js';
 import {
   createMeasurementSchema,
   createPageQuerySchema,
@@ -57,19 +58,24 @@ const routeSourceShape = {
   trimEnds: z.boolean().optional().describe('By default, true for a recording or an activity'),
 };
 
-function createRouteSourceSchema(otherShape) {
+function createRouteSourceSchema(id, otherShape) {
   return z
     .object({ ...otherShape, ...routeSourceShape })
     .refine(
       source =>
         [source.coordinates, source.waypoints, source.activityId].filter(Boolean).length === 1,
       'Must have exactly one of coordinates, waypoints and activityId',
-    );
+    )
+    .meta({ id })
+    .transform(({ coordinates, ...fields }) => ({
+      ...fields,
+      track: coordinates && buildRouteFromFile({ ...fields, coordinates }),
+    }));
 }
 
-export const routeSourceSchema = createRouteSourceSchema({}).meta({ id: 'RouteSource' });
+export const routeSourceSchema = createRouteSourceSchema('RouteSource');
 
-export const newRouteSchema = createRouteSourceSchema({
+export const newRouteSchema = createRouteSourceSchema('NewRoute', {
   name: routeNameSchema,
   elevationGainM: routeClimbingSchema.nullish().describe('Used when the line has no elevations'),
   isClimbingCorrected: z
@@ -77,7 +83,7 @@ export const newRouteSchema = createRouteSourceSchema({
     .optional()
     .describe('Makes elevationGainM replace the measured climbing too'),
   isDraft: z.boolean().optional().describe('Left out of the saved routes until a ride uses it'),
-}).meta({ id: 'NewRoute' });
+});
 
 export const routeChangesSchema = z
   .object({ name: routeNameSchema, elevationGainM: routeClimbingSchema.nullable() })

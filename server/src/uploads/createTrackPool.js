@@ -28,13 +28,13 @@ export function createTrackPool() {
     return workers.run(input, { name });
   }
 
-  /** As `parseUploadBody`, for the JSON in `task.bytes` or `task.filePath`, coded by `task.encoding`. */
+  /** Resolves to the parsed body of the JSON in `task.bytes` or `task.filePath`, coded by `task.encoding`. */
   async function parseUpload(task) {
-    const { upload, refusal } = await runTask('parseUpload', task);
+    const { body, refusal } = await runTask('parseUpload', task);
     if (refusal) {
       throw new HttpError(refusal.status, refusal.code, refusal);
     }
-    return upload;
+    return body;
   }
 
   return {

@@ -4,8 +4,9 @@ import { readFileSync } from 'node:fs';
 import { brotliDecompressSync, gunzipSync, inflateSync } from 'node:zlib';
 import { identity } from 'es-toolkit';
 import { HttpError } from '../HttpError.js';
+import { parseInputAsync } from '../schemas/parseInput.js';
 import { assertBodyComplexity } from './assertBodyComplexity.js';
-import { MAX_UPLOAD_BYTES, parseUploadBody } from './uploadBodies.js';
+import { MAX_UPLOAD_BYTES, UPLOAD_SCHEMAS } from './uploadSchemas.js';
 
 export { buildRouteFromActivity } from '../domain/trackRoute.js';
 
@@ -25,11 +26,11 @@ function decodeJson(bytes, encoding) {
   }
 }
 
-/** Resolves to `{upload}` or `{refusal}`: a thrown HttpError would lose its fields between threads. */
-export async function parseUpload({ operationId, bytes, filePath, encoding }) {
+/** Resolves to `{body}` or `{refusal}`: a thrown HttpError would lose its fields between threads. */
+export async function parseUpload({ schemaIndex, bytes, filePath, encoding }) {
   try {
     const json = decodeJson(bytes ?? readFileSync(filePath), encoding);
-    return { upload: await parseUploadBody(operationId, json) };
+    return { body: await parseInputAsync(UPLOAD_SCHEMAS[schemaIndex], json) };
   } catch (error) {
     if (error instanceof HttpError) {
       return { refusal: { ...error } };

@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { encodeUploadedSegment } from '../../dev/encodeUploadedSegment.js';
+import { newActivitySchema } from '../../src/schemas/activitySchemas.js';
 import { createActivity as saveActivity } from '../../src/services/activities/createActivity.js';
-import { buildRecordingTrack } from '../../src/uploads/uploadBodies.js';
 import { getTimeFromNow } from '../support/clock.js';
 import { testServer } from '../support/testServer.js';
 
@@ -28,7 +28,7 @@ export function createActivity(rider, fields = {}) {
 
 /** Saves a recording through the real service; see `buildRecordingBody` for `options`. */
 export function createRecordedActivity(rider, options) {
-  return saveInput(rider, buildRecordingBody(options));
+  return saveInput(rider, newActivitySchema.parse(buildRecordingBody(options)));
 }
 
 /**
@@ -51,6 +51,6 @@ export function buildRecordingBody(options = {}) {
 
 function saveInput(user, input) {
   return testServer.database.runTransaction(transaction =>
-    saveActivity(transaction, { user, input, track: buildRecordingTrack(input), now: new Date() }),
+    saveActivity(transaction, { user, input, now: new Date() }),
   );
 }

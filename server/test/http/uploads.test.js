@@ -4,6 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { range } from 'es-toolkit';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildRecordingBody } from '../factories/activities.js';
+import { createImage } from '../factories/photos.js';
 import { createRider } from '../factories/riders.js';
 import { startRawRequest } from '../support/startRawRequest.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
@@ -67,6 +68,41 @@ it('saves an upload after the track worker has crashed', async () => {
   ).rejects.toMatchObject({ code: 'ERR_WORKER_OUT_OF_MEMORY' });
 
   expect((await uploadCompressedRecording()).status).toBe(201);
+});
+
+describe('an Idempotency-Key that has saved an upload', () => {
+  const options = { idempotencyKey: 'key-1' };
+
+  it('returns the first result for the same recording, compressed', async () => {
+    const rider = await createRider();
+    const firstResponse = await rider.post('/v1/activities', buildRecordingBody(), options);
+
+    const bytes = gzipSync(JSON.stringify(buildRecordingBody()));
+    const headers = { 'Content-Encoding': 'gzip' };
+    const retryResponse = await rider.post('/v1/activities', bytes, { ...options, headers });
+
+    expect(retryResponse.body).toEqual(firstResponse.body);
+  });
+
+  it('is refused for other trackpoints', async () => {
+    const rider = await createRider();
+    await rider.post('/v1/activities', buildRecordingBody(), options);
+
+    const otherBody = buildRecordingBody({ intervalS: 21 });
+    const response = await rider.post('/v1/activities', otherBody, options);
+
+    expect(response.body.code).toBe('IDEMPOTENCY_KEY_REUSED');
+  });
+
+  it('returns the first result for the same photo', async () => {
+    const rider = await createRider();
+    const body = { base64: (await createImage().png().toBuffer()).toString('base64') };
+    const firstResponse = await rider.put('/v1/me/photo', body, options);
+
+    const retryResponse = await rider.put('/v1/me/photo', body, options);
+
+    expect(retryResponse).toMatchObject({ status: 200, body: firstResponse.body });
+  });
 });
 
 describe('an upload that stalls', () => {

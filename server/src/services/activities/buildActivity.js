@@ -10,13 +10,10 @@ const MAX_AVERAGE_SPEED_KMH = 100;
 const CLOCK_SKEW_TOLERANCE_MS = 2 * 60 * MS_PER_SECOND;
 const MAX_RECORDING_MOVING_HOURS = 1000;
 
-/**
- * Turns the body of `POST /v1/activities` into the row to insert, or throws its refusal.
- * `track` is computed from the segments of a recorded `input`.
- */
-export function buildActivity({ user, input, track, now }) {
+/** Turns `input`, as `newActivitySchema` parses it, into the row to insert, or throws its refusal. */
+export function buildActivity({ user, input, now }) {
   const fields =
-    input.source === 'manual' ? readManualEntry(input, user) : readRecording(input, track, user);
+    input.source === 'manual' ? readManualEntry(input, user) : readRecording(input, user);
   const { startedAt, timeZone, distanceKm, movingTimeS } = fields;
   if (startedAt - now > CLOCK_SKEW_TOLERANCE_MS) {
     throw new HttpError(422, 'ACTIVITY_IN_FUTURE', { field: 'startedAt' });
@@ -47,8 +44,9 @@ function readManualEntry(entry, user) {
   };
 }
 
-function readRecording(input, { errorCode, startPoint, ...track }, user) {
+function readRecording(input, user) {
   const { source, rideType, omittedTimesMs = [] } = input;
+  const { errorCode, startPoint, ...track } = input.track;
   if (errorCode) {
     throw new HttpError(422, errorCode);
   }

@@ -16,12 +16,9 @@ const LINE_DEFAULTS = {
   hasOneWayRoads: null,
 };
 
-/**
- * Builds the line that a RouteSource describes, in its stored form, without storing it.
- * `track` is the line that the upload's reader computed from `source.coordinates`.
- */
-export async function resolveRouteSource(dependencies, { userId, source, track }) {
-  const line = await buildSourceLine(dependencies, { userId, source, track });
+/** Builds the line that a parsed RouteSource describes, in its stored form, without storing it. */
+export async function resolveRouteSource(dependencies, { userId, source }) {
+  const line = await buildSourceLine(dependencies, { userId, source });
   const errorCode = line.errorCode ?? getDistanceErrorCode(line.distanceKm);
   if (errorCode) {
     throw new HttpError(422, errorCode);
@@ -37,14 +34,14 @@ export function presentRouteLine(line) {
   };
 }
 
-function buildSourceLine({ database, roadRouter, trackPool }, { userId, source, track }) {
+function buildSourceLine({ database, roadRouter, trackPool }, { userId, source }) {
   if (source.waypoints) {
     return buildDrawnLine(roadRouter, source.waypoints);
   }
   if (source.activityId) {
     return buildActivityLine({ database, trackPool }, { ...source, userId });
   }
-  return track;
+  return source.track;
 }
 
 async function buildDrawnLine(roadRouter, waypoints) {

@@ -36,12 +36,12 @@ export async function previewCuratedRouteTrace({ database, roadRouter }, { route
 
 export async function createCuratedRoute(
   { transaction, roadRouter, trackPool },
-  { user, body, track, now },
+  { user, body, now },
 ) {
   assertAcceptableText(pick(body, TEXT_FIELDS));
   const line = await resolveCuratedLine(
     { database: transaction, roadRouter, trackPool },
-    { userId: user.id, source: body.line, track, previousWaypoints: [] },
+    { userId: user.id, source: body.line, previousWaypoints: [] },
   );
   assertPossibleClimbing(selectTotals(line, body));
   const content = { ...body, isEdited: true, checkedAt: body.isChecked ? now : null };
@@ -50,7 +50,7 @@ export async function createCuratedRoute(
 
 export async function editCuratedRoute(
   { transaction, roadRouter, trackPool },
-  { routeId, user, changes, track, now },
+  { routeId, user, changes, now },
 ) {
   const route = requireRecord(await lockCuratedRoute(transaction, routeId), 'ROUTE_NOT_FOUND');
   if (changes.expectedLineHash && changes.expectedLineHash !== route.lineHash) {
@@ -59,7 +59,7 @@ export async function editCuratedRoute(
   assertAcceptableText(pick(changes, TEXT_FIELDS), pick(route, TEXT_FIELDS));
   const line = await resolveChangedLine(
     { database: transaction, roadRouter, trackPool },
-    { userId: user.id, route, changes, track },
+    { userId: user.id, route, changes },
   );
   // A new line keeps published totals, and discards those measured on the previous line.
   const enteredTotals = line && !route.isOverview ? changes : { ...route, ...changes };
@@ -133,18 +133,18 @@ function selectCheckedAt({ route, line, isChecked, now }) {
 }
 
 /** Resolves to the line that `changes` gives to `route`, or to null if it keeps its own. */
-async function resolveChangedLine(dependencies, { userId, route, changes, track }) {
+async function resolveChangedLine(dependencies, { userId, route, changes }) {
   const { line: source, shouldTrace, distanceKm } = changes;
   if (source) {
     const previousWaypoints = route.waypoints;
-    return resolveCuratedLine(dependencies, { userId, source, track, previousWaypoints });
+    return resolveCuratedLine(dependencies, { userId, source, previousWaypoints });
   }
   return shouldTrace ? traceCuratedRoute(dependencies, { route, distanceKm }) : null;
 }
 
 /** A drawn line is an exact track only when every leg follows roads. */
-async function resolveCuratedLine(dependencies, { userId, source, track, previousWaypoints }) {
-  const line = await resolveRouteSource(dependencies, { userId, source, track });
+async function resolveCuratedLine(dependencies, { userId, source, previousWaypoints }) {
+  const line = await resolveRouteSource(dependencies, { userId, source });
   if (!source.waypoints || line.straightRanges.length === 0) {
     return line;
   }

@@ -20,23 +20,20 @@ import { presentRouteLine, resolveRouteSource } from './resolveRouteSource.js';
 
 const DRAFT_RETENTION_DAYS = 90;
 
-export async function previewRouteSource(dependencies, { userId, source, track }) {
-  const line = await resolveRouteSource(dependencies, { userId, source, track });
+export async function previewRouteSource(dependencies, { userId, source }) {
+  const line = await resolveRouteSource(dependencies, { userId, source });
   return presentRouteLine(line);
 }
 
 /** `roadRouter` is needed only when `body` has waypoints, and `trackPool` for an activity. */
-export async function saveRoute(
-  { transaction, roadRouter, trackPool },
-  { user, body, track, now },
-) {
+export async function saveRoute({ transaction, roadRouter, trackPool }, { user, body, now }) {
   if (!body.isDraft) {
     assertAcceptableText({ name: body.name });
   }
   await assertWithinQuota(transaction, QUOTAS.routes, { userId: user.id });
   const line = await resolveRouteSource(
     { database: transaction, roadRouter, trackPool },
-    { userId: user.id, source: body, track },
+    { userId: user.id, source: body },
   );
   const isClimbingEntered = body.isClimbingCorrected || line.elevationGainM === null;
   const elevationGainM = isClimbingEntered ? (body.elevationGainM ?? null) : line.elevationGainM;
