@@ -9,6 +9,7 @@ import { copyPreviousMonth } from '../../src/services/challenges/challengeCopies
 const RELEASES = [
   { version: '1.0.0', migrationCount: 14 },
   { version: '1.1.0', migrationCount: 18 },
+  { version: '1.2.0', migrationCount: 39 },
 ];
 
 async function readRowsByTable(database) {
