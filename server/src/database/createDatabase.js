@@ -6,7 +6,7 @@ import { isDatabaseUnavailableError, isDeadlockError } from './databaseErrors.js
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
-// A new connection must authenticate and plan again. Firewalls drop one idle for 4 minutes or more.
+// A new connection must authenticate and plan again. Some firewalls drop one after 4 idle minutes.
 const IDLE_TIMEOUT_MS = 180_000;
 const MAX_DEADLOCK_RETRY_COUNT = 3;
 
