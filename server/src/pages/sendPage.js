@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { memoize } from 'es-toolkit';
 import { Eta } from 'eta';
@@ -7,9 +8,9 @@ import { LANGUAGES, translateText } from '../i18n/translate.js';
 import { getRequestLanguage } from '../middleware/getRequestLanguage.js';
 
 const require = createRequire(import.meta.url);
-const readIcon = memoize(name =>
-  readFileSync(require.resolve(`lucide-static/icons/${name}.svg`), 'utf8'),
-);
+
+const ICON_DIRECTORY = dirname(require.resolve('lucide-static/icons/flag.svg'));
+const readIcon = memoize(name => readFileSync(join(ICON_DIRECTORY, `${name}.svg`), 'utf8'));
 
 const eta = new Eta({ views: fileURLToPath(new URL('./templates', import.meta.url)), cache: true });
 
